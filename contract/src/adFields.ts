@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { choice, clearable, engineL, id, mileageKm, modelYear, priceAed, text } from './fields';
+import { limits } from './limits';
+import { plateCode, plateNumber } from './plates';
+import { vin } from './vin';
+
+export const adKinds = ['car', 'plate'] as const;
+export type AdKind = (typeof adKinds)[number];
+
+const sharedFields = {
+  priceAed: clearable(priceAed),
+  description: text(limits.textLength),
+  /** Whether signed-in buyers get the seller's phone number. */
+  showPhone: z.boolean(),
+};
+
+/** What a seller states about a car. Null is "not stated". */
+export const carFields = z.strictObject({
+  ...sharedFields,
+  vin: clearable(vin),
+  makeName: clearable(text(limits.nameLength)),
+  modelName: clearable(text(limits.nameLength)),
+  trimName: clearable(text(limits.nameLength)),
+  generationId: clearable(id),
+  trimId: clearable(id),
+  year: clearable(modelYear),
+  mileageKm: clearable(mileageKm),
+  bodyType: clearable(choice('bodyType')),
+  fuel: clearable(choice('fuel')),
+  transmission: clearable(choice('transmission')),
+  engineL: clearable(engineL),
+  color: clearable(choice('color')),
+  city: clearable(choice('city')),
+  regionalSpecs: clearable(choice('regionalSpecs')),
+  accidentHistory: clearable(choice('accidentHistory')),
+  serviceHistory: clearable(choice('serviceHistory')),
+  warranty: clearable(choice('warranty')),
+});
+export type CarFields = z.output<typeof carFields>;
+
+export const plateFields = z.strictObject({
+  ...sharedFields,
+  emirate: clearable(choice('emirate')),
+  code: plateCode.nullable(),
+  number: clearable(plateNumber),
+});
+export type PlateFields = z.output<typeof plateFields>;
+
+/** The photos in order, cover first, and at most one video. */
+const mediaKeys = z.array(id).max(limits.photosPerAd + 1, 'tooManyPhotos');
+
+export const adChanges = {
+  car: carFields.extend({ kind: z.literal('car'), mediaKeys }).partial(),
+  plate: plateFields.extend({ kind: z.literal('plate'), mediaKeys: mediaKeys.max(0) }).partial(),
+};
+export type AdChanges = z.output<(typeof adChanges)[AdKind]>;
+
+const neededToPublish = {
+  car: [
+    'vin',
+    'makeName',
+    'modelName',
+    'year',
+    'bodyType',
+    'fuel',
+    'transmission',
+    'color',
+    'priceAed',
+    'mileageKm',
+    'city',
+  ],
+  plate: ['emirate', 'code', 'number', 'priceAed'],
+} as const;
+
+type NeededField = (typeof neededToPublish)[AdKind][number];
+
+/** What keeps an ad from being published, as problem codes by field. Empty when it is complete. */
+export function publishProblems(
+  ad: { kind: AdKind } & Partial<Record<NeededField, unknown>>,
+  photoCount: number,
+): Record<string, string> {
+  const missing = neededToPublish[ad.kind].filter(field => (ad[field] ?? null) === null);
+  return {
+    ...(ad.kind === 'car' && photoCount === 0 && { mediaKeys: 'photoRequired' }),
+    ...Object.fromEntries(missing.map(field => [field, 'required'])),
+  };
+}

@@ -1,0 +1,143 @@
+import { z } from 'zod';
+import { publicUser } from './accounts';
+import { adChanges, adKinds } from './adFields';
+import { adStatuses, type OwnerAction } from './adStatus';
+import { endpoint, jsonParam } from './endpoint';
+import { choice, id, timestamp } from './fields';
+import { media } from './media';
+
+export const priceRating = z.enum(['good', 'fair', 'high', 'tooLow']);
+export type PriceRating = z.output<typeof priceRating>;
+
+const anyCard = z.object({
+  id,
+  status: z.enum(adStatuses),
+  sellerId: id,
+  priceAed: z.int().nullable(),
+  publishedAt: timestamp.nullable(),
+});
+
+export const carCard = anyCard
+  .extend({
+    kind: z.literal('car'),
+    makeName: z.string().nullable(),
+    modelName: z.string().nullable(),
+    makeNameAr: z.string().nullable(),
+    modelNameAr: z.string().nullable(),
+    trimName: z.string().nullable(),
+    year: z.int().nullable(),
+    mileageKm: z.int().nullable(),
+    bodyType: choice('bodyType').nullable(),
+    fuel: choice('fuel').nullable(),
+    transmission: choice('transmission').nullable(),
+    regionalSpecs: choice('regionalSpecs').nullable(),
+    city: choice('city').nullable(),
+    priceRating: priceRating.nullable(),
+    cover: z.object({ url: z.string(), tint: z.string() }).nullable(),
+    photoCount: z.int(),
+  })
+  .meta({ id: 'CarCard' });
+export type CarCard = z.output<typeof carCard>;
+
+export const plateCard = anyCard
+  .extend({
+    kind: z.literal('plate'),
+    emirate: choice('emirate').nullable(),
+    code: z.string().nullable(),
+    number: z.string().nullable(),
+  })
+  .meta({ id: 'PlateCard' });
+export type PlateCard = z.output<typeof plateCard>;
+
+/** As much of an ad as a list shows. */
+export const adCard = z.discriminatedUnion('kind', [carCard, plateCard]);
+export type AdCard = z.output<typeof adCard>;
+
+const details = {
+  description: z.string(),
+  language: z.string(),
+  media: z.array(media),
+  seller: publicUser,
+  showPhone: z.boolean(),
+  /** Given only to signed-in readers, and only where the seller shows it. */
+  phone: z.string().nullable(),
+  hiddenReason: z.string().nullable(),
+  /** Tells the owner that another seller's active ad has this VIN or plate. */
+  duplicate: z.boolean(),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+};
+
+const carAd = carCard
+  .extend({
+    ...details,
+    vin: z.string().nullable(),
+    generationId: id.nullable(),
+    trimId: id.nullable(),
+    engineL: z.number().nullable(),
+    color: choice('color').nullable(),
+    accidentHistory: choice('accidentHistory').nullable(),
+    serviceHistory: choice('serviceHistory').nullable(),
+    warranty: choice('warranty').nullable(),
+  })
+  .meta({ id: 'CarAd' });
+export type CarAd = z.output<typeof carAd>;
+
+const plateAd = plateCard.extend(details).meta({ id: 'PlateAd' });
+export type PlateAd = z.output<typeof plateAd>;
+
+const ad = z.discriminatedUnion('kind', [carAd, plateAd]);
+export type Ad = z.output<typeof ad>;
+
+const ownerAction = <Action extends OwnerAction>(action: Action, summary: string) =>
+  endpoint({ method: 'POST', path: `/ads/:id/${action}`, summary, access: 'member', reply: ad });
+
+export const adEndpoints = {
+  create: endpoint({
+    method: 'POST',
+    path: '/ads',
+    summary: 'Start a draft',
+    access: 'member',
+    body: z.discriminatedUnion('kind', [
+      adChanges.car.extend({ kind: z.literal('car') }),
+      adChanges.plate.extend({ kind: z.literal('plate') }),
+    ]),
+    reply: ad,
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/ads/:id',
+    summary: 'One ad',
+    access: 'public',
+    reply: ad,
+  }),
+  several: endpoint({
+    method: 'GET',
+    path: '/ads',
+    summary: 'Ads by id, in that order, without those that have gone',
+    access: 'public',
+    query: z.object({ ids: jsonParam(z.array(id).max(20)) }),
+    reply: z.object({ items: z.array(ad) }),
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/ads/:id',
+    summary: 'Edit an ad, with the fields of its kind',
+    access: 'member',
+    body: adChanges.car.extend({
+      ...adChanges.plate.omit({ mediaKeys: true }).shape,
+      kind: z.enum(adKinds).optional(),
+    }),
+    reply: ad,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/ads/:id',
+    summary: 'Delete an ad with its media and favourites',
+    access: 'account',
+  }),
+  publish: ownerAction('publish', 'Publish a draft'),
+  pause: ownerAction('pause', 'Take an ad out of search for now'),
+  resume: ownerAction('resume', 'Put a paused ad back'),
+  sold: ownerAction('sold', 'Mark an ad as sold'),
+};

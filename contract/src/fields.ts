@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { latestModelYear, limits } from './limits';
+import { readNumber } from './numbers';
+import { choicesOf, type Topic } from './vocabulary';
+
+// The building blocks of every form. A rule's message is a code, which the app words.
+
+export const choice = <T extends Topic>(topic: T) => z.enum(choicesOf(topic), 'notAChoice');
+
+export const text = (maxLength: number) => z.string().trim().max(maxLength, 'tooLong');
+
+const isBlank = (value: unknown) => typeof value === 'string' && value.trim() === '';
+
+/** A field that may be cleared: null and empty text both become null. */
+export const clearable = <S extends z.ZodType>(schema: S) =>
+  z.preprocess((value: z.input<S> | null) => (isBlank(value) ? null : value), schema.nullable());
+
+/** Takes a number, or the text that someone typed for it. */
+export const typedNumber = (schema: z.ZodNumber) =>
+  z.preprocess(
+    (value: number | string) => (typeof value === 'string' ? (readNumber(value) ?? value) : value),
+    schema,
+  );
+
+const within = ({ min, max }: { min: number; max: number }, code: string) =>
+  z.number('notANumber').min(min, code).max(max, code);
+
+export const priceAed = typedNumber(within(limits.priceAed, 'priceRange').int('notWhole'));
+export const mileageKm = typedNumber(within(limits.mileageKm, 'mileageRange').int('notWhole'));
+export const engineL = typedNumber(within(limits.engineL, 'engineRange'));
+export const modelYear = typedNumber(
+  z
+    .number('notANumber')
+    .int('notWhole')
+    .refine(year => year >= limits.firstYear && year <= latestModelYear(), 'yearRange'),
+);
+
+export const id = z.string().min(1).max(64);
+export const timestamp = z.iso.datetime();
+
+/** The first problem with each field, by the field's path. */
+export function problemsByField(error: z.ZodError): Record<string, string> {
+  const problems = error.issues.flatMap(issue =>
+    issue.code === 'unrecognized_keys'
+      ? issue.keys.map(key => [[...issue.path, key].join('.'), 'unknownField'])
+      : [[issue.path.join('.'), issue.message]],
+  );
+  return Object.fromEntries(problems.reverse());
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { choice, id, text, typedNumber } from './fields';
+import { limits } from './limits';
+import { cleanPlateText, plateCode } from './plates';
+
+// One description of a search serves results, counts, history and alerts.
+// Values within a filter are alternatives, an empty list is no filter, and bounds are inclusive.
+
+const anyOf = <S extends z.ZodType>(value: S) => z.array(value).max(50);
+const bound = typedNumber(z.number('notANumber').int('notWhole').min(0).max(1e9, 'tooLarge'));
+const digits = z
+  .string()
+  .overwrite(cleanPlateText)
+  .regex(/^\d{1,5}$/, 'plateDigits');
+
+export const SEARCH_TEXT_LENGTH = 200;
+
+const sharedFilters = {
+  priceFrom: bound,
+  priceTo: bound,
+  sellerTypes: anyOf(choice('sellerType')),
+  text: text(SEARCH_TEXT_LENGTH),
+};
+
+export const carFilters = z
+  .strictObject({
+    ...sharedFilters,
+    makes: anyOf(text(limits.nameLength)),
+    models: anyOf(text(limits.nameLength)),
+    /** Each stands for its model within its years. */
+    generations: anyOf(id),
+    yearFrom: bound,
+    yearTo: bound,
+    mileageMax: bound,
+    bodyTypes: anyOf(choice('bodyType')),
+    fuels: anyOf(choice('fuel')),
+    transmissions: anyOf(choice('transmission')),
+    cities: anyOf(choice('city')),
+    colors: anyOf(choice('color')),
+    regionalSpecs: anyOf(choice('regionalSpecs')),
+    accidentHistories: anyOf(choice('accidentHistory')),
+    serviceHistories: anyOf(choice('serviceHistory')),
+    warranties: anyOf(choice('warranty')),
+  })
+  .partial();
+export type CarFilters = z.output<typeof carFilters>;
+
+/** The car filters that pick from the vocabulary. Each topic is also the name of the ad's field. */
+export const carChoiceFilters = {
+  bodyTypes: 'bodyType',
+  regionalSpecs: 'regionalSpecs',
+  cities: 'city',
+  fuels: 'fuel',
+  transmissions: 'transmission',
+  sellerTypes: 'sellerType',
+  accidentHistories: 'accidentHistory',
+  serviceHistories: 'serviceHistory',
+  warranties: 'warranty',
+  colors: 'color',
+} as const;
+
+export const plateFilters = z
+  .strictObject({
+    ...sharedFilters,
+    emirates: anyOf(choice('emirate')),
+    codes: anyOf(plateCode),
+    digitCounts: anyOf(z.int().min(1).max(5)),
+    patterns: anyOf(choice('platePattern')),
+    /**
+     * The whole number. `?` is any digit; the same letter is the same digit and different letters
+     * are different digits, as in `12?21` and `XYYX`.
+     */
+    number: z
+      .string()
+      .overwrite(typed => cleanPlateText(typed).replace(/؟/g, '?'))
+      .regex(/^[\dA-Z?]{1,5}$/, 'plateShape'),
+    contains: digits,
+    startsWith: digits,
+    endsWith: digits,
+  })
+  .partial();
+export type PlateFilters = z.output<typeof plateFilters>;
+
+export const search = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('car'), filters: carFilters }),
+  z.object({ kind: z.literal('plate'), filters: plateFilters }),
+]);
+export type Search = z.output<typeof search>;

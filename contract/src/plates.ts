@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { plainDigits } from './text';
+import { choicesOf, type Choice } from './vocabulary';
+
+type Emirate = Choice<'emirate'>;
+export type PlatePattern = Choice<'platePattern'>;
+
+const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+const oneTo = (last: number) => Array.from({ length: last }, (_, index) => String(index + 1));
+const oneLetter = { shape: /^[A-Z]$/, problem: 'codeOneLetter', known: LETTERS };
+
+/** Emirates keep issuing new codes, so `known` fills the picker and only `shape` refuses. */
+export const plateCodes: Record<Emirate, { shape: RegExp; problem: string; known: string[] }> = {
+  abuDhabi: { shape: /^[1-9]\d?$/, problem: 'codeTwoDigits', known: [...oneTo(22), '50'] },
+  dubai: {
+    shape: /^[A-Z]{1,2}$/,
+    problem: 'codeTwoLetters',
+    known: [...LETTERS, 'AA', 'BB', 'CC', 'CR', 'DD', 'EE', 'FF', 'HH', 'II', 'MM', 'NN'],
+  },
+  sharjah: { shape: /^[1-9]$/, problem: 'codeOneDigit', known: oneTo(4) },
+  ajman: oneLetter,
+  ummAlQuwain: oneLetter,
+  rasAlKhaimah: oneLetter,
+  fujairah: oneLetter,
+};
+
+/** The code of a plate that has none printed on it. */
+export const NO_CODE = '';
+
+export const cleanPlateText = (typed: string) =>
+  plainDigits(typed).toUpperCase().replace(/\s/g, '');
+
+export const plateCode = z
+  .string()
+  .overwrite(cleanPlateText)
+  .regex(/^[A-Z0-9]{0,2}$/, 'codeShape');
+
+export const plateNumber = z
+  .string()
+  .overwrite(cleanPlateText)
+  .regex(/^\d{1,5}$/, 'plateDigits')
+  .regex(/^[^0]/, 'plateLeadingZero');
+
+export function plateCodeProblem(emirate: Emirate, code: string) {
+  const { shape, problem } = plateCodes[emirate];
+  return code === NO_CODE || shape.test(code) ? undefined : problem;
+}
+
+const shaped = (shape: RegExp) => (number: string) => shape.test(number);
+
+export const platePatterns: Record<
+  PlatePattern,
+  { example: string; matches: (number: string) => boolean }
+> = {
+  repeating: { example: '51114', matches: shaped(/(\d)\1\1|^(\d)\2$/) },
+  allSame: { example: '7777', matches: shaped(/^(\d)\1+$/) },
+  mirror: { example: '12321', matches: shaped(/^(\d)(\d?)\d?\2\1$/) },
+  sequence: {
+    example: '1234',
+    matches: number => number.length >= 3 && '123456789 9876543210'.includes(number),
+  },
+  round: { example: '5000', matches: shaped(/^\d0+$|^\d\d000$/) },
+  pairs: { example: '1122', matches: shaped(/^(\d)\1+(?!\1)(\d)\2+$/) },
+  alternating: { example: '1212', matches: shaped(/^(\d)(?!\1)(\d)\1\2\1?$/) },
+};
+
+export const patternsOf = (number: string) =>
+  choicesOf('platePattern').filter(pattern => platePatterns[pattern].matches(number));

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { choice } from './fields';
+import { plainDigits } from './text';
+
+export const VIN_LENGTH = 17;
+
+/** Upper case, without spaces, hyphens or the "I" that import barcodes put in front. */
+export function cleanVin(typed: string) {
+  const characters = plainDigits(typed)
+    .toUpperCase()
+    .replace(/[\s\-–]/g, '');
+  return characters.length === VIN_LENGTH + 1 ? characters.replace(/^I/, '') : characters;
+}
+
+// The check digit is not tested: most cars built for the Gulf do not carry one.
+export const vin = z
+  .string()
+  .overwrite(cleanVin)
+  .regex(/^[A-HJ-NPR-Z0-9]*$/, 'vinCharacters')
+  .length(VIN_LENGTH, 'vinLength');
+
+export const maskVin = (whole: string) => `${whole.slice(0, -6)}******`;
+
+const vinSpecs = z
+  .object({
+    makeName: z.string(),
+    modelName: z.string(),
+    trimName: z.string(),
+    year: z.int(),
+    bodyType: choice('bodyType'),
+    fuel: choice('fuel'),
+    engineL: z.number(),
+  })
+  .partial();
+export type VinSpecs = z.output<typeof vinSpecs>;
+
+export const vinEndpoints = {
+  decode: endpoint({
+    method: 'GET',
+    path: '/vin/:vin',
+    summary: 'The specs that a VIN gives for certain',
+    access: 'public',
+    reply: vinSpecs,
+  }),
+};
