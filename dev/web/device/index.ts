@@ -1,0 +1,28 @@
+import { createPortableParts } from '../../../src/device/portable';
+import type { Device } from '../../../src/device/types';
+import { BarcodeScanner } from './BarcodeScanner';
+import { fileStore } from './fileStore';
+import { keychain } from './keychain';
+import { locale } from './locale';
+import { locate } from './locate';
+import { PinMap } from './map/PinMap';
+import { pickers } from './pickers';
+import { share } from './share';
+import { shrink } from './shrink';
+import { tray } from './tray';
+import { VideoPlayer } from './VideoPlayer';
+
+export const createBrowserDevice = (apiUrl: string): Device => ({
+  ...createPortableParts(apiUrl),
+  keychain,
+  locale,
+  files: { ...pickers, ...fileStore, shrink },
+  tray,
+  locate,
+  // A computer has nothing to vibrate.
+  haptic: () => {},
+  share,
+  BarcodeScanner,
+  PinMap,
+  VideoPlayer,
+});
