@@ -1,0 +1,31 @@
+// Installs the complete URL class, without which expo-file-system cannot join paths.
+import 'expo';
+import { createPortableParts } from '../portable';
+import type { Device } from '../types';
+import { BarcodeScanner } from './BarcodeScanner';
+import { fileStore } from './fileStore';
+import { haptic } from './haptic';
+import { keychain } from './keychain';
+import { locale } from './locale';
+import { locate } from './locate';
+import { mediaPickers } from './mediaPickers';
+import { pickDocument } from './pickDocument';
+import { PinMap } from './PinMap';
+import { share } from './share';
+import { shrink } from './shrink';
+import { createTray } from './tray';
+import { VideoPlayer } from './VideoPlayer';
+
+export const createNativeDevice = (apiUrl: string): Device => ({
+  ...createPortableParts(apiUrl),
+  keychain,
+  locale,
+  files: { ...mediaPickers, pickDocument, shrink, ...fileStore },
+  tray: createTray(),
+  locate,
+  haptic,
+  share,
+  BarcodeScanner,
+  PinMap,
+  VideoPlayer,
+});

@@ -1,0 +1,30 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import type { Keychain } from '../types';
+
+const service = 'ae.sikka.app.session';
+
+export const keychain: Keychain = {
+  async read() {
+    const entry = await getGenericPassword({ service });
+    return entry ? entry.password : null;
+  },
+
+  async write(secret) {
+    await setGenericPassword('session', secret, {
+      service,
+      // A token can be refreshed just after the phone locks, and must not move to another phone.
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+  },
+
+  async clear() {
+    await resetGenericPassword({ service });
+  },
+};
