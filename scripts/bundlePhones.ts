@@ -1,0 +1,46 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+const OUTPUT = 'out/bundles';
+const UNSHIPPED_FOLDERS = ['dev', 'test', 'bench', 'server'];
+
+const hermesBuild = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const hermesc = `node_modules/react-native/sdks/hermesc/${hermesBuild}/hermesc`;
+
+// These bundles are inspected and never installed, so a reserved address will do.
+const env = { API_URL: 'https://api.sikka.example', ...process.env };
+const run = (program: string, args: string[]) =>
+  execFileSync(program, args, { env, stdio: ['ignore', 'ignore', 'inherit'] });
+
+function unshippedSources(sourceMap: string) {
+  const { sources }: { sources: string[] } = JSON.parse(readFileSync(sourceMap, 'utf8'));
+  return sources
+    .map(source => path.relative('.', source))
+    .filter(source => UNSHIPPED_FOLDERS.some(folder => source.startsWith(folder + path.sep)));
+}
+
+mkdirSync(OUTPUT, { recursive: true });
+
+for (const platform of ['android', 'ios']) {
+  const stem = path.join(OUTPUT, platform);
+  run('node_modules/.bin/react-native', [
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${stem}.js`,
+    `--sourcemap-output=${stem}.map`,
+  ]);
+
+  const strays = unshippedSources(`${stem}.map`);
+  if (strays.length > 0) {
+    throw new Error(`The ${platform} release holds files that must not ship: ${strays.join(', ')}`);
+  }
+
+  run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${stem}.hbc`, `${stem}.js`]);
+  console.log(
+    `${platform}: ${(statSync(`${stem}.hbc`).size / 1e6).toFixed(2)} MB of Hermes bytecode`,
+  );
+}
