@@ -36,9 +36,14 @@ export function stateAfter(state: AdState, action: AdAction): AdState | undefine
 
 export const publicStatuses: readonly AdStatus[] = ['active', 'paused', 'sold'];
 
+interface Viewer {
+  id: string;
+  role: string;
+  hiddenReason: string | null;
+}
+
 /** The one rule for who may see an ad. With no viewer, it answers for a guest. */
-export const maySee = (
-  ad: { status: AdStatus; sellerId: string },
-  viewer?: { id: string; role: string },
-) =>
-  publicStatuses.includes(ad.status) || viewer?.id === ad.sellerId || viewer?.role === 'moderator';
+export const maySee = (ad: { status: AdStatus; sellerId: string }, viewer?: Viewer) =>
+  publicStatuses.includes(ad.status) ||
+  viewer?.id === ad.sellerId ||
+  (viewer?.role === 'moderator' && viewer.hiddenReason === null);

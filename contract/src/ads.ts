@@ -111,13 +111,13 @@ export const adEndpoints = {
     access: 'public',
     reply: ad,
   }),
-  several: endpoint({
+  cards: endpoint({
     method: 'GET',
     path: '/ads',
-    summary: 'Ads by id, in that order, without those that have gone',
+    summary: 'Cards by id, in that order, without the ads that have gone',
     access: 'public',
     query: z.object({ ids: jsonParam(z.array(id).max(20)) }),
-    reply: z.object({ items: z.array(ad) }),
+    reply: z.object({ items: z.array(adCard) }),
   }),
   update: endpoint({
     method: 'PATCH',

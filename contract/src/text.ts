@@ -1,5 +1,3 @@
-import type { Language } from './vocabulary';
-
 const INVISIBLE_MARKS = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 const ACCENTS_AND_VOWEL_MARKS = /[\u0300-\u036F\u064B-\u065F\u0670]|\u0640/g;
 const ARABIC_VARIANTS: Record<string, string> = { ٱ: 'ا', ى: 'ي', ی: 'ي', ة: 'ه', ک: 'ك' };
@@ -17,10 +15,3 @@ export const foldText = (text: string) =>
 
 /** Makes "CR-V", "cr v" and "crv" one name. */
 export const foldName = (name: string) => foldText(name).replace(/[^\p{L}\p{N}]/gu, '');
-
-/** Arabic ads are full of Latin model names, so Arabic words count double. */
-export function languageOfText(text: string): Language {
-  const arabicWords = text.match(/[\u0621-\u065F]+/g)?.length ?? 0;
-  const latinWords = text.match(/[a-z]+/gi)?.length ?? 0;
-  return arabicWords * 2 > latinWords ? 'ar' : 'en';
-}

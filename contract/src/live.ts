@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+export const SOCKET_PATH = '/ws';
+
+/** Describes one WebSocket frame: `{type, ...fields}`. */
+export const frame = <const Type extends string, Shape extends z.ZodRawShape>(
+  type: Type,
+  fields: Shape,
+) => ({ type, schema: z.object({ type: z.literal(type), ...fields }) });
+
+export interface FrameKind {
+  type: string;
+  schema: z.ZodType;
+}
+export type Frame<Kind extends FrameKind> = z.output<Kind['schema']>;
+export type FrameFields<Kind extends FrameKind> = Omit<Frame<Kind>, 'type'>;
+
+export const liveFrames = {
+  auth: frame('auth', { accessToken: z.string().max(200) }),
+  ready: frame('ready', {}),
+  /** A phone cannot see protocol pings, so it tests a quiet socket with these. */
+  ping: frame('ping', {}),
+  pong: frame('pong', {}),
+  error: frame('error', { code: z.string(), fields: z.record(z.string(), z.string()).optional() }),
+};
+
+export const closeCodes = { goingAway: 1001, unauthorized: 4401, tooManyFrames: 4429 } as const;

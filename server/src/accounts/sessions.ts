@@ -1,0 +1,113 @@
+import type { Tokens } from '@sikka/contract/accounts';
+import { DAY, HOUR, MINUTE } from '@sikka/contract/time';
+import { randomUUID } from 'node:crypto';
+import type { Core } from '../core/core';
+import { unauthorized } from '../core/errors';
+import { hashToken, randomToken } from '../core/secrets';
+import type { UserRow } from './userRow';
+
+const ACCESS_LIFE = 15 * MINUTE;
+const REFRESH_LIFE = 90 * DAY;
+
+export interface SignIn {
+  sessionId: string;
+  user: UserRow;
+}
+
+interface TokenPair {
+  sessionId: string;
+  userId: string;
+  generation: number;
+  usedGeneration: number;
+}
+
+export type Sessions = ReturnType<typeof createSessions>;
+
+/**
+ * Each refresh issues the next generation of tokens. The old refresh token stays good until a newer
+ * token is used, so a lost reply signs nobody out. After that only a thief would still send it.
+ */
+export function createSessions({ db, events, chores, now }: Core) {
+  const findPair = (column: 'accessHash' | 'refreshHash', token: string, life: number) =>
+    db.get<TokenPair>(
+      `SELECT sessionId, userId, generation, usedGeneration
+       FROM token_pairs JOIN sessions ON sessions.id = sessionId
+       WHERE ${column} = ? AND issuedAt > ?`,
+      hashToken(token),
+      now() - life,
+    );
+
+  function issue(sessionId: string, generation: number): Tokens {
+    const tokens = { accessToken: randomToken(), refreshToken: randomToken() };
+    db.run(
+      'INSERT INTO token_pairs VALUES (?, ?, ?, ?, ?)',
+      hashToken(tokens.accessToken),
+      hashToken(tokens.refreshToken),
+      sessionId,
+      generation,
+      now(),
+    );
+    return tokens;
+  }
+
+  function markUsed({ sessionId, generation, usedGeneration }: TokenPair) {
+    if (generation <= usedGeneration) return;
+    db.run('UPDATE sessions SET usedGeneration = ? WHERE id = ?', generation, sessionId);
+  }
+
+  const end = ({ sessionId, userId }: TokenPair) =>
+    db.transaction(() => {
+      db.run('DELETE FROM sessions WHERE id = ?', sessionId);
+      events.emit('sessionEnded', { sessionId, userId });
+    });
+
+  chores.every(HOUR, 'forget idle sessions', () =>
+    db.run('DELETE FROM sessions WHERE refreshedAt < ?', now() - REFRESH_LIFE),
+  );
+
+  return {
+    start: (userId: string) =>
+      db.transaction(() => {
+        const id = randomUUID();
+        db.run(
+          'INSERT INTO sessions (id, userId, refreshedAt) VALUES (?, ?, ?)',
+          id,
+          userId,
+          now(),
+        );
+        return issue(id, 0);
+      }),
+
+    authenticate(accessToken: string): SignIn {
+      const pair = findPair('accessHash', accessToken, ACCESS_LIFE);
+      if (!pair) throw unauthorized();
+      markUsed(pair);
+      const user = db.one<UserRow>('SELECT * FROM users WHERE id = ?', pair.userId);
+      return { sessionId: pair.sessionId, user };
+    },
+
+    refresh(refreshToken: string) {
+      const pair = findPair('refreshHash', refreshToken, REFRESH_LIFE);
+      if (!pair) throw unauthorized();
+      if (pair.generation < pair.usedGeneration) {
+        end(pair);
+        throw unauthorized();
+      }
+      return db.transaction(() => {
+        markUsed(pair);
+        db.run('UPDATE sessions SET refreshedAt = ? WHERE id = ?', now(), pair.sessionId);
+        db.run(
+          'DELETE FROM token_pairs WHERE sessionId = ? AND issuedAt < ?',
+          pair.sessionId,
+          now() - REFRESH_LIFE,
+        );
+        return issue(pair.sessionId, pair.generation + 1);
+      });
+    },
+
+    signOut(refreshToken: string) {
+      const pair = findPair('refreshHash', refreshToken, REFRESH_LIFE);
+      if (pair) end(pair);
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import type { Account, ProfileChanges, PublicUser } from '@sikka/contract/accounts';
+import { isoTime } from '@sikka/contract/time';
+import { randomUUID } from 'node:crypto';
+import type { Core } from '../core/core';
+import { notFound, Refusal } from '../core/errors';
+import { keyedHash } from '../core/secrets';
+import type { MediaStore } from '../media/mediaStore';
+import { isOnboarded, type UserRow } from './userRow';
+
+export type Users = ReturnType<typeof createUsers>;
+
+export function createUsers({ db, events, now, settings }: Core, media: MediaStore) {
+  const barHash = (email: string) => keyedHash(settings.secret, 'barred', email);
+  const find = (id: string) => db.get<UserRow>('SELECT * FROM users WHERE id = ?', id);
+
+  const toPublic = (user: UserRow): PublicUser => ({
+    id: user.id,
+    displayName: user.displayName,
+    avatarUrl: user.avatarKey && media.publicCardUrl(user.avatarKey),
+    sellerType: user.sellerType,
+    ratingAvg: user.ratingAvg,
+    ratingCount: user.ratingCount,
+    createdAt: isoTime(user.createdAt),
+  });
+
+  return {
+    find,
+    toPublic,
+
+    get(id: string) {
+      const user = find(id);
+      if (!user) throw notFound('user');
+      return user;
+    },
+
+    /** The public faces of many users, from one query. */
+    publicByIds(ids: string[]) {
+      const rows = db.all<UserRow>(
+        'SELECT * FROM users WHERE id IN (SELECT value FROM json_each(?))',
+        JSON.stringify(ids),
+      );
+      return new Map(rows.map(user => [user.id, toPublic(user)]));
+    },
+
+    toAccount: (user: UserRow): Account => ({
+      ...toPublic(user),
+      email: user.email,
+      phone: user.phone,
+      role: user.role,
+      language: user.language,
+      theme: user.theme,
+      onboarded: isOnboarded(user),
+      hiddenReason: user.hiddenReason,
+    }),
+
+    findOrCreate(email: string) {
+      const known = db.get<UserRow>('SELECT * FROM users WHERE email = ?', email);
+      if (known) return known;
+      if (db.get('SELECT 1 FROM barred_addresses WHERE emailHash = ?', barHash(email))) {
+        throw new Refusal(403, 'addressBarred', 'This address can no longer be used on Sikka.');
+      }
+      return db.one<UserRow>(
+        'INSERT INTO users (id, email, createdAt) VALUES (?, ?, ?) RETURNING *',
+        randomUUID(),
+        email,
+        now(),
+      );
+    },
+
+    update: (id: string, { acceptTerms, ...changes }: ProfileChanges) =>
+      db.transaction(() => {
+        const before = db.one<UserRow>('SELECT * FROM users WHERE id = ?', id);
+        const after: UserRow = { ...before, ...changes };
+        if (acceptTerms) after.termsAcceptedAt ??= now();
+        if (after.avatarKey !== before.avatarKey) {
+          const holder = { id, ownerId: id, purpose: 'avatar', isPublic: true } as const;
+          media.replace(holder, after.avatarKey ? [after.avatarKey] : []);
+        }
+        db.run(
+          `UPDATE users SET displayName = :displayName, avatarKey = :avatarKey, phone = :phone,
+             sellerType = :sellerType, language = :language, theme = :theme,
+             termsAcceptedAt = :termsAcceptedAt
+           WHERE id = :id`,
+          after,
+        );
+        events.emit('userChanged', { before, after });
+        return after;
+      }),
+
+    remove: (user: UserRow) =>
+      db.transaction(() => {
+        events.emit('accountDeleting', { user });
+        if (user.hiddenReason !== null) {
+          db.run('INSERT OR IGNORE INTO barred_addresses VALUES (?)', barHash(user.email));
+        }
+        db.run('DELETE FROM users WHERE id = ?', user.id);
+      }),
+  };
+}

@@ -1,0 +1,21 @@
+import type { AdKind, CarFields, PlateFields } from '@sikka/contract/adFields';
+import type { PriceRating } from '@sikka/contract/ads';
+import type { AdState } from '@sikka/contract/adStatus';
+import type { TextLanguage } from '@sikka/contract/textLanguage';
+
+export interface AdRow extends AdState, Omit<CarFields & PlateFields, 'showPhone'> {
+  num: number;
+  id: string;
+  kind: AdKind;
+  sellerId: string;
+  hiddenReason: string | null;
+  showPhone: 0 | 1;
+  language: TextLanguage;
+  coverKey: string | null;
+  coverTint: string | null;
+  photoCount: number;
+  priceRating: PriceRating | null;
+  createdAt: number;
+  updatedAt: number;
+  publishedAt: number | null;
+}

@@ -1,0 +1,116 @@
+import { carFields, plateFields, type AdChanges, type AdKind } from '@sikka/contract/adFields';
+import { maySee, stateAfter, type AdAction } from '@sikka/contract/adStatus';
+import { languageOfText } from '@sikka/contract/textLanguage';
+import { randomUUID } from 'node:crypto';
+import type { UserRow } from '../accounts/userRow';
+import type { Catalogue } from '../catalogue/catalogue';
+import type { Core } from '../core/core';
+import { notFound, Refusal } from '../core/errors';
+import type { MediaStore } from '../media/mediaStore';
+import type { AdRow } from './adRow';
+import { requireValid, summariseMedia } from './rules';
+
+const ADS_PER_SELLER = 20_000;
+
+const savedColumns = [
+  ...Object.keys({ ...carFields.shape, ...plateFields.shape }),
+  ...['status', 'statusBeforeHidden', 'hiddenReason', 'language', 'updatedAt', 'publishedAt'],
+  ...['coverKey', 'coverTint', 'photoCount'],
+];
+const assignments = savedColumns.map(column => `${column} = :${column}`).join(', ');
+
+export type Ads = ReturnType<typeof createAds>;
+
+/** Every change to an ad goes through here, so that its rules hold and `adChanged` is told. */
+export function createAds({ db, events, now }: Core, catalogue: Catalogue, media: MediaStore) {
+  const find = (id: string) => db.get<AdRow>('SELECT * FROM ads WHERE id = ?', id);
+
+  function save(before: AdRow | undefined, after: AdRow) {
+    requireValid(after);
+    db.run(`UPDATE ads SET ${assignments} WHERE num = :num`, after);
+    events.emit('adChanged', { before, after });
+    return after;
+  }
+
+  function edited(ad: AdRow, { mediaKeys, showPhone = !!ad.showPhone, ...fields }: AdChanges) {
+    const stated: AdRow = { ...ad, ...fields, showPhone: showPhone ? 1 : 0 };
+    const holder = {
+      id: ad.id,
+      ownerId: ad.sellerId,
+      purpose: 'ad',
+      isPublic: maySee(ad),
+    } as const;
+    return {
+      ...stated,
+      ...(ad.kind === 'car' && catalogue.identify(stated)),
+      ...(mediaKeys && summariseMedia(media.replace(holder, mediaKeys))),
+      language: languageOfText(stated.description),
+      updatedAt: now(),
+    };
+  }
+
+  return {
+    find,
+
+    visible(id: string, viewer: UserRow | undefined) {
+      const ad = find(id);
+      if (!ad || !maySee(ad, viewer)) throw notFound('ad');
+      return ad;
+    },
+
+    owned(id: string, seller: UserRow) {
+      const ad = find(id);
+      if (ad?.sellerId !== seller.id) throw notFound('ad');
+      return ad;
+    },
+
+    /** Another seller's active ad for the same VIN or the same plate. */
+    duplicateOf: (ad: AdRow) =>
+      db.get<AdRow>(
+        `SELECT * FROM ads WHERE status = 'active' AND sellerId != :sellerId AND ${
+          ad.kind === 'car'
+            ? 'vin = :vin'
+            : 'number = :number AND emirate = :emirate AND code = :code'
+        }`,
+        ad,
+      ),
+
+    create: (sellerId: string, fields: AdChanges & { kind: AdKind }) =>
+      db.transaction(() => {
+        if (db.number('SELECT count(*) FROM ads WHERE sellerId = ?', sellerId) >= ADS_PER_SELLER) {
+          throw new Refusal(409, 'tooManyAds', `An account holds up to ${ADS_PER_SELLER} ads.`);
+        }
+        const blank = db.one<AdRow>(
+          `INSERT INTO ads (id, kind, sellerId, createdAt, updatedAt)
+           VALUES (:id, :kind, :sellerId, :now, :now) RETURNING *`,
+          { id: randomUUID(), kind: fields.kind, sellerId, now: now() },
+        );
+        return save(undefined, edited(blank, fields));
+      }),
+
+    update: (ad: AdRow, changes: AdChanges) => db.transaction(() => save(ad, edited(ad, changes))),
+
+    /** Moves an ad through its states. A moderator's `hide` gives the reason. */
+    act(ad: AdRow, action: AdAction, hiddenReason: string | null = null) {
+      const state = stateAfter(ad, action);
+      if (!state) {
+        throw new Refusal(409, 'wrongStatus', `"${action}" is not open to a ${ad.status} ad.`);
+      }
+      if (state.status === ad.status) return ad;
+
+      const publishedAt = ad.publishedAt ?? (state.status === 'active' ? now() : null);
+      const after = { ...ad, ...state, hiddenReason, publishedAt, updatedAt: now() };
+      return db.transaction(() => {
+        if (maySee(after) !== maySee(ad)) media.setPublic(ad.id, maySee(after));
+        return save(ad, after);
+      });
+    },
+
+    remove: (ad: AdRow) =>
+      db.transaction(() => {
+        media.discardAll(ad.id);
+        db.run('DELETE FROM ads WHERE num = ?', ad.num);
+        events.emit('adChanged', { before: ad });
+      }),
+  };
+}

@@ -1,0 +1,74 @@
+import type { AdCard, CarCard, PlateCard } from '@sikka/contract/ads';
+import { maySee } from '@sikka/contract/adStatus';
+import { isoTime } from '@sikka/contract/time';
+import type { UserRow } from '../accounts/userRow';
+import type { Catalogue } from '../catalogue/catalogue';
+import type { Core } from '../core/core';
+import type { MediaStore } from '../media/mediaStore';
+import type { AdRow } from './adRow';
+
+export type Cards = ReturnType<typeof createCards>;
+
+/** Ads as lists show them. */
+export function createCards({ db }: Core, catalogue: Catalogue, media: MediaStore) {
+  const publishedAt = (ad: AdRow) => (ad.publishedAt === null ? null : isoTime(ad.publishedAt));
+
+  function coverOf(ad: AdRow) {
+    if (!ad.coverKey || !ad.coverTint) return null;
+    const url = maySee(ad) ? media.publicCardUrl(ad.coverKey) : media.signedCardUrl(ad.coverKey);
+    return { url, tint: ad.coverTint };
+  }
+
+  const ofCar = (ad: AdRow): CarCard => ({
+    kind: 'car',
+    id: ad.id,
+    status: ad.status,
+    sellerId: ad.sellerId,
+    priceAed: ad.priceAed,
+    publishedAt: publishedAt(ad),
+    makeName: ad.makeName,
+    modelName: ad.modelName,
+    makeNameAr: catalogue.findMake(ad.makeName ?? '')?.nameAr ?? null,
+    modelNameAr: catalogue.findModel(ad.makeName ?? '', ad.modelName ?? '')?.nameAr ?? null,
+    trimName: ad.trimName,
+    year: ad.year,
+    mileageKm: ad.mileageKm,
+    bodyType: ad.bodyType,
+    fuel: ad.fuel,
+    transmission: ad.transmission,
+    regionalSpecs: ad.regionalSpecs,
+    city: ad.city,
+    priceRating: ad.priceRating,
+    cover: coverOf(ad),
+    photoCount: ad.photoCount,
+  });
+
+  const ofPlate = (ad: AdRow): PlateCard => ({
+    kind: 'plate',
+    id: ad.id,
+    status: ad.status,
+    sellerId: ad.sellerId,
+    priceAed: ad.priceAed,
+    publishedAt: publishedAt(ad),
+    emirate: ad.emirate,
+    code: ad.code,
+    number: ad.number,
+  });
+
+  const of = (ad: AdRow): AdCard => (ad.kind === 'car' ? ofCar(ad) : ofPlate(ad));
+
+  return {
+    of,
+    ofCar,
+    ofPlate,
+
+    /** The cards of those ads that still exist and that the viewer may see, from one query. */
+    visibleByIds(ids: string[], viewer: UserRow | undefined) {
+      const ads = db.all<AdRow>(
+        'SELECT * FROM ads WHERE id IN (SELECT value FROM json_each(?))',
+        JSON.stringify(ids),
+      );
+      return new Map(ads.filter(ad => maySee(ad, viewer)).map(ad => [ad.id, of(ad)]));
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { Ad } from '@sikka/contract/ads';
+import { isoTime } from '@sikka/contract/time';
+import { maskVin } from '@sikka/contract/vin';
+import type { UserRow } from '../accounts/userRow';
+import type { Context } from '../feature';
+import type { AdRow } from './adRow';
+
+/** A whole ad, with as much as this viewer may know. */
+export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefined): Ad {
+  const { ads, cards, media, users } = context;
+  const seller = users.get(ad.sellerId);
+  const mayCall = ad.showPhone && ad.status === 'active' && viewer?.hiddenReason === null;
+  const details = {
+    description: ad.description,
+    language: ad.language,
+    media: media.heldBy(ad.id).map(media.present),
+    seller: users.toPublic(seller),
+    showPhone: ad.showPhone === 1,
+    phone: mayCall ? seller.phone : null,
+    hiddenReason: ad.hiddenReason,
+    duplicate: viewer?.id === ad.sellerId && ads.duplicateOf(ad) !== undefined,
+    createdAt: isoTime(ad.createdAt),
+    updatedAt: isoTime(ad.updatedAt),
+  };
+  if (ad.kind === 'plate') return { ...cards.ofPlate(ad), ...details };
+
+  return {
+    ...cards.ofCar(ad),
+    ...details,
+    vin: ad.vin && (viewer ? ad.vin : maskVin(ad.vin)),
+    generationId: ad.generationId,
+    trimId: ad.trimId,
+    engineL: ad.engineL,
+    color: ad.color,
+    accidentHistory: ad.accidentHistory,
+    serviceHistory: ad.serviceHistory,
+    warranty: ad.warranty,
+  };
+}

@@ -1,0 +1,45 @@
+import { adChanges } from '@sikka/contract/adFields';
+import { adEndpoints } from '@sikka/contract/ads';
+import { ownerActions } from '@sikka/contract/adStatus';
+import { parseInput } from '../core/errors';
+import type { Context, Feature } from '../feature';
+import { route } from '../http/route';
+import type { AdRow } from './adRow';
+import { presentAd } from './details';
+
+export function adsFeature(context: Context): Feature {
+  const { ads, cards, db, events } = context;
+
+  return {
+    routes: [
+      route(adEndpoints.create, ({ user, body }) =>
+        presentAd(context, ads.create(user.id, body), user),
+      ),
+      route(adEndpoints.cards, ({ user, query }) => {
+        const found = cards.visibleByIds(query.ids, user);
+        return { items: query.ids.flatMap(id => found.get(id) ?? []) };
+      }),
+      route(adEndpoints.get, ({ user, params, request }) => {
+        const ad = ads.visible(params.id, user);
+        const viewer = user?.id ?? request.ip ?? '';
+        if (viewer !== ad.sellerId) events.emit('adViewed', { ad, viewer });
+        return presentAd(context, ad, user);
+      }),
+      route(adEndpoints.update, ({ user, params, body }) => {
+        const ad = ads.owned(params.id, user);
+        return presentAd(context, ads.update(ad, parseInput(adChanges[ad.kind], body)), user);
+      }),
+      route(adEndpoints.remove, ({ user, params }) => ads.remove(ads.owned(params.id, user))),
+      ...ownerActions.map(action =>
+        route(adEndpoints[action], ({ user, params }) =>
+          presentAd(context, ads.act(ads.owned(params.id, user), action), user),
+        ),
+      ),
+    ],
+
+    on: {
+      accountDeleting: ({ user }) =>
+        db.all<AdRow>('SELECT * FROM ads WHERE sellerId = ?', user.id).forEach(ads.remove),
+    },
+  };
+}

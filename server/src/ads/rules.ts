@@ -1,0 +1,32 @@
+import { publishProblems } from '@sikka/contract/adFields';
+import { limits } from '@sikka/contract/limits';
+import { plateCodeProblem } from '@sikka/contract/plates';
+import { invalid, Refusal } from '../core/errors';
+import type { MediaRow } from '../media/mediaRow';
+import type { AdRow } from './adRow';
+
+/** Holds an ad's media to the limits, and gives what its card needs to know of them. */
+export function summariseMedia(files: MediaRow[]) {
+  const photos = files.filter(file => file.kind === 'photo');
+  if (photos.length > limits.photosPerAd) throw invalid({ mediaKeys: 'tooManyPhotos' });
+  if (files.length - photos.length > 1) throw invalid({ mediaKeys: 'tooManyVideos' });
+  const [cover] = photos;
+  return {
+    photoCount: photos.length,
+    coverKey: cover?.key ?? null,
+    coverTint: cover?.tint ?? null,
+  };
+}
+
+/** A draft may be incomplete. Once published, an ad stays complete through every edit. */
+export function requireValid(ad: AdRow) {
+  const codeProblem = ad.emirate && ad.code && plateCodeProblem(ad.emirate, ad.code);
+  if (codeProblem) throw invalid({ code: codeProblem });
+  if (ad.publishedAt === null) return;
+
+  const problems = publishProblems(ad, ad.photoCount);
+  if (problems.mediaKeys) {
+    throw new Refusal(400, 'photoRequired', 'Add at least one photo', problems);
+  }
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+}

@@ -1,0 +1,64 @@
+import Sqlite from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { migrate } from './migrate';
+
+export const databasePath = (dataDir: string) => join(dataDir, 'sikka.db');
+
+export type Db = Awaited<ReturnType<typeof openDatabase>>;
+
+/** Opens and migrates the database. SQL is written where it is used, and prepared once. */
+export async function openDatabase(dataDir: string) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const connection = new Sqlite(databasePath(dataDir));
+  connection.pragma('journal_mode = WAL');
+  // Under WAL the default, NORMAL, can lose acknowledged writes when the power fails.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  // What a user deletes is overwritten, not left in the file's free pages.
+  connection.pragma('secure_delete = ON');
+  await migrate(connection);
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 2000,
+    memoMethod: sql => connection.prepare(sql),
+  });
+  const rows = (sql: string) => statements.memo(sql).pluck(false);
+  const firstColumn = (sql: string) => statements.memo(sql).pluck(true);
+  const atomically = connection.transaction((work: () => unknown) => work());
+  const effects: (() => void)[] = [];
+
+  return {
+    connection,
+    run: (sql: string, ...params: unknown[]) => statements.memo(sql).run(...params),
+    get: <Row>(sql: string, ...params: unknown[]) => rows(sql).get(...params) as Row | undefined,
+    /** For a statement that always gives a row, such as `INSERT … RETURNING`. */
+    one: <Row>(sql: string, ...params: unknown[]) => rows(sql).get(...params) as Row,
+    all: <Row>(sql: string, ...params: unknown[]) => rows(sql).all(...params) as Row[],
+    column: <Value>(sql: string, ...params: unknown[]) =>
+      firstColumn(sql).all(...params) as Value[],
+    /** The one number that a query gives, or 0 where it gives none. */
+    number: (sql: string, ...params: unknown[]) => (firstColumn(sql).get(...params) ?? 0) as number,
+
+    /** All or nothing. Transactions nest. */
+    transaction<Result>(work: () => Result): Result {
+      const earlierEffects = effects.length;
+      let result: Result;
+      try {
+        result = atomically.immediate(work) as Result;
+      } catch (error) {
+        effects.length = earlierEffects;
+        throw error;
+      }
+      if (!connection.inTransaction) effects.splice(0).forEach(effect => effect());
+      return result;
+    },
+
+    /** Holds back what cannot be rolled back, such as a frame to a socket, until the commit. */
+    afterCommit(effect: () => void) {
+      if (connection.inTransaction) effects.push(effect);
+      else effect();
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { problemsByField } from '@sikka/contract/fields';
+import type { z } from 'zod';
+
+/** A request that cannot be granted. The app words it from `code`; `message` is for developers. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly fields?: Record<string, string>,
+  ) {
+    super(message);
+  }
+}
+
+/** Also the answer for someone else's private object, so that its existence stays private. */
+export const notFound = (what: string) => new Refusal(404, 'notFound', `There is no such ${what}.`);
+
+export const unauthorized = () =>
+  new Refusal(401, 'unauthorized', 'Sign in, or refresh the access token.');
+
+export function invalid(fields: Record<string, string>) {
+  const causes = Object.entries(fields).map(
+    ([field, problem]) => `${field || 'input'}: ${problem}`,
+  );
+  return new Refusal(400, 'invalid', `Check these fields. ${causes.join('; ')}`, fields);
+}
+
+export function parseInput<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
+  const result = schema.safeParse(input);
+  if (!result.success) throw invalid(problemsByField(result.error));
+  return result.data;
+}
+
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
+
+export const isDiskFull = (error: unknown) =>
+  DISK_FULL_CODES.includes((error as NodeJS.ErrnoException | undefined)?.code ?? '');
+
+/** What a client is told of an error. A fault of ours reveals nothing of itself. */
+export function asRefusal(error: unknown) {
+  if (error instanceof Refusal) return error;
+  return isDiskFull(error)
+    ? new Refusal(507, 'diskFull', 'The server has no room to store this. Try again later.')
+    : new Refusal(500, 'serverError', 'The server failed. Try again later.');
+}

@@ -1,0 +1,13 @@
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+
+export const randomToken = () => randomBytes(32).toString('base64url');
+
+/** Enough for a random token, which cannot be guessed from its hash. */
+export const hashToken = (token: string) => hash('sha256', token, 'base64url');
+
+/** For guessable values, such as codes and addresses. `use` keeps one use's hashes from another. */
+export const keyedHash = (secret: string, use: string, value: string) =>
+  createHmac('sha256', secret).update(`${use}:${value}`).digest('base64url');
+
+export const sameSecret = (a: string, b: string) =>
+  timingSafeEqual(hash('sha256', a, 'buffer'), hash('sha256', b, 'buffer'));

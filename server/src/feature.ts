@@ -1,0 +1,41 @@
+import type { Sessions } from './accounts/sessions';
+import type { Users } from './accounts/users';
+import type { Ads } from './ads/ads';
+import type { Cards } from './ads/cards';
+import type { Catalogue } from './catalogue/catalogue';
+import type { Core } from './core/core';
+import type { Listeners } from './core/events';
+import type { Route } from './http/route';
+import type { FrameHandler } from './live/frameHandler';
+import type { Live } from './live/live';
+import type { MediaStore } from './media/mediaStore';
+import type { PushSender } from './notifications/pushSender';
+import type { Translator } from './translation/translator';
+
+/** What an entry point hands to the server. */
+export interface Parts extends Pick<Core, 'settings' | 'log' | 'now' | 'mailer'> {
+  /** Without one, nothing is pushed. */
+  push?: PushSender;
+  /** Without one, no language is offered. */
+  translator?: Translator;
+}
+
+/** The core, and the services that several features share. */
+export interface Context extends Parts, Core {
+  catalogue: Catalogue;
+  media: MediaStore;
+  users: Users;
+  sessions: Sessions;
+  ads: Ads;
+  cards: Cards;
+  live: Live;
+}
+
+/** What a feature adds to the server. */
+export interface Feature {
+  routes?: Route[];
+  frames?: FrameHandler[];
+  on?: Listeners;
+  /** Runs at shutdown, after the last request and before the database closes. */
+  stop?(): unknown;
+}

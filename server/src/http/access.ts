@@ -1,0 +1,18 @@
+import type { Access } from '@sikka/contract/endpoint';
+import { isOnboarded, type UserRow } from '../accounts/userRow';
+import { Refusal, unauthorized } from '../core/errors';
+
+export function requireAccess(access: Access, user: UserRow | undefined) {
+  if (access === 'public') return;
+  if (!user) throw unauthorized();
+  if (access === 'account') return;
+  if (user.hiddenReason !== null) {
+    throw new Refusal(403, 'accountHidden', 'A moderator has hidden this account.');
+  }
+  if (access === 'moderator' && user.role !== 'moderator') {
+    throw new Refusal(403, 'forbidden', 'Only a moderator can do this.');
+  }
+  if (!isOnboarded(user)) {
+    throw new Refusal(403, 'profileIncomplete', 'Send displayName and acceptTerms to /me first.');
+  }
+}

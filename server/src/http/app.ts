@@ -1,0 +1,105 @@
+import type { Endpoint } from '@sikka/contract/endpoint';
+import { MINUTE } from '@sikka/contract/time';
+import express, { type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { SignIn } from '../accounts/sessions';
+import { notFound, parseInput } from '../core/errors';
+import type { Context } from '../feature';
+import { requireAccess } from './access';
+import { errorHandler } from './errorHandler';
+import { openApiDocument } from './openApi';
+import { rateLimiter } from './rateLimiter';
+import type { Route } from './route';
+
+declare global {
+  namespace Express {
+    interface Locals {
+      signIn?: SignIn;
+    }
+  }
+}
+
+// High, because a mobile carrier puts thousands of phones behind one address.
+const RATE_PER_ADDRESS = { limit: 60_000, windowMs: MINUTE };
+const RATE_PER_WRITE_ROUTE = { limit: 1200, windowMs: MINUTE };
+
+const readJson = express.json({ limit: '64kb' });
+
+/** Logs the route's pattern, never its address, which can hold a search or a signature. */
+const logRequests =
+  ({ log }: Context): RequestHandler =>
+  (request, response, next) => {
+    const startedAt = performance.now();
+    response.on('finish', () => {
+      const { method, route } = request as { method: string; route?: { path: string } };
+      const ms = Math.round(performance.now() - startedAt);
+      log.info({ method, route: route?.path, status: response.statusCode, ms }, 'request');
+    });
+    next();
+  };
+
+/** A stale token is refused on public routes too, so that the app refreshes it. */
+const admit =
+  ({ sessions }: Context, { access }: Endpoint): RequestHandler =>
+  ({ headers }, { locals }, next) => {
+    const token = headers.authorization?.replace(/^Bearer /i, '');
+    if (token) locals.signIn = sessions.authenticate(token);
+    requireAccess(access, locals.signIn?.user);
+    next();
+  };
+
+const answer =
+  ({ endpoint, handle }: Route): RequestHandler =>
+  async (request, response) => {
+    const reply = await handle({
+      params: request.params,
+      query: endpoint.query && parseInput(endpoint.query, request.query),
+      body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
+      user: response.locals.signIn?.user,
+      sessionId: response.locals.signIn?.sessionId,
+      request,
+      response,
+    });
+    if (endpoint.reply) response.set('Cache-Control', 'no-store').json(reply);
+    else if (!endpoint.produces) response.status(204).end();
+  };
+
+function handlersOf(context: Context, route: Route) {
+  const { method, path, body } = route.endpoint;
+  const rate = route.rate ?? (method === 'GET' ? undefined : RATE_PER_WRITE_ROUTE);
+  return [
+    // These routes hand out tokens, so a stale one must not bar the way.
+    !path.startsWith('/auth/') && admit(context, route.endpoint),
+    rate && rateLimiter(context.settings, rate),
+    body && readJson,
+    answer(route),
+  ].filter(handler => !!handler);
+}
+
+/** Reads `?page=&sort=` as if the empty parameters were absent. */
+const parseQuery = (query: string | null) =>
+  Object.fromEntries([...new URLSearchParams(query ?? '')].filter(([, value]) => value));
+
+export function createHttpApp(context: Context, routes: Route[]) {
+  const { settings, log, db } = context;
+  const app = express();
+  app.set('trust proxy', settings.trustProxy).set('query parser', parseQuery).disable('etag');
+  app.use(logRequests(context), helmet(), rateLimiter(settings, RATE_PER_ADDRESS));
+
+  for (const route of routes) {
+    const method = route.endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
+    app[method](route.endpoint.path, ...handlersOf(context, route));
+  }
+
+  let document: object | undefined;
+  app.get('/openapi.json', (_request, response) => {
+    response.json((document ??= openApiDocument(settings.publicUrl, routes)));
+  });
+  app.get('/health', (_request, response) => {
+    db.get('SELECT 1 FROM users LIMIT 1');
+    response.set('Cache-Control', 'no-store').json({ status: 'ok' });
+  });
+
+  app.use((_request, _response, next) => next(notFound('route')));
+  return app.use(errorHandler(log));
+}

@@ -1,0 +1,37 @@
+import type { Endpoint, PathParams, Reply } from '@sikka/contract/endpoint';
+import type { Request, Response } from 'express';
+import type { z } from 'zod';
+import type { UserRow } from '../accounts/userRow';
+
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+type IfSignedIn<E extends Endpoint, T> = 'public' extends E['access'] ? T | undefined : T;
+
+/** A request that has passed its endpoint's access rule and schemas. */
+export interface Call<E extends Endpoint> {
+  params: PathParams<E>;
+  query: Parsed<E['query']>;
+  body: Parsed<E['body']>;
+  user: IfSignedIn<E, UserRow>;
+  sessionId: IfSignedIn<E, string>;
+  request: Request;
+  response: Response;
+}
+
+/** Counted for each user, and for guests by address. */
+export interface Rate {
+  limit: number;
+  windowMs: number;
+}
+
+export interface Route {
+  endpoint: Endpoint;
+  rate?: Rate;
+  handle(call: Record<keyof Call<Endpoint>, unknown>): unknown;
+}
+
+/** Joins an endpoint of the contract to the code that answers it. */
+export const route = <E extends Endpoint>(
+  endpoint: E,
+  handle: (call: Call<E>) => Reply<E> | Promise<Reply<E>>,
+  rate?: Rate,
+): Route => ({ endpoint, rate, handle });

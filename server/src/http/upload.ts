@@ -1,0 +1,46 @@
+import { MB } from '@sikka/contract/limits';
+import type { Request, Response } from 'express';
+import multer from 'multer';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { invalid, isDiskFull, Refusal } from '../core/errors';
+import type { Settings } from '../settings';
+
+export interface UploadedFile {
+  path: string;
+  name: string;
+}
+
+export const uploadsFolder = ({ dataDir }: Settings) => join(dataDir, 'uploads');
+
+export const fileTooLarge = (maxBytes: number) =>
+  new Refusal(413, 'fileTooLarge', `The file is larger than ${maxBytes / MB} MB.`);
+
+/** Takes the part named `file` to disk for as long as `use` runs, however the request ends. */
+export async function withUpload<Result>(
+  settings: Settings,
+  { request, response }: { request: Request; response: Response },
+  maxBytes: number,
+  use: (file: UploadedFile) => Promise<Result>,
+) {
+  await mkdir(uploadsFolder(settings), { recursive: true });
+  const folder = await mkdtemp(join(uploadsFolder(settings), 'upload-'));
+  const receive = multer({
+    dest: folder,
+    defParamCharset: 'utf8',
+    limits: { fileSize: maxBytes, files: 1, fields: 5, fieldSize: 1024 },
+  }).single('file');
+
+  try {
+    await promisify(receive)(request, response).catch((error: NodeJS.ErrnoException) => {
+      if (isDiskFull(error)) throw error;
+      if (error.code === 'LIMIT_FILE_SIZE') throw fileTooLarge(maxBytes);
+      throw new Refusal(400, 'malformedRequest', `The upload is incomplete: ${error.message}`);
+    });
+    if (!request.file) throw invalid({ file: 'required' });
+    return await use({ path: request.file.path, name: request.file.originalname });
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,83 @@
+import { MB } from '@sikka/contract/limits';
+import { closeCodes, liveFrames } from '@sikka/contract/live';
+import { SECOND } from '@sikka/contract/time';
+import type { WebSocket } from 'ws';
+import { asRefusal, parseInput, Refusal } from '../core/errors';
+import type { Context } from '../feature';
+import type { Connection, FrameHandler } from './frameHandler';
+
+const TIME_TO_AUTHENTICATE = 5 * SECOND;
+const FRAME_RATE = { limit: 1500, windowMs: 10 * SECOND };
+const MAX_UNREAD_BYTES = 4 * MB;
+
+function readFrame(text: string): Record<string, unknown> {
+  try {
+    return { ...(JSON.parse(text) as object) };
+  } catch {
+    return {};
+  }
+}
+
+/** Carries one socket from its `auth` frame to its close. */
+export function serveSocket(
+  { sessions, live, log, settings }: Context,
+  socket: WebSocket,
+  handlers: Map<unknown, FrameHandler>,
+) {
+  let connection: Connection | undefined;
+  let window = { endsAt: 0, frames: 0 };
+  const close = (code: number) => socket.close(code);
+  const deadline = setTimeout(close, TIME_TO_AUTHENTICATE, closeCodes.unauthorized);
+
+  const send: Connection['send'] = ({ type }, fields) => {
+    // A client that has stopped reading catches up when it reconnects.
+    if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
+    else socket.send(JSON.stringify({ type, ...fields }));
+  };
+
+  function isOverRate() {
+    const time = performance.now();
+    if (time > window.endsAt) window = { endsAt: time + FRAME_RATE.windowMs, frames: 0 };
+    return ++window.frames > FRAME_RATE.limit * settings.rateLimitFactor;
+  }
+
+  function authenticate(frame: unknown) {
+    try {
+      const { accessToken } = liveFrames.auth.schema.parse(frame);
+      const { user, sessionId } = sessions.authenticate(accessToken);
+      connection = { userId: user.id, sessionId, send, close };
+    } catch {
+      return close(closeCodes.unauthorized);
+    }
+    clearTimeout(deadline);
+    live.join(connection);
+    send(liveFrames.ready, {});
+  }
+
+  async function dispatch(frame: Record<string, unknown>, from: Connection) {
+    if (frame.type === liveFrames.ping.type) return send(liveFrames.pong, {});
+    const handler = handlers.get(frame.type);
+    try {
+      if (!handler) throw new Refusal(400, 'unknownFrame', 'A frame is JSON with a known type.');
+      await handler.handle(parseInput(handler.kind.schema, frame), from);
+    } catch (err) {
+      const refusal = asRefusal(err);
+      if (refusal.status >= 500) log.error({ err }, 'frame failed');
+      if (handler?.refuse) handler.refuse(refusal, frame, from);
+      else send(liveFrames.error, { code: refusal.code, fields: refusal.fields });
+    }
+  }
+
+  socket.on('message', data => {
+    if (socket.readyState !== socket.OPEN) return;
+    if (isOverRate()) return close(closeCodes.tooManyFrames);
+    const frame = readFrame(data.toString());
+    if (connection) void dispatch(frame, connection);
+    else authenticate(frame);
+  });
+  socket.on('error', err => log.debug({ err }, 'socket failed'));
+  socket.on('close', () => {
+    clearTimeout(deadline);
+    if (connection) live.leave(connection);
+  });
+}

@@ -1,0 +1,21 @@
+import { pino } from 'pino';
+import { smtpMailer } from './core/mailer';
+import { startServer } from './server';
+import { readSettings } from './settings';
+
+try {
+  const settings = readSettings(process.env);
+  const log = pino({ level: settings.logLevel });
+  const server = await startServer({ settings, log, now: Date.now, mailer: smtpMailer(settings) });
+  log.info({ host: settings.host, port: settings.port }, 'listening');
+
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, async () => {
+      await server.stop();
+      log.info({ signal }, 'stopped');
+    });
+  }
+} catch (error) {
+  console.error(`Sikka cannot start. ${(error as Error).message}`);
+  process.exit(1);
+}

@@ -1,0 +1,50 @@
+import {
+  BufferTarget,
+  Conversion,
+  FilePathSource,
+  Input,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+  QTFF,
+  WEBM,
+  WebMOutputFormat,
+} from 'mediabunny';
+import { Refusal } from '../core/errors';
+import type { Prepared } from './mediaRow';
+
+async function repackage(input: Input, maxSeconds: number): Promise<Prepared> {
+  const picture = await input.getPrimaryVideoTrack();
+  if (!picture) throw new Refusal(415, 'unreadableMedia', 'The video has no picture.');
+  const durationS = await input.computeDuration();
+  // Rounded, because a camera that stops at the limit runs a few frames past it.
+  if (Math.round(durationS) > maxSeconds) {
+    throw new Refusal(400, 'videoTooLong', `The video is longer than ${maxSeconds} seconds.`);
+  }
+
+  const isWebm = (await input.getFormat()) === WEBM;
+  const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'in-memory' });
+  const output = new Output({ format, target: new BufferTarget() });
+  const conversion = await Conversion.init({ input, output, tags: {}, copy: { mode: 'forced' } });
+  await conversion.execute();
+  return {
+    contentType: format.mimeType,
+    full: new Uint8Array(output.target.buffer as ArrayBuffer),
+    width: picture.displayWidth,
+    height: picture.displayHeight,
+    durationS,
+  };
+}
+
+/** Moves a video's picture and sound into a new container, leaving its location behind. */
+export async function prepareVideo(path: string, maxSeconds: number) {
+  const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
+  try {
+    return await repackage(input, maxSeconds);
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw new Refusal(415, 'unreadableMedia', 'The video is damaged.');
+  } finally {
+    input.dispose();
+  }
+}

@@ -1,0 +1,67 @@
+import { SECOND } from '@sikka/contract/time';
+import { once } from 'node:events';
+import { createServer, type Server as HttpServer } from 'node:http';
+import { createSessions } from './accounts/sessions';
+import { createUsers } from './accounts/users';
+import { createAds } from './ads/ads';
+import { createCards } from './ads/cards';
+import { createCatalogue } from './catalogue/catalogue';
+import { createChores } from './core/chores';
+import { openDatabase } from './core/db';
+import { createEventBus } from './core/events';
+import type { Context, Parts } from './feature';
+import { allFeatures } from './features';
+import { createHttpApp } from './http/app';
+import { createLive } from './live/live';
+import { acceptSockets } from './live/sockets';
+import { createMediaStore } from './media/mediaStore';
+
+const SHUTDOWN_GRACE = 10 * SECOND;
+
+async function createContext(parts: Parts): Promise<Context> {
+  const db = await openDatabase(parts.settings.dataDir);
+  const core = { ...parts, db, events: createEventBus(), chores: createChores(parts.log) };
+  const catalogue = createCatalogue(core);
+  const media = createMediaStore(core);
+  return {
+    ...core,
+    catalogue,
+    media,
+    users: createUsers(core, media),
+    sessions: createSessions(core),
+    ads: createAds(core, catalogue, media),
+    cards: createCards(core, catalogue, media),
+    live: createLive(core),
+  };
+}
+
+/** Puts the server together from its parts, and listens unless `http` already does. */
+export async function startServer(parts: Parts, http: HttpServer = createServer()) {
+  const context = await createContext(parts);
+  const features = allFeatures.map(feature => feature(context));
+  const routes = features.flatMap(feature => feature.routes ?? []);
+  const frames = features.flatMap(feature => feature.frames ?? []);
+  features.forEach(feature => context.events.listen(feature.on ?? {}));
+
+  http.on('request', createHttpApp(context, routes));
+  const sockets = acceptSockets(context, http, frames);
+  if (!http.listening)
+    await once(http.listen(parts.settings.port, parts.settings.host), 'listening');
+  // Picks up the work that the last run left unfinished.
+  void context.chores.runAll();
+
+  async function stop() {
+    const closed = once(http.close(), 'close');
+    sockets.close();
+    const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE);
+    await closed;
+    clearTimeout(impatience);
+    await context.chores.stop();
+    await Promise.all(features.map(feature => feature.stop?.()));
+    context.db.connection.close();
+  }
+
+  return { ...context, routes, frames, stop };
+}
+
+export type Server = Awaited<ReturnType<typeof startServer>>;

@@ -1,0 +1,60 @@
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+
+const required = z.string('is required');
+
+/** npm runs a workspace's scripts inside it, but people mean paths from where they typed. */
+export const fromShellFolder = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
+
+const folder = required.transform(fromShellFolder);
+
+const storage = z.object({ DATA_DIR: folder, MODELS_DIR: folder.optional() }).transform(env => ({
+  dataDir: env.DATA_DIR,
+  modelsDir: env.MODELS_DIR ?? join(env.DATA_DIR, 'models'),
+}));
+
+const serving = z
+  .object({
+    PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp or smtps address' }),
+    MAIL_FROM: required.includes('@', 'must hold an e-mail address'),
+    CONTACT_EMAIL: z.email().optional(),
+    APP_SECRET: required.min(32, 'must have at least 32 characters'),
+    TRUST_PROXY: z.string().default('loopback'),
+    USER_STORAGE_MB: z.coerce.number().positive().default(10_240),
+    RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  })
+  .transform(env => ({
+    port: env.PORT,
+    host: env.HOST,
+    publicUrl: env.PUBLIC_URL.replace(/\/$/, ''),
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    contactEmail: env.CONTACT_EMAIL ?? env.MAIL_FROM.replace(/^.*<|>$/g, ''),
+    secret: env.APP_SECRET,
+    trustProxy: env.TRUST_PROXY,
+    userStorageMb: env.USER_STORAGE_MB,
+    rateLimitFactor: env.RATE_LIMIT_FACTOR,
+    logLevel: env.LOG_LEVEL,
+  }));
+
+export type StorageSettings = z.output<typeof storage>;
+export type Settings = StorageSettings & z.output<typeof serving>;
+
+type Environment = Record<string, string | undefined>;
+
+function read<S extends z.ZodType>(schema: S, env: Environment) {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+  const lines = result.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new Error(['These settings need fixing:', ...lines].join('\n'));
+}
+
+export const readSettings = (env: Environment): Settings => read(storage.and(serving), env);
+
+/** All that the operator's commands need. */
+export const readStorageSettings = (env: Environment) => read(storage, env);

@@ -1,0 +1,79 @@
+import { profileFields } from '@sikka/contract/accounts';
+import { formatNumber } from '@sikka/contract/format';
+import { readNumber } from '@sikka/contract/numbers';
+import { foldName } from '@sikka/contract/text';
+import { languageOfText } from '@sikka/contract/textLanguage';
+import { vin } from '@sikka/contract/vin';
+import fc from 'fast-check';
+
+test.each([
+  ['75000', 75_000],
+  [' 75,000 ', 75_000],
+  ['75.000', 75_000],
+  ['75\u00A0000', 75_000],
+  ['75,000.00', 75_000],
+  ['75.000,00', 75_000],
+  ['٧٥٬٠٠٠', 75_000],
+  ['\u200F۷۵۰۰۰', 75_000],
+  ['75K', 75_000],
+  ['٧٥ ألف', 75_000],
+  ['1,50,000', 150_000],
+  ['1.5 lakh', 150_000],
+  ['1.250m', 1_250_000],
+  ['١٫٢ مليون', 1_200_000],
+  ['2,4', 2.4],
+  ['0.660', 0.66],
+])('reads %j as %d', (typed, value) => {
+  expect(readNumber(typed)).toBe(value);
+});
+
+test.each(['', 'abc', '-5', '1e5', '7,5,0', '1.2.3', '75 000 km/h', '50-60k'])(
+  'does not guess at %j',
+  typed => {
+    expect(readNumber(typed)).toBeUndefined();
+  },
+);
+
+test('reads back every number that the app shows', () => {
+  const roundTrip = fc.property(fc.nat(50_000_000), n => readNumber(formatNumber(n)) === n);
+  expect(fc.check(roundTrip, { seed: 1 }).failed).toBe(false);
+});
+
+test.each(['1hgcm82633a004352', '1HG CM826-33A 004352', 'I1HGCM82633A004352', '١HGCM٨2633A004352'])(
+  'cleans the VIN %j',
+  typed => {
+    expect(vin.parse(typed)).toBe('1HGCM82633A004352');
+  },
+);
+
+test.each([
+  ['1HGCM82633A00435', 'vinLength'],
+  ['1HGCM82633AO04352', 'vinCharacters'],
+])('refuses the VIN %j', (typed, problem) => {
+  expect(vin.safeParse(typed).error.issues[0].message).toBe(problem);
+});
+
+test.each(['050 123 4567', '+971 (50) 123-4567', '00971501234567', '٠٥٠١٢٣٤٥٦٧'])(
+  'reads the phone number %j',
+  typed => {
+    expect(profileFields.shape.phone.parse(typed)).toBe('+971501234567');
+  },
+);
+
+test.each([
+  ['CR-V', 'cr v'],
+  ['Citroën', 'citroen'],
+  ['إِنفينيتى', 'انفينيتي'],
+  ['الشارقـــة', 'الشارقه'],
+])('folds %j and %j alike', (one, other) => {
+  expect(foldName(one)).toBe(foldName(other));
+});
+
+test.each([
+  ['Nissan Patrol Platinum خليجي بدون حوادث', 'ar'],
+  ['GCC, one owner, full service history خليجي', 'en'],
+  ['Toyota Camry в отличном состоянии', 'ru'],
+  ['', 'en'],
+])('tells the language of %j', (text, language) => {
+  expect(languageOfText(text)).toBe(language);
+});

@@ -1,0 +1,105 @@
+import { once } from 'node:events';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pino } from 'pino';
+import { startServer } from '../../server/src/server';
+import { readSettings } from '../../server/src/settings';
+import { clientOf } from './client';
+
+export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'sikka-'));
+
+export const testEnvironment = (url, dataDir) => ({
+  DATA_DIR: dataDir,
+  PUBLIC_URL: url,
+  SMTP_URL: 'smtp://127.0.0.1:1',
+  MAIL_FROM: 'Sikka <hello@sikka.example>',
+  APP_SECRET: 'a secret that only the tests ever use',
+});
+
+/**
+ * The real server on a free port, with a clock that tests can move and a mailer that they can read.
+ * `env` adds settings, and the other options replace parts.
+ */
+export async function startTestServer({ env = {}, ...parts } = {}) {
+  // A busy test must not find its idle connection closed just as it reuses it.
+  const http = createServer({ keepAliveTimeout: 600_000 }).listen(0, '127.0.0.1');
+  await once(http, 'listening');
+  const url = `http://127.0.0.1:${http.address().port}`;
+  const settings = readSettings({
+    ...testEnvironment(url, env.DATA_DIR ?? scratchFolder()),
+    ...env,
+  });
+  const mails = [];
+  const people = [];
+  let clockAhead = 0;
+
+  const server = await startServer(
+    {
+      settings,
+      log: pino({ level: 'error' }),
+      now: () => Date.now() + clockAhead,
+      mailer: { send: async mail => mails.push(mail) },
+      ...parts,
+    },
+    http,
+  );
+
+  /** One more device for the user at this address. */
+  function signIn(email) {
+    const { id } = server.users.findOrCreate(email);
+    const person = clientOf(url, { id, email, ...server.sessions.start(id) });
+    people.push(person);
+    return person;
+  }
+
+  return {
+    ...server,
+    url,
+    mails,
+    guest: clientOf(url),
+    signIn,
+
+    /** A client for a new user who has finished signing up. */
+    member({ role = 'user', ...profile } = {}) {
+      const number = people.length + 1;
+      const person = signIn(`member${number}.${http.address().port}@example.com`);
+      server.users.update(person.id, {
+        displayName: `Member ${number}`,
+        acceptTerms: true,
+        ...profile,
+      });
+      server.db.run('UPDATE users SET role = ? WHERE id = ?', role, person.id);
+      return person;
+    },
+
+    /** Moves the clock on. Clients from `member` and `signIn` get fresh tokens. */
+    travel(ms) {
+      clockAhead += ms;
+      for (const person of people.filter(({ id }) => server.users.find(id))) {
+        Object.assign(person, server.sessions.start(person.id));
+      }
+    },
+
+    /** The names of all stored and half-uploaded files. */
+    storedFiles: () =>
+      readdirSync(settings.dataDir, { recursive: true, withFileTypes: true })
+        .filter(entry => entry.isFile() && !entry.name.includes('.db'))
+        .map(entry => entry.name),
+
+    async stop() {
+      const stopped = server.stop();
+      http.closeAllConnections();
+      await stopped;
+      if (!env.DATA_DIR) rmSync(settings.dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+/** Starts a server that stops after the file's last test. Await it at the top of the file. */
+export async function serverForFile(options) {
+  const server = await startTestServer(options);
+  afterAll(() => server.stop());
+  return server;
+}
