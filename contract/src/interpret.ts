@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { adKinds } from './adFields';
+import { endpoint } from './endpoint';
+import { text } from './fields';
+import { search, SEARCH_TEXT_LENGTH } from './filters';
+
+export const MAX_SUGGESTIONS = 8;
+
+const typedSearch = z.object({
+  /** The tab that the text was typed on. */
+  kind: z.enum(adKinds).default('car'),
+  q: text(SEARCH_TEXT_LENGTH).default(''),
+});
+
+const suggestion = z.object({ search, count: z.int() }).meta({ id: 'Suggestion' });
+export type Suggestion = z.output<typeof suggestion>;
+
+export const interpretEndpoints = {
+  interpret: endpoint({
+    method: 'GET',
+    path: '/search/interpret',
+    summary: 'Turn typed text into filters. The kind changes only if the text is plainly the other',
+    access: 'public',
+    query: typedSearch,
+    reply: search,
+  }),
+  suggest: endpoint({
+    method: 'GET',
+    path: '/search/suggest',
+    summary: 'Searches that complete half-typed text, each with its number of ads',
+    access: 'public',
+    query: typedSearch,
+    reply: z.object({ items: z.array(suggestion).max(MAX_SUGGESTIONS) }),
+  }),
+};
