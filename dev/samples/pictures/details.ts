@@ -1,4 +1,4 @@
-import type { Lamp, Point, Shape } from './shapes/shape';
+import type { Lamp, Point } from './shapes/shape';
 import { downwards, fill, moved, oval, stroke } from './svg';
 
 /** Lamps are drawn 50 by 12, outer end first, and stretched to each shape's size. */
@@ -24,14 +24,26 @@ const TAIL_LAMP = [
   stroke('M2 4 H28', '#ff5a4f', 1),
 ].join('');
 
-const placed = (drawing: string, { at, size: [width, height], tilt }: Lamp, facing: 1 | -1) =>
-  moved(
-    `translate(${at}) scale(${facing} 1) skewY(${tilt}) scale(${width / 50} ${height / 12})`,
-    drawing,
-  );
+const lamp =
+  (drawing: string) =>
+  ({ at, size: [width, height], tilt }: Lamp, facing: 1 | -1) =>
+    moved(
+      `translate(${at}) scale(${facing} 1) skewY(${tilt}) scale(${width / 50} ${height / 12})`,
+      drawing,
+    );
 
-export const lamps = ({ headlamp, tailLamp }: Shape) =>
-  placed(HEADLAMP, headlamp, 1) + placed(TAIL_LAMP, tailLamp, -1);
+export const headlamp = lamp(HEADLAMP);
+export const tailLamp = lamp(TAIL_LAMP);
+
+export const roundLamp = (at: Point) =>
+  moved(
+    `translate(${at})`,
+    fill(oval(0, 0, 13), '#0c0e12'),
+    fill(oval(0, 0, 10), 'url(#tint)'),
+    stroke(oval(0, 0, 9.5), '#9cc8ff', 3.5, 0.35),
+    stroke(oval(0, 0, 9.5), '#fff', 1.5),
+    fill(oval(0, 0, 4), '#f4f9ff'),
+  );
 
 const GRIP = 'M-9 -1.7 H9 Q11.5 0 9 1.9 H-9 Q-11.5 0 -9 -1.7 Z';
 
@@ -49,8 +61,7 @@ const MIRROR_CAP = 'M1 6 Q2 14 13 15 Q20 15 21 11 L21 4 Q12 1 4 3 Q1 4 1 6 Z';
 export const doorMirror = (at: Point) =>
   moved(
     `translate(${at})`,
-    fill(oval(13, -9, 16, 8), 'url(#hollow)', 0.55),
-    fill('M2 -3 H14 L16 4 H6 Z', '#0c0e12'),
+    fill('M-3 -4 H8 Q14 -3 15 4 H8 Q6 0 -3 0 Z', '#0c0e12'),
     fill(MIRROR_CAP, 'url(#rounded)'),
     stroke(MIRROR_CAP, '#06080b', 0.5, 0.6),
     stroke('M3 6.5 L17 7', '#06080b', 0.9, 0.7),

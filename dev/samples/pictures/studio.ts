@@ -1,5 +1,4 @@
-import type { Shape } from './shapes/shape';
-import { box, downwards, fill, glow, inside, outwards, oval } from './svg';
+import { box, downwards, fill, glow, inside, oval } from './svg';
 
 export const backdrops = {
   daylight: { wall: '#c3ccd8', light: '#ffffff', floor: '#d5dbe4' },
@@ -10,39 +9,40 @@ export const backdrops = {
 };
 export type Backdrop = keyof typeof backdrops;
 
+const ROOM = 500;
 const HORIZON = 52;
 const REFLECTION_DEPTH = 60;
 
-/** Stands a drawn car on a polished floor before a lit wall. */
-export function inStudio(
-  car: string,
-  { length, height, axles, tyreRadius }: Shape,
-  backdrop: Backdrop,
-) {
+/** A drawn car, where it stands, and where its tyres meet the floor. */
+export type Subject = {
+  drawing: string;
+  middle: number;
+  breadth: number;
+  height: number;
+  tyres: number[];
+};
+
+/** Stands a car on a polished floor before a lit wall. */
+export function inStudio({ drawing, middle, breadth, height, tyres }: Subject, backdrop: Backdrop) {
   const { wall, light, floor } = backdrops[backdrop];
-  const middle = length / 2;
-  const band = (bottom: number, top: number) => box(-length, bottom, 3 * length, top - bottom);
+  const band = (bottom: number, top: number) => box(middle - ROOM, bottom, 2 * ROOM, top - bottom);
   return [
     glow('lamp', light),
-    outwards(
-      'shadow',
-      [0, '#05070c'],
-      [0.62, '#05070c', 0.85],
-      [0.84, '#05070c', 0.3],
-      [1, '#05070c', 0],
-    ),
+    glow('shadow', '#04060a'),
     downwards('cove', [0, floor, 0], [0.3, floor], [1, floor]),
     downwards('polish', [0, floor, 0.7], [0.55, floor, 0.92], [0.95, floor]),
-    fill(band(0, length), wall),
-    fill(oval(middle, height * 0.7, length * 0.8, length * 0.46), 'url(#lamp)'),
+    fill(band(0, ROOM), wall),
+    fill(oval(middle, height * 0.7, breadth / 2 + 150, height * 1.35), 'url(#lamp)'),
     fill(band(0, HORIZON), 'url(#cove)'),
-    fill(band(-length, 1), floor),
+    fill(band(-ROOM, 1), floor),
     inside('floor', band(2 - REFLECTION_DEPTH, 0), '<use href="#car" transform="scale(1 -1)"/>'),
     fill(band(-REFLECTION_DEPTH, 1), 'url(#polish)'),
-    fill(oval(middle, 0, length * 0.8, 56), 'url(#lamp)', 0.35),
-    fill(oval(middle, 4, length * 0.58, 20), 'url(#shadow)', 0.22),
-    fill(oval(middle, 5, length * 0.52, 11), 'url(#shadow)', 0.8),
-    ...axles.map(x => fill(oval(x, 0.5, tyreRadius, 3), 'url(#shadow)')),
-    `<g id="car">${car}</g>`,
+    fill(oval(middle, 0, breadth * 0.8, 56), 'url(#lamp)', 0.35),
+    fill(oval(middle, 2, breadth * 0.72, 28), 'url(#shadow)', 0.4),
+    ...[-0.24, 0, 0.24].map(offset =>
+      fill(oval(middle + breadth * offset, 6, breadth * 0.37, 13), 'url(#shadow)', 0.8),
+    ),
+    ...tyres.map(x => fill(oval(x, 0.3, breadth / 11, 3.5), 'url(#shadow)')),
+    `<g id="car">${drawing}</g>`,
   ].join('');
 }

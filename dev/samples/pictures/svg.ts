@@ -45,7 +45,7 @@ export const moved = (transform: string, ...parts: string[]) =>
   `<g transform="${transform}">${parts.join('')}</g>`;
 
 export const inside = (id: string, outline: string, ...parts: string[]) =>
-  `<clipPath id="${id}"><path d="${outline}"/></clipPath><g clip-path="url(#${id})">${parts.join('')}</g>`;
+  `<clipPath id="${id}"><path d="${outline}"/></clipPath><g clip-path="url(#${id})" style="isolation:isolate">${parts.join('')}</g>`;
 
 export const around = (count: number, part: string) =>
   Array.from({ length: count }, (_, turn) => moved(`rotate(${(360 * turn) / count})`, part)).join(

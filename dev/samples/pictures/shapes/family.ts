@@ -7,6 +7,7 @@ export const executiveSedan: Shape = {
   tyreRadius: 36,
   rimRadius: 28,
   arches: 'painted',
+  face: 'grille',
   sill: 18,
   shoulder: [74, 92],
   body: `M14 18 L5 20 Q1 22 4 28 Q0 38 1 50 Q0 64 5 70 Q12 79 40 86 Q90 97 146 100
@@ -40,6 +41,7 @@ export const compactSedan: Shape = {
   tyreRadius: 33,
   rimRadius: 24,
   arches: 'painted',
+  face: 'grille',
   sill: 18,
   shoulder: [71, 96],
   body: `M14 18 L5 20 Q1 22 4 28 Q-1 40 1 52 Q2 62 9 68 Q22 80 52 87 Q85 95 116 98
@@ -73,6 +75,7 @@ export const hatchback: Shape = {
   tyreRadius: 33,
   rimRadius: 25,
   arches: 'painted',
+  face: 'grille',
   sill: 17,
   shoulder: [73, 94],
   body: `M14 17 L5 19 Q1 21 4 27 Q-1 40 1 52 Q2 63 9 69 Q22 81 50 88 Q80 95 108 98
@@ -121,6 +124,7 @@ export const van: Shape = {
   tyreRadius: 37,
   rimRadius: 27,
   arches: 'painted',
+  face: 'grille',
   sill: 22,
   shoulder: [90, 107],
   body: `M16 21 L6 24 Q2 26 4 33 Q-1 48 1 64 Q1 82 7 90 Q18 101 50 107 Q80 112 106 114
@@ -148,4 +152,38 @@ export const van: Shape = {
   mirror: [148, 113],
   headlamp: { at: [6, 79], size: [54, 14], tilt: 9 },
   tailLamp: { at: [511, 96], size: [50, 15], tilt: 0 },
+};
+
+export const fastback: Shape = {
+  length: 470,
+  height: 144,
+  axles: [86, 374],
+  tyreRadius: 35,
+  rimRadius: 27,
+  arches: 'painted',
+  face: 'smooth',
+  sill: 17,
+  shoulder: [68, 98],
+  body: `M14 17 L5 19 Q1 21 5 27 Q1 38 2 48 Q-2 56 4 61 C22 78 60 89 108 94
+    C140 114 170 133 205 140 C250 149 310 144 350 133 Q395 120 428 109 L461 107
+    Q466 106 462 100 L463 78 Q471 70 470 58 Q469 42 461 32 Q444 24 410 22 L330 17 Z`,
+  windows: `M132 91 C160 111 186 128 212 134 C250 141 300 138 336 129 Q368 120 390 109
+    Q384 103 368 102 Z`,
+  windowFrame: 'black',
+  screens: `M104 95 L190 150 H340 L434 111 L418 109 Q384 121 349 130.5 C308 141.5 250 146 206 137.5
+    C176 129 150 110 124 93 Z`,
+  pillars: 'M246 92 L258 142 M346 98 L338 134',
+  seams: `M140 89 C133 72 135 45 140 26 H316 C322 50 334 72 352 82 Q363 90 364 102
+    M247 96 Q240 60 243 26 M60 80 Q95 89 124 92`,
+  handles: [
+    [226, 84],
+    [336, 91],
+  ],
+  headrests: [
+    [244, 116],
+    [330, 116],
+  ],
+  mirror: [150, 93],
+  headlamp: { at: [16, 57], size: [48, 10], tilt: 16 },
+  tailLamp: { at: [465, 85], size: [46, 11], tilt: 1 },
 };

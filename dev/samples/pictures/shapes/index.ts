@@ -1,6 +1,6 @@
-import { compactSedan, executiveSedan, hatchback, van, wagon } from './family';
-import { convertible, muscleCoupe, sportsCoupe } from './sports';
-import { boxy4x4, crossover, largeSuv, luxurySuv, pickup } from './utility';
+import { compactSedan, executiveSedan, fastback, hatchback, van, wagon } from './family';
+import { convertible, muscleCoupe, sportsCoupe, supercar } from './sports';
+import { boxy4x4, crossover, flagshipSuv, largeSuv, luxurySuv, pickup } from './utility';
 
 export const shapes = {
   boxy4x4,
@@ -8,12 +8,15 @@ export const shapes = {
   convertible,
   crossover,
   executiveSedan,
+  fastback,
+  flagshipSuv,
   hatchback,
   largeSuv,
   luxurySuv,
   muscleCoupe,
   pickup,
   sportsCoupe,
+  supercar,
   van,
   wagon,
 };

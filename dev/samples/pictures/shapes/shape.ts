@@ -14,6 +14,8 @@ export type Shape = {
   tyreRadius: number;
   rimRadius: number;
   arches: 'painted' | 'clad' | 'squared';
+  face: 'grille' | 'smooth' | 'roundLamps';
+  blackRoof?: boolean;
   /** Height of the body's lower edge between the wheels. */
   sill: number;
   /** Height of the crease under the windows, at the nose and at the tail. */
@@ -27,6 +29,8 @@ export type Shape = {
   seams: string;
   /** Dark parts that stand out from the body: roof rails, steps, a spare wheel. */
   fittings?: string;
+  /** Unpainted parts of the body: vents, rubbing strips, bumpers. */
+  blackPanels?: string;
   handles: Point[];
   headrests: Point[];
   mirror: Point;

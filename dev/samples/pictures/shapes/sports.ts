@@ -7,6 +7,7 @@ export const sportsCoupe: Shape = {
   tyreRadius: 35,
   rimRadius: 28.5,
   arches: 'painted',
+  face: 'smooth',
   sill: 14,
   shoulder: [68, 84],
   body: `M16 14 L4 15 Q1 17 6 22 Q0 32 0 42 Q2 52 20 60 C45 76 70 83 100 84 L136 88
@@ -33,6 +34,7 @@ export const muscleCoupe: Shape = {
   tyreRadius: 36,
   rimRadius: 28,
   arches: 'painted',
+  face: 'grille',
   sill: 16,
   shoulder: [78, 91],
   body: `M16 15 L2 16 Q0 19 7 23 Q3 36 4 48 L0 70 Q2 78 16 82 C60 95 115 99 166 100
@@ -59,6 +61,7 @@ export const convertible: Shape = {
   tyreRadius: 35,
   rimRadius: 28,
   arches: 'painted',
+  face: 'grille',
   sill: 15,
   shoulder: [70, 87],
   body: `M16 15 L4 16 Q1 18 6 23 Q1 34 1 46 Q0 58 8 64 C35 82 100 92 164 93 L186 90 Q250 90 306 95
@@ -70,11 +73,38 @@ export const convertible: Shape = {
   pillars: 'M188 90 Q208 110 229 127',
   seams: 'M172 90 C163 70 163 45 169 25 H272 C294 33 304 62 301 94 M50 75 Q100 87 172 89',
   fittings: `M270 88 L278 104 Q281 107 284 106 L285 116 Q288 122 295 120 Q300 118 298 111 L294 88 Z
-    M304 92 L309 113 Q313 118 319 114 L334 98 H327 L315 110 L311 92 Z
-    M190 88 Q204 100 218 97 L222 88 Z M226 88 L232 105 Q235 107 236 103 L231 88 Z`,
+    M302 92 L306 110 Q309 115 315 113 L346 99 Z
+    M190 88 Q204 100 218 97 L222 88 Z M232 88 L226 101 Q227 105 230 103 L237 88 Z`,
   handles: [[278, 79]],
   headrests: [],
   mirror: [196, 90],
   headlamp: { at: [10, 55], size: [46, 11], tilt: 17 },
   tailLamp: { at: [451, 76], size: [52, 10], tilt: 2 },
+};
+
+export const supercar: Shape = {
+  length: 456,
+  height: 118,
+  axles: [106, 368],
+  tyreRadius: 35,
+  rimRadius: 29,
+  arches: 'painted',
+  face: 'smooth',
+  sill: 12,
+  shoulder: [62, 88],
+  body: `M18 12 L1 13 Q0 16 9 19 L6 31 L0 39 C25 60 62 78 100 81 L116 82
+    C148 98 178 112 208 116 C240 121 275 118 305 112 Q370 99 424 94 L452 96 Q455 94 451 90
+    L446 72 L456 60 Q455 42 444 26 L406 17 L325 12 Z`,
+  windows: `M146 78 C170 94 194 107 216 111 C245 115 280 111 304 105 L326 97 Q300 88 270 85 Z`,
+  windowFrame: 'black',
+  screens: `M110 82 L200 122 L206 113 C184 106 160 92 138 80 Z
+    M312 116 L412 98 L398 93 Q352 100 312 108 Z`,
+  pillars: 'M274 82 L282 116',
+  seams: 'M156 77 C149 60 150 40 158 22 H254 Q278 46 274 85',
+  blackPanels: 'M284 76 L326 82 Q328 81 326 78 Q312 62 306 42 Q304 38 302 42 Q298 62 283 73 Z',
+  handles: [[252, 74]],
+  headrests: [[260, 99]],
+  mirror: [166, 81],
+  headlamp: { at: [20, 44], size: [50, 9], tilt: 23 },
+  tailLamp: { at: [451, 78], size: [42, 8], tilt: 2 },
 };

@@ -7,6 +7,7 @@ export const largeSuv: Shape = {
   tyreRadius: 42,
   rimRadius: 29,
   arches: 'painted',
+  face: 'grille',
   sill: 33,
   shoulder: [103, 115],
   body: `M24 31 L10 35 Q2 42 1 56 Q-1 68 3 76 L4 100 Q5 112 20 116 Q70 126 134 127
@@ -43,6 +44,7 @@ export const luxurySuv: Shape = {
   tyreRadius: 41,
   rimRadius: 31.5,
   arches: 'painted',
+  face: 'grille',
   sill: 27,
   shoulder: [95, 111],
   body: `M22 25 L8 29 Q3 33 4 40 Q-1 54 1 68 L2 88 Q4 100 20 104 Q70 116 134 118
@@ -77,6 +79,7 @@ export const crossover: Shape = {
   tyreRadius: 37,
   rimRadius: 26.5,
   arches: 'clad',
+  face: 'grille',
   sill: 25,
   shoulder: [87, 108],
   body: `M22 24 L8 28 Q3 31 4 38 Q-1 52 1 66 Q1 82 9 89 Q24 100 56 105 Q88 110 118 112
@@ -112,11 +115,13 @@ export const boxy4x4: Shape = {
   tyreRadius: 42,
   rimRadius: 28,
   arches: 'squared',
+  face: 'roundLamps',
   sill: 39,
-  shoulder: [103, 121],
+  shoulder: [108, 120],
   body: `M18 39 L3 44 Q0 46 0 52 V64 Q0 68 10 69 L11 108 Q12 117 24 119 L134 127 L158 184
     Q161 192 174 193 Q300 197 424 193 Q436 192 438 182 L444 126 V68 Q452 67 452 62 V50
-    Q450 44 440 43 L400 39 Z`,
+    Q450 44 440 43 L400 39 Z
+    M456 74 V152 H462 Q470 151 470 142 V84 Q470 75 462 74 Z`,
   windows: `M158 131 L174 176 Q176 180 181 180 H238 Q243 180 243 175 V136 Q243 131 238 131 Z
     M262 131 Q257 131 257 136 V175 Q257 180 262 180 H322 Q327 180 327 175 V136 Q327 131 322 131 Z
     M348 131 Q343 131 343 136 V175 Q343 180 348 180 H416 Q422 180 423 175 L427 136 Q427 131 422 131 Z`,
@@ -125,7 +130,7 @@ export const boxy4x4: Shape = {
   pillars: '',
   seams: `M146 126 V56 Q146 49 153 49 H298 L322 98 H335 V186 H170 Z M250 186 V49
     M14 110 L146 117 M160 187 H438`,
-  fittings: `M443 96 H448 V80 Q448 74 454 74 H464 Q470 74 470 82 V144 Q470 152 464 152 H454
+  fittings: `M443 96 H448 V80 Q448 74 454 74 H460 V152 H454
     Q448 152 448 146 V130 H443 Z M132 40 L136 31 H298 L302 40 Z`,
   handles: [
     [232, 110],
@@ -135,8 +140,10 @@ export const boxy4x4: Shape = {
     [232, 152],
     [318, 152],
   ],
+  blackPanels: `M30 99 H444 V102.5 H30 Z M0 38 H24 L36 69 H0 Z M404 38 H454 V69 H398 Z
+    M444 70 H457 V156 H444 Z`,
   mirror: [158, 133],
-  headlamp: { at: [9, 90], size: [17, 18], tilt: 0 },
+  headlamp: { at: [3, 92], size: [26, 15], tilt: 0 },
   tailLamp: { at: [446, 72], size: [18, 13], tilt: 0 },
 };
 
@@ -147,6 +154,7 @@ export const pickup: Shape = {
   tyreRadius: 43,
   rimRadius: 27,
   arches: 'clad',
+  face: 'grille',
   sill: 38,
   shoulder: [110, 120],
   body: `M24 35 L8 41 Q1 46 0 58 V72 L4 77 V108 Q5 120 20 123 Q76 131 138 131
@@ -171,4 +179,39 @@ export const pickup: Shape = {
   mirror: [170, 129],
   headlamp: { at: [4, 95], size: [38, 20], tilt: 2 },
   tailLamp: { at: [568, 92], size: [20, 32], tilt: 0 },
+};
+
+export const flagshipSuv: Shape = {
+  length: 505,
+  height: 186,
+  axles: [88, 388],
+  tyreRadius: 42,
+  rimRadius: 32,
+  arches: 'painted',
+  face: 'grille',
+  sill: 28,
+  shoulder: [104, 114],
+  body: `M22 26 L8 30 Q3 34 4 42 Q-1 56 1 72 L3 100 Q5 113 22 116 Q70 123 132 124
+    C156 144 180 167 202 177 C235 187 380 185 474 176 Q479 174 476 171 L470 169 Q487 148 498 126
+    Q505 104 504 82 Q506 62 498 50 L440 34 L340 28 Z`,
+  windows: 'M156 125 C174 143 192 163 208 170 C240 177 380 175 448 169 Q464 150 473 130 Z',
+  windowFrame: 'black',
+  screens: `M128 125 L190 180 L198 172 C182 162 164 142 146 124 Z
+    M462 168 H476 L501 130 H486 Q476 150 462 168 Z`,
+  pillars: 'M262 122 L269 180 M374 124 L366 180',
+  seams: `M146 122 C142 100 144 62 149 39 H324 C332 68 344 88 362 97 Q375 106 375 126
+    M262 124 Q257 80 259 39 M20 110 L145 114`,
+  blackRoof: true,
+  blackPanels: 'M156 99 H186 L190 103 H156 Z',
+  handles: [
+    [240, 106],
+    [348, 108],
+  ],
+  headrests: [
+    [258, 148],
+    [356, 149],
+  ],
+  mirror: [168, 126],
+  headlamp: { at: [4, 94], size: [52, 12], tilt: 2 },
+  tailLamp: { at: [506, 84], size: [16, 32], tilt: 0 },
 };
