@@ -1,0 +1,12 @@
+-- The narrow tables of active ads, their indexes and their rollups are derived data. The server
+-- builds them from the filters' descriptions, and again whenever the SQL kept here is out of date.
+CREATE TABLE search_layouts (kind TEXT PRIMARY KEY, layout TEXT NOT NULL) STRICT;
+
+-- A small number for each make and model that an ad has named. A make's own row has no modelKey.
+CREATE TABLE search_names (
+  num INTEGER PRIMARY KEY,
+  makeKey TEXT NOT NULL,
+  modelKey TEXT,
+  name TEXT NOT NULL,
+  UNIQUE (modelKey, makeKey)
+) STRICT;

@@ -1,0 +1,36 @@
+import { foldText } from '@sikka/contract/text';
+
+// Arabic letters part from the Latin letters and digits that they touch.
+const WORD =
+  /(?:(?=\p{L})\p{sc=Arabic})+|(?:(?!\p{sc=Arabic}|\p{sc=Inherited})[\p{L}\p{M}\p{N}])+/gu;
+const LETTERS_OR_DIGITS = /\d+|\D+/g;
+// "And", "with" and "the", in the order in which they attach. A root keeps three letters.
+const ARABIC_PREFIXES = [/^و(?=...)/, /^ب(?=...)/, /^ال(?=...)/];
+
+/** The words of each stretch between spaces: "Ford F-150" gives [[ford], [f, 150]]. */
+const compoundsOf = (text: string) =>
+  foldText(text)
+    .split(/\s+/)
+    .map(stretch => stretch.match(WORD))
+    .filter(words => words !== null);
+
+function formsOf(word: string) {
+  let bare = word;
+  return [...new Set([word, ...ARABIC_PREFIXES.map(prefix => (bare = bare.replace(prefix, '')))])];
+}
+
+/** Every term that finds this text. "F-150" and "F150" both give f150, f and 150. */
+export const termsOf = (text: string) =>
+  compoundsOf(text).flatMap(words => [
+    words.join(''),
+    ...words.flatMap(word => [...formsOf(word), ...(word.match(LETTERS_OR_DIGITS) ?? [])]),
+  ]);
+
+export const anyTerm = (terms: string[]) => `(${terms.map(term => `"${term}"`).join(' OR ')})`;
+
+/** FTS5 queries that must all hold. Only letters and digits reach them, so any text is safe. */
+export const queriesFor = (typed: string) =>
+  compoundsOf(typed).map(words => {
+    const apart = words.map(word => anyTerm(formsOf(word))).join(' AND ');
+    return words.length === 1 ? apart : `(${anyTerm([words.join('')])} OR (${apart}))`;
+  });
