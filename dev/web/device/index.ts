@@ -9,8 +9,10 @@ import { PinMap } from './map/PinMap';
 import { pickers } from './pickers';
 import { share } from './share';
 import { shrink } from './shrink';
+import { SortableList } from './SortableList';
 import { tray } from './tray';
 import { VideoPlayer } from './VideoPlayer';
+import { ZoomGallery } from './ZoomGallery';
 
 export const createBrowserDevice = (apiUrl: string): Device => ({
   ...createPortableParts(apiUrl),
@@ -25,4 +27,6 @@ export const createBrowserDevice = (apiUrl: string): Device => ({
   BarcodeScanner,
   PinMap,
   VideoPlayer,
+  ZoomGallery,
+  SortableList,
 });

@@ -1,0 +1,31 @@
+import { type MouseEvent, useState } from 'react';
+import { ZoomGallery as PinchGallery } from '../../../src/device/portable/ZoomGallery';
+import type { ZoomGalleryProps } from '../../../src/device/types';
+
+const fill = { display: 'flex', flex: 1, overflow: 'hidden' } as const;
+const magnified = { ...fill, scale: '3', pointerEvents: 'none' } as const;
+
+function spotUnder({ currentTarget, clientX, clientY }: MouseEvent) {
+  const { left, top } = currentTarget.getBoundingClientRect();
+  return `${clientX - left}px ${clientY - top}px`;
+}
+
+/**
+ * A mouse cannot pinch, and the gallery's own double tap never fires in a browser.
+ * So here a double click magnifies the spot under the pointer.
+ */
+export function ZoomGallery(props: ZoomGalleryProps) {
+  const [spot, setSpot] = useState<string>();
+
+  return (
+    <div
+      style={{ ...fill, cursor: spot ? 'zoom-out' : 'grab', touchAction: 'none' }}
+      onDoubleClick={event => setSpot(spot ? undefined : spotUnder(event))}
+      onPointerMove={event => spot && setSpot(spotUnder(event))}
+    >
+      <div style={spot ? { ...magnified, transformOrigin: spot } : fill}>
+        <PinchGallery {...props} />
+      </div>
+    </div>
+  );
+}
