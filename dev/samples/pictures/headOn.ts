@@ -3,7 +3,7 @@ import { doorMirror } from './details';
 import { face, frontOf } from './face';
 import type { Paint } from './paints';
 import type { Shape } from './shapes/shape';
-import { box, fill, inside, lengthwise, moved, oval, stroke } from './svg';
+import { box, fill, inside, lengthwise, oval, stroke } from './svg';
 
 function halfOfBody(shape: Shape, paint: Paint) {
   const { side, sill, lamps, belt, roof, height } = frontOf(shape);

@@ -25,16 +25,5 @@ function drawPicture(look: Look, view: View) {
     stroke-linecap="round" stroke-linejoin="round">${scene}</svg>`;
 }
 
-const rendered = new Map<string, Promise<Buffer>>();
-
-/** A studio picture of a car, as a JPEG. Each is rendered once. */
-export function carPicture(look: Look, view: View) {
-  const name = [look.shape, look.color, view].join();
-  const picture =
-    rendered.get(name) ??
-    sharp(Buffer.from(drawPicture(look, view)))
-      .jpeg({ quality: 95, optimiseCoding: false })
-      .toBuffer();
-  rendered.set(name, picture);
-  return picture;
-}
+export const carPicture = (look: Look, view: View) =>
+  sharp(Buffer.from(drawPicture(look, view))).jpeg({ quality: 98, optimiseCoding: false });

@@ -6,7 +6,8 @@ import { drawSideOn } from './sideOn';
 import type { Subject } from './studio';
 import type { WheelDesign } from './wheels';
 
-export type View = 'side' | 'headOn' | 'frontQuarter' | 'rearWheel';
+export const views = ['side', 'headOn', 'frontQuarter', 'rearWheel'] as const;
+export type View = (typeof views)[number];
 
 /** What the camera sees, where it points, and how many centimetres fit across the picture. */
 type Shot = { subject: Subject; centre: Point; span: number; mirrored?: boolean };

@@ -1,0 +1,41 @@
+import { adChanges } from '@sikka/contract/adFields';
+import { sampleListings, type Listing } from './listings';
+import { logins } from './logins';
+import { signUpPeople } from './people';
+import { uploadPhotos } from './photos';
+import type { Market, SampleServer } from './types';
+
+function place({ ads, users, backdate }: SampleServer, listing: Listing, mediaKeys: string[] = []) {
+  const { kind, seller, fields, age, firstPriceAed, actions } = listing;
+  const firstWritten = adChanges[kind].parse({ ...fields, mediaKeys, priceAed: firstPriceAed });
+  backdate(age);
+  let ad = ads.create(users.findOrCreate(seller.email).id, { ...firstWritten, kind });
+  const [publish, ending] = actions;
+  if (publish) ad = ads.act(ad, publish);
+  backdate(age / 2);
+  if (ad.priceAed !== fields.priceAed) ad = ads.update(ad, { priceAed: fields.priceAed });
+  backdate(age / 4);
+  return ending ? ads.act(ad, ending) : ad;
+}
+
+/** Fills an empty server with people and their ads, which are returned newest first. */
+export async function loadMarket(server: SampleServer): Promise<Market> {
+  const people = signUpPeople(server);
+  server.backdate(0);
+  const listings = sampleListings();
+  const mediaKeys = await uploadPhotos(server, listings);
+  const ads = listings.map(listing => place(server, listing, mediaKeys.get(listing))).reverse();
+  server.backdate(0);
+
+  const account = (role: keyof typeof logins) => server.users.findOrCreate(logins[role].email);
+  return {
+    people,
+    ads,
+    logins: {
+      buyer: account('buyer'),
+      seller: account('seller'),
+      trader: account('trader'),
+      moderator: account('moderator'),
+    },
+  };
+}
