@@ -1,0 +1,54 @@
+import { adChanges, publishProblems } from '@sikka/contract/adFields';
+import { patternsOf, plateCodeProblem } from '@sikka/contract/plates';
+import { choicesOf } from '@sikka/contract/vocabulary';
+import { popularModels } from '../../dev/samples/carModels';
+import { sampleListings } from '../../dev/samples/listings';
+import { serverForFile } from '../support/server';
+
+const server = await serverForFile();
+const listings = sampleListings();
+const onSale = listings.filter(({ actions }) => actions.at(-1) === 'publish');
+const fieldsOf = kind => onSale.filter(ad => ad.kind === kind).map(ad => ad.fields);
+const cars = fieldsOf('car');
+const plates = fieldsOf('plate');
+
+test('the samples are the same every time', () => {
+  expect(sampleListings()).toEqual(listings);
+});
+
+test('every sample is complete and valid', () => {
+  for (const { kind, fields } of listings) {
+    expect(publishProblems({ ...adChanges[kind].parse(fields), kind }, 1)).toEqual({});
+  }
+  expect(plates.filter(plate => plateCodeProblem(plate.emirate, plate.code))).toEqual([]);
+  expect(new Set(cars.map(car => car.vin)).size).toBe(cars.length);
+});
+
+test("cars have the catalogue's spelling", () => {
+  for (const { makeName, modelName } of cars) {
+    expect(server.catalogue.findModel(makeName, modelName)).toMatchObject({
+      makeName,
+      name: modelName,
+    });
+  }
+});
+
+test.each([
+  ...['bodyType', 'color', 'fuel', 'transmission', 'city'].map(topic => [
+    topic,
+    cars.map(car => car[topic]),
+  ]),
+  ['emirate', plates.map(plate => plate.emirate)],
+  ['platePattern', plates.flatMap(plate => patternsOf(plate.number))],
+])('every %s is on sale', (topic, choices) => {
+  expect(new Set(choices)).toEqual(new Set(choicesOf(topic)));
+});
+
+test.each([...new Set(popularModels.map(([, , model]) => model))])(
+  'the price guide has enough of the %s to compare',
+  model => {
+    const ads = onSale.filter(({ fields }) => fields.modelName === model);
+    expect(ads.length).toBeGreaterThanOrEqual(12);
+    expect(new Set(ads.map(ad => ad.seller)).size).toBeGreaterThanOrEqual(5);
+  },
+);
