@@ -24,7 +24,7 @@ export async function loadMarket(server: SampleServer): Promise<Market> {
   server.backdate(0);
   const listings = sampleListings();
   const mediaKeys = await uploadPhotos(server, listings);
-  const ads = listings.map(listing => place(server, listing, mediaKeys.get(listing))).reverse();
+  const ads = listings.map((listing, index) => place(server, listing, mediaKeys[index])).reverse();
   server.backdate(0);
 
   const account = (role: keyof typeof logins) => server.users.findOrCreate(logins[role].email);

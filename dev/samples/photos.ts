@@ -1,47 +1,44 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { prepare } from '../../server/src/media/prepare';
 import type { Listing } from './listings';
 import { carPicture } from './pictures';
 import type { Look } from './pictures/looks';
-import { views } from './pictures/views';
+import { views, type View } from './pictures/views';
 import type { SampleServer } from './types';
 
-const photograph = (look: Look, folder: string) =>
-  Promise.all(
-    views.map(async view => {
-      const name = `${view}.jpg`;
-      const path = join(folder, name);
-      await carPicture(look, view).toFile(path);
-      return { name, path };
-    }),
-  );
+/** Draws each picture, and has the server check and clean it, once for all the ads that show it. */
+function darkroom(folder: string) {
+  const photos = new Map<string, ReturnType<typeof prepare>>();
+  return (look: Look, view: View) => {
+    const name = `${look.color}-${look.shape}-${view}.jpg`;
+    const path = join(folder, name);
+    const photo =
+      photos.get(name) ??
+      carPicture(look, view)
+        .toFile(path)
+        .then(() => prepare('ad', { name, path }));
+    photos.set(name, photo);
+    return photo;
+  };
+}
 
-/** Uploads every car's pictures as its seller, drawing each look only once. Gives the media keys. */
+/** The media keys of each listing, in order. */
 export async function uploadPhotos({ media, users }: SampleServer, listings: Listing[]) {
-  const mediaKeys = new Map<Listing, string[]>();
   const folder = await mkdtemp(join(tmpdir(), 'sikka-samples-'));
-  try {
-    for (const first of listings) {
-      if (!first.look || mediaKeys.has(first)) continue;
-      const { shape, color } = first.look;
-      const photos = await photograph(first.look, folder);
-      const lookalikes = listings.filter(
-        ({ look }) => look?.shape === shape && look.color === color,
-      );
-      await Promise.all(
-        lookalikes.map(async listing => {
-          const owner = users.findOrCreate(listing.seller.email);
-          const stored = await Promise.all(photos.map(photo => media.store(owner.id, 'ad', photo)));
-          mediaKeys.set(
-            listing,
-            stored.map(({ key }) => key),
-          );
-        }),
-      );
+  const photoOf = darkroom(folder);
+
+  async function upload({ look, seller }: Listing) {
+    if (!look) return [];
+    const owner = users.findOrCreate(seller.email);
+    const keys = [];
+    for (const view of views) {
+      const { key } = await media.keep(owner.id, 'ad', await photoOf(look, view));
+      keys.push(key);
     }
-    return mediaKeys;
-  } finally {
-    await rm(folder, { recursive: true });
+    return keys;
   }
+
+  return Promise.all(listings.map(upload)).finally(() => rm(folder, { recursive: true }));
 }

@@ -2,10 +2,13 @@ import { accountsFeature } from './accounts';
 import { adsFeature } from './ads';
 import type { Context, Feature } from './feature';
 import { mediaFeature } from './media';
+import { searchFeature } from './search';
 
 /** Routes are matched, and events heard, in this order. */
 export const allFeatures: ((context: Context) => Feature)[] = [
   mediaFeature,
   adsFeature,
+  // Before any feature that searches when an ad changes.
+  searchFeature,
   accountsFeature,
 ];

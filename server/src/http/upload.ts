@@ -3,6 +3,7 @@ import type { Request, Response } from 'express';
 import multer from 'multer';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { unescape } from 'node:querystring';
 import { promisify } from 'node:util';
 import { invalid, isDiskFull, Refusal } from '../core/errors';
 import type { Settings } from '../settings';
@@ -17,12 +18,12 @@ export const uploadsFolder = ({ dataDir }: Settings) => join(dataDir, 'uploads')
 export const fileTooLarge = (maxBytes: number) =>
   new Refusal(413, 'fileTooLarge', `The file is larger than ${maxBytes / MB} MB.`);
 
-/** Takes the part named `file` to disk for as long as `use` runs, however the request ends. */
+/** Takes the part named `file` to disk for as long as `read` runs, however the request ends. */
 export async function withUpload<Result>(
   settings: Settings,
   { request, response }: { request: Request; response: Response },
   maxBytes: number,
-  use: (file: UploadedFile) => Promise<Result>,
+  read: (file: UploadedFile) => Promise<Result>,
 ) {
   await mkdir(uploadsFolder(settings), { recursive: true });
   const folder = await mkdtemp(join(uploadsFolder(settings), 'upload-'));
@@ -39,7 +40,8 @@ export async function withUpload<Result>(
       throw new Refusal(400, 'malformedRequest', `The upload is incomplete: ${error.message}`);
     });
     if (!request.file) throw invalid({ file: 'required' });
-    return await use({ path: request.file.path, name: request.file.originalname });
+    // React Native percent-encodes the name.
+    return await read({ path: request.file.path, name: unescape(request.file.originalname) });
   } finally {
     await rm(folder, { recursive: true, force: true });
   }

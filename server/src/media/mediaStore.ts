@@ -46,6 +46,34 @@ export function createMediaStore(core: Core) {
     }
   }
 
+  async function keep(
+    ownerId: string,
+    purpose: MediaPurpose,
+    prepared: Awaited<ReturnType<typeof prepare>>,
+  ) {
+    const bytes = prepared.full.byteLength;
+    requireRoom(ownerId, bytes);
+    const unknowns = { width: null, height: null, durationS: null, tint: null, fileName: null };
+    // The row goes first: if the process dies now, it expires and takes the half-written files.
+    const row = db.one<MediaRow>(
+      `INSERT INTO media (key, ownerId, purpose, kind, contentType, bytes, width, height,
+         durationS, tint, fileName, createdAt)
+       VALUES (:key, :ownerId, :purpose, :kind, :contentType, :bytes, :width, :height,
+         :durationS, :tint, :fileName, :createdAt)
+       RETURNING *`,
+      { ...unknowns, ...prepared, key: randomUUID(), ownerId, purpose, bytes, createdAt: now() },
+    );
+    try {
+      await writeFiles(settings.dataDir, row.key, prepared);
+      if (!find(row.key)) throw unauthorized();
+    } catch (error) {
+      await eraseFiles(settings.dataDir, row.key);
+      db.run('DELETE FROM media WHERE key = ?', row.key);
+      throw error;
+    }
+    return row;
+  }
+
   /** Only an upload's owner can attach it, only for its purpose, and only to one holder. */
   function attach(holder: Holder, key: string, position = 0) {
     const row = db.get<MediaRow>(
@@ -70,6 +98,8 @@ export function createMediaStore(core: Core) {
   }
 
   return {
+    /** Stores what `prepare` has checked and cleaned. */
+    keep,
     attach,
     discardAll,
     /** Erases the files whose rows have gone. */
@@ -77,30 +107,8 @@ export function createMediaStore(core: Core) {
     publicCardUrl: (key: string) => addresses.open(key, 'card'),
     signedCardUrl: (key: string) => addresses.signed(key, 'card'),
 
-    async store(ownerId: string, purpose: MediaPurpose, file: UploadedFile) {
-      const prepared = await prepare(purpose, file);
-      const bytes = prepared.full.byteLength;
-      requireRoom(ownerId, bytes);
-      const unknowns = { width: null, height: null, durationS: null, tint: null, fileName: null };
-      // The row goes first: if the process dies now, it expires and takes the half-written files.
-      const row = db.one<MediaRow>(
-        `INSERT INTO media (key, ownerId, purpose, kind, contentType, bytes, width, height,
-           durationS, tint, fileName, createdAt)
-         VALUES (:key, :ownerId, :purpose, :kind, :contentType, :bytes, :width, :height,
-           :durationS, :tint, :fileName, :createdAt)
-         RETURNING *`,
-        { ...unknowns, ...prepared, key: randomUUID(), ownerId, purpose, bytes, createdAt: now() },
-      );
-      try {
-        await writeFiles(settings.dataDir, row.key, prepared);
-        if (!find(row.key)) throw unauthorized();
-      } catch (error) {
-        await eraseFiles(settings.dataDir, row.key);
-        db.run('DELETE FROM media WHERE key = ?', row.key);
-        throw error;
-      }
-      return row;
-    },
+    store: async (ownerId: string, purpose: MediaPurpose, file: UploadedFile) =>
+      keep(ownerId, purpose, await prepare(purpose, file)),
 
     /** Makes these uploads, in this order, all that the holder has. */
     replace(holder: Holder, keys: string[]) {
