@@ -20,6 +20,8 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  parserOptions: { ecmaVersion: 'latest' },
+  settings: { 'import/ignore': ['node_modules'] },
   env: { es2022: true, node: true },
   ignorePatterns: ['out/', 'server/dist/', '!.*.js'],
   rules: {
@@ -31,7 +33,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx', '*.mts'],
+      files: ['*.ts', '*.tsx'],
       parser: '@typescript-eslint/parser',
       rules: {
         '@typescript-eslint/consistent-type-imports': 'error',

@@ -17,6 +17,6 @@ module.exports = {
     inNode('contract'),
     inNode('server'),
     inNode('services'),
-    { ...inNode('browser'), globalSetup: '<rootDir>/test/support/buildWeb.js' },
+    { ...inNode('browser'), globalSetup: '<rootDir>/test/support/buildWeb.cjs' },
   ],
 };

@@ -1,0 +1,26 @@
+import type { AdCard } from '@sikka/contract/ads';
+import { dotted, useWords } from '../../i18n/format';
+import { Column, Row, Text } from '../ui';
+import { PatternTags } from './PatternTags';
+import { StatusBadge } from './StatusBadge';
+
+export function AdHeading({ ad }: { ad: AdCard }) {
+  const { format } = useWords();
+  const age = format.ago(ad.publishedAt);
+  return (
+    <Column>
+      <Text variant="display" role="heading">
+        {format.title(ad)}
+      </Text>
+      <Row wrap>
+        {ad.status !== 'active' && <StatusBadge ad={ad} />}
+        {ad.kind === 'plate' && <PatternTags number={ad.number} />}
+        <Text variant="small" color="muted">
+          {ad.kind === 'car'
+            ? dotted(ad.trimName, format.label('city', ad.city), age)
+            : dotted(age)}
+        </Text>
+      </Row>
+    </Column>
+  );
+}

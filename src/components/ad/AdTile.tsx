@@ -1,0 +1,39 @@
+import type { AdCard } from '@sikka/contract/ads';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dotted, useWords } from '../../i18n/format';
+import { Strip, Text } from '../ui';
+import { CardFrame } from './CardFrame';
+
+/** An ad in half the width of a screen. */
+export const AdTile = memo(({ ad }: { ad: AdCard }) => {
+  const { format } = useWords();
+  return (
+    <CardFrame ad={ad} pictureRatio={3 / 2}>
+      <Text variant="label" numberOfLines={1}>
+        {format.title(ad)}
+      </Text>
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {ad.kind === 'car'
+          ? dotted(format.km(ad.mileageKm), format.label('city', ad.city))
+          : format.ago(ad.publishedAt)}
+      </Text>
+      <Text weight="bold" color="accent" numberOfLines={1}>
+        {format.aed(ad.priceAed)}
+      </Text>
+    </CardFrame>
+  );
+});
+
+/** Tiles on one line that scrolls sideways. */
+export const AdShelf = ({ ads }: { ads: AdCard[] }) => (
+  <Strip>
+    {ads.map(ad => (
+      <View key={ad.id} style={styles.place}>
+        <AdTile ad={ad} />
+      </View>
+    ))}
+  </Strip>
+);
+
+const styles = StyleSheet.create({ place: { width: 164 } });

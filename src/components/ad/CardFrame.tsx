@@ -1,0 +1,60 @@
+import type { AdCard } from '@sikka/contract/ads';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useOpenAd } from '../../hooks/useOpenAd';
+import { useWords } from '../../i18n/format';
+import { space } from '../../theme';
+import { Badge, Card, Column, Row, Tap } from '../ui';
+import { AdPicture } from './AdPicture';
+import { StatusBadge } from './StatusBadge';
+
+interface Props {
+  ad: AdCard;
+  pictureRatio: number;
+  pictureNote?: string;
+  topControls?: ReactNode;
+  bottomControls?: ReactNode;
+}
+
+/** What every ad's card has. Its controls lie over the link, since one control cannot hold another. */
+export function CardFrame({
+  ad,
+  pictureRatio,
+  pictureNote,
+  topControls,
+  bottomControls,
+  children,
+}: PropsWithChildren<Props>) {
+  const { format } = useWords();
+  const openAd = useOpenAd();
+  return (
+    <Card flush>
+      <Tap
+        wide
+        role="link"
+        label={`${format.title(ad)}, ${format.aed(ad.priceAed)}`}
+        onPress={() => openAd(ad)}
+      >
+        <AdPicture ad={ad} style={{ aspectRatio: pictureRatio }}>
+          {ad.status !== 'active' && <StatusBadge ad={ad} style={styles.status} />}
+          {!!pictureNote && <Badge tone="onPhoto" label={pictureNote} style={styles.note} />}
+        </AdPicture>
+        <Column style={styles.body}>{children}</Column>
+      </Tap>
+      {!!topControls && <Row style={styles.top}>{topControls}</Row>}
+      {!!bottomControls && (
+        <Row gap="none" style={styles.bottom}>
+          {bottomControls}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: 14, paddingVertical: space.md },
+  status: { position: 'absolute', top: space.sm, start: space.sm },
+  note: { position: 'absolute', bottom: space.sm, end: space.sm },
+  top: { position: 'absolute', top: space.sm, end: space.sm },
+  bottom: { position: 'absolute', bottom: 0, end: space.xs },
+});

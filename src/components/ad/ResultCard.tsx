@@ -1,0 +1,88 @@
+import type { AdCard, CarCard, PlateCard } from '@sikka/contract/ads';
+import { memo } from 'react';
+import { dotted, useWords } from '../../i18n/format';
+import { radius, space, themedStyles } from '../../theme';
+import { Column, Icon, Row, Text, type IconName } from '../ui';
+import { CardFrame } from './CardFrame';
+import { PatternTags } from './PatternTags';
+
+const Detail = ({ icon, text }: { icon: IconName; text: string }) => (
+  <Row gap="xs" style={useStyles().detail}>
+    <Icon name={icon} size={16} color="muted" />
+    <Text variant="caption" color="muted" numberOfLines={1}>
+      {text}
+    </Text>
+  </Row>
+);
+
+function CarResult({ ad }: { ad: CarCard }) {
+  const { t, format } = useWords();
+  const styles = useStyles();
+  return (
+    <CardFrame ad={ad} pictureRatio={16 / 9} pictureNote={t('ad.photos', { count: ad.photoCount })}>
+      <Row align="flex-start">
+        <Column grow>
+          <Text variant="strong" numberOfLines={2}>
+            {format.title(ad)}
+          </Text>
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {dotted(
+              ad.trimName ?? format.label('bodyType', ad.bodyType),
+              format.label('regionalSpecs', ad.regionalSpecs),
+            )}
+          </Text>
+        </Column>
+        <Column align="flex-end">
+          <Text variant="heading" color="accent">
+            {format.aed(ad.priceAed)}
+          </Text>
+        </Column>
+      </Row>
+      <Row justify="space-between" style={styles.specs}>
+        <Detail icon="speedometer" text={format.km(ad.mileageKm)} />
+        <Detail icon="gas-station-outline" text={format.label('fuel', ad.fuel)} />
+        <Detail icon="car-shift-pattern" text={format.label('transmission', ad.transmission)} />
+      </Row>
+      <Row style={styles.besideControls}>
+        <Detail
+          icon="map-marker-outline"
+          text={dotted(format.label('city', ad.city), format.ago(ad.publishedAt))}
+        />
+      </Row>
+    </CardFrame>
+  );
+}
+
+function PlateResult({ ad }: { ad: PlateCard }) {
+  const { t, format } = useWords();
+  const digits = t('specs.digits', { count: ad.number?.length ?? 0 });
+  return (
+    <CardFrame ad={ad} pictureRatio={10 / 3}>
+      <Row wrap>
+        <Text variant="heading" color="accent">
+          {format.aed(ad.priceAed)}
+        </Text>
+        <PatternTags number={ad.number} />
+      </Row>
+      <Text variant="caption" color="muted" numberOfLines={1} style={useStyles().besideControls}>
+        {dotted(format.label('emirate', ad.emirate), digits, format.ago(ad.publishedAt))}
+      </Text>
+    </CardFrame>
+  );
+}
+
+/** An ad across the width of a list. */
+export const ResultCard = memo(({ ad }: { ad: AdCard }) =>
+  ad.kind === 'car' ? <CarResult ad={ad} /> : <PlateResult ad={ad} />,
+);
+
+const useStyles = themedStyles(colors => ({
+  detail: { flexShrink: 1 },
+  specs: {
+    marginTop: space.sm,
+    padding: space.sm,
+    borderRadius: radius.small,
+    backgroundColor: colors.page,
+  },
+  besideControls: { marginTop: 10, marginEnd: 84 },
+}));

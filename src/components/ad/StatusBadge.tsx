@@ -1,0 +1,23 @@
+import type { AdCard } from '@sikka/contract/ads';
+import type { AdStatus } from '@sikka/contract/adStatus';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useIsMine } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
+import type { Tone } from '../../theme';
+import { Badge } from '../ui';
+
+const statusTones: Record<AdStatus, Tone> = {
+  draft: 'neutral',
+  active: 'good',
+  paused: 'warning',
+  sold: 'accent',
+  hidden: 'danger',
+};
+
+/** That an ad is paused is its seller's business. To others it is unavailable. */
+export function StatusBadge({ ad, style }: { ad: AdCard; style?: StyleProp<ViewStyle> }) {
+  const { t } = useWords();
+  const mine = useIsMine(ad.sellerId);
+  const label = ad.status === 'paused' && !mine ? t('ad.unavailable') : t(`ad.status.${ad.status}`);
+  return <Badge label={label} tone={statusTones[ad.status]} style={style} />;
+}

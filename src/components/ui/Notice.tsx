@@ -1,0 +1,41 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space, tones, useTheme, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  text: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Notice({ text, title, tone = 'accent', icon, children }: PropsWithChildren<Props>) {
+  const { ink, ground } = tones[tone];
+  const backgroundColor = useTheme().colors[ground];
+  const urgent = tone === 'warning' || tone === 'danger';
+  return (
+    <Row
+      role={urgent ? 'alert' : 'note'}
+      align="flex-start"
+      style={[styles.notice, { backgroundColor }]}
+    >
+      <Icon name={icon ?? (urgent ? 'alert-outline' : 'information-outline')} color={ink} />
+      <Column grow>
+        {!!title && (
+          <Text variant="label" color={ink}>
+            {title}
+          </Text>
+        )}
+        <Text variant="small" color={ink}>
+          {text}
+        </Text>
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { padding: space.md, borderRadius: radius.field } });

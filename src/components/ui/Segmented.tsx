@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface Props<Value> {
+  label: string;
+  options: readonly Value[];
+  labelOf(option: Value): string;
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** A switch between a few views or settings. */
+export function Segmented<Value extends string>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+}: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map(option => (
+        <Tap
+          key={option}
+          role="tab"
+          label={labelOf(option)}
+          aria-selected={option === value}
+          onPress={() => onChange(option)}
+          style={[styles.segment, option === value && styles.selected]}
+        >
+          <Text variant="label" color={option === value ? 'text' : 'muted'} numberOfLines={1}>
+            {labelOf(option)}
+          </Text>
+        </Tap>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  track: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: colors.quiet },
+  segment: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    // A border rather than a margin, so that the whole height takes a press.
+    borderWidth: space.xs,
+    borderColor: colors.quiet,
+    borderRadius: radius.field,
+  },
+  selected: { backgroundColor: colors.card },
+}));

@@ -1,0 +1,42 @@
+import { languageOfText } from '@sikka/contract/textLanguage';
+import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
+import { fonts, typeScale, useTheme, type Color } from '../../theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: Color;
+  weight?: keyof typeof fonts;
+  align?: 'start' | 'center' | 'end';
+  /** For a user's own sentences, which run in their language's direction and not the app's. */
+  written?: boolean;
+}
+
+function textAlignOf(align: Props['align'], textRtl: boolean, appRtl: boolean) {
+  if (align === 'center') return 'center';
+  const onRight = (align === 'end') !== textRtl;
+  // A mirrored phone swaps left and right by itself. A browser does not.
+  const swapped = appRtl && Platform.OS !== 'web';
+  return onRight === swapped ? 'left' : 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  written,
+  style,
+  ...props
+}: Props) {
+  const { colors, rtl } = useTheme();
+  const textRtl = written ? languageOfText(String(props.children)) === 'ar' : rtl;
+  const look: TextStyle = {
+    ...typeScale[variant],
+    ...(weight && { fontFamily: fonts[weight] }),
+    color: colors[color],
+    textAlign: textAlignOf(align, textRtl, rtl),
+    writingDirection: textRtl ? 'rtl' : 'ltr',
+    flexShrink: 1,
+  };
+  return <NativeText maxFontSizeMultiplier={1.6} style={[look, style]} {...props} />;
+}

@@ -1,0 +1,82 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useWords } from '../../i18n/format';
+import { errorText } from '../../i18n/wording';
+import { hasCode } from '../../services/requestError';
+import { space } from '../../theme';
+import { Button } from './Button';
+import { IconDisc, type IconName } from './Icon';
+import { Column } from './layout';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  text?: string;
+  /** The next step. */
+  action?: { label: string; onPress(): void };
+}
+
+export const EmptyState = ({
+  icon,
+  title,
+  text,
+  action,
+  children,
+}: PropsWithChildren<EmptyStateProps>) => (
+  <Column gap="lg" align="center" justify="center" style={styles.state}>
+    <IconDisc name={icon} size={72} />
+    <Column gap="xs">
+      <Text variant="heading" align="center">
+        {title}
+      </Text>
+      {!!text && (
+        <Text variant="small" color="muted" align="center">
+          {text}
+        </Text>
+      )}
+    </Column>
+    {action && (
+      <Button label={action.label} onPress={() => action.onPress()} style={styles.action} />
+    )}
+    {children}
+  </Column>
+);
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const { t } = useWords();
+  return (
+    <EmptyState
+      icon={hasCode(error, 'network') ? 'wifi-off' : 'alert-circle-outline'}
+      title={t('common.couldNotLoad')}
+      text={errorText(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+/** As much of an RTK Query result as the kit reads. */
+export interface Query<Data> {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch(): unknown;
+}
+
+interface LoadedProps<Data> {
+  query: Query<Data>;
+  skeleton: ReactNode;
+  children(data: Data): ReactNode;
+}
+
+/** A query's skeleton, its error with Retry, or its data. Data outlasts a refresh that fails. */
+export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>) {
+  const { currentData, error, isFetching, refetch } = query;
+  if (currentData !== undefined && !hasCode(error, 'notFound')) return children(currentData);
+  return error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, paddingHorizontal: space.xl, paddingVertical: 48 },
+  action: { minWidth: 160 },
+});

@@ -1,0 +1,68 @@
+import type { AdCard } from '@sikka/contract/ads';
+import { allows } from '@sikka/contract/adStatus';
+import { useConfirm, type MenuItem } from '../components/ui';
+import { useWords } from '../i18n/format';
+import { useStack } from '../navigation/routes';
+import { adsApi } from '../store/api/ads';
+import { useToast } from './useToast';
+
+// Publishing is left to the sell flow, which can show what a draft still lacks.
+const stateChanges = [
+  { action: 'resume', icon: 'play' },
+  { action: 'pause', icon: 'pause' },
+  { action: 'sold', icon: 'check-decagram-outline' },
+] as const;
+
+/** What a seller can do with their own ad in its present state. */
+export function useOwnerActions({ id, kind, status }: AdCard, onDeleted?: () => void) {
+  const { t } = useWords();
+  const stack = useStack();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const [actOnAd] = adsApi.useActOnAdMutation();
+  const [removeAd] = adsApi.useRemoveAdMutation();
+
+  async function change(action: (typeof stateChanges)[number]['action']) {
+    const question = {
+      title: t('ad.soldTitle'),
+      text: t('ad.soldIntro'),
+      action: t('ad.actions.sold'),
+    };
+    if (action === 'sold' && !(await confirm(question))) return;
+    await actOnAd({ id, action }).unwrap();
+    toast.show(t(`ad.actionDone.${action}`));
+  }
+
+  async function remove() {
+    const question = {
+      title: t('ad.deleteTitle'),
+      text: t('ad.deleteIntro'),
+      action: t('common.delete'),
+    };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await removeAd({ id }).unwrap();
+    toast.show(t('ad.deleted'));
+    onDeleted?.();
+  }
+
+  const edit = () => stack.navigate(kind === 'car' ? 'SellCar' : 'SellPlate', { id });
+
+  const menu: MenuItem[] = [
+    { icon: 'pencil-outline', label: t('common.edit'), onPress: edit },
+    ...stateChanges
+      .filter(({ action }) => allows(status, action))
+      .map(({ action, icon }) => ({
+        icon,
+        label: t(`ad.actions.${action}`),
+        onPress: () => change(action).catch(toast.error),
+      })),
+    {
+      icon: 'trash-can-outline',
+      label: t('common.delete'),
+      destructive: true,
+      onPress: () => remove().catch(toast.error),
+    },
+  ];
+
+  return { edit, menu };
+}

@@ -1,0 +1,70 @@
+import { adTitle, type TitledAd } from '@sikka/contract/adTitle';
+import { formatAed, formatKm, formatNumber } from '@sikka/contract/format';
+import { labelOf, type Choice, type Language, type Topic } from '@sikka/contract/vocabulary';
+import dayjs from 'dayjs';
+import 'dayjs/locale/ar';
+import { useTranslation } from 'react-i18next';
+import { currentLanguage, i18n } from '.';
+
+export const UNKNOWN = '–';
+
+type Maybe<Value> = Value | null | undefined;
+type Time = string | number;
+
+const orUnknown =
+  <Value>(format: (value: Value) => string) =>
+  (value: Maybe<Value>) =>
+    value === null || value === undefined ? UNKNOWN : format(value);
+
+/** "Dubai · 2 hours ago", without the parts that are missing. */
+export const dotted = (...parts: Maybe<string | false>[]) =>
+  parts.filter(part => part && part !== UNKNOWN).join(' · ');
+
+/** Keeps a VIN, a phone number or a plate shape in its own order inside Arabic text. */
+export const leftToRight = (text: string) =>
+  currentLanguage() === 'ar' ? `\u2066${text}\u2069` : text;
+
+function formatsFor(language: Language) {
+  const t = i18n.getFixedT(language);
+  const dated = (pattern: string) => (time: Time) => dayjs(time).locale(language).format(pattern);
+  const date = dated('D MMM YYYY');
+
+  function ago(time: Time) {
+    const since = (unit: 'minute' | 'hour' | 'day') => dayjs().diff(time, unit);
+    if (since('minute') < 1) return t('common.justNow');
+    if (since('hour') < 1) return t('common.minutesAgo', { count: since('minute') });
+    if (since('day') < 1) return t('common.hoursAgo', { count: since('hour') });
+    return since('day') <= 30 ? t('common.daysAgo', { count: since('day') }) : date(time);
+  }
+
+  return {
+    language,
+    number: orUnknown(formatNumber),
+    aed: orUnknown((value: number) => formatAed(value, language)),
+    km: orUnknown((value: number) => formatKm(value, language)),
+    litres: orUnknown((value: number) => t('common.litres', { value: value.toFixed(1) })),
+    label: <T extends Topic>(topic: T, choice: Maybe<Choice<T>>) =>
+      choice ? labelOf(topic, choice, language) : UNKNOWN,
+    /** The same, for what a seller may leave unsaid. */
+    stated: <T extends Topic>(topic: T, choice: Maybe<Choice<T>>) =>
+      choice ? labelOf(topic, choice, language) : t('specs.notStated'),
+    /** A make's or a model's name. */
+    name: (named: { name: string; nameAr: string | null }) =>
+      (language === 'ar' && named.nameAr) || named.name,
+    title: (ad: TitledAd) => adTitle(ad, language),
+    ago: orUnknown(ago),
+    date,
+    month: dated('MMMM YYYY'),
+    clock: dated('h:mm A'),
+  };
+}
+
+export type Format = ReturnType<typeof formatsFor>;
+
+const formats = { en: formatsFor('en'), ar: formatsFor('ar') };
+
+/** The strings and the formats of the reader's language. */
+export function useWords() {
+  const { t } = useTranslation();
+  return { t, format: formats[currentLanguage()] };
+}

@@ -1,0 +1,60 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useServices } from '../hooks/useServices';
+import { useToast } from '../hooks/useToast';
+import { i18n } from '../i18n';
+import { useTheme } from '../theme';
+import type { Routes } from './routes';
+import { ScreenFrame } from './ScreenFrame';
+import { screens } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+const linking: LinkingOptions<Routes> = {
+  prefixes: ['sikka://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: Object.fromEntries(Object.entries(screens).map(([name, { link }]) => [name, link])),
+  },
+};
+
+const framed = ({ children }: { children: ReactElement }) => <ScreenFrame>{children}</ScreenFrame>;
+
+export function Navigator() {
+  const { colors, dark, rtl } = useTheme();
+  const { session } = useServices();
+  const toast = useToast();
+  const navigator = useNavigationContainerRef<Routes>();
+
+  useEffect(
+    () =>
+      session.onRefused(() => {
+        toast.show(i18n.t('auth.expired'));
+        if (navigator.isReady())
+          navigator.reset({ routes: [{ name: 'Tabs' }, { name: 'SignIn' }] });
+      }),
+    [session, navigator, toast],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      linking={linking}
+      direction={rtl ? 'rtl' : 'ltr'}
+      documentTitle={{ enabled: false }}
+      theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={framed}>
+        {Object.entries(screens).map(([name, { component }]) => (
+          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { AdKind } from '@sikka/contract/adFields';
+import type { AdStatus } from '@sikka/contract/adStatus';
+import type { Search } from '@sikka/contract/filters';
+
+export type Tab = 'home' | 'catalogue' | 'sell' | 'chats' | 'profile';
+
+/** Every screen, and what opens it. */
+export type Routes = {
+  Tabs: { tab?: Tab } | undefined;
+
+  Search: { kind: AdKind };
+  Filters: { search: Search };
+  Results: { search: Search };
+
+  Ad: { id: string };
+
+  SellCar: { id?: string } | undefined;
+  SellPlate: { id?: string } | undefined;
+
+  MyAds: { status?: AdStatus } | undefined;
+
+  Trim: { id: string };
+
+  Chat: { id: string };
+
+  Favourites: undefined;
+  Alerts: undefined;
+  Notifications: undefined;
+
+  Seller: { id: string };
+
+  SignIn: undefined;
+  EditProfile: undefined;
+  Settings: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useStack = () => useNavigation<NativeStackNavigationProp<Routes>>();

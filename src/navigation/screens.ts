@@ -1,0 +1,12 @@
+import { accountScreens } from '../screens/account';
+import { adScreens } from '../screens/ad';
+import { authScreens } from '../screens/auth';
+import type { ScreenList } from './screenList';
+import { TabsScreen } from './TabsScreen';
+
+export const screens: ScreenList = {
+  Tabs: { component: TabsScreen, link: ':tab?' },
+  ...accountScreens,
+  ...adScreens,
+  ...authScreens,
+};

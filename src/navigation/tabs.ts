@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+import type { IconName } from '../components/ui';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
+import type { Tab } from './routes';
+
+export interface TabEntry {
+  tab: Tab;
+  icon: IconName;
+  Content: ComponentType;
+  /** The number on the tab's badge. */
+  useCount?: () => number;
+}
+
+export const tabs: TabEntry[] = [
+  // In the order of the bottom bar.
+  { tab: 'profile', icon: 'account', Content: ProfileScreen },
+];

@@ -1,0 +1,68 @@
+import type { Account } from '@sikka/contract/accounts';
+import { SellerLine } from '../../components/SellerLine';
+import {
+  Avatar,
+  Card,
+  Column,
+  Header,
+  IconButton,
+  ListRow,
+  Notice,
+  Page,
+  Row,
+  RowGroup,
+  Screen,
+  Text,
+} from '../../components/ui';
+import { useUser } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+import { GuestInvitation } from './GuestInvitation';
+
+function Identity({ user }: { user: Account }) {
+  const { t, format } = useWords();
+  const stack = useStack();
+  return (
+    <Row gap="md">
+      <Avatar user={user} size={64} />
+      <Column grow>
+        <Text variant="heading" numberOfLines={2}>
+          {user.displayName}
+        </Text>
+        <SellerLine seller={user} />
+        <Text variant="caption" color="muted">
+          {t('account.memberSince', { month: format.month(user.createdAt) })}
+        </Text>
+      </Column>
+      <IconButton
+        icon="pencil-outline"
+        label={t('account.editProfile')}
+        onPress={() => stack.navigate('EditProfile')}
+      />
+    </Row>
+  );
+}
+
+export function ProfileScreen() {
+  const { t } = useWords();
+  const stack = useStack();
+  const user = useUser();
+
+  return (
+    <Screen header={<Header back={false} title={t('common.tabs.profile')} />}>
+      <Page>
+        <Card flush={!user}>{user ? <Identity user={user} /> : <GuestInvitation />}</Card>
+        {!!user?.hiddenReason && (
+          <Notice tone="danger" title={t('account.suspended')} text={user.hiddenReason} />
+        )}
+        <RowGroup>
+          <ListRow
+            icon="cog-outline"
+            label={t('account.settings')}
+            onPress={() => stack.navigate('Settings')}
+          />
+        </RowGroup>
+      </Page>
+    </Screen>
+  );
+}

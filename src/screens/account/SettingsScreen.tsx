@@ -1,0 +1,22 @@
+import { Header, Page, RowGroup, Screen } from '../../components/ui';
+import { useUser } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
+import { AppearanceSettings } from './AppearanceSettings';
+import { SignOutRow } from './SignOutRow';
+
+export function SettingsScreen() {
+  const { t } = useWords();
+  const user = useUser();
+  return (
+    <Screen header={<Header title={t('account.settings')} />}>
+      <Page>
+        <AppearanceSettings />
+        {user && (
+          <RowGroup>
+            <SignOutRow email={user.email} />
+          </RowGroup>
+        )}
+      </Page>
+    </Screen>
+  );
+}

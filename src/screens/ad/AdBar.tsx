@@ -1,0 +1,30 @@
+import type { AdCard } from '@sikka/contract/ads';
+import { Button, Column, Footer, Row, Text } from '../../components/ui';
+import { useIsMine } from '../../hooks/store';
+import { useOwnerActions } from '../../hooks/useOwnerActions';
+import { useWords } from '../../i18n/format';
+
+function EditButton({ ad }: { ad: AdCard }) {
+  const { t } = useWords();
+  return (
+    <Button icon="pencil-outline" label={t('common.edit')} onPress={useOwnerActions(ad).edit} />
+  );
+}
+
+/** The price and the main action, always in reach. */
+export function AdBar({ ad }: { ad: AdCard }) {
+  const { format } = useWords();
+  const mine = useIsMine(ad.sellerId);
+  return (
+    <Footer>
+      <Row>
+        <Column grow>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {format.aed(ad.priceAed)}
+          </Text>
+        </Column>
+        {mine && <EditButton ad={ad} />}
+      </Row>
+    </Footer>
+  );
+}

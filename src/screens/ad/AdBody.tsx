@@ -1,0 +1,13 @@
+import type { Ad } from '@sikka/contract/ads';
+import { CarDetails } from '../../components/ad/AdFacts';
+import { Description } from './Description';
+import { SellerCard } from './SellerCard';
+
+/** The parts of an ad that its card does not hold. */
+export const AdBody = ({ ad }: { ad: Ad }) => (
+  <>
+    <Description ad={ad} />
+    <SellerCard ad={ad} />
+    {ad.kind === 'car' && <CarDetails ad={ad} />}
+  </>
+);

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { AdFacts } from '../../components/ad/AdFacts';
+import { AdGallery } from '../../components/ad/AdGallery';
+import { AdHeading } from '../../components/ad/AdHeading';
+import { EmptyState, Header, Loaded, Page, Screen, Skeleton } from '../../components/ui';
+import { useAppSelector } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
+import { useStack, type ScreenProps } from '../../navigation/routes';
+import { hasCode } from '../../services/requestError';
+import { adsApi } from '../../store/api/ads';
+import { space } from '../../theme';
+import { AdBar } from './AdBar';
+import { AdBody } from './AdBody';
+import { AdButtons } from './AdButtons';
+import { OwnerNotices } from './OwnerNotices';
+
+function AdGone() {
+  const { t } = useWords();
+  const stack = useStack();
+  return (
+    <Screen header={<Header />}>
+      <EmptyState
+        icon="tag-off-outline"
+        title={t('ad.goneTitle')}
+        text={t('ad.goneIntro')}
+        action={{ label: t('ad.browse'), onPress: () => stack.popTo('Tabs', { tab: 'home' }) }}
+      />
+    </Screen>
+  );
+}
+
+export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
+  const query = adsApi.useAdQuery({ id: params.id }, { refetchOnMountOrArgChange: true });
+  const tapped = useAppSelector(state => state.recentAds.cards.find(({ id }) => id === params.id));
+  const ad = query.currentData;
+  const card = ad ?? tapped;
+
+  if (hasCode(query.error, 'notFound')) return <AdGone />;
+
+  return (
+    <Screen header={!card && <Header />} footer={card && <AdBar ad={card} />}>
+      <Page contentContainerStyle={styles.page}>
+        {card && (
+          <>
+            <View style={styles.edgeToEdge}>
+              <AdGallery ad={card} media={ad?.media} />
+            </View>
+            <AdHeading ad={card} />
+            {ad && <OwnerNotices ad={ad} />}
+            <AdFacts ad={card} />
+          </>
+        )}
+        <Loaded query={query} skeleton={<Skeleton heights={[240, 72, 160]} />}>
+          {loaded => <AdBody ad={loaded} />}
+        </Loaded>
+      </Page>
+      {card && <AdButtons ad={card} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingTop: 0 },
+  edgeToEdge: { marginHorizontal: -space.page },
+});

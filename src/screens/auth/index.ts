@@ -1,0 +1,6 @@
+import type { ScreenList } from '../../navigation/screenList';
+import { SignInScreen } from './SignInScreen';
+
+export const authScreens = {
+  SignIn: { component: SignInScreen, link: 'sign-in' },
+} satisfies ScreenList;

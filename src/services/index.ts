@@ -1,0 +1,21 @@
+import type { Device, PushService } from '../device/types';
+import { createHttp } from './http';
+import { createSession } from './session';
+import { createSocket, type Socket } from './socket';
+
+/** What an entry point hands to the app. */
+export interface AppParts {
+  device: Device;
+  apiUrl: string;
+  /** Builds the push service. Without one, the device registers for no pushes. */
+  push?: (parts: { device: Device; socket: Socket }) => PushService;
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+export function createServices({ device, apiUrl, push }: AppParts) {
+  const session = createSession(apiUrl, device.keychain);
+  const socket = createSocket(apiUrl, session);
+  const http = createHttp(apiUrl, session);
+  return { device, apiUrl, session, socket, http, push: push?.({ device, socket }) };
+}

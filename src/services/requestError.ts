@@ -1,0 +1,22 @@
+import { errorReply, type ErrorBody } from '@sikka/contract/endpoint';
+import { isAxiosError } from 'axios';
+import { ZodError } from 'zod';
+
+/** Why a request failed. Plain data, so that the store can hold it. No status means no answer. */
+export interface RequestError extends ErrorBody {
+  status?: number;
+}
+
+export function toRequestError(error: unknown): RequestError {
+  const message = String(error);
+  if (error instanceof ZodError) return { code: 'badReply', message };
+  if (!isAxiosError(error)) return { code: 'network', message };
+  if (!error.response) return { code: error.code === 'ETIMEDOUT' ? 'timeout' : 'network', message };
+
+  // A proxy's error page is not one of our errors.
+  const refusal = errorReply.safeParse(error.response.data).data?.error;
+  return { status: error.response.status, ...(refusal ?? { code: 'serverError', message }) };
+}
+
+export const hasCode = (error: unknown, code: string) =>
+  (error as RequestError | undefined)?.code === code;

@@ -1,0 +1,29 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ThemeChoice } from '@sikka/contract/accounts';
+import type { Language } from '@sikka/contract/vocabulary';
+import { signedIn } from './account';
+
+interface Preferences {
+  /** Null follows the phone's language. */
+  language: Language | null;
+  theme: ThemeChoice;
+}
+
+const initialState: Preferences = { language: null, theme: 'system' };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+  extraReducers: builder =>
+    builder.addCase(signedIn, (state, { payload }) => {
+      if (state.theme === 'system') state.theme = payload.theme;
+    }),
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;

@@ -1,0 +1,28 @@
+import { persistStore } from 'redux-persist';
+import type { Services } from '../services';
+import { forgetUser } from './accountActions';
+import { createStore, type Store } from './store';
+import { wireAccount } from './wiring/account';
+import { wireConnection } from './wiring/connection';
+
+const wires = [
+  // First, so that the others start in the right language.
+  wireAccount,
+  wireConnection,
+];
+
+/** A reinstall keeps the keychain and loses the saved state. A restored backup does the reverse. */
+async function restoreSignIn(store: Store, { session }: Services) {
+  await session.restore();
+  if (!store.getState().account.user) await session.end();
+  else if (!session.isSignedIn()) store.dispatch(forgetUser({ forced: true }));
+}
+
+/** Reads back what was saved, then joins the store to the services. */
+export async function startStore(services: Services) {
+  const store = createStore(services);
+  await new Promise<void>(resolve => persistStore(store, null, resolve));
+  await restoreSignIn(store, services);
+  const unsubscribes = wires.flatMap(wire => wire(store, services));
+  return { store, stop: () => unsubscribes.forEach(unsubscribe => unsubscribe()) };
+}

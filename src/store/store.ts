@@ -1,0 +1,39 @@
+import {
+  combineReducers,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '../services';
+import { accountSlice } from './account';
+import { api } from './api/api';
+import { preferencesSlice } from './preferences';
+import { recentAdsSlice } from './recentAds';
+import { savedIn } from './saved';
+import { toastSlice } from './toast';
+
+export function createStore(services: Services) {
+  const saved = savedIn(services.device.storage);
+  const reducer = combineReducers({
+    account: saved(accountSlice),
+    api: api.reducer,
+    preferences: saved(preferencesSlice),
+    recentAds: saved(recentAdsSlice),
+    toast: toastSlice.reducer,
+  });
+
+  return configureStore({
+    reducer,
+    middleware: defaults =>
+      // The two checks walk the whole cache on every action, which makes a debug build crawl.
+      defaults({
+        thunk: { extraArgument: services },
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(api.middleware),
+  });
+}
+
+export type Store = ReturnType<typeof createStore>;
+export type State = ReturnType<Store['getState']>;
+export type Thunk<Result = void> = ThunkAction<Result, State, Services, UnknownAction>;

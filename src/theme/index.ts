@@ -1,0 +1,3 @@
+export * from './palettes';
+export * from './theme';
+export * from './tokens';

@@ -1,0 +1,28 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { palettes, type Palette } from './palettes';
+
+export interface Theme {
+  colors: Palette;
+  dark: boolean;
+  rtl: boolean;
+}
+
+export const ThemeContext = createContext<Theme>({
+  colors: palettes.light,
+  dark: false,
+  rtl: false,
+});
+
+export const useTheme = () => use(ThemeContext);
+
+/** Makes a hook for styles that need colours. They are built once for each palette. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Palette) => Styles,
+) {
+  const light = StyleSheet.create(build(palettes.light));
+  const dark = StyleSheet.create(build(palettes.dark));
+  return function useStyles() {
+    return useTheme().dark ? dark : light;
+  };
+}
