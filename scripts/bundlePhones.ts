@@ -32,6 +32,7 @@ for (const platform of ['android', 'ios']) {
     '--entry-file=index.js',
     `--bundle-output=${stem}.js`,
     `--sourcemap-output=${stem}.map`,
+    `--assets-dest=${stem}`,
   ]);
 
   const strays = unshippedSources(`${stem}.map`);
