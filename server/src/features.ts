@@ -3,6 +3,7 @@ import { adsFeature } from './ads';
 import type { Context, Feature } from './feature';
 import { mediaFeature } from './media';
 import { searchFeature } from './search';
+import { vinFeature } from './vin';
 
 /** Routes are matched, and events heard, in this order. */
 export const allFeatures: ((context: Context) => Feature)[] = [
@@ -11,4 +12,5 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   // Before any feature that searches when an ad changes.
   searchFeature,
   accountsFeature,
+  vinFeature,
 ];
