@@ -10,3 +10,6 @@ CREATE TABLE search_names (
   name TEXT NOT NULL,
   UNIQUE (modelKey, makeKey)
 ) STRICT;
+
+-- What the text indexes hold for each active ad, between spaces.
+CREATE TABLE search_terms (ad INTEGER PRIMARY KEY, terms TEXT NOT NULL) STRICT;

@@ -1,20 +1,30 @@
 import type { CarFilters } from '@sikka/contract/filters';
-import { latestModelYear } from '@sikka/contract/limits';
-import { sorts } from '@sikka/contract/search';
+import { latestModelYear, limits } from '@sikka/contract/limits';
+import { mileageSteps } from '@sikka/contract/searchSteps';
 import { foldName } from '@sikka/contract/text';
 import type { Context } from '../feature';
-import { amount, anyOfTopic, atLeast, atMost, isAmong, sharedFilters } from './filterKinds';
-import type { Market, Test } from './market';
+import { anyOfTopic, atLeast, atMost, isAmong, sharedFilters } from './filterKinds';
+import type { Column, Condition, Market } from './market';
 import { createNames } from './names';
 import { termsOf } from './words';
 
-const year = amount('year');
+const year: Column = { name: 'year', of: ad => ad.year ?? 0 };
+const mileage: Column = {
+  name: 'mileageKm',
+  of: ad => ad.mileageKm ?? 0,
+  ceilings: [...mileageSteps, limits.mileageKm.max],
+};
+
+// Columns with few values, which together narrow about as much as a make does.
+const BODY_AND_CITY = ['bodyType', 'city'];
+const SELLER_AND_SPECS = ['sellerType', 'transmission', 'fuel', 'regionalSpecs'];
+const HISTORY_AND_COLOR = ['warranty', 'serviceHistory', 'accidentHistory', 'color'];
 
 export function carMarket(context: Pick<Context, 'db' | 'catalogue'>): Market<CarFilters> {
   const { catalogue } = context;
   const names = createNames(context);
 
-  function inGenerations(ids: string[]): Test[] {
+  function inGenerations(ids: string[]): Condition[] {
     const spans = ids
       .flatMap(id => catalogue.findGeneration(id) ?? [])
       .map(({ makeName, modelName, yearFrom, yearTo }) => ({
@@ -34,19 +44,18 @@ export function carMarket(context: Pick<Context, 'db' | 'catalogue'>): Market<Ca
 
   return {
     kind: 'car',
-    sorts: sorts.car,
 
     filters: {
-      ...sharedFilters,
+      ...sharedFilters('car'),
       yearFrom: atLeast(year),
       yearTo: atMost(year),
-      mileageMax: atMost(amount('mileageKm')),
+      mileageMax: atMost(mileage),
       makes: {
-        column: { name: 'make', of: names.makeOf, optionsOf: names.spell },
+        column: { name: 'make', of: names.makeOf, options: names.options },
         conditions: makes => [isAmong('make', makes.map(names.findMake))],
       },
       models: {
-        column: { name: 'model', of: names.modelOf, optionsOf: names.spell },
+        column: { name: 'model', of: names.modelOf, options: names.options },
         conditions: models => [isAmong('model', models.flatMap(names.findModels))],
       },
       generations: { conditions: inGenerations },
@@ -60,6 +69,27 @@ export function carMarket(context: Pick<Context, 'db' | 'catalogue'>): Market<Ca
       serviceHistories: anyOfTopic('serviceHistory'),
       warranties: anyOfTopic('warranty'),
     },
+
+    indexes: [
+      ['model', 'year', 'priceAed'],
+      ['make', 'year', 'priceAed'],
+      [...BODY_AND_CITY, 'year', 'priceAed'],
+      [...SELLER_AND_SPECS, 'priceAed'],
+      [...HISTORY_AND_COLOR, 'priceAed'],
+    ],
+    rollups: [
+      ['priceAed'],
+      ['make', 'year'],
+      ['make', 'priceAed'],
+      ['year', 'mileageKm'],
+      ['year', 'mileageKm', 'priceAed'],
+      ...['make', 'year', 'priceAed'].flatMap(column => [
+        [...BODY_AND_CITY, column],
+        [...SELLER_AND_SPECS, column],
+      ]),
+      [...BODY_AND_CITY, ...SELLER_AND_SPECS],
+      HISTORY_AND_COLOR,
+    ],
 
     terms(ad) {
       const [make, model, trim] = [ad.makeName ?? '', ad.modelName ?? '', ad.trimName ?? ''];

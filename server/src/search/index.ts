@@ -1,23 +1,19 @@
+import { adKinds } from '@sikka/contract/adFields';
 import { searchEndpoints } from '@sikka/contract/search';
 import type { AdRow } from '../ads/adRow';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
-import { createMarkets } from './markets';
+import { forEachMarket } from './markets';
 import { createSearch } from './search';
 import { createTables } from './tables';
+import { defineTallyFunctions } from './tally';
 
 export function searchFeature(context: Context): Feature {
   const { db, cards, users } = context;
-  const markets = createMarkets(context);
-  const tables = { car: createTables(db, markets.car), plate: createTables(db, markets.plate) };
+  defineTallyFunctions(db);
+  const tables = forEachMarket(context, market => createTables(db, market));
+  for (const kind of adKinds) tables[kind].bringUpToDate();
   const search = createSearch(context);
-
-  function follow(before?: AdRow, after?: AdRow) {
-    if (before?.status === 'active') tables[before.kind].remove(before.num);
-    if (after?.status === 'active') {
-      tables[after.kind].add({ ...after, sellerType: users.get(after.sellerId).sellerType });
-    }
-  }
 
   return {
     routes: [
@@ -38,13 +34,18 @@ export function searchFeature(context: Context): Feature {
     ],
 
     on: {
-      adChanged: ({ before, after }) => follow(before, after),
-      userChanged({ before, after }) {
-        if (before.sellerType === after.sellerType) return;
-        db.all<AdRow>(
-          `SELECT * FROM ads WHERE sellerId = ? AND status = 'active'`,
-          after.id,
-        ).forEach(ad => follow(ad, ad));
+      adChanged({ before, after }) {
+        if (after?.status === 'active') {
+          tables[after.kind].list([{ ...after, sellerType: users.get(after.sellerId).sellerType }]);
+        } else if (before?.status === 'active') tables[before.kind].unlist(before.num);
+      },
+
+      userChanged({ before, after: { id, sellerType } }) {
+        if (before.sellerType === sellerType) return;
+        const ads = db.all<AdRow>(`SELECT * FROM ads WHERE sellerId = ? AND status = 'active'`, id);
+        for (const kind of adKinds) {
+          tables[kind].list(ads.filter(ad => ad.kind === kind).map(ad => ({ ...ad, sellerType })));
+        }
       },
     },
   };

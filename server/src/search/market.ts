@@ -1,5 +1,4 @@
 import type { AdKind } from '@sikka/contract/adFields';
-import type { Sort } from '@sikka/contract/search';
 import type { Choice } from '@sikka/contract/vocabulary';
 import type { AdRow } from '../ads/adRow';
 
@@ -7,26 +6,34 @@ export type Value = number | string;
 
 export type ListedAd = AdRow & { sellerType: Choice<'sellerType'> };
 
-/** A column of the narrow table, which has one row for each active ad. */
+/** A column of the narrow table, which has one row of numbers for each active ad. */
 export interface Column {
   name: string;
   of(ad: ListedAd): number;
   /** For a column of bits, the choice that each bit stands for. */
   choices?: readonly Value[];
-  /** The options that a stored number stands for. A column that has this is counted by option. */
-  optionsOf?(stored: number): Value[];
+  /** Rollups round the value up to the next of these. */
+  ceilings?: number[];
+  /** Present where ads are counted by option. Options are numbered, with small numbers. */
+  options?: { of(stored: number): number[]; labels(options: number[]): Value[] };
 }
 
-/** A test on columns of the narrow table. */
-export interface Test {
-  /** An index on the first one can find the rows that pass. */
-  columns: string[];
+export interface Sql {
   sql: string;
   params: Value[];
 }
 
-/** A test, or an FTS5 query on an ad's terms. */
-export type Condition = Test | { match: string };
+/** One part of a WHERE clause on the narrow table. */
+export interface Condition extends Sql {
+  /** A rollup with these columns can test it too. Absent where only an ad's own row can. */
+  columns?: string[];
+  /** For a bound that rounding would blur: a looser one that it does not, to estimate by. */
+  roughly?: Condition;
+  /** The same bound cut at the nearest step, so that a rollup can count all but a remainder. */
+  parts?: Condition[];
+  /** The text index finds the same ads: those with any of these terms. */
+  terms?: string[];
+}
 
 export interface Filter<Given> {
   column?: Column;
@@ -35,34 +42,25 @@ export interface Filter<Given> {
   comparison?: { operator: string; operand(given: Given): number };
 }
 
-export interface Order {
-  column: string;
-  direction: 'ASC' | 'DESC';
-}
-
 /** All that search knows about one kind of ad. Tables, queries and counts follow from it. */
 export interface Market<Filters = Record<string, unknown>> {
   kind: AdKind;
   filters: { [Name in keyof Filters]-?: Filter<NonNullable<Filters[Name]>> };
+  /** What the text index finds an ad by. */
   terms(ad: AdRow): string[];
-  sorts: readonly Sort[];
+  /** The leading columns of each covering index, besides those that the sorts get. */
+  indexes: string[][];
+  /** The columns that each table of ready counts is grouped by. */
+  rollups: string[][];
 }
-
-export const orders: Record<Sort, Order> = {
-  newest: { column: 'publishedAt', direction: 'DESC' },
-  priceAsc: { column: 'priceAed', direction: 'ASC' },
-  priceDesc: { column: 'priceAed', direction: 'DESC' },
-  mileageAsc: { column: 'mileageKm', direction: 'ASC' },
-  yearDesc: { column: 'year', direction: 'DESC' },
-  digitsAsc: { column: 'digitCount', direction: 'ASC' },
-};
 
 const publishedAt: Column = { name: 'publishedAt', of: ad => ad.publishedAt ?? 0 };
 
-export const columnsOf = ({ filters }: Market) => [
+export const filteredColumns = ({ filters }: Market) => [
   ...new Set(Object.values(filters).flatMap(filter => filter.column ?? [])),
-  publishedAt,
 ];
+
+export const allColumns = (market: Market) => [...filteredColumns(market), publishedAt];
 
 /** An empty list is no filter. */
 export const isGiven = (value: unknown): value is {} =>
@@ -73,3 +71,14 @@ export const conditionsOf = ({ filters }: Market, given: Record<string, unknown>
     const value = given[name];
     return isGiven(value) ? filter.conditions(value) : [];
   });
+
+export const allOf = (conditions: Condition[]): Sql => ({
+  sql: conditions.map(condition => condition.sql).join(' AND ') || 'TRUE',
+  params: conditions.flatMap(condition => condition.params),
+});
+
+/** What follows FROM, to the end of the WHERE clause. */
+export function rowsOf(source: string, conditions: Condition[], ...sourceParams: Value[]): Sql {
+  const { sql, params } = allOf(conditions);
+  return { sql: `${source} WHERE ${sql}`, params: [...sourceParams, ...params] };
+}

@@ -4,6 +4,8 @@ import { carMarket } from './cars';
 import type { Market } from './market';
 import { plateMarket } from './plates';
 
-export const createMarkets = (
+/** Builds one of something for cars and one for plates. */
+export const forEachMarket = <Built>(
   context: Pick<Context, 'db' | 'catalogue'>,
-): Record<AdKind, Market> => ({ car: carMarket(context), plate: plateMarket });
+  build: (market: Market) => Built,
+): Record<AdKind, Built> => ({ car: build(carMarket(context)), plate: build(plateMarket) });

@@ -24,7 +24,14 @@ export function createNames({ db, catalogue }: Pick<Context, 'db' | 'catalogue'>
   return {
     makeOf: (ad: AdRow) => register(ad.makeName ?? '', null),
     modelOf: (ad: AdRow) => register(ad.makeName ?? '', ad.modelName ?? ''),
-    spell: (num: number) => db.column<string>('SELECT name FROM search_names WHERE num = ?', num),
+    options: {
+      of: (num: number) => [num],
+      labels: (nums: number[]) =>
+        db.column<string>(
+          'SELECT name FROM json_each(?) CROSS JOIN search_names ON num = value',
+          JSON.stringify(nums),
+        ),
+    },
 
     findMake: (typed: string) => find(catalogue.findMake(typed)?.name ?? typed, null),
     findModel: find,

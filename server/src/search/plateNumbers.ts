@@ -1,6 +1,5 @@
-import { isAmong } from './filterKinds';
+import { hasAnyTerm, isAmong } from './filterKinds';
 import type { Condition } from './market';
-import { anyTerm } from './words';
 
 /** Which places hold the same character: 7337 and XYYX both have the shape 1221. */
 export function shapeOf(characters: string) {
@@ -34,7 +33,7 @@ export function numberTerms(number: string) {
   return [...runs.filter(run => /\d/.test(run)), ...placedDigits(number)].map(asTerm);
 }
 
-export const hasFragment = (fragment: string) => ({ match: anyTerm([asTerm(fragment)]) });
+export const hasFragment = (fragment: string) => hasAnyTerm([asTerm(fragment)]);
 
 /** For a whole number written with digits, `?` and letters. */
 export function numberConditions(pattern: string): Condition[] {

@@ -1,6 +1,5 @@
 import type { PlateFilters } from '@sikka/contract/filters';
 import { patternsOf } from '@sikka/contract/plates';
-import { sorts } from '@sikka/contract/search';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import { anyChoice, anyOfTopic, isAmong, sharedFilters } from './filterKinds';
 import type { Market } from './market';
@@ -9,19 +8,22 @@ import { termsOf } from './words';
 
 // A code is read as a number in base 36. The leading 1 keeps "", "0" and "00" apart.
 const packCode = (code: string) => parseInt(`1${code}`, 36);
-const unpackCode = (packed: number) => [packed.toString(36).slice(1).toUpperCase()];
+const unpackCode = (packed: number) => packed.toString(36).slice(1).toUpperCase();
 
 export const plateMarket: Market<PlateFilters> = {
   kind: 'plate',
-  sorts: sorts.plate,
 
   filters: {
-    ...sharedFilters,
+    ...sharedFilters('plate'),
     emirates: anyOfTopic('emirate'),
     digitCounts: anyChoice('digitCount', [1, 2, 3, 4, 5], ad => [ad.number?.length ?? null]),
     patterns: anyChoice('pattern', choicesOf('platePattern'), ad => patternsOf(ad.number ?? '')),
     codes: {
-      column: { name: 'code', of: ad => packCode(ad.code ?? ''), optionsOf: unpackCode },
+      column: {
+        name: 'code',
+        of: ad => packCode(ad.code ?? ''),
+        options: { of: packed => [packed], labels: codes => codes.map(unpackCode) },
+      },
       conditions: codes => [isAmong('code', codes.map(packCode))],
     },
     number: {
@@ -32,6 +34,17 @@ export const plateMarket: Market<PlateFilters> = {
     startsWith: { conditions: digits => [hasFragment(`^${digits}`)] },
     endsWith: { conditions: digits => [hasFragment(`${digits}$`)] },
   },
+
+  indexes: [
+    ['code', 'emirate', 'priceAed'],
+    ['shape', 'emirate', 'priceAed'],
+    ['pattern', 'digitCount', 'emirate', 'priceAed'],
+  ],
+  rollups: [
+    ['emirate', 'digitCount', 'sellerType'],
+    ['emirate', 'digitCount', 'priceAed'],
+    ['shape', 'digitCount', 'pattern', 'emirate'],
+  ],
 
   terms: ({ code, number, description }) => [
     ...numberTerms(number ?? ''),

@@ -2,8 +2,8 @@ import type { Search } from '@sikka/contract/filters';
 import { foldName } from '@sikka/contract/text';
 import type { AdRow } from '../ads/adRow';
 import type { Context } from '../feature';
-import { conditionsOf, isGiven, type Condition } from './market';
-import { createMarkets } from './markets';
+import { allOf, conditionsOf, isGiven, type Condition } from './market';
+import { forEachMarket } from './markets';
 
 /**
  * Search turned round: which saved searches would show one ad? A table of saved searches keeps a
@@ -12,25 +12,17 @@ import { createMarkets } from './markets';
  */
 export function createReverseSearch(context: Pick<Context, 'db' | 'catalogue'>, sieved: string[]) {
   const { db, catalogue } = context;
-  const markets = createMarkets(context);
+  const markets = forEachMarket(context, market => market);
   const sieves = sieved.map(name => {
     const { column, comparison } = markets.car.filters[name] ?? markets.plate.filters[name] ?? {};
     if (!column || !comparison) throw new Error(`The ${name} filter does not fit in a column.`);
     return { name, column: column.name, ...comparison };
   });
 
-  const holds = ({ kind, num }: AdRow, condition: Condition) =>
-    'match' in condition
-      ? db.number(
-          `SELECT 1 FROM search_${kind}_terms(?) WHERE rowid = ?`,
-          condition.match,
-          BigInt(num),
-        )
-      : db.number(
-          `SELECT 1 FROM search_${kind} WHERE num = ? AND ${condition.sql}`,
-          num,
-          condition.params,
-        );
+  function holds({ kind, num }: AdRow, conditions: Condition[]) {
+    const { sql, params } = allOf(conditions);
+    return db.number(`SELECT 1 FROM search_${kind} WHERE num = ? AND ${sql}`, num, params) === 1;
+  }
 
   return {
     /** The same for every spelling of a make, in a filter or on an ad. */
@@ -57,14 +49,13 @@ export function createReverseSearch(context: Pick<Context, 'db' | 'catalogue'>, 
 
     /** Tells whether a search shows this ad now. Each distinct filter value is tested only once. */
     matcherFor(ad: AdRow) {
-      const isListed = holds(ad, { columns: [], sql: 'TRUE', params: [] }) === 1;
+      const isListed = holds(ad, []);
       const verdicts = new Map<string, boolean>();
 
       function passes([name, given]: [string, unknown]) {
         const key = name + JSON.stringify(given);
         const verdict =
-          verdicts.get(key) ??
-          conditionsOf(markets[ad.kind], { [name]: given }).every(each => holds(ad, each));
+          verdicts.get(key) ?? holds(ad, conditionsOf(markets[ad.kind], { [name]: given }));
         verdicts.set(key, verdict);
         return verdict;
       }

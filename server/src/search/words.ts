@@ -16,7 +16,7 @@ const compoundsOf = (text: string) =>
 
 function formsOf(word: string) {
   let bare = word;
-  return [...new Set([word, ...ARABIC_PREFIXES.map(prefix => (bare = bare.replace(prefix, '')))])];
+  return [word, ...ARABIC_PREFIXES.map(prefix => (bare = bare.replace(prefix, '')))];
 }
 
 /** Every term that finds this text. "F-150" and "F150" both give f150, f and 150. */
@@ -26,11 +26,10 @@ export const termsOf = (text: string) =>
     ...words.flatMap(word => [...formsOf(word), ...(word.match(LETTERS_OR_DIGITS) ?? [])]),
   ]);
 
-export const anyTerm = (terms: string[]) => `(${terms.map(term => `"${term}"`).join(' OR ')})`;
-
-/** FTS5 queries that must all hold. Only letters and digits reach them, so any text is safe. */
-export const queriesFor = (typed: string) =>
-  compoundsOf(typed).map(words => {
-    const apart = words.map(word => anyTerm(formsOf(word))).join(' AND ');
-    return words.length === 1 ? apart : `(${anyTerm([words.join('')])} OR (${apart}))`;
-  });
+/** An ad must have a term from each list. They hold only letters and digits, so any text is safe. */
+export function wantedTerms(typed: string) {
+  const lists = compoundsOf(typed).flatMap(words =>
+    words.map(word => [...new Set([words.join(''), ...formsOf(word)])]),
+  );
+  return [...new Map(lists.map(terms => [terms.join(), terms])).values()];
+}

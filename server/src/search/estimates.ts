@@ -1,0 +1,43 @@
+import { SECOND } from '@sikka/contract/time';
+import { LRUCache } from 'lru-cache';
+import type { Db } from '../core/db';
+import { layoutOf } from './layout';
+import { rowsOf, type Condition, type Market } from './market';
+
+const TEXT_SAMPLE = 1000;
+
+/** What the planner knows of the data. It affects how fast an answer comes, never the answer. */
+export function createEstimates(db: Db, market: Market) {
+  const { table, textIndex, spreadOf } = layoutOf(market);
+  const sizes = new LRUCache<string, number>({
+    max: 100,
+    ttl: 10 * SECOND,
+    memoMethod: sql => db.number(sql) || 1,
+  });
+  const adCount = () => sizes.memo(`SELECT sum(ads) FROM ${spreadOf('sellerType')}`);
+  const rowCount = (grouping: string) => sizes.memo(`SELECT count(*) FROM ${grouping}`);
+
+  return {
+    adCount,
+    rowCount,
+
+    /** How many of a column's values pass these conditions, and what share of the ads has one. */
+    narrowing(column: string, conditions: Condition[]) {
+      if (conditions.length === 0) return { valueCount: rowCount(spreadOf(column)), share: 1 };
+      const { sql, params } = rowsOf(spreadOf(column), conditions);
+      return db.one<{ valueCount: number; share: number }>(
+        `SELECT count(*) AS valueCount, total(ads) / ? AS share FROM ${sql}`,
+        adCount(),
+        params,
+      );
+    },
+
+    /** The share of the latest ads that a text query finds. */
+    textShare: (match: string) =>
+      db.number(
+        `SELECT count(*) FROM ${textIndex}(?) WHERE rowid >
+           ifnull((SELECT num FROM ${table} ORDER BY num DESC LIMIT 1 OFFSET ${TEXT_SAMPLE}), 0)`,
+        match,
+      ) / Math.min(TEXT_SAMPLE, adCount()),
+  };
+}

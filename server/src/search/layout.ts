@@ -1,0 +1,55 @@
+import { sorts } from '@sikka/contract/search';
+import { allColumns, filteredColumns, type Market } from './market';
+import { orders } from './orders';
+
+/** The tables and indexes that follow from a market's description. */
+export function layoutOf(market: Market) {
+  const table = `search_${market.kind}`;
+  const textIndex = `${table}_text`;
+  const columns = allColumns(market).map(column => column.name);
+  const sorted = new Set(sorts[market.kind].map(sort => orders[sort].column));
+  const integers = (names: string[]) => names.map(name => `${name} INTEGER NOT NULL`);
+
+  const indexes = [...[...sorted].map(column => [column, 'num']), ...market.indexes].map(key => ({
+    key,
+    name: `${table}_by_${key.join('_')}`,
+  }));
+  const rollups = market.rollups.map(key => ({ key, name: `${table}_per_${key.join('_')}` }));
+  // How many ads have each value of a column, which tells the planner how much a filter narrows.
+  const spreadOf = (column: string) => `${table}_spread_${column}`;
+  const spreads = filteredColumns(market).map(({ name }) => ({
+    key: [name],
+    name: spreadOf(name),
+  }));
+
+  const createGrouped = (name: string, key: string[], ...more: string[]) =>
+    `CREATE TABLE ${name} (${[...integers([...key, 'ads']), ...more]}, PRIMARY KEY (${key}))
+     STRICT, WITHOUT ROWID`;
+
+  return {
+    table,
+    textIndex,
+    indexes,
+    rollups,
+    spreads,
+    spreadOf,
+
+    createTables: [
+      `CREATE TABLE ${table} (num INTEGER PRIMARY KEY, ${integers(columns)}, options BLOB NOT NULL) STRICT`,
+      `CREATE VIRTUAL TABLE ${textIndex} USING fts5(
+         terms, content = '', detail = none, columnsize = 0, tokenize = "ascii tokenchars '#^$?'")`,
+      // A deleted ad's words leave the index at once, not at its next merge.
+      `INSERT INTO ${textIndex} (${textIndex}, rank) VALUES ('secure-delete', 1)`,
+      ...rollups.map(({ name, key }) => createGrouped(name, key, 'tally BLOB NOT NULL')),
+      ...spreads.map(({ name, key }) => createGrouped(name, key)),
+    ].join(';'),
+
+    // Every index holds every column, so a scan never leaves it.
+    createIndexes: indexes
+      .map(
+        ({ name, key }) =>
+          `CREATE INDEX ${name} ON ${table} (${[...new Set([...key, ...columns])]}, options)`,
+      )
+      .join(';'),
+  };
+}

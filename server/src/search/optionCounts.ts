@@ -1,0 +1,53 @@
+import { limits } from '@sikka/contract/limits';
+import type { Counts } from '@sikka/contract/search';
+import { priceSteps } from '@sikka/contract/searchSteps';
+import type { Counter } from './counting';
+import { conditionsOf, isGiven, type Market } from './market';
+import { numberOptions } from './optionNumbers';
+
+/** Counts every option beside the other filters: a column's own filters are lifted for it. */
+export function createOptionCounts(market: Market, counter: Counter) {
+  const numbers = numberOptions(market);
+  const filters = Object.entries(market.filters).map(([name, { column }]) => ({
+    name,
+    counted: column?.options && column.name,
+  }));
+
+  return (given: Record<string, unknown>): Counts => {
+    const inUse = filters
+      .filter(({ name }) => isGiven(given[name]))
+      .map(({ name, counted }) => ({
+        counted,
+        conditions: conditionsOf(market, { [name]: given[name] }),
+      }));
+    const shared = inUse.flatMap(({ counted, conditions }) => (counted ? [] : conditions));
+    const without = (column?: string) =>
+      inUse.flatMap(({ counted, conditions }) => (counted && counted !== column ? conditions : []));
+
+    const lifted = [...new Set(inUse.flatMap(filter => filter.counted ?? []))];
+    const [ofMatches, ...ofLifted] = counter.sumOptions(shared, [
+      without(),
+      ...lifted.map(without),
+    ]);
+    const countsOf = (column: string) =>
+      numbers.read(ofLifted[lifted.indexOf(column)] ?? ofMatches, column);
+
+    const options: Counts['options'] = {};
+    for (const { name, counted } of filters) {
+      // There are too many models to send before a make is chosen.
+      if (name === 'models' && !isGiven(given.makes)) continue;
+      if (counted && counted !== 'priceAed') options[name] = Object.fromEntries(countsOf(counted));
+    }
+    const bands = countsOf('priceAed');
+    const prices = priceSteps[market.kind].map((from, band, steps) => ({
+      from,
+      to: steps[band + 1] ?? limits.priceAed.max,
+      count: bands.get(band) ?? 0,
+    }));
+    const total = [...numbers.read(ofMatches, 'priceAed').values()].reduce(
+      (sum, ads) => sum + ads,
+      0,
+    );
+    return { total, options, prices };
+  };
+}
