@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts';
 import { adsFeature } from './ads';
 import type { Context, Feature } from './feature';
+import { interpretFeature } from './interpret';
 import { mediaFeature } from './media';
 import { searchFeature } from './search';
 import { vinFeature } from './vin';
@@ -13,4 +14,5 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   searchFeature,
   accountsFeature,
   vinFeature,
+  interpretFeature,
 ];
