@@ -40,3 +40,5 @@ export const equipment = {
 } satisfies Record<string, Localised>;
 
 export type Equipment = keyof typeof equipment;
+
+export const equipmentKeys = Object.keys(equipment) as Equipment[];

@@ -1,30 +1,47 @@
-import { readFileSync } from 'node:fs';
+import { hash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import type { Db } from '../core/db';
 import { shippedPath } from '../shippedPath';
+import { saveTrims, type TrimLine } from './saveTrims';
 
-const rowsOf = (file: string) =>
-  Papa.parse(readFileSync(shippedPath(`data/catalogue/${file}`), 'utf8'), {
+const pathOf = (file: string) => shippedPath(`data/catalogue/${file}`);
+const read = (file: string) => readFileSync(pathOf(file), 'utf8');
+
+const rowsOf = <Row>(csv: string) =>
+  Papa.parse<Row>(csv, {
+    delimiter: ',',
     header: true,
     skipEmptyLines: true,
+    transform: cell => cell || null,
   }).data;
 
-export const loadShippedCatalogue = (db: Db) =>
+/** Brings the tables up to the files of this release, and leaves what an operator imported. */
+export function loadShippedCatalogue(db: Db) {
+  const [makes, models] = [read('makes.csv'), read('models.csv')];
+  const trims = readdirSync(pathOf('trims')).map(file => read(`trims/${file}`));
+  const digest = hash('sha256', [makes, models, ...trims].join());
+
   db.transaction(() => {
-    for (const make of rowsOf('makes.csv')) {
+    if (db.get('SELECT 1 FROM catalogue_state WHERE shippedDigest = ?', digest)) return;
+    for (const make of rowsOf(makes)) {
       db.run(
-        `INSERT INTO makes (name, nameAr, aliases) VALUES (:make, nullif(:nameAr, ''), :aliases)
-         ON CONFLICT DO UPDATE SET nameAr = excluded.nameAr, aliases = excluded.aliases`,
+        `INSERT INTO makes (name, nameAr, aliases) VALUES (:make, :nameAr, :aliases)
+         ON CONFLICT DO UPDATE SET nameAr = :nameAr, aliases = :aliases`,
         make,
       );
     }
-    for (const model of rowsOf('models.csv')) {
+    for (const model of rowsOf(models)) {
       db.run(
         `INSERT INTO models (makeName, name, nameAr, aliases, bodyType)
-         VALUES (:make, :model, nullif(:nameAr, ''), :aliases, nullif(:bodyType, ''))
-         ON CONFLICT DO UPDATE
-         SET nameAr = excluded.nameAr, aliases = excluded.aliases, bodyType = excluded.bodyType`,
+         VALUES (:make, :model, :nameAr, :aliases, :bodyType)
+         ON CONFLICT DO UPDATE SET nameAr = :nameAr, aliases = :aliases, bodyType = :bodyType`,
         model,
       );
     }
+    db.run('DELETE FROM trims WHERE NOT imported');
+    db.run('DELETE FROM generations WHERE NOT imported');
+    saveTrims(db, trims.flatMap(rowsOf<TrimLine>), 'shipped');
+    db.run('UPDATE catalogue_state SET shippedDigest = ?', digest);
   });
+}

@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import { endpoint, listOf, pageQuery } from './endpoint';
+import { equipmentKeys } from './equipment';
+import { choice, id, modelYear, text } from './fields';
+import type { Search } from './filters';
+import { limits } from './limits';
+
+const generation = z
+  .object({
+    id,
+    makeName: z.string(),
+    modelName: z.string(),
+    name: z.string(),
+    yearFrom: z.int(),
+    /** Null while it is on sale. */
+    yearTo: z.int().nullable(),
+  })
+  .meta({ id: 'Generation' });
+export type Generation = z.output<typeof generation>;
+
+const named = z.object({
+  name: z.string(),
+  nameAr: z.string().nullable(),
+  /** Other names that people type. */
+  aliases: z.array(z.string()),
+});
+export type Named = z.output<typeof named>;
+
+const model = named
+  .extend({
+    makeName: z.string(),
+    /** The usual body. Null for a model that commonly comes in several. */
+    bodyType: choice('bodyType').nullable(),
+    /** Newest first. */
+    generations: z.array(generation),
+  })
+  .meta({ id: 'Model' });
+export type Model = z.output<typeof model>;
+
+const make = named.extend({ models: z.array(model) }).meta({ id: 'Make' });
+export type Make = z.output<typeof make>;
+
+/** Null is "not known". So is equipment that is not listed: it may well be fitted. */
+const trim = z
+  .object({
+    id,
+    name: z.string(),
+    makeName: z.string(),
+    modelName: z.string(),
+    makeNameAr: z.string().nullable(),
+    modelNameAr: z.string().nullable(),
+    generation,
+    bodyType: choice('bodyType').nullable(),
+    fuel: choice('fuel').nullable(),
+    transmission: choice('transmission').nullable(),
+    engineL: z.number().nullable(),
+    cylinders: z.int().nullable(),
+    powerHp: z.int().nullable(),
+    accel0to100s: z.number().nullable(),
+    lengthMm: z.int().nullable(),
+    widthMm: z.int().nullable(),
+    heightMm: z.int().nullable(),
+    wheelbaseMm: z.int().nullable(),
+    equipment: z.array(z.enum(equipmentKeys)),
+  })
+  .meta({ id: 'Trim' });
+export type Trim = z.output<typeof trim>;
+
+export const coversYear = ({ yearFrom, yearTo }: Generation, year: number) =>
+  year >= yearFrom && year <= (yearTo ?? year);
+
+/** The search for a generation's ads: its make and model, within its years. */
+export const adsOf = ({ makeName, modelName, yearFrom, yearTo }: Generation): Search => ({
+  kind: 'car',
+  filters: { makes: [makeName], models: [modelName], yearFrom, ...(yearTo && { yearTo }) },
+});
+
+export const catalogueEndpoints = {
+  makes: endpoint({
+    method: 'GET',
+    path: '/catalogue/makes',
+    summary: 'Every make with its models and their generations, the most traded first',
+    access: 'public',
+    reply: z.object({ items: z.array(make) }),
+  }),
+  trims: endpoint({
+    method: 'GET',
+    path: '/catalogue/trims',
+    summary: 'Trims with their specs, by a make and model in any spelling and a model year',
+    access: 'public',
+    query: pageQuery.extend({
+      make: text(limits.nameLength).optional(),
+      model: text(limits.nameLength).optional(),
+      year: modelYear.optional(),
+    }),
+    reply: listOf(trim),
+  }),
+  trim: endpoint({
+    method: 'GET',
+    path: '/catalogue/trims/:id',
+    summary: 'One trim',
+    access: 'public',
+    reply: trim,
+  }),
+  onSale: endpoint({
+    method: 'GET',
+    path: '/catalogue/generations/:id/on-sale',
+    summary: "How many of a generation's cars are on sale, and their lowest and highest price",
+    access: 'public',
+    reply: z.object({ count: z.int(), fromAed: z.int().nullable(), toAed: z.int().nullable() }),
+  }),
+};

@@ -1,0 +1,30 @@
+import type { Named } from './catalogue';
+import { foldName } from './text';
+import type { Language } from './vocabulary';
+
+export const nameIn = (language: Language, { name, nameAr }: Omit<Named, 'aliases'>) =>
+  (language === 'ar' && nameAr) || name;
+
+const spellings = new WeakMap<Named, string[]>();
+
+/** Folded once, since every key that is typed goes through them all. */
+export function spellingsOf(entry: Named) {
+  const folded =
+    spellings.get(entry) ?? [entry.name, entry.nameAr ?? [], entry.aliases].flat().map(foldName);
+  spellings.set(entry, folded);
+  return folded;
+}
+
+/** The makes or models that hold the typed text in either script: whole names, then beginnings, then the rest. */
+export function matchNames<Entry extends Named>(entries: Entry[], typed: string): Entry[] {
+  const wanted = foldName(typed);
+  const where = (fits: (spelling: string) => boolean) =>
+    entries.filter(entry => spellingsOf(entry).some(fits));
+  return [
+    ...new Set([
+      ...where(spelling => spelling === wanted),
+      ...where(spelling => spelling.startsWith(wanted)),
+      ...where(spelling => spelling.includes(wanted)),
+    ]),
+  ];
+}

@@ -1,0 +1,31 @@
+import { adsOf, catalogueEndpoints } from '@sikka/contract/catalogue';
+import { notFound } from '../core/errors';
+import type { Context, Feature } from '../feature';
+import { route } from '../http/route';
+import { createSearch } from '../search/search';
+import { createTrims } from './trims';
+
+export function catalogueFeature(context: Context): Feature {
+  const { catalogue } = context;
+  const trims = createTrims(context);
+  const search = createSearch(context);
+
+  return {
+    routes: [
+      route(catalogueEndpoints.makes, () => ({ items: catalogue.makes() })),
+      route(catalogueEndpoints.trims, ({ query }) => trims.list(query)),
+
+      route(catalogueEndpoints.trim, ({ params }) => {
+        const trim = trims.find(params.id);
+        if (!trim) throw notFound('trim');
+        return trim;
+      }),
+
+      route(catalogueEndpoints.onSale, ({ params }) => {
+        const generation = catalogue.findGeneration(params.id);
+        if (!generation) throw notFound('generation');
+        return search.priceRange(adsOf(generation));
+      }),
+    ],
+  };
+}

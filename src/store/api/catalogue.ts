@@ -1,0 +1,32 @@
+import { catalogueEndpoints, type Trim } from '@sikka/contract/catalogue';
+import type { List } from '@sikka/contract/endpoint';
+import { api, calls } from './api';
+
+export const catalogueApi = api.injectEndpoints({
+  endpoints: build => ({
+    makes: build.query({ ...calls(catalogueEndpoints.makes), keepUnusedDataFor: Infinity }),
+    trim: build.query(calls(catalogueEndpoints.trim)),
+    onSale: build.query({ ...calls(catalogueEndpoints.onSale), providesTags: ['AdList'] }),
+
+    /** All of a model's trims, which seldom fill a second page. */
+    trims: build.query<Trim[], { make: string; model: string; year?: number }>({
+      async queryFn(car, _api, _options, send) {
+        const trims: Trim[] = [];
+        let after: string | undefined;
+        do {
+          const reply = await send({
+            endpoint: catalogueEndpoints.trims,
+            input: { ...car, after },
+          });
+          if (reply.error) return { error: reply.error };
+          const page = reply.data as List<Trim>;
+          trims.push(...page.items);
+          after = page.nextCursor ?? undefined;
+        } while (after);
+        return { data: trims };
+      },
+    }),
+  }),
+});
+
+export const { useMakesQuery, useTrimQuery, useTrimsQuery, useOnSaleQuery } = catalogueApi;
