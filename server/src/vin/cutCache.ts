@@ -14,6 +14,9 @@ const PACKED_VPIC = join(
   'db/vpic.lite.db.gz',
 );
 
+export const unpackVpic = (path: string) =>
+  pipeline(createReadStream(PACKED_VPIC), createGunzip(), createWriteStream(path));
+
 const canWriteTo = (folder: string) =>
   mkdir(folder, { recursive: true })
     .then(() => access(folder, constants.W_OK))
@@ -38,7 +41,7 @@ async function derive(path: string) {
   const whole = join(scratch, 'whole.db');
   const cut = join(scratch, 'cut.db');
   try {
-    await pipeline(createReadStream(PACKED_VPIC), createGunzip(), createWriteStream(whole));
+    await unpackVpic(whole);
     await cutVpic(whole, cut);
     await rename(cut, path);
   } finally {

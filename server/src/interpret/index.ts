@@ -1,0 +1,29 @@
+import { interpretEndpoints, MAX_SUGGESTIONS, type Suggestion } from '@sikka/contract/interpret';
+import type { Context, Feature } from '../feature';
+import { route } from '../http/route';
+import { createSearch } from '../search/search';
+import { completionsOf } from './completions';
+import { interpret } from './interpret';
+
+const MOST_COUNTS_PER_KEYSTROKE = 24;
+
+export function interpretFeature(context: Context): Feature {
+  const { catalogue } = context;
+  const ads = createSearch(context);
+
+  return {
+    routes: [
+      route(interpretEndpoints.interpret, ({ query }) => interpret(catalogue, query.kind, query.q)),
+      route(interpretEndpoints.suggest, ({ query }) => {
+        const completions = completionsOf(catalogue, query.kind, query.q);
+        const items: Suggestion[] = [];
+        for (const search of completions.slice(0, MOST_COUNTS_PER_KEYSTROKE)) {
+          const count = ads.count(search);
+          if (count > 0) items.push({ search, count });
+          if (items.length === MAX_SUGGESTIONS) break;
+        }
+        return { items };
+      }),
+    ],
+  };
+}

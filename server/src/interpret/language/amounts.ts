@@ -1,0 +1,124 @@
+import { limits } from '@sikka/contract/limits';
+import { readNumber } from '@sikka/contract/numbers';
+import { phraseList, phraseTable } from './phrasebook';
+import type { Word } from './words';
+
+export interface Amount {
+  length: number;
+  value: number;
+  /** 1000 for "80k", and 1 with no such word. */
+  scale: number;
+  /** Only digits, as a year or a plate's number is written. */
+  isBare: boolean;
+}
+
+const numberWords = phraseTable({
+  0: ['zero', 'صفر, زيرو'],
+  0.25: ['quarter', 'ربع'],
+  0.5: ['half, half a', 'نص, نصف'],
+  1: ['one, single', 'واحد'],
+  2: ['two, double', 'اثنين, ثنين'],
+  3: ['three, triple', 'ثلاث, ثلاثة'],
+  4: ['four', 'اربع, اربعة'],
+  5: ['five', 'خمس, خمسة'],
+  6: ['six', 'ست, ستة'],
+  7: ['seven', 'سبع, سبعة'],
+  8: ['eight', 'ثمان, ثمانية'],
+  9: ['nine', 'تسع, تسعة'],
+  10: ['ten', 'عشر, عشرة'],
+  12: ['twelve', 'اثنعش, اثنا عشر'],
+  15: ['fifteen', 'خمستعش, خمسطعش'],
+  20: ['twenty', 'عشرين, عشرون'],
+  30: ['thirty', 'ثلاثين, ثلاثون'],
+  40: ['forty', 'اربعين, اربعون'],
+  50: ['fifty', 'خمسين, خمسون'],
+  60: ['sixty', 'ستين, ستون'],
+  70: ['seventy', 'سبعين, سبعون'],
+  80: ['eighty', 'ثمانين, ثمانون'],
+  90: ['ninety', 'تسعين, تسعون'],
+  100: ['hundred, a hundred', 'مية, ميت, مئة, مائة, امية'],
+  200: ['ميتين, مئتين, مائتين, مئتي'],
+  300: ['ثلاثمية, ثلاثمائة'],
+  400: ['اربعمية, اربعمائة'],
+  500: ['خمسمية, خمسمائة'],
+});
+
+/** Multipliers that need no number before them. */
+const wholeAmounts = phraseTable({
+  1000: ['a thousand', 'الف'],
+  2000: ['الفين'],
+  1_000_000: ['million, a million', 'مليون'],
+  2_000_000: ['مليونين'],
+});
+const andAHalf = phraseList('and a half', 'ونص, ونصف');
+
+const countedThings = phraseList(
+  'seater, seaters, seats, seat, door, doors, cylinder, cylinders, cyl, hp, bhp, cc, litre, liter',
+  'inch, ton, speed, owner, owners, keys, digit, digits',
+  'راكب, ركاب, مقاعد, باب, ابواب, سلندر, حصان, لتر, انش, طن, ارقام, خانات',
+);
+
+/** "One hundred and twenty", "خمسة وعشرين". */
+export function spelledNumberAt(words: Word[]) {
+  let length = 0;
+  let value = 0;
+  for (;;) {
+    const link = length > 0 && ['and', 'و'].includes(words[length]?.key ?? '') ? 1 : 0;
+    const found = numberWords.at(words.slice(length + link));
+    if (!found) return length > 0 ? { length, figure: String(value) } : undefined;
+    const part = Number(found.meanings[0]);
+    value = part === 100 && value > 0 ? value * part : value + part;
+    length += link + found.length;
+  }
+}
+
+const scaleOf = (word?: Word) =>
+  word && /^\p{L}/u.test(word.key) ? readNumber(`1 ${word.key}`) : undefined;
+
+/** One figure, or a round one that is grouped by spaces: "1 200 000". */
+function figureAt(words: Word[]) {
+  for (const length of [3, 2, 1].filter(count => count <= words.length)) {
+    const figure = words
+      .slice(0, length)
+      .map(word => word.key)
+      .join(' ');
+    const isSpaced = /^\d{1,3}( \d{3})? \d00$/.test(figure) && !scaleOf(words[length]);
+    if (length === 1 ? /^(?!0\d)\d/.test(figure) : isSpaced) return { length, figure };
+  }
+  return undefined;
+}
+
+function plainAmountAt(words: Word[]): Amount | undefined {
+  const inDigits = figureAt(words);
+  const number = inDigits ?? spelledNumberAt(words);
+  if (!number) {
+    const whole = wholeAmounts.at(words);
+    const value = Number(whole?.meanings[0]);
+    return whole && { length: whole.length, value, scale: value < 1e6 ? 1e3 : 1e6, isBare: false };
+  }
+
+  const { length, figure } = number;
+  const scale = scaleOf(words[length]);
+  const scaled = scale && readNumber(`${figure} ${words[length]?.key}`);
+  // The M of a "530 M Sport" is no million.
+  if (scale && scaled && scaled <= 2 * limits.priceAed.max) {
+    return { length: length + 1, value: scaled, scale, isBare: false };
+  }
+  const value = readNumber(figure);
+  if (value === undefined) return undefined;
+  return { length, value, scale: 1, isBare: !!inDigits && /^\d+$/.test(figure) };
+}
+
+/** "80k", "٨٠ ألف", "80 000", "ثمانين الف", "مليون ونص"; but not the 7 of "7 seater". */
+export function amountAt(words: Word[]): Amount | undefined {
+  const amount = plainAmountAt(words);
+  if (!amount || countedThings.at(words.slice(amount.length))) return undefined;
+  const half = andAHalf.at(words.slice(amount.length));
+  return half
+    ? { ...amount, length: amount.length + half.length, value: amount.value + amount.scale / 2 }
+    : amount;
+}
+
+/** Whether the first word is a figure that needs the next word: "7 seater", "600 k", "200 000". */
+export const leansOnNextWord = (words: Word[]) =>
+  !!figureAt(words) && !/^[1-9]/.test(words[1]?.key ?? '') && amountAt(words)?.length !== 1;

@@ -1,0 +1,172 @@
+import { latestModelYear } from '@sikka/contract/limits';
+import { amountAt, type Amount } from './amounts';
+import { phraseList, phraseTable } from './phrasebook';
+import type { Word } from './words';
+
+export type Measure = 'price' | 'km' | 'miles' | 'year' | 'age' | 'instalment';
+type Bound = 'atMost' | 'atLeast' | 'before' | 'after' | 'between' | 'about';
+
+/** An amount or a range, with what the words around it say of it. */
+export interface Quantity {
+  length: number;
+  first: Amount;
+  second?: Amount;
+  bound?: Bound;
+  /** From a word such as "budget". */
+  label?: Measure;
+  /** From a word such as "AED". */
+  unit?: Measure;
+}
+
+const labels = phraseTable({
+  price: ['price, priced, budget', 'سعر, سعرها, سعره, مطلوب, ميزانية, ميزانيتي'],
+  km: ['mileage, milage, odometer, driven, done', 'ممشى, ممشاها, ممشاه, ماشي, ماشية, عداد'],
+  year: ['model, year, model year', 'موديل, موديلات, مديل, سنة'],
+  instalment: ['instalment, installment, EMI', 'قسط, اقساط, دفعة, دفعة اولى, مقدم'],
+});
+
+const units = phraseTable({
+  price: ['AED, dh, dhs, dirham, dirhams', 'درهم, دراهم, د.إ'],
+  km: ['km, kms, kilometers, kilometres, kilo', 'كم, كيلو, كيلومتر'],
+  miles: ['miles, mile, mi', 'ميل, مايل'],
+  age: ['years old, year old, yrs old'],
+  instalment: [
+    'pm, monthly, month, per month, a month, %, % dp, % down, % down payment, dp, down payment',
+    'شهري, شهريا, بالشهر, في الشهر',
+  ],
+});
+
+const boundsBefore = phraseTable<Bound>({
+  atMost: [
+    '<, under, below, max, maximum, up to, within, until, till, at most, less, less than, less then',
+    'lower than, cheaper than, no more than, not more than, not over, not above',
+    'تحت, اقل, اقل من, اقل عن, ارخص من, حدود, حد اقصى, لغاية, حتى, الى, لين',
+    'لا يتجاوز, لا يتعدى, ما يتعدى, لا يزيد عن, ما يزيد عن, مب اكثر من, مو اكثر من',
+  ],
+  atLeast: [
+    '>, over, above, min, minimum, from, since, starting, starting from, at least, more than',
+    'not less than, not older than, no older than',
+    'فوق, من, اكثر من, اعلى من, لا يقل عن, ما يقل عن',
+  ],
+  before: ['before, pre, older than', 'قبل, اقدم من'],
+  after: ['after, newer than', 'بعد, احدث من'],
+  between: ['between', 'بين, ما بين'],
+  about: ['around, about, approx, of, is', 'حوالي, تقريبا'],
+});
+
+const boundsAfter = phraseTable({
+  atMost: [
+    'max, maximum, or less, or under, or below, or older, or earlier, and under, and below, and older',
+    'واقل, او اقل, وتحت, وما دون, ونازل',
+  ],
+  atLeast: [
+    '+, plus, up, above, onwards, onward, or more, or above, or newer, or later',
+    'and up, and above, and over, and newer, and later',
+    'وفوق, فما فوق, وما فوق, واكثر, او اكثر, واحدث, او احدث, واعلى, وطالع',
+  ],
+});
+
+const to = phraseList('to, till, until, up to', 'الى, لين, حتى, لغاية, ل');
+const and = phraseList('and', 'و');
+
+const FIRST_SEARCHED_YEAR = 1940;
+
+export const isYear = ({ isBare, value }: Amount) =>
+  isBare && value >= FIRST_SEARCHED_YEAR && value <= latestModelYear();
+
+/** As prices and distances are written, unlike years and plates: 80k, 45000, 49999. */
+export const isRounded = ({ isBare, value }: Amount) => !isBare || [0, 99].includes(value % 100);
+
+const LONGEST_LEAD_IN = 3;
+
+/** An amount and the words that lead up to it: "price under AED 80k". */
+function leadingUpAt(words: Word[], room = LONGEST_LEAD_IN): Quantity | undefined {
+  const first = amountAt(words);
+  if (first) return { length: first.length, first };
+
+  const [bound, label, unit] = [boundsBefore.at(words), labels.at(words), units.at(words)];
+  const lead = bound ?? label ?? unit;
+  const rest = lead && room > 0 && leadingUpAt(words.slice(lead.length), room - 1);
+  if (!rest) return undefined;
+  return {
+    first: rest.first,
+    length: lead.length + rest.length,
+    bound: bound?.meanings[0] === 'about' ? rest.bound : (bound?.meanings[0] ?? rest.bound),
+    label: label?.meanings[0] ?? rest.label,
+    unit: unit?.meanings[0] ?? rest.unit,
+  };
+}
+
+/** Adds "km" or "AED per month". In "2019 AED 50,000" the unit is the next amount's. */
+function withUnits(quantity: Quantity, words: Word[]): Quantity {
+  const rest = words.slice(quantity.length);
+  const unit = units.at(rest);
+  const needsUnit = !quantity.unit && isRounded(quantity.first);
+  if (!unit || (!needsUnit && amountAt(rest.slice(unit.length)))) return quantity;
+  const length = quantity.length + unit.length;
+  return withUnits({ ...quantity, length, unit: unit.meanings[0] }, words);
+}
+
+/** Adds the far end of "50-80k" or "between 2015 and 2018", if both ends measure one thing. */
+function withRange(quantity: Quantity, words: Word[]): Quantity {
+  const { first, bound, unit } = quantity;
+  const rest = words.slice(quantity.length);
+  const link = to.at(rest) ?? (bound === 'between' ? and.at(rest) : undefined);
+  if (!link && bound !== 'between' && !/[-–—~]/.test(rest[0]?.gap ?? '')) return quantity;
+
+  const afterLink = rest.slice(link?.length ?? 0);
+  const start = leadingUpAt(afterLink);
+  const end = start && withUnits(start, afterLink);
+  if (!end || end.bound || (unit && end.unit && unit !== end.unit)) return quantity;
+  const endsInYear = isYear(end.first) || (isYear(first) && end.first.value < 100);
+  if (isYear(first) !== endsInYear && first.value !== 2000) return quantity;
+
+  const sharesScale = first.scale === 1 && first.value < 1000;
+  return {
+    ...quantity,
+    length: quantity.length + (link?.length ?? 0) + end.length,
+    first: sharesScale ? { ...end.first, value: first.value * end.first.scale } : first,
+    second: end.first,
+    unit: end.unit ?? unit,
+  };
+}
+
+/** Whether a word belongs to the next amount: not in "2018 and above under 80k" or "50k mileage 2019". */
+function leadsOn(words: Word[]) {
+  const next = leadingUpAt(words);
+  if (!next || (boundsBefore.at(words) && boundsBefore.at(words.slice(1)))) return false;
+  return !isYear(next.first) || next.label === 'year' || next.bound === 'atLeast';
+}
+
+/** Adds "model" or "and above", unless those words lead up to another amount. */
+function withAfterthoughts(quantity: Quantity, words: Word[]): Quantity {
+  const rest = words.slice(quantity.length);
+  const bound = quantity.bound ? undefined : boundsAfter.at(rest);
+  const label = quantity.label ? undefined : labels.at(rest);
+  const found = bound ?? label;
+  if (!found || leadsOn(rest.slice(found.length - 1))) return quantity;
+  return withAfterthoughts(
+    {
+      ...quantity,
+      length: quantity.length + found.length,
+      bound: quantity.bound ?? bound?.meanings[0],
+      label: quantity.label ?? label?.meanings[0],
+    },
+    words,
+  );
+}
+
+export function quantityAt(words: Word[]) {
+  const start = leadingUpAt(words);
+  return start && withAfterthoughts(withRange(withUnits(start, words), words), words);
+}
+
+/** The ends of a quantity, each put through `convert`. A lone amount is the most that will do. */
+export function endsOf({ first, second, bound }: Quantity, convert = (value: number) => value) {
+  const [one, other] = [first, second ?? first].map(({ value }) => Math.round(convert(value))) as [
+    number,
+    number,
+  ];
+  if (second) return { from: Math.min(one, other), to: Math.max(one, other) };
+  return bound === 'atLeast' || bound === 'after' ? { from: one } : { to: one };
+}

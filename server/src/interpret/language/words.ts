@@ -1,0 +1,38 @@
+import { foldText, plainDigits } from '@sikka/contract/text';
+
+/** A run of letters in one script, a figure, or a sign. "LX570" is two words with no gap. */
+export interface Word {
+  /** Folded, for matching. */
+  key: string;
+  typed: string;
+  /** The spaces and punctuation that come before it. */
+  gap: string;
+}
+
+const FIGURE = /\d{1,3}(?:[,٬،']\d{2,3})*[,٬،']\d{3}(?!\d)(?:\.\d+)?|\d+(?:[.٫]\d+)*/u;
+const ARABIC_LETTERS = /(?:(?=[\p{L}\p{M}])\p{scx=Arabic})+/u;
+const OTHER_LETTERS = /(?:(?!\p{scx=Arabic})[\p{L}\p{M}])+/u;
+const SIGN = /[?؟*<>+%]/u;
+const WORD = new RegExp(
+  `(.*?)(${[FIGURE, ARABIC_LETTERS, OTHER_LETTERS, SIGN].map(part => part.source).join('|')})`,
+  'gsuy',
+);
+
+export const wordsOf = (text: string): Word[] =>
+  [...` ${plainDigits(text)}`.matchAll(WORD)]
+    .map(([, gap = '', typed = '']) => ({ key: foldText(typed), typed, gap }))
+    .filter(word => word.key);
+
+/** Some of a text's words as they were typed. Neighbours stay joined, as in "V8" and "4-door". */
+export const textOf = (some: Word[], all: Word[]) =>
+  some
+    .map((word, at) => {
+      const isJoined = /^[-./']?$/.test(word.gap) && all[all.indexOf(word) - 1] === some[at - 1];
+      return (isJoined ? word.gap : ' ') + word.typed;
+    })
+    .join('')
+    .trim();
+
+export const keyOf = (words: Word[]) => words.map(word => word.key).join('');
+
+export const isAttached = (word?: Word) => word?.gap === '';

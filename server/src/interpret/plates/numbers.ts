@@ -1,0 +1,86 @@
+import { readChoice } from '@sikka/contract/choiceAliases';
+import type { PlateFilters } from '@sikka/contract/filters';
+import { phraseTable } from '../language/phrasebook';
+import { isAttached, keyOf, type Word } from '../language/words';
+import type { Reader } from '../reader';
+import { codeAt } from './codes';
+import { readDigitCount } from './digitCounts';
+import { readPrice } from './price';
+
+/** "12345", "12?45", "12x45" or a format such as "xyyx", as the `number` filter writes it. */
+function numberAt(words: Word[]) {
+  const end = words.findIndex(
+    (word, at) => (at > 0 && !isAttached(word)) || /[^\dxyz?؟*]/.test(word.key),
+  );
+  const length = end < 0 ? words.length : end;
+  const typed = keyOf(words.slice(0, length)).replace(/[؟*]/g, '?');
+  if (!/^(\d|.{2,5})$/.test(typed) || readDigitCount(words) || readPrice(words)) return undefined;
+  // Among digits an x is just an unknown one, while in a format it is the same digit each time.
+  const isFormat = !/\d/.test(typed) || /[yz]/.test(typed);
+  return { length, number: (isFormat ? typed : typed.replaceAll('x', '?')).toUpperCase() };
+}
+
+/** No plate starts with a zero, so "007" is part of a number. */
+export const readNumber: Reader<PlateFilters> = words => {
+  const found = numberAt(words);
+  if (!found) return undefined;
+  const { length, number } = found;
+  return { length, filters: /^0\d*$/.test(number) ? { contains: number } : { number } };
+};
+
+/** "A 12345", "P7", "AA-13", "13 4567". */
+export const readCodeThenNumber: Reader<PlateFilters> = (words, { filters }) => {
+  const code = codeAt(words, filters);
+  const found = numberAt(words.slice(1));
+  if (!code || !found) return undefined;
+  // "12x45", "xx55" and "x??x" are each one number, but "X55" has a code.
+  const isOneNumber = (numberAt(words)?.length ?? 0) > 1 && !/^[XYZ]\d+$/.test(code + found.number);
+  if (isOneNumber) return undefined;
+  return { length: 1 + found.length, filters: { codes: [code], number: found.number } };
+};
+
+/** "12345 A", "4567/13". */
+export const readNumberThenCode: Reader<PlateFilters> = (words, { filters }) => {
+  const found = numberAt(words);
+  const rest = words.slice(found?.length);
+  const code = found && !readDigitCount(rest) && !readPrice(rest) && codeAt(rest, filters);
+  if (!code) return undefined;
+  return { length: found.length + 1, filters: { codes: [code], number: found.number } };
+};
+
+/** An emirate run together with what follows: the start of "AD50" or "DXBA12345". */
+export const readJoinedEmirate: Reader<PlateFilters> = ([first, next]) => {
+  if (!first || !isAttached(next)) return undefined;
+  const { key } = first;
+  const alone = readChoice('emirate', key);
+  if (alone) return { length: 1, filters: { emirates: [alone] } };
+  for (const codeLength of [1, 2]) {
+    const emirate = readChoice('emirate', key.slice(0, -codeLength));
+    const code = key.slice(-codeLength).toUpperCase();
+    if (emirate && /^[A-Z]+$/.test(code)) {
+      return { length: 1, filters: { emirates: [emirate], codes: [code] } };
+    }
+  }
+  return undefined;
+};
+
+const positions = phraseTable({
+  startsWith: [
+    'starts, starts with, start with, starting, starting with, begins with, beginning with',
+    'يبدأ, يبدأ ب, تبدأ ب, يبدأ برقم, بدايته, اوله',
+  ],
+  endsWith: [
+    'ends, ends with, end with, ends in, ending, ending with, ending in',
+    'ينتهي, ينتهي ب, تنتهي ب, ينتهي برقم, نهايته, آخره',
+  ],
+  contains: ['contains, containing, includes, including, has, with', 'يحتوي, يحتوي على, فيه, فيها'],
+});
+
+/** "Starts with 12", "ending in 00", "فيه ٧٨٦". */
+export const readPartOfNumber: Reader<PlateFilters> = words => {
+  const position = positions.at(words);
+  const rest = words.slice(position?.length);
+  const digits = rest[0]?.key.match(/^\d{1,5}$/)?.[0];
+  if (!position || !digits || readDigitCount(rest) || readPrice(rest)) return undefined;
+  return { length: position.length + 1, filters: { [position.meanings[0]]: digits } };
+};
