@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts';
 import { adsFeature } from './ads';
+import { catalogueFeature } from './catalogue';
 import type { Context, Feature } from './feature';
 import { interpretFeature } from './interpret';
 import { mediaFeature } from './media';
@@ -12,6 +13,7 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   adsFeature,
   // Before any feature that searches when an ad changes.
   searchFeature,
+  catalogueFeature,
   accountsFeature,
   vinFeature,
   interpretFeature,
