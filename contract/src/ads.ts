@@ -92,6 +92,10 @@ export type Ad = z.output<typeof ad>;
 const ownerAction = <Action extends OwnerAction>(action: Action, summary: string) =>
   endpoint({ method: 'POST', path: `/ads/:id/${action}`, summary, access: 'member', reply: ad });
 
+const clientId = id
+  .describe('Sending the same one again edits the ad that it started, so a retry makes no second.')
+  .optional();
+
 export const adEndpoints = {
   create: endpoint({
     method: 'POST',
@@ -99,8 +103,8 @@ export const adEndpoints = {
     summary: 'Start a draft',
     access: 'member',
     body: z.discriminatedUnion('kind', [
-      adChanges.car.extend({ kind: z.literal('car') }),
-      adChanges.plate.extend({ kind: z.literal('plate') }),
+      adChanges.car.extend({ kind: z.literal('car'), clientId }),
+      adChanges.plate.extend({ kind: z.literal('plate'), clientId }),
     ]),
     reply: ad,
   }),

@@ -5,6 +5,7 @@ CREATE TABLE ads (
   id TEXT NOT NULL UNIQUE,
   kind TEXT NOT NULL CHECK (kind IN ('car', 'plate')),
   sellerId TEXT NOT NULL REFERENCES users,
+  clientId TEXT,
   status TEXT NOT NULL DEFAULT 'draft',
   statusBeforeHidden TEXT,
   hiddenReason TEXT,
@@ -49,6 +50,7 @@ CREATE TABLE ads (
 ) STRICT;
 
 CREATE INDEX ads_by_seller ON ads (sellerId, status);
+CREATE UNIQUE INDEX ads_by_client_id ON ads (clientId, sellerId) WHERE clientId IS NOT NULL;
 CREATE INDEX active_ads_by_vin ON ads (vin) WHERE status = 'active' AND vin IS NOT NULL;
 CREATE INDEX active_ads_by_plate ON ads (number, emirate, code)
   WHERE status = 'active' AND number IS NOT NULL;

@@ -24,6 +24,15 @@ describe('writing an ad', () => {
     });
   });
 
+  test('a draft that is started again under its clientId stays one draft', async () => {
+    const first = await seller.call(create, aPlate({ clientId: 'lost-reply' }));
+    const again = aPlate({ clientId: 'lost-reply', priceAed: 500 });
+    expect(await seller.call(create, again)).toMatchObject({ id: first.id, priceAed: 500 });
+    expect((await stranger.call(create, again)).id).not.toBe(first.id);
+    const asCar = await seller.refusal(create, aCar({ clientId: 'lost-reply' }));
+    expect(asCar.fields).toEqual({ clientId: 'usedForOtherKind' });
+  });
+
   test.each([
     [aCar({ priceAed: 0 }), { priceAed: 'priceRange' }],
     [aCar({ priceAed: 50_000_001 }), { priceAed: 'priceRange' }],

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import type { UserRow } from '../accounts/userRow';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Core } from '../core/core';
-import { notFound, Refusal } from '../core/errors';
+import { invalid, notFound, Refusal } from '../core/errors';
 import type { MediaStore } from '../media/mediaStore';
 import type { AdRow } from './adRow';
 import { requireValid, summariseMedia } from './rules';
@@ -18,6 +18,8 @@ const savedColumns = [
   ...['coverKey', 'coverTint', 'photoCount'],
 ];
 const assignments = savedColumns.map(column => `${column} = :${column}`).join(', ');
+
+type NewAd = AdChanges & { kind: AdKind; clientId?: string };
 
 export type Ads = ReturnType<typeof createAds>;
 
@@ -75,15 +77,24 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
         ad,
       ),
 
-    create: (sellerId: string, fields: AdChanges & { kind: AdKind }) =>
+    create: (sellerId: string, { clientId, ...fields }: NewAd) =>
       db.transaction(() => {
+        const origin = { sellerId, clientId: clientId ?? null };
+        const started = db.get<AdRow>(
+          'SELECT * FROM ads WHERE clientId = :clientId AND sellerId = :sellerId',
+          origin,
+        );
+        if (started) {
+          if (started.kind !== fields.kind) throw invalid({ clientId: 'usedForOtherKind' });
+          return save(started, edited(started, fields));
+        }
         if (db.number('SELECT count(*) FROM ads WHERE sellerId = ?', sellerId) >= ADS_PER_SELLER) {
           throw new Refusal(409, 'tooManyAds', `An account holds up to ${ADS_PER_SELLER} ads.`);
         }
         const blank = db.one<AdRow>(
-          `INSERT INTO ads (id, kind, sellerId, createdAt, updatedAt)
-           VALUES (:id, :kind, :sellerId, :now, :now) RETURNING *`,
-          { id: randomUUID(), kind: fields.kind, sellerId, now: now() },
+          `INSERT INTO ads (id, kind, sellerId, clientId, createdAt, updatedAt)
+           VALUES (:id, :kind, :sellerId, :clientId, :now, :now) RETURNING *`,
+          { ...origin, id: randomUUID(), kind: fields.kind, now: now() },
         );
         return save(undefined, edited(blank, fields));
       }),
