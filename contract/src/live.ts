@@ -13,7 +13,8 @@ export interface FrameKind {
   schema: z.ZodType;
 }
 export type Frame<Kind extends FrameKind> = z.output<Kind['schema']>;
-export type FrameFields<Kind extends FrameKind> = Omit<Frame<Kind>, 'type'>;
+type WithoutType<Each> = Each extends unknown ? Omit<Each, 'type'> : never;
+export type FrameFields<Kind extends FrameKind> = WithoutType<Frame<Kind>>;
 
 export const liveFrames = {
   auth: frame('auth', { accessToken: z.string().max(200) }),
@@ -24,4 +25,9 @@ export const liveFrames = {
   error: frame('error', { code: z.string(), fields: z.record(z.string(), z.string()).optional() }),
 };
 
-export const closeCodes = { goingAway: 1001, unauthorized: 4401, tooManyFrames: 4429 } as const;
+export const closeCodes = {
+  goingAway: 1001,
+  unauthorized: 4401,
+  tooManySockets: 4409,
+  tooManyFrames: 4429,
+} as const;

@@ -2,11 +2,14 @@ import { closeCodes, type FrameFields, type FrameKind } from '@sikka/contract/li
 import type { Core } from '../core/core';
 import type { Connection } from './frameHandler';
 
+const SOCKETS_PER_USER = 32;
+
 export type Live = ReturnType<typeof createLive>;
 
 /** Who is connected right now, on each of their devices. */
 export function createLive({ db, events }: Core) {
   const byUser = new Map<string, Set<Connection>>();
+  const greeters: ((connection: Connection) => void)[] = [];
   const connectionsOf = (userId: string) => [...(byUser.get(userId) ?? [])];
 
   const signOut = (connections: Connection[]) =>
@@ -22,7 +25,16 @@ export function createLive({ db, events }: Core) {
     join(connection: Connection) {
       const devices = byUser.get(connection.userId) ?? new Set();
       byUser.set(connection.userId, devices.add(connection));
+      // The oldest go, because they are the likeliest to be dead already.
+      for (const oldest of [...devices].slice(0, -SOCKETS_PER_USER)) {
+        devices.delete(oldest);
+        oldest.close(closeCodes.tooManySockets);
+      }
+      greeters.forEach(greet => greet(connection));
     },
+
+    /** Hears of each socket as soon as it is ready. */
+    onJoin: (greet: (connection: Connection) => void) => greeters.push(greet),
 
     leave(connection: Connection) {
       const devices = byUser.get(connection.userId);

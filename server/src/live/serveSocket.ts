@@ -1,6 +1,7 @@
 import { MB } from '@sikka/contract/limits';
 import { closeCodes, liveFrames } from '@sikka/contract/live';
 import { SECOND } from '@sikka/contract/time';
+import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import { asRefusal, parseInput, Refusal } from '../core/errors';
 import type { Context } from '../feature';
@@ -22,6 +23,7 @@ function readFrame(text: string): Record<string, unknown> {
 export function serveSocket(
   { sessions, live, log, settings }: Context,
   socket: WebSocket,
+  stream: Duplex,
   handlers: Map<unknown, FrameHandler>,
 ) {
   let connection: Connection | undefined;
@@ -31,8 +33,13 @@ export function serveSocket(
 
   const send: Connection['send'] = ({ type }, fields) => {
     // A client that has stopped reading catches up when it reconnects.
-    if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
-    else socket.send(JSON.stringify({ type, ...fields }));
+    if (socket.bufferedAmount > MAX_UNREAD_BYTES) return socket.terminate();
+    // The frames of one commit leave in one write.
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
+    socket.send(JSON.stringify({ type, ...fields }));
   };
 
   function isOverRate() {
@@ -50,8 +57,8 @@ export function serveSocket(
       return close(closeCodes.unauthorized);
     }
     clearTimeout(deadline);
-    live.join(connection);
     send(liveFrames.ready, {});
+    live.join(connection);
   }
 
   async function dispatch(frame: Record<string, unknown>, from: Connection) {

@@ -21,7 +21,7 @@ export function acceptSockets(context: Context, http: Server, handlers: FrameHan
   http.on('upgrade', (request, stream, head) =>
     sockets.handleUpgrade(request, stream, head, socket => {
       socket.on('pong', () => awaitingPong.delete(socket));
-      serveSocket(context, socket, handlersByType);
+      serveSocket(context, socket, stream, handlersByType);
     }),
   );
 

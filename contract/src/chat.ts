@@ -1,0 +1,171 @@
+import { z } from 'zod';
+import { publicUser } from './accounts';
+import { adKinds } from './adFields';
+import { adCard } from './ads';
+import { endpoint, jsonParam, listOf, pageQuery } from './endpoint';
+import { id, text, timestamp } from './fields';
+import { limits } from './limits';
+import { frame } from './live';
+import { media } from './media';
+
+/** How many attachments one request renews the addresses of. */
+export const ATTACHMENTS_AT_ONCE = 60;
+
+const attachmentKinds = ['photo', 'video', 'file'] as const;
+
+const caution = z.enum(['code', 'card', 'link', 'cheque', 'receipt', 'deposit']);
+export type Caution = z.output<typeof caution>;
+
+const words = z.object({
+  kind: z.literal('text'),
+  body: text(limits.textLength).min(1, 'required'),
+});
+const attachment = z.object({ kind: z.enum(attachmentKinds), mediaKey: id });
+const pin = z.object({
+  kind: z.literal('location'),
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+/** What a sender says. */
+export type MessageContent = z.output<typeof words | typeof attachment | typeof pin>;
+
+const message = z
+  .object({
+    id,
+    conversationId: id,
+    /** Its place in the conversation, from 1 with no gaps. */
+    seq: z.int(),
+    clientId: id,
+    /** Null once the author's account is deleted, which also empties an attachment or a pin. */
+    authorId: id.nullable(),
+    kind: z.enum(['text', ...attachmentKinds, 'location']),
+    body: z.string().nullable(),
+    mediaKey: id.nullable(),
+    media: media.nullable(),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    sentAt: timestamp,
+    state: z.literal('sent'),
+    /** The scam that the message resembles. Only its recipient is told. */
+    caution: caution.nullable(),
+  })
+  .meta({ id: 'Message' });
+export type Message = z.output<typeof message>;
+
+const conversation = z
+  .object({
+    id,
+    externalChatId: id,
+    adId: id,
+    adKind: z.enum(adKinds),
+    /** Null once the ad is deleted or hidden. */
+    ad: adCard.nullable(),
+    buyerId: id.nullable(),
+    sellerId: id.nullable(),
+    /** The other member, or null once their account is deleted. */
+    partner: publicUser.nullable(),
+    /** Whether the reader has blocked the partner. */
+    blocked: z.boolean(),
+    lastSeq: z.int(),
+    lastMessage: message.nullable(),
+    lastMessageAt: timestamp.nullable(),
+    readSeq: z.int(),
+    partnerReadSeq: z.int(),
+    unreadCount: z.int(),
+    createdAt: timestamp,
+  })
+  .meta({ id: 'Conversation' });
+export type Conversation = z.output<typeof conversation>;
+
+const envelope = frame('message.send', { conversationId: id, clientId: id });
+
+export const chatFrames = {
+  send: {
+    type: envelope.type,
+    schema: z.discriminatedUnion('kind', [
+      words.extend(envelope.schema.shape),
+      attachment.extend(envelope.schema.shape),
+      pin.extend(envelope.schema.shape),
+    ]),
+  },
+  read: frame('conversation.read', { conversationId: id, seq: z.int().min(1) }),
+
+  message: frame('message.new', { message }),
+  state: frame('message.state', { clientId: id, state: z.literal('sent'), seq: z.int() }),
+  refused: frame('message.refused', {
+    clientId: id.optional(),
+    code: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+  /** The reader's unread messages in all, and in the conversation where they have just changed. */
+  unread: frame('unread', {
+    total: z.int(),
+    conversation: conversation.pick({ id: true, readSeq: true, unreadCount: true }).optional(),
+  }),
+  /** The partner has read up to this message. */
+  seen: frame('conversation.seen', { conversationId: id, seq: z.int() }),
+  /** Its ad, its partner or a block has changed, so it should be fetched again. */
+  changed: frame('conversation.changed', { conversationId: id }),
+};
+
+export const chatEndpoints = {
+  start: endpoint({
+    method: 'POST',
+    path: '/conversations',
+    summary: 'Start a conversation about an ad, or find the one already started',
+    access: 'member',
+    body: z.object({ adId: id }),
+    reply: conversation,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/conversations',
+    summary: 'Conversations, the last written to first',
+    access: 'account',
+    query: pageQuery,
+    reply: listOf(conversation),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/conversations/:id',
+    summary: 'One conversation',
+    access: 'account',
+    reply: conversation,
+  }),
+  messages: endpoint({
+    method: 'GET',
+    path: '/conversations/:id/messages',
+    summary: 'Messages, newest first',
+    access: 'account',
+    query: pageQuery,
+    reply: listOf(message),
+  }),
+  attachments: endpoint({
+    method: 'GET',
+    path: '/conversations/:id/attachments',
+    summary: 'Messages by their seq, with newly signed addresses',
+    access: 'account',
+    query: z.object({ seqs: jsonParam(z.array(z.int()).max(ATTACHMENTS_AT_ONCE)) }),
+    reply: z.object({ items: z.array(message) }),
+  }),
+  blocks: endpoint({
+    method: 'GET',
+    path: '/blocks',
+    summary: 'Blocked people, the latest first',
+    access: 'account',
+    query: pageQuery,
+    reply: listOf(publicUser),
+  }),
+  block: endpoint({
+    method: 'PUT',
+    path: '/blocks/:userId',
+    summary: 'Block a person in all chats',
+    access: 'account',
+  }),
+  unblock: endpoint({
+    method: 'DELETE',
+    path: '/blocks/:userId',
+    summary: 'Lift a block',
+    access: 'account',
+  }),
+};

@@ -1,0 +1,51 @@
+import type { PageQuery } from '@sikka/contract/endpoint';
+import type { UserRow } from '../accounts/userRow';
+import { Refusal } from '../core/errors';
+import type { Context } from '../feature';
+import { pageOf } from '../http/paging';
+
+export type Blocks = ReturnType<typeof createBlocks>;
+
+export function createBlocks({ db, users }: Context) {
+  const has = (blockerId: string, blockedId: string) =>
+    db.number('SELECT 1 FROM blocks WHERE blockerId = ? AND blockedId = ?', blockerId, blockedId);
+
+  return {
+    add(blockerId: string, blockedId: string) {
+      if (blockerId === blockedId)
+        throw new Refusal(400, 'blockSelf', 'You cannot block yourself.');
+      db.run(
+        'INSERT OR IGNORE INTO blocks (blockerId, blockedId) VALUES (?, ?)',
+        blockerId,
+        users.get(blockedId).id,
+      );
+    },
+
+    lift: (blockerId: string, blockedId: string) =>
+      db.run('DELETE FROM blocks WHERE blockerId = ? AND blockedId = ?', blockerId, blockedId),
+
+    /** A block silences both, so that nobody can write to a person who cannot answer. */
+    requireNone(authorId: string, recipientId: string) {
+      if (has(recipientId, authorId)) {
+        throw new Refusal(403, 'blocked', 'This person does not take messages from you.');
+      }
+      if (has(authorId, recipientId)) {
+        throw new Refusal(403, 'blockedByYou', 'Lift your block to write to this person.');
+      }
+    },
+
+    page: (blockerId: string, query: PageQuery) =>
+      pageOf(query, {
+        total: db.number('SELECT count(*) FROM blocks WHERE blockerId = ?', blockerId),
+        rows: window =>
+          db.all<UserRow & { num: number }>(
+            `SELECT num, users.* FROM blocks JOIN users ON users.id = blockedId
+             WHERE blockerId = :blockerId
+               AND num < :after ORDER BY num DESC LIMIT :limit OFFSET :offset`,
+            { blockerId, ...window },
+          ),
+        keyOf: row => row.num,
+        present: rows => rows.map(users.toPublic),
+      }),
+  };
+}

@@ -1,0 +1,103 @@
+import type { Caution } from '@sikka/contract/chat';
+import { foldText } from '@sikka/contract/text';
+
+// The patterns read folded text: lower case, Western digits, and ا ي ه و for أ ى ة ؤ and their kin.
+
+/** Whole English words, from a list separated by bars. */
+const en = (words: string) => `\\b(?:${words})\\b`;
+
+/** Arabic words, with the particles and pronouns that attach to them. */
+const ar = (stems: string) =>
+  `(?<![ء-ي])[وف]?(?:بال|لل|ال|[بل])?(?:${stems})(?:كم|ها|لي|لك|ني|ات|[كهيا])?(?![ء-ي])`;
+
+/** One cue soon after the other, in the same sentence. */
+const then = (first: string, second: string) => `${first}[^.!?؟\\n]{0,40}?${second}`;
+
+const GIVE = en('send|give|share|tell|forward|read|need|enter|provide|what');
+const GIVE_AR = ar('ارسل|ترسل|طرش|تطرش|ابعث|ابعت|عط|اعط|تعطي|هات|زود|احتاج|ادخل');
+const PAY = en('pay|paying|payment|wire|(?:send|transfer)(?: me| us)? (?:aed ?)?\\d[\\d,]*k?');
+const PAY_AR = ar('ادفع|تدفع|دفع|حول|تحول|تحويل');
+const CODE_AR = ar('رمز|كود');
+
+/** The gravest first, because a message gets one caution. Any one cue raises it. */
+const cues: Record<Caution, string[]> = {
+  code: [
+    en('otp|one.time (?:code|password|pin)|uae ?pass (?:code|request|pin)'),
+    en('(?:verification|confirmation|sms|login|sign.in|(?:[46]|four|six).digit) (?:code|pin)'),
+    then(en('code'), en('(?:you|u) (?:just )?(?:got|get|received?)|sms|your (?:phone|mobile)')),
+    then(GIVE, en('code (?:that )?(?:i|we) (?:just |have )?sent')),
+    ar('(?:رمز|كود) (?:ال)?(?:تحقق|تفعيل|تاكيد|دخول)'),
+    then(CODE_AR, ar('وصل|يوصل|يصل|جاك|ياك|هاتف|جوال|تلفون|موبايل')),
+  ],
+  card: [
+    en('cvv2?|cvc|(?:credit|debit|bank|atm|your) card (?:number|no|details?|info|pin|expiry)'),
+    then(GIVE, `(?<!registration |id |warranty |salik )${en('card (?:number|details?|info)')}`),
+    then(en('photo|picture|pic|copy|sides'), en('(?:credit|debit|bank|atm) card')),
+    `${ar('(?:رقم|بيانات|تفاصيل|معلومات|صوره) (?:ال)?بطاق[هت]')}(?! (?:ال)?(?:هويه|ملكيه|ضمان|جمركيه))`,
+    then(GIVE_AR, ar('رقم(?:ك)? السري')),
+  ],
+  link: [
+    en('(?:payment|pay|checkout|courier) link|paypal\\.me|pay\\.ziina|buy\\.stripe'),
+    then(en('pay|(?:receive|claim|collect) (?:the |your )?(?:money|payment|funds)'), en('link')),
+    then(en('link'), en('to (?:pay|get paid|(?:receive|claim) (?:the |your )?(?:money|payment))')),
+    ar('(?:رابط|لينك) (?:ال|لل)?(?:دفع|سداد)'),
+    then(PAY_AR, ar('رابط|لينك')),
+    then(ar('رابط|لينك'), ar('(?:استلام|تستلم) (?:ال)?(?:مبلغ|فلوس)')),
+  ],
+  cheque: [
+    en("cheques?|chq|(?:manager|cashier)['’]?s? check|(?:post.?dated|certified|by) check"),
+    `${ar('شيك (?:مصدق|مدير|بنكي|موجل|ضمان|بالمبلغ)|شيكات')}|(?<![ء-ي])و?(?:بال|ال)شيك(?![ء-ي])`,
+    // Alone, the word is also Gulf Arabic for "check it" and for "smart".
+    then(ar('ادفع|دفع|اعطي|عطي|ساعطي|اكتب|كتب|تقبل|يقبل|اسدد'), ar('شيك')),
+  ],
+  receipt: [
+    en('(?:transfer|payment|bank|remittance|swift).(?:receipt|slip|screenshot|confirmation|copy)'),
+    en('(?:proof|receipt|screenshot) (?:of|for) (?:the |my )?(?:bank )?(?:payment|transfer)'),
+    en(
+      '(?:transferred|wired|sent|deposited) (?:you )?(?:the )?(?:full )?(?:money|amount|payment|funds)',
+    ),
+    en(
+      '(?:money|amount|payment|funds) (?:is |was |ha(?:s|ve) been )?(?:already )?(?:sent|transferred|wired)',
+    ),
+    ar('(?:ايصال|وصل|اشعار|صوره|اثبات) (?:ال)?(?:تحويل|حواله|دفع|ايداع)'),
+    ar('تم (?:التحويل|الايداع)|(?:تم تحويل|حولت|اودعت) ?(?:لك )?(?:ال)?(?:مبلغ|فلوس)'),
+  ],
+  deposit: [
+    `(?<!no |without |without a |without any |carbon |zero )${en('deposit')}`,
+    en('advance payment|(?:token|advance|booking) (?:money|amount)|iban'),
+    en('(?:booking|reservation|holding) fee|ae\\d{2}(?: ?\\d){19}'),
+    then(
+      PAY,
+      en('in advance|up.?front|to (?:hold|reserve|book|secure)|before (?:you )?(?:see|view)\\w*'),
+    ),
+    `(?<!بدون |بلا |دون )${ar('عربون')}`,
+    ar('ايبان|(?:رسوم|مبلغ) (?:ال|لل)?حجز'),
+    then(PAY_AR, ar('مقدما|سلفا|حجز|احجز|نحجز')),
+  ],
+};
+
+/** With a link anywhere in the message, each of these makes it a payment link. */
+const MONEY_BEHIND_LINK = new RegExp(
+  [
+    en('payment|checkout|courier|escrow|refund|pay (?:here|now|via|through|at|on|online|using)'),
+    en('(?:verify|confirm) your|(?:receive|claim|collect) (?:the |your )?(?:money|funds)'),
+    '[/.-]pay(?:\\b|pal)',
+    ar('ادفع|دفع|سداد|سدد|(?:استلام|تستلم) المبلغ|(?:تاكيد|توثيق) حساب'),
+  ].join('|'),
+);
+const HAS_LINK = /https?:\/\/|www\.|\w\.(?:com|net|org|ae|me|ly|co|io|app|link|xyz|top|info)\b/;
+
+const rules = (Object.keys(cues) as Caution[]).map(caution => ({
+  caution,
+  pattern: new RegExp(cues[caution].join('|')),
+}));
+
+/** The scam that a message resembles, if any. */
+export function cautionFor(message: string): Caution | null {
+  const text = foldText(message).replace(/[^\S\n]+|_/g, ' ');
+  const linksToMoney = HAS_LINK.test(text) && MONEY_BEHIND_LINK.test(text);
+  const rule = rules.find(
+    ({ caution, pattern }) => (caution === 'link' && linksToMoney) || pattern.test(text),
+  );
+  return rule?.caution ?? null;
+}

@@ -1,0 +1,118 @@
+import { chatFrames } from '@sikka/contract/chat';
+import { randomUUID } from 'node:crypto';
+import type { UserRow } from '../accounts/userRow';
+import { notFound, Refusal } from '../core/errors';
+import type { Context } from '../feature';
+import type { Blocks } from './blocks';
+import type { Membership } from './rows';
+
+export type Conversations = ReturnType<typeof createConversations>;
+
+export function createConversations({ db, ads, live, events, now }: Context, blocks: Blocks) {
+  let recency = db.number('SELECT max(recency) FROM conversations');
+
+  /** The one rule for who may read a conversation or write to it. */
+  function membership(id: string, userId: string) {
+    const row = db.get<Membership>(
+      'SELECT * FROM memberships WHERE id = ? AND userId = ?',
+      id,
+      userId,
+    );
+    if (!row) throw notFound('conversation');
+    return row;
+  }
+
+  const unreadTotal = (userId: string) =>
+    db.number('SELECT sum(unreadCount) FROM memberships WHERE userId = ?', userId);
+
+  const tellUnread = (
+    userId: string,
+    conversation: Pick<Membership, 'id' | 'readSeq' | 'unreadCount'>,
+  ) => live.send(userId, chatFrames.unread, { total: unreadTotal(userId), conversation });
+
+  return {
+    membership,
+    unreadTotal,
+
+    start(adId: string, buyer: UserRow) {
+      const ad = ads.visible(adId, buyer);
+      const [known] = db.column<string>(
+        'SELECT id FROM conversations WHERE adId = ? AND buyerId = ?',
+        adId,
+        buyer.id,
+      );
+      if (known) return membership(known, buyer.id);
+
+      if (ad.sellerId === buyer.id) throw new Refusal(400, 'chatWithSelf', 'This is your own ad.');
+      if (ad.status !== 'active') {
+        throw new Refusal(409, 'adClosed', 'Only an active ad starts new conversations.');
+      }
+      blocks.requireNone(buyer.id, ad.sellerId);
+      const id = randomUUID();
+      db.run(
+        `INSERT INTO conversations (id, adId, adKind, buyerId, sellerId, recency, createdAt)
+         VALUES (?, ?, ?, ?, ?, ?, ?)`,
+        [id, adId, ad.kind, buyer.id, ad.sellerId, ++recency, now()],
+      );
+      return membership(id, buyer.id);
+    },
+
+    /** Counts one more message from this member, which the recipient has yet to read. */
+    advance({ id, side, partnerReadSeq }: Membership, recipientId: string) {
+      const unread = side === 'buyer' ? 'sellerUnread' : 'buyerUnread';
+      db.run(
+        `UPDATE conversations SET lastSeq = lastSeq + 1, ${unread} = ${unread} + 1, recency = ?
+         WHERE id = ?`,
+        ++recency,
+        id,
+      );
+      const unreadCount = db.number(`SELECT ${unread} FROM conversations WHERE id = ?`, id);
+      tellUnread(recipientId, { id, readSeq: partnerReadSeq, unreadCount });
+    },
+
+    markRead(id: string, userId: string, upToSeq: number) {
+      const { side, partnerId, lastSeq, readSeq } = membership(id, userId);
+      const seq = Math.min(upToSeq, lastSeq);
+      if (seq <= readSeq) return;
+      const unreadCount = db.number(
+        'SELECT count(*) FROM messages WHERE conversationId = ? AND seq > ? AND authorId IS NOT ?',
+        [id, seq, userId],
+      );
+      db.run(
+        `UPDATE conversations SET ${side}ReadSeq = :seq, ${side}Unread = :unreadCount
+         WHERE id = :id`,
+        { id, seq, unreadCount },
+      );
+      tellUnread(userId, { id, readSeq: seq, unreadCount });
+      if (partnerId) live.send(partnerId, chatFrames.seen, { conversationId: id, seq });
+      events.emit('conversationRead', { conversationId: id, userId });
+    },
+
+    /** Tells each member whose view matches that their conversation has changed. */
+    announceChange(match: Partial<Pick<Membership, 'adId' | 'userId' | 'partnerId'>>) {
+      const conditions = Object.keys(match).map(column => `${column} = :${column}`);
+      const members = db.all<Pick<Membership, 'id' | 'userId'>>(
+        `SELECT id, userId FROM memberships WHERE ${conditions.join(' AND ')}`,
+        match,
+      );
+      for (const { id, userId } of members) {
+        live.send(userId, chatFrames.changed, { conversationId: id });
+      }
+    },
+
+    /** Leaves only the text of a user's messages, and only where someone remains to read it. */
+    forget(userId: string) {
+      db.run(
+        `DELETE FROM conversations
+         WHERE buyerId = :userId AND (+sellerId IS NULL OR lastSeq = 0)
+            OR sellerId = :userId AND +buyerId IS NULL`,
+        { userId },
+      );
+      db.run(
+        `UPDATE messages SET authorId = NULL, mediaKey = NULL, lat = NULL, lng = NULL
+         WHERE authorId = ?`,
+        userId,
+      );
+    },
+  };
+}

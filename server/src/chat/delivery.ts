@@ -1,0 +1,84 @@
+import { chatFrames } from '@sikka/contract/chat';
+import type { Frame } from '@sikka/contract/live';
+import { Refusal } from '../core/errors';
+import type { Context } from '../feature';
+import { requireAccess } from '../http/access';
+import type { Connection } from '../live/frameHandler';
+import type { Blocks } from './blocks';
+import type { Conversations } from './conversations';
+import { presentMessage, presentMessages } from './present';
+import type { MessageRow } from './rows';
+
+type Sent = Frame<typeof chatFrames.send>;
+
+/** Makes the function that stores a message and tells both members. Call it in a transaction. */
+export function createDelivery(context: Context, conversations: Conversations, blocks: Blocks) {
+  const { db, users, media, live, events, now } = context;
+
+  function store(sent: Sent, authorId: string) {
+    // A socket outlasts its sign-in's checks, and a moderator may have acted since.
+    requireAccess('member', users.find(authorId));
+    const { conversationId, clientId } = sent;
+    const membership = conversations.membership(conversationId, authorId);
+    const recipientId = membership.partnerId;
+    if (!recipientId) throw new Refusal(410, 'partnerGone', 'The other account has been deleted.');
+    blocks.requireNone(authorId, recipientId);
+
+    const file =
+      'mediaKey' in sent
+        ? media.attach(
+            { id: conversationId, ownerId: authorId, purpose: 'chat', isPublic: false },
+            sent.mediaKey,
+          )
+        : undefined;
+    const row: MessageRow = {
+      conversationId,
+      seq: membership.lastSeq + 1,
+      authorId,
+      clientId,
+      // Content decides what a file is, whatever its sender calls it.
+      kind: file?.kind ?? sent.kind,
+      sentAt: now(),
+      mediaKey: file?.key ?? null,
+      lat: 'lat' in sent ? sent.lat : null,
+      lng: 'lng' in sent ? sent.lng : null,
+      body: 'body' in sent ? sent.body : null,
+    };
+    db.run(
+      `INSERT INTO messages VALUES (:conversationId, :seq, :authorId, :clientId, :kind, :sentAt,
+         :mediaKey, :lat, :lng, :body)`,
+      row,
+    );
+
+    for (const readerId of [authorId, recipientId]) {
+      const message = presentMessage(context, row, file, readerId);
+      live.send(readerId, chatFrames.message, { message });
+    }
+    conversations.advance(membership, recipientId);
+    const { seq, kind, body } = row;
+    events.emit('messageSent', { conversationId, seq, authorId, recipientId, kind, body });
+    return seq;
+  }
+
+  /** The sender never heard of its first attempt, so it alone is told again. */
+  function repeat(known: MessageRow, sent: Sent, from: Connection) {
+    if (known.conversationId !== sent.conversationId) {
+      throw new Refusal(409, 'clientIdUsed', 'Another message of yours has this clientId.');
+    }
+    for (const message of presentMessages(context, [known], from.userId)) {
+      db.afterCommit(() => from.send(chatFrames.message, { message }));
+    }
+    return known.seq;
+  }
+
+  return (sent: Sent, from: Connection) => {
+    const { clientId } = sent;
+    const known = db.get<MessageRow>(
+      'SELECT * FROM messages WHERE authorId = ? AND clientId = ?',
+      from.userId,
+      clientId,
+    );
+    const seq = known ? repeat(known, sent, from) : store(sent, from.userId);
+    db.afterCommit(() => from.send(chatFrames.state, { clientId, state: 'sent', seq }));
+  };
+}

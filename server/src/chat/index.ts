@@ -1,0 +1,49 @@
+import { chatFrames } from '@sikka/contract/chat';
+import { id } from '@sikka/contract/fields';
+import type { Context, Feature } from '../feature';
+import { onFrame } from '../live/frameHandler';
+import { createBlocks } from './blocks';
+import { createConversations } from './conversations';
+import { createDelivery } from './delivery';
+import { createGroupCommit } from './groupCommit';
+import { chatRoutes } from './routes';
+
+export function chatFeature(context: Context): Feature {
+  const { db, live } = context;
+  const blocks = createBlocks(context);
+  const conversations = createConversations(context, blocks);
+  const deliver = createDelivery(context, conversations, blocks);
+  const commits = createGroupCommit(db);
+
+  live.onJoin(({ send, userId }) =>
+    send(chatFrames.unread, { total: conversations.unreadTotal(userId) }),
+  );
+
+  return {
+    routes: chatRoutes(context, conversations, blocks),
+
+    frames: [
+      onFrame(
+        chatFrames.send,
+        (sent, from) => commits.run(() => deliver(sent, from)),
+        ({ code, fields }, { clientId }, from) =>
+          from.send(chatFrames.refused, { clientId: id.safeParse(clientId).data, code, fields }),
+      ),
+      onFrame(chatFrames.read, ({ conversationId, seq }, { userId }) =>
+        commits.run(() => conversations.markRead(conversationId, userId, seq)),
+      ),
+    ],
+
+    on: {
+      adChanged({ before }) {
+        if (before?.publishedAt) conversations.announceChange({ adId: before.id });
+      },
+      accountDeleting({ user }) {
+        conversations.announceChange({ partnerId: user.id });
+        conversations.forget(user.id);
+      },
+    },
+
+    stop: commits.flush,
+  };
+}

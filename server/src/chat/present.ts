@@ -1,0 +1,73 @@
+import type { Conversation, Message } from '@sikka/contract/chat';
+import { isoTime } from '@sikka/contract/time';
+import type { UserRow } from '../accounts/userRow';
+import type { Context } from '../feature';
+import type { MediaRow } from '../media/mediaRow';
+import { cautionFor } from './cautions';
+import type { Membership, MessageRow } from './rows';
+
+export const presentMessage = (
+  { media }: Context,
+  row: MessageRow,
+  file: MediaRow | undefined,
+  readerId: string,
+): Message => ({
+  ...row,
+  id: `${row.conversationId}.${row.seq}`,
+  media: file ? media.present(file) : null,
+  sentAt: isoTime(row.sentAt),
+  state: 'sent',
+  caution: row.authorId === readerId ? null : cautionFor(row.body ?? file?.fileName ?? ''),
+});
+
+export function presentMessages(context: Context, rows: MessageRow[], readerId: string) {
+  const files = context.db.all<MediaRow>(
+    'SELECT * FROM media WHERE key IN (SELECT value FROM json_each(?))',
+    JSON.stringify(rows.flatMap(row => row.mediaKey ?? [])),
+  );
+  const fileOf = (row: MessageRow) => files.find(file => file.key === row.mediaKey);
+  return rows.map(row => presentMessage(context, row, fileOf(row), readerId));
+}
+
+/** Looks up all that these conversations show, and gives the function that presents each. */
+export function conversationPresenter(context: Context, rows: Membership[], reader: UserRow) {
+  const { db, cards, users } = context;
+  const adIds = rows.map(row => row.adId);
+  const partnerIds = rows.flatMap(row => row.partnerId ?? []);
+  const ads = cards.visibleByIds(adIds, reader);
+  const partners = users.publicByIds(partnerIds);
+  const blockedIds = db.column<string | null>(
+    `SELECT blockedId FROM blocks
+     WHERE blockerId = ? AND blockedId IN (SELECT value FROM json_each(?))`,
+    reader.id,
+    JSON.stringify(partnerIds),
+  );
+  const lastRows = db.all<MessageRow>(
+    `SELECT messages.* FROM conversations CROSS JOIN messages ON conversationId = id AND seq = lastSeq
+     WHERE id IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(rows.map(row => row.id)),
+  );
+  const lastMessages = presentMessages(context, lastRows, reader.id);
+
+  return (row: Membership): Conversation => {
+    const lastMessage = lastMessages.find(message => message.conversationId === row.id) ?? null;
+    return {
+      id: row.id,
+      externalChatId: row.id,
+      adId: row.adId,
+      adKind: row.adKind,
+      ad: ads.get(row.adId) ?? null,
+      buyerId: row.buyerId,
+      sellerId: row.sellerId,
+      partner: partners.get(row.partnerId ?? '') ?? null,
+      blocked: blockedIds.includes(row.partnerId),
+      lastSeq: row.lastSeq,
+      lastMessage,
+      lastMessageAt: lastMessage?.sentAt ?? null,
+      readSeq: row.readSeq,
+      partnerReadSeq: row.partnerReadSeq,
+      unreadCount: row.unreadCount,
+      createdAt: isoTime(row.createdAt),
+    };
+  };
+}

@@ -1,0 +1,25 @@
+import type { Conversation, Message } from '@sikka/contract/chat';
+
+/** A conversation as one of its members sees it. */
+export interface Membership extends Pick<
+  Conversation,
+  | 'id'
+  | 'adId'
+  | 'adKind'
+  | 'buyerId'
+  | 'sellerId'
+  | 'lastSeq'
+  | 'readSeq'
+  | 'partnerReadSeq'
+  | 'unreadCount'
+> {
+  side: 'buyer' | 'seller';
+  userId: string;
+  partnerId: string | null;
+  recency: number;
+  createdAt: number;
+}
+
+export interface MessageRow extends Omit<Message, 'id' | 'media' | 'sentAt' | 'state' | 'caution'> {
+  sentAt: number;
+}
