@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts';
 import { adsFeature } from './ads';
 import { catalogueFeature } from './catalogue';
+import { chatFeature } from './chat';
 import type { Context, Feature } from './feature';
 import { interpretFeature } from './interpret';
 import { mediaFeature } from './media';
@@ -15,6 +16,7 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   searchFeature,
   catalogueFeature,
   accountsFeature,
+  chatFeature,
   vinFeature,
   interpretFeature,
 ];
