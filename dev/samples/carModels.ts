@@ -49,7 +49,7 @@ export const otherModels: CarModel[] = [
   [4, 'Honda', 'Civic', 'LX 2.0', 'compactSedan', 2, [2016, 2021], 88, '2HGFC2F5'],
   [2, 'Honda', 'Odyssey', 'Touring 3.5', 'van', 3.5, [2018, 2023], 185, '5FNRL6H8'],
   [4, 'Hyundai', 'Elantra', 'Comfort 2.0', 'compactSedan', 2, [2021, 2025], 82, 'KMHLM41G'],
-  [4, 'Kia', 'Sportage', 'EX 2.0', 'crossover', 2, [2018, 2025], 100, 'KNAPM81A'],
+  [4, 'Kia', 'Sportage', 'EX 2.0', 'crossover', 2, [2017, 2022], 100, 'KNAPM81A'],
   [3, 'Kia', 'Picanto', 'EX 1.2', 'hatchback', 1.2, [2018, 2024], 48, 'KNAB3512'],
   [3, 'Kia', 'Carnival', 'LX 3.5', 'van', 3.5, [2021, 2025], 150, 'KNANC813'],
   [4, 'Lexus', 'LX', 'LX 600 Prestige', 'largeSuv', 3.5, [2022, 2026], 560, 'JTJPB7CX'],

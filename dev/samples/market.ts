@@ -1,13 +1,31 @@
-import { adChanges } from '@sikka/contract/adFields';
+import { adChanges, type AdChanges } from '@sikka/contract/adFields';
+import { catalogueEndpoints } from '@sikka/contract/catalogue';
+import { createTrims } from '../../server/src/catalogue/trims';
 import { sampleListings, type Listing } from './listings';
 import { logins } from './logins';
 import { signUpPeople } from './people';
 import { uploadPhotos } from './photos';
 import type { Market, SampleServer } from './types';
 
-function place({ ads, users, backdate }: SampleServer, listing: Listing, mediaKeys: string[] = []) {
+/** The catalogue's trim for a car, which gives its ad the factory specs and equipment. */
+function catalogueTrim(server: SampleServer, { makeName, modelName, trimName, year }: AdChanges) {
+  if (!makeName || !modelName || !year) return undefined;
+  const query = catalogueEndpoints.trims.query.parse({ make: makeName, model: modelName, year });
+  return createTrims(server)
+    .list(query)
+    .items.find(trim => trim.name === trimName);
+}
+
+function place(server: SampleServer, listing: Listing, mediaKeys: string[] = []) {
+  const { ads, users, backdate } = server;
   const { kind, seller, fields, age, firstPriceAed, actions } = listing;
-  const firstWritten = adChanges[kind].parse({ ...fields, mediaKeys, priceAed: firstPriceAed });
+  const trimId = catalogueTrim(server, fields)?.id;
+  const firstWritten = adChanges[kind].parse({
+    ...fields,
+    ...(trimId && { trimId }),
+    mediaKeys,
+    priceAed: firstPriceAed,
+  });
   backdate(age);
   let ad = ads.create(users.findOrCreate(seller.email).id, { ...firstWritten, kind });
   const [publish, ending] = actions;
