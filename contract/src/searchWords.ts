@@ -1,0 +1,166 @@
+import type { Generation, Make, Named } from './catalogue';
+import { carChoiceFilters, type Search } from './filters';
+import { formatAed, formatKm, formatNumber } from './format';
+import { NO_CODE } from './plates';
+import {
+  chosenModels,
+  modelsWithin,
+  toggled,
+  withoutFilters,
+  type AnyFilters,
+  type FilterName,
+  type FilterValue,
+  type ListFilter,
+} from './searchEdits';
+import { labelOf, type Choice, type Language, type Topic } from './vocabulary';
+
+/** Every filter that picks from the vocabulary, with its topic. */
+export const choiceFilters = {
+  ...carChoiceFilters,
+  emirates: 'emirate',
+  patterns: 'platePattern',
+} as const;
+
+// Each _ stands for a value. The marks around an Arabic number keep 12?21 in its own order.
+const phrases = {
+  car: { en: 'All cars', ar: 'كل السيارات' },
+  plate: { en: 'All plates', ar: 'كل اللوحات' },
+  priceFrom: { en: 'from _', ar: 'من _' },
+  priceTo: { en: 'up to _', ar: 'حتى _' },
+  priceRange: { en: 'AED _ to _', ar: 'من _ إلى _ درهم' },
+  yearFrom: { en: '_ or newer', ar: 'موديل _ فأحدث' },
+  yearTo: { en: '_ or older', ar: 'موديل _ فأقدم' },
+  yearRange: { en: '_ to _', ar: 'من _ إلى _' },
+  mileageMax: { en: 'up to _', ar: 'حتى _' },
+  codes: { en: 'code _', ar: 'الرمز _' },
+  noCode: { en: 'no code', ar: 'بدون رمز' },
+  number: { en: 'number _', ar: 'الرقم \u2066_\u2069' },
+  contains: { en: 'contains _', ar: 'يحتوي على _' },
+  startsWith: { en: 'starts with _', ar: 'يبدأ بـ _' },
+  endsWith: { en: 'ends with _', ar: 'ينتهي بـ _' },
+  text: { en: '“_”', ar: '«_»' },
+};
+
+const COMMA = { en: ', ', ar: '، ' };
+const DIGIT_COUNTS_AR = ['أحادي', 'ثنائي', 'ثلاثي', 'رباعي', 'خماسي'];
+
+export const digitCountLabel = (count: number, language: Language) =>
+  (language === 'ar' && DIGIT_COUNTS_AR[count - 1]) || (count > 1 ? `${count} digits` : '1 digit');
+
+export const generationLabel = ({ name, yearFrom, yearTo }: Generation) =>
+  `${name} (${yearFrom}${yearTo ? `–${yearTo}` : '+'})`;
+
+const capitalised = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
+
+/** A name that the catalogue lacks stays as it was typed. */
+const nameAmong = (entries: Named[], name: string, language: Language) =>
+  (language === 'ar' && entries.find(entry => entry.name === name)?.nameAr) || name;
+
+interface SearchPart {
+  filter: FilterName;
+  /** As it reads inside a line. */
+  words: string;
+  /** As it reads alone. */
+  label: string;
+  /** The search with this part removed. */
+  without(): Search;
+}
+
+/** A search in words, one part for each thing that can be taken out of it. */
+export function searchParts(search: Search, language: Language, catalogue: Make[]): SearchPart[] {
+  const filters: AnyFilters = search.filters;
+  const models = filters.models || filters.generations ? modelsWithin(filters, catalogue) : [];
+
+  const say = (phrase: keyof typeof phrases, ...values: FilterValue[]) =>
+    phrases[phrase][language].replace(/_/g, () => String(values.shift()));
+
+  const part = (filter: FilterName, words: string, without: () => Search) => [
+    // A model such as the iX keeps its small letter.
+    { filter, words, label: filter === 'models' ? words : capitalised(words), without },
+  ];
+
+  function each<Name extends ListFilter>(
+    name: Name,
+    word: (value: NonNullable<AnyFilters[Name]>[number]) => string,
+  ) {
+    return [...new Set(filters[name] as Parameters<typeof word>[0][] | undefined)].flatMap(value =>
+      part(name, word(value), () => toggled(search, name, value, catalogue)),
+    );
+  }
+
+  const choices = (name: keyof typeof choiceFilters) =>
+    each(name, (value: Choice<Topic>) => labelOf<Topic>(choiceFilters[name], value, language));
+
+  function single<Name extends Exclude<FilterName & keyof typeof phrases, ListFilter>>(
+    name: Name,
+    word: (value: NonNullable<AnyFilters[Name]>) => string = String,
+  ) {
+    const value = filters[name];
+    if (value === undefined || value === '') return [];
+    return part(name, say(name, word(value)), () => withoutFilters(search, [name]));
+  }
+
+  function range(of: 'price' | 'year', alone: (bound: number) => string, paired = alone) {
+    const [low, high] = [`${of}From`, `${of}To`] as const;
+    const { [low]: from, [high]: to } = filters;
+    if (from === undefined || to === undefined) {
+      return [...single(low, alone), ...single(high, alone)];
+    }
+    const words = from === to ? alone(from) : say(`${of}Range`, paired(from), paired(to));
+    return part(low, words, () => withoutFilters(search, [low, high]));
+  }
+
+  function generation(id: string) {
+    const found = models.flatMap(model => model.generations).find(entry => entry.id === id);
+    if (!found) return id;
+    const model = filters.models?.length ? '' : `${nameAmong(models, found.modelName, language)} `;
+    return model + generationLabel(found);
+  }
+
+  return [
+    each('makes', name => nameAmong(catalogue, name, language)),
+    each('models', name => nameAmong(models, name, language)),
+    each('generations', generation),
+    choices('emirates'),
+    each('codes', code => (code === NO_CODE ? say('noCode') : say('codes', code))),
+    ...(['number', 'contains', 'startsWith', 'endsWith'] as const).map(name => single(name)),
+    each('digitCounts', count => digitCountLabel(count, language)),
+    choices('patterns'),
+    single('text'),
+    range('year', String),
+    range('price', price => formatAed(price, language), formatNumber),
+    single('mileageMax', mileage => formatKm(mileage, language)),
+    ...(Object.keys(carChoiceFilters) as (keyof typeof carChoiceFilters)[]).map(choices),
+  ].flat();
+}
+
+/** "BMW X5, X6": the makes and models sought. Empty where the search names none. */
+export function searchSubject(search: Search, language: Language, catalogue: Make[]) {
+  const { makes = [], models = [] }: AnyFilters = search.filters;
+  const makeName = (name: string) => nameAmong(catalogue, name, language);
+  if (!models.length) return makes.map(makeName).join(COMMA[language]);
+
+  const known = chosenModels(search.filters, catalogue);
+  const makeOf = (name?: string) =>
+    makes.length > 1 ? known.find(model => model.name === name)?.makeName : makes[0];
+  return models
+    .map((name, at) => {
+      const make = makeOf(name);
+      const model = nameAmong(known, name, language);
+      const isSaid = at > 0 && make === makeOf(models[at - 1]);
+      return make && !isSaid ? `${makeName(make)} ${model}` : model;
+    })
+    .join(COMMA[language]);
+}
+
+/** "BMW X5 · up to AED 120,000". */
+export function searchLine(search: Search, language: Language, catalogue: Make[]) {
+  const byFilter = new Map<FilterName, string[]>();
+  for (const { filter, words } of searchParts(search, language, catalogue)) {
+    if (filter === 'makes' || filter === 'models') continue;
+    byFilter.set(filter, [...(byFilter.get(filter) ?? []), words]);
+  }
+  const groups = [...byFilter.values()].map(words => words.join(COMMA[language]));
+  const line = [searchSubject(search, language, catalogue), ...groups].filter(Boolean).join(' · ');
+  return capitalised(line) || phrases[search.kind][language];
+}
