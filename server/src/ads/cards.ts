@@ -7,19 +7,32 @@ import type { Core } from '../core/core';
 import type { MediaStore } from '../media/mediaStore';
 import type { AdRow } from './adRow';
 
+const CARD_COLUMNS = [
+  ...(['id', 'kind', 'status', 'sellerId', 'priceAed', 'publishedAt'] as const),
+  ...(['makeName', 'modelName', 'trimName', 'year', 'mileageKm', 'bodyType', 'fuel'] as const),
+  ...(['transmission', 'regionalSpecs', 'city', 'priceRating'] as const),
+  ...(['coverKey', 'coverTint', 'photoCount', 'emirate', 'code', 'number'] as const),
+];
+type CardRow = Pick<AdRow, (typeof CARD_COLUMNS)[number]>;
+
+// As one JSON text, a page of rows reaches JavaScript three times sooner than value by value.
+const ROWS_BY_NUMS = `
+  SELECT json_group_array(json_object(${CARD_COLUMNS.map(name => `'${name}', ads.${name}`)}))
+  FROM json_each(?) CROSS JOIN ads ON num = value`;
+
 export type Cards = ReturnType<typeof createCards>;
 
 /** Ads as lists show them. */
 export function createCards({ db }: Core, catalogue: Catalogue, media: MediaStore) {
-  const publishedAt = (ad: AdRow) => (ad.publishedAt === null ? null : isoTime(ad.publishedAt));
+  const publishedAt = (ad: CardRow) => (ad.publishedAt === null ? null : isoTime(ad.publishedAt));
 
-  function coverOf(ad: AdRow) {
+  function coverOf(ad: CardRow) {
     if (!ad.coverKey || !ad.coverTint) return null;
     const url = maySee(ad) ? media.publicCardUrl(ad.coverKey) : media.signedCardUrl(ad.coverKey);
     return { url, tint: ad.coverTint };
   }
 
-  const ofCar = (ad: AdRow): CarCard => ({
+  const ofCar = (ad: CardRow): CarCard => ({
     kind: 'car',
     id: ad.id,
     status: ad.status,
@@ -43,7 +56,7 @@ export function createCards({ db }: Core, catalogue: Catalogue, media: MediaStor
     photoCount: ad.photoCount,
   });
 
-  const ofPlate = (ad: AdRow): PlateCard => ({
+  const ofPlate = (ad: CardRow): PlateCard => ({
     kind: 'plate',
     id: ad.id,
     status: ad.status,
@@ -55,12 +68,18 @@ export function createCards({ db }: Core, catalogue: Catalogue, media: MediaStor
     number: ad.number,
   });
 
-  const of = (ad: AdRow): AdCard => (ad.kind === 'car' ? ofCar(ad) : ofPlate(ad));
+  const of = (ad: CardRow): AdCard => (ad.kind === 'car' ? ofCar(ad) : ofPlate(ad));
 
   return {
     of,
     ofCar,
     ofPlate,
+
+    /** What `of` needs of these ads, in this order. */
+    rowsByNums(nums: number[]) {
+      const [rows = '[]'] = db.column<string>(ROWS_BY_NUMS, JSON.stringify(nums));
+      return JSON.parse(rows) as CardRow[];
+    },
 
     /** The cards of those ads that still exist and that the viewer may see, from one query. */
     visibleByIds(ids: string[], viewer: UserRow | undefined) {

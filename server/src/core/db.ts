@@ -18,6 +18,8 @@ export async function openDatabase(dataDir: string) {
   connection.pragma('foreign_keys = ON');
   // What a user deletes is overwritten, not left in the file's free pages.
   connection.pragma('secure_delete = ON');
+  // In kilobytes. Enough for the search indexes of 100,000 ads.
+  connection.pragma('cache_size = -64000');
   await migrate(connection);
 
   const statements = new LRUCache<string, Sqlite.Statement>({
@@ -26,7 +28,13 @@ export async function openDatabase(dataDir: string) {
   });
   const rows = (sql: string) => statements.memo(sql).pluck(false);
   const firstColumn = (sql: string) => statements.memo(sql).pluck(true);
-  const atomically = connection.transaction((work: () => unknown) => work());
+  const finishers = new Set<() => void>();
+  const atomically = connection.transaction((work: () => unknown, isOutermost: boolean) => {
+    if (isOutermost) finishers.clear();
+    const result = work();
+    if (isOutermost) finishers.forEach(finish => finish());
+    return result;
+  });
   const effects: (() => void)[] = [];
 
   return {
@@ -46,13 +54,19 @@ export async function openDatabase(dataDir: string) {
       const earlierEffects = effects.length;
       let result: Result;
       try {
-        result = atomically.immediate(work) as Result;
+        result = atomically.immediate(work, !connection.inTransaction) as Result;
       } catch (error) {
         effects.length = earlierEffects;
         throw error;
       }
       if (!connection.inTransaction) effects.splice(0).forEach(effect => effect());
       return result;
+    },
+
+    /** Runs `finish` as the transaction's last step, once however often it was asked for. */
+    beforeCommit(finish: () => void) {
+      if (connection.inTransaction) finishers.add(finish);
+      else finish();
     },
 
     /** Holds back what cannot be rolled back, such as a frame to a socket, until the commit. */
