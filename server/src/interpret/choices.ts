@@ -1,10 +1,9 @@
 import { spellingsOf } from '@sikka/contract/choiceAliases';
 import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
-import { denials, fillers, isEveryday, isWellSpelled } from './language/everyday';
+import { denials, fillers, isEveryday } from './language/everyday';
+import { misspeltAt } from './language/misspellings';
 import { isWholeIn, phrasebook } from './language/phrasebook';
 import type { Word } from './language/words';
-
-const SHORTEST_MISSPELLING = 6;
 
 /** Readers for the filters that pick from the vocabulary, given each filter's topic. */
 export function choiceReaders(topics: Record<string, Topic>) {
@@ -35,9 +34,7 @@ export function choiceReaders(topics: Record<string, Topic>) {
 
     /** "Automtic", "sharjha". */
     readMisspeltChoice: (words: Word[]) =>
-      isWellSpelled(words[0]?.key) || choiceAt(words)
-        ? undefined
-        : readingOf(spellings.near(words, SHORTEST_MISSPELLING)),
+      readingOf(misspeltAt(spellings, words, { unknownWord: 5 })),
 
     /** "Not white" and "غير خليجي" ask for every other choice. */
     readDeniedChoice(words: Word[]) {

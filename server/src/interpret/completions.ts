@@ -2,6 +2,7 @@ import type { AdKind } from '@sikka/contract/adFields';
 import type { CarFilters, PlateFilters, Search } from '@sikka/contract/filters';
 import type { Catalogue, Model } from '../catalogue/catalogue';
 import { carChoices, readCarSearch } from './cars';
+import { severities } from './cars/accidents';
 import { nameBooksOf } from './cars/nameBooks';
 import { interpret } from './interpret';
 import { isEveryday } from './language/everyday';
@@ -35,6 +36,7 @@ function carPhrases(catalogue: Catalogue, finished: Word[], start: string) {
     ...(make ? [] : meaningsFrom(books.makes, start).map(({ name }) => name)),
     ...(models ? [] : meaningsFrom(modelBook, start).map(fullName)),
     ...phrasesFrom(carChoices.spellings, start),
+    ...phrasesFrom(severities.spellings, start),
   ];
 }
 

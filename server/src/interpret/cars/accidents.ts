@@ -1,11 +1,12 @@
 import type { CarFilters } from '@sikka/contract/filters';
 import { choiceReaders } from '../choices';
 import { denials } from '../language/everyday';
+import { misspeltAt } from '../language/misspellings';
 import { phraseList } from '../language/phrasebook';
 import type { Word } from '../language/words';
 import type { Reader } from '../reader';
 
-const severities = choiceReaders({ accidentHistories: 'accidentHistory' });
+export const severities = choiceReaders({ accidentHistories: 'accidentHistory' });
 
 const accidents = phraseList(
   'accident, accidents, accidental, accident history, crash, crashes, crashed, damage, damaged',
@@ -16,8 +17,6 @@ const padding = phraseList(
   'any, an, had, been, in, previous, history of',
   'من, اي, فيه, فيها, عليه, عليها, يوجد, تتعرض',
 );
-
-const SHORTEST_MISSPELLING = 7;
 
 /** A denial and its padding: "never been in an", "خالية من". */
 function denialLength(words: Word[]) {
@@ -36,7 +35,7 @@ export const readAccidents: Reader<CarFilters> = (words, { earlier }) => {
   const lead = denialLength(words);
   const rest = words.slice(lead);
   const stated = severities.choiceAt(rest);
-  const mention = stated ?? accidents.at(rest) ?? accidents.near(rest, SHORTEST_MISSPELLING);
+  const mention = stated ?? accidents.at(rest) ?? misspeltAt(accidents, rest, { unknownWord: 7 });
   if (!mention) return undefined;
 
   // The "no" of "minor accident no warranty" opens the next phrase.

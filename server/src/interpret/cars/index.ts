@@ -10,7 +10,12 @@ import { nameBooksOf } from './nameBooks';
 import { nameReaders } from './names';
 import { readQuantity, readUnused } from './quantities';
 
-export const carChoices = choiceReaders(carChoiceFilters);
+// Accidents have a reader of their own, which is stricter about denials.
+export const carChoices = choiceReaders(
+  Object.fromEntries(
+    Object.entries(carChoiceFilters).filter(([, topic]) => topic !== 'accidentHistory'),
+  ),
+);
 const colours = choiceReaders({ colors: 'color' });
 
 const towns = phraseTable({

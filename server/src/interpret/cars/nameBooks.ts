@@ -15,8 +15,11 @@ const familyNames = (model: Model) =>
     return family && !isEveryday(family.toLowerCase()) ? [[family, model] as const] : [];
   });
 
-const modelBook = (models: Model[]) =>
-  phrasebook([...models.flatMap(spellings), ...models.flatMap(familyNames)]);
+function modelBook(models: Model[]) {
+  const own = models.flatMap(spellings);
+  const taken = new Set(own.map(([name]) => name));
+  return phrasebook([...own, ...models.flatMap(familyNames).filter(([name]) => !taken.has(name))]);
+}
 
 /** The catalogue ranks makes, and models within a make. The product ranks all models. */
 const mostTradedFirst = (makes: Make[]) =>

@@ -1,121 +1,79 @@
 import type { CarFilters } from '@sikka/contract/filters';
+import { foldName } from '@sikka/contract/text';
 import type { Make, Model } from '../../catalogue/catalogue';
-import { amountAt, leansOnNextWord } from '../language/amounts';
-import { adTalk, denials, isEveryday, isWellSpelled } from '../language/everyday';
-import { isWholeIn, phraseList, type Found, type Phrasebook } from '../language/phrasebook';
-import { isRounded, isYear } from '../language/quantities';
-import { isAttached, wordsOf, type Word } from '../language/words';
+import { denials, isEveryday } from '../language/everyday';
+import { misspeltAt } from '../language/misspellings';
+import { isWholeIn, type Found } from '../language/phrasebook';
+import type { Word } from '../language/words';
 import type { Reader, Reading } from '../reader';
+import { doubleMeanings, modelAfterMake, modelAlone } from './models';
 import type { NameBooks } from './nameBooks';
-
-/** Names that mean something else once another car is named: "Tesla with charger", "كامري بترول". */
-const doubleMeanings = phraseList(
-  'charger, city, edge, escape, focus, pilot, spark, terrain, compass, mini, smart, tank, cherry',
-  'infinity, california, colorado',
-  'بترول, كروز, جيب, ميني, سمارت, تانك, رنج',
-);
 
 /** People use this model's name as a make's, for every model that begins with it. */
 const RANGE_ROVER = 'Range Rover';
 
-const SHORTEST_MISSPELLING = { alone: 5, afterItsMake: 4 };
+const TOLERANCE = { unknownWord: 5 };
 
-/** Refuses pieces of other phrases: the "a 7" of "a 7 seater", the "600" of "Lexus 600k". */
-const standsApartIn = (words: Word[]) => (found: Found<unknown>) => {
-  const ending = words.slice(found.length - 1);
-  return isWholeIn(words)(found) && (isAttached(ending[0]) || !leansOnNextWord(ending));
-};
+/** Short and ambiguous names are too close to too many words to be guessed at. */
+const isDistinct = ({ key }: Found<unknown>) =>
+  key.length >= TOLERANCE.unknownWord && !doubleMeanings.has(key);
 
-/** Whether a model's name is enough without its make, as "Prado" and "911" are and "2008" is not. */
-function speaksForItself({ key }: Found<Model>, words: Word[], followsAnotherMake: boolean) {
-  if (/^\d+$/.test(key)) {
-    const number = amountAt(words);
-    return (
-      !followsAnotherMake && key.length > 2 && !!number && !isYear(number) && !isRounded(number)
-    );
-  }
-  // After another make, a few letters are a trim: a Pajero GLS, an Accord LX.
-  return key.length > 1 && !(followsAnotherMake && /^[a-z]{2,3}$/.test(key));
-}
-
-/** A badge that the catalogue does not list, by its letters: a C220 is a C-Class, an RX270 an RX. */
-function unlistedBadgeAt([letters, figure]: Word[], models: Phrasebook<Model>) {
-  if (!letters || !isAttached(figure) || !/^\d{2,3}$/.test(figure?.key ?? '')) return undefined;
-  const model = models.at(wordsOf(`${letters.key} class`));
-  return model && { ...model, length: 2 };
+/** A name that several makes share means the most traded one's model. */
+function modelReading(
+  { length, meanings }: Found<Model>,
+  models: Model[] = meanings,
+): Reading<CarFilters> {
+  const [{ makeName }] = meanings;
+  const names = models.filter(model => model.makeName === makeName).map(model => model.name);
+  return { length, filters: { makes: [makeName], models: [...new Set(names)] } };
 }
 
 export function nameReaders(books: NameBooks) {
-  function modelReading({ length, key, meanings }: Found<Model>): Reading<CarFilters> {
-    const [{ makeName, name }] = meanings;
+  const modelsFrom = (start: string) =>
+    books.models.startingWith(start).flatMap(entry => entry.meanings);
+
+  function modelOrFamilyReading(found: Found<Model>) {
     const isFamily =
-      name === RANGE_ROVER &&
-      books.models.startingWith(key).some(kin => kin.meanings[0].name !== name);
-    const models = isFamily
-      ? books.models.startingWith('rangerover').flatMap(kin => kin.meanings)
-      : meanings.filter(model => model.makeName === makeName);
-    return {
-      length,
-      filters: { makes: [makeName], models: [...new Set(models.map(model => model.name))] },
-    };
+      found.meanings[0].name === RANGE_ROVER && new Set(modelsFrom(found.key)).size > 1;
+    if (!isFamily) return modelReading(found);
+    const kin = modelsFrom(foldName(RANGE_ROVER));
+    return modelReading(
+      found,
+      kin.filter(({ name }) => name.startsWith(RANGE_ROVER)),
+    );
   }
 
-  /** A make, and the model straight after it, which may then be any word: "Mazda 3", "MG One". */
-  function makeReading({ length, meanings: [make] }: Found<Make>, words: Word[]) {
-    const rest = words.slice(length);
+  function makeReading(
+    { length, meanings: [make] }: Found<Make>,
+    words: Word[],
+  ): Reading<CarFilters> {
     const models = books.modelsByMake.get(make.name);
-    const model =
-      models?.at(rest, standsApartIn(rest)) ??
-      (models && unlistedBadgeAt(rest, models)) ??
-      (isWellSpelled(rest[0]?.key)
-        ? undefined
-        : models?.near(rest, SHORTEST_MISSPELLING.afterItsMake));
-    return model && model.length >= (adTalk.at(rest)?.length ?? 0)
+    const model = models && modelAfterMake(models, words.slice(length));
+    return model
       ? { ...modelReading(model), length: length + model.length }
       : { length, filters: { makes: [make.name] } };
   }
 
-  const isNameAfter = ({ makes }: CarFilters, { key }: Found<unknown>) =>
-    !isEveryday(key) && !(makes && doubleMeanings.has(key));
-
-  /** "Toyota", "merc g63", "Peugeot 2008", "Nissan petrol". */
+  /** "Toyota", "merc g63", "Peugeot 2008", "Seat Leon". */
   const readMake: Reader<CarFilters> = (words, { filters }) => {
     const make = books.makes.at(words, isWholeIn(words));
-    const reading: Reading<CarFilters> | undefined = make && makeReading(make, words);
-    return make && (reading?.filters?.models || isNameAfter(filters, make)) ? reading : undefined;
+    if (!make) return undefined;
+    const reading = makeReading(make, words);
+    const isJustAWord = isEveryday(make.key) || (filters.makes && doubleMeanings.has(make.key));
+    return isJustAWord && !reading.filters?.models ? undefined : reading;
   };
 
-  /** "Prado", "فتك", "LX 570", and the ES of "Lexus 2019 ES". */
-  const readModel: Reader<CarFilters> = (words, { filters }) => {
-    const { makes = [] } = filters;
-    const standsApart = standsApartIn(words);
-    const ofNamedMake = books.modelsByMake
-      .get(makes.at(-1) ?? '')
-      ?.at(
-        words,
-        found =>
-          standsApart(found) && !isEveryday(found.key) && speaksForItself(found, words, false),
-      );
-    const ofAnyMake = books.models.at(
-      words,
-      found =>
-        standsApart(found) &&
-        isNameAfter(filters, found) &&
-        speaksForItself(found, words, makes.length > 0),
-    );
-    const model = (ofAnyMake?.length ?? 0) > (ofNamedMake?.length ?? 0) ? ofAnyMake : ofNamedMake;
+  /** The ES of "Lexus 2019 ES". */
+  const readModelOfNamedMake: Reader<CarFilters> = (words, { filters }) => {
+    const models = books.modelsByMake.get(filters.makes?.at(-1) ?? '');
+    const model = models && modelAlone(models, words);
     return model && modelReading(model);
   };
 
-  /** "Toyoya", "land crusier", "فورتشينر". */
-  const readMisspeltName: Reader<CarFilters> = words => {
-    if (isWellSpelled(words[0]?.key)) return undefined;
-    const isDistinct = ({ key }: Found<unknown>) =>
-      key.length >= SHORTEST_MISSPELLING.alone && !isEveryday(key) && !doubleMeanings.has(key);
-    const make = books.popularMakes.near(words, SHORTEST_MISSPELLING.alone);
-    if (make && isDistinct(make)) return makeReading(make, words);
-    const model = books.popularModels.near(words, SHORTEST_MISSPELLING.alone);
-    return model && isDistinct(model) ? modelReading(model) : undefined;
+  /** "Prado", "فتك", "LX 570". */
+  const readModel: Reader<CarFilters> = (words, { filters }) => {
+    const model = modelAlone(books.models, words, !!filters.makes);
+    return model && modelOrFamilyReading(model);
   };
 
   const readName: Reader<CarFilters> = (words, soFar) =>
@@ -131,10 +89,20 @@ export function nameReaders(books: NameBooks) {
   /** Before another make's name, "جيب" is any 4×4. */
   const readAnyJeep: Reader<CarFilters> = ([first, ...rest], soFar) => {
     const makes = first?.key === 'جيب' ? readName(rest, soFar)?.filters?.makes : undefined;
-    return makes && !makes.includes('Jeep')
-      ? { length: 1, filters: { bodyTypes: ['suv'] } }
-      : undefined;
+    if (!makes || makes.includes('Jeep')) return undefined;
+    return { length: 1, filters: { bodyTypes: ['suv'] } };
   };
 
-  return { exact: [readAnyJeep, readMake, readModel, readDeniedName], readMisspeltName };
+  /** "Toyoya", "land crusier", "فورتشينر". */
+  const readMisspeltName: Reader<CarFilters> = words => {
+    const make = misspeltAt(books.popularMakes, words, TOLERANCE);
+    if (make && isDistinct(make)) return makeReading(make, words);
+    const model = misspeltAt(books.popularModels, words, TOLERANCE);
+    return model && isDistinct(model) ? modelOrFamilyReading(model) : undefined;
+  };
+
+  return {
+    exact: [readAnyJeep, readMake, readModelOfNamedMake, readModel, readDeniedName],
+    readMisspeltName,
+  };
 }

@@ -1,14 +1,8 @@
 import type { CarFilters } from '@sikka/contract/filters';
 import { latestModelYear } from '@sikka/contract/limits';
 import { phraseList } from '../language/phrasebook';
-import {
-  endsOf,
-  isRounded,
-  isYear,
-  quantityAt,
-  type Measure,
-  type Quantity,
-} from '../language/quantities';
+import { endsOf, isRounded, isYear, quantityAt, type Quantity } from '../language/quantities';
+import type { Measure } from '../language/quantityWords';
 import type { Reader } from '../reader';
 
 const KM_PER_MILE = 1.609344;

@@ -17,7 +17,7 @@ export const fillers = phraseList(
 );
 
 export const denials = phraseList(
-  'no, not, non, never, without, except, excluding, zero, 0, free of, free from',
+  'no, not, not a, not an, non, never, without, except, excluding, zero, 0, free of, free from',
   'بدون, دون, بلا, غير, من غير, لا, ولا, ما, وما, مب, مو, مش, ليس, لم, ما عدا, خالي, خالية',
   'مافي, مافيه, مافيها, ماعليه, ماعليها',
 );
@@ -37,10 +37,5 @@ export const adTalk = phraseList(
   'نعم, لا يوجد, كامل, جزئي, عادي, مالك, ماكينة, مكينة, ملكية, وكالة, سوبر, سبورت, فايبر',
 );
 
-const equipmentWords = phraseList(...equipmentNames.flatMap(name => name.split(/[ -]/)));
-
 /** Whether a word or phrase is plain language, which alone never names a car or a choice. */
 export const isEveryday = (key: string) => [fillers, denials, adTalk].some(list => list.has(key));
-
-/** Whether a word is known as it stands, and so is no misspelling of another. */
-export const isWellSpelled = (key = '') => isEveryday(key) || equipmentWords.has(key);

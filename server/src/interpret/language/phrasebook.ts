@@ -1,5 +1,4 @@
 import { commaList } from '@sikka/contract/choiceAliases';
-import editsBetween from 'damerau-levenshtein';
 import { isAttached, keyOf, wordsOf, type Word } from './words';
 
 /** A phrase found at the start of some words. */
@@ -15,7 +14,6 @@ export type Phrasebook<Meaning> = ReturnType<typeof phrasebook<Meaning>>;
 const LONGEST_PHRASE = 5;
 /** Arabic writes "and", "in", "for" and "the" as part of the next word. */
 const ARABIC_PREFIXES = [/^و(?=...)/, /^و?ب(?=...)/, /^و?(ب?ال|لل)(?=...)/];
-const TWO_EDITS_FROM_LENGTH = 9;
 
 /** Looks up phrases whatever their case, spaces and hyphens. */
 export function phrasebook<Meaning>(entries: (readonly [phrase: string, Meaning])[]) {
@@ -44,26 +42,6 @@ export function phrasebook<Meaning>(entries: (readonly [phrase: string, Meaning]
         const entry = entryFor(keyOf(words.slice(0, length)));
         const found: Found<Meaning> | undefined = entry && { ...entry, length };
         if (found && accepts(found)) return found;
-      }
-      return undefined;
-    },
-
-    /** The phrase that the first word or two misspell. People rarely get the first letter wrong. */
-    near(words: Word[], shortest: number): Found<Meaning> | undefined {
-      for (let length = Math.min(words.length, 2); length > 0; length--) {
-        const typed = keyOf(words.slice(0, length));
-        if (typed.length < shortest || /\P{L}/u.test(typed)) continue;
-        const allowed = typed.length < TWO_EDITS_FROM_LENGTH ? 1 : 2;
-        // Otherwise a short second word could pass for the slip itself.
-        if (length > 1 && keyOf(words.slice(1, 2)).length <= allowed) continue;
-        const [best] = all
-          .filter(
-            ({ key }) => key[0] === typed[0] && Math.abs(key.length - typed.length) <= allowed,
-          )
-          .map(entry => ({ ...entry, length, edits: editsBetween(typed, entry.key).steps }))
-          .filter(({ key, edits }) => edits <= allowed && !/\d/.test(key))
-          .sort((a, b) => a.edits - b.edits);
-        if (best) return best;
       }
       return undefined;
     },

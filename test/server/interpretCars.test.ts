@@ -1,0 +1,137 @@
+import { interpretEndpoints } from '@sikka/contract/interpret';
+import { serverForFile } from '../support/server';
+
+const { guest } = await serverForFile();
+
+const car = (make, ...models) => ({ makes: [make], models });
+const year = (yearFrom, yearTo = yearFrom) => ({ yearFrom, yearTo });
+const camry = car('Toyota', 'Camry');
+const patrol = car('Nissan', 'Patrol');
+
+/** Each row holds texts, between bars, that all mean the same filters. */
+const reads = (topic, rows) =>
+  test.each(rows.flatMap(([texts, filters]) => texts.split('|').map(q => [q, filters])))(
+    `${topic}: %s`,
+    async (q, filters) => {
+      const search = await guest.call(interpretEndpoints.interpret, { q });
+      expect(search).toEqual({ kind: 'car', filters });
+    },
+  );
+
+reads('whole searches', [
+  [
+    'prado 2019 gcc under 120k',
+    { ...car('Toyota', 'Prado'), ...year(2019), regionalSpecs: ['gcc'], priceTo: 120_000 },
+  ],
+  ['باترول خليجي تحت ٨٠ ألف', { ...patrol, regionalSpecs: ['gcc'], priceTo: 80_000 }],
+  ['merc g63 dubai', { ...car('Mercedes-Benz', 'G-Class'), cities: ['dubai'] }],
+  [
+    'landcruser less than 100,000 km|land cruiser 100 000 km',
+    { ...car('Toyota', 'Land Cruiser'), mileageMax: 100_000 },
+  ],
+  [
+    'camry 2019 aed 50000|camry 50000 aed 2019|Camry2019 - 50k',
+    { ...camry, ...year(2019), priceTo: 50_000 },
+  ],
+  ['used Camry cars for sale with Sunroof, V6', { ...camry, text: 'Sunroof V6' }],
+  ['ابغي سيارة كامري للبيع مع فتحة', { ...camry, text: 'فتحة' }],
+  ['|???|not toyota', {}],
+]);
+
+reads('names', [
+  ['CAMRY|toyoya camri|toyota camy|الكامري|تويوتا كامـــري|كَامري|کامری', camry],
+  ['nissan petrol|نيسان بترول|بترول|فتك|y62', patrol],
+  ['Mazda 3|mazda3|مازدا ٣', car('Mazda', '3')],
+  ['Peugeot 2008', car('Peugeot', '2008')],
+  ['2008 peugeot 207', { ...car('Peugeot', '207'), ...year(2008) }],
+  ['lexus 570|لكزس 600|LX570', car('Lexus', 'LX')],
+  ['lexus 600k', { makes: ['Lexus'], priceTo: 600_000 }],
+  ['lexus is|is300', car('Lexus', 'IS')],
+  ['mercedes c220|c 200|سي كلاس', car('Mercedes-Benz', 'C-Class')],
+  ['land crusier|لاند كروز', car('Toyota', 'Land Cruiser')],
+  ['toyota or nissan|تويوتا ونيسان', { makes: ['Toyota', 'Nissan'] }],
+  [
+    'range rover|رنج روفر',
+    car(
+      'Land Rover',
+      'Range Rover',
+      'Range Rover Sport',
+      'Range Rover Evoque',
+      'Range Rover Velar',
+    ),
+  ],
+  ['range rover vogue', car('Land Rover', 'Range Rover')],
+  ['جيب لكزس', { makes: ['Lexus'], bodyTypes: ['suv'] }],
+  ['كامري بترول', { ...camry, fuels: ['petrol'] }],
+  ['pajero gls', { ...car('Mitsubishi', 'Pajero'), text: 'gls' }],
+  ['tesla with charger', { makes: ['Tesla'], text: 'charger' }],
+  ['vw gold', { makes: ['Volkswagen'], colors: ['gold'] }],
+  ['a 7 seater', { text: '7 seater' }],
+]);
+
+reads(
+  'plain words',
+  [
+    ...'sunroof|clean|leather seat|glass|vintage|one owner|smart key|360 camera|red interior'.split(
+      '|',
+    ),
+    ...'مالك|كاميرا|كربون|رقم واحد|كروز كنترول|داخل بيج'.split('|'),
+  ].map(text => [text, { text }]),
+);
+
+reads('prices', [
+  [
+    '80k|80,000|80.000|80 000|80000/-|AED 80000|eighty thousand|<80k|under 80|80k or less',
+    { priceTo: 80_000 },
+  ],
+  ['٨٠٬٠٠٠|۸۰۰۰۰ درهم|80الف|ثمانين الف|بحدود ٨٠ ألف|اقل من 80000 د.إ', { priceTo: 80_000 }],
+  ['1.5m|١٫٥ مليون|مليون ونص', { priceTo: 1_500_000 }],
+  ['1.5 lakh|1,50,000|مية وخمسين الف', { priceTo: 150_000 }],
+  ['above 5k|5k+|فوق ٥ آلاف', { priceFrom: 5000 }],
+  [
+    '50-80k|between 50k and 80k|80k to 50k|من 50 الى 80 الف|بين ٥٠ و٨٠ الف',
+    { priceFrom: 50_000, priceTo: 80_000 },
+  ],
+  ['1,500 P.M|0% DP|AED 4000 per month|قسط 3000', {}],
+]);
+
+reads('mileage', [
+  [
+    '120k km|mileage under 120000|60-120k kms|ماشي ١٢٠|ممشى اقل من 120 الف',
+    { mileageMax: 120_000 },
+  ],
+  ['50k miles', { mileageMax: 80_467 }],
+  ['50k mileage 2019|2019 km 50000', { ...year(2019), mileageMax: 50_000 }],
+]);
+
+reads('years', [
+  ['2019|2019 model|موديل ١٩', year(2019)],
+  ['2015-2018|2015-18|2015 or 2018|من 2015 الى 2018', year(2015, 2018)],
+  ['2018+|2018 or newer|after 2017|2018 وفوق', { yearFrom: 2018 }],
+  ['2019 and under 80k|2019 model 80k|80k max 2019', { ...year(2019), priceTo: 80_000 }],
+  ['2018 and above under 80k', { yearFrom: 2018, priceTo: 80_000 }],
+]);
+
+reads('choices', [
+  ['SHJ|sharjha|بالشارقة|في الشارجه|kalba', { cities: ['sharjah'] }],
+  [
+    'US specs manual|وارد امريكا قير عادي',
+    { regionalSpecs: ['american'], transmissions: ['manual'] },
+  ],
+  ['a 4x4|دفع رباعي', { bodyTypes: ['suv'] }],
+  ['hilux 4x4', car('Toyota', 'Hilux')],
+  ['not diesel|غير ديزل', { fuels: ['petrol', 'hybrid', 'electric'] }],
+  ['under warranty|عليها ضمان', { warranties: ['yes'] }],
+]);
+
+reads('accidents', [
+  [
+    'no accidents|accident-free|never been in an accident|0 acidents|accidents: none|no minor accident',
+    { accidentHistories: ['none'] },
+  ],
+  ['بدون حوادث|خالية من الحوادث|ما فيها حوادث|غير مدعومة', { accidentHistories: ['none'] }],
+  ['no paint or accidents', { accidentHistories: ['none'], text: 'no paint' }],
+  ['no major accidents', { accidentHistories: ['none', 'minor'] }],
+  ['accident cars|سيارات حوادث', { accidentHistories: ['minor', 'major'] }],
+  ['minor accident no warranty', { accidentHistories: ['minor'], warranties: ['no'] }],
+]);

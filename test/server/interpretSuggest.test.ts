@@ -1,0 +1,47 @@
+import { interpretEndpoints } from '@sikka/contract/interpret';
+import { draftCar, publishCar, publishPlate } from '../support/ads';
+import { serverForFile } from '../support/server';
+
+const server = await serverForFile();
+const seller = server.member();
+
+await publishCar(seller, { modelName: 'Camry', priceAed: 40_000 });
+await publishCar(seller, { modelName: 'Camry', city: 'sharjah', description: 'With sunroof' });
+await publishCar(seller, { modelName: 'Land Cruiser' });
+await publishCar(seller, { makeName: 'Chevrolet', modelName: 'Camaro' });
+await draftCar(seller, { modelName: 'Corolla' });
+await publishPlate(seller, { number: '777' });
+await publishPlate(seller, { number: '17775' });
+
+/** Each suggestion as its filters' values and its count. */
+async function suggested(kind, q) {
+  const { items } = await server.guest.call(interpretEndpoints.suggest, { kind, q });
+  return items.map(({ search, count }) => `${Object.values(search.filters).sort()}: ${count}`);
+}
+
+const toyotas = ['Toyota: 3', 'Land Cruiser,Toyota: 1', 'Camry,Toyota: 2'];
+
+test.each([
+  ['car', 'toy', toyotas],
+  ['car', 'toyota', toyotas],
+  ['car', 'تويو', toyotas],
+  ['car', 'cam', ['Camry,Toyota: 2', 'Camaro,Chevrolet: 1']],
+  ['car', 'toyota cam', ['Camry,Toyota: 2']],
+  ['car', 'land cr', ['Land Cruiser,Toyota: 1']],
+  ['car', 'camry in shar', ['Camry,Toyota,sharjah: 1']],
+  ['car', 'under 50k camr', ['50000,Camry,Toyota: 1']],
+  ['car', 'sunroof', ['sunroof: 1']],
+  ['car', 'corol', []],
+  ['plate', 'dub', ['dubai: 2']],
+  ['plate', 'دبي ثلا', ['3,dubai: 1']],
+])('on the %s tab, "%s" suggests only searches that find ads', async (kind, q, expected) => {
+  expect(await suggested(kind, q)).toEqual(expected);
+});
+
+test('a number is also offered as part of longer ones, on either tab', async () => {
+  const { items } = await server.guest.call(interpretEndpoints.suggest, { q: 'plate 777' });
+  expect([items.at(0), items.at(-1)]).toEqual([
+    { search: { kind: 'plate', filters: { number: '777' } }, count: 1 },
+    { search: { kind: 'plate', filters: { contains: '777' } }, count: 2 },
+  ]);
+});
