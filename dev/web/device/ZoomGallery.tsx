@@ -3,6 +3,7 @@ import { ZoomGallery as PinchGallery } from '../../../src/device/portable/ZoomGa
 import type { ZoomGalleryProps } from '../../../src/device/types';
 
 const fill = { display: 'flex', flex: 1, overflow: 'hidden' } as const;
+const frame = { ...fill, cursor: 'grab', touchAction: 'none' } as const;
 const magnified = { ...fill, scale: '3', pointerEvents: 'none' } as const;
 
 function spotUnder({ currentTarget, clientX, clientY }: MouseEvent) {
@@ -19,7 +20,7 @@ export function ZoomGallery(props: ZoomGalleryProps) {
 
   return (
     <div
-      style={{ ...fill, cursor: spot ? 'zoom-out' : 'grab', touchAction: 'none' }}
+      style={frame}
       onDoubleClick={event => setSpot(spot ? undefined : spotUnder(event))}
       onPointerMove={event => spot && setSpot(spotUnder(event))}
     >
