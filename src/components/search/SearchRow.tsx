@@ -1,0 +1,81 @@
+import type { Search } from '@sikka/contract/filters';
+import { searchLine } from '@sikka/contract/searchWords';
+import { StyleSheet } from 'react-native';
+import { useAppDispatch } from '../../hooks/store';
+import { useMakes } from '../../hooks/useMakes';
+import { useShowResults } from '../../hooks/useShowResults';
+import { useWords } from '../../i18n/format';
+import { historyChanged } from '../../store/recentSearches';
+import { space, TOUCH_TARGET } from '../../theme';
+import { Column, Icon, IconButton, Row, Tap, Text, type IconName } from '../ui';
+
+function useSearchLine(search: Search) {
+  return searchLine(search, useWords().format.language, useMakes().makes);
+}
+
+interface Props {
+  search: Search;
+  /** Quieter text at the end, such as a count. */
+  detail?: string;
+  /** One quiet line, for a screen that has more to show. */
+  compact?: boolean;
+}
+
+/** A search in words, which opens its results. */
+export function SearchRow({ search, icon, detail, compact }: Props & { icon: IconName }) {
+  const showResults = useShowResults();
+  const line = useSearchLine(search);
+  return (
+    <Tap
+      wide
+      role="link"
+      label={line}
+      accessibilityHint={detail}
+      onPress={() => showResults(search)}
+      style={[styles.row, !compact && styles.roomy]}
+    >
+      <Icon name={icon} color="muted" />
+      <Column grow>
+        {compact ? (
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {line}
+          </Text>
+        ) : (
+          <Text numberOfLines={3}>{line}</Text>
+        )}
+      </Column>
+      {!!detail && (
+        <Text variant="small" color="muted">
+          {detail}
+        </Text>
+      )}
+    </Tap>
+  );
+}
+
+export function RecentSearchRow(props: Props) {
+  const { t } = useWords();
+  const dispatch = useAppDispatch();
+  const { search } = props;
+  return (
+    <Row gap="none">
+      <Column grow>
+        <SearchRow icon="history" {...props} />
+      </Column>
+      <IconButton
+        look="plain"
+        icon="close"
+        color="muted"
+        label={t('search.remove', { what: useSearchLine(search) })}
+        onPress={() => dispatch(historyChanged({ action: 'remove', search }))}
+        style={styles.remove}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET },
+  roomy: { gap: space.md, paddingVertical: space.md },
+  remove: { marginEnd: -space.md },
+});

@@ -1,0 +1,12 @@
+import { Header } from '../../components/ui';
+import { useUser } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
+
+export function HomeHeader() {
+  const { t } = useWords();
+  const user = useUser();
+  // A trader's name is a firm's, which has no first name.
+  const name = user?.sellerType === 'private' ? user.displayName.split(' ')[0] : user?.displayName;
+  const title = name ? t('home.hello', { name }) : t('home.welcome');
+  return <Header back={false} title={title} subtitle={t('home.tagline')} />;
+}

@@ -1,0 +1,48 @@
+import type { AdKind } from '@sikka/contract/adFields';
+import type { Search } from '@sikka/contract/filters';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KindSwitch } from '../../components/search/KindSwitch';
+import { Button, Column, Screen, Section } from '../../components/ui';
+import { useWords } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+import { space } from '../../theme';
+import { HomeHeader } from './HomeHeader';
+import { LatestSearches } from './LatestSearches';
+import { NewestAds } from './NewestAds';
+import { QuickFilters } from './QuickFilters';
+import { SearchLauncher } from './SearchLauncher';
+import { SellBanner } from './SellBanner';
+
+export function HomeScreen() {
+  const { t } = useWords();
+  const stack = useStack();
+  const [search, setSearch] = useState<Search>({ kind: 'car', filters: {} });
+  const showAll = (kind: AdKind) => setSearch({ kind, filters: {} });
+
+  const seeAll = (
+    <Button
+      small
+      look="plain"
+      label={t('common.seeAll')}
+      onPress={() => stack.navigate('Results', { search })}
+    />
+  );
+
+  return (
+    <Screen header={<HomeHeader />}>
+      <NewestAds search={search} onShowAll={() => showAll(search.kind)}>
+        <Column gap="lg" style={styles.top}>
+          <KindSwitch value={search.kind} onChange={showAll} />
+          <SearchLauncher search={search} />
+          <QuickFilters key={search.kind} search={search} onChange={setSearch} />
+          <LatestSearches kind={search.kind} />
+          <SellBanner kind={search.kind} />
+          <Section title={t(`home.newest.${search.kind}`)} action={seeAll} />
+        </Column>
+      </NewestAds>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ top: { paddingBottom: space.md } });

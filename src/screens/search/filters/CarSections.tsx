@@ -1,0 +1,93 @@
+import type { Named } from '@sikka/contract/catalogue';
+import { carChoiceFilters } from '@sikka/contract/filters';
+import { chosenModels, generationsWithin, modelsWithin } from '@sikka/contract/searchEdits';
+import { generationLabel } from '@sikka/contract/searchWords';
+import { bodyIcons } from '../../../components/search/bodyIcons';
+import { Loaded, Section, Skeleton, Strip } from '../../../components/ui';
+import { leftToRight, useWords } from '../../../i18n/format';
+import { ChipSection, ChoiceSection, OptionChips, OptionPicker } from './options';
+import { MileageSection, PriceSection, YearSection } from './ranges';
+import type { FormProps } from './useFilterForm';
+
+const POPULAR_MAKES = 10;
+const choiceNames = Object.keys(carChoiceFilters) as (keyof typeof carChoiceFilters)[];
+
+function MakeAndModel({ form }: FormProps) {
+  const { t, format } = useWords();
+  const { filters, catalogue } = form;
+  const optionOf = (entry: Named) => ({
+    value: entry.name,
+    label: format.name(entry),
+    aliases: [entry.nameAr ?? '', ...entry.aliases],
+  });
+
+  const makes = catalogue.makes.map(optionOf);
+  // Two makes may share a model's name, which is one value to the filter.
+  const models = new Map(
+    (filters.makes ? modelsWithin(filters, catalogue.makes) : []).map(model => [model.name, model]),
+  );
+  const narrowed = filters.models ? chosenModels(filters, catalogue.makes) : [];
+  const leavesOutAMake =
+    narrowed.length > 0 &&
+    filters.makes?.some(make => !narrowed.some(model => model.makeName === make));
+
+  return (
+    <>
+      <Strip>
+        <OptionChips form={form} name="makes" options={makes.slice(0, POPULAR_MAKES)} />
+      </Strip>
+      <OptionPicker form={form} name="makes" label={t('specs.makeName')} options={makes} />
+      {(filters.makes || filters.models) && (
+        <OptionPicker
+          form={form}
+          name="models"
+          label={t('specs.modelName')}
+          hint={leavesOutAMake ? t('search.onlyTheseModels') : undefined}
+          options={[...models.values()].map(optionOf)}
+        />
+      )}
+    </>
+  );
+}
+
+function Generations({ form }: FormProps) {
+  const { t } = useWords();
+  const { filters, catalogue } = form;
+  if (!filters.models) return null;
+  const severalModels = filters.models.length > 1;
+  const options = generationsWithin(filters, catalogue.makes).map(generation => ({
+    value: generation.id,
+    label: leftToRight(
+      `${severalModels ? `${generation.modelName} ` : ''}${generationLabel(generation)}`,
+    ),
+  }));
+  if (!options.length) return null;
+  return (
+    <ChipSection form={form} name="generations" title={t('specs.generation')} options={options} />
+  );
+}
+
+export function CarSections({ form }: FormProps) {
+  const { t } = useWords();
+  return (
+    <>
+      <Section title={t('search.makeAndModel')}>
+        <Loaded query={form.catalogue} skeleton={<Skeleton heights={[44, 52]} />}>
+          {() => <MakeAndModel form={form} />}
+        </Loaded>
+      </Section>
+      <Generations form={form} />
+      <PriceSection form={form} />
+      <YearSection form={form} />
+      <MileageSection form={form} />
+      {choiceNames.map(name => (
+        <ChoiceSection
+          key={name}
+          form={form}
+          name={name}
+          icons={name === 'bodyTypes' ? bodyIcons : undefined}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { Button, Column, Footer, Row, Text } from '../../../components/ui';
+import { useShowResults } from '../../../hooks/useShowResults';
+import { useWords } from '../../../i18n/format';
+import type { FormProps } from './useFilterForm';
+
+export function FiltersFooter({ form }: FormProps) {
+  const { t, format } = useWords();
+  const showResults = useShowResults();
+  const { search, showsProblem, counts, counting } = form;
+  const total = counts && !showsProblem ? ` (${format.number(counts.total)})` : '';
+
+  return (
+    <Footer>
+      {showsProblem && (
+        <Text variant="caption" color="danger" align="center">
+          {t('search.fixMarked')}
+        </Text>
+      )}
+      {counting.isError && (
+        <Row justify="space-between">
+          <Text variant="small" color="muted">
+            {t('search.noCounts')}
+          </Text>
+          <Button small look="plain" label={t('common.retry')} onPress={() => counting.refetch()} />
+        </Row>
+      )}
+      <Row>
+        <Column grow>
+          <Button
+            label={t('search.showResults') + total}
+            disabled={showsProblem}
+            // Half-typed text is not yet marked, and settling it shows what is wrong.
+            onPress={() => (form.isValid ? showResults(search) : form.set({}))}
+          />
+        </Column>
+      </Row>
+    </Footer>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Search } from '@sikka/contract/filters';
+import { searchKey } from '@sikka/contract/searchEdits';
+import { Button, Column, Header, Page, Screen } from '../../../components/ui';
+import { useWords } from '../../../i18n/format';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useRouteSearch } from '../useRouteSearch';
+import { CarSections } from './CarSections';
+import { FiltersFooter } from './FiltersFooter';
+import { PlateSections } from './PlateSections';
+import { KeywordsSection } from './TypedFilter';
+import { useFilterForm } from './useFilterForm';
+
+function FilterForm({ initial }: { initial: Search }) {
+  const { t } = useWords();
+  const form = useFilterForm(initial);
+
+  const header = (
+    <Header title={t('search.filters')} subtitle={t(`common.kinds.${form.kind}`)}>
+      <Button
+        small
+        look="plain"
+        label={t('search.reset')}
+        disabled={Object.keys(form.typed).length === 0}
+        onPress={form.reset}
+      />
+    </Header>
+  );
+
+  return (
+    <Screen header={header} footer={<FiltersFooter form={form} />}>
+      <Page>
+        <Column gap="xxl">
+          {form.kind === 'car' ? <CarSections form={form} /> : <PlateSections form={form} />}
+          <KeywordsSection form={form} />
+        </Column>
+      </Page>
+    </Screen>
+  );
+}
+
+export function FiltersScreen({ route }: ScreenProps<'Filters'>) {
+  const search = useRouteSearch(route);
+  return <FilterForm key={searchKey(search)} initial={search} />;
+}

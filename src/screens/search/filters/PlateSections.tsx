@@ -1,0 +1,116 @@
+import { NO_CODE, plateCodes, platePatterns } from '@sikka/contract/plates';
+import { digitCountLabel } from '@sikka/contract/searchWords';
+import { choicesOf } from '@sikka/contract/vocabulary';
+import { View } from 'react-native';
+import { CheckMark, ListRow, Row, RowGroup, Section, Text } from '../../../components/ui';
+import { useWords } from '../../../i18n/format';
+import { radius, themedStyles } from '../../../theme';
+import { ChipSection, ChoiceSection, OptionPicker } from './options';
+import { PriceSection } from './ranges';
+import { NumberLine, TypedFilter } from './TypedFilter';
+import type { FormProps } from './useFilterForm';
+
+const FRAGMENTS = ['startsWith', 'contains', 'endsWith'] as const;
+
+function Codes({ form }: FormProps) {
+  const { t } = useWords();
+  const emirates = form.filters.emirates ?? choicesOf('emirate');
+  const codes = new Set([NO_CODE, ...emirates.flatMap(emirate => plateCodes[emirate].known)]);
+  const options = [...codes].map(value => ({ value, label: value || t('specs.noCode') }));
+  return (
+    <Section title={t('specs.code')}>
+      <OptionPicker form={form} name="codes" label={t('specs.code')} options={options} />
+    </Section>
+  );
+}
+
+function Numbers({ form }: FormProps) {
+  const { t } = useWords();
+  return (
+    <Section title={t('specs.number')}>
+      <TypedFilter
+        latin
+        hideLabel
+        form={form}
+        name="number"
+        label={t('specs.number')}
+        placeholder={t('search.numberExample')}
+        hint={t('search.numberHelp')}
+        autoCapitalize="characters"
+      />
+      <NumberLine
+        form={form}
+        label={t('specs.number')}
+        fields={FRAGMENTS.map(name => ({ name, label: t(`search.${name}`) }))}
+      />
+    </Section>
+  );
+}
+
+function Patterns({ form }: FormProps) {
+  const { t, format } = useWords();
+  const styles = useStyles();
+  return (
+    <Section title={t('specs.platePattern')}>
+      <RowGroup>
+        {choicesOf('platePattern').map(pattern => {
+          const checked = !!form.filters.patterns?.includes(pattern);
+          const { example } = platePatterns[pattern];
+          return (
+            <ListRow
+              key={pattern}
+              role="checkbox"
+              aria-checked={checked}
+              label={format.label('platePattern', pattern)}
+              accessibilityHint={t('search.suchAs', { example })}
+              onPress={() => form.toggle('patterns', pattern)}
+              leading={
+                <View style={styles.example}>
+                  <Text variant="title" weight="plate" align="center">
+                    {example}
+                  </Text>
+                </View>
+              }
+              trailing={
+                <Row gap="md">
+                  <Text variant="small" color="muted">
+                    {form.countText('patterns', pattern)}
+                  </Text>
+                  <CheckMark checked={checked} />
+                </Row>
+              }
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function PlateSections({ form }: FormProps) {
+  const { t, format } = useWords();
+  const digitCounts = [1, 2, 3, 4, 5].map(value => ({
+    value,
+    label: digitCountLabel(value, format.language),
+  }));
+  return (
+    <>
+      <ChoiceSection form={form} name="emirates" />
+      <Codes form={form} />
+      <ChipSection
+        form={form}
+        name="digitCounts"
+        title={t('specs.digitCount')}
+        options={digitCounts}
+      />
+      <Numbers form={form} />
+      <Patterns form={form} />
+      <PriceSection form={form} />
+      <ChoiceSection form={form} name="sellerTypes" />
+    </>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  example: { minWidth: 64, borderRadius: radius.small, backgroundColor: colors.quiet },
+}));

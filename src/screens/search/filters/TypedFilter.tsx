@@ -1,0 +1,77 @@
+import { SEARCH_TEXT_LENGTH } from '@sikka/contract/filters';
+import { formatNumber } from '@sikka/contract/format';
+import type { FilterName, ListFilter } from '@sikka/contract/searchEdits';
+import {
+  Column,
+  Field,
+  Row,
+  Section,
+  TextField,
+  type TextFieldProps,
+} from '../../../components/ui';
+import { useWords } from '../../../i18n/format';
+import type { FormProps } from './useFilterForm';
+
+type TypedName = Exclude<FilterName, ListFilter>;
+
+interface Props extends FormProps, TextFieldProps {
+  name: TypedName;
+  /** Shows thousands separators, except while the number is being typed. */
+  grouped?: boolean;
+}
+
+/** A filter that is typed. Leaving the field shows the text as it was understood. */
+export function TypedFilter({ form, name, grouped, ...field }: Props) {
+  const held = form.typed[name] ?? '';
+  const withSeparators = grouped && typeof held === 'number';
+  // Deleting the last digit of "120,000" must give 12000, and not the decimal 120,00.
+  const edited = (text: string) => (withSeparators ? text.replace(/,/g, '') : text).trimStart();
+  return (
+    <TextField
+      autoCorrect={false}
+      value={withSeparators ? formatNumber(held) : String(held)}
+      error={form.problemWith(name)}
+      onChangeText={text => form.type({ [name]: edited(text) })}
+      onBlur={() => form.set({ [name]: form.filters[name] ?? held })}
+      {...field}
+    />
+  );
+}
+
+interface LineProps extends FormProps {
+  label: string;
+  fields: Omit<Props, 'form'>[];
+}
+
+/** Number fields side by side. A problem is worded once, across the whole line. */
+export function NumberLine({ form, label, fields }: LineProps) {
+  const error = fields.map(({ name }) => form.problemWith(name)).find(Boolean);
+  return (
+    <Field hideLabel label={label} error={error}>
+      <Row align="flex-end">
+        {fields.map(field => (
+          <Column grow key={field.name}>
+            <TypedFilter latin hideNote keyboardType="number-pad" form={form} {...field} />
+          </Column>
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+export function KeywordsSection({ form }: FormProps) {
+  const { t } = useWords();
+  return (
+    <Section title={t('search.keywords')}>
+      <TypedFilter
+        hideLabel
+        form={form}
+        name="text"
+        icon="magnify"
+        label={t('search.keywords')}
+        placeholder={t(`search.keywordsExample.${form.kind}`)}
+        maxLength={SEARCH_TEXT_LENGTH}
+      />
+    </Section>
+  );
+}
