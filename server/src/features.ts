@@ -3,6 +3,7 @@ import { adsFeature } from './ads';
 import { catalogueFeature } from './catalogue';
 import { chatFeature } from './chat';
 import type { Context, Feature } from './feature';
+import { historyFeature } from './history';
 import { interpretFeature } from './interpret';
 import { mediaFeature } from './media';
 import { searchFeature } from './search';
@@ -19,4 +20,5 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   chatFeature,
   vinFeature,
   interpretFeature,
+  historyFeature,
 ];

@@ -1,6 +1,7 @@
 import { accountScreens } from '../screens/account';
 import { adScreens } from '../screens/ad';
 import { authScreens } from '../screens/auth';
+import { searchScreens } from '../screens/search';
 import type { ScreenList } from './screenList';
 import { TabsScreen } from './TabsScreen';
 
@@ -9,4 +10,5 @@ export const screens: ScreenList = {
   ...accountScreens,
   ...adScreens,
   ...authScreens,
+  ...searchScreens,
 };

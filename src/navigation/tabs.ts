@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../components/ui';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
 import type { Tab } from './routes';
 
 export interface TabEntry {
@@ -13,5 +14,6 @@ export interface TabEntry {
 
 export const tabs: TabEntry[] = [
   // In the order of the bottom bar.
+  { tab: 'home', icon: 'home', Content: HomeScreen },
   { tab: 'profile', icon: 'account', Content: ProfileScreen },
 ];

@@ -4,11 +4,13 @@ import { forgetUser } from './accountActions';
 import { createStore, type Store } from './store';
 import { wireAccount } from './wiring/account';
 import { wireConnection } from './wiring/connection';
+import { wireHistory } from './wiring/history';
 
 const wires = [
   // First, so that the others start in the right language.
   wireAccount,
   wireConnection,
+  wireHistory,
 ];
 
 /** A reinstall keeps the keychain and loses the saved state. A restored backup does the reverse. */

@@ -9,6 +9,7 @@ import { accountSlice } from './account';
 import { api } from './api/api';
 import { preferencesSlice } from './preferences';
 import { recentAdsSlice } from './recentAds';
+import { recentSearchesSlice } from './recentSearches';
 import { savedIn } from './saved';
 import { toastSlice } from './toast';
 
@@ -19,6 +20,7 @@ export function createStore(services: Services) {
     api: api.reducer,
     preferences: saved(preferencesSlice),
     recentAds: saved(recentAdsSlice),
+    recentSearches: saved(recentSearchesSlice),
     toast: toastSlice.reducer,
   });
 

@@ -10,11 +10,20 @@ export interface FieldProps {
   error?: string;
   /** Where a heading or an icon already says it. A screen reader still hears the label. */
   hideLabel?: boolean;
+  /** Where a line of narrow fields words their error once, below them all. */
+  hideNote?: boolean;
 }
 
 /** The label above a control, and its hint or error below. */
-export function Field({ label, hint, error, hideLabel, children }: PropsWithChildren<FieldProps>) {
-  const note = error ?? hint;
+export function Field({
+  label,
+  hint,
+  error,
+  hideLabel,
+  hideNote,
+  children,
+}: PropsWithChildren<FieldProps>) {
+  const note = !hideNote && (error ?? hint);
   return (
     <Column gap="sm">
       {!hideLabel && <Text variant="label">{label}</Text>}

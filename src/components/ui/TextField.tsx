@@ -42,13 +42,14 @@ export function TextField({
   hint,
   error,
   hideLabel,
+  hideNote,
   icon,
   suffix,
   ...input
 }: TextFieldProps) {
   const [focused, setFocused] = useState(false);
   return (
-    <Field {...{ label, hint, error, hideLabel }}>
+    <Field {...{ label, hint, error, hideLabel, hideNote }}>
       <View style={useFieldBox({ focused, error })}>
         {icon && <Icon name={icon} color="muted" />}
         <Input

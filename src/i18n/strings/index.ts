@@ -2,4 +2,6 @@ export { account } from './account';
 export { ad } from './ad';
 export { auth } from './auth';
 export { common } from './common';
+export { home } from './home';
+export { search } from './search';
 export { specs } from './specs';
