@@ -1,4 +1,4 @@
-import { adChanges, type AdChanges } from '@sikka/contract/adFields';
+import { adChanges, type CarFields } from '@sikka/contract/adFields';
 import { catalogueEndpoints } from '@sikka/contract/catalogue';
 import { createTrims } from '../../server/src/catalogue/trims';
 import { sampleListings, type Listing } from './listings';
@@ -8,7 +8,10 @@ import { uploadPhotos } from './photos';
 import type { Market, SampleServer } from './types';
 
 /** The catalogue's trim for a car, which gives its ad the factory specs and equipment. */
-function catalogueTrim(server: SampleServer, { makeName, modelName, trimName, year }: AdChanges) {
+function catalogueTrim(
+  server: SampleServer,
+  { makeName, modelName, trimName, year }: Partial<CarFields>,
+) {
   if (!makeName || !modelName || !year) return undefined;
   const query = catalogueEndpoints.trims.query.parse({ make: makeName, model: modelName, year });
   return createTrims(server)

@@ -1,6 +1,7 @@
 import { compactSedan, executiveSedan, fastback, hatchback, van, wagon } from './family';
+import { boxy4x4, pickup } from './offRoad';
 import { convertible, muscleCoupe, sportsCoupe, supercar } from './sports';
-import { boxy4x4, crossover, flagshipSuv, largeSuv, luxurySuv, pickup } from './utility';
+import { crossover, flagshipSuv, largeSuv, luxurySuv } from './suvs';
 
 export const shapes = {
   boxy4x4,
