@@ -1,0 +1,27 @@
+import type { Make, Model } from '@sikka/contract/catalogue';
+import { dotted, useWords } from '../../i18n/format';
+import { ListRow } from '../ui';
+import { CarOutline } from './CarOutline';
+
+interface Props {
+  model: Model;
+  /** Given where the list mixes makes. */
+  make?: Make;
+  onPress(): void;
+}
+
+export function ModelRow({ model, make, onPress }: Props) {
+  const { t, format } = useWords();
+  const count = model.generations.length;
+  return (
+    <ListRow
+      label={make ? `${format.name(make)} ${format.name(model)}` : format.name(model)}
+      detail={dotted(
+        format.label('bodyType', model.bodyType),
+        count > 0 ? t('catalogue.generations', { count }) : t('catalogue.noSpecs'),
+      )}
+      leading={<CarOutline car={model} length={60} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { limits } from '@sikka/contract/limits';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '../../i18n/format';
+import { space } from '../../theme';
+import { IconButton, TextField } from '../ui';
+
+export function NameSearchField({
+  text,
+  onChange,
+}: {
+  text: string;
+  onChange(text: string): void;
+}) {
+  const { t } = useWords();
+  return (
+    <View style={styles.place}>
+      <TextField
+        hideLabel
+        icon="magnify"
+        label={t('catalogue.search')}
+        placeholder={t('catalogue.search')}
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={limits.nameLength}
+        value={text}
+        onChangeText={onChange}
+        suffix={
+          text ? (
+            <IconButton
+              look="plain"
+              icon="close"
+              color="muted"
+              label={t('common.clear')}
+              onPress={() => onChange('')}
+              style={styles.clear}
+            />
+          ) : null
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { paddingHorizontal: space.page, paddingTop: space.xs, paddingBottom: space.md },
+  clear: { marginEnd: -space.md },
+});

@@ -1,0 +1,41 @@
+import { useDeferredValue, useState } from 'react';
+import { NameSearchField } from '../../components/catalogue/NameSearchField';
+import { CompareTray } from '../../components/compare/CompareTray';
+import { Header, IconButton, Loaded, Screen, Skeleton } from '../../components/ui';
+import { useMakes } from '../../hooks/useMakes';
+import { useWords } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+import { MakeGrid } from './MakeGrid';
+import { Matches } from './Matches';
+
+export function CatalogueScreen() {
+  const { t } = useWords();
+  const stack = useStack();
+  const query = useMakes();
+  const [text, setText] = useState('');
+  const sought = useDeferredValue(text.trim());
+
+  const header = (
+    <Header back={false} title={t('common.tabs.catalogue')} subtitle={t('catalogue.intro')}>
+      <IconButton
+        icon="compare-horizontal"
+        label={t('catalogue.compareModels')}
+        onPress={() => stack.navigate('CompareModels')}
+      />
+    </Header>
+  );
+  return (
+    <Screen header={header} footer={<CompareTray list="trims" />}>
+      <NameSearchField text={text} onChange={setText} />
+      <Loaded query={query} skeleton={<Skeleton inset heights={[124, 124, 124, 124]} />}>
+        {({ items }) =>
+          sought ? (
+            <Matches makes={items} text={sought} onText={setText} />
+          ) : (
+            <MakeGrid makes={items} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Make } from '@sikka/contract/catalogue';
+import { matchNames } from '@sikka/contract/catalogueNames';
+import { memo } from 'react';
+import { ModelRow } from '../../components/catalogue/ModelRow';
+import { searchModels } from '../../components/catalogue/searchModels';
+import { EmptyState, ListRow, Page, RowGroup } from '../../components/ui';
+import { useWords } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+import { Monogram } from './Monogram';
+import { useOpenModel } from './useOpenModel';
+
+const MOST_MAKES = 3;
+
+interface Props {
+  makes: Make[];
+  text: string;
+  onText(text: string): void;
+}
+
+/** The makes and models that a search finds. */
+export const Matches = memo(({ makes, text, onText }: Props) => {
+  const { t, format } = useWords();
+  const stack = useStack();
+  const open = useOpenModel();
+  const foundMakes = matchNames(makes, text).slice(0, MOST_MAKES);
+  const cars = searchModels(makes, text);
+
+  return (
+    <Page>
+      {foundMakes.length + cars.length === 0 ? (
+        <EmptyState
+          icon="magnify"
+          title={t('common.noMatches')}
+          text={t('catalogue.noMatchIntro')}
+          action={{ label: t('catalogue.allMakes'), onPress: () => onText('') }}
+        />
+      ) : (
+        <RowGroup>
+          {foundMakes.map(make => (
+            <ListRow
+              key={make.name}
+              label={format.name(make)}
+              detail={t('catalogue.models', { count: make.models.length })}
+              leading={<Monogram name={make.name} />}
+              onPress={() => stack.navigate('Make', { make: make.name })}
+            />
+          ))}
+          {cars.map(car => (
+            <ModelRow
+              key={car.make.name + car.model.name}
+              {...car}
+              onPress={() => open.specs(car.model)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Page>
+  );
+});

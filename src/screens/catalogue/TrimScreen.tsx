@@ -1,0 +1,141 @@
+import { adsOf, type Trim } from '@sikka/contract/catalogue';
+import { equipment } from '@sikka/contract/equipment';
+import { StyleSheet } from 'react-native';
+import { useTrimWords } from '../../components/catalogue/useTrimWords';
+import { useCompare } from '../../components/compare/useCompare';
+import {
+  Button,
+  Column,
+  FactGrid,
+  Footer,
+  Header,
+  Icon,
+  Loaded,
+  Notice,
+  Page,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Skeleton,
+  Text,
+} from '../../components/ui';
+import { useWords } from '../../i18n/format';
+import { useStack, type ScreenProps } from '../../navigation/routes';
+import { useTrimQuery } from '../../store/api/catalogue';
+import { space } from '../../theme';
+import { Dimensions } from './Dimensions';
+import { OnSaleRow } from './OnSaleRow';
+
+function Equipment({ trim }: { trim: Trim }) {
+  const { t, format } = useWords();
+  if (trim.equipment.length === 0)
+    return (
+      <Text variant="small" color="muted">
+        {t('catalogue.noEquipment')}
+      </Text>
+    );
+  return (
+    <Row wrap gap="none" align="flex-start" role="list">
+      {trim.equipment.map(key => (
+        <Row key={key} role="listitem" align="flex-start" style={styles.item}>
+          <Icon name="check" color="good" />
+          <Text variant="small">{equipment[key][format.language]}</Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+function Specs({ trim }: { trim: Trim }) {
+  const { t, format } = useWords();
+  const words = useTrimWords();
+  return (
+    <>
+      <Column gap="md">
+        <Text variant="display" role="heading">
+          {words.name(trim)}
+        </Text>
+        <Dimensions trim={trim} />
+        <RowGroup>
+          <OnSaleRow generation={trim.generation} />
+        </RowGroup>
+      </Column>
+      <Section title={t('catalogue.performance')}>
+        <FactGrid
+          facts={[
+            ...words.facts(trim, ['powerHp', 'accel0to100s', 'engineL', 'cylinders']),
+            {
+              icon: 'gas-station-outline',
+              label: t('specs.fuel'),
+              value: format.label('fuel', trim.fuel),
+            },
+            {
+              icon: 'car-shift-pattern',
+              label: t('specs.transmission'),
+              value: format.label('transmission', trim.transmission),
+            },
+          ]}
+        />
+      </Section>
+      <Section title={t('catalogue.equipment')}>
+        <Equipment trim={trim} />
+      </Section>
+      <Notice tone="neutral" text={`${t('catalogue.reference')} ${t('catalogue.dashNote')}`} />
+    </>
+  );
+}
+
+function Actions({ trim }: { trim: Trim }) {
+  const { t } = useWords();
+  const stack = useStack();
+  const { add } = useCompare();
+  // A full comparison opens too, since that is where room is made.
+  const compare = () =>
+    add(trim).then(() => stack.navigate('CompareModels', undefined, { pop: true }));
+  return (
+    <Footer>
+      <Row wrap>
+        <Button
+          look="tinted"
+          label={t('catalogue.compareModels')}
+          onPress={compare}
+          style={styles.action}
+        />
+        <Button
+          label={t('catalogue.viewAds')}
+          onPress={() => stack.push('Results', { search: adsOf(trim.generation) })}
+          style={styles.action}
+        />
+      </Row>
+    </Footer>
+  );
+}
+
+export function TrimScreen({ route: { params } }: ScreenProps<'Trim'>) {
+  const words = useTrimWords();
+  const query = useTrimQuery({ id: params.id });
+  const trim = query.currentData;
+  return (
+    <Screen
+      header={
+        <Header
+          title={trim && words.car(trim)}
+          subtitle={trim && words.generation(trim.generation)}
+        />
+      }
+      footer={trim && <Actions trim={trim} />}
+    >
+      <Page>
+        <Loaded query={query} skeleton={<Skeleton heights={[34, 360, 64, 160]} />}>
+          {loaded => <Specs trim={loaded} />}
+        </Loaded>
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { width: '50%', paddingEnd: space.sm, paddingVertical: space.xs },
+  action: { flexGrow: 1, paddingHorizontal: space.md },
+});

@@ -1,0 +1,72 @@
+import type { AdCard, CarAd, CarCard, PlateCard } from '@sikka/contract/ads';
+import { patternsOf } from '@sikka/contract/plates';
+import { lowerIsBetter, through, type RowRule } from '../../components/compare/rows';
+import { dotted, leftToRight, UNKNOWN, useWords } from '../../i18n/format';
+import type { ComparedAd } from '../../store/api/compare';
+import { useTrimRules } from './useTrimRules';
+
+/** A saved card, with the rest of its ad once that has loaded. */
+export type KnownAd = AdCard & Partial<Pick<ComparedAd, 'seller' | 'trim'>>;
+type KnownCar = CarCard & Partial<CarAd>;
+
+// What a card holds comes first, so that rows which load later do not push it down.
+const cardTopics = ['regionalSpecs', 'bodyType', 'fuel', 'transmission', 'city'] as const;
+const detailTopics = ['color', 'accidentHistory', 'serviceHistory', 'warranty'] as const;
+
+/** The rows that compare ads. Those of the other kind know nothing, and so do not show. */
+export function useAdRules(): RowRule<KnownAd>[] {
+  const { t, format } = useWords();
+  const { beyondAnAd } = useTrimRules();
+
+  const choice = (topic: (typeof cardTopics | typeof detailTopics)[number]): RowRule<KnownCar> => ({
+    label: t(`specs.${topic}`),
+    text: ad => format.label(topic, ad[topic]),
+  });
+
+  const car: RowRule<KnownCar>[] = [
+    { label: t('specs.year'), text: ad => String(ad.year ?? UNKNOWN), score: ad => ad.year },
+    {
+      label: t('specs.mileageKm'),
+      text: ad => format.km(ad.mileageKm),
+      score: ad => lowerIsBetter(ad.mileageKm),
+    },
+    { label: t('specs.trimName'), text: ad => (ad.trimName ? leftToRight(ad.trimName) : UNKNOWN) },
+    ...cardTopics.map(choice),
+    { label: t('specs.engineL'), text: ad => format.litres(ad.engineL) },
+    ...detailTopics.map(choice),
+  ];
+
+  const plate: RowRule<PlateCard>[] = [
+    { label: t('specs.emirate'), text: ad => format.label('emirate', ad.emirate) },
+    { label: t('specs.code'), text: ad => ad.code || t('specs.noCode') },
+    { label: t('specs.number'), text: ad => ad.number ?? UNKNOWN },
+    {
+      label: t('specs.digitCount'),
+      text: ad => format.number(ad.number?.length),
+      score: ad => lowerIsBetter(ad.number?.length),
+    },
+    {
+      label: t('specs.platePattern'),
+      text: ad =>
+        dotted(...patternsOf(ad.number ?? '').map(key => format.label('platePattern', key))) ||
+        UNKNOWN,
+    },
+  ];
+
+  return [
+    {
+      label: t('specs.priceAed'),
+      text: ad => format.aed(ad.priceAed),
+      score: ad => lowerIsBetter(ad.priceAed),
+    },
+    ...through<KnownAd, KnownCar>(ad => ad.kind === 'car' && ad, car),
+    ...through((ad: KnownAd) => ad.kind === 'plate' && ad, plate),
+    { label: t('specs.sellerType'), text: ad => format.label('sellerType', ad.seller?.sellerType) },
+    {
+      label: t('compare.sellerRating'),
+      text: ad => ad.seller?.ratingAvg?.toFixed(1) ?? UNKNOWN,
+      score: ad => ad.seller?.ratingAvg,
+    },
+    ...through((ad: KnownAd) => ad.trim, beyondAnAd),
+  ];
+}
