@@ -1,9 +1,5 @@
 import type { Named } from './catalogue';
 import { foldName } from './text';
-import type { Language } from './vocabulary';
-
-export const nameIn = (language: Language, { name, nameAr }: Omit<Named, 'aliases'>) =>
-  (language === 'ar' && nameAr) || name;
 
 const spellings = new WeakMap<Named, string[]>();
 
