@@ -32,6 +32,8 @@ export function createCatalogue({ db }: Pick<Core, 'db'>) {
     makes: () => tree().makes,
     findMake: (typed: string) => tree().findMake(typed),
     findModel: (typedMake: string, typedModel: string) => tree().findModel(typedMake, typedModel),
+    /** Every make's model that goes by this name. */
+    findModels: (typed: string) => tree().findModels(typed),
     findGeneration: (id: string) => tree().generations.get(id),
 
     /**

@@ -13,7 +13,7 @@ function lookUp<Entry extends Named>(entries: Entry[]) {
       if (alias) folded.set(foldName(alias), entry);
   }
   for (const entry of entries) folded.set(foldName(entry.name), entry);
-  return (typed: string) => exact.get(typed) ?? folded.get(foldName(typed));
+  return (typed: string, key?: string) => exact.get(typed) ?? folded.get(key ?? foldName(typed));
 }
 
 /** The makes, models and generations in memory, where every card and search asks for them. */
@@ -49,6 +49,10 @@ export function readMakeTree(db: Db) {
     makes,
     findMake,
     findModel,
+    findModels(typed: string) {
+      const key = foldName(typed);
+      return [...modelLookUps.values()].flatMap(find => find(typed, key) ?? []);
+    },
     generations: new Map(generations.map(each => [each.id, each])),
   };
 }
