@@ -7,6 +7,7 @@ import {
 import type { Services } from '../services';
 import { accountSlice } from './account';
 import { api } from './api/api';
+import { offlineCopiesSlice } from './offlineCopies';
 import { preferencesSlice } from './preferences';
 import { recentAdsSlice } from './recentAds';
 import { recentSearchesSlice } from './recentSearches';
@@ -18,6 +19,7 @@ export function createStore(services: Services) {
   const reducer = combineReducers({
     account: saved(accountSlice),
     api: api.reducer,
+    offlineCopies: saved(offlineCopiesSlice),
     preferences: saved(preferencesSlice),
     recentAds: saved(recentAdsSlice),
     recentSearches: saved(recentSearchesSlice),

@@ -100,6 +100,15 @@ export async function startBrowser(server) {
         );
       },
 
+      /** Starts the app again. A phone has the app's own files even when it is offline. */
+      async restart(at = page.url()) {
+        await context.route(
+          url => url.origin === origin && !url.pathname.startsWith('/api'),
+          async route => route.fulfill({ response: await route.fetch() }),
+        );
+        await page.goto(at);
+      },
+
       async setOffline(value) {
         offline = value;
         await context.setOffline(value);

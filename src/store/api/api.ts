@@ -1,19 +1,6 @@
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { createApi } from '@reduxjs/toolkit/query/react';
 import type { Endpoint, Input, List, Reply } from '@sikka/contract/endpoint';
-import type { Services } from '../../services';
-import type { RequestError } from '../../services/requestError';
-
-interface Request {
-  endpoint: Endpoint;
-  input: object;
-}
-
-const baseQuery: BaseQueryFn<Request, unknown, RequestError> = (request, { extra, signal }) =>
-  (extra as Services).http.call(request.endpoint, request.input, { signal }).then(
-    // RTK Query takes an undefined reply for a mistake.
-    (reply: unknown) => ({ data: reply ?? null }),
-    (error: RequestError) => ({ error }),
-  );
+import { baseQuery, type Request } from './baseQuery';
 
 /** The cache of the server's data. Each area adds its endpoints from a file of its own. */
 export const api = createApi({
