@@ -7,6 +7,7 @@ import {
   type FrameKind,
 } from '@sikka/contract/live';
 import { SECOND } from '@sikka/contract/time';
+import { firstOf } from './firstOf';
 import type { Session } from './session';
 import { createSignal } from './signal';
 
@@ -94,6 +95,16 @@ export function createSocket(apiUrl: string, session: Session) {
       close();
       failures = 0;
       connect();
+    },
+
+    /** A dead connection can look ready for a while. This asks the server, and reconnects if it is. */
+    async isAlive() {
+      if (!ready) return false;
+      ping();
+      return firstOf<boolean>(settle => [
+        frames.listen(() => settle(true)),
+        readiness.listen(settle),
+      ]);
     },
 
     /** Drops the frame unless the socket is ready. */

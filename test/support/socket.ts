@@ -29,6 +29,7 @@ export async function openSocket(server, user) {
   if (user) {
     client.send({ type: 'auth', accessToken: user.accessToken });
     await client.next('ready');
+    client.unreadAtStart = (await client.next('unread')).total;
   }
   return client;
 }

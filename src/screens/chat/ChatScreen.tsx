@@ -1,0 +1,51 @@
+import type { Conversation } from '@sikka/contract/chat';
+import { Header, Loaded, Screen, Skeleton } from '../../components/ui';
+import { useAppSelector, useUser } from '../../hooks/store';
+import { useUnsent } from '../../hooks/useUnsent';
+import type { ScreenProps } from '../../navigation/routes';
+import { chatApi } from '../../store/api/chat';
+import { ChatFooter } from './ChatFooter';
+import { ChatHeader } from './ChatHeader';
+import { ChatInvitation } from './ChatInvitation';
+import { entriesOf } from './entries';
+import { MessageList } from './MessageList';
+import { Suggestions } from './Suggestions';
+import { useHistory, type History } from './useHistory';
+import { useReadReceipt } from './useReadReceipt';
+
+function Chat({ conversation, history }: { conversation: Conversation; history: History }) {
+  const entries = entriesOf(history.thread, useUnsent(conversation.id));
+  useReadReceipt(conversation, history.thread);
+  return (
+    <Screen
+      header={<ChatHeader conversation={conversation} />}
+      footer={<ChatFooter conversation={conversation} />}
+    >
+      <MessageList conversation={conversation} entries={entries} history={history} />
+      <Suggestions conversation={conversation} entries={entries} />
+    </Screen>
+  );
+}
+
+function MemberView({ id }: { id: string }) {
+  const query = chatApi.useConversationQuery({ id }, { refetchOnMountOrArgChange: true });
+  const conversation = useAppSelector(state => state.chats.conversations[id]);
+  const history = useHistory(id);
+  if (conversation) return <Chat conversation={conversation} history={history} />;
+  return (
+    <Screen header={<Header />}>
+      <Loaded query={query} skeleton={<Skeleton inset heights={[56, 64, 64, 160]} />}>
+        {() => null}
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function ChatScreen({ route: { params } }: ScreenProps<'Chat'>) {
+  if (useUser()) return <MemberView key={params.id} id={params.id} />;
+  return (
+    <Screen header={<Header />}>
+      <ChatInvitation />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Conversation } from '@sikka/contract/chat';
+import { StyleSheet } from 'react-native';
+import { Column, CountBadge, Row, Tap, Text } from '../../components/ui';
+import { useAppSelector } from '../../hooks/store';
+import { useUnsent } from '../../hooks/useUnsent';
+import { dotted } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+import { activeAt } from '../../store/chatMerging';
+import { space, type Color } from '../../theme';
+import { ChatAdPicture } from './ChatAdPicture';
+import { markOf, type Mark } from './entries';
+import { MarkIcon } from './MarkIcon';
+import { useChatWords } from './useChatWords';
+
+const markColors: Record<Mark, Color> = {
+  queued: 'muted',
+  sent: 'muted',
+  read: 'accent',
+  failed: 'danger',
+};
+
+/** The last line of a row: an unread message, else a draft, else the latest message. */
+function usePreview(conversation: Conversation) {
+  const { t } = useChatWords();
+  const { id, lastMessage, unreadCount } = conversation;
+  const draft = useAppSelector(state => state.composer.drafts[id]);
+  const unsent = useUnsent(id).at(-1);
+
+  if (draft && unreadCount === 0) return { text: draft, isDraft: true };
+  const entry = (unreadCount === 0 && unsent) || lastMessage;
+  if (!entry) return { text: t('chat.noMessages') };
+  const text = ('body' in entry && entry.body) || t(`chat.kinds.${entry.kind}`);
+  return { text, mark: markOf(entry, conversation) };
+}
+
+export function ConversationRow({ conversation }: { conversation: Conversation }) {
+  const { t, format, partnerName, clockOrDay } = useChatWords();
+  const stack = useStack();
+  const { text, mark, isDraft } = usePreview(conversation);
+  const { id, ad, unreadCount } = conversation;
+  const name = partnerName(conversation);
+  const subject = ad ? format.title(ad) : t('chat.adRemoved');
+  const unread = unreadCount > 0;
+
+  return (
+    <Tap
+      wide
+      label={dotted(name, subject, unread && t('chat.unread', { number: unreadCount }))}
+      accessibilityHint={text}
+      onPress={() => stack.push('Chat', { id })}
+    >
+      <Row gap="md" style={styles.row}>
+        <ChatAdPicture ad={ad} width={80} />
+        <Column grow>
+          <Row justify="space-between">
+            <Text variant="strong" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="caption" color={unread ? 'accent' : 'muted'} style={styles.whole}>
+              {clockOrDay(activeAt(conversation))}
+            </Text>
+          </Row>
+          <Text variant="caption" weight="medium" color="muted" numberOfLines={1}>
+            {subject}
+          </Text>
+          <Row>
+            <Row grow gap="xs">
+              {mark && <MarkIcon mark={mark} color={markColors[mark]} />}
+              {isDraft && (
+                <Text variant="label" color="accent" style={styles.whole}>
+                  {t('chat.draft')}
+                </Text>
+              )}
+              <Text
+                written
+                variant={unread ? 'label' : 'small'}
+                color={unread ? 'text' : 'muted'}
+                numberOfLines={1}
+              >
+                {text}
+              </Text>
+            </Row>
+            <CountBadge count={unreadCount} />
+          </Row>
+        </Column>
+      </Row>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.md },
+  whole: { flexShrink: 0 },
+});

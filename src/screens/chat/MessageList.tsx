@@ -1,0 +1,141 @@
+import type { Conversation } from '@sikka/contract/chat';
+import dayjs from 'dayjs';
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Page,
+  Skeleton,
+  Text,
+} from '../../components/ui';
+import { space } from '../../theme';
+import { isPending, markOf, timeOf, type Entry } from './entries';
+import { MessageRow } from './MessageRow';
+import { useChatWords } from './useChatWords';
+import type { History } from './useHistory';
+
+/** Further than this from the latest message, the reader is reading back and is not to be moved. */
+const READING_BACK = 240;
+
+interface Props {
+  conversation: Conversation;
+  /** Newest first. */
+  entries: Entry[];
+  history: History;
+}
+
+function Older({ history: { hasOlder, error, loadMore } }: Pick<Props, 'history'>) {
+  const { t } = useChatWords();
+  if (!hasOlder) return null;
+  return error ? (
+    <Button small look="tinted" label={t('chat.loadOlder')} onPress={loadMore} />
+  ) : (
+    <Skeleton heights={[56, 56]} />
+  );
+}
+
+function NoEntries({ history: { hasOlder, error, loadMore } }: Pick<Props, 'history'>) {
+  const { t } = useChatWords();
+  if (hasOlder) {
+    return error ? (
+      <ErrorState error={error} onRetry={loadMore} />
+    ) : (
+      <Skeleton heights={[56, 56, 160]} />
+    );
+  }
+  return (
+    <EmptyState
+      icon="shield-check-outline"
+      title={t('chat.openingTitle')}
+      text={t('chat.openingIntro')}
+    />
+  );
+}
+
+export function MessageList({ conversation, entries, history }: Props) {
+  const { t, day } = useChatWords();
+  const list = useRef<FlatList<Entry>>(null);
+  const [readingBack, setReadingBack] = useState(false);
+  const [latest] = entries;
+  const justWritten = latest && isPending(latest) && latest.clientId;
+  const showLatest = () => list.current?.scrollToOffset({ offset: 0 });
+
+  useEffect(() => {
+    if (justWritten) showLatest();
+  }, [justWritten]);
+
+  function renderEntry({ item, index }: ListRenderItemInfo<Entry>) {
+    const earlier = entries[index + 1];
+    const startsDay = !earlier || !dayjs(timeOf(earlier)).isSame(timeOf(item), 'day');
+    return (
+      <View>
+        {startsDay && (
+          <Text variant="caption" color="muted" align="center" style={styles.day}>
+            {day(timeOf(item))}
+          </Text>
+        )}
+        <MessageRow entry={item} mark={markOf(item, conversation)} />
+      </View>
+    );
+  }
+
+  if (!latest) {
+    return (
+      <Page contentContainerStyle={styles.page}>
+        <NoEntries history={history} />
+      </Page>
+    );
+  }
+  return (
+    <View style={styles.frame}>
+      <FlatList
+        ref={list}
+        inverted
+        data={entries}
+        // The user's own message keeps its key on leaving the outbox, so its bubble stays put.
+        keyExtractor={entry =>
+          `${markOf(entry, conversation) ? 'mine' : 'theirs'} ${entry.clientId}`
+        }
+        renderItem={renderEntry}
+        initialNumToRender={20}
+        onEndReached={() => history.error || history.loadMore()}
+        onEndReachedThreshold={1}
+        ListFooterComponent={<Older history={history} />}
+        maintainVisibleContentPosition={{
+          minIndexForVisible: 0,
+          autoscrollToTopThreshold: READING_BACK,
+        }}
+        onScroll={({ nativeEvent }) => setReadingBack(nativeEvent.contentOffset.y > READING_BACK)}
+        scrollEventThrottle={100}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {readingBack && (
+        <IconButton
+          look="onPhoto"
+          icon="chevron-down"
+          label={t('chat.toLatest')}
+          onPress={showLatest}
+          style={styles.toLatest}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  page: { paddingTop: space.lg },
+  // The list is upside down, so this holds a short conversation at the top.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.page,
+    paddingVertical: space.sm,
+  },
+  day: { paddingTop: space.md, paddingBottom: space.xs },
+  toLatest: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
+});

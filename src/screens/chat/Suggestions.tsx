@@ -1,0 +1,52 @@
+import type { Conversation } from '@sikka/contract/chat';
+import { StyleSheet } from 'react-native';
+import { Button, Row } from '../../components/ui';
+import { useUser } from '../../hooks/store';
+import { useServices } from '../../hooks/useServices';
+import { useWords } from '../../i18n/format';
+import { space } from '../../theme';
+import { markOf, type Entry } from './entries';
+
+const openings = {
+  car: ['available', 'price', 'viewing'],
+  plate: ['available', 'price', 'transfer'],
+  seller: ['yes', 'meet'],
+} as const;
+
+interface Props {
+  conversation: Conversation;
+  entries: Entry[];
+}
+
+/** First things to say, until the user has said something. */
+export function Suggestions({ conversation, entries }: Props) {
+  const { t } = useWords();
+  const { outbox } = useServices();
+  const user = useUser();
+  const { id, ad, partner, blocked, lastSeq } = conversation;
+
+  const canWrite = partner && !blocked && !user?.hiddenReason;
+  const mayHaveSpoken =
+    entries.length < lastSeq || entries.some(entry => markOf(entry, conversation));
+  if (ad?.status !== 'active' || !canWrite || mayHaveSpoken) return null;
+
+  return (
+    <Row wrap justify="flex-end" style={styles.suggestions}>
+      {openings[user?.id === ad.sellerId ? 'seller' : ad.kind]
+        .map(opening => t(`chat.suggestions.${opening}`))
+        .map(body => (
+          <Button
+            key={body}
+            small
+            look="tinted"
+            label={body}
+            onPress={() => outbox.add(id, { kind: 'text', body })}
+          />
+        ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

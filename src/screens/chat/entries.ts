@@ -1,0 +1,25 @@
+import type { Conversation, Message } from '@sikka/contract/chat';
+import type { Pending } from '../../services/outbox';
+
+/** What a bubble shows: a message that the server has, or one still in the outbox. */
+export type Entry = Message | Pending;
+
+export type Mark = 'queued' | 'failed' | 'sent' | 'read';
+
+export const isPending = (entry: Entry) => 'queuedAt' in entry;
+
+export const timeOf = (entry: Entry) =>
+  isPending(entry) ? entry.queuedAt : Date.parse(entry.sentAt);
+
+/** How far the user's own message has got. Other people's messages have no mark. */
+export function markOf(entry: Entry, { partner, partnerReadSeq }: Conversation): Mark | undefined {
+  if (isPending(entry)) return entry.failure ? 'failed' : 'queued';
+  if (entry.authorId === (partner?.id ?? null)) return undefined;
+  return entry.seq <= partnerReadSeq ? 'read' : 'sent';
+}
+
+/** Newest first. A message comes back from the server just before it leaves the outbox. */
+export function entriesOf(thread: Message[], unsent: Pending[]): Entry[] {
+  const hasArrived = ({ clientId }: Pending) => thread.some(each => each.clientId === clientId);
+  return [...thread, ...unsent.filter(item => item.failure || !hasArrived(item))].reverse();
+}

@@ -1,0 +1,28 @@
+import type { Conversation } from '@sikka/contract/chat';
+import { MB } from '@sikka/contract/limits';
+import dayjs from 'dayjs';
+import { useWords } from '../../i18n/format';
+
+const isDaysAgo = (time: number, days: number) => dayjs().subtract(days, 'day').isSame(time, 'day');
+
+/** The usual words, and those that only chats need. */
+export function useChatWords() {
+  const { t, format } = useWords();
+
+  function day(time: number) {
+    if (isDaysAgo(time, 0)) return t('chat.today');
+    return isDaysAgo(time, 1) ? t('chat.yesterday') : format.date(time);
+  }
+
+  return {
+    t,
+    format,
+    day,
+    clockOrDay: (time: number) => (isDaysAgo(time, 0) ? format.clock(time) : day(time)),
+    partnerName: ({ partner }: Conversation) => partner?.displayName ?? t('chat.deletedUser'),
+    size: (bytes: number) =>
+      bytes < MB
+        ? t('chat.kilobytes', { value: Math.ceil(bytes / 1024) })
+        : t('chat.megabytes', { value: Number((bytes / MB).toFixed(1)) }),
+  };
+}

@@ -1,0 +1,36 @@
+import { chatEndpoints } from '@sikka/contract/chat';
+import { api, calls, pagesThrough } from './api';
+
+/** A conversation and its newest messages. */
+export const chatTag = (id: string) => ({ type: 'Chat', id }) as const;
+
+const ofConversation = (_reply: unknown, _error: unknown, { id }: { id: string }) => [chatTag(id)];
+
+/** These only fetch. The screens read from `chatsSlice`, where replies and live frames meet. */
+export const chatApi = api
+  .enhanceEndpoints({ addTagTypes: ['Chat', 'ChatList', 'Blocks'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      conversations: build.infiniteQuery({
+        ...pagesThrough(chatEndpoints.list),
+        providesTags: ['ChatList'],
+      }),
+      conversation: build.query({ ...calls(chatEndpoints.get), providesTags: ofConversation }),
+      startConversation: build.mutation(calls(chatEndpoints.start)),
+      newestMessages: build.query({
+        ...calls(chatEndpoints.messages),
+        providesTags: ofConversation,
+      }),
+      olderMessages: build.mutation(calls(chatEndpoints.messages)),
+      renewAttachments: build.mutation(calls(chatEndpoints.attachments)),
+      blocks: build.infiniteQuery({
+        ...pagesThrough(chatEndpoints.blocks),
+        providesTags: ['Blocks'],
+      }),
+      block: build.mutation({ ...calls(chatEndpoints.block), invalidatesTags: ['Blocks', 'Chat'] }),
+      unblock: build.mutation({
+        ...calls(chatEndpoints.unblock),
+        invalidatesTags: ['Blocks', 'Chat'],
+      }),
+    }),
+  });

@@ -1,0 +1,43 @@
+import type { Conversation, Message } from '@sikka/contract/chat';
+
+// Replies and live frames overtake each other, so each of these gives one result in any order.
+
+/**
+ * A conversation's newest messages, oldest first, once each and with no gap. Whatever lies before a
+ * gap is let go, to be fetched again when the reader scrolls back to it.
+ */
+export function joinMessages(thread: Message[], arrived: Message[]) {
+  const bySeq = new Map([...thread, ...arrived].map(message => [message.seq, message]));
+  const newestFirst = [...bySeq.values()].sort((a, b) => b.seq - a.seq);
+  return newestFirst.filter(({ seq }, index) => seq + index === newestFirst[0]?.seq).reverse();
+}
+
+export function joinConversation(known: Conversation, fetched: Conversation): Conversation {
+  const further = known.lastSeq > fetched.lastSeq ? known : fetched;
+  const counted = known.readSeq > fetched.readSeq ? known : further;
+  return {
+    ...fetched,
+    lastSeq: further.lastSeq,
+    lastMessage: further.lastMessage,
+    lastMessageAt: further.lastMessageAt,
+    readSeq: counted.readSeq,
+    unreadCount: counted.unreadCount,
+    partnerReadSeq: Math.max(known.partnerReadSeq, fetched.partnerReadSeq),
+  };
+}
+
+/** What the server leaves of a message once its author's account is deleted. */
+export const orphaned = (message: Message): Message => ({
+  ...message,
+  authorId: null,
+  mediaKey: null,
+  media: null,
+  lat: null,
+  lng: null,
+});
+
+export const activeAt = (conversation: Conversation) =>
+  Date.parse(conversation.lastMessageAt ?? conversation.createdAt);
+
+export const latestFirst = (conversations: Record<string, Conversation>) =>
+  Object.values(conversations).sort((a, b) => activeAt(b) - activeAt(a));

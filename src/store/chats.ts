@@ -1,0 +1,88 @@
+import { createSelector, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { chatFrames, Conversation, Message } from '@sikka/contract/chat';
+import type { FrameFields } from '@sikka/contract/live';
+import { signedOut } from './account';
+import { chatApi } from './api/chat';
+import { joinConversation, joinMessages, latestFirst, orphaned } from './chatMerging';
+
+export interface Chats {
+  unreadTotal: number;
+  conversations: Record<string, Conversation>;
+  threads: Record<string, Message[]>;
+  /** The last user chose to sign out, so their unsent messages are not kept for them. */
+  leftByChoice: boolean;
+}
+
+type Heard<Name extends keyof typeof chatFrames> = PayloadAction<
+  FrameFields<(typeof chatFrames)[Name]>
+>;
+
+const initialState: Chats = { unreadTotal: 0, conversations: {}, threads: {}, leftByChoice: false };
+const NO_MESSAGES: Message[] = [];
+const { endpoints } = chatApi;
+
+function keepMessages({ threads }: Chats, id: string, messages: Message[]) {
+  threads[id] = joinMessages(threads[id] ?? [], messages);
+}
+
+function keepConversation({ conversations, threads }: Chats, fetched: Conversation) {
+  const { id, buyerId, sellerId, partner } = fetched;
+  conversations[id] = joinConversation(conversations[id] ?? fetched, fetched);
+  if (partner || !threads[id]) return;
+  threads[id] = threads[id].map(message =>
+    [buyerId, sellerId].includes(message.authorId) ? message : orphaned(message),
+  );
+}
+
+export const chatsSlice = createSlice({
+  name: 'chats',
+  initialState,
+  reducers: {
+    messageArrived(state, { payload: { message } }: Heard<'message'>) {
+      keepMessages(state, message.conversationId, [message]);
+      const conversation = state.conversations[message.conversationId];
+      if (!conversation || conversation.lastSeq >= message.seq) return;
+      conversation.lastSeq = message.seq;
+      conversation.lastMessage = message;
+      conversation.lastMessageAt = message.sentAt;
+    },
+    unreadChanged(state, { payload: { total, conversation } }: Heard<'unread'>) {
+      state.unreadTotal = total;
+      const known = conversation && state.conversations[conversation.id];
+      if (known) Object.assign(known, conversation);
+    },
+    partnerRead(state, { payload: { conversationId, seq } }: Heard<'seen'>) {
+      const conversation = state.conversations[conversationId];
+      if (conversation) conversation.partnerReadSeq = seq;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, (_state, { payload }) => ({
+        ...initialState,
+        leftByChoice: !payload.forced,
+      }))
+      .addMatcher(endpoints.conversations.matchFulfilled, (state, { payload }) =>
+        payload.pages.flatMap(page => page.items).forEach(each => keepConversation(state, each)),
+      )
+      .addMatcher(
+        isAnyOf(endpoints.conversation.matchFulfilled, endpoints.startConversation.matchFulfilled),
+        (state, { payload }) => keepConversation(state, payload),
+      )
+      .addMatcher(
+        isAnyOf(
+          endpoints.newestMessages.matchFulfilled,
+          endpoints.olderMessages.matchFulfilled,
+          endpoints.renewAttachments.matchFulfilled,
+        ),
+        (state, { payload, meta }) => keepMessages(state, meta.arg.originalArgs.id, payload.items),
+      ),
+  selectors: {
+    selectUnreadTotal: chats => chats.unreadTotal,
+    selectConversations: createSelector((chats: Chats) => chats.conversations, latestFirst),
+    selectThread: (chats, id: string) => chats.threads[id] ?? NO_MESSAGES,
+  },
+});
+
+export const { messageArrived, unreadChanged, partnerRead } = chatsSlice.actions;
+export const { selectUnreadTotal, selectConversations, selectThread } = chatsSlice.selectors;
