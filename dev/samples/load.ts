@@ -1,6 +1,8 @@
+import { loadChats } from './chats';
 import { loadMarket } from './market';
 import type { SampleServer } from './types';
 
 export async function loadSamples(server: SampleServer) {
-  await loadMarket(server);
+  const market = await loadMarket(server);
+  await loadChats(server, market);
 }

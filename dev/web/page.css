@@ -40,6 +40,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A phone's multiline input grows with its text. */
+#phone textarea {
+  field-sizing: content;
+}
+
 #desk {
   display: none;
 }

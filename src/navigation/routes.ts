@@ -27,6 +27,7 @@ export type Routes = {
   Trim: { id: string };
 
   Chat: { id: string };
+  Blocked: undefined;
 
   Favourites: undefined;
   Alerts: undefined;

@@ -1,6 +1,7 @@
 import { accountScreens } from '../screens/account';
 import { adScreens } from '../screens/ad';
 import { authScreens } from '../screens/auth';
+import { chatScreens } from '../screens/chat';
 import { searchScreens } from '../screens/search';
 import type { ScreenList } from './screenList';
 import { TabsScreen } from './TabsScreen';
@@ -10,5 +11,6 @@ export const screens: ScreenList = {
   ...accountScreens,
   ...adScreens,
   ...authScreens,
+  ...chatScreens,
   ...searchScreens,
 };

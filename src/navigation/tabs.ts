@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { IconName } from '../components/ui';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { ChatsScreen, useUnreadChats } from '../screens/chat/ChatsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import type { Tab } from './routes';
 
@@ -15,5 +16,6 @@ export interface TabEntry {
 export const tabs: TabEntry[] = [
   // In the order of the bottom bar.
   { tab: 'home', icon: 'home', Content: HomeScreen },
+  { tab: 'chats', icon: 'chat-processing', Content: ChatsScreen, useCount: useUnreadChats },
   { tab: 'profile', icon: 'account', Content: ProfileScreen },
 ];

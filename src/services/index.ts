@@ -1,5 +1,6 @@
 import type { Device, PushService } from '../device/types';
 import { createHttp } from './http';
+import { createOutbox } from './outbox';
 import { createSession } from './session';
 import { createSocket, type Socket } from './socket';
 
@@ -17,5 +18,6 @@ export function createServices({ device, apiUrl, push }: AppParts) {
   const session = createSession(apiUrl, device.keychain);
   const socket = createSocket(apiUrl, session);
   const http = createHttp(apiUrl, session);
-  return { device, apiUrl, session, socket, http, push: push?.({ device, socket }) };
+  const outbox = createOutbox(device.storage, { socket, http, files: device.files });
+  return { device, apiUrl, session, socket, http, outbox, push: push?.({ device, socket }) };
 }

@@ -3,12 +3,14 @@ import type { Services } from '../services';
 import { forgetUser } from './accountActions';
 import { createStore, type Store } from './store';
 import { wireAccount } from './wiring/account';
+import { wireChat } from './wiring/chat';
 import { wireConnection } from './wiring/connection';
 import { wireHistory } from './wiring/history';
 
 const wires = [
   // First, so that the others start in the right language.
   wireAccount,
+  wireChat,
   wireConnection,
   wireHistory,
 ];

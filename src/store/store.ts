@@ -7,9 +7,12 @@ import {
 import type { Services } from '../services';
 import { accountSlice } from './account';
 import { api } from './api/api';
+import { chatsSlice } from './chats';
+import { composerSlice } from './composer';
 import { offlineCopiesSlice } from './offlineCopies';
 import { preferencesSlice } from './preferences';
 import { recentAdsSlice } from './recentAds';
+import { recentChatsOnly } from './recentChats';
 import { recentSearchesSlice } from './recentSearches';
 import { savedIn } from './saved';
 import { toastSlice } from './toast';
@@ -19,6 +22,8 @@ export function createStore(services: Services) {
   const reducer = combineReducers({
     account: saved(accountSlice),
     api: api.reducer,
+    chats: saved(chatsSlice, recentChatsOnly),
+    composer: saved(composerSlice),
     offlineCopies: saved(offlineCopiesSlice),
     preferences: saved(preferencesSlice),
     recentAds: saved(recentAdsSlice),

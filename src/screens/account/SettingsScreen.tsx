@@ -1,6 +1,7 @@
 import { Header, Page, RowGroup, Screen } from '../../components/ui';
 import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
+import { BlockedPeopleRow } from '../chat/BlockedPeopleRow';
 import { AppearanceSettings } from './AppearanceSettings';
 import { SignOutRow } from './SignOutRow';
 
@@ -13,6 +14,7 @@ export function SettingsScreen() {
         <AppearanceSettings />
         {user && (
           <RowGroup>
+            <BlockedPeopleRow />
             <SignOutRow email={user.email} />
           </RowGroup>
         )}

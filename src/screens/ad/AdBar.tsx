@@ -3,6 +3,7 @@ import { Button, Column, Footer, Row, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
 import { useOwnerActions } from '../../hooks/useOwnerActions';
 import { useWords } from '../../i18n/format';
+import { ChatButton } from '../chat/ChatButton';
 
 function EditButton({ ad }: { ad: AdCard }) {
   const { t } = useWords();
@@ -23,7 +24,7 @@ export function AdBar({ ad }: { ad: AdCard }) {
             {format.aed(ad.priceAed)}
           </Text>
         </Column>
-        {mine && <EditButton ad={ad} />}
+        {mine ? <EditButton ad={ad} /> : <ChatButton ad={ad} />}
       </Row>
     </Footer>
   );
