@@ -1,0 +1,49 @@
+import { limits } from '@sikka/contract/limits';
+import { FormText } from '../../components/ui';
+import { useWords } from '../../i18n/format';
+import { OwnerNotices } from '../ad/OwnerNotices';
+import { useAdForm } from './adForm';
+import type { StepProps } from './editor/step';
+import { Anchor, StepPage } from './editor/StepPage';
+import { AdChoice, AdNumber } from './fields';
+import { PhoneToggle } from './PhoneToggle';
+
+export function PriceStep({ kind, ad }: StepProps) {
+  const { t, format } = useWords();
+  const { control, watch } = useAdForm();
+  const used = format.number(watch('description')?.length ?? 0);
+
+  return (
+    <StepPage step="price">
+      {ad && <OwnerNotices ad={ad} />}
+      <AdNumber
+        name="priceAed"
+        suffix={t('sell.units.aed')}
+        hint={t('sell.priceHint')}
+        readBack={format.aed}
+      />
+      {kind === 'car' && (
+        <>
+          <AdNumber
+            name="mileageKm"
+            suffix={t('sell.units.km')}
+            hint={t('sell.mileageHint')}
+            readBack={format.km}
+          />
+          <AdChoice name="city" />
+        </>
+      )}
+      <Anchor name="description">
+        <FormText
+          multiline
+          control={control}
+          name="description"
+          label={t('specs.description')}
+          placeholder={t(`sell.descriptionIdeas.${kind}`)}
+          hint={t('sell.descriptionHint', { used, limit: format.number(limits.textLength) })}
+        />
+      </Anchor>
+      <PhoneToggle />
+    </StepPage>
+  );
+}

@@ -1,0 +1,113 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { Generation, Trim } from '@sikka/contract/catalogue';
+import { modelYear } from '@sikka/contract/fields';
+import { limits } from '@sikka/contract/limits';
+import type { VinSpecs } from '@sikka/contract/vin';
+import { useEffect } from 'react';
+import { Chip, Column, Field, FormText, Row, Text } from '../../../components/ui';
+import { leftToRight, useWords } from '../../../i18n/format';
+import { useTrimsQuery } from '../../../store/api/catalogue';
+import { setFields, useAdForm } from '../adForm';
+import { resuggest } from './suggestions';
+
+const FROM_TRIM = ['bodyType', 'fuel', 'transmission', 'engineL'] as const;
+
+const generationsOf = (trims: Trim[]) => [
+  ...new Map(trims.map(({ generation }) => [generation.id, generation])).values(),
+];
+
+/** The catalogue's generations and trims for the make, model and year. A trim can be typed too. */
+export function TrimField({ vinSpecs }: { vinSpecs: VinSpecs }) {
+  const { t } = useWords();
+  const form = useAdForm();
+  const { control, formState, setValue } = form;
+  const values = form.watch();
+  const { makeName: make, modelName: model, generationId, trimId } = values;
+  const year = modelYear.safeParse(values.year).data;
+  const car = make && model && year ? { make, model, year } : skipToken;
+  const { currentData: trims = [] } = useTrimsQuery(car);
+  const generations = generationsOf(trims);
+  const generation =
+    generations.length === 1 ? generations[0] : generations.find(({ id }) => id === generationId);
+
+  // Only looking at a published ad must not count as a change to it.
+  const { defaultValues: opened } = formState;
+  const suggestedId =
+    model !== opened?.modelName || year !== opened?.year ? generation?.id : undefined;
+  useEffect(() => {
+    if (suggestedId) setValue('generationId', suggestedId);
+  }, [setValue, suggestedId]);
+
+  const yearsOf = ({ yearFrom, yearTo }: Generation) =>
+    yearTo ? leftToRight(`${yearFrom}–${yearTo}`) : t('sell.since', { year: yearFrom });
+
+  function pickGeneration({ id }: Generation) {
+    if (id === generationId) return;
+    setFields(form, { generationId: id, ...(trimId && { trimId: null, trimName: null }) });
+  }
+
+  function pickTrim(trim: Trim) {
+    const before = { ...trims.find(({ id }) => id === trimId), ...vinSpecs };
+    setFields(form, {
+      ...resuggest(FROM_TRIM, values, before, { ...trim, ...vinSpecs }),
+      generationId: trim.generation.id,
+      trimId: trim.id,
+      trimName: trim.name,
+    });
+  }
+
+  return (
+    <>
+      {generations.length > 1 && (
+        <Field label={t('specs.generation')} hint={t('sell.generationHint', { year })}>
+          <Row wrap role="radiogroup" aria-label={t('specs.generation')}>
+            {generations.map(each => (
+              <Chip
+                key={each.id}
+                role="radio"
+                label={each.name}
+                detail={yearsOf(each)}
+                selected={each === generation}
+                onPress={() => pickGeneration(each)}
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
+      <Column gap="sm">
+        <FormText
+          control={control}
+          name="trimName"
+          label={t('specs.trimName')}
+          placeholder={t('sell.optional')}
+          maxLength={limits.nameLength}
+          autoCorrect={false}
+          onChangeText={trimName => setFields(form, { trimName, trimId: null })}
+        />
+        {generation && (
+          <>
+            <Text variant="caption" color="muted">
+              {t('sell.trimHint', {
+                name: leftToRight(generation.name),
+                years: yearsOf(generation),
+              })}
+            </Text>
+            <Row wrap role="radiogroup" aria-label={t('specs.trimName')}>
+              {trims
+                .filter(trim => trim.generation.id === generation.id)
+                .map(trim => (
+                  <Chip
+                    key={trim.id}
+                    role="radio"
+                    label={leftToRight(trim.name)}
+                    selected={trim.id === trimId}
+                    onPress={() => pickTrim(trim)}
+                  />
+                ))}
+            </Row>
+          </>
+        )}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Header, Icon, IconButton, ProgressBar, Segmented, Text } from '../../../components/ui';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { dotted, useWords } from '../../../i18n/format';
+import { space } from '../../../theme';
+import type { Editor } from './useEditor';
+import type { SaveStatus } from './useSaving';
+
+const ROOM_FOR_WORDS = 375;
+
+const statusIcons = {
+  saving: 'cloud-sync-outline',
+  saved: 'cloud-check-outline',
+  failed: 'cloud-off-outline',
+} as const;
+
+function DraftStatus({ status }: { status: SaveStatus }) {
+  const { t } = useWords();
+  const { width, fontScale } = useWindowDimensions();
+  const label = t(`sell.status.${status}`);
+  const color = status === 'failed' ? 'danger' : 'muted';
+  return width / fontScale < ROOM_FOR_WORDS ? (
+    <View accessible role="img" aria-label={label}>
+      <Icon name={statusIcons[status]} color={color} />
+    </View>
+  ) : (
+    <Text variant="caption" color={color}>
+      {label}
+    </Text>
+  );
+}
+
+export function EditorHeader({ isDraft, steps, step, index, saving, stepProps, goTo }: Editor) {
+  const { t, format } = useWords();
+  const leave = useGoBack();
+  const { kind, ad } = stepProps;
+  const names = steps.map(({ name }) => name);
+  const questions = names.filter(name => name !== 'preview');
+  const previewing = step.name === 'preview';
+  const count = t('sell.stepOf', { position: index + 1, total: questions.length });
+  const stepBack = isDraft && index > 0 ? () => goTo(index - 1) : undefined;
+  useBackButton(stepBack);
+
+  return (
+    <>
+      {isDraft ? (
+        <Header
+          title={t(previewing ? 'sell.steps.preview' : `sell.title.${kind}`)}
+          subtitle={
+            previewing ? t('sell.previewIntro') : dotted(count, t(`sell.steps.${step.name}`))
+          }
+          back={stepBack}
+        >
+          {saving.status && <DraftStatus status={saving.status} />}
+          {stepBack && <IconButton icon="close" label={t('sell.saveAndClose')} onPress={leave} />}
+        </Header>
+      ) : (
+        <Header title={t('sell.editTitle')} subtitle={ad && format.title(ad)} />
+      )}
+      <View style={styles.steps}>
+        {isDraft && !previewing ? (
+          <ProgressBar label={count} fraction={(index + 1) / questions.length} />
+        ) : (
+          <Segmented
+            label={t('sell.editTitle')}
+            options={questions}
+            labelOf={name => t(`sell.steps.${name}`)}
+            value={step.name}
+            onChange={name => goTo(names.indexOf(name))}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { paddingHorizontal: space.page, paddingBottom: space.md },
+});

@@ -1,0 +1,47 @@
+import type { AdKind } from '@sikka/contract/adFields';
+import { SpecsStep } from '../car/SpecsStep';
+import { VinStep } from '../car/VinStep';
+import { PhotosStep } from '../media/PhotosStep';
+import { PlateStep } from '../plate/PlateStep';
+import { PreviewStep } from '../PreviewStep';
+import { PriceStep } from '../PriceStep';
+import type { Step } from './step';
+
+const questions: Record<AdKind, Step[]> = {
+  car: [
+    { name: 'vin', fields: ['vin'], Content: VinStep },
+    {
+      name: 'specs',
+      fields: [
+        'makeName',
+        'modelName',
+        'year',
+        'trimName',
+        'bodyType',
+        'fuel',
+        'transmission',
+        'engineL',
+        'color',
+      ],
+      Content: SpecsStep,
+    },
+    { name: 'photos', fields: [], Content: PhotosStep },
+    { name: 'price', fields: ['priceAed', 'mileageKm', 'city', 'description'], Content: PriceStep },
+  ],
+  plate: [
+    { name: 'plate', fields: ['emirate', 'code', 'number'], Content: PlateStep },
+    { name: 'price', fields: ['priceAed', 'description'], Content: PriceStep },
+  ],
+};
+
+const preview: Step = { name: 'preview', fields: [], Content: PreviewStep };
+
+/** A plate is drawn at every step, so only a car's draft ends with a preview. */
+export const stepsOf = (kind: AdKind, isDraft: boolean) =>
+  kind === 'car' && isDraft ? [...questions.car, preview] : questions[kind];
+
+/** The index of the first step that is not done, or -1. */
+export const firstAtFault = (steps: Step[], problems: object, photosAtFault: boolean) =>
+  steps.findIndex(({ name, fields }) =>
+    name === 'photos' ? photosAtFault : fields.some(field => field in problems),
+  );

@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+import { Plate } from '../../../components/ad/Plate';
+import { space } from '../../../theme';
+import { useAdForm } from '../adForm';
+
+/** The plate as typed so far, cut to what a plate has room for. It stays above the keyboard. */
+export function LivePlate() {
+  const { emirate = null, code, number } = useAdForm().watch();
+  return (
+    <View style={styles.frame}>
+      <Plate
+        plate={{ emirate, code: code?.slice(0, 2) ?? null, number: number?.slice(0, 5) || '-----' }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: space.page, paddingTop: space.xs, paddingBottom: space.md },
+});

@@ -1,0 +1,55 @@
+import type { KeptFile } from '../../device/types';
+import { i18n } from '../../i18n';
+import { hasCode } from '../../services/requestError';
+import { isUploading, unsavedKeys } from '../adEdit';
+import { saveAd } from '../adEditActions';
+import { adEdits, filesIn } from '../adEdits';
+import { selectOnline } from '../online';
+import type { State } from '../store';
+import { toasted } from '../toast';
+import { watch, type Wire } from './wire';
+
+const selectEdits = (state: State) => state.adEdits.edits;
+
+/** Uploads picked files and adds them to their drafts, whichever screen is open. */
+export const wireAdEdits: Wire = (store, { uploads, device }) => {
+  let copies: KeptFile[] = [];
+  /** The list last sent for each draft. One that failed waits for a change or a reconnection. */
+  const attempts = new Map<string, string | undefined>();
+
+  function discardSpareCopies() {
+    const needed = filesIn(selectEdits(store.getState())).flatMap(file => file.kept ?? []);
+    const spare = copies.filter(copy => !needed.some(({ keptId }) => keptId === copy.keptId));
+    copies = needed;
+    void Promise.allSettled(spare.map(device.files.discard));
+  }
+
+  function reportFailure(error: unknown) {
+    if (!hasCode(error, 'notFound')) store.dispatch(toasted(i18n.t('sell.photosNotSaved')));
+  }
+
+  function sync() {
+    const state = store.getState();
+    if (!selectOnline(state)) {
+      attempts.clear();
+      return uploads.replace([]);
+    }
+    const waiting = filesIn(selectEdits(state)).filter(isUploading);
+    uploads.replace(waiting.flatMap(file => file.kept ?? []));
+
+    for (const [key, edit] of Object.entries(selectEdits(state))) {
+      const list = unsavedKeys(edit)?.join();
+      if (edit.isDraft && list !== undefined && list !== attempts.get(key)) {
+        store.dispatch(saveAd(key)).catch(reportFailure);
+      }
+      attempts.set(key, list);
+    }
+  }
+
+  return [
+    uploads.onEnd(outcome => store.dispatch(adEdits.uploadEnded(outcome))),
+    watch(store, selectEdits, discardSpareCopies),
+    watch(store, state => selectOnline(state) && selectEdits(state), sync),
+    () => uploads.replace([]),
+  ];
+};
