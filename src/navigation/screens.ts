@@ -3,6 +3,7 @@ import { adScreens } from '../screens/ad';
 import { authScreens } from '../screens/auth';
 import { chatScreens } from '../screens/chat';
 import { searchScreens } from '../screens/search';
+import { sellScreens } from '../screens/sell';
 import type { ScreenList } from './screenList';
 import { TabsScreen } from './TabsScreen';
 
@@ -13,4 +14,5 @@ export const screens: ScreenList = {
   ...authScreens,
   ...chatScreens,
   ...searchScreens,
+  ...sellScreens,
 };

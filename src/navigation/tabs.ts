@@ -3,6 +3,7 @@ import type { IconName } from '../components/ui';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { ChatsScreen, useUnreadChats } from '../screens/chat/ChatsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { SellTab } from '../screens/sell/SellTab';
 import type { Tab } from './routes';
 
 export interface TabEntry {
@@ -16,6 +17,7 @@ export interface TabEntry {
 export const tabs: TabEntry[] = [
   // In the order of the bottom bar.
   { tab: 'home', icon: 'home', Content: HomeScreen },
+  { tab: 'sell', icon: 'plus-circle', Content: SellTab },
   { tab: 'chats', icon: 'chat-processing', Content: ChatsScreen, useCount: useUnreadChats },
   { tab: 'profile', icon: 'account', Content: ProfileScreen },
 ];

@@ -3,6 +3,7 @@ import { createHttp } from './http';
 import { createOutbox } from './outbox';
 import { createSession } from './session';
 import { createSocket, type Socket } from './socket';
+import { createUploadQueue } from './uploadQueue';
 
 /** What an entry point hands to the app. */
 export interface AppParts {
@@ -19,5 +20,15 @@ export function createServices({ device, apiUrl, push }: AppParts) {
   const socket = createSocket(apiUrl, session);
   const http = createHttp(apiUrl, session);
   const outbox = createOutbox(device.storage, { socket, http, files: device.files });
-  return { device, apiUrl, session, socket, http, outbox, push: push?.({ device, socket }) };
+  const uploads = createUploadQueue({ http, files: device.files });
+  return {
+    device,
+    apiUrl,
+    session,
+    socket,
+    http,
+    outbox,
+    uploads,
+    push: push?.({ device, socket }),
+  };
 }

@@ -3,6 +3,7 @@ import type { Services } from '../services';
 import { forgetUser } from './accountActions';
 import { createStore, type Store } from './store';
 import { wireAccount } from './wiring/account';
+import { wireAdEdits } from './wiring/adEdits';
 import { wireChat } from './wiring/chat';
 import { wireConnection } from './wiring/connection';
 import { wireHistory } from './wiring/history';
@@ -12,6 +13,7 @@ const wires = [
   wireAccount,
   wireChat,
   wireConnection,
+  wireAdEdits,
   wireHistory,
 ];
 

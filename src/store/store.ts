@@ -6,6 +6,7 @@ import {
 } from '@reduxjs/toolkit';
 import type { Services } from '../services';
 import { accountSlice } from './account';
+import { adEditsSlice } from './adEdits';
 import { api } from './api/api';
 import { chatsSlice } from './chats';
 import { composerSlice } from './composer';
@@ -21,6 +22,7 @@ export function createStore(services: Services) {
   const saved = savedIn(services.device.storage);
   const reducer = combineReducers({
     account: saved(accountSlice),
+    adEdits: saved(adEditsSlice),
     api: api.reducer,
     chats: saved(chatsSlice, recentChatsOnly),
     composer: saved(composerSlice),

@@ -5,4 +5,5 @@ export { chat } from './chat';
 export { common } from './common';
 export { home } from './home';
 export { search } from './search';
+export { sell } from './sell';
 export { specs } from './specs';
