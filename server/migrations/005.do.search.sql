@@ -13,3 +13,6 @@ CREATE TABLE search_names (
 
 -- What the text indexes hold for each active ad, between spaces.
 CREATE TABLE search_terms (ad INTEGER PRIMARY KEY, terms TEXT NOT NULL) STRICT;
+
+-- Ads whose seller changed type, and whose rows in the search tables have yet to follow.
+CREATE TABLE search_backlog (ad INTEGER PRIMARY KEY) STRICT;

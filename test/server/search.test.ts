@@ -1,3 +1,4 @@
+import { accountEndpoints } from '@sikka/contract/accounts';
 import { adEndpoints } from '@sikka/contract/ads';
 import { searchEndpoints } from '@sikka/contract/search';
 import { publishCar, publishPlate } from '../support/ads';
@@ -85,6 +86,38 @@ test.each([
 ])('the plates for %j are %j', async (filters, expected) => {
   const { items } = await guest.call(searchEndpoints.plates, { filters });
   expect(items.map(plate => plate.number).sort()).toEqual(expected);
+});
+
+test("a change of seller type shows at once in a small seller's ads", async () => {
+  const other = server.member();
+  const { id } = await publishCar(other, { makeName: 'constructor', modelName: 'toString' });
+  await other.call(accountEndpoints.update, { sellerType: 'trader' });
+  const filters = { sellerTypes: ['trader'], makes: ['constructor'] };
+  const { total, options } = await guest.call(searchEndpoints.carCounts, { filters });
+  await other.call(adEndpoints.remove, { id });
+
+  expect([total, options.models, options.sellerTypes]).toEqual([1, { toString: 1 }, { trader: 1 }]);
+});
+
+test("a deleted ad's words leave the database file", async () => {
+  const { id } = await publishCar(seller, { description: 'Ask for Xylophonist' });
+  const isInFile = () => server.db.connection.serialize().includes('ylophonist');
+  expect(isInFile()).toBe(true);
+  await seller.call(adEndpoints.remove, { id });
+  expect(isInFile()).toBe(false);
+});
+
+test('the longest search that the contract allows is answered', async () => {
+  const fifty = sql => server.db.column(`${sql} LIMIT 50`);
+  const filters = {
+    makes: fifty('SELECT name FROM makes'),
+    models: fifty('SELECT name FROM models'),
+    generations: fifty('SELECT id FROM generations'),
+    // Each of these characters folds into several words.
+    text: String.fromCodePoint(...Array.from({ length: 200 }, (_, at) => 0x3200 + at)),
+  };
+  expect(await carsFor(filters)).toEqual([]);
+  expect((await guest.call(searchEndpoints.carCounts, { filters })).total).toBe(0);
 });
 
 describe('45 ads at one price', () => {

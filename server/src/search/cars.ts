@@ -52,7 +52,7 @@ export function carMarket(context: Pick<Context, 'db' | 'catalogue'>): Market<Ca
       mileageMax: atMost(mileage),
       makes: {
         column: { name: 'make', of: names.makeOf, options: names.options },
-        conditions: makes => [isAmong('make', makes.map(names.findMake))],
+        conditions: makes => [isAmong('make', makes.flatMap(names.findMakes))],
       },
       models: {
         column: { name: 'model', of: names.modelOf, options: names.options },

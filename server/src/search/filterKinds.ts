@@ -5,11 +5,10 @@ import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
 import type { Column, Condition, Filter, ListedAd, Value } from './market';
 import { wantedTerms } from './words';
 
-export const isAmong = (column: string, values: number[]): Condition => ({
-  sql: `${column} IN (${values.map(() => '?')})`,
-  params: values,
-  columns: [column],
-});
+export function isAmong(column: string, values: number[]): Condition {
+  const params = [...new Set(values)];
+  return { sql: `${column} IN (${params.map(() => '?')})`, params, columns: [column] };
+}
 
 export const hasAnyTerm = (terms: string[]): Condition => ({
   sql: `(SELECT ${terms.map(() => 'instr(terms, ?)').join(' OR ')} FROM search_terms WHERE ad = num)`,

@@ -2,10 +2,14 @@ import { sorts } from '@sikka/contract/search';
 import { allColumns, filteredColumns, type Market } from './market';
 import { orders } from './orders';
 
+export type Layout = ReturnType<typeof layoutOf>;
+
 /** The tables and indexes that follow from a market's description. */
 export function layoutOf(market: Market) {
   const table = `search_${market.kind}`;
   const textIndex = `${table}_text`;
+  const rowLog = `${table}_row_log`;
+  const termsLog = `${table}_terms_log`;
   const columns = allColumns(market).map(column => column.name);
   const sorted = new Set(sorts[market.kind].map(sort => orders[sort].column));
   const integers = (names: string[]) => names.map(name => `${name} INTEGER NOT NULL`);
@@ -29,13 +33,19 @@ export function layoutOf(market: Market) {
   return {
     table,
     textIndex,
+    rowLog,
+    termsLog,
     indexes,
     rollups,
     spreads,
     spreadOf,
+    rounded: filteredColumns(market).flatMap(({ name, ceilings }) => (ceilings ? name : [])),
 
     createTables: [
       `CREATE TABLE ${table} (num INTEGER PRIMARY KEY, ${integers(columns)}, options BLOB NOT NULL) STRICT`,
+      // Rows that came (1) or went (-1) in this transaction, and that the rollups have yet to count.
+      `CREATE TABLE ${rowLog} AS SELECT *, 0 AS sign FROM ${table}`,
+      `CREATE TABLE ${termsLog} AS SELECT *, 0 AS sign FROM search_terms LIMIT 0`,
       `CREATE VIRTUAL TABLE ${textIndex} USING fts5(
          terms, content = '', detail = none, columnsize = 0, tokenize = "ascii tokenchars '#^$?'")`,
       // A deleted ad's words leave the index at once, not at its next merge.

@@ -6,14 +6,14 @@ import { conditionsOf, isGiven, type Market } from './market';
 import { numberOptions } from './optionNumbers';
 
 /** Counts every option beside the other filters: a column's own filters are lifted for it. */
-export function createOptionCounts(market: Market, counter: Counter) {
+export function createOptionCounts(market: Market) {
   const numbers = numberOptions(market);
   const filters = Object.entries(market.filters).map(([name, { column }]) => ({
     name,
     counted: column?.options && column.name,
   }));
 
-  return (given: Record<string, unknown>): Counts => {
+  return (counter: Counter, given: Record<string, unknown>): Counts => {
     const inUse = filters
       .filter(({ name }) => isGiven(given[name]))
       .map(({ name, counted }) => ({
@@ -36,18 +36,15 @@ export function createOptionCounts(market: Market, counter: Counter) {
     for (const { name, counted } of filters) {
       // There are too many models to send before a make is chosen.
       if (name === 'models' && !isGiven(given.makes)) continue;
-      if (counted && counted !== 'priceAed') options[name] = Object.fromEntries(countsOf(counted));
+      if (counted && counted !== 'priceAed') options[name] = countsOf(counted);
     }
     const bands = countsOf('priceAed');
     const prices = priceSteps[market.kind].map((from, band, steps) => ({
       from,
       to: steps[band + 1] ?? limits.priceAed.max,
-      count: bands.get(band) ?? 0,
+      count: bands[band] ?? 0,
     }));
-    const total = [...numbers.read(ofMatches, 'priceAed').values()].reduce(
-      (sum, ads) => sum + ads,
-      0,
-    );
-    return { total, options, prices };
+    const matchesByBand = Object.values(numbers.read(ofMatches, 'priceAed'));
+    return { total: matchesByBand.reduce((sum, ads) => sum + ads, 0), options, prices };
   };
 }

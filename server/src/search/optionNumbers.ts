@@ -23,11 +23,12 @@ export function numberOptions(market: Market) {
       }
 
       const labels = counted[turn]?.labels(present) ?? [];
-      const counts = new Map<Value, number>();
+      // No prototype, since a seller may call a make "constructor".
+      const counts = Object.create(null) as Record<Value, number>;
       present.forEach((option, at) => {
         // Two makes may each have a model of one name.
         const label = labels[at] ?? option;
-        counts.set(label, (counts.get(label) ?? 0) + adsWith(option));
+        counts[label] = (counts[label] ?? 0) + adsWith(option);
       });
       return counts;
     },

@@ -1,7 +1,6 @@
 import type { List, PageQuery } from '@sikka/contract/endpoint';
 import { PAGE_SIZE } from '@sikka/contract/limits';
 import type { Sort } from '@sikka/contract/search';
-import type { AdRow } from '../ads/adRow';
 import type { Db } from '../core/db';
 import { invalid } from '../core/errors';
 import { orders } from './orders';
@@ -16,13 +15,13 @@ function readCursor(after: string, sort: Sort) {
   return place.slice(1).map(Number);
 }
 
-/** One page of matches. Only its own ads are read from the wide table. */
+/** The numbers of the ads on one page of the matches. */
 export function readPage(
   db: Db,
   plans: Plans,
   total: number,
   { sort, page = 1, after }: Paging,
-): List<AdRow> {
+): List<number> {
   const cursor = after ? readCursor(after, sort) : [];
   const offset = after ? 0 : (page - 1) * PAGE_SIZE;
   if (offset >= total) return { items: [], total, nextCursor: null };
@@ -36,13 +35,10 @@ export function readPage(
      ORDER BY ${column} ${direction}, num ${direction} LIMIT ${PAGE_SIZE + 1} OFFSET ?`,
     [...params, ...cursor, offset],
   );
-  const items = db.all<AdRow>(
-    'SELECT ads.* FROM json_each(?) AS page CROSS JOIN ads ON num = page.value',
-    JSON.stringify(nums.slice(0, PAGE_SIZE)),
-  );
+  const items = nums.slice(0, PAGE_SIZE);
   if (nums.length <= PAGE_SIZE) return { items, total, nextCursor: null };
 
-  const last = nums[PAGE_SIZE - 1];
+  const last = items.at(-1);
   const place = db.number(`SELECT ${column} FROM ${plans.table} WHERE num = ?`, last);
   return { items, total, nextCursor: `${sort}_${place}_${last}` };
 }

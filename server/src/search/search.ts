@@ -1,38 +1,55 @@
 import type { Search } from '@sikka/contract/filters';
 import type { Context } from '../feature';
 import { createCounter } from './counting';
+import { createEstimates } from './estimates';
+import { layoutOf } from './layout';
 import { conditionsOf } from './market';
 import { forEachMarket } from './markets';
 import { createOptionCounts } from './optionCounts';
 import { readPage, type Paging } from './page';
-import { createPlanner } from './planner';
+import { plansFor, type Planner } from './planner';
 
-/** Answers questions about the active ads. It holds no state, so any feature may make its own. */
+/** Answers questions about the active ads. It keeps no ads or results, so any feature may make one. */
 export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
   const { db } = context;
   const markets = forEachMarket(context, market => {
-    const planner = createPlanner(db, market);
-    const counter = createCounter(db, planner);
-    return { market, planner, counter, countOptions: createOptionCounts(market, counter) };
+    const layout = layoutOf(market);
+    return {
+      market,
+      layout,
+      newEstimates: createEstimates(db, layout),
+      countOptions: createOptionCounts(market),
+    };
   });
 
-  function plansFor({ kind, filters }: Search) {
-    const { market, planner } = markets[kind];
-    return planner(conditionsOf(market, filters));
+  function begin({ kind, filters }: Search) {
+    const { market, layout, newEstimates } = markets[kind];
+    const estimates = newEstimates();
+    const planner: Planner = conditions => plansFor(layout, estimates, conditions);
+    return {
+      counter: createCounter(db, planner),
+      plan: () => planner(conditionsOf(market, filters)),
+    };
   }
 
   return {
     page(search: Search, paging: Paging) {
-      const plans = plansFor(search);
-      return readPage(db, plans, markets[search.kind].counter.countAds(plans), paging);
+      const { counter, plan } = begin(search);
+      const plans = plan();
+      return readPage(db, plans, counter.countAds(plans), paging);
     },
 
-    count: (search: Search) => markets[search.kind].counter.countAds(plansFor(search)),
-    counts: ({ kind, filters }: Search) => markets[kind].countOptions(filters),
+    count(search: Search) {
+      const { counter, plan } = begin(search);
+      return counter.countAds(plan());
+    },
+
+    counts: (search: Search) =>
+      markets[search.kind].countOptions(begin(search).counter, search.filters),
 
     /** How many ads match, and their lowest and highest price. */
     priceRange(search: Search) {
-      const { sql, params } = plansFor(search).toAds.rows();
+      const { sql, params } = begin(search).plan().toAds.rows();
       return db.one<{ count: number; fromAed: number | null; toAed: number | null }>(
         `SELECT count(*) AS count, min(priceAed) AS fromAed, max(priceAed) AS toAed FROM ${sql}`,
         params,

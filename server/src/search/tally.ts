@@ -8,23 +8,30 @@ import type { Db } from '../core/db';
 export const toBlob = (numbers: number[]) => Buffer.from(new Int32Array(numbers).buffer);
 const fromBlob = (blob: Buffer) => new Int32Array(blob.buffer, blob.byteOffset, blob.length / 4);
 
+interface Part {
+  numbers: Int32Array;
+  step: number;
+}
+
+function highestOption(highest: number, { numbers, step }: Part) {
+  for (let at = 0; at < numbers.length; at += step)
+    if (numbers[at]! > highest) highest = numbers[at]!;
+  return highest;
+}
+
+function addPart(sum: Int32Array, { numbers, step }: Part) {
+  if (step === 1) for (let at = 0; at < numbers.length; at++) sum[numbers[at]!]!++;
+  else for (let at = 0; at < numbers.length; at += 2) sum[numbers[at]!]! += numbers[at + 1]!;
+  return sum;
+}
+
 /** Adds up lists or tallies that SQL has joined end to end. The sum is indexed by option. */
 export function sumUp(joined: { blob: Buffer | null; areTallies: boolean }[]) {
-  let sum = new Int32Array();
-  for (const { blob, areTallies } of joined) {
-    if (!blob) continue;
-    const numbers = fromBlob(blob);
-    for (let at = 0; at < numbers.length;) {
-      const option = numbers[at++]!;
-      if (option >= sum.length) {
-        const smaller = sum;
-        sum = new Int32Array(2 * option + 1);
-        sum.set(smaller);
-      }
-      sum[option]! += areTallies ? numbers[at++]! : 1;
-    }
-  }
-  return sum;
+  const parts = joined.flatMap(({ blob, areTallies }) =>
+    blob ? { numbers: fromBlob(blob), step: areTallies ? 2 : 1 } : [],
+  );
+  const sum = new Int32Array(parts.reduce(highestOption, 0) + 1);
+  return parts.reduce(addPart, sum);
 }
 
 type Tally = Map<number, number>;
@@ -32,27 +39,30 @@ type Tally = Map<number, number>;
 const add = (tally: Tally, option: number, ads: number) =>
   tally.set(option, (tally.get(option) ?? 0) + ads);
 
-function addPairs(tally: Tally, blob: Buffer, sign: number) {
+function addPairs(tally: Tally, blob: Buffer) {
   const pairs = fromBlob(blob);
-  for (let at = 0; at < pairs.length; at += 2) add(tally, pairs[at]!, sign * pairs[at + 1]!);
+  for (let at = 0; at < pairs.length; at += 2) add(tally, pairs[at]!, pairs[at + 1]!);
   return tally;
 }
 
 function pack(tally: Tally) {
   const pairs: number[] = [];
-  tally.forEach((ads, option) => ads > 0 && pairs.push(option, ads));
+  tally.forEach((ads, option) => ads !== 0 && pairs.push(option, ads));
   return toBlob(pairs);
 }
 
-/** Gives SQL `tally_of(options)`, an aggregate, and `add_tallies(tally, change, sign)`. */
+/** Gives SQL `tally_of(options, sign)`, an aggregate, and `add_tallies(tally, change)`. */
 export function defineTallyFunctions({ connection }: Db) {
   connection.aggregate('tally_of', {
+    varargs: true,
     start: (): Tally => new Map(),
-    step: (tally, list: unknown) =>
-      fromBlob(list as Buffer).forEach(option => add(tally, option, 1)),
+    step(tally, ...row: unknown[]) {
+      const [list, sign] = row as [Buffer, number];
+      for (const option of fromBlob(list)) add(tally, option, sign);
+    },
     result: pack,
   });
-  connection.function('add_tallies', (tally: Buffer, change: Buffer, sign: number) =>
-    pack(addPairs(addPairs(new Map(), tally, 1), change, sign)),
+  connection.function('add_tallies', (tally: Buffer, change: Buffer) =>
+    pack([tally, change].reduce(addPairs, new Map())),
   );
 }
