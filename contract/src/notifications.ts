@@ -15,7 +15,6 @@ export const appLinks = {
   results: (search: Search) =>
     `${LINK_PREFIX}results?search=${encodeURIComponent(JSON.stringify(search))}`,
   profile: `${LINK_PREFIX}profile`,
-  inbox: `${LINK_PREFIX}notifications`,
 };
 
 const notification = z

@@ -38,8 +38,9 @@ CREATE TABLE broadcasts (
   num INTEGER PRIMARY KEY,
   audience TEXT NOT NULL,
   adId TEXT NOT NULL,
-  -- For a price drop, the old price.
+  -- The price before and after, which differ for a price drop.
   fromAed INTEGER,
+  toAed INTEGER,
   -- The number of the last alert, follow or favourite that was dealt with.
   reached INTEGER NOT NULL DEFAULT 0,
   createdAt INTEGER NOT NULL
@@ -50,8 +51,10 @@ CREATE TABLE untold_messages (
   conversationId TEXT NOT NULL,
   userId TEXT NOT NULL,
   seq INTEGER NOT NULL,
+  dueAt INTEGER NOT NULL,
   PRIMARY KEY (conversationId, userId)
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX untold_messages_by_time ON untold_messages (dueAt);
 
 -- A notice names things by id and is worded when it is read, so it holds nothing of what has gone.
 CREATE TABLE notifications (

@@ -1,0 +1,66 @@
+import { dubaiDay, HOUR, startOfDubaiDay } from '@sikka/contract/time';
+import type { AdRow } from '../ads/adRow';
+import type { Context } from '../feature';
+import type { Notify } from '../notifications/notice';
+import { searchOf, type AlertRow } from './alertRow';
+import { createSieve } from './sieve';
+
+const DAILY_CAP = 10;
+const SUMMARY_TIME = 9 * HOUR;
+
+/** Turns matches into notifications. Both jobs pause after each alert, so they can be cut short. */
+export function createFiring(context: Context, notify: Notify) {
+  const { db, now } = context;
+  const sieve = createSieve(context);
+  const alertNumbered = (num: number) =>
+    db.one<AlertRow>('SELECT * FROM alerts WHERE num = ?', num);
+
+  function fire(alert: AlertRow, ad: AdRow) {
+    const firing = db.run('INSERT OR IGNORE INTO fired_alerts VALUES (?, ?)', ad.num, alert.num);
+    if (!firing.changes) return;
+
+    const time = now();
+    const today = dubaiDay(time);
+    const sentToday = dubaiDay(alert.lastNotifiedAt ?? 0) === today ? alert.sentThatDay : 0;
+    if (sentToday >= DAILY_CAP) {
+      const dueAt = startOfDubaiDay(today + 1) + SUMMARY_TIME;
+      db.run('INSERT INTO held_matches VALUES (?, ?, ?)', alert.num, dueAt, ad.num);
+    } else if (notify(alert.userId, { kind: 'alert', adId: ad.id, search: searchOf(alert) })) {
+      db.run('UPDATE alerts SET lastNotifiedAt = ?, sentThatDay = ? WHERE num = ?', [
+        time,
+        sentToday + 1,
+        alert.num,
+      ]);
+    }
+  }
+
+  function summarise(alert: AlertRow) {
+    const due = { alertNum: alert.num, now: now() };
+    const isDue = 'alertNum = :alertNum AND dueAt <= :now';
+    const adNums = db.column<number>(
+      `SELECT num FROM held_matches CROSS JOIN ads ON num = adNum
+       WHERE ${isDue} AND status = 'active'`,
+      due,
+    );
+    db.run(`DELETE FROM held_matches WHERE ${isDue}`, due);
+    if (adNums.length) notify(alert.userId, { kind: 'summary', adNums, search: searchOf(alert) });
+  }
+
+  const nextDue = () =>
+    db.number('SELECT alertNum FROM held_matches WHERE dueAt <= ? LIMIT 1', now());
+
+  return {
+    /** Fires the alerts numbered above `after` for an ad that became active at `activeAt`. */
+    *alertsFor(ad: AdRow, activeAt: number, after: number) {
+      for (const num of sieve.matching(ad, after)) {
+        const alert = alertNumbered(num);
+        if (alert.userId !== ad.sellerId && alert.createdAt <= activeAt) fire(alert, ad);
+        yield num;
+      }
+    },
+
+    *summaries() {
+      for (let num = nextDue(); num; num = nextDue()) yield summarise(alertNumbered(num));
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { FAVOURITES_PER_USER, favouriteEndpoints } from '@sikka/contract/favourites';
+import { IS_PUBLIC_AD } from '../ads/isPublicAd';
+import { Refusal } from '../core/errors';
+import type { Context, Feature } from '../feature';
+import { pageOf } from '../http/paging';
+import { route } from '../http/route';
+
+// A hidden ad stays saved, unseen, so that it comes back when it is restored.
+const SAVED_ADS = `favourites CROSS JOIN ads ON ads.id = adId
+  WHERE userId = :userId AND ${IS_PUBLIC_AD}`;
+
+export function favouritesFeature({ db, ads, cards, now }: Context): Feature {
+  const countOf = (userId: string) => db.number(`SELECT count(*) FROM ${SAVED_ADS}`, { userId });
+
+  function add(userId: string, adId: string) {
+    db.run('INSERT OR IGNORE INTO favourites (userId, adId, createdAt) VALUES (?, ?, ?)', [
+      userId,
+      ads.visible(adId, undefined).id,
+      now(),
+    ]);
+    if (countOf(userId) > FAVOURITES_PER_USER) {
+      throw new Refusal(409, 'tooManyFavourites', `You can save ${FAVOURITES_PER_USER} ads.`);
+    }
+  }
+
+  return {
+    routes: [
+      route(favouriteEndpoints.list, ({ user, query }) =>
+        pageOf(query, {
+          total: countOf(user.id),
+          rows: window =>
+            db.all<{ num: number; adNum: number }>(
+              `SELECT favourites.num, ads.num AS adNum FROM ${SAVED_ADS}
+               AND favourites.num < :after ORDER BY favourites.num DESC LIMIT :limit OFFSET :offset`,
+              { userId: user.id, ...window },
+            ),
+          keyOf: row => row.num,
+          present: rows => cards.rowsByNums(rows.map(row => row.adNum)).map(cards.of),
+        }),
+      ),
+      route(favouriteEndpoints.ids, ({ user }) => ({
+        ids: db.column<string>(`SELECT adId FROM ${SAVED_ADS}`, { userId: user.id }),
+      })),
+      route(favouriteEndpoints.add, ({ user, params }) =>
+        db.transaction(() => add(user.id, params.adId)),
+      ),
+      route(favouriteEndpoints.remove, ({ user, params }) => {
+        db.run('DELETE FROM favourites WHERE userId = ? AND adId = ?', user.id, params.adId);
+      }),
+    ],
+  };
+}

@@ -1,0 +1,60 @@
+import { SECOND } from '@sikka/contract/time';
+import type { Listeners } from '../core/events';
+import type { Context } from '../feature';
+import type { Inbox } from './inbox';
+import type { Notify } from './notice';
+import { slicedChore } from './slicedChore';
+
+const TIME_TO_READ = 2 * SECOND;
+
+interface Untold {
+  conversationId: string;
+  userId: string;
+  seq: number;
+  /** Null once either member has deleted their account. */
+  senderId: string | null;
+}
+
+/**
+ * A message costs one small write. Most are read within moments and never become a notification,
+ * and a burst of the others becomes one.
+ */
+export function announceChats(context: Context, inbox: Inbox, notify: Notify): Listeners {
+  const { db, now } = context;
+
+  const settle = (conversationId: string, userId: string) =>
+    db.run('DELETE FROM untold_messages WHERE conversationId = ? AND userId = ?', [
+      conversationId,
+      userId,
+    ]);
+
+  const nextUntold = () =>
+    db.get<Untold>(
+      `SELECT untold_messages.*,
+         CASE userId WHEN buyerId THEN sellerId WHEN sellerId THEN buyerId END AS senderId
+       FROM untold_messages LEFT JOIN conversations ON id = conversationId
+       WHERE dueAt <= ? LIMIT 1`,
+      now(),
+    );
+
+  slicedChore(context, SECOND, 'tell people of messages', function* () {
+    for (let untold = nextUntold(); untold; untold = nextUntold()) {
+      const { conversationId, userId, senderId, seq } = untold;
+      if (senderId) notify(userId, { kind: 'chat', conversationId, senderId, seq });
+      yield settle(conversationId, userId);
+    }
+  });
+
+  return {
+    messageSent: ({ conversationId, recipientId, seq }) =>
+      db.run(
+        'INSERT INTO untold_messages VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE SET seq = excluded.seq',
+        [conversationId, recipientId, seq, now() + TIME_TO_READ],
+      ),
+
+    conversationRead({ conversationId, userId }) {
+      settle(conversationId, userId);
+      inbox.dropChat(userId, conversationId);
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { notificationEndpoints as endpoints } from '@sikka/contract/notifications';
+import type { Context, Feature } from '../feature';
+import { route } from '../http/route';
+import { broadcastAds } from './broadcasts';
+import { announceChats } from './chats';
+import { createInbox } from './inbox';
+import { createNotify } from './notify';
+import { setSwitches, switchesOf } from './switches';
+
+export function notificationsFeature(context: Context): Feature {
+  const { db } = context;
+  const inbox = createInbox(context);
+  const notify = createNotify(context, inbox);
+
+  /** A token that changes hands loses the pushes that were waiting for its last owner. */
+  function registerDevice(device: { token: string; platform: string; sessionId: string }) {
+    db.run(
+      `DELETE FROM push_tokens WHERE token = :token AND sessionId != :sessionId
+         OR sessionId = :sessionId AND token != :token`,
+      device,
+    );
+    db.run(
+      `INSERT OR IGNORE INTO push_tokens
+       SELECT :token, id, userId, :platform FROM sessions WHERE id = :sessionId`,
+      device,
+    );
+  }
+
+  return {
+    routes: [
+      route(endpoints.list, ({ user, query }) => inbox.page(user.id, query)),
+      route(endpoints.unread, ({ user }) => ({ count: inbox.unreadCount(user.id) })),
+      route(endpoints.markRead, ({ user, body }) => inbox.markRead(user.id, body)),
+      route(endpoints.switches, ({ user }) => switchesOf(db, user.id)),
+      route(endpoints.setSwitches, ({ user, body }) => setSwitches(db, user.id, body)),
+      route(endpoints.registerDevice, ({ sessionId, body }) =>
+        db.transaction(() => registerDevice({ ...body, sessionId })),
+      ),
+      route(endpoints.forgetDevice, ({ body }) => {
+        db.run('DELETE FROM push_tokens WHERE token = ?', body.token);
+      }),
+    ],
+
+    on: {
+      ...broadcastAds(context, notify),
+      ...announceChats(context, inbox, notify),
+      adViewed: ({ ad, viewer }) => inbox.markRead(viewer, { adId: ad.id }),
+      moderated({ ownerId, targetId, targetType, action, reason }) {
+        const adId = targetType === 'ad' ? targetId : undefined;
+        notify(ownerId, { kind: 'moderation', adId, targetType, action, reason });
+      },
+    },
+  };
+}

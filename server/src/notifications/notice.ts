@@ -1,0 +1,36 @@
+import type { Search } from '@sikka/contract/filters';
+import type { Language } from '@sikka/contract/vocabulary';
+import type { Events } from '../core/events';
+
+type Verdict = Pick<Events['moderated'], 'action' | 'targetType' | 'reason'>;
+
+/** What a notification tells, as it is stored. */
+export type Notice =
+  | { kind: 'alert'; adId: string; search: Search }
+  | { kind: 'summary'; adNums: number[]; search: Search }
+  | { kind: 'follow'; adId: string }
+  | { kind: 'priceDrop'; adId: string; fromAed: number; toAed: number }
+  | { kind: 'chat'; conversationId: string; senderId: string; seq: number }
+  | ({ kind: 'moderation'; adId?: string } & Verdict);
+
+/** Tells a user, within the transaction under way. False if they have switched that kind off. */
+export type Notify = (userId: string, notice: Notice) => boolean;
+
+/** A stored notification, beside the present state of what it names. */
+export interface NotificationRow {
+  num: number;
+  id: string;
+  userId: string;
+  notice: string;
+  isRead: 0 | 1;
+  createdAt: number;
+  email: string;
+  language: Language;
+  adNum: number | null;
+  /** A chat's sender, or an ad's seller. */
+  personId: string | null;
+  messageKind: Events['messageSent']['kind'] | null;
+  messageBody: string | null;
+  /** How many of a summary's ads are still on sale. */
+  adsLeft: number;
+}

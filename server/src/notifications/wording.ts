@@ -1,0 +1,68 @@
+import type { AdCard } from '@sikka/contract/ads';
+import { adTitle } from '@sikka/contract/adTitle';
+import type { Make } from '@sikka/contract/catalogue';
+import { formatAed, formatNumber } from '@sikka/contract/format';
+import { appLinks, type Notification } from '@sikka/contract/notifications';
+import { searchLine } from '@sikka/contract/searchWords';
+import type { Notice, NotificationRow } from './notice';
+import { phrases } from './phrases';
+
+// Push services refuse a large payload, and a tray shows two lines.
+const LONGEST_LINE = 140;
+
+function shortened(text: string) {
+  const letters = [...text.replace(/\s+/g, ' ')];
+  return letters.slice(0, LONGEST_LINE).join('') + (letters.length > LONGEST_LINE ? '…' : '');
+}
+
+const saying = (title: string, details: (string | null | false)[], link: string) => ({
+  title: shortened(title),
+  body: shortened(details.filter(Boolean).join(' · ')),
+  link,
+});
+
+interface Facts extends NotificationRow {
+  ad: AdCard | null;
+  personName: string;
+}
+
+/** A notice in its reader's language, with the link that it opens. */
+export function wordingOf(
+  notice: Notice,
+  { language, ad, personName, messageKind, messageBody, adsLeft }: Facts,
+  makes: Make[],
+): Pick<Notification, 'title' | 'body' | 'link'> {
+  const say = phrases[language];
+  const aed = (price: number) => formatAed(price, language);
+  const adName = ad && adTitle(ad, language);
+  const offer = [adName, !!ad?.priceAed && aed(ad.priceAed)];
+  const link = ad ? appLinks.ad(ad.id) : appLinks.profile;
+
+  switch (notice.kind) {
+    case 'alert':
+      return saying(say.match(searchLine(notice.search, language, makes)), offer, link);
+    case 'summary':
+      return saying(
+        say.summary(formatNumber(adsLeft)),
+        [searchLine(notice.search, language, makes)],
+        appLinks.results(notice.search),
+      );
+    case 'follow':
+      return saying(say.newAd(personName), offer, link);
+    case 'priceDrop': {
+      const { fromAed, toAed } = notice;
+      return saying(say.priceDrop(aed(fromAed - toAed)), [adName, aed(toAed)], link);
+    }
+    case 'chat':
+      return saying(
+        personName,
+        [messageKind && messageKind !== 'text' ? say.sent[messageKind] : messageBody],
+        appLinks.chat(notice.conversationId),
+      );
+    case 'moderation': {
+      const { action, targetType, reason } = notice;
+      const details = [adName, action === 'hide' ? reason : say.visibleAgain];
+      return saying(say[action][targetType], details, link);
+    }
+  }
+}
