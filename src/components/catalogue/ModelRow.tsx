@@ -1,7 +1,9 @@
 import type { Make, Model } from '@sikka/contract/catalogue';
 import { dotted, useWords } from '../../i18n/format';
-import { ListRow } from '../ui';
+import { Column, IconDisc, ListRow } from '../ui';
 import { CarOutline } from './CarOutline';
+
+const OUTLINE = 60;
 
 interface Props {
   model: Model;
@@ -20,7 +22,15 @@ export function ModelRow({ model, make, onPress }: Props) {
         format.label('bodyType', model.bodyType),
         count > 0 ? t('catalogue.generations', { count }) : t('catalogue.noSpecs'),
       )}
-      leading={<CarOutline car={model} length={60} />}
+      leading={
+        <Column align="center" style={{ width: OUTLINE }}>
+          {model.bodyType ? (
+            <CarOutline car={model} length={OUTLINE} />
+          ) : (
+            <IconDisc name="car-multiple" />
+          )}
+        </Column>
+      }
       onPress={onPress}
     />
   );

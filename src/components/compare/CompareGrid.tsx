@@ -143,7 +143,12 @@ export function CompareGrid({
           )}
         </View>
         <View aria-hidden style={[styles.labels, { height: heights.body }]}>
-          <Animated.View style={{ transform: [{ translateY: Animated.multiply(scrolled, -1) }] }}>
+          <Animated.View
+            style={[
+              styles.opaque,
+              { transform: [{ translateY: Animated.multiply(scrolled, -1) }] },
+            ]}
+          >
             {shown.map(row => (
               <Band key={row.label} row={row} style={{ height: heights[row.label] }}>
                 <LabelCell row={row} width={widths.label} />
@@ -168,6 +173,7 @@ const useStyles = themedStyles(colors => {
     topCorner: { ...edge, justifyContent: 'center', borderBottomWidth: 1 },
     differences: { gap: space.xs, paddingStart: space.md },
     labels: { overflow: 'hidden', pointerEvents: 'none' },
+    opaque: edge,
     bottomCorner: { ...edge, flex: 1, borderTopWidth: 1 },
   };
 });

@@ -2,23 +2,17 @@ import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/format';
 import { isAd, type Comparable } from '../../store/compare';
 import { space, TOUCH_TARGET } from '../../theme';
-import { CheckMark, IconDisc, Tap, Text } from '../ui';
+import { CheckMark, Tap, Text } from '../ui';
 import { useCompare, useIsCompared } from './useCompare';
-
-const discs = {
-  checked: { name: 'checkbox-marked', tone: 'accent' },
-  blank: { name: 'compare-horizontal', tone: 'onPhoto' },
-} as const;
 
 interface Props {
   item: Comparable;
   /** Adds the word beside the box, where there is room. */
   worded?: boolean;
-  onPhoto?: boolean;
 }
 
 /** The checkbox on an ad's card or a trim's row. */
-export function CompareTick({ item, worded, onPhoto }: Props) {
+export function CompareTick({ item, worded }: Props) {
   const { t, format } = useWords();
   const { add, remove } = useCompare();
   const checked = useIsCompared(item);
@@ -30,11 +24,7 @@ export function CompareTick({ item, worded, onPhoto }: Props) {
       onPress={() => (checked ? remove(item) : add(item))}
       style={styles.tick}
     >
-      {onPhoto ? (
-        <IconDisc size={32} {...(checked ? discs.checked : discs.blank)} />
-      ) : (
-        <CheckMark checked={checked} />
-      )}
+      <CheckMark checked={checked} />
       {worded && (
         <Text
           variant="caption"

@@ -52,7 +52,7 @@ export function ValueCell({ row, width, text, best }: Props & GridRow['cells'][n
           {text}
         </Text>
       )}
-      {best && <Icon name="trophy" size={13} color="good" />}
+      {best && <Icon name="trophy" size={12} color="good" />}
     </Row>
   );
 }
@@ -63,14 +63,14 @@ const useStyles = themedStyles(colors => ({
     minHeight: TOUCH_TARGET,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
-    backgroundColor: colors.page,
   },
-  differing: { backgroundColor: colors.accentTint },
+  // A wash rather than the accent's tint, which in the dark is too loud for most of a screen.
+  differing: { backgroundColor: `${colors.accent}16` },
   label: {
     justifyContent: 'center',
     paddingStart: space.md,
     paddingEnd: space.xs,
     paddingVertical: space.xs,
   },
-  value: { gap: 3, paddingStart: space.xs, paddingEnd: 2, paddingVertical: space.sm },
+  value: { gap: 2, paddingStart: space.xs, paddingVertical: space.sm },
 }));

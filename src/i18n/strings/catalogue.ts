@@ -45,7 +45,7 @@ export const catalogue = {
     },
     hp: '{{value}} hp',
     seconds: '{{value}} s',
-    mm: '{{value}} mm',
+    mm: '{{value}}\u00A0mm',
   },
   ar: {
     intro: 'الأبعاد والمحركات والتجهيزات',
@@ -95,7 +95,7 @@ export const catalogue = {
     allSpecs: 'كل المواصفات والتجهيزات',
     figures: {
       powerHp: 'القوة',
-      accel0to100s: 'من 0 إلى 100 كم/س',
+      accel0to100s: 'التسارع إلى 100',
       engineL: 'المحرك',
       cylinders: 'الأسطوانات',
       lengthMm: 'الطول',
@@ -105,6 +105,6 @@ export const catalogue = {
     },
     hp: '{{value}} حصان',
     seconds: '{{value}} ث',
-    mm: '{{value}} مم',
+    mm: '{{value}}\u00A0مم',
   },
 };
