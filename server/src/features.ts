@@ -1,11 +1,15 @@
 import { accountsFeature } from './accounts';
 import { adsFeature } from './ads';
+import { alertsFeature } from './alerts';
 import { catalogueFeature } from './catalogue';
 import { chatFeature } from './chat';
+import { favouritesFeature } from './favourites';
 import type { Context, Feature } from './feature';
+import { followsFeature } from './follows';
 import { historyFeature } from './history';
 import { interpretFeature } from './interpret';
 import { mediaFeature } from './media';
+import { notificationsFeature } from './notifications';
 import { searchFeature } from './search';
 import { vinFeature } from './vin';
 
@@ -18,6 +22,10 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   catalogueFeature,
   accountsFeature,
   chatFeature,
+  favouritesFeature,
+  followsFeature,
+  alertsFeature,
+  notificationsFeature,
   vinFeature,
   interpretFeature,
   historyFeature,

@@ -15,6 +15,8 @@ export function createChores(log: Logger) {
 
   return {
     runAll,
+    /** A chore that works through a long queue asks this between its steps. */
+    isStopping: () => stopped,
 
     /** Adds a chore. Calling the result runs it soon, without waiting for its interval. */
     every(intervalMs: number, name: string, work: () => unknown) {

@@ -42,6 +42,8 @@ export function createLive({ db, events }: Core) {
       if (devices?.size === 0) byUser.delete(connection.userId);
     },
 
+    isConnected: (userId: string) => byUser.has(userId),
+
     /** Sends to each of a user's devices, once the transaction under way has committed. */
     send<Kind extends FrameKind>(userId: string, kind: Kind, fields: FrameFields<Kind>) {
       db.afterCommit(() => byUser.get(userId)?.forEach(each => each.send(kind, fields)));
