@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { id, text } from './fields';
+
+export const NOTE_LENGTH = 500;
+/** How many of a reported user's latest messages go with a report from a chat. */
+export const COPIED_MESSAGES = 20;
+/** How long a report's copy outlasts the report's closing. */
+export const COPY_LIFE_DAYS = 90;
+
+/** What a report or a moderator's decision is about. */
+export const target = z.object({
+  targetType: z.enum(['ad', 'review', 'user'], 'notAChoice'),
+  targetId: id,
+});
+export type Target = z.output<typeof target>;
+
+export const reportReason = z.enum(
+  ['scam', 'misleading', 'unavailable', 'offensive', 'spam', 'other'],
+  'notAChoice',
+);
+export type ReportReason = z.output<typeof reportReason>;
+
+export const reportStatus = z.enum(['open', 'actioned', 'dismissed']);
+export type ReportStatus = z.output<typeof reportStatus>;
+
+export const reportFields = z.strictObject({
+  reason: reportReason,
+  note: text(NOTE_LENGTH).optional(),
+});
+
+const newReport = reportFields.extend({
+  ...target.shape,
+  conversationId: id
+    .describe('Your chat with the reported user, whose latest messages in it are copied.')
+    .optional(),
+});
+export type NewReport = z.output<typeof newReport>;
+
+export const reportEndpoints = {
+  create: endpoint({
+    method: 'POST',
+    path: '/reports',
+    summary: 'Report an ad, a review or a user. A second report amends your open one',
+    access: 'member',
+    body: newReport,
+    reply: target.extend({ id, reason: reportReason, status: reportStatus }).meta({ id: 'Report' }),
+  }),
+  contact: endpoint({
+    method: 'GET',
+    path: '/contact',
+    summary: 'The operator’s address, for help, appeals and privacy requests',
+    access: 'public',
+    reply: z.object({ contactEmail: z.string() }),
+  }),
+};

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { publicUser } from './accounts';
+import { adKinds } from './adFields';
+import { adCard } from './ads';
+import { endpoint, listOf, pageQuery } from './endpoint';
+import { review } from './reviews';
+
+const sellerProfile = publicUser
+  .extend({
+    /** How many reviews gave one star, then two, up to five. */
+    starCounts: z.array(z.int()),
+    activeAds: z.record(z.enum(adKinds), z.int()),
+    /** Whether the reader has chatted with this seller as a buyer, and has yet to review them. */
+    mayReview: z.boolean(),
+    myReview: review.nullable(),
+    /** Only its owner and moderators are given a hidden profile. */
+    hiddenReason: z.string().nullable(),
+  })
+  .meta({ id: 'SellerProfile' });
+export type SellerProfile = z.output<typeof sellerProfile>;
+
+export const sellerEndpoints = {
+  get: endpoint({
+    method: 'GET',
+    path: '/sellers/:id',
+    summary: 'A member’s public profile',
+    access: 'public',
+    reply: sellerProfile,
+  }),
+  ads: endpoint({
+    method: 'GET',
+    path: '/sellers/:id/ads',
+    summary: 'A seller’s active cars or plates, newest first',
+    access: 'public',
+    query: pageQuery.extend({ kind: z.enum(adKinds).default('car') }),
+    reply: listOf(adCard),
+  }),
+};

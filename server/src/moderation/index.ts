@@ -1,0 +1,69 @@
+import { moderationEndpoints, verdicts } from '@sikka/contract/moderation';
+import { reportEndpoints, target } from '@sikka/contract/reports';
+import { HOUR } from '@sikka/contract/time';
+import type { UserRow } from '../accounts/userRow';
+import { parseInput } from '../core/errors';
+import type { Context, Feature } from '../feature';
+import { pageOf } from '../http/paging';
+import { route } from '../http/route';
+import { presentCaseFile } from './caseFile';
+import { caseFor, type CaseRow } from './cases';
+import { decide } from './decide';
+import { createReports } from './reports';
+import { caseSummariser } from './summaries';
+
+const REPORT_RATE = { limit: 120, windowMs: HOUR };
+
+// A moderator's own cases are left out, because they name the reporters.
+const QUEUED = 'FROM cases WHERE status = :status AND ownerId != :moderatorId';
+
+export function moderationFeature(context: Context): Feature {
+  const { db, settings } = context;
+  const reports = createReports(context);
+  const caseAt = (params: object, moderator: UserRow) =>
+    caseFor(context, parseInput(target, params), moderator);
+
+  return {
+    routes: [
+      route(reportEndpoints.contact, () => ({ contactEmail: settings.contactEmail })),
+      route(
+        reportEndpoints.create,
+        ({ user, body }) => {
+          const { targetType, targetId, reason } = body;
+          const id = reports.file({ ...body, reporterId: user.id });
+          return { id, targetType, targetId, reason, status: 'open' as const };
+        },
+        REPORT_RATE,
+      ),
+
+      route(moderationEndpoints.queue, ({ user, query }) => {
+        const queue = { status: query.status, moderatorId: user.id };
+        return pageOf(query, {
+          total: db.number(`SELECT count(*) ${QUEUED}`, queue),
+          rows: window =>
+            db.all<CaseRow>(
+              `SELECT * ${QUEUED} AND place < :after ORDER BY place DESC LIMIT :limit OFFSET :offset`,
+              { ...queue, ...window },
+            ),
+          keyOf: row => row.place,
+          present: rows => rows.map(caseSummariser(context, rows)),
+        });
+      }),
+      route(moderationEndpoints.get, ({ user, params }) =>
+        presentCaseFile(context, caseAt(params, user), user),
+      ),
+      ...verdicts.map(verdict =>
+        route(moderationEndpoints[verdict], ({ user, params, body }) =>
+          decide(context, caseAt(params, user), { ...body, verdict, moderatorId: user.id }),
+        ),
+      ),
+    ],
+
+    on: {
+      adChanged({ after }) {
+        if (after?.status === 'active') reports.flagDuplicate(after);
+      },
+      accountDeleting: ({ user }) => reports.forgetReporter(user.id),
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import type { AdCard } from '@sikka/contract/ads';
+import { maySee } from '@sikka/contract/adStatus';
+import { adTitle } from '@sikka/contract/adTitle';
+import type { Content } from '@sikka/contract/moderation';
+import type { Target } from '@sikka/contract/reports';
+import { isOnboarded, type UserRow } from '../accounts/userRow';
+import type { AdRow } from '../ads/adRow';
+import type { Context } from '../feature';
+import type { ReviewRow } from '../reviews/reviewRow';
+
+/** An ad, a review or a user as it is now, in the one shape that moderation needs. */
+export interface Subject {
+  id: string;
+  ownerId: string;
+  /** The seller that a review is about. */
+  aboutId?: string;
+  isPublic: boolean;
+  content: Content;
+  ad?: AdCard;
+}
+
+const AMONG_IDS = 'IN (SELECT value FROM json_each(?))';
+
+const loaders: Record<Target['targetType'], (context: Context, ids: string) => Subject[]> = {
+  ad: ({ db, cards }, ids) =>
+    db.all<AdRow>(`SELECT * FROM ads WHERE id ${AMONG_IDS}`, ids).map(row => {
+      const { id, sellerId, description: text, priceAed, mileageKm, vin } = row;
+      const ad = cards.of(row);
+      const content = { title: adTitle(ad, 'en'), text, priceAed, mileageKm, vin };
+      return { id, ownerId: sellerId, isPublic: maySee(row), content, ad };
+    }),
+
+  review: ({ db }, ids) =>
+    db
+      .all<ReviewRow & { sellerName: string }>(
+        `SELECT reviews.*, displayName AS sellerName FROM reviews JOIN users ON users.id = sellerId
+         WHERE reviews.id ${AMONG_IDS} AND NOT withdrawn`,
+        ids,
+      )
+      .map(review => ({
+        id: review.id,
+        ownerId: review.authorId,
+        aboutId: review.sellerId,
+        isPublic: review.hiddenReason === null,
+        content: { title: review.sellerName, text: review.text, stars: review.stars },
+      })),
+
+  user: ({ db }, ids) =>
+    db.all<UserRow>(`SELECT * FROM users WHERE id ${AMONG_IDS}`, ids).map(user => ({
+      id: user.id,
+      ownerId: user.id,
+      isPublic: isOnboarded(user) && user.hiddenReason === null,
+      content: { title: user.displayName, text: '' },
+    })),
+};
+
+/** Those targets that still exist, by id, from one query for each type. */
+export function subjectsOf(context: Context, targets: Target[]) {
+  const found = Object.entries(loaders).flatMap(([type, load]) => {
+    const ids = targets.filter(each => each.targetType === type).map(each => each.targetId);
+    return ids.length > 0 ? load(context, JSON.stringify(ids)) : [];
+  });
+  return new Map(found.map(subject => [subject.id, subject]));
+}
+
+export const subjectOf = (context: Context, target: Target) =>
+  subjectsOf(context, [target]).get(target.targetId);
