@@ -66,6 +66,11 @@ reads('names', [
   ['pajero gls', { ...car('Mitsubishi', 'Pajero'), text: 'gls' }],
   ['tesla with charger', { makes: ['Tesla'], text: 'charger' }],
   ['vw gold', { makes: ['Volkswagen'], colors: ['gold'] }],
+  ['x5 m50i', { ...car('BMW', 'X5'), text: 'm50i' }],
+  ['rs6 avant', { ...car('Audi', 'RS 6'), text: 'avant' }],
+  ['2022 model y', { ...car('Tesla', 'Model Y'), ...year(2022) }],
+  ['2021 k5', { ...car('Kia', 'K5'), ...year(2021) }],
+  ['model s', car('Tesla', 'Model S')],
   ['a 7 seater', { text: '7 seater' }],
 ]);
 
@@ -100,12 +105,16 @@ reads('mileage', [
     '120k km|mileage under 120000|60-120k kms|ماشي ١٢٠|ممشى اقل من 120 الف',
     { mileageMax: 120_000 },
   ],
+  [
+    'price 70k km under 85432|85432 km under 70k|aed 70k km 85432',
+    { priceTo: 70_000, mileageMax: 85_432 },
+  ],
   ['50k miles', { mileageMax: 80_467 }],
   ['50k mileage 2019|2019 km 50000', { ...year(2019), mileageMax: 50_000 }],
 ]);
 
 reads('years', [
-  ['2019|2019 model|موديل ١٩', year(2019)],
+  ["2019|'19|2019 model|موديل ١٩", year(2019)],
   ['2015-2018|2015-18|2015 or 2018|من 2015 الى 2018', year(2015, 2018)],
   ['2018+|2018 or newer|after 2017|2018 وفوق', { yearFrom: 2018 }],
   ['2019 and under 80k|2019 model 80k|80k max 2019', { ...year(2019), priceTo: 80_000 }],
@@ -131,6 +140,7 @@ reads('accidents', [
   ],
   ['بدون حوادث|خالية من الحوادث|ما فيها حوادث|غير مدعومة', { accidentHistories: ['none'] }],
   ['no paint or accidents', { accidentHistories: ['none'], text: 'no paint' }],
+  ["I don't want accident cars|لا اريد حوادث", { accidentHistories: ['none'] }],
   ['no major accidents', { accidentHistories: ['none', 'minor'] }],
   ['accident cars|سيارات حوادث', { accidentHistories: ['minor', 'major'] }],
   ['minor accident no warranty', { accidentHistories: ['minor'], warranties: ['no'] }],

@@ -10,7 +10,7 @@ test.each([
   ['Dubai A 12345|DXB-A-12345|DXBA12345|12345 a dubai', plate('dubai', 'A', '12345')],
   ['DXB AA-77', plate('dubai', 'AA', '77')],
   ['abu dhabi 13 500|AD 500/13|al ain category 13 500', plate('abuDhabi', '13', '500')],
-  ['ابوظبي الفئة الخامسة ٧٧٧', plate('abuDhabi', '5', '777')],
+  ['ابوظبي الفئة الخامسة ٧٧٧|ابوظبي فئة 5 777', plate('abuDhabi', '5', '777')],
   ['دبي كود ام ٥٥|dubai 55 M', plate('dubai', 'M', '55')],
   ['SHJ 1 2', plate('sharjah', '1', '2')],
   ['sharjah white 343|الشارقة بدون كود 343', plate('sharjah', '', '343')],
@@ -39,6 +39,9 @@ test.each([
 test.each([
   ['Dubai A 12345', 'car', 'plate'],
   ['Dubai A 5000', 'car', 'plate'],
+  ['Dubai A 911', 'car', 'plate'],
+  ['dubai lx 570', 'car', 'car'],
+  ['dubai e 320', 'car', 'car'],
   ['A12345', 'car', 'plate'],
   ['رقم ثلاثي دبي', 'car', 'plate'],
   ['دبي ١٢٣', 'car', 'plate'],

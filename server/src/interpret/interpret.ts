@@ -17,18 +17,22 @@ interface Readings {
   plate: PlateFilters;
   saysPlate: boolean;
   endsInFigure: boolean;
+  /** By more than a plate's number, as the 911 of "Dubai B 911" is. */
+  namesCar: boolean;
 }
 
 /** An engine or a chassis, such as V8 or W204, has the shape of a short plate. */
 const CAR_CODE = /^[a-z]{1,2}\d{1,3}$|^\d{1,3}[a-z]{1,2}$/i;
 
-function isPlainlyPlate({ car, plate, saysPlate, endsInFigure }: Readings) {
+function isPlainlyPlate({ car, plate, saysPlate, endsInFigure, namesCar }: Readings) {
   if (plate.text) return false;
   if (plate.digitCounts || saysPlate) return true;
-  if (!plate.number || car.makes || car.bodyTypes || CAR_CODE.test(car.text ?? '')) return false;
+  if (!plate.number || namesCar || car.bodyTypes || CAR_CODE.test(car.text ?? '')) return false;
   // "Dubai A 5000" makes sense for cars too, but it is how a plate is written.
   if (plate.emirates && plate.codes && endsInFigure) return true;
-  return !!car.text && (!!(plate.emirates ?? plate.codes) || /\?\d/.test(plate.number));
+  return (
+    !!car.text && !car.yearFrom && (!!(plate.emirates ?? plate.codes) || /\?\d/.test(plate.number))
+  );
 }
 
 const isPlainlyCar = ({ car, plate, saysPlate }: Readings) =>
@@ -49,9 +53,14 @@ function acceptable(kind: AdKind, filters: CarFilters | PlateFilters) {
 export function interpret(catalogue: Catalogue, tab: AdKind, text: string): Search {
   // One ligature can unfold into a whole sentence, so the limit is applied again.
   const words = wordsOf(text.normalize('NFKC').slice(0, SEARCH_TEXT_LENGTH));
+  const car = readCarSearch(catalogue, words);
+  const plate = readPlateSearch(words);
+  const [make] = car.makes ?? [];
+  const afterOneLetter = plate.codes?.[0]?.length === 1 ? plate.number : undefined;
   const readings = {
-    car: readCarSearch(catalogue, words),
-    plate: readPlateSearch(words),
+    car,
+    plate,
+    namesCar: !!make && !catalogue.findModel(make, afterOneLetter ?? ''),
     saysPlate: words.some(word => plateWords.has(word.key)),
     endsInFigure: /^\d+$/.test(words.at(-1)?.key ?? ''),
   };

@@ -12,10 +12,10 @@ const accidents = phraseList(
   'accident, accidents, accidental, accident history, crash, crashes, crashed, damage, damaged',
   'حادث, حوادث, مدعوم, مدعومة, دعمة, دعمات, مصدوم, مصدومة, صدمة, صدمات',
 );
-const denialsAfter = phraseList('free, none, nil, no, zero, 0, never', 'لا, لا يوجد');
+const denialsAfter = phraseList('free, clean, clear, none, nil, no, zero, 0, never', 'لا, لا يوجد');
 const padding = phraseList(
-  'any, an, had, been, in, previous, history of',
-  'من, اي, فيه, فيها, عليه, عليها, يوجد, تتعرض',
+  'want, any, an, have, had, been, in, previous, history of',
+  'ابي, ابا, اريد, من, اي, فيه, فيها, عليه, عليها, يوجد, تتعرض',
 );
 
 /** A denial and its padding: "never been in an", "خالية من". */

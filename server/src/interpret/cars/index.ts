@@ -8,7 +8,7 @@ import { readAll, readFiller, type Reader } from '../reader';
 import { readAccidents } from './accidents';
 import { nameBooksOf } from './nameBooks';
 import { nameReaders } from './names';
-import { readQuantity, readUnused } from './quantities';
+import { readQuantity, readShortenedYear, readUnused } from './quantities';
 
 // Accidents have a reader of their own, which is stricter about denials.
 export const carChoices = choiceReaders(
@@ -78,6 +78,7 @@ export function readCarSearch(catalogue: Catalogue, words: Word[]) {
     readAccidents,
     ...names.exact,
     readQuantity,
+    readShortenedYear,
     readUnused,
     readColouredPart,
     carChoices.readChoice,

@@ -4,7 +4,7 @@ import { adTalk, isEveryday } from '../language/everyday';
 import { misspeltAt } from '../language/misspellings';
 import { isWholeIn, phraseList, type Found, type Phrasebook } from '../language/phrasebook';
 import { isRounded, isYear } from '../language/quantities';
-import { isAttached, wordsOf, type Word } from '../language/words';
+import { isAttached, textOf, wordsOf, type Word } from '../language/words';
 
 // When words that spell a model's name really mean that model.
 
@@ -15,10 +15,13 @@ export const doubleMeanings = phraseList(
   'بترول, كروز, جيب, ميني, سمارت, تانك, رنج, ربع, استيشن',
 );
 
-/** Refuses pieces of other phrases: the "a 7" of "a 7 seater", the "600" of "Lexus 600k". */
+/** Refuses a name whose end opens another phrase: "a 7 seater", "Lexus 600k", "X5 M50i". */
 function standsApart(found: Found<Model>, words: Word[]) {
   const ending = words.slice(found.length - 1);
-  return isWholeIn(words)(found) && (isAttached(ending[0]) || !leansOnNextWord(ending));
+  const opensBadge = /^[a-z]\d{1,3}$/i.test(textOf(ending.slice(0, 2), ending));
+  return (
+    isWholeIn(words)(found) && (isAttached(ending[0]) || !(opensBadge || leansOnNextWord(ending)))
+  );
 }
 
 /** Whether a name needs no make before it, as "Prado" and "911" do not and "2008" and "Z" do. */

@@ -3,7 +3,7 @@ import { foldName } from '@sikka/contract/text';
 import type { Make, Model } from '../../catalogue/catalogue';
 import { denials, isEveryday } from '../language/everyday';
 import { misspeltAt } from '../language/misspellings';
-import { isWholeIn, type Found } from '../language/phrasebook';
+import { isWholeIn, phraseList, type Found } from '../language/phrasebook';
 import type { Word } from '../language/words';
 import type { Reader, Reading } from '../reader';
 import { doubleMeanings, modelAfterMake, modelAlone } from './models';
@@ -11,6 +11,8 @@ import type { NameBooks } from './nameBooks';
 
 /** People use this model's name as a make's, for every model that begins with it. */
 const RANGE_ROVER = 'Range Rover';
+
+const alternatives = phraseList('or, and, vs', 'او, و');
 
 const TOLERANCE = { unknownWord: 5 };
 
@@ -94,7 +96,9 @@ export function nameReaders(books: NameBooks) {
   };
 
   /** "Toyoya", "land crusier", "فورتشينر". */
-  const readMisspeltName: Reader<CarFilters> = words => {
+  const readMisspeltName: Reader<CarFilters> = (words, { filters, earlier }) => {
+    // After a model, an unknown word is likelier its trim: an RS 6 Avant is no Hyundai Avante.
+    if (filters.models && !alternatives.at(earlier.slice(-1))) return undefined;
     const make = misspeltAt(books.popularMakes, words, TOLERANCE);
     if (make && isDistinct(make)) return makeReading(make, words);
     const model = misspeltAt(books.popularModels, words, TOLERANCE);

@@ -65,6 +65,13 @@ export const readQuantity: Reader<CarFilters> = (words, { filters }) => {
   return measure && { length: quantity.length, filters: filtersFor[measure](quantity, filters) };
 };
 
+/** The '19 of "'19 Altima". */
+export const readShortenedYear: Reader<CarFilters> = ([word]) => {
+  if (!word || !/ ['’‘]\d\d$/.test(word.gap + word.key)) return undefined;
+  const year = fourDigitYear(Number(word.key));
+  return { length: 1, filters: { yearFrom: year, yearTo: year } };
+};
+
 const unused = phraseList('brand new', 'اصفار, زيرو');
 
 export const readUnused: Reader<CarFilters> = words => {

@@ -1,7 +1,7 @@
 import { limits } from '@sikka/contract/limits';
 import { readNumber } from '@sikka/contract/numbers';
 import { phraseList, phraseTable } from './phrasebook';
-import type { Word } from './words';
+import { isAttached, type Word } from './words';
 
 export interface Amount {
   length: number;
@@ -98,9 +98,12 @@ function plainAmountAt(words: Word[]): Amount | undefined {
   }
 
   const { length, figure } = number;
-  const scale = scaleOf(words[length]);
+  // The K of a "2021 K5" is no thousand, nor the M of a "530 M Sport" a million.
+  const scale =
+    isAttached(words[length + 1]) && figureAt(words.slice(length + 1))
+      ? undefined
+      : scaleOf(words[length]);
   const scaled = scale && readNumber(`${figure} ${words[length]?.key}`);
-  // The M of a "530 M Sport" is no million.
   if (scale && scaled && scaled <= 2 * limits.priceAed.max) {
     return { length: length + 1, value: scaled, scale, isBare: false };
   }
@@ -112,7 +115,9 @@ function plainAmountAt(words: Word[]): Amount | undefined {
 /** "80k", "٨٠ ألف", "80 000", "ثمانين الف", "مليون ونص"; but not the 7 of "7 seater". */
 export function amountAt(words: Word[]): Amount | undefined {
   const amount = plainAmountAt(words);
-  if (!amount || countedThings.at(words.slice(amount.length))) return undefined;
+  if (!amount) return undefined;
+  const counted = countedThings.at(words.slice(amount.length));
+  if (counted && (amount.value < 1000 || counted.key === 'cc')) return undefined;
   const half = andAHalf.at(words.slice(amount.length));
   return half
     ? { ...amount, length: amount.length + half.length, value: amount.value + amount.scale / 2 }

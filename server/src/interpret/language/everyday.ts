@@ -8,18 +8,19 @@ export const fillers = phraseList(
   '?, ؟, *, <, >, +, %, a, an, the, and, or, vs, in, at, on, of, to, for, from, by, with, is, has',
   'i, me, my, im, i am, any, only, please, that, want, wanted, need, looking, find, show, search, buy',
   'sale, sell, selling, available, used, second hand, pre-owned, cheap, cheapest, best, near, nearby',
-  'car, cars, vehicle, vehicles, model, models, year, price, budget, AED, UAE, emirates',
+  'car, cars, vehicle, vehicles, model, models, year, price, low price, budget, AED, UAE, emirates',
   'under, below, above, over, between, around, less than, more than, up to',
   'و, ب, ل, ال, او, في, من, مع, على, الى, عن, فيه, فيها, عليه, عليها, فقط, بس, لو سمحت, يكون, تكون',
   'ابي, ابا, ابغى, ابغي, ابغا, اريد, بغيت, ادور, ابحث, محتاج, مطلوب, بيع, شراء, مستعمل, مستعملة',
-  'سيارة, سيارات, موتر, مواتر, موديل, سنة, سعر, اسعار, كم, بكم, درهم, رخيص, رخيصة, ارخص, الامارات',
+  'سيارة, سيارات, موتر, مواتر, موديل, موديلات, سنة, سعر, اسعار, كم, بكم, درهم, رخيص, رخيصة, ارخص, الامارات',
   'تحت, فوق, بين, حدود, اقل من, اكثر من',
 );
 
 export const denials = phraseList(
   'no, not, not a, not an, non, never, without, except, excluding, zero, 0, free of, free from',
+  "don't, doesn't, didn't, hasn't, haven't, isn't, wasn't, shouldn't, w/o, nil, nor, avoid, exclude",
   'بدون, دون, بلا, غير, من غير, لا, ولا, ما, وما, مب, مو, مش, ليس, لم, ما عدا, خالي, خالية',
-  'مافي, مافيه, مافيها, ماعليه, ماعليها',
+  'مافي, مافيه, مافيها, ماعليه, ماعليها, مابي, مابا, ماابي, ماابا, مااريد',
 );
 
 export const equipmentNames = Object.values(equipment).flatMap(names => Object.values(names));

@@ -52,12 +52,22 @@ function leadingUpAt(words: Word[], room = LONGEST_LEAD_IN): Quantity | undefine
   };
 }
 
-/** Adds "km" or "AED per month". In "2019 AED 50,000" the unit is the next amount's. */
+/** Whether a unit between two amounts is the second's: "2019 AED 50,000", "price 70k km 90k". */
+function isNextAmountsUnit({ first, label, unit }: Quantity, measure: Measure, after: Word[]) {
+  const next = leadingUpAt(after);
+  if (!next || isYear(next.first) || measure === 'instalment') return false;
+  if (isYear(first)) return true;
+  const stated = unit ?? label;
+  const isMoney = measure === 'price';
+  return stated ? (stated === 'price') !== isMoney : isMoney && !isRounded(first);
+}
+
+/** Adds "km" or "AED per month". */
 function withUnits(quantity: Quantity, words: Word[]): Quantity {
   const rest = words.slice(quantity.length);
   const unit = units.at(rest);
-  const needsUnit = !quantity.unit && isRounded(quantity.first);
-  if (!unit || (!needsUnit && amountAt(rest.slice(unit.length)))) return quantity;
+  if (!unit || isNextAmountsUnit(quantity, unit.meanings[0], rest.slice(unit.length)))
+    return quantity;
   const length = quantity.length + unit.length;
   return withUnits({ ...quantity, length, unit: unit.meanings[0] }, words);
 }
@@ -71,7 +81,7 @@ function withRange(quantity: Quantity, words: Word[]): Quantity {
 
   const afterLink = rest.slice(link?.length ?? 0);
   const start = leadingUpAt(afterLink);
-  const end = start && withUnits(start, afterLink);
+  const end = start && withUnits({ label: quantity.label, ...start }, afterLink);
   if (!end || end.bound || (unit && end.unit && unit !== end.unit)) return quantity;
   const endsInYear = isYear(end.first) || (isYear(first) && end.first.value < 100);
   if (isYear(first) !== endsInYear && first.value !== 2000) return quantity;
@@ -97,7 +107,8 @@ function leadsOn(words: Word[]) {
 function withAfterthoughts(quantity: Quantity, words: Word[]): Quantity {
   const rest = words.slice(quantity.length);
   const bound = quantity.bound ? undefined : boundsAfter.at(rest);
-  const label = quantity.label ? undefined : labels.at(rest);
+  // A whole year needs no label, which leaves "2022 Model Y" its name.
+  const label = quantity.label || isYear(quantity.first) ? undefined : labels.at(rest);
   const found = bound ?? label;
   if (!found || leadsOn(rest.slice(found.length - 1))) return quantity;
   return withAfterthoughts(
@@ -113,7 +124,8 @@ function withAfterthoughts(quantity: Quantity, words: Word[]): Quantity {
 
 export function quantityAt(words: Word[]) {
   const start = leadingUpAt(words);
-  return start && withAfterthoughts(withRange(withUnits(start, words), words), words);
+  const steps = [withUnits, withRange, withAfterthoughts, withUnits];
+  return start && steps.reduce((quantity, step) => step(quantity, words), start);
 }
 
 /** The ends of a quantity, each put through `convert`. A lone amount is the most that will do. */

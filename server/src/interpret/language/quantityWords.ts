@@ -13,7 +13,7 @@ export const labels = phraseTable({
 export const units = phraseTable({
   price: ['AED, dh, dhs, dirham, dirhams', 'درهم, دراهم, د.إ'],
   km: ['km, kms, kilometers, kilometres, kilo', 'كم, كيلو, كيلومتر'],
-  miles: ['miles, mile, mi', 'ميل, مايل'],
+  miles: ['miles, mile', 'ميل, مايل'],
   age: ['years old, year old, yrs old'],
   instalment: [
     'pm, monthly, month, per month, a month, %, % dp, % down, % down payment, dp, down payment',

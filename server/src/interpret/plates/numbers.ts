@@ -78,7 +78,8 @@ const positions = phraseTable({
 
 /** "Starts with 12", "ending in 00", "فيه ٧٨٦". */
 export const readPartOfNumber: Reader<PlateFilters> = words => {
-  const position = positions.at(words);
+  // Folding makes "فئة", a category, the same as "فيه".
+  const position = words[0]?.typed.includes('ئ') ? undefined : positions.at(words);
   const rest = words.slice(position?.length);
   const digits = rest[0]?.key.match(/^\d{1,5}$/)?.[0];
   if (!position || !digits || readDigitCount(rest) || readPrice(rest)) return undefined;
