@@ -6,7 +6,7 @@ import { id, timestamp } from './fields';
 import type { Search } from './filters';
 import { frame } from './live';
 
-export const LINK_PREFIX = 'sikka://';
+const LINK_PREFIX = 'sikka://';
 
 /** The links that notifications open. */
 export const appLinks = {
@@ -16,6 +16,8 @@ export const appLinks = {
     `${LINK_PREFIX}results?search=${encodeURIComponent(JSON.stringify(search))}`,
   profile: `${LINK_PREFIX}profile`,
 };
+
+export const pathOfLink = (link: string) => link.replace(LINK_PREFIX, '/');
 
 const notification = z
   .object({

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AdCard } from '@sikka/contract/ads';
+import { hasCode } from '../services/requestError';
 import { signedOut } from './account';
+import { adsApi } from './api/ads';
 
 const KEPT = 12;
 
@@ -13,7 +15,19 @@ export const recentAdsSlice = createSlice({
       cards: [payload, ...cards.filter(card => card.id !== payload.id)].slice(0, KEPT),
     }),
   },
-  extraReducers: builder => builder.addCase(signedOut, () => ({ cards: [] })),
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, () => ({ cards: [] }))
+      .addMatcher(adsApi.endpoints.adCards.matchFulfilled, (state, { payload, meta }) => {
+        const asked = meta.arg.originalArgs.ids;
+        state.cards = state.cards.flatMap(card =>
+          asked.includes(card.id) ? payload.items.filter(({ id }) => id === card.id) : card,
+        );
+      })
+      .addMatcher(adsApi.endpoints.ad.matchRejected, (state, { payload, meta }) => {
+        if (!hasCode(payload, 'notFound')) return;
+        state.cards = state.cards.filter(card => card.id !== meta.arg.originalArgs.id);
+      }),
 });
 
 export const { adOpened } = recentAdsSlice.actions;

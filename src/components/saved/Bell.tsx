@@ -1,0 +1,19 @@
+import { useAppSelector } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+import { selectInboxUnread } from '../../store/api/notifications';
+import { IconButton } from '../ui';
+
+export function Bell() {
+  const { t } = useWords();
+  const stack = useStack();
+  const unread = useAppSelector(selectInboxUnread);
+  return (
+    <IconButton
+      icon="bell-outline"
+      label={unread ? t('notifications.withUnread', { unread }) : t('notifications.title')}
+      count={unread}
+      onPress={() => stack.navigate('Notifications')}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { AdCard } from '@sikka/contract/ads';
+import { maySee } from '@sikka/contract/adStatus';
+import { View } from 'react-native';
+import { useWords } from '../../i18n/format';
+import { radius, themedStyles, TOUCH_TARGET } from '../../theme';
+import { Icon, Tap } from '../ui';
+import { useMark } from './useMark';
+
+interface Props {
+  ad: AdCard;
+  /** On a dark disc, to show over any picture. */
+  onPhoto?: boolean;
+  /** A smaller disc in the same touch target, for a tile. */
+  small?: boolean;
+}
+
+export function Heart({ ad, onPhoto, small }: Props) {
+  const { t, format } = useWords();
+  const styles = useStyles();
+  const [on, set] = useMark('favourites', ad.id);
+  if (!maySee(ad)) return null;
+
+  const outline = onPhoto ? 'onFill' : 'muted';
+  return (
+    <Tap
+      role="checkbox"
+      aria-checked={on}
+      label={t('saved.favouriteNamed', { name: format.title(ad) })}
+      onPress={() => set(!on)}
+      style={styles.circle}
+    >
+      <View style={[styles.circle, small && styles.small, onPhoto && styles[on ? 'lit' : 'dim']]}>
+        <Icon
+          name={on ? 'heart' : 'heart-outline'}
+          size={small ? 18 : 22}
+          color={on ? 'heart' : outline}
+        />
+      </View>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: radius.full,
+  },
+  small: { width: 32, height: 32 },
+  dim: { backgroundColor: colors.scrim },
+  lit: { backgroundColor: colors.onFill },
+}));

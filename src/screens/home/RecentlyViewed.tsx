@@ -1,0 +1,25 @@
+import type { AdKind } from '@sikka/contract/adFields';
+import { AdShelf } from '../../components/ad/AdTile';
+import { Section } from '../../components/ui';
+import { useAppSelector, useUser } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
+import { adsApi } from '../../store/api/ads';
+
+export function RecentlyViewed({ kind }: { kind: AdKind }) {
+  const { t } = useWords();
+  const user = useUser();
+  const opened = useAppSelector(state => state.recentAds.cards);
+  const ads = opened.filter(ad => ad.kind === kind && ad.sellerId !== user?.id);
+  // The reply renews the saved cards, and drops those of ads that have gone.
+  adsApi.endpoints.adCards.useQuerySubscription(
+    { ids: ads.map(ad => ad.id).sort() },
+    { skip: ads.length === 0 },
+  );
+
+  if (ads.length === 0) return null;
+  return (
+    <Section title={t('saved.recentlyViewed')}>
+      <AdShelf ads={ads} />
+    </Section>
+  );
+}

@@ -1,0 +1,75 @@
+import { useLinkTo } from '@react-navigation/native';
+import { pathOfLink, type Notification } from '@sikka/contract/notifications';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AdThumbnail } from '../../components/ad/AdPicture';
+import { Avatar, Card, Column, Icon, IconDisc, Row, Tap, Text } from '../../components/ui';
+import { useOpenAd } from '../../hooks/useOpenAd';
+import { dotted, useWords } from '../../i18n/format';
+import { notificationsApi } from '../../store/api/notifications';
+import { radius, space, themedStyles } from '../../theme';
+import { kindIcons } from './kindIcons';
+
+const PICTURE_WIDTH = 64;
+
+function Picture({ ad, sender, kind }: Notification) {
+  if (ad) return <AdThumbnail ad={ad} width={PICTURE_WIDTH} />;
+  return sender ? (
+    <Avatar user={sender} size={48} />
+  ) : (
+    <IconDisc name={kindIcons[kind]} size={48} />
+  );
+}
+
+export const NotificationCard = memo(({ notification }: { notification: Notification }) => {
+  const { t, format } = useWords();
+  const styles = useStyles();
+  const linkTo = useLinkTo();
+  const openAd = useOpenAd();
+  const [markRead] = notificationsApi.useReadInboxMutation();
+  const { id, kind, title, body, link, ad, read, createdAt } = notification;
+
+  function open() {
+    if (!read) void markRead({ id });
+    if (ad) openAd(ad);
+    else linkTo(pathOfLink(link));
+  }
+
+  return (
+    <Tap
+      wide
+      role="link"
+      label={dotted(!read && t('notifications.unread'), title, body)}
+      accessibilityHint={format.ago(createdAt)}
+      onPress={open}
+    >
+      <Card gap="md" style={[styles.card, !read && styles.unread]}>
+        <View style={styles.picture}>
+          <Picture {...notification} />
+        </View>
+        <Column grow>
+          <Text variant="label" weight={read ? 'medium' : 'bold'} numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="small" color={read ? 'muted' : 'text'} numberOfLines={3}>
+            {body}
+          </Text>
+          <Row gap="xs">
+            <Icon name={kindIcons[kind]} size={14} color="muted" />
+            <Text variant="caption" color="muted">
+              {format.ago(createdAt)}
+            </Text>
+          </Row>
+        </Column>
+        {!read && <View style={styles.dot} />}
+      </Card>
+    </Tap>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.md },
+  unread: { backgroundColor: colors.accentTint },
+  picture: { width: PICTURE_WIDTH, alignItems: 'center' },
+  dot: { width: 8, height: 8, borderRadius: radius.full, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,11 @@
+import type { Notification } from '@sikka/contract/notifications';
+import type { IconName } from '../../components/ui';
+
+export const kindIcons: Record<Notification['kind'], IconName> = {
+  alert: 'bell-ring-outline',
+  summary: 'format-list-bulleted',
+  follow: 'account-heart-outline',
+  priceDrop: 'trending-down',
+  chat: 'chat-outline',
+  moderation: 'shield-outline',
+};

@@ -1,0 +1,36 @@
+import { notificationFrames } from '@sikka/contract/notifications';
+import { selectUser } from '../account';
+import { favouritesApi } from '../api/favourites';
+import { notificationsApi, selectInboxUnread } from '../api/notifications';
+import type { State } from '../store';
+import { watch, type Wire } from './wire';
+
+const selectUserId = (state: State) => selectUser(state)?.id;
+// The server words the inbox in the account's language.
+const selectInboxLanguage = (state: State) => selectUser(state)?.language;
+
+/** Keeps the bell, the hearts and the Follow buttons true to the account, and the tray to the bell. */
+export const wireInbox: Wire = (store, { socket, device: { tray } }) => {
+  const refreshInbox = () => store.dispatch(notificationsApi.util.invalidateTags(['Inbox']));
+
+  /** These subscriptions last until a sign-out resets the cache. */
+  function subscribe() {
+    void store.dispatch(favouritesApi.endpoints.favouriteIds.initiate());
+    void store.dispatch(favouritesApi.endpoints.followedIds.initiate());
+    void store.dispatch(notificationsApi.endpoints.inboxUnread.initiate());
+  }
+
+  function catchUp() {
+    store.dispatch(favouritesApi.util.invalidateTags(['Favourites', 'Follows']));
+    refreshInbox();
+  }
+
+  return [
+    watch(store, selectUserId, userId => (userId ? subscribe() : tray.clear())),
+    watch(store, selectInboxUnread, count => count === 0 && tray.clear()),
+    watch(store, selectInboxLanguage, language => language && refreshInbox()),
+    socket.onReadyChange(ready => ready && catchUp()),
+    socket.on(notificationFrames.arrived, refreshInbox),
+    socket.on(notificationFrames.read, refreshInbox),
+  ];
+};
