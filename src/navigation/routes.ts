@@ -24,7 +24,11 @@ export type Routes = {
 
   MyAds: { status?: AdStatus } | undefined;
 
+  Make: { make: string };
+  Model: { make: string; model: string };
   Trim: { id: string };
+  Compare: undefined;
+  CompareModels: undefined;
 
   Chat: { id: string };
   Blocked: undefined;

@@ -1,7 +1,9 @@
 import { accountScreens } from '../screens/account';
 import { adScreens } from '../screens/ad';
 import { authScreens } from '../screens/auth';
+import { catalogueScreens } from '../screens/catalogue';
 import { chatScreens } from '../screens/chat';
+import { compareScreens } from '../screens/compare';
 import { searchScreens } from '../screens/search';
 import { sellScreens } from '../screens/sell';
 import type { ScreenList } from './screenList';
@@ -12,7 +14,9 @@ export const screens: ScreenList = {
   ...accountScreens,
   ...adScreens,
   ...authScreens,
+  ...catalogueScreens,
   ...chatScreens,
+  ...compareScreens,
   ...searchScreens,
   ...sellScreens,
 };

@@ -9,6 +9,7 @@ import { accountSlice } from './account';
 import { adEditsSlice } from './adEdits';
 import { api } from './api/api';
 import { chatsSlice } from './chats';
+import { compareSlice } from './compare';
 import { composerSlice } from './composer';
 import { offlineCopiesSlice } from './offlineCopies';
 import { preferencesSlice } from './preferences';
@@ -25,6 +26,7 @@ export function createStore(services: Services) {
     adEdits: saved(adEditsSlice),
     api: api.reducer,
     chats: saved(chatsSlice, recentChatsOnly),
+    compare: saved(compareSlice),
     composer: saved(composerSlice),
     offlineCopies: saved(offlineCopiesSlice),
     preferences: saved(preferencesSlice),

@@ -2,6 +2,7 @@ import type { AdCard } from '@sikka/contract/ads';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted, useWords } from '../../i18n/format';
+import { CompareTick } from '../compare/CompareTick';
 import { Strip, Text } from '../ui';
 import { CardFrame } from './CardFrame';
 
@@ -9,17 +10,20 @@ import { CardFrame } from './CardFrame';
 export const AdTile = memo(({ ad }: { ad: AdCard }) => {
   const { format } = useWords();
   return (
-    <CardFrame ad={ad} pictureRatio={3 / 2}>
+    <CardFrame ad={ad} pictureRatio={3 / 2} bottomControls={<CompareTick item={ad} />}>
       <Text variant="label" numberOfLines={1}>
         {format.title(ad)}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={1}>
         {ad.kind === 'car'
-          ? dotted(format.km(ad.mileageKm), format.label('city', ad.city))
+          ? dotted(format.km(ad.mileageKm), format.label('regionalSpecs', ad.regionalSpecs))
           : format.ago(ad.publishedAt)}
       </Text>
       <Text weight="bold" color="accent" numberOfLines={1}>
         {format.aed(ad.priceAed)}
+      </Text>
+      <Text variant="caption" color="muted" numberOfLines={1} style={styles.besideTick}>
+        {ad.kind === 'car' ? format.label('city', ad.city) : format.label('emirate', ad.emirate)}
       </Text>
     </CardFrame>
   );
@@ -36,4 +40,7 @@ export const AdShelf = ({ ads }: { ads: AdCard[] }) => (
   </Strip>
 );
 
-const styles = StyleSheet.create({ place: { width: 164 } });
+const styles = StyleSheet.create({
+  place: { width: 164 },
+  besideTick: { marginTop: 4, marginEnd: 28 },
+});

@@ -2,6 +2,7 @@ import type { AdCard, CarCard, PlateCard } from '@sikka/contract/ads';
 import { memo } from 'react';
 import { dotted, useWords } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../theme';
+import { CompareTick } from '../compare/CompareTick';
 import { Column, Icon, Row, Text, type IconName } from '../ui';
 import { CardFrame } from './CardFrame';
 import { PatternTags } from './PatternTags';
@@ -19,7 +20,12 @@ function CarResult({ ad }: { ad: CarCard }) {
   const { t, format } = useWords();
   const styles = useStyles();
   return (
-    <CardFrame ad={ad} pictureRatio={16 / 9} pictureNote={t('ad.photos', { count: ad.photoCount })}>
+    <CardFrame
+      ad={ad}
+      pictureRatio={16 / 9}
+      pictureNote={t('ad.photos', { count: ad.photoCount })}
+      bottomControls={<CompareTick worded item={ad} />}
+    >
       <Row align="flex-start">
         <Column grow>
           <Text variant="strong" numberOfLines={2}>
@@ -57,7 +63,7 @@ function PlateResult({ ad }: { ad: PlateCard }) {
   const { t, format } = useWords();
   const digits = t('specs.digits', { count: ad.number?.length ?? 0 });
   return (
-    <CardFrame ad={ad} pictureRatio={10 / 3}>
+    <CardFrame ad={ad} pictureRatio={10 / 3} bottomControls={<CompareTick item={ad} />}>
       <Row wrap>
         <Text variant="heading" color="accent">
           {format.aed(ad.priceAed)}

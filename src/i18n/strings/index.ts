@@ -1,8 +1,10 @@
 export { account } from './account';
 export { ad } from './ad';
 export { auth } from './auth';
+export { catalogue } from './catalogue';
 export { chat } from './chat';
 export { common } from './common';
+export { compare } from './compare';
 export { home } from './home';
 export { search } from './search';
 export { sell } from './sell';

@@ -4,6 +4,7 @@ import { useIsMine } from '../../hooks/store';
 import { useOwnerActions } from '../../hooks/useOwnerActions';
 import { useWords } from '../../i18n/format';
 import { ChatButton } from '../chat/ChatButton';
+import { CompareButton } from './CompareButton';
 
 function EditButton({ ad }: { ad: AdCard }) {
   const { t } = useWords();
@@ -24,6 +25,7 @@ export function AdBar({ ad }: { ad: AdCard }) {
             {format.aed(ad.priceAed)}
           </Text>
         </Column>
+        <CompareButton ad={ad} />
         {mine ? <EditButton ad={ad} /> : <ChatButton ad={ad} />}
       </Row>
     </Footer>

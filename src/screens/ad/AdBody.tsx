@@ -2,6 +2,7 @@ import type { Ad } from '@sikka/contract/ads';
 import { CarDetails } from '../../components/ad/AdFacts';
 import { Description } from './Description';
 import { SellerCard } from './SellerCard';
+import { TrimSpecs } from './TrimSpecs';
 
 /** The parts of an ad that its card does not hold. */
 export const AdBody = ({ ad }: { ad: Ad }) => (
@@ -9,5 +10,6 @@ export const AdBody = ({ ad }: { ad: Ad }) => (
     <Description ad={ad} />
     <SellerCard ad={ad} />
     {ad.kind === 'car' && <CarDetails ad={ad} />}
+    {ad.kind === 'car' && !!ad.trimId && <TrimSpecs id={ad.trimId} />}
   </>
 );

@@ -2,6 +2,7 @@ import type { AdKind } from '@sikka/contract/adFields';
 import type { Search } from '@sikka/contract/filters';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { CompareTray } from '../../components/compare/CompareTray';
 import { KindSwitch } from '../../components/search/KindSwitch';
 import { Button, Column, Screen, Section } from '../../components/ui';
 import { useWords } from '../../i18n/format';
@@ -30,7 +31,7 @@ export function HomeScreen() {
   );
 
   return (
-    <Screen header={<HomeHeader />}>
+    <Screen header={<HomeHeader />} footer={<CompareTray />}>
       <NewestAds search={search} onShowAll={() => showAll(search.kind)}>
         <Column gap="lg" style={styles.top}>
           <KindSwitch value={search.kind} onChange={showAll} />

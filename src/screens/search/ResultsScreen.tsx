@@ -5,6 +5,7 @@ import { searchKey } from '@sikka/contract/searchEdits';
 import { searchSubject } from '@sikka/contract/searchWords';
 import { useState } from 'react';
 import { ResultCard } from '../../components/ad/ResultCard';
+import { CompareTray } from '../../components/compare/CompareTray';
 import { NoMatches } from '../../components/search/NoMatches';
 import { Header, IconButton, PagedList, Screen } from '../../components/ui';
 import { useMakes } from '../../hooks/useMakes';
@@ -48,7 +49,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={<CompareTray />}>
       <ResultChips search={search} onSearch={show} sort={sort} onSort={setSort} />
       <PagedList
         // Another search or order starts at the top.
