@@ -9,8 +9,11 @@ import { followsFeature } from './follows';
 import { historyFeature } from './history';
 import { interpretFeature } from './interpret';
 import { mediaFeature } from './media';
+import { moderationFeature } from './moderation';
 import { notificationsFeature } from './notifications';
+import { reviewsFeature } from './reviews';
 import { searchFeature } from './search';
+import { sellersFeature } from './sellers';
 import { vinFeature } from './vin';
 
 /** Routes are matched, and events heard, in this order. */
@@ -22,6 +25,9 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   catalogueFeature,
   accountsFeature,
   chatFeature,
+  sellersFeature,
+  reviewsFeature,
+  moderationFeature,
   favouritesFeature,
   followsFeature,
   alertsFeature,

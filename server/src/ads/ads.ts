@@ -107,7 +107,7 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       if (!state) {
         throw new Refusal(409, 'wrongStatus', `"${action}" is not open to a ${ad.status} ad.`);
       }
-      if (state.status === ad.status) return ad;
+      if (state.status === ad.status && hiddenReason === ad.hiddenReason) return ad;
 
       const publishedAt = ad.publishedAt ?? (state.status === 'active' ? now() : null);
       const after = { ...ad, ...state, hiddenReason, publishedAt, updatedAt: now() };
