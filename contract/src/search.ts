@@ -40,6 +40,14 @@ export const searchEndpoints = {
     query: byCarFilters,
     reply: counts,
   }),
+  generationCounts: endpoint({
+    method: 'GET',
+    path: '/cars/counts/generations',
+    summary: 'How many cars match in each of the generations that the filters name',
+    access: 'public',
+    query: byCarFilters,
+    reply: z.record(z.string(), z.int()),
+  }),
   plates: endpoint({
     method: 'GET',
     path: '/plates',

@@ -23,6 +23,11 @@ export function searchFeature(context: Context): Feature {
       route(searchEndpoints.carCounts, ({ query: { filters = {} } }) =>
         search.counts({ kind: 'car', filters }),
       ),
+      route(searchEndpoints.generationCounts, ({ query: { filters = {} } }) => {
+        const countIn = (id: string) =>
+          search.count({ kind: 'car', filters: { ...filters, generations: [id] } });
+        return Object.fromEntries([...new Set(filters.generations)].map(id => [id, countIn(id)]));
+      }),
       route(searchEndpoints.plateCounts, ({ query: { filters = {} } }) =>
         search.counts({ kind: 'plate', filters }),
       ),
