@@ -1,0 +1,75 @@
+import { alertEndpoints } from '@sikka/contract/alerts';
+import { searchEndpoints } from '@sikka/contract/search';
+import fc from 'fast-check';
+import { createQueries } from '../../bench/suites/search/queries';
+import { createGenerator } from '../../bench/support/generate';
+import { createRandom } from '../../bench/support/random';
+import { createSieve } from '../../server/src/alerts/sieve';
+import { publishCar, publishPlate } from '../support/ads';
+import { inboxOf } from '../support/inbox';
+import { serverForFile } from '../support/server';
+
+const server = await serverForFile();
+const { ads, catalogue, db } = server;
+const seller = server.member();
+
+// Ten of a kind fit within an alert's daily cap, and on one page of results.
+const generate = createGenerator(createRandom(1), catalogue);
+const cars = Array.from({ length: 10 }, generate.car);
+const plates = Array.from({ length: 10 }, generate.plate);
+Object.assign(cars[0], { makeName: 'Zäpp Motors', modelName: 'Z-One' });
+const adIds = [];
+for (const car of cars) adIds.push((await publishCar(seller, car)).id);
+for (const plate of plates) adIds.push((await publishPlate(seller, plate)).id);
+
+const spellings = [
+  name => name,
+  name => name.toUpperCase(),
+  name => catalogue.findMake(name)?.nameAr ?? name,
+];
+const generations = cars.flatMap(
+  car => catalogue.findModel(car.makeName, car.modelName)?.generations.map(each => each.id) ?? [],
+);
+
+/** Drawn around the ads on sale, so that a search takes some and leaves others. */
+const searches = fc
+  .record({
+    seed: fc.integer({ min: 1, max: 1_000_000 }),
+    kind: fc.constantFrom('car', 'plate'),
+    respell: fc.constantFrom(...spellings),
+    extra: fc.oneof(
+      { weight: 4, arbitrary: fc.constant({}) },
+      fc.record({ generations: fc.subarray(generations) }),
+    ),
+  })
+  .map(({ seed, kind, respell, extra }) => {
+    const random = createRandom(seed);
+    const onSale = { ...generate, car: () => random.pick(cars), plate: () => random.pick(plates) };
+    const { filters } = createQueries(random, onSale)[kind]();
+    const ofCars = kind === 'car' && { ...extra, makes: filters.makes?.map(respell) };
+    return { kind, filters: { ...filters, ...ofCars } };
+  });
+
+const relistAll = () =>
+  db.transaction(() => adIds.forEach(id => ads.act(ads.act(ads.find(id), 'pause'), 'resume')));
+
+test('an alert tells of exactly the ads that its search shows', async () => {
+  const sizes = new Set();
+  const agree = fc.asyncProperty(searches, fc.boolean(), async (search, afterUpgrade) => {
+    const buyer = server.member();
+    const alert = await buyer.call(alertEndpoints.create, search);
+    if (afterUpgrade) {
+      db.run('DELETE FROM alert_sieve_layout');
+      createSieve(server).bringUpToDate();
+    }
+    relistAll();
+    const told = await inboxOf(server, buyer);
+    await buyer.call(alertEndpoints.remove, { id: alert.id });
+
+    const { items } = await buyer.call(searchEndpoints[`${search.kind}s`], search);
+    expect(told.map(each => each.adId).sort()).toEqual(items.map(ad => ad.id).sort());
+    sizes.add(items.length);
+  });
+  await fc.assert(agree, { seed: 1, numRuns: 150 });
+  expect(sizes.size).toBeGreaterThan(6);
+});
