@@ -50,7 +50,9 @@ export const digitCountLabel = (count: number, language: Language) =>
 export const generationLabel = ({ name, yearFrom, yearTo }: Generation) =>
   `${name} (${yearFrom}${yearTo ? `–${yearTo}` : '+'})`;
 
-const capitalised = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
+/** Names such as iX, i8 and e-tron keep their small letter. */
+const capitalised = (words: string) =>
+  words.replace(/^[a-z](?=[a-z])/, first => first.toUpperCase());
 
 /** A name that the catalogue lacks stays as it was typed. */
 const nameAmong = (entries: Named[], name: string, language: Language) =>
@@ -75,8 +77,7 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
     phrases[phrase][language].replace(/_/g, () => String(values.shift()));
 
   const part = (filter: FilterName, words: string, without: () => Search) => [
-    // A model such as the iX keeps its small letter.
-    { filter, words, label: filter === 'models' ? words : capitalised(words), without },
+    { filter, words, label: capitalised(words), without },
   ];
 
   function each<Name extends ListFilter>(

@@ -14,8 +14,8 @@ export const home = {
     newest: { car: 'Newest cars', plate: 'Newest plates' },
   },
   ar: {
-    welcome: 'أهلًا بك في سكة',
-    hello: 'أهلًا، {{name}}',
+    welcome: 'أهلاً بك في سكة',
+    hello: 'أهلاً، {{name}}',
     tagline: 'سيارات ولوحات في الإمارات',
     quickFilters: 'تصفية سريعة',
     all: 'الكل',

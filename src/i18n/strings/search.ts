@@ -18,8 +18,8 @@ export const search = {
       plate: ['3 digit Dubai', 'Abu Dhabi under 20k', '12?21', 'XYYX'],
     },
     noSuggestions: 'Nothing on sale by those words',
-    noSuggestionsIntro: 'Try fewer words, or pick from the filters.',
-    useFilters: 'Open filters',
+    noSuggestionsIntro: 'Try fewer words, or search and then remove a filter.',
+    searchAnyway: 'Search anyway',
 
     searching: 'Searching…',
     count: {
@@ -48,7 +48,7 @@ export const search = {
     filters: 'Filters',
     reset: 'Reset',
     showResults: 'Show results',
-    fixMarked: 'Fix the field marked in red to see results.',
+    fixMarked: 'Fix the marked field to see results.',
     noCounts: 'The counts could not be loaded.',
     makeAndModel: 'Make and model',
     any: { makes: 'Any make', models: 'Any model', codes: 'Any code' },
@@ -84,7 +84,7 @@ export const search = {
   ar: {
     kind: 'سيارات أو لوحات',
     placeholder: {
-      car: 'جرّب «باترول خليجي تحت 120 ألف»',
+      car: 'جرّب «باترول تحت 120 ألف»',
       plate: 'جرّب «دبي 786» أو «\u206612?21\u2069»',
     },
     prompt: { car: 'الماركة، الطراز، السنة، السعر', plate: 'الإمارة، الرمز، الرقم' },
@@ -98,8 +98,8 @@ export const search = {
       plate: ['رقم ثلاثي دبي', 'أبوظبي تحت 20 ألف', '\u206612?21\u2069', 'XYYX'],
     },
     noSuggestions: 'لا إعلانات بهذه الكلمات',
-    noSuggestionsIntro: 'جرّب كلمات أقل، أو اختر من الفلاتر.',
-    useFilters: 'فتح الفلاتر',
+    noSuggestionsIntro: 'جرّب كلمات أقل، أو ابحث ثم أزل أحد الفلاتر.',
+    searchAnyway: 'ابحث على أي حال',
 
     searching: 'جارٍ البحث…',
     count: {
@@ -136,7 +136,7 @@ export const search = {
     filters: 'الفلاتر',
     reset: 'إعادة ضبط',
     showResults: 'عرض النتائج',
-    fixMarked: 'صحّح الحقل المحدد بالأحمر لعرض النتائج.',
+    fixMarked: 'صحّح الحقل المشار إليه لعرض النتائج.',
     noCounts: 'تعذّر تحميل الأعداد.',
     makeAndModel: 'الماركة والطراز',
     any: { makes: 'كل الماركات', models: 'كل الطرازات', codes: 'كل الرموز' },
@@ -155,7 +155,7 @@ export const search = {
       yearTo: 'السنة إلى',
       mileageMax: 'الممشى حتى',
     },
-    numberExample: '786 أو \u206612?21\u2069 أو XYYX',
+    numberExample: '786, 12?21, XYYX',
     numberHelp:
       'اكتب الرقم كاملًا. علامة الاستفهام تعني أي خانة، والحرف نفسه يعني الرقم نفسه، فمثلًا XYYX يجد 7337.',
     startsWith: 'يبدأ بـ',

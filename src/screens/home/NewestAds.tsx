@@ -27,7 +27,7 @@ const renderLine = ({ item: { first, second } }: { item: Line }) =>
   first.kind === 'plate' ? (
     <ResultCard ad={first} />
   ) : (
-    <Row gap="md" align="flex-start">
+    <Row gap="md" align="stretch">
       <Column grow>
         <AdTile ad={first} />
       </Column>

@@ -5,26 +5,23 @@ import { View } from 'react-native';
 import { SearchRow } from '../../components/search/SearchRow';
 import { EmptyState, Loaded, Skeleton } from '../../components/ui';
 import { useWords } from '../../i18n/format';
-import { useStack } from '../../navigation/routes';
 import { searchApi } from '../../store/api/search';
 import { countText } from './countText';
+import { latestReply } from './latestReply';
+import { useTypedSearch } from './useTypedSearch';
 
 export const Suggestions = memo(({ kind, text }: { kind: AdKind; text: string }) => {
   const { t } = useWords();
-  const stack = useStack();
+  const { submit } = useTypedSearch(kind);
   const query = searchApi.useSuggestionsQuery({ kind, q: text });
-  // The last suggestions stay while the next ones load.
-  const currentData = query.isError ? query.currentData : query.data;
+  const currentData = latestReply(query);
 
   const nothing = (
     <EmptyState
       icon="magnify"
       title={t('search.noSuggestions')}
       text={t('search.noSuggestionsIntro')}
-      action={{
-        label: t('search.useFilters'),
-        onPress: () => stack.replace('Filters', { search: { kind, filters: {} } }),
-      }}
+      action={{ label: t('search.searchAnyway'), onPress: () => submit(text) }}
     />
   );
 

@@ -24,6 +24,10 @@ export const searchApi = api.injectEndpoints({
       query: ({ kind, filters }) => ({ endpoint: routes[kind].counts, input: { filters } }),
       providesTags: ['AdList'],
     }),
+    generationCounts: build.query({
+      ...calls(searchEndpoints.generationCounts),
+      providesTags: ['AdList'],
+    }),
     interpret: build.query(calls(interpretEndpoints.interpret)),
     suggestions: build.query({ ...calls(interpretEndpoints.suggest), providesTags: ['AdList'] }),
   }),

@@ -26,7 +26,7 @@ function MakeAndModel({ form }: FormProps) {
   const models = new Map(
     (filters.makes ? modelsWithin(filters, catalogue.makes) : []).map(model => [model.name, model]),
   );
-  const narrowed = filters.models ? chosenModels(filters, catalogue.makes) : [];
+  const narrowed = chosenModels(filters, catalogue.makes);
   const leavesOutAMake =
     narrowed.length > 0 &&
     filters.makes?.some(make => !narrowed.some(model => model.makeName === make));

@@ -6,8 +6,9 @@ import type { FormProps } from './useFilterForm';
 export function FiltersFooter({ form }: FormProps) {
   const { t, format } = useWords();
   const showResults = useShowResults();
-  const { search, showsProblem, counts, counting } = form;
-  const total = counts && !showsProblem ? ` (${format.number(counts.total)})` : '';
+  const { search, showsProblem, counts } = form;
+  const total =
+    counts.total !== undefined && !showsProblem ? ` (${format.number(counts.total)})` : '';
 
   return (
     <Footer>
@@ -16,12 +17,12 @@ export function FiltersFooter({ form }: FormProps) {
           {t('search.fixMarked')}
         </Text>
       )}
-      {counting.isError && (
+      {counts.failed && (
         <Row justify="space-between">
           <Text variant="small" color="muted">
             {t('search.noCounts')}
           </Text>
-          <Button small look="plain" label={t('common.retry')} onPress={() => counting.refetch()} />
+          <Button small look="plain" label={t('common.retry')} onPress={counts.retry} />
         </Row>
       )}
       <Row>

@@ -1,8 +1,10 @@
 import type { Search } from '@sikka/contract/filters';
 import { searchKey } from '@sikka/contract/searchEdits';
-import { Button, Column, Header, Page, Screen } from '../../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, Header, Page, Screen } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
 import type { ScreenProps } from '../../../navigation/routes';
+import { space } from '../../../theme';
 import { useRouteSearch } from '../useRouteSearch';
 import { CarSections } from './CarSections';
 import { FiltersFooter } from './FiltersFooter';
@@ -28,11 +30,13 @@ function FilterForm({ initial }: { initial: Search }) {
 
   return (
     <Screen header={header} footer={<FiltersFooter form={form} />}>
-      <Page>
-        <Column gap="xxl">
-          {form.kind === 'car' ? <CarSections form={form} /> : <PlateSections form={form} />}
-          <KeywordsSection form={form} />
-        </Column>
+      {/* New counts can wrap the chips above differently, which must not move what is in view. */}
+      <Page
+        contentContainerStyle={styles.sections}
+        maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+      >
+        {form.kind === 'car' ? <CarSections form={form} /> : <PlateSections form={form} />}
+        <KeywordsSection form={form} />
       </Page>
     </Screen>
   );
@@ -42,3 +46,5 @@ export function FiltersScreen({ route }: ScreenProps<'Filters'>) {
   const search = useRouteSearch(route);
   return <FilterForm key={searchKey(search)} initial={search} />;
 }
+
+const styles = StyleSheet.create({ sections: { gap: space.xxl, paddingTop: space.md } });

@@ -97,7 +97,7 @@ export function RangeSlider({ stops, range, labels, onSlide, onRelease }: Props)
 }
 
 const useStyles = themedStyles(colors => ({
-  slider: { height: TOUCH_TARGET, justifyContent: 'center', marginBottom: 4, userSelect: 'none' },
+  slider: { height: TOUCH_TARGET, justifyContent: 'center', userSelect: 'none' },
   track: { marginHorizontal: KNOB / 2, borderRadius: radius.full, backgroundColor: colors.border },
   chosen: { height: 4, borderRadius: radius.full, backgroundColor: colors.accent },
   grip: {
@@ -111,6 +111,6 @@ const useStyles = themedStyles(colors => ({
     borderWidth: 2,
     borderRadius: radius.full,
     borderColor: colors.accent,
-    backgroundColor: colors.card,
+    backgroundColor: colors.onFill,
   },
 }));

@@ -74,11 +74,11 @@ export function OptionPicker({ form, name, label, hint, options }: PickerProps) 
 
   // Sellers may type names and codes that no list has.
   const listed = new Set(options.map(option => option.value));
-  const unlisted = [...new Set([...chosen, ...Object.keys(form.counts?.options[name] ?? {})])]
+  const unlisted = [...new Set([...chosen, ...Object.keys(form.counts.options[name] ?? {})])]
     .filter(value => !listed.has(value))
     .sort();
   const all = [...options, ...unlisted.map(value => ({ value, label: value }))];
-  const isEmpty = ({ value }: PickerOption) => Number(!form.counts?.options[name]?.[value]);
+  const isEmpty = ({ value }: PickerOption) => Number(!form.counts.options[name]?.[value]);
 
   return (
     <>

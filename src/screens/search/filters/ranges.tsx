@@ -22,11 +22,11 @@ interface Props extends FormProps {
 function RangeSection({ form, title, low, high, stops, unit, children }: PropsWithChildren<Props>) {
   const { t } = useWords();
   const asFilters = ({ from, to }: Range) => ({ [high]: to, ...(low && { [low]: from }) });
-  const field = (name: NonNullable<typeof low> | typeof high, placeholder: string) => ({
+  const field = (name: NonNullable<typeof low> | typeof high, label: string) => ({
     name,
-    placeholder,
-    label: t(`search.bounds.${name}`),
-    hideLabel: true,
+    label,
+    'aria-label': t(`search.bounds.${name}`),
+    placeholder: t('search.noLimit'),
     grouped: !!unit,
     maxLength: 13,
   });
@@ -68,7 +68,7 @@ export function PriceSection({ form }: FormProps) {
       stops={[...priceSteps[form.kind], limits.priceAed.max]}
     >
       <PriceHistogram
-        bands={form.counts?.prices ?? []}
+        bands={form.counts.prices}
         from={form.filters.priceFrom}
         to={form.filters.priceTo}
       />

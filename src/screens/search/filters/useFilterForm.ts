@@ -13,8 +13,8 @@ import { useMemo, useState } from 'react';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useMakes } from '../../../hooks/useMakes';
 import { problemText } from '../../../i18n/wording';
-import { searchApi } from '../../../store/api/search';
 import { readDraft } from './readDraft';
+import { useCounts } from './useCounts';
 
 const TYPING_PAUSE_MS = 400;
 
@@ -28,9 +28,7 @@ export function useFilterForm(initial: Search) {
   const [{ draft, typing }, setState] = useState({ draft: initial, typing: false });
   const current = useMemo(() => readDraft(draft), [draft]);
   const settled = useDebounced(current, typing ? TYPING_PAUSE_MS : 0);
-  const counting = searchApi.useCountsQuery(settled.search);
-  // The last counts stay while new ones load, but must not pass for those that failed.
-  const counts = counting.isError ? counting.currentData : counting.data;
+  const counts = useCounts(settled.search, catalogue.makes);
 
   const edit = (change: (search: Search) => Search, byTyping = false) =>
     setState(state => ({ draft: change(state.draft), typing: byTyping }));
@@ -48,7 +46,6 @@ export function useFilterForm(initial: Search) {
     isValid: Object.keys(current.problems).length === 0,
     showsProblem: Object.keys(settled.problems).length > 0,
     catalogue,
-    counting,
     counts,
 
     problemWith(name: FilterName) {
@@ -57,7 +54,7 @@ export function useFilterForm(initial: Search) {
     },
     /** How many ads a value would show, once that is known. */
     countText(name: ListFilter, value: FilterValue) {
-      const options = counts?.options[name];
+      const options = counts.options[name];
       return options && formatNumber(options[value] ?? 0);
     },
 

@@ -1,0 +1,34 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import type { Make } from '@sikka/contract/catalogue';
+import type { Search } from '@sikka/contract/filters';
+import type { Counts } from '@sikka/contract/search';
+import { generationsWithin, withoutFilters } from '@sikka/contract/searchEdits';
+import { searchApi } from '../../../store/api/search';
+import { latestReply } from '../latestReply';
+
+/** How many ads a search has, in all and for each option. */
+export function useCounts(search: Search, catalogue: Make[]) {
+  const generations = generationsWithin(search.filters, catalogue).map(({ id }) => id);
+  const main = searchApi.useCountsQuery(search);
+  // Beside a chosen model, every other make would count as empty.
+  const byMake = searchApi.useCountsQuery(withoutFilters(search, ['models', 'generations']));
+  const byGeneration = searchApi.useGenerationCountsQuery(
+    generations.length ? { filters: { ...search.filters, generations } } : skipToken,
+  );
+
+  const counts = latestReply(main);
+  const options: Partial<Counts['options']> = {
+    ...counts?.options,
+    makes: latestReply(byMake)?.options.makes,
+    generations: latestReply(byGeneration),
+  };
+  const failures = [main, byMake, byGeneration].filter(query => query.isError);
+
+  return {
+    total: counts?.total,
+    prices: counts?.prices ?? [],
+    options,
+    failed: main.isError,
+    retry: () => failures.forEach(query => query.refetch()),
+  };
+}
