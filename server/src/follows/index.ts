@@ -7,6 +7,8 @@ import { route } from '../http/route';
 
 const ADS_SHOWN_PER_SELLER = 6;
 
+type FollowRow = UserRow & { num: number };
+
 const FOLLOWED = `follows CROSS JOIN users ON users.id = sellerId
   WHERE followerId = :userId AND hiddenReason IS NULL`;
 
@@ -26,7 +28,7 @@ export function followsFeature({ db, users, cards, now }: Context): Feature {
     }
   }
 
-  function withNewestAds(sellers: UserRow[]) {
+  function withNewestAds(sellers: FollowRow[]) {
     const nums = db.column<number>(
       `SELECT num FROM json_each(?) AS seller CROSS JOIN ads ON num IN (
          SELECT num FROM ads WHERE sellerId = seller.value AND status = 'active'
@@ -47,7 +49,7 @@ export function followsFeature({ db, users, cards, now }: Context): Feature {
         pageOf(query, {
           total: countOf(user.id),
           rows: window =>
-            db.all<UserRow & { num: number }>(
+            db.all<FollowRow>(
               `SELECT follows.num, users.* FROM ${FOLLOWED}
                AND follows.num < :after ORDER BY follows.num DESC LIMIT :limit OFFSET :offset`,
               { userId: user.id, ...window },

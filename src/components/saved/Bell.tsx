@@ -1,13 +1,14 @@
-import { useAppSelector } from '../../hooks/store';
+import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
-import { selectInboxUnread } from '../../store/api/notifications';
+import { notificationsApi } from '../../store/api/notifications';
 import { IconButton } from '../ui';
 
 export function Bell() {
   const { t } = useWords();
   const stack = useStack();
-  const unread = useAppSelector(selectInboxUnread);
+  const { currentData } = notificationsApi.useInboxUnreadQuery(undefined, { skip: !useUser() });
+  const unread = currentData?.count;
   return (
     <IconButton
       icon="bell-outline"

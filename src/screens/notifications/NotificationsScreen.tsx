@@ -1,7 +1,9 @@
 import type { Notification } from '@sikka/contract/notifications';
+import { useEffect } from 'react';
 import { SignInPrompt } from '../../components/SignInPrompt';
 import { EmptyState, Header, IconButton, PagedList, Screen } from '../../components/ui';
 import { useUser } from '../../hooks/store';
+import { useDevice } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,6 +15,7 @@ const renderCard = ({ item }: { item: Notification }) => <NotificationCard notif
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
   const { t } = useWords();
   const user = useUser();
+  const { tray } = useDevice();
   const toast = useToast();
   const [markRead] = notificationsApi.useReadInboxMutation();
   // An ad that is deleted or hidden takes its notifications with it, and no frame says so.
@@ -24,6 +27,10 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     label: t('notifications.setUp'),
     onPress: () => navigation.navigate('Alerts'),
   };
+
+  useEffect(() => {
+    void tray.clear();
+  }, [tray]);
 
   const header = (
     <Header

@@ -26,7 +26,7 @@ export function AlertsScreen() {
               options={lists}
               labelOf={option => t(`saved.lists.${option}`)}
               value={list}
-              onChange={setList}
+              onChange={chosen => setList(chosen)}
             />
           </View>
           {list === 'alerts' ? <AlertList /> : <FollowedSellers />}

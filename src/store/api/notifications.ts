@@ -1,5 +1,4 @@
 import { notificationEndpoints as endpoints } from '@sikka/contract/notifications';
-import type { State } from '../store';
 import { api, calls, pagesThrough } from './api';
 
 export const notificationsApi = api
@@ -22,7 +21,3 @@ export const notificationsApi = api
       }),
     }),
   });
-
-const selectUnread = notificationsApi.endpoints.inboxUnread.select();
-
-export const selectInboxUnread = (state: State) => selectUnread(state).data?.count;

@@ -1,7 +1,7 @@
 import { notificationFrames } from '@sikka/contract/notifications';
 import { selectUser } from '../account';
 import { favouritesApi } from '../api/favourites';
-import { notificationsApi, selectInboxUnread } from '../api/notifications';
+import { notificationsApi } from '../api/notifications';
 import type { State } from '../store';
 import { watch, type Wire } from './wire';
 
@@ -9,7 +9,7 @@ const selectUserId = (state: State) => selectUser(state)?.id;
 // The server words the inbox in the account's language.
 const selectInboxLanguage = (state: State) => selectUser(state)?.language;
 
-/** Keeps the bell, the hearts and the Follow buttons true to the account, and the tray to the bell. */
+/** Keeps the bell, the tray, the hearts and the Follow buttons true to the account. */
 export const wireInbox: Wire = (store, { socket, device: { tray } }) => {
   const refreshInbox = () => store.dispatch(notificationsApi.util.invalidateTags(['Inbox']));
 
@@ -17,7 +17,6 @@ export const wireInbox: Wire = (store, { socket, device: { tray } }) => {
   function subscribe() {
     void store.dispatch(favouritesApi.endpoints.favouriteIds.initiate());
     void store.dispatch(favouritesApi.endpoints.followedIds.initiate());
-    void store.dispatch(notificationsApi.endpoints.inboxUnread.initiate());
   }
 
   function catchUp() {
@@ -27,7 +26,6 @@ export const wireInbox: Wire = (store, { socket, device: { tray } }) => {
 
   return [
     watch(store, selectUserId, userId => (userId ? subscribe() : tray.clear())),
-    watch(store, selectInboxUnread, count => count === 0 && tray.clear()),
     watch(store, selectInboxLanguage, language => language && refreshInbox()),
     socket.onReadyChange(ready => ready && catchUp()),
     socket.on(notificationFrames.arrived, refreshInbox),
