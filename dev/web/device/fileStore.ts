@@ -5,6 +5,12 @@ const addressOf = ({ keptId }: KeptFile) => `/kept/${keptId}`;
 
 export const contentsOf = async ({ uri }: Pick<LocalFile, 'uri'>) => (await fetch(uri)).blob();
 
+/** A page may not fetch from another origin, so the server's own addresses go through `/api`. */
+function throughProxy(url: string) {
+  const { origin, pathname, search } = new URL(url);
+  return origin === location.origin ? url : `/api${pathname}${search}`;
+}
+
 export const fileStore = {
   async toForm(file) {
     const form = new FormData();
@@ -34,7 +40,7 @@ export const fileStore = {
   },
 
   async save({ url, name, headers }) {
-    const response = await fetch(url, { headers });
+    const response = await fetch(throughProxy(url), { headers });
     if (!response.ok) {
       throw new Error(`Downloading ${name} gave status ${response.status}`);
     }
