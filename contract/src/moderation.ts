@@ -68,6 +68,7 @@ const caseSummary = target
     /** The target as it is now. Null once deleted. */
     content: content.nullable(),
     ad: adCard.nullable(),
+    reviewedSellerId: id.nullable(),
   })
   .meta({ id: 'CaseSummary' });
 export type CaseSummary = z.output<typeof caseSummary>;

@@ -12,8 +12,7 @@ import type { ReviewRow } from '../reviews/reviewRow';
 export interface Subject {
   id: string;
   ownerId: string;
-  /** The seller that a review is about. */
-  aboutId?: string;
+  reviewedSellerId?: string;
   isPublic: boolean;
   content: Content;
   ad?: AdCard;
@@ -40,7 +39,7 @@ const loaders: Record<Target['targetType'], (context: Context, ids: string) => S
       .map(review => ({
         id: review.id,
         ownerId: review.authorId,
-        aboutId: review.sellerId,
+        reviewedSellerId: review.sellerId,
         isPublic: review.hiddenReason === null,
         content: { title: review.sellerName, text: review.text, stars: review.stars },
       })),

@@ -25,6 +25,7 @@ export function caseSummariser(context: Context, rows: CaseRow[]) {
     const owner = owners.find(user => user.id === ownerId);
     if (!owner) throw notFound('user');
     const tally = tallies.filter(each => each.targetId === targetId);
+    const { content = null, ad = null, reviewedSellerId = null } = subjects.get(targetId) ?? {};
     return {
       id: targetId,
       targetType,
@@ -36,8 +37,9 @@ export function caseSummariser(context: Context, rows: CaseRow[]) {
       owner: users.toPublic(owner),
       hiddenReason,
       ownerHidden: owner.hiddenReason !== null,
-      content: subjects.get(targetId)?.content ?? null,
-      ad: subjects.get(targetId)?.ad ?? null,
+      content,
+      ad,
+      reviewedSellerId,
     };
   };
 }
