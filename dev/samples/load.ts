@@ -1,5 +1,6 @@
 import { loadChats } from './chats';
 import { loadMarket } from './market';
+import { loadSaved } from './saved';
 import { loadTrims } from './trims';
 import type { SampleServer } from './types';
 
@@ -7,4 +8,5 @@ export async function loadSamples(server: SampleServer) {
   const market = await loadMarket(server);
   loadTrims(server, market);
   await loadChats(server, market);
+  await loadSaved(server, market);
 }

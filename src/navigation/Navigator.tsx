@@ -10,6 +10,7 @@ import { useServices } from '../hooks/useServices';
 import { useToast } from '../hooks/useToast';
 import { i18n } from '../i18n';
 import { useTheme } from '../theme';
+import { NotificationLinks } from './NotificationLinks';
 import type { Routes } from './routes';
 import { ScreenFrame } from './ScreenFrame';
 import { screens } from './screens';
@@ -55,6 +56,7 @@ export function Navigator() {
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}
       </Stack.Navigator>
+      <NotificationLinks navigator={navigator} />
     </NavigationContainer>
   );
 }

@@ -4,6 +4,8 @@ import { authScreens } from '../screens/auth';
 import { catalogueScreens } from '../screens/catalogue';
 import { chatScreens } from '../screens/chat';
 import { compareScreens } from '../screens/compare';
+import { notificationScreens } from '../screens/notifications';
+import { savedScreens } from '../screens/saved';
 import { searchScreens } from '../screens/search';
 import { sellScreens } from '../screens/sell';
 import type { ScreenList } from './screenList';
@@ -17,6 +19,8 @@ export const screens: ScreenList = {
   ...catalogueScreens,
   ...chatScreens,
   ...compareScreens,
+  ...notificationScreens,
+  ...savedScreens,
   ...searchScreens,
   ...sellScreens,
 };

@@ -1,4 +1,5 @@
 import type { Device, PushService } from '../device/types';
+import { createBanners } from './banners';
 import { createHttp } from './http';
 import { createOutbox } from './outbox';
 import { createSession } from './session';
@@ -21,6 +22,7 @@ export function createServices({ device, apiUrl, push }: AppParts) {
   const http = createHttp(apiUrl, session);
   const outbox = createOutbox(device.storage, { socket, http, files: device.files });
   const uploads = createUploadQueue({ http, files: device.files });
+  const banners = createBanners(device.tray);
   return {
     device,
     apiUrl,
@@ -29,6 +31,7 @@ export function createServices({ device, apiUrl, push }: AppParts) {
     http,
     outbox,
     uploads,
-    push: push?.({ device, socket }),
+    banners,
+    push: push?.({ device: { ...device, tray: banners.tray }, socket }),
   };
 }

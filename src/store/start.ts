@@ -7,6 +7,8 @@ import { wireAdEdits } from './wiring/adEdits';
 import { wireChat } from './wiring/chat';
 import { wireConnection } from './wiring/connection';
 import { wireHistory } from './wiring/history';
+import { wireInbox } from './wiring/inbox';
+import { wirePush } from './wiring/push';
 
 const wires = [
   // First, so that the others start in the right language.
@@ -15,6 +17,8 @@ const wires = [
   wireConnection,
   wireAdEdits,
   wireHistory,
+  wireInbox,
+  wirePush,
 ];
 
 /** A reinstall keeps the keychain and loses the saved state. A restored backup does the reverse. */

@@ -11,8 +11,10 @@ import { api } from './api/api';
 import { chatsSlice } from './chats';
 import { compareSlice } from './compare';
 import { composerSlice } from './composer';
+import { marksSlice, wantedMarksSlice } from './marks';
 import { offlineCopiesSlice } from './offlineCopies';
 import { preferencesSlice } from './preferences';
+import { pushTokenSlice } from './pushToken';
 import { recentAdsSlice } from './recentAds';
 import { recentChatsOnly } from './recentChats';
 import { recentSearchesSlice } from './recentSearches';
@@ -28,11 +30,14 @@ export function createStore(services: Services) {
     chats: saved(chatsSlice, recentChatsOnly),
     compare: saved(compareSlice),
     composer: saved(composerSlice),
+    marks: saved(marksSlice),
     offlineCopies: saved(offlineCopiesSlice),
     preferences: saved(preferencesSlice),
+    pushToken: saved(pushTokenSlice),
     recentAds: saved(recentAdsSlice),
     recentSearches: saved(recentSearchesSlice),
     toast: toastSlice.reducer,
+    wantedMarks: wantedMarksSlice.reducer,
   });
 
   return configureStore({

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useOpenAd } from '../../hooks/useOpenAd';
 import { useWords } from '../../i18n/format';
 import { space } from '../../theme';
+import { Heart } from '../saved/Heart';
 import { Badge, Card, Column, Row, Tap } from '../ui';
 import { AdPicture } from './AdPicture';
 import { StatusBadge } from './StatusBadge';
@@ -12,7 +13,8 @@ interface Props {
   ad: AdCard;
   pictureRatio: number;
   pictureNote?: string;
-  topControls?: ReactNode;
+  /** For a picture that the heart would cover too much of. */
+  heartBelow?: boolean;
   bottomControls?: ReactNode;
 }
 
@@ -21,7 +23,7 @@ export function CardFrame({
   ad,
   pictureRatio,
   pictureNote,
-  topControls,
+  heartBelow,
   bottomControls,
   children,
 }: PropsWithChildren<Props>) {
@@ -41,12 +43,15 @@ export function CardFrame({
         </AdPicture>
         <Column style={styles.body}>{children}</Column>
       </Tap>
-      {!!topControls && <Row style={styles.top}>{topControls}</Row>}
-      {!!bottomControls && (
-        <Row gap="none" style={styles.bottom}>
-          {bottomControls}
+      {!heartBelow && (
+        <Row style={styles.top}>
+          <Heart small onPhoto ad={ad} />
         </Row>
       )}
+      <Row gap="none" style={styles.bottom}>
+        {bottomControls}
+        {heartBelow && <Heart ad={ad} />}
+      </Row>
     </Card>
   );
 }
@@ -55,6 +60,6 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: 14, paddingVertical: space.md },
   status: { position: 'absolute', top: space.sm, start: space.sm },
   note: { position: 'absolute', bottom: space.sm, end: space.sm },
-  top: { position: 'absolute', top: space.sm, end: space.sm },
+  top: { position: 'absolute', top: space.xs, end: space.xs },
   bottom: { position: 'absolute', bottom: 0, end: space.xs },
 });

@@ -63,7 +63,7 @@ function PlateResult({ ad }: { ad: PlateCard }) {
   const { t, format } = useWords();
   const digits = t('specs.digits', { count: ad.number?.length ?? 0 });
   return (
-    <CardFrame ad={ad} pictureRatio={10 / 3} bottomControls={<CompareTick item={ad} />}>
+    <CardFrame ad={ad} pictureRatio={10 / 3} heartBelow bottomControls={<CompareTick item={ad} />}>
       <Row wrap>
         <Text variant="heading" color="accent">
           {format.aed(ad.priceAed)}

@@ -6,6 +6,8 @@ export { chat } from './chat';
 export { common } from './common';
 export { compare } from './compare';
 export { home } from './home';
+export { notifications } from './notifications';
+export { saved } from './saved';
 export { search } from './search';
 export { sell } from './sell';
 export { specs } from './specs';

@@ -57,6 +57,16 @@ export function ProfileScreen() {
         )}
         <RowGroup>
           <ListRow
+            icon="heart-outline"
+            label={t('saved.favourites')}
+            onPress={() => stack.navigate('Favourites')}
+          />
+          <ListRow
+            icon="bell-ring-outline"
+            label={t('saved.alertsAndFollowing')}
+            onPress={() => stack.navigate('Alerts')}
+          />
+          <ListRow
             icon="cog-outline"
             label={t('account.settings')}
             onPress={() => stack.navigate('Settings')}

@@ -2,6 +2,7 @@ import { Header, Page, RowGroup, Screen } from '../../components/ui';
 import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { BlockedPeopleRow } from '../chat/BlockedPeopleRow';
+import { NotificationSwitches } from '../notifications/NotificationSwitches';
 import { AppearanceSettings } from './AppearanceSettings';
 import { SignOutRow } from './SignOutRow';
 
@@ -12,6 +13,7 @@ export function SettingsScreen() {
     <Screen header={<Header title={t('account.settings')} />}>
       <Page>
         <AppearanceSettings />
+        {user && <NotificationSwitches />}
         {user && (
           <RowGroup>
             <BlockedPeopleRow />

@@ -1,5 +1,6 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { StyleSheet } from 'react-native';
+import { Heart } from '../../components/saved/Heart';
 import { IconButton, MenuButton, Row } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -21,7 +22,10 @@ export function AdButtons({ ad }: { ad: AdCard }) {
   return (
     <Row justify="space-between" style={styles.buttons}>
       <IconButton look="onPhoto" icon="arrow-left" label={t('common.back')} onPress={goBack} />
-      <Row>{mine && <OwnerMenu ad={ad} />}</Row>
+      <Row>
+        {!mine && <Heart onPhoto ad={ad} />}
+        {mine && <OwnerMenu ad={ad} />}
+      </Row>
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import type { Ad } from '@sikka/contract/ads';
+import { FollowButton } from '../../components/saved/FollowButton';
 import { SellerLine } from '../../components/SellerLine';
 import { Avatar, Card, Column, Row, Text } from '../../components/ui';
 
@@ -12,6 +13,7 @@ export const SellerCard = ({ ad: { seller } }: { ad: Ad }) => (
         </Text>
         <SellerLine seller={seller} />
       </Column>
+      <FollowButton sellerId={seller.id} />
     </Row>
   </Card>
 );

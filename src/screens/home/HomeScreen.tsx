@@ -12,6 +12,7 @@ import { HomeHeader } from './HomeHeader';
 import { LatestSearches } from './LatestSearches';
 import { NewestAds } from './NewestAds';
 import { QuickFilters } from './QuickFilters';
+import { RecentlyViewed } from './RecentlyViewed';
 import { SearchLauncher } from './SearchLauncher';
 import { SellBanner } from './SellBanner';
 
@@ -39,6 +40,7 @@ export function HomeScreen() {
           <QuickFilters key={search.kind} search={search} onChange={setSearch} />
           <LatestSearches kind={search.kind} />
           <SellBanner kind={search.kind} />
+          <RecentlyViewed kind={search.kind} />
           <Section title={t(`home.newest.${search.kind}`)} action={seeAll} />
         </Column>
       </NewestAds>

@@ -6,6 +6,7 @@ import { searchSubject } from '@sikka/contract/searchWords';
 import { useState } from 'react';
 import { ResultCard } from '../../components/ad/ResultCard';
 import { CompareTray } from '../../components/compare/CompareTray';
+import { SaveAlertButton } from '../../components/saved/SaveAlertButton';
 import { NoMatches } from '../../components/search/NoMatches';
 import { Header, IconButton, PagedList, Screen } from '../../components/ui';
 import { useMakes } from '../../hooks/useMakes';
@@ -40,6 +41,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
       title={searchSubject(search, format.language, makes) || t(`common.kinds.${kind}`)}
       subtitle={total === undefined ? waiting : countText(kind, total)}
     >
+      <SaveAlertButton search={search} />
       <IconButton
         icon="tune-variant"
         label={t('search.filters')}
@@ -57,7 +59,11 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
         query={query}
         rowHeight={CARD_HEIGHT[kind]}
         renderItem={renderCard}
-        empty={<NoMatches search={search} onClear={clear} />}
+        empty={
+          <NoMatches search={search} onClear={clear}>
+            <SaveAlertButton worded search={search} />
+          </NoMatches>
+        }
       />
     </Screen>
   );

@@ -1,10 +1,15 @@
+import { useWindowDimensions } from 'react-native';
+import { SaveAlertButton } from '../../../components/saved/SaveAlertButton';
 import { Button, Column, Footer, Row, Text } from '../../../components/ui';
 import { useShowResults } from '../../../hooks/useShowResults';
 import { useWords } from '../../../i18n/format';
 import type { FormProps } from './useFilterForm';
 
+const ROOM_FOR_TWO_LABELS = 375;
+
 export function FiltersFooter({ form }: FormProps) {
   const { t, format } = useWords();
+  const { width, fontScale } = useWindowDimensions();
   const showResults = useShowResults();
   const { search, showsProblem, counts } = form;
   const total =
@@ -26,6 +31,11 @@ export function FiltersFooter({ form }: FormProps) {
         </Row>
       )}
       <Row>
+        <SaveAlertButton
+          search={search}
+          worded={width / fontScale >= ROOM_FOR_TWO_LABELS}
+          disabled={!form.isValid}
+        />
         <Column grow>
           <Button
             label={t('search.showResults') + total}
