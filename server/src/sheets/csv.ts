@@ -1,16 +1,18 @@
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 import Papa from 'papaparse';
 import { brokenLine, sheetLimits, sheetTooLarge } from './sheetLimits';
 import type { Table } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-// Arabic Excel's CSV passes for Latin, since car names are. Its code page also holds é, ë and ü.
-const LATIN_CODE_PAGES = /^(ISO-8859-[129]|windows-125[024])$/;
+// Excel's other encoding here. Statistics cannot tell it, since most of a sheet of cars is Latin.
+const ARABIC_CODE_PAGE = 'windows-1256';
+const SAMPLE_BYTES = 256 * 1024;
 
 /** A table for each separator. The headings decide, since a title or decimal commas mislead a guess. */
 export function csvTables(bytes: Buffer): Table[] {
-  const encoding = detect(bytes)?.replace(LATIN_CODE_PAGES, 'windows-1256');
-  const text = new TextDecoder(encoding).decode(bytes).replace(/\r\n?/g, '\n');
+  const guesses = analyse(bytes.subarray(0, SAMPLE_BYTES));
+  const encoding = guesses.find(({ name }) => name.startsWith('UTF'))?.name ?? ARABIC_CODE_PAGE;
+  const text = new TextDecoder(encoding, { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n');
   const declared = /^"?sep=(.)/i.exec(text)?.slice(1);
 
   return (declared ?? SEPARATORS).map(delimiter => {

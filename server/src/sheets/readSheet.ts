@@ -63,7 +63,8 @@ export async function readSheet<Field extends string>(
 
   const [header] = (await tablesIn(bytes))
     .flatMap(table =>
-      table.top.map((cells, at) => {
+      table.top.map((row, at) => {
+        const cells = row.slice(0, sheetLimits.columns);
         const columns = cells.map(fieldOf);
         return { table, at, cells, columns, known: new Set(columns.filter(Boolean)).size };
       }),

@@ -8,6 +8,8 @@ export const sheetLimits = {
   lines: 200_000,
   /** Of a workbook, from A1 to the last filled row and column of each tab. */
   cells: 5_000_000,
+  /** As many as Excel has. */
+  columns: 16_384,
   /** How far down the headings may be. */
   headerLine: 50,
 };

@@ -1,0 +1,35 @@
+import { strToU8, zipSync } from 'fflate';
+
+const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+
+const cellXml = (value, address) =>
+  typeof value === 'number'
+    ? `<c r="${address}"><v>${value}</v></c>`
+    : `<c r="${address}" t="inlineStr"><is><t>${value}</t></is></c>`;
+
+const rowXml = (cells, at) =>
+  cells.length === 0
+    ? ''
+    : `<row r="${at + 1}">${cells.map((value, column) => cellXml(value, String.fromCharCode(65 + column) + (at + 1))).join('')}</row>`;
+
+/** An XLSX file. Each tab is rows of up to 26 cells, or the XML of its rows. */
+export function workbookOf(...tabs) {
+  const each = xmlOf => tabs.map((_, at) => xmlOf(at + 1)).join('');
+  const files = [
+    [
+      'xl/workbook.xml',
+      `<workbook xmlns:r="${RELATIONS}"><sheets>${each(n => `<sheet name="Tab ${n}" sheetId="${n}" r:id="rId${n}"/>`)}</sheets></workbook>`,
+    ],
+    [
+      'xl/_rels/workbook.xml.rels',
+      `<Relationships>${each(n => `<Relationship Id="rId${n}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${n}.xml"/>`)}</Relationships>`,
+    ],
+    ...tabs.map((tab, at) => [
+      `xl/worksheets/sheet${at + 1}.xml`,
+      `<worksheet><sheetData>${typeof tab === 'string' ? tab : tab.map(rowXml).join('')}</sheetData></worksheet>`,
+    ]),
+  ];
+  return Buffer.from(
+    zipSync(Object.fromEntries(files.map(([path, xml]) => [path, strToU8(xml)])), { level: 1 }),
+  );
+}
