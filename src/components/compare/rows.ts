@@ -37,23 +37,28 @@ export const through = <Item, Part>(
     },
   }));
 
-/** The rows in which anything is known. A value is the best only if it beats another. */
-export function rowsOf<Item>(
-  items: Item[],
+/**
+ * The rows in which anything is known. A value is the best only if it beats another.
+ * Null stands for an item that has gone, which has a column but makes no row differ.
+ */
+export function rowsOf<Item extends object>(
+  items: (Item | null)[],
   rules: RowRule<Item>[],
   mayWin: (item: Item) => boolean = () => true,
 ): GridRow[] {
   return rules.flatMap(({ text, score, ...row }) => {
-    const values = items.map(item => ({ text: text(item), score: mayWin(item) && score?.(item) }));
-    if (values.every(value => value.text === UNKNOWN)) return [];
-    const scores = values.map(value => value.score).filter(value => typeof value === 'number');
-    const isContest = new Set(scores).size > 1;
+    const texts = items.map(item => item && text(item));
+    const distinct = [...new Set(texts.filter(Boolean))];
+    if (distinct.every(each => each === UNKNOWN)) return [];
+
+    const scores = items.map(item => item && mayWin(item) && score?.(item));
+    const rivals = [...new Set(scores.filter(each => typeof each === 'number'))];
     return {
       ...row,
-      differs: new Set(values.map(value => value.text)).size > 1,
-      cells: values.map(value => ({
-        text: value.text,
-        best: isContest && value.score === Math.max(...scores),
+      differs: distinct.length > 1,
+      cells: texts.map((each, at) => ({
+        text: each || UNKNOWN,
+        best: rivals.length > 1 && scores[at] === Math.max(...rivals),
       })),
     };
   });

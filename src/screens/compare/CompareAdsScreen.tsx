@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AdPicture } from '../../components/ad/AdPicture';
 import { StatusBadge } from '../../components/ad/StatusBadge';
 import type { GridColumn } from '../../components/compare/gridColumns';
-import { rowsOf, through } from '../../components/compare/rows';
+import { rowsOf } from '../../components/compare/rows';
 import { Badge, Skeleton } from '../../components/ui';
 import { useAppSelector } from '../../hooks/store';
 import { useOpenAd } from '../../hooks/useOpenAd';
@@ -18,7 +18,7 @@ export function CompareAdsScreen() {
   const { t, format } = useWords();
   const stack = useStack();
   const openAd = useOpenAd();
-  const rules = through((ad: KnownAd | null) => ad, useAdRules());
+  const rules = useAdRules();
   const saved = useAppSelector(state => state.compare.ads);
   const latest = useComparedAdsQuery(
     saved.map(ad => ad.id),

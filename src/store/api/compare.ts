@@ -1,32 +1,35 @@
 import { adEndpoints, type Ad } from '@sikka/contract/ads';
 import { catalogueEndpoints, type Trim } from '@sikka/contract/catalogue';
-import type { Services } from '../../services';
+import type { Endpoint, Reply } from '@sikka/contract/endpoint';
 import { hasCode, type RequestError } from '../../services/requestError';
 import { api } from './api';
+import type { baseQuery, Request } from './baseQuery';
+
+type Send = (request: Request) => ReturnType<typeof baseQuery>;
 
 /** By id. Null for what has gone. */
 type Latest<Item> = Record<string, Item | null>;
-type Http = Services['http'];
 
 export type ComparedAd = Ad & { trim: Trim | null };
 
-const unlessGone = <Item>(request: Promise<Item>) =>
-  request.catch(error => (hasCode(error, 'notFound') ? null : Promise.reject(error)));
+async function fetchOne<E extends Endpoint>(send: Send, endpoint: E, id: string) {
+  const { data, error } = await send({ endpoint, input: { id } });
+  if (error && !hasCode(error, 'notFound')) throw error;
+  return (data ?? null) as Reply<E> | null;
+}
 
-const fetchTrim = (http: Http, id: string) => http.call(catalogueEndpoints.trim, { id });
+const fetchTrim = (send: Send, id: string) => fetchOne(send, catalogueEndpoints.trim, id);
 
-async function fetchAd(http: Http, id: string): Promise<ComparedAd> {
-  const ad = await http.call(adEndpoints.get, { id });
-  const trimId = ad.kind === 'car' && ad.trimId;
-  return { ...ad, trim: trimId ? await unlessGone(fetchTrim(http, trimId)) : null };
+async function fetchAd(send: Send, id: string): Promise<ComparedAd | null> {
+  const ad = await fetchOne(send, adEndpoints.get, id);
+  const trimId = ad?.kind === 'car' && ad.trimId;
+  return ad && { ...ad, trim: trimId ? await fetchTrim(send, trimId) : null };
 }
 
 const eachBy =
-  <Item>(fetchOne: (http: Http, id: string) => Promise<Item>) =>
-  (ids: string[], { extra }: { extra: unknown }) =>
-    Promise.all(
-      ids.map(async id => [id, await unlessGone(fetchOne((extra as Services).http, id))] as const),
-    ).then(
+  <Item>(fetchItem: (send: Send, id: string) => Promise<Item>) =>
+  (ids: string[], _api: unknown, _options: unknown, send: Send) =>
+    Promise.all(ids.map(async id => [id, await fetchItem(send, id)] as const)).then(
       entries => ({ data: Object.fromEntries(entries) }),
       (error: RequestError) => ({ error }),
     );
