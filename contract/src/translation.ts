@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { languageOfText, textLanguages, type TextLanguage } from './textLanguage';
+
+/** English words turn up inside every language, so any other script in a sentence decides. */
+export const languageOfSentence = (sentence: string) =>
+  languageOfText(sentence.replace(/[a-z]/gi, ''));
+
+/** Whether a reader of this language would find a sentence in another one. */
+export const needsTranslating = (text: string, reader: TextLanguage) =>
+  text
+    .split(/[.!?؟\n]/)
+    .some(
+      sentence =>
+        languageOfSentence(sentence) !== reader &&
+        (languageOfSentence(sentence) !== 'en' || /[a-z]{3}/i.test(sentence)),
+    );
+
+const language = z.enum(textLanguages);
+const target = z.object({ language });
+
+export const translationEndpoints = {
+  languages: endpoint({
+    method: 'GET',
+    path: '/translation/languages',
+    summary: 'The languages that this server translates between',
+    access: 'public',
+    reply: z.object({ languages: z.array(language) }),
+  }),
+  ad: endpoint({
+    method: 'POST',
+    path: '/ads/:id/translate',
+    summary: "An ad's title and description in another language",
+    access: 'public',
+    body: target,
+    reply: z.object({ titleText: z.string(), descriptionText: z.string() }),
+  }),
+  message: endpoint({
+    method: 'POST',
+    path: '/conversations/:id/messages/:seq/translate',
+    summary: 'A message from one of your conversations in another language',
+    access: 'account',
+    body: target,
+    reply: z.object({ text: z.string() }),
+  }),
+};

@@ -1,0 +1,51 @@
+import { adTitle } from '@sikka/contract/adTitle';
+import { MINUTE } from '@sikka/contract/time';
+import { translationEndpoints } from '@sikka/contract/translation';
+import { notFound } from '../core/errors';
+import type { Context, Feature } from '../feature';
+import { route } from '../http/route';
+import { createDescriptions, namesOf } from './descriptions';
+import { createQueue, inTime } from './queue';
+
+const RATE = { limit: 60, windowMs: MINUTE };
+
+export function translationFeature(context: Context): Feature {
+  const { db, ads, cards, catalogue, translator } = context;
+  const queue = createQueue(context);
+  const descriptions = createDescriptions(context, queue);
+
+  return {
+    routes: [
+      route(translationEndpoints.languages, () => ({ languages: translator?.languages() ?? [] })),
+
+      route(
+        translationEndpoints.ad,
+        async ({ params, body: { language }, user }) => {
+          const descriptionText = await inTime(descriptions.translate(params.id, language, user));
+          const card = cards.of(ads.visible(params.id, user));
+          return { titleText: adTitle(card, language === 'ar' ? 'ar' : 'en'), descriptionText };
+        },
+        RATE,
+      ),
+
+      route(
+        translationEndpoints.message,
+        async ({ params, body: { language }, user }) => {
+          const message = db.get<{ adId: string; text: string }>(
+            `SELECT adId, body AS text FROM memberships, messages
+             WHERE id = :id AND userId = :userId
+               AND conversationId = :id AND seq = :seq AND kind = 'text'`,
+            { ...params, userId: user.id },
+          );
+          if (!message) throw notFound('text message');
+          const passage = { text: message.text, names: namesOf(catalogue, ads.find(message.adId)) };
+          return { text: await inTime(queue.translate(passage, language, user)) };
+        },
+        RATE,
+      ),
+    ],
+
+    on: { adChanged: descriptions.forgetIfEdited },
+    stop: queue.stop,
+  };
+}

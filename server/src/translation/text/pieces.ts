@@ -1,0 +1,32 @@
+const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
+
+/** Line breaks, bullets, emoji and rules, which a model drops. Links are no sentence either. */
+const LAYOUT =
+  /((?:https?:\/\/|www\.)\S+|[\n|•●▪■★\p{Extended_Pictographic}\p{RI}\p{EMod}\uFE0F]+|(?<!\S)[-–—*]+(?= \D)|[-=_*]{3,})/u;
+/** Four words in a row are a clause of their own. Fewer are names, or borrowed terms. */
+const ENGLISH_CLAUSE = /(\b[a-z']+(?:,? [a-z']+){3,}\b[.!?]?)/i;
+const OTHER_SCRIPT = /(?!\p{sc=Latin})\p{L}/u;
+/** Given a long list, a model skips items. So it is cut: at a comma, else between words. */
+const STRETCH = /.{1,120}$|.{20,120}(?:[,،;؛](?!\d)|[，、])|.{1,200}(?:$|(?=\s\D))|.{1,200}/gsu;
+
+const hasSmallWord = (words: string) => /(^| )[a-z]/.test(words);
+
+function byLanguage(sentence: string) {
+  const clause = OTHER_SCRIPT.test(sentence) && ENGLISH_CLAUSE.exec(sentence)?.[0];
+  return clause && hasSmallWord(clause) ? sentence.split(ENGLISH_CLAUSE) : [sentence];
+}
+
+export interface Piece {
+  text: string;
+  isProse: boolean;
+}
+
+/** Cuts a text into what a model can take: short, and in one language. Joined, they are the text. */
+export const piecesOf = (whole: string): Piece[] =>
+  whole.split(LAYOUT).flatMap((part, at): Piece[] => {
+    if (at % 2 === 1) return [{ text: part, isProse: false }];
+    return [...sentences.segment(part)]
+      .flatMap(({ segment }) => byLanguage(segment))
+      .flatMap(sentence => sentence.match(STRETCH) ?? [])
+      .map(text => ({ text, isProse: true }));
+  });

@@ -1,0 +1,90 @@
+import { plainDigits } from '@sikka/contract/text';
+import type { Direction, Models } from '../translator';
+import { isFactAt, mask, shownIn } from './facts';
+
+/** From the first letter or digit to the last, with the mark that ends a sentence. */
+const WORDS = /[\p{L}\p{N}](?:.*[\p{L}\p{M}\p{N}%])?[.!?؟。।]?/su;
+const STUCK = /(\p{L}.{0,30}?)\1{4}/u;
+
+export const hasWords = (text: string) => /\p{L}/u.test(text);
+
+/** Models know few words in capitals. */
+const unshouted = (text: string) =>
+  /[a-z]/.test(text) ? text : text.replace(/[A-Z]{2,}/g, word => word.toLowerCase());
+
+const stepsOf = ({ from, to }: Direction): Direction[] =>
+  from === 'en' || to === 'en'
+    ? [{ from, to }]
+    : [
+        { from, to: 'en' },
+        { from: 'en', to },
+      ];
+
+/** Each text's translation. One on which the model fell silent or got stuck is left out. */
+async function ask(models: Models, texts: string[], direction: Direction) {
+  let answers = new Map(texts.map(text => [text, unshouted(text)]));
+  for (const step of stepsOf(direction)) {
+    if (answers.size === 0) break;
+    const said = await models.run([...answers.values()], step);
+    answers = new Map(
+      [...answers.keys()]
+        .map((text, at) => [text, plainDigits(said[at] ?? '').trim()] as const)
+        .filter(([, answer]) => answer && !STUCK.test(answer)),
+    );
+  }
+  return answers;
+}
+
+/**
+ * Translates sentences that come split at their facts. Each goes to the model whole. If its facts
+ * do not all come back, the words between them go one stretch at a time, which reads worse but
+ * cannot lose one. Gives undefined for a sentence that fails both ways.
+ */
+export async function translateSentences(
+  models: Models,
+  sentences: string[][],
+  direction: Direction,
+) {
+  async function attempt(all: string[][]) {
+    const masks = all.map(mask);
+    const answers = await ask(
+      models,
+      masks.map(({ masked }) => masked),
+      direction,
+    );
+    return masks.map(({ masked, restore }) => {
+      const answer = answers.get(masked);
+      return answer && restore(answer, direction.to);
+    });
+  }
+
+  const whole = await attempt(sentences);
+  const stretches = sentences
+    .filter((parts, at) => !whole[at] && parts.length > 1)
+    .flatMap(parts => parts.filter((part, at) => !isFactAt(at) && hasWords(part)))
+    .flatMap(part => part.match(WORDS) ?? []);
+  const said = await attempt(stretches.map(words => [words]));
+
+  function byStretches(parts: string[]) {
+    const done = parts.map((part, at) => {
+      if (isFactAt(at)) return shownIn(direction.to, part);
+      if (!hasWords(part)) return part;
+      const answer = said[stretches.indexOf(part.match(WORDS)?.[0] ?? '')];
+      // A model ends even half a sentence with a full stop, and "بـ" has no space before its price.
+      return (
+        answer &&
+        part.replace(
+          WORDS,
+          () => ` ${at < parts.length - 1 ? answer.replace(/[.。]$/, '') : answer} `,
+        )
+      );
+    });
+    if (done.includes(undefined)) return undefined;
+    return done
+      .join('')
+      .replace(/ +(?=[ ,،:])/g, '')
+      .trim();
+  }
+
+  return sentences.map((parts, at) => whole[at] ?? byStretches(parts));
+}

@@ -1,0 +1,81 @@
+import type { Named } from '@sikka/contract/catalogue';
+import { commaList } from '@sikka/contract/choiceAliases';
+import { formatNumber } from '@sikka/contract/format';
+import { readNumber } from '@sikka/contract/numbers';
+import type { TextLanguage } from '@sikka/contract/textLanguage';
+import { languageOfSentence } from '@sikka/contract/translation';
+import { phrasebook, type Found, type Phrasebook } from '../../interpret/language/phrasebook';
+import { keyOf, wordsOf, type Word } from '../../interpret/language/words';
+import * as glossary from './glossary';
+
+const bookOf = (table: Record<string, string>) =>
+  phrasebook(
+    Object.entries(table).flatMap(([spellings, standard]) =>
+      commaList(spellings).map(spelling => [spelling, standard] as const),
+    ),
+  );
+
+const books = {
+  english: bookOf(glossary.englishShorthand),
+  speech: bookOf(glossary.gulfSpeech),
+  cars: bookOf({ ...glossary.gulfSpeech, ...glossary.carTalk }),
+  beforeFigure: bookOf(glossary.beforeFigure),
+};
+
+const THOUSANDS = /(?<![\d,.])\d+(?:\.\d+)? ?(?:[أا]لف|[آا]لاف)(?!\p{L})/gu;
+
+const prefixOf = (words: Word[], { length, key }: Found<string>) =>
+  keyOf(words.slice(0, length)).slice(0, -key.length);
+
+/** A phrase does not run over a comma, and of Arabic's prefixes only "and" leaves it the same. */
+const isWhole = (words: Word[], found: Found<string>) =>
+  /^و?$/.test(prefixOf(words, found)) &&
+  words.slice(1, found.length).every(({ gap }) => /^[ /-]*$/.test(gap));
+
+function reword(text: string, book: Phrasebook<string>, next = /^/) {
+  const words = wordsOf(text);
+  const ending = ` ${text}`.slice(words.map(({ gap, typed }) => gap + typed).join('').length);
+  let said = '';
+  while (words[0]) {
+    const found = book.at(
+      words,
+      phrase => isWhole(words, phrase) && next.test(words[phrase.length]?.key ?? ''),
+    );
+    said += words[0].gap + (found ? prefixOf(words, found) + found.meanings[0] : words[0].typed);
+    words.splice(0, found?.length ?? 1);
+  }
+  return (said + ending).trim();
+}
+
+/** Left in Arabic, a Patrol would come out as "petroleum" and a Cayenne as "entity". */
+const latinNames = (names: Named[]) =>
+  phrasebook(
+    names.flatMap(({ name, nameAr, aliases }) =>
+      [nameAr ?? name, ...aliases]
+        .filter(spelling => languageOfSentence(spelling) === 'ar')
+        .filter(spelling => !glossary.alsoEverydayWords.includes(spelling))
+        .map(spelling => [spelling, name] as const),
+    ),
+  );
+
+function inFull(thousands: string) {
+  const amount = readNumber(thousands);
+  return amount ? formatNumber(amount) : thousands;
+}
+
+/** Rewrites the talk of ads in the standard language that the models learnt from. */
+export function standardiser(names: Named[]) {
+  const ownNames = latinNames(names);
+  const dialect = names.length > 0 ? books.cars : books.speech;
+
+  return (sentence: string, language: TextLanguage) => {
+    if (language === 'en') return reword(sentence, books.english);
+    if (language !== 'ar') return sentence;
+    const plain = sentence
+      .replaceAll('ـ', '')
+      .replace(/(?<=\d)[٬،](?=\d{3}(?!\d))/g, ',')
+      .replaceAll('٫', '.')
+      .replace(THOUSANDS, inFull);
+    return reword(reword(reword(plain, books.beforeFigure, /^\d/), dialect), ownNames);
+  };
+}

@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import { piecesOf } from '../../server/src/translation/text/pieces';
+import { clean, fixedPrice, testModels } from '../support/models';
+
+const patrol = [
+  { name: 'Nissan', nameAr: 'نيسان', aliases: ['nisan'] },
+  { name: 'Patrol', nameAr: 'باترول', aliases: ['بترول', 'y62'] },
+];
+
+const models = testModels();
+beforeEach(() => {
+  models.reset();
+});
+
+const translate = (text, to = 'en', names = patrol) =>
+  models.translator.translate({ text, names }, to);
+const given = () => models.batches.flatMap(batch => batch.sentences);
+
+test.each([
+  ['الموتر صبغ وكاله وفل اوبشن', 'السيارة الطلاء الأصلي ومجهزة بالكامل'],
+  ['خليـــجي، قير عادي', 'مواصفات GCC، ناقل حركة يدوي'],
+  ['ماشي ٨٥ ألف، مطلوب ١٢٠٬٠٠٠', 'المسافة المقطوعة 85,000، السعر 120,000'],
+  ['للبيع نيسان باترول ٢٠١٩ بترول', 'للبيع Nissan Patrol 2019 بترول'],
+  ['ماشي، مطلوب فحص في ورش بدون عيب مخفي', 'ماشي، مطلوب فحص في ورش بدون عيب مخفي'],
+])('dialect is put in standard Arabic: %s', async (gulf, standard) => {
+  expect(await translate(gulf)).toBe(`en«${standard}»`);
+});
+
+test('"number one" is a trim on a car, and a number on a plate', async () => {
+  expect(await translate('رقم واحد')).toBe('en«أعلى فئة»');
+  expect(await translate('رقم واحد', 'en', [])).toBe('en«رقم واحد»');
+});
+
+test('English shorthand and capitals are made plain', async () => {
+  expect(await translate('FSH, lady driven.\nURGENT SALE PATROL V8', 'ru')).toBe(
+    'ru«full maintenance record, driven by a woman.»\nru«urgent sale PATROL V8»',
+  );
+});
+
+test('the model never sees a price, a phone number, a name or an address', async () => {
+  const text = 'Selling my Nissan Patrol for AED 120,000, call +971 50 123 4567 or a.b@example.com';
+  expect(await translate(`${text} https://example.com/my-car`, 'ru')).toBe(
+    `ru«${text}» https://example.com/my-car`,
+  );
+  expect(given()).toEqual([
+    expect.stringMatching(/^Selling my \d{3} for \d{3}, call \d{3} or \d{3}$/),
+  ]);
+});
+
+test('a phone number keeps its order inside Arabic', async () => {
+  expect(await translate('Call 050 123 4567', 'ar')).toBe('ar«Call \u2066050 123 4567\u2069»');
+});
+
+test.each([
+  ['drops', sentence => sentence.replace(/\d+/, '')],
+  ['changes', sentence => sentence.replace('2019', '2009')],
+  ['doubles', sentence => sentence.replace(/\d+/, '$& $&')],
+])('facts survive a model that %s figures', async (_, garble) => {
+  models.answer = sentence => `${garble(sentence).toUpperCase()}.`;
+  expect(await translate('Bought in 2019, now AED 120,000, call 0501234567 today', 'ru')).toBe(
+    'BOUGHT IN 2019, NOW AED 120,000, CALL 0501234567 TODAY.',
+  );
+});
+
+test('a mixed ad keeps its layout, and only its foreign parts are translated', async () => {
+  const ad = (one, other) => `✅ ${one}\n\n- ${other}\n-----\n📞 0501234567\nനല്ല കാർ`;
+  const mixed = ad(clean.ar, fixedPrice.en);
+  for (const to of ['en', 'ar', 'ru']) {
+    expect(await translate(mixed, to)).toBe(ad(clean[to], fixedPrice[to]));
+  }
+  expect(await translate('نظيفة مع Apple CarPlay, please call after six')).toBe(
+    'en«نظيفة مع» Apple CarPlay, please call after six',
+  );
+});
+
+test('a sentence that defeats the model stays as written, unless most do', async () => {
+  models.answer = sentence => (sentence === clean.ar ? clean.en : 'No, no, no, no, no, no, no.');
+  expect(await translate(`${clean.ar} ${fixedPrice.ar}`)).toBe(`${clean.en} ${fixedPrice.ar}`);
+  await expect(translate(fixedPrice.ar)).rejects.toThrow('Only 0 of 1');
+});
+
+test('any text is cut into short pieces with nothing lost, and keeps its price', async () => {
+  const word = fc.oneof(
+    fc.string({ unit: 'grapheme' }),
+    fc.constantFrom('خليجي', 'very clean car for sale', '،', '.', '\n', '2019', 'G63', '$&', '317'),
+  );
+  const text = fc.array(word, { maxLength: 80, size: 'max' }).map(words => words.join(' '));
+  const name = fc.string({ unit: 'grapheme', minLength: 1 });
+  await fc.assert(
+    fc.asyncProperty(text, name, async (any, typedName) => {
+      const pieces = piecesOf(any);
+      expect(pieces.map(piece => piece.text).join('')).toBe(any);
+      expect(pieces.filter(piece => piece.isProse && [...piece.text].length > 200)).toEqual([]);
+      const names = [{ name: typedName, nameAr: null, aliases: [] }];
+      expect(await translate(`${any} السعر 85,500 فقط`, 'ru', names).catch(String)).toMatch(
+        /85,500|Only \d+ of/,
+      );
+    }),
+    { seed: 8, numRuns: 150 },
+  );
+});
