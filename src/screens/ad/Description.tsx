@@ -1,15 +1,29 @@
 import type { Ad } from '@sikka/contract/ads';
-import { Section, Text } from '../../components/ui';
+import { TranslateButton } from '../../components/translation/TranslateButton';
+import { TranslationNote } from '../../components/translation/TranslationNote';
+import { useTranslator } from '../../components/translation/useTranslator';
+import { Column, Section, Text } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 
 export function Description({ ad }: { ad: Ad }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
+  const translator = useTranslator({ id: ad.id, text: ad.description });
   if (!ad.description) return null;
+
+  const { title, text = ad.description } = translator.translated ?? {};
   return (
-    <Section title={t('specs.description')}>
-      <Text written selectable>
-        {ad.description}
-      </Text>
+    <Section title={t('specs.description')} action={<TranslateButton translator={translator} />}>
+      <Column gap="xs">
+        {!!title && title !== format.title(ad) && (
+          <Text written variant="strong">
+            {title}
+          </Text>
+        )}
+        <Text written selectable>
+          {text}
+        </Text>
+        <TranslationNote translator={translator} />
+      </Column>
     </Section>
   );
 }

@@ -1,0 +1,33 @@
+import type { Message } from '@sikka/contract/chat';
+import { needsTranslating } from '@sikka/contract/translation';
+import { TranslateButton } from '../../components/translation/TranslateButton';
+import { TranslationNote } from '../../components/translation/TranslationNote';
+import { useTranslator } from '../../components/translation/useTranslator';
+import { useWords } from '../../i18n/format';
+import { TextBubble } from './Bubble';
+
+interface Props {
+  entry: Message;
+  body: string;
+}
+
+function Translatable({ entry, body }: Props) {
+  const translator = useTranslator({ id: entry.conversationId, seq: entry.seq, text: body });
+  return (
+    <>
+      <TextBubble entry={entry} body={translator.translated?.text ?? body} />
+      <TranslationNote translator={translator} />
+      <TranslateButton translator={translator} />
+    </>
+  );
+}
+
+/** The other person's words, with Translate under them if they are not in the app's language. */
+export function ReceivedText(props: Props) {
+  const { language } = useWords().format;
+  return needsTranslating(props.body, language) ? (
+    <Translatable {...props} />
+  ) : (
+    <TextBubble {...props} />
+  );
+}

@@ -1,0 +1,30 @@
+import type { TextLanguage } from '@sikka/contract/textLanguage';
+import { translationEndpoints } from '@sikka/contract/translation';
+import type { Reply } from '@sikka/contract/endpoint';
+import { api, calls } from './api';
+
+/** An ad, or with `seq` a message of a conversation. Its text is part of the cache's key, so an edit is never shown an old translation. */
+export interface Original {
+  id: string;
+  seq?: number;
+  text: string;
+}
+
+const { languages, ad, message } = translationEndpoints;
+
+export const { useTranslationLanguagesQuery, useTranslatedQuery } = api.injectEndpoints({
+  endpoints: build => ({
+    translationLanguages: build.query(calls(languages)),
+    translated: build.query<
+      { text: string; title?: string },
+      Original & { language: TextLanguage }
+    >({
+      query: ({ id, seq, language }) => ({
+        endpoint: seq ? message : ad,
+        input: { id, seq, language },
+      }),
+      transformResponse: (reply: Reply<typeof ad> | Reply<typeof message>) =>
+        'text' in reply ? reply : { text: reply.descriptionText, title: reply.titleText },
+    }),
+  }),
+});
