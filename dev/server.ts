@@ -8,9 +8,10 @@ import { startServer } from '../server/src/server';
 import { readSettings } from '../server/src/settings';
 import { callAs } from './samples/callAs';
 import { loadSamples } from './samples/load';
+import { devTranslator } from './translator';
+import { MODELS_DIR } from './translator/modelsDir';
 
 const DATA_DIR = join(import.meta.dirname, '../.data/server');
-const MODELS_DIR = join(import.meta.dirname, '../.data/models');
 // Written last, so that it also marks a folder whose samples loaded to the end.
 const SECRET_FILE = join(DATA_DIR, 'secret');
 
@@ -34,6 +35,7 @@ export async function startDevServer(http: HttpServer, url: string, smtpUrl: str
       log: pino({ level: 'warn' }),
       now: () => Date.now() - clockBehind,
       mailer: smtpMailer(settings),
+      translator: devTranslator(settings),
     },
     http,
   );

@@ -14,6 +14,7 @@ import { notificationsFeature } from './notifications';
 import { reviewsFeature } from './reviews';
 import { searchFeature } from './search';
 import { sellersFeature } from './sellers';
+import { translationFeature } from './translation';
 import { vinFeature } from './vin';
 
 /** Routes are matched, and events heard, in this order. */
@@ -32,6 +33,7 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   followsFeature,
   alertsFeature,
   notificationsFeature,
+  translationFeature,
   vinFeature,
   interpretFeature,
   historyFeature,

@@ -2,11 +2,18 @@ import { pino } from 'pino';
 import { smtpMailer } from './core/mailer';
 import { startServer } from './server';
 import { readSettings } from './settings';
+import { neuralTranslator } from './translation/neuralTranslator';
 
 try {
   const settings = readSettings(process.env);
   const log = pino({ level: settings.logLevel });
-  const server = await startServer({ settings, log, now: Date.now, mailer: smtpMailer(settings) });
+  const server = await startServer({
+    settings,
+    log,
+    now: Date.now,
+    mailer: smtpMailer(settings),
+    translator: neuralTranslator(settings.modelsDir),
+  });
   log.info({ host: settings.host, port: settings.port }, 'listening');
 
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -11,3 +11,4 @@ export { saved } from './saved';
 export { search } from './search';
 export { sell } from './sell';
 export { specs } from './specs';
+export { translator } from './translator';

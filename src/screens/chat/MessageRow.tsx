@@ -8,6 +8,7 @@ import { SentAttachment, UnsentAttachment } from './Attachment';
 import { TextBubble, TileBubble, type BubbleProps } from './Bubble';
 import { isPending } from './entries';
 import { MapSheet } from './MapSheet';
+import { ReceivedText } from './ReceivedText';
 import { SendingStatus } from './SendingStatus';
 
 function PlaceBubble({ place, ...bubble }: BubbleProps & { place: Coordinates }) {
@@ -31,6 +32,9 @@ function PlaceBubble({ place, ...bubble }: BubbleProps & { place: Coordinates })
 function Content(bubble: BubbleProps) {
   const { t } = useWords();
   const { entry } = bubble;
+  if (!bubble.mark && !isPending(entry) && entry.body) {
+    return <ReceivedText entry={entry} body={entry.body} />;
+  }
   if ('body' in entry && entry.body) return <TextBubble {...bubble} body={entry.body} />;
   if ('lat' in entry && entry.lat !== null && entry.lng !== null) {
     return <PlaceBubble {...bubble} place={{ lat: entry.lat, lng: entry.lng }} />;
