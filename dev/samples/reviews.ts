@@ -1,0 +1,48 @@
+import { reviewEndpoints } from '@sikka/contract/reviews';
+import { languageOfText } from '@sikka/contract/textLanguage';
+import { DAY } from '@sikka/contract/time';
+import { playChat } from './chats';
+import { seeded } from './random';
+import type { Market, SampleServer } from './types';
+
+const greetings = { en: 'Hello, is this still available?', ar: 'السلام عليكم، هل الإعلان متاح؟' };
+
+const opinions = {
+  en: [
+    [5, 'Exactly as described. We met at the test centre and the transfer took under an hour.'],
+    [5, 'Quick replies, no pressure, and all the papers were ready when I arrived.'],
+    [5, 'Honest about every detail. I would buy from them again.'],
+    [4, 'Smooth deal overall. Not much room on the price, but it was a fair one.'],
+    [4, ''],
+    [3, 'Fine in the end, but I waited two days for an answer and the meeting was moved twice.'],
+  ],
+  ar: [
+    [5, 'تعامل راقٍ وصدق في الوصف، وخلصنا نقل الملكية في نفس اليوم.'],
+    [5, 'رد سريع والتزام بالموعد. أنصح بالتعامل معه.'],
+    [4, 'تجربة طيبة، والسعر أعلى من السوق بقليل.'],
+  ],
+} as const;
+
+/** Private sellers are buyers too: each chats with some of the others, then reviews them. */
+export async function loadReviews(server: SampleServer, { people, ads, logins }: Market) {
+  const random = seeded('reviews');
+  const isLogin = (id: string) => Object.values(logins).some(login => login.id === id);
+  const buyers = people.filter(({ id, sellerType }) => sellerType === 'private' && !isLogin(id));
+
+  for (const seller of people) {
+    const ad = ads.filter(each => each.sellerId === seller.id && each.status === 'active').at(-1);
+    if (!ad) continue;
+    const unused = { en: random.shuffled(opinions.en), ar: random.shuffled(opinions.ar) };
+    const likelihood = isLogin(seller.id) ? 1 : seller.sellerType === 'trader' ? 0.7 : 0.15;
+
+    for (const buyer of buyers.filter(({ id }) => id !== seller.id && random.chance(likelihood))) {
+      const language = languageOfText(buyer.displayName) === 'ar' ? 'ar' : 'en';
+      const [stars, text] = unused[language].pop() ?? [5, ''];
+      const age = (buyers.length - buyers.indexOf(buyer) + 1) * 3 * DAY;
+      await playChat(server, buyer, ad, { age, lines: [['buyer', greetings[language]]] });
+      server.backdate(age - DAY);
+      await server.call(buyer, reviewEndpoints.create, { id: seller.id, stars, text });
+    }
+  }
+  server.backdate(0);
+}

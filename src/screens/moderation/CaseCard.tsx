@@ -1,0 +1,45 @@
+import type { CaseSummary } from '@sikka/contract/moderation';
+import { Badge, Card, Row, Tap, Text } from '../../components/ui';
+import { dotted, useWords } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+import { TargetHeading } from './TargetHeading';
+
+/** One target in the queue. */
+export function CaseCard({ summary }: { summary: CaseSummary }) {
+  const { t, format } = useWords();
+  const stack = useStack();
+  const { targetType, targetId, content, owner, reasons, reportCount: count } = summary;
+  const hidden = summary.hiddenReason !== null || summary.ownerHidden;
+  const tally = dotted(count > 0 && t('moderation.count', { count }), format.ago(summary.since));
+
+  return (
+    <Tap
+      wide
+      role="link"
+      label={dotted(t(`moderation.types.${targetType}`), content?.title ?? owner.displayName)}
+      accessibilityHint={tally}
+      onPress={() => stack.push('Case', { targetType, targetId })}
+    >
+      <Card gap="md">
+        <TargetHeading {...summary} />
+        {targetType === 'review' && !!content?.text && (
+          <Text variant="small" written numberOfLines={2}>
+            {content.text}
+          </Text>
+        )}
+        <Row wrap>
+          {hidden && <Badge tone="danger" icon="eye-off-outline" label={t('ad.status.hidden')} />}
+          {!hidden && summary.status === 'actioned' && (
+            <Badge tone="good" label={t('moderation.done.restore')} />
+          )}
+          {reasons.map(reason => (
+            <Badge key={reason} tone="warning" label={t(`report.reasons.${reason}`)} />
+          ))}
+          <Text variant="caption" color="muted">
+            {tally}
+          </Text>
+        </Row>
+      </Card>
+    </Tap>
+  );
+}

@@ -1,0 +1,45 @@
+import type { CaseFile } from '@sikka/contract/moderation';
+import { Avatar, Card, ListRow, RowGroup, Section, Tap } from '../../components/ui';
+import { useWords } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+import { TargetContent } from './TargetContent';
+import { TargetHeading } from './TargetHeading';
+
+/** The target as it is now, with the ways to its own screen and to its owner's case. */
+export function TargetNow({ file }: { file: CaseFile }) {
+  const { t } = useWords();
+  const stack = useStack();
+  const { targetType, ad, content, owner, reviewedSellerId } = file;
+
+  function open() {
+    if (ad) stack.push('Ad', { id: ad.id });
+    else stack.push('Seller', { id: reviewedSellerId ?? owner.id });
+  }
+
+  return (
+    <Section title={t('moderation.now')}>
+      <Card gap="md">
+        <Tap
+          wide
+          role="link"
+          label={t(ad ? 'moderation.openAd' : 'seller.view')}
+          disabled={!content}
+          onPress={open}
+        >
+          <TargetHeading {...file} />
+        </Tap>
+        {content && <TargetContent content={content} />}
+      </Card>
+      {targetType !== 'user' && (
+        <RowGroup>
+          <ListRow
+            leading={<Avatar user={owner} size={36} />}
+            label={owner.displayName}
+            detail={t('moderation.ownersCase')}
+            onPress={() => stack.push('Case', { targetType: 'user', targetId: owner.id })}
+          />
+        </RowGroup>
+      )}
+    </Section>
+  );
+}

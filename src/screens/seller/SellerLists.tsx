@@ -1,0 +1,67 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { adKinds, type AdKind } from '@sikka/contract/adFields';
+import type { AdCard } from '@sikka/contract/ads';
+import type { Review } from '@sikka/contract/reviews';
+import type { SellerProfile } from '@sikka/contract/sellers';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ResultCard } from '../../components/ad/ResultCard';
+import { Column, EmptyState, PagedList, Segmented } from '../../components/ui';
+import { useWords } from '../../i18n/format';
+import { sellersApi } from '../../store/api/sellers';
+import { space } from '../../theme';
+import { ReviewCard } from './ReviewCard';
+import { SellerSummary } from './SellerSummary';
+
+type Shelf = AdKind | 'reviews';
+type Item = AdCard | Review;
+
+const renderItem = ({ item }: { item: Item }) =>
+  'kind' in item ? <ResultCard ad={item} /> : <ReviewCard review={item} />;
+
+/** A seller's cars, plates and reviews take turns in one list, which keeps its scroll position. */
+export function SellerLists({ seller }: { seller: SellerProfile }) {
+  const { t, format } = useWords();
+  const { id, activeAds, ratingCount, myReview } = seller;
+  const counts = { ...activeAds, reviews: ratingCount };
+  const shelves: Shelf[] = [...adKinds.filter(kind => counts[kind] > 0), 'reviews'];
+  const [chosen, choose] = useState<Shelf>();
+  const shelf = shelves.find(each => each === chosen) ?? shelves[0] ?? 'reviews';
+
+  const showsReviews = shelf === 'reviews';
+  const ads = sellersApi.useSellerAdsInfiniteQuery(showsReviews ? skipToken : { id, kind: shelf });
+  const reviews = sellersApi.useReviewsInfiniteQuery({ id }, { refetchOnMountOrArgChange: true });
+
+  return (
+    <PagedList<Item>
+      query={showsReviews ? reviews : ads}
+      rowHeight={shelf === 'car' ? 300 : 140}
+      renderItem={renderItem}
+      getItemType={item => ('kind' in item ? item.kind : 'review')}
+      ListHeaderComponent={
+        <Column gap="md" style={styles.top}>
+          <SellerSummary seller={seller} onReview={() => choose('reviews')} />
+          {shelves.length > 1 && (
+            <Segmented<Shelf>
+              label={seller.displayName}
+              options={shelves}
+              labelOf={each => t(`seller.shelves.${each}`, { total: format.number(counts[each]) })}
+              value={shelf}
+              onChange={choose}
+            />
+          )}
+          {showsReviews && !!myReview?.hiddenReason && <ReviewCard review={myReview} />}
+        </Column>
+      }
+      empty={
+        showsReviews ? (
+          <EmptyState icon="star-outline" title={t('ad.noReviews')} text={t('seller.whoReviews')} />
+        ) : (
+          <EmptyState icon="tag-off-outline" title={t('seller.noAds')} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ top: { paddingBottom: space.md } });

@@ -1,0 +1,45 @@
+import { ReportMenu } from '../../components/report/ReportMenu';
+import { EmptyState, Header, Loaded, Screen, Skeleton } from '../../components/ui';
+import { useIsMine } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { hasCode } from '../../services/requestError';
+import { sellersApi } from '../../store/api/sellers';
+import { SellerLists } from './SellerLists';
+
+export function SellerScreen({ route, navigation }: ScreenProps<'Seller'>) {
+  const { t } = useWords();
+  const { id } = route.params;
+  const mine = useIsMine(id);
+  // A message sent a moment ago earns the right to review.
+  const query = sellersApi.useSellerQuery({ id }, { refetchOnMountOrArgChange: true });
+  const gone = hasCode(query.error, 'notFound');
+  const name = query.currentData?.displayName;
+
+  const header = (
+    <Header title={t(mine ? 'seller.mine' : 'seller.title')}>
+      {!!name && !mine && !gone && (
+        <ReportMenu title={name} target={{ targetType: 'user', targetId: id }} />
+      )}
+    </Header>
+  );
+
+  return (
+    <Screen header={header}>
+      {gone ? (
+        <EmptyState
+          icon="account-off-outline"
+          title={t('seller.gone')}
+          action={{
+            label: t('ad.browse'),
+            onPress: () => navigation.popTo('Tabs', { tab: 'home' }),
+          }}
+        />
+      ) : (
+        <Loaded query={query} skeleton={<Skeleton inset heights={[280, 44, 300]} />}>
+          {seller => <SellerLists seller={seller} />}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}

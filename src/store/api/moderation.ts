@@ -1,0 +1,21 @@
+import { moderationEndpoints, type Verdict } from '@sikka/contract/moderation';
+import { reportEndpoints, type Target } from '@sikka/contract/reports';
+import { api, calls, pagesThrough } from './api';
+
+export const moderationApi = api
+  .enhanceEndpoints({ addTagTypes: ['Case', 'Review'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      contact: build.query(calls(reportEndpoints.contact)),
+      report: build.mutation({ ...calls(reportEndpoints.create), invalidatesTags: ['Case'] }),
+      cases: build.infiniteQuery({
+        ...pagesThrough(moderationEndpoints.queue),
+        providesTags: ['Case'],
+      }),
+      caseFile: build.query({ ...calls(moderationEndpoints.get), providesTags: ['Case'] }),
+      decide: build.mutation<null, Target & { verdict: Verdict; reason: string }>({
+        query: ({ verdict, ...input }) => ({ endpoint: moderationEndpoints[verdict], input }),
+        invalidatesTags: ['Case', 'Review', 'Ad', 'AdList'],
+      }),
+    }),
+  });
