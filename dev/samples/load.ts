@@ -1,5 +1,7 @@
 import { loadChats } from './chats';
 import { loadMarket } from './market';
+import { loadReports } from './reports';
+import { loadReviews } from './reviews';
 import { loadSaved } from './saved';
 import { loadTrims } from './trims';
 import type { SampleServer } from './types';
@@ -7,6 +9,8 @@ import type { SampleServer } from './types';
 export async function loadSamples(server: SampleServer) {
   const market = await loadMarket(server);
   loadTrims(server, market);
+  await loadReviews(server, market);
+  await loadReports(server, market);
   await loadChats(server, market);
   await loadSaved(server, market);
 }

@@ -49,10 +49,10 @@ CREATE TABLE broadcasts (
 -- The latest message of each chat whose recipient has neither read it nor been told of it.
 CREATE TABLE untold_messages (
   conversationId TEXT NOT NULL,
-  userId TEXT NOT NULL,
+  userId TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
   seq INTEGER NOT NULL,
   dueAt INTEGER NOT NULL,
-  PRIMARY KEY (conversationId, userId)
+  PRIMARY KEY (userId, conversationId)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX untold_messages_by_time ON untold_messages (dueAt);
 

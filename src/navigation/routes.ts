@@ -6,6 +6,7 @@ import type {
 import type { AdKind } from '@sikka/contract/adFields';
 import type { AdStatus } from '@sikka/contract/adStatus';
 import type { Search } from '@sikka/contract/filters';
+import type { Target } from '@sikka/contract/reports';
 
 export type Tab = 'home' | 'catalogue' | 'sell' | 'chats' | 'profile';
 
@@ -38,10 +39,20 @@ export type Routes = {
   Notifications: undefined;
 
   Seller: { id: string };
+  /** By the seller's id. */
+  WriteReview: { id: string };
+
+  Moderation: undefined;
+  Case: Target;
 
   SignIn: undefined;
   EditProfile: undefined;
   Settings: undefined;
+  DeleteAccount: undefined;
+
+  Safety: undefined;
+  Terms: undefined;
+  Privacy: undefined;
 };
 
 declare global {

@@ -4,10 +4,13 @@ import { authScreens } from '../screens/auth';
 import { catalogueScreens } from '../screens/catalogue';
 import { chatScreens } from '../screens/chat';
 import { compareScreens } from '../screens/compare';
+import { legalScreens } from '../screens/legal';
+import { moderationScreens } from '../screens/moderation';
 import { notificationScreens } from '../screens/notifications';
 import { savedScreens } from '../screens/saved';
 import { searchScreens } from '../screens/search';
 import { sellScreens } from '../screens/sell';
+import { sellerScreens } from '../screens/seller';
 import type { ScreenList } from './screenList';
 import { TabsScreen } from './TabsScreen';
 
@@ -19,8 +22,11 @@ export const screens: ScreenList = {
   ...catalogueScreens,
   ...chatScreens,
   ...compareScreens,
+  ...legalScreens,
+  ...moderationScreens,
   ...notificationScreens,
   ...savedScreens,
   ...searchScreens,
   ...sellScreens,
+  ...sellerScreens,
 };

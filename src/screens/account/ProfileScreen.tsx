@@ -17,6 +17,7 @@ import {
 import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
+import { ModerationRow } from '../moderation/ModerationRow';
 import { GuestInvitation } from './GuestInvitation';
 
 function Identity({ user }: { user: Account }) {
@@ -66,6 +67,14 @@ export function ProfileScreen() {
             label={t('saved.alertsAndFollowing')}
             onPress={() => stack.navigate('Alerts')}
           />
+          {user && (
+            <ListRow
+              icon="account-star-outline"
+              label={t('seller.mine')}
+              onPress={() => stack.navigate('Seller', { id: user.id })}
+            />
+          )}
+          {user?.role === 'moderator' && <ModerationRow />}
           <ListRow
             icon="cog-outline"
             label={t('account.settings')}

@@ -2,8 +2,10 @@ import { Header, Page, RowGroup, Screen } from '../../components/ui';
 import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { BlockedPeopleRow } from '../chat/BlockedPeopleRow';
+import { HelpRows } from '../legal/links';
 import { NotificationSwitches } from '../notifications/NotificationSwitches';
 import { AppearanceSettings } from './AppearanceSettings';
+import { DeleteAccountRow } from './DeleteAccountRow';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen() {
@@ -14,10 +16,12 @@ export function SettingsScreen() {
       <Page>
         <AppearanceSettings />
         {user && <NotificationSwitches />}
+        <HelpRows />
         {user && (
           <RowGroup>
             <BlockedPeopleRow />
             <SignOutRow email={user.email} />
+            <DeleteAccountRow />
           </RowGroup>
         )}
       </Page>

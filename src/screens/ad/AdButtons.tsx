@@ -1,5 +1,6 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { StyleSheet } from 'react-native';
+import { ReportMenu } from '../../components/report/ReportMenu';
 import { Heart } from '../../components/saved/Heart';
 import { IconButton, MenuButton, Row } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
@@ -14,6 +15,11 @@ function OwnerMenu({ ad }: { ad: AdCard }) {
   return <MenuButton look="onPhoto" title={format.title(ad)} items={menu} />;
 }
 
+function VisitorMenu({ ad }: { ad: AdCard }) {
+  const title = useWords().format.title(ad);
+  return <ReportMenu look="onPhoto" title={title} target={{ targetType: 'ad', targetId: ad.id }} />;
+}
+
 /** The round buttons that float over the top of an ad. */
 export function AdButtons({ ad }: { ad: AdCard }) {
   const { t } = useWords();
@@ -24,7 +30,7 @@ export function AdButtons({ ad }: { ad: AdCard }) {
       <IconButton look="onPhoto" icon="arrow-left" label={t('common.back')} onPress={goBack} />
       <Row>
         {!mine && <Heart onPhoto ad={ad} />}
-        {mine && <OwnerMenu ad={ad} />}
+        {mine ? <OwnerMenu ad={ad} /> : <VisitorMenu ad={ad} />}
       </Row>
     </Row>
   );

@@ -1,18 +1,37 @@
 import type { Ad } from '@sikka/contract/ads';
 import { FollowButton } from '../../components/saved/FollowButton';
 import { SellerLine } from '../../components/SellerLine';
-import { Avatar, Card, Column, Row, Text } from '../../components/ui';
+import { Avatar, Card, Column, Row, Tap, Text } from '../../components/ui';
+import { useStack } from '../../navigation/routes';
+
+function ProfileLink({ seller }: Pick<Ad, 'seller'>) {
+  const stack = useStack();
+  return (
+    <Column grow>
+      <Tap
+        wide
+        role="link"
+        label={seller.displayName}
+        onPress={() => stack.push('Seller', { id: seller.id })}
+      >
+        <Row gap="md">
+          <Avatar user={seller} />
+          <Column grow>
+            <Text variant="strong" numberOfLines={1}>
+              {seller.displayName}
+            </Text>
+            <SellerLine seller={seller} />
+          </Column>
+        </Row>
+      </Tap>
+    </Column>
+  );
+}
 
 export const SellerCard = ({ ad: { seller } }: { ad: Ad }) => (
   <Card gap="md">
     <Row gap="md">
-      <Avatar user={seller} />
-      <Column grow>
-        <Text variant="strong" numberOfLines={1}>
-          {seller.displayName}
-        </Text>
-        <SellerLine seller={seller} />
-      </Column>
+      <ProfileLink seller={seller} />
       <FollowButton sellerId={seller.id} />
     </Row>
   </Card>

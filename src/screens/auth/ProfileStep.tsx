@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileFields } from '@sikka/contract/accounts';
 import { useForm } from 'react-hook-form';
-import { Button, FormCheckbox, FormChoice, FormText } from '../../components/ui';
+import { Button, Column, FormCheckbox, FormChoice, FormText } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/store';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
 import { signOut, updateProfile } from '../../store/accountActions';
+import { TermsLinks } from '../legal/links';
 import { StepCard } from './StepCard';
 
 const newProfile = profileFields.pick({ displayName: true, sellerType: true, acceptTerms: true });
@@ -36,7 +37,10 @@ export function ProfileStep({ onOtherAddress }: { onOtherAddress(): void }) {
         autoFocus
       />
       <FormChoice control={control} name="sellerType" topic="sellerType" />
-      <FormCheckbox control={control} name="acceptTerms" label={t('auth.acceptTerms')} />
+      <Column>
+        <FormCheckbox control={control} name="acceptTerms" label={t('auth.acceptTerms')} />
+        <TermsLinks />
+      </Column>
       <Button label={t('auth.finish')} busy={formState.isSubmitting} onPress={finish} />
       <Button small look="plain" label={t('auth.otherAddress')} onPress={startOver} />
     </StepCard>

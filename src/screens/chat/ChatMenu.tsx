@@ -1,7 +1,9 @@
 import type { PublicUser } from '@sikka/contract/accounts';
 import type { Conversation } from '@sikka/contract/chat';
-import { MenuButton, type MenuItem } from '../../components/ui';
+import { ReportMenu } from '../../components/report/ReportMenu';
+import type { MenuItem } from '../../components/ui';
 import { useWords } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
 import { useBlocking } from './useBlocking';
 
 interface Props {
@@ -11,7 +13,13 @@ interface Props {
 
 export function ChatMenu({ conversation, partner }: Props) {
   const { t } = useWords();
+  const stack = useStack();
   const { block, unblock } = useBlocking();
+  const profile: MenuItem = {
+    icon: 'account-outline',
+    label: t('seller.view'),
+    onPress: () => stack.push('Seller', { id: partner.id }),
+  };
   const blocking: MenuItem = conversation.blocked
     ? { icon: 'account-check-outline', label: t('chat.unblock'), onPress: () => unblock(partner) }
     : {
@@ -21,5 +29,12 @@ export function ChatMenu({ conversation, partner }: Props) {
         onPress: () => block(partner),
       };
 
-  return <MenuButton title={partner.displayName} items={[blocking]} />;
+  return (
+    <ReportMenu
+      title={partner.displayName}
+      items={[profile, blocking]}
+      target={{ targetType: 'user', targetId: partner.id }}
+      conversationId={conversation.id}
+    />
+  );
 }
