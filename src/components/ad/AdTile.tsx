@@ -11,7 +11,7 @@ export const AdTile = memo(({ ad }: { ad: AdCard }) => {
   const { format } = useWords();
   return (
     <CardFrame ad={ad} pictureRatio={3 / 2} bottomControls={<CompareTick item={ad} />}>
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" numberOfLines={2}>
         {format.title(ad)}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={1}>
@@ -19,7 +19,7 @@ export const AdTile = memo(({ ad }: { ad: AdCard }) => {
           ? dotted(format.km(ad.mileageKm), format.label('regionalSpecs', ad.regionalSpecs))
           : format.ago(ad.publishedAt)}
       </Text>
-      <Text weight="bold" color="accent" numberOfLines={1}>
+      <Text weight="bold" color="accent" numberOfLines={1} style={styles.price}>
         {format.aed(ad.priceAed)}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={1} style={styles.besideTick}>
@@ -41,6 +41,8 @@ export const AdShelf = ({ ads }: { ads: AdCard[] }) => (
 );
 
 const styles = StyleSheet.create({
+  // Keeps the prices of neighbouring tiles level when only one title takes two lines.
+  price: { marginTop: 'auto' },
   place: { width: 164 },
   besideTick: { marginTop: 4, marginEnd: 28 },
 });

@@ -30,12 +30,13 @@ export function CardFrame({
   const { format } = useWords();
   const openAd = useOpenAd();
   return (
-    <Card flush>
+    <Card flush style={styles.fill}>
       <Tap
         wide
         role="link"
         label={`${format.title(ad)}, ${format.aed(ad.priceAed)}`}
         onPress={() => openAd(ad)}
+        style={styles.fill}
       >
         <AdPicture ad={ad} style={{ aspectRatio: pictureRatio }}>
           {ad.status !== 'active' && <StatusBadge ad={ad} style={styles.status} />}
@@ -57,7 +58,8 @@ export function CardFrame({
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: 14, paddingVertical: space.md },
+  fill: { flexGrow: 1 },
+  body: { flexGrow: 1, padding: space.md },
   status: { position: 'absolute', top: space.sm, start: space.sm },
   note: { position: 'absolute', bottom: space.sm, end: space.sm },
   top: { position: 'absolute', top: space.xs, end: space.xs },
