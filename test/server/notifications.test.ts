@@ -6,6 +6,7 @@ import { notificationEndpoints as endpoints } from '@sikka/contract/notification
 import { DAY, MINUTE } from '@sikka/contract/time';
 import { aPlate, publishPlate } from '../support/ads';
 import { newChat, say } from '../support/chat';
+import { eventually } from '../support/eventually';
 import { inboxOf } from '../support/inbox';
 import { serverForFile } from '../support/server';
 import { openSocket } from '../support/socket';
@@ -115,6 +116,11 @@ test('a chat has one entry, which moves to the top and goes when the chat is rea
   expect(await inbox(buyer)).toEqual([]);
 
   const socket = await openSocket(server, seller);
+  socket.send({ type: 'conversation.read', conversationId: chat.id, seq: 1 });
+  await eventually(() =>
+    expect(socket.unread).toContainEqual(expect.objectContaining({ total: 1 })),
+  );
+  expect(await inbox(seller)).toHaveLength(2);
   socket.send({ type: 'conversation.read', conversationId: chat.id, seq: 2 });
   await socket.next('notification.read');
   expect(await laterInbox(seller)).toMatchObject([{ kind: 'follow' }]);

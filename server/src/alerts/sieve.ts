@@ -1,5 +1,6 @@
 import type { Search } from '@sikka/contract/filters';
-import { withoutFilters, type AnyFilters } from '@sikka/contract/searchEdits';
+import { hasFilters, withoutFilters, type AnyFilters } from '@sikka/contract/searchEdits';
+import { foldName } from '@sikka/contract/text';
 import { hash } from 'node:crypto';
 import type { AdRow } from '../ads/adRow';
 import { inBatches } from '../core/inBatches';
@@ -8,9 +9,12 @@ import { forEachMarket } from '../search/markets';
 import { createReverseSearch } from '../search/reverseSearch';
 import { searchOf, type AlertRow } from './alertRow';
 
+const makeShelf = (make: string) => `make ${foldName(make)}`;
+const modelShelf = (model: string) => `model ${foldName(model)}`;
+
 /**
  * Finds the alerts that match an ad without reading them all. An active alert has a row on the
- * shelf of each make that it names, or on its kind's shelf if it names none. Each filter that fits
+ * shelf of each model that it names, or else of each make, or else of its kind. Each filter that fits
  * in a number is a column, and the `rest` are left to search's own conditions.
  */
 export function createSieve(context: Pick<Context, 'db' | 'catalogue'>) {
@@ -20,19 +24,34 @@ export function createSieve(context: Pick<Context, 'db' | 'catalogue'>) {
   const columns = sieved.map(([name]) => name);
   const reverse = createReverseSearch(context, columns);
 
-  const shelfOf = (make: string) => `make ${reverse.makeKey(make)}`;
-  const onShelf = (shelf: string) =>
-    `SELECT num, rest FROM alert_sieve WHERE shelf = ${shelf} AND num > :after AND ${reverse.sql}`;
-  const survivors = `${onShelf(':kindShelf')} UNION ALL ${onShelf(':makeShelf')}`;
-  const insert = `REPLACE INTO alert_sieve VALUES (?, ?, ${columns.map(() => '?')}, ?)`;
+  const survivors = [':kindShelf', ':makeShelf', ':modelShelf']
+    .map(
+      shelf =>
+        `SELECT num, rest FROM alert_sieve WHERE shelf = ${shelf} AND num > :after AND ${reverse.sql}`,
+    )
+    .join(' UNION ALL ');
+  const insert = `INSERT INTO alert_sieve VALUES (?, ?, ${columns.map(() => '?')}, ?)`;
+
+  /** Where an alert is shelved, and the filters that an ad on those shelves is sure to pass. */
+  function placeOf(search: Search) {
+    const { makes = [], models = [] }: AnyFilters = search.filters;
+    if (models.length > 0) {
+      const known = models.flatMap(catalogue.findModels).map(model => model.name);
+      return { shelves: [...models, ...known].map(modelShelf), passed: [] };
+    }
+    if (makes.length > 0) {
+      const known = makes.flatMap(make => catalogue.findMake(make)?.name ?? []);
+      return { shelves: [...makes, ...known].map(makeShelf), passed: ['makes'] };
+    }
+    return { shelves: [search.kind], passed: [] };
+  }
 
   function shelve(num: number, search: Search) {
-    const { makes = [] }: AnyFilters = search.filters;
+    const { shelves, passed } = placeOf(search);
     const operands = Object.values(reverse.columnsOf(search));
-    const rest = JSON.stringify(withoutFilters(search, ['makes', ...columns]).filters);
-    for (const shelf of makes.length > 0 ? makes.map(shelfOf) : [search.kind]) {
-      db.run(insert, shelf, num, operands, rest);
-    }
+    const untested = withoutFilters(search, [...passed, ...columns]);
+    const rest = hasFilters(untested) ? JSON.stringify(untested.filters) : null;
+    for (const shelf of new Set(shelves)) db.run(insert, shelf, num, operands, rest);
   }
 
   function rebuild() {
@@ -42,7 +61,7 @@ export function createSieve(context: Pick<Context, 'db' | 'catalogue'>) {
         shelf TEXT NOT NULL,
         num INTEGER NOT NULL REFERENCES alerts ON DELETE CASCADE,
         ${columns.map(name => `${name} INTEGER`)},
-        rest TEXT NOT NULL,
+        rest TEXT,
         PRIMARY KEY (shelf, num)
       ) STRICT, WITHOUT ROWID;
       CREATE INDEX alert_sieve_by_alert ON alert_sieve (num)`);
@@ -52,9 +71,12 @@ export function createSieve(context: Pick<Context, 'db' | 'catalogue'>) {
   }
 
   return {
-    /** Builds the table afresh if the filters, their choices or the makes' spellings have changed. */
+    /** Builds the table afresh if the filters, their choices or the cars' spellings have changed. */
     bringUpToDate() {
-      const spellings = catalogue.makes().map(make => [make.name, make.nameAr, make.aliases]);
+      const spellings = catalogue
+        .makes()
+        .flatMap(make => [make, ...make.models])
+        .map(named => [named.name, named.nameAr, named.aliases].join());
       const fingerprint = hash('sha256', JSON.stringify([sieved, spellings.sort()]));
       if (db.get('SELECT 1 FROM alert_sieve_layout WHERE fingerprint = ?', fingerprint)) return;
       db.transaction(() => {
@@ -72,12 +94,18 @@ export function createSieve(context: Pick<Context, 'db' | 'catalogue'>) {
     /** The numbers above `after`, in order, of the active alerts whose search shows this ad. */
     *matching(ad: AdRow, after = 0) {
       const shows = reverse.matcherFor(ad);
-      const verdicts: Record<string, boolean> = {};
-      const shelves = { kindShelf: ad.kind, makeShelf: ad.makeName && shelfOf(ad.makeName) };
-      const params = { ...reverse.paramsOf(ad), ...shelves, after };
-      for (const { num, rest } of inBatches<{ rest: string }>(db, survivors, params)) {
-        verdicts[rest] ??= shows(searchOf({ kind: ad.kind, filters: rest }));
-        if (verdicts[rest]) yield num;
+      const verdicts = new Map<string, boolean>();
+      const params = {
+        ...reverse.paramsOf(ad),
+        kindShelf: ad.kind,
+        makeShelf: ad.makeName && makeShelf(ad.makeName),
+        modelShelf: ad.modelName && modelShelf(ad.modelName),
+        after,
+      };
+      for (const { num, rest } of inBatches<{ rest: string | null }>(db, survivors, params)) {
+        if (rest && !verdicts.has(rest))
+          verdicts.set(rest, shows(searchOf({ kind: ad.kind, filters: rest })));
+        if (!rest || verdicts.get(rest)) yield num;
       }
     },
   };

@@ -28,6 +28,12 @@ export function announceChats(context: Context, inbox: Inbox, notify: Notify): L
       userId,
     ]);
 
+  const unreadCount = (conversationId: string, userId: string) =>
+    db.number('SELECT unreadCount FROM memberships WHERE id = ? AND userId = ?', [
+      conversationId,
+      userId,
+    ]);
+
   const nextUntold = () =>
     db.get<Untold>(
       `SELECT untold_messages.*,
@@ -53,8 +59,12 @@ export function announceChats(context: Context, inbox: Inbox, notify: Notify): L
       ),
 
     conversationRead({ conversationId, userId }) {
+      // A newer message may have crossed the receipt on its way.
+      if (unreadCount(conversationId, userId) > 0) return;
       settle(conversationId, userId);
       inbox.dropChat(userId, conversationId);
     },
+
+    accountDeleting: ({ user }) => db.run('DELETE FROM untold_messages WHERE userId = ?', user.id),
   };
 }

@@ -15,12 +15,6 @@ function shortened(text: string) {
   return letters.slice(0, LONGEST_LINE).join('') + (letters.length > LONGEST_LINE ? '…' : '');
 }
 
-const saying = (title: string, details: (string | null | false)[], link: string) => ({
-  title: shortened(title),
-  body: shortened(details.filter(Boolean).join(' · ')),
-  link,
-});
-
 interface Facts extends NotificationRow {
   ad: AdCard | null;
   personName: string;
@@ -36,11 +30,20 @@ export function wordingOf(
   const aed = (price: number) => formatAed(price, language);
   const adName = ad && adTitle(ad, language);
   const offer = [adName, !!ad?.priceAed && aed(ad.priceAed)];
-  const link = ad ? appLinks.ad(ad.id) : appLinks.profile;
+
+  const saying = (
+    title: string,
+    details: (string | null | false)[],
+    link = ad ? appLinks.ad(ad.id) : appLinks.profile,
+  ) => ({
+    title: shortened(title),
+    body: shortened(details.filter(Boolean).join(say.dot)),
+    link,
+  });
 
   switch (notice.kind) {
     case 'alert':
-      return saying(say.match(searchLine(notice.search, language, makes)), offer, link);
+      return saying(say.match(searchLine(notice.search, language, makes)), offer);
     case 'summary':
       return saying(
         say.summary(formatNumber(adsLeft)),
@@ -48,10 +51,10 @@ export function wordingOf(
         appLinks.results(notice.search),
       );
     case 'follow':
-      return saying(say.newAd(personName), offer, link);
+      return saying(say.newAd(personName), offer);
     case 'priceDrop': {
       const { fromAed, toAed } = notice;
-      return saying(say.priceDrop(aed(fromAed - toAed)), [adName, aed(toAed)], link);
+      return saying(say.priceDrop(aed(fromAed - toAed)), [adName, aed(toAed)]);
     }
     case 'chat':
       return saying(
@@ -62,7 +65,7 @@ export function wordingOf(
     case 'moderation': {
       const { action, targetType, reason } = notice;
       const details = [adName, action === 'hide' ? reason : say.visibleAgain];
-      return saying(say[action][targetType], details, link);
+      return saying(say[action][targetType], details);
     }
   }
 }
