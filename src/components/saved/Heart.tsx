@@ -10,7 +10,7 @@ interface Props {
   ad: AdCard;
   /** On a dark disc, to show over any picture. */
   onPhoto?: boolean;
-  /** A smaller disc in the same touch target, for a card. */
+  /** A smaller disc in the corner of the same touch target, for a card. */
   small?: boolean;
 }
 
@@ -32,7 +32,7 @@ export function Heart({ ad, onPhoto, small }: Props) {
       <View style={[styles.circle, small && styles.small, onPhoto && styles[on ? 'lit' : 'dim']]}>
         <Icon
           name={on ? 'heart' : 'heart-outline'}
-          size={small ? 20 : 22}
+          size={small ? 18 : 22}
           color={on ? 'heart' : outline}
         />
       </View>
@@ -48,7 +48,7 @@ const useStyles = themedStyles(colors => ({
     height: TOUCH_TARGET,
     borderRadius: radius.full,
   },
-  small: { width: 36, height: 36 },
+  small: { position: 'absolute', top: 2, end: 2, width: 32, height: 32 },
   dim: { backgroundColor: colors.scrim },
   lit: { backgroundColor: colors.onFill },
 }));

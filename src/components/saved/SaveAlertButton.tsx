@@ -11,7 +11,7 @@ import { Button, IconButton } from '../ui';
 
 interface Props {
   search: Search;
-  /** With its words, where there is room for more than the bell. */
+  /** Words in place of the bell, where there is room. */
   worded?: boolean;
   disabled?: boolean;
 }
@@ -27,7 +27,7 @@ export function SaveAlertButton({ search, worded, disabled }: Props) {
   const alerts = alertsApi.useAlertsQuery(undefined, { skip: !useUser() }).currentData?.items;
   const [create, { isLoading }] = alertsApi.useCreateAlertMutation();
   const key = searchKey(search);
-  const isSaved = alerts?.some(alert => alert.active && searchKey(alert) === key);
+  const isSaved = !disabled && alerts?.some(alert => alert.active && searchKey(alert) === key);
 
   async function save() {
     const { error } = await create(search);
@@ -36,22 +36,16 @@ export function SaveAlertButton({ search, worded, disabled }: Props) {
     toast.show(t('saved.alertCreated'));
   }
 
-  const Control = worded ? Button : IconButton;
-  return isSaved && !disabled ? (
-    <Control
-      look="tinted"
-      icon="bell-check"
-      label={t('saved.alertSaved')}
-      onPress={() => stack.navigate('Alerts')}
-    />
-  ) : (
-    <Control
-      look={worded ? 'tinted' : 'quiet'}
-      icon="bell-plus-outline"
-      label={t('saved.saveAlert')}
-      accessibilityHint={online ? undefined : t('common.offline')}
-      disabled={disabled || isLoading || !online}
-      onPress={() => withAccount(save)}
-    />
-  );
+  const control = isSaved
+    ? { label: t('saved.alertSaved'), onPress: () => stack.navigate('Alerts') }
+    : {
+        label: t('saved.saveAlert'),
+        accessibilityHint: online ? undefined : t('common.offline'),
+        disabled: disabled || isLoading || !online,
+        onPress: () => withAccount(save),
+      };
+
+  if (worded) return <Button look="tinted" {...control} />;
+  if (isSaved) return <IconButton look="tinted" icon="bell-check" {...control} />;
+  return <IconButton icon="bell-plus-outline" {...control} />;
 }

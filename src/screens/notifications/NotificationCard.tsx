@@ -27,7 +27,7 @@ export const NotificationCard = memo(({ notification }: { notification: Notifica
   const linkTo = useLinkTo();
   const openAd = useOpenAd();
   const [markRead] = notificationsApi.useReadInboxMutation();
-  const { id, kind, title, body, link, ad, read, createdAt } = notification;
+  const { id, kind, title, body, link, ad, sender, read, createdAt } = notification;
 
   function open() {
     if (!read) void markRead({ id });
@@ -43,7 +43,7 @@ export const NotificationCard = memo(({ notification }: { notification: Notifica
       accessibilityHint={format.ago(createdAt)}
       onPress={open}
     >
-      <Card gap="md" style={[styles.card, !read && styles.unread]}>
+      <Card gap="md" style={styles.card}>
         <View style={styles.picture}>
           <Picture {...notification} />
         </View>
@@ -51,7 +51,12 @@ export const NotificationCard = memo(({ notification }: { notification: Notifica
           <Text variant="label" weight={read ? 'medium' : 'bold'} numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="small" color={read ? 'muted' : 'text'} numberOfLines={3}>
+          <Text
+            variant="small"
+            color={read ? 'muted' : 'text'}
+            numberOfLines={sender ? 2 : undefined}
+            written={!!sender}
+          >
             {body}
           </Text>
           <Row gap="xs">
@@ -69,7 +74,6 @@ export const NotificationCard = memo(({ notification }: { notification: Notifica
 
 const useStyles = themedStyles(colors => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: space.md },
-  unread: { backgroundColor: colors.accentTint },
   picture: { width: PICTURE_WIDTH, alignItems: 'center' },
-  dot: { width: 8, height: 8, borderRadius: radius.full, backgroundColor: colors.accent },
+  dot: { width: 10, height: 10, borderRadius: radius.full, backgroundColor: colors.accent },
 }));

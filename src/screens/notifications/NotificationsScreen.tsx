@@ -44,7 +44,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
           onPress={() => markRead({}).unwrap().catch(toast.error)}
         />
       )}
-      {user && (
+      {user && !unread && (
         <IconButton
           icon="cog-outline"
           label={t('account.settings')}
