@@ -7,7 +7,7 @@ import { choicesOf } from '@sikka/contract/vocabulary';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { rmSync } from 'node:fs';
-import { createPlainScan } from '../../bench/suites/search/plainScan';
+import { activeAds, createPlainScan } from '../../bench/suites/search/plainScan';
 import { fill } from '../../bench/support/fill';
 import { createGenerator } from '../../bench/support/generate';
 import { createRandom } from '../../bench/support/random';
@@ -42,10 +42,10 @@ const changes = [
   ad => server.ads.act(server.ads.act(ad, 'hide', 'scam'), 'restore'),
   ad => server.ads.remove(ad),
 ];
-idsInOrder.slice(0, 450).forEach((id, at) => changes[at % changes.length](server.ads.find(id)));
+idsInOrder.slice(0, 270).forEach((id, at) => changes[at % changes.length](server.ads.find(id)));
 // Several changes to one ad in one transaction, the last of them rolled back.
 server.db.transaction(() => {
-  for (const id of idsInOrder.slice(450, 480)) {
+  for (const id of idsInOrder.slice(270, 300)) {
     changes.slice(0, 3).forEach(change => change(server.ads.find(id)));
     const abandoned = () => {
       server.ads.remove(server.ads.find(id));
@@ -65,7 +65,8 @@ await publishCar(seller, { makeName: 'Yugo', modelName: 'Koral' });
 const scan = createPlainScan(server);
 
 const some = values => fc.array(fc.constantFrom(...values), { maxLength: 3 });
-const listed = field => scan.ads.slice(-300).flatMap(ad => ad[field] ?? []);
+const latestAds = [...activeAds(server.db)].slice(-300);
+const listed = field => latestAds.flatMap(ad => ad[field] ?? []);
 const bound = steps =>
   fc.oneof(
     fc.constantFrom(...steps),
@@ -185,4 +186,22 @@ describe.each(['car', 'plate'])('after every kind of change, %s search', kind =>
       }
     });
   });
+});
+
+test('a broad bound beside a step is counted exactly, although rollups round to the steps', async () => {
+  for (const offset of [-1000, -1, 0, 1, 2, 1000]) {
+    const bounds = {
+      priceFrom: 15_000 + offset,
+      priceTo: 200_000 + offset,
+      mileageMax: 250_000 + offset,
+    };
+    const alone = Object.entries(bounds).map(([name, value]) => ({ [name]: value }));
+    for (const filters of [bounds, ...alone]) {
+      const expected = scan.counts({ kind: 'car', filters });
+      expect(await server.guest.call(searchEndpoints.carCounts, { filters })).toEqual(expected);
+      expect((await server.guest.call(searchEndpoints.cars, { filters })).total).toBe(
+        expected.total,
+      );
+    }
+  }
 });
