@@ -47,8 +47,9 @@ export function layoutOf(market: Market) {
       `CREATE TABLE ${rowLog} AS SELECT *, 0 AS sign FROM ${table}`,
       `CREATE TABLE ${termsLog} AS SELECT *, 0 AS sign FROM search_terms LIMIT 0`,
       `CREATE VIRTUAL TABLE ${textIndex} USING fts5(
-         terms, content = '', detail = none, columnsize = 0, tokenize = "ascii tokenchars '#^$?'")`,
-      // A deleted ad's words leave the index at once, not at its next merge.
+         terms, content = '', columnsize = 0, tokenize = "ascii tokenchars '#^$?'")`,
+      // A deleted ad's words leave the index at once, not at its next merge. This rules out
+      // `detail = none`: with both, SQLite 3.53 can keep finding words that an edit removed.
       `INSERT INTO ${textIndex} (${textIndex}, rank) VALUES ('secure-delete', 1)`,
       ...rollups.map(({ name, key }) => createGrouped(name, key, 'tally BLOB NOT NULL')),
       ...spreads.map(({ name, key }) => createGrouped(name, key)),
