@@ -1,0 +1,98 @@
+import { publishCar } from '../support/ads';
+import { browserForFile } from '../support/browser';
+import { ACCORD, onlyAd } from '../support/selling';
+import { serverForFile } from '../support/server';
+
+const server = await serverForFile();
+const { open } = await browserForFile(server);
+
+const GRAND_CHEROKEE = '1C4RJEAG2EC476429';
+const UNKNOWN_VIN = '00000000000000AA1';
+
+async function startWith(vin, user = server.member()) {
+  const app = await open('/sell/car', { user });
+  await app.field('VIN').fill(vin);
+  return app;
+}
+
+test('a VIN prefills make, model and year, and all can be edited', async () => {
+  const user = server.member();
+  const app = await startWith('1hgcm8-2633 a004352', user);
+  await app.push('Continue');
+  await app.control('Model: Accord').waitFor();
+  expect(await app.field('Year').inputValue()).toBe('2003');
+
+  await app.field('Year').fill('2004');
+  await app.push('Make: Honda');
+  await app.field('Search').fill('نيسان');
+  await app.push('Nissan', 'radio');
+  await app.push('Model: Choose');
+  await app.field('Search').fill('Figaro');
+  await app.push('Use “Figaro”', 'radio');
+  await onlyAd(server, user, { vin: ACCORD, makeName: 'Nissan', modelName: 'Figaro', year: 2004 });
+});
+
+test('a 16-character VIN shows an inline error and disables Continue', async () => {
+  const app = await startWith(ACCORD.slice(0, 16));
+  await app.sees('A VIN has 17 characters. Add 1 more.');
+  await app.sees('16 / 17');
+  expect(await app.control('Continue').isDisabled()).toBe(true);
+  await app.push('Scan the barcode');
+  await app.sees('No camera can scan here. Type the VIN instead.');
+});
+
+test('a second decode keeps what the seller edited, even after a restart', async () => {
+  const user = server.member();
+  const app = await startWith(ACCORD, user);
+  await app.push('Continue');
+  await app.control('Make: Honda').waitFor();
+  await app.field('Year').fill('2015');
+  await onlyAd(server, user, { year: 2015 });
+  await app.waitForURL(/sell\/car\/./);
+  await Promise.all([app.waitForResponse(/\/vin\//), app.reload()]);
+
+  await app.sees('Step 2 of 4 · Specs');
+  await app.push('Back');
+  await app.sees('2003 Honda Accord');
+  await app.field('VIN').fill(GRAND_CHEROKEE);
+  await onlyAd(server, user, { makeName: 'Jeep', modelName: 'Grand Cherokee', year: 2015 });
+});
+
+test('a failed decode does not block', async () => {
+  const app = await open('/sell/car', { user: server.member() });
+  await app.route(/\/vin\//, route => route.abort());
+  await app.field('VIN').fill(ACCORD);
+  await app.push('Continue');
+  await app.sees('Some specs could not be found');
+  await app.control('Make: Choose').waitFor();
+});
+
+test('a trim fills what the VIN could not', async () => {
+  const user = server.member();
+  const app = await startWith(UNKNOWN_VIN, user);
+  await app.push('Continue');
+  await app.sees('Some specs could not be found');
+  await app.push('Make: Choose');
+  await app.push('Honda', 'radio');
+  await app.push('Model: Choose');
+  await app.push('Accord', 'radio');
+  await app.field('Year').fill('2024');
+  await app.push('Manual', 'radio');
+  await app.push('EX 1.5 Turbo', 'radio');
+  await onlyAd(server, user, {
+    trimName: 'EX 1.5 Turbo',
+    trimId: expect.any(String),
+    generationId: expect.any(String),
+    bodyType: 'sedan',
+    fuel: 'petrol',
+    engineL: 1.5,
+    transmission: 'manual',
+  });
+});
+
+test('a VIN on another seller’s ad warns, and does not block', async () => {
+  const { vin } = await publishCar(server.member());
+  const app = await startWith(vin);
+  await app.getByText('This VIN is on another seller’s active ad').waitFor();
+  expect(await app.control('Continue').isEnabled()).toBe(true);
+});
