@@ -1,16 +1,17 @@
 import type { AdChanges } from '@sikka/contract/adFields';
-import type { Ad, adEndpoints } from '@sikka/contract/ads';
+import { adEndpoints, type Ad } from '@sikka/contract/ads';
 import type { Input } from '@sikka/contract/endpoint';
 import type { LocalFile } from '../device/types';
 import type { RequestError } from '../services/requestError';
 import { unsavedKeys } from './adEdit';
 import { adEdits } from './adEdits';
-import { adsApi } from './api/ads';
+import { api } from './api/api';
 import type { Thunk } from './store';
 
-const { createAd, updateAd } = adsApi.endpoints;
-const UNTRACKED = { track: false };
 const CLOSED: RequestError = { code: 'notFound', message: 'The ad is no longer being edited.' };
+
+/** Apart from saving, or each pause in typing would reload every list behind the editor. */
+export const refreshAds = () => api.util.invalidateTags(['Ad', 'AdList']);
 
 let lastSave: Promise<unknown> = Promise.resolve();
 
@@ -20,17 +21,16 @@ let lastSave: Promise<unknown> = Promise.resolve();
  */
 export const saveAd =
   (key: string, fields: AdChanges = {}): Thunk<Promise<Ad>> =>
-  (dispatch, getState) => {
+  (dispatch, getState, { http }) => {
     async function send() {
       const edit = getState().adEdits.edits[key];
       if (!edit) throw CLOSED;
       const { adId, kind } = edit;
       const changes = { ...fields, kind, mediaKeys: unsavedKeys(edit) };
       const draft = { ...changes, clientId: key } as Input<typeof adEndpoints.create>;
-      const request = adId
-        ? dispatch(updateAd.initiate({ ...changes, id: adId }, UNTRACKED))
-        : dispatch(createAd.initiate(draft, UNTRACKED));
-      const ad = await request.unwrap();
+      const ad = adId
+        ? await http.call(adEndpoints.update, { ...changes, id: adId })
+        : await http.call(adEndpoints.create, draft);
       dispatch(adEdits.saved({ key, ad }));
       return ad;
     }

@@ -53,14 +53,19 @@ export const adEditsSlice = createSlice({
       edit.savedKeys = keysOf(ad.media);
       edit.savedAt = ad.updatedAt;
       for (const file of edit.files) {
-        if (file.media && edit.savedKeys.includes(file.media.mediaKey)) delete file.kept;
+        // A draft's signed addresses run out, and each reply brings new ones.
+        const media = ad.media.find(({ mediaKey }) => mediaKey === file.media?.mediaKey);
+        if (media) Object.assign(file, { media, kept: undefined });
       }
     },
 
     refused({ edits }, { payload: { key, error } }: About<{ error: RequestError }>) {
-      if (hasCode(error, 'notFound')) Object.assign(edits[key] ?? {}, { files: [], savedKeys: [] });
+      const edit = edits[key];
+      if (!edit) return;
+      if (hasCode(error, 'notFound')) Object.assign(edit, { files: [], savedKeys: [] });
       if (!hasCode(error, 'unknownUpload')) return;
-      for (const file of edits[key]?.files ?? []) {
+      // An upload that no ad took in time has expired, and can be sent again from its copy.
+      for (const file of edit.files) {
         if (file.kept && file.media) Object.assign(file, { media: undefined, error });
       }
     },

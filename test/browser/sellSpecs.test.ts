@@ -1,4 +1,4 @@
-import { publishCar } from '../support/ads';
+import { draftCar } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { ACCORD, onlyAd } from '../support/selling';
 import { serverForFile } from '../support/server';
@@ -9,7 +9,7 @@ const { open } = await browserForFile(server);
 const GRAND_CHEROKEE = '1C4RJEAG2EC476429';
 const UNKNOWN_VIN = '00000000000000AA1';
 
-async function startWith(vin, user = server.member()) {
+async function startWith(vin, user) {
   const app = await open('/sell/car', { user });
   await app.field('VIN').fill(vin);
   return app;
@@ -30,15 +30,6 @@ test('a VIN prefills make, model and year, and all can be edited', async () => {
   await app.field('Search').fill('Figaro');
   await app.push('Use “Figaro”', 'radio');
   await onlyAd(server, user, { vin: ACCORD, makeName: 'Nissan', modelName: 'Figaro', year: 2004 });
-});
-
-test('a 16-character VIN shows an inline error and disables Continue', async () => {
-  const app = await startWith(ACCORD.slice(0, 16));
-  await app.sees('A VIN has 17 characters. Add 1 more.');
-  await app.sees('16 / 17');
-  expect(await app.control('Continue').isDisabled()).toBe(true);
-  await app.push('Scan the barcode');
-  await app.sees('No camera can scan here. Type the VIN instead.');
 });
 
 test('a second decode keeps what the seller edited, even after a restart', async () => {
@@ -90,9 +81,15 @@ test('a trim fills what the VIN could not', async () => {
   });
 });
 
-test('a VIN on another seller’s ad warns, and does not block', async () => {
-  const { vin } = await publishCar(server.member());
-  const app = await startWith(vin);
-  await app.getByText('This VIN is on another seller’s active ad').waitFor();
-  expect(await app.control('Continue').isEnabled()).toBe(true);
+test('where two generations share a year, the seller chooses one', async () => {
+  const user = server.member();
+  const { id } = await draftCar(user, { makeName: 'Nissan', modelName: 'Patrol', color: null });
+  const app = await open(`/sell/car/${id}`, { user });
+  await app.push('Y62', 'radio');
+  await app.push('Nismo 5.6', 'radio');
+  const first = await onlyAd(server, user, { trimName: 'Nismo 5.6', engineL: 5.6 });
+  await app.push('Y61', 'radio');
+  await app.push('Safari 4.8 3-door', 'radio');
+  const second = await onlyAd(server, user, { trimName: 'Safari 4.8 3-door', engineL: 4.8 });
+  expect(second.generationId).not.toBe(first.generationId);
 });

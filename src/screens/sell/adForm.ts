@@ -30,7 +30,11 @@ export function readForm(kind: AdKind, values: AdValues) {
   const code = values.emirate && values.code && plateCodeProblem(values.emirate, values.code);
   const mistakes = { ...(error && problemsByField(error)), ...(code && { code }) };
   const sound = Object.entries(values).filter(([name]) => !(name in mistakes));
-  const fields = adChanges[kind].parse(Object.fromEntries(sound));
+  // Left out, the saved code could be one that the new emirate refuses.
+  const fields = adChanges[kind].parse({
+    ...Object.fromEntries(sound),
+    ...(code && { code: null }),
+  });
   // Photos are not in the form, and only Publish asks for them.
   const problems: Partial<Record<FieldName, string>> = {
     ...publishProblems({ ...fields, kind }, 1),

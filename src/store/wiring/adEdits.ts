@@ -2,7 +2,7 @@ import type { KeptFile } from '../../device/types';
 import { i18n } from '../../i18n';
 import { hasCode } from '../../services/requestError';
 import { isUploading, unsavedKeys } from '../adEdit';
-import { saveAd } from '../adEditActions';
+import { refreshAds, saveAd } from '../adEditActions';
 import { adEdits, filesIn } from '../adEdits';
 import { selectOnline } from '../online';
 import type { State } from '../store';
@@ -24,8 +24,13 @@ export const wireAdEdits: Wire = (store, { uploads, device }) => {
     void Promise.allSettled(spare.map(device.files.discard));
   }
 
-  function reportFailure(error: unknown) {
-    if (!hasCode(error, 'notFound')) store.dispatch(toasted(i18n.t('sell.photosNotSaved')));
+  async function saveMedia(key: string) {
+    try {
+      await store.dispatch(saveAd(key));
+      if (!filesIn(selectEdits(store.getState())).some(isUploading)) store.dispatch(refreshAds());
+    } catch (error) {
+      if (!hasCode(error, 'notFound')) store.dispatch(toasted(i18n.t('sell.photosNotSaved')));
+    }
   }
 
   function sync() {
@@ -39,9 +44,7 @@ export const wireAdEdits: Wire = (store, { uploads, device }) => {
 
     for (const [key, edit] of Object.entries(selectEdits(state))) {
       const list = unsavedKeys(edit)?.join();
-      if (edit.isDraft && list !== undefined && list !== attempts.get(key)) {
-        store.dispatch(saveAd(key)).catch(reportFailure);
-      }
+      if (edit.isDraft && list !== undefined && list !== attempts.get(key)) void saveMedia(key);
       attempts.set(key, list);
     }
   }

@@ -7,8 +7,6 @@ import { setFields, useAdForm } from '../adForm';
 import { Anchor } from '../editor/StepPage';
 import { resuggest } from './suggestions';
 
-const NO_TRIM = { trimName: null, trimId: null, generationId: null };
-
 interface Props {
   name: 'makeName' | 'modelName';
   known: Named[];
@@ -46,7 +44,7 @@ function NamePicker({ name, known, onChange }: Props) {
 }
 
 /** Picked from the catalogue, or typed where it lacks them. */
-export function MakeAndModel() {
+export function MakeAndModel({ clearTrim }: { clearTrim(): void }) {
   const form = useAdForm();
   const { makes } = useMakes();
   const values = form.watch();
@@ -55,13 +53,9 @@ export function MakeAndModel() {
     models.find(({ name }) => name === modelName) ?? {};
 
   function setModel(modelName: string | null) {
-    const body = resuggest(
-      ['bodyType'],
-      values,
-      modelNamed(values.modelName),
-      modelNamed(modelName),
-    );
-    setFields(form, { modelName, ...body, ...NO_TRIM });
+    clearTrim();
+    const [before, after] = [modelNamed(values.modelName), modelNamed(modelName)];
+    setFields(form, { modelName, ...resuggest(['bodyType'], form.getValues(), before, after) });
   }
 
   function setMake(makeName: string) {

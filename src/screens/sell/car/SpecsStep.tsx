@@ -7,6 +7,7 @@ import { AdChoice, AdNumber } from '../fields';
 import { ColorField } from './ColorField';
 import { MakeAndModel } from './MakeAndModel';
 import { TrimField } from './TrimField';
+import { useTrims } from './useTrims';
 
 const outcomeLooks = {
   pending: { icon: 'magnify' },
@@ -16,13 +17,14 @@ const outcomeLooks = {
 
 export function SpecsStep({ ad, vinLookup: { specs, outcome } }: StepProps) {
   const { t } = useWords();
+  const trims = useTrims(specs);
   return (
     <StepPage step="specs">
       {outcome && <Notice {...outcomeLooks[outcome]} text={t(`sell.lookup.${outcome}`)} />}
       {ad && <OwnerNotices ad={ad} />}
-      <MakeAndModel />
+      <MakeAndModel clearTrim={() => trims.setTrim()} />
       <AdNumber name="year" />
-      <TrimField vinSpecs={specs} />
+      <TrimField {...trims} />
       <AdChoice name="bodyType" />
       <AdChoice name="fuel" />
       <AdChoice name="transmission" />

@@ -1,31 +1,21 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import type { Generation, Trim } from '@sikka/contract/catalogue';
-import { modelYear } from '@sikka/contract/fields';
 import { limits } from '@sikka/contract/limits';
-import type { VinSpecs } from '@sikka/contract/vin';
 import { useEffect } from 'react';
 import { Chip, Column, Field, FormText, Row, Text } from '../../../components/ui';
 import { leftToRight, useWords } from '../../../i18n/format';
-import { useTrimsQuery } from '../../../store/api/catalogue';
 import { setFields, useAdForm } from '../adForm';
-import { resuggest } from './suggestions';
-
-const FROM_TRIM = ['bodyType', 'fuel', 'transmission', 'engineL'] as const;
+import type { Trims } from './useTrims';
 
 const generationsOf = (trims: Trim[]) => [
   ...new Map(trims.map(({ generation }) => [generation.id, generation])).values(),
 ];
 
 /** The catalogue's generations and trims for the make, model and year. A trim can be typed too. */
-export function TrimField({ vinSpecs }: { vinSpecs: VinSpecs }) {
+export function TrimField({ year, trims, setTrim }: Trims) {
   const { t } = useWords();
   const form = useAdForm();
   const { control, formState, setValue } = form;
-  const values = form.watch();
-  const { makeName: make, modelName: model, generationId, trimId } = values;
-  const year = modelYear.safeParse(values.year).data;
-  const car = make && model && year ? { make, model, year } : skipToken;
-  const { currentData: trims = [] } = useTrimsQuery(car);
+  const { modelName: model, generationId, trimId } = form.watch();
   const generations = generationsOf(trims);
   const generation =
     generations.length === 1 ? generations[0] : generations.find(({ id }) => id === generationId);
@@ -43,17 +33,8 @@ export function TrimField({ vinSpecs }: { vinSpecs: VinSpecs }) {
 
   function pickGeneration({ id }: Generation) {
     if (id === generationId) return;
-    setFields(form, { generationId: id, ...(trimId && { trimId: null, trimName: null }) });
-  }
-
-  function pickTrim(trim: Trim) {
-    const before = { ...trims.find(({ id }) => id === trimId), ...vinSpecs };
-    setFields(form, {
-      ...resuggest(FROM_TRIM, values, before, { ...trim, ...vinSpecs }),
-      generationId: trim.generation.id,
-      trimId: trim.id,
-      trimName: trim.name,
-    });
+    if (trimId) setTrim();
+    setValue('generationId', id);
   }
 
   return (
@@ -101,7 +82,7 @@ export function TrimField({ vinSpecs }: { vinSpecs: VinSpecs }) {
                     role="radio"
                     label={leftToRight(trim.name)}
                     selected={trim.id === trimId}
-                    onPress={() => pickTrim(trim)}
+                    onPress={() => setTrim(trim)}
                   />
                 ))}
             </Row>

@@ -1,5 +1,5 @@
 import { vin } from '@sikka/contract/vin';
-import { Button, Footer, Notice, ProgressBar, Text } from '../../../components/ui';
+import { Button, Footer, Notice, ProgressBar, Row, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/store';
 import { useWords } from '../../../i18n/format';
 import { errorText } from '../../../i18n/wording';
@@ -33,8 +33,10 @@ export function EditorFooter(editor: Editor) {
     <Footer>
       {!!saving.error && !offline && (
         <Notice tone="danger" title={t('sell.saveFailed')} text={errorText(saving.error)}>
-          {!finishes && (
-            <Button small look="plain" label={t('common.retry')} onPress={saving.save} />
+          {isDraft && (
+            <Row>
+              <Button small look="plain" label={t('common.retry')} onPress={saving.save} />
+            </Row>
           )}
         </Notice>
       )}

@@ -1,9 +1,19 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Header, Icon, IconButton, ProgressBar, Segmented, Text } from '../../../components/ui';
+import {
+  Chip,
+  Header,
+  Icon,
+  IconButton,
+  ProgressBar,
+  Segmented,
+  Strip,
+  Text,
+} from '../../../components/ui';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { dotted, useWords } from '../../../i18n/format';
 import { space } from '../../../theme';
+import type { StepName } from './step';
 import type { Editor } from './useEditor';
 import type { SaveStatus } from './useSaving';
 
@@ -42,14 +52,43 @@ export function EditorHeader({ isDraft, steps, step, index, saving, stepProps, g
   const stepBack = isDraft && index > 0 ? () => goTo(index - 1) : undefined;
   useBackButton(stepBack);
 
+  const labelOf = (name: StepName) => t(`sell.steps.${name}`);
+  const open = (name: StepName) => goTo(names.indexOf(name));
+
+  function stepBar() {
+    if (!isDraft) {
+      return (
+        <Segmented
+          label={t('sell.editTitle')}
+          options={names}
+          labelOf={labelOf}
+          value={step.name}
+          onChange={open}
+        />
+      );
+    }
+    if (!previewing) return <ProgressBar label={count} fraction={(index + 1) / questions.length} />;
+    return (
+      <Strip>
+        {questions.map(name => (
+          <Chip
+            key={name}
+            icon="pencil-outline"
+            label={labelOf(name)}
+            onPress={() => open(name)}
+            style={styles.jump}
+          />
+        ))}
+      </Strip>
+    );
+  }
+
   return (
     <>
       {isDraft ? (
         <Header
           title={t(previewing ? 'sell.steps.preview' : `sell.title.${kind}`)}
-          subtitle={
-            previewing ? t('sell.previewIntro') : dotted(count, t(`sell.steps.${step.name}`))
-          }
+          subtitle={previewing ? t('sell.previewIntro') : dotted(count, labelOf(step.name))}
           back={stepBack}
         >
           {saving.status && <DraftStatus status={saving.status} />}
@@ -58,23 +97,12 @@ export function EditorHeader({ isDraft, steps, step, index, saving, stepProps, g
       ) : (
         <Header title={t('sell.editTitle')} subtitle={ad && format.title(ad)} />
       )}
-      <View style={styles.steps}>
-        {isDraft && !previewing ? (
-          <ProgressBar label={count} fraction={(index + 1) / questions.length} />
-        ) : (
-          <Segmented
-            label={t('sell.editTitle')}
-            options={questions}
-            labelOf={name => t(`sell.steps.${name}`)}
-            value={step.name}
-            onChange={name => goTo(names.indexOf(name))}
-          />
-        )}
-      </View>
+      <View style={styles.steps}>{stepBar()}</View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   steps: { paddingHorizontal: space.page, paddingBottom: space.md },
+  jump: { gap: space.xs, paddingHorizontal: space.md },
 });

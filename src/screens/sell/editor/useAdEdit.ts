@@ -5,6 +5,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { useAppSelector, useAppStore } from '../../../hooks/store';
 import { useStack } from '../../../navigation/routes';
 import { photosOf, unsavedKeys, withUnsent } from '../../../store/adEdit';
+import { refreshAds } from '../../../store/adEditActions';
 import { adEdits, keyOfAd } from '../../../store/adEdits';
 
 /** Opens the ad's entry in the store, which holds its photos and video, while the screen is up. */
@@ -19,6 +20,7 @@ export function useAdEdit(kind: AdKind, ad: Ad | undefined) {
     dispatch(adEdits.opened({ key, kind, ad }));
     return () => {
       dispatch(adEdits.closed({ key }));
+      dispatch(refreshAds());
     };
   }, [dispatch, key, kind, ad]);
 

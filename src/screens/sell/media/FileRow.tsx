@@ -58,18 +58,19 @@ export function FileRow({ file, title, moves = [], startDrag }: Props) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const { id, kind, kept, media, error } = file;
-  const remove = () => dispatch(adEdits.fileRemoved(id));
   const retry = () => dispatch(adEdits.uploadRetried(id));
+  const hopeless = HOPELESS.includes(error?.code ?? '');
 
-  const removal: MenuItem = {
-    icon: 'trash-can-outline',
-    label: t('sell.remove'),
-    destructive: true,
-    async onPress() {
-      const question = t(kind === 'video' ? 'sell.removeVideo' : 'sell.removePhoto');
-      if (await confirm({ title: question, action: t('sell.remove'), destructive: true })) remove();
-    },
-  };
+  async function remove() {
+    const question = {
+      title: t(kind === 'video' ? 'sell.removeVideo' : 'sell.removePhoto'),
+      action: t('sell.remove'),
+      destructive: true,
+    };
+    if (hopeless || (await confirm(question))) dispatch(adEdits.fileRemoved(id));
+  }
+
+  const removal = { icon: 'trash-can-outline', label: t('sell.remove'), onPress: remove } as const;
 
   return (
     // Padding and not a margin, which the sortable list would not measure.
@@ -89,13 +90,15 @@ export function FileRow({ file, title, moves = [], startDrag }: Props) {
               <Progress id={id} title={title} />
             )}
           </Column>
-          {!error && (
+          {error ? (
+            <IconButton look="plain" color="muted" {...removal} />
+          ) : (
             <MenuButton
               look="plain"
               color="muted"
               label={t('sell.optionsFor', { title })}
               title={title}
-              items={[...moves, removal]}
+              items={[...moves, { ...removal, destructive: true }]}
             />
           )}
           {!error && startDrag && (
@@ -108,19 +111,8 @@ export function FileRow({ file, title, moves = [], startDrag }: Props) {
             />
           )}
         </Row>
-        {error && (
-          <Row justify="flex-end">
-            <Button small look="quiet" label={t('sell.remove')} onPress={remove} />
-            {!HOPELESS.includes(error.code) && (
-              <Button
-                small
-                look="tinted"
-                icon="refresh"
-                label={t('common.retry')}
-                onPress={retry}
-              />
-            )}
-          </Row>
+        {error && !hopeless && (
+          <Button small look="tinted" icon="refresh" label={t('common.retry')} onPress={retry} />
         )}
       </Card>
     </View>

@@ -89,5 +89,5 @@ export function CodeField() {
 
 const styles = StyleSheet.create({
   reopen: { marginEnd: -space.md },
-  code: { minWidth: 51 },
+  code: { minWidth: 49 },
 });

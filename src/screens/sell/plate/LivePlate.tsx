@@ -9,7 +9,11 @@ export function LivePlate() {
   return (
     <View style={styles.frame}>
       <Plate
-        plate={{ emirate, code: code?.slice(0, 2) ?? null, number: number?.slice(0, 5) || '-----' }}
+        plate={{
+          emirate,
+          code: code?.slice(0, 2) ?? null,
+          number: number?.slice(0, 5) || '- - - -',
+        }}
       />
     </View>
   );
