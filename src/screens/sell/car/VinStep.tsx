@@ -46,6 +46,9 @@ export function VinStep({ ad, vinLookup: { specs } }: StepProps) {
         value={vin}
         onChangeText={typed => field.onChange(findVin(typed) ?? cleanVin(typed))}
       />
+      {(camera === 'refused' || camera === 'noCamera') && (
+        <Notice tone="warning" icon="camera-off-outline" text={t(`sell.scanFailed.${camera}`)} />
+      )}
       {!!specs.makeName && (
         <Notice
           tone="good"
@@ -61,9 +64,6 @@ export function VinStep({ ad, vinLookup: { specs } }: StepProps) {
         label={t('sell.scan')}
         onPress={() => setCamera('open')}
       />
-      {(camera === 'refused' || camera === 'noCamera') && (
-        <Notice tone="warning" icon="camera-off-outline" text={t(`sell.scanFailed.${camera}`)} />
-      )}
       {camera === 'open' && (
         <VinScanner
           onVin={field.onChange}
