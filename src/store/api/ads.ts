@@ -14,8 +14,6 @@ export const adsApi = api.injectEndpoints({
       providesTags: (_ad, _error, { id }) => [adTag(id)],
     }),
     adCards: build.query({ ...calls(adEndpoints.cards), providesTags: ['AdList'] }),
-    createAd: build.mutation({ ...calls(adEndpoints.create), invalidatesTags: ['AdList'] }),
-    updateAd: build.mutation({ ...calls(adEndpoints.update), invalidatesTags: adAndLists }),
     removeAd: build.mutation({ ...calls(adEndpoints.remove), invalidatesTags: adAndLists }),
     actOnAd: build.mutation<Ad, { id: string; action: OwnerAction }>({
       query: ({ id, action }) => ({ endpoint: adEndpoints[action], input: { id } }),
