@@ -22,8 +22,14 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
     return row;
   }
 
+  // This runs for every message. Unlike the view, it reads nothing but the two indexes.
   const unreadTotal = (userId: string) =>
-    db.number('SELECT sum(unreadCount) FROM memberships WHERE userId = ?', userId);
+    db.number(
+      `SELECT (SELECT total(buyerUnread) FROM conversations WHERE buyerId = ?)
+            + (SELECT total(sellerUnread) FROM conversations WHERE sellerId = ?)`,
+      userId,
+      userId,
+    );
 
   const tellUnread = (
     userId: string,
@@ -102,6 +108,7 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
 
     /** Leaves only the text of a user's messages, and only where someone remains to read it. */
     forget(userId: string) {
+      // The plus signs keep SQLite from starting at everyone else's deleted partners.
       db.run(
         `DELETE FROM conversations
          WHERE buyerId = :userId AND (+sellerId IS NULL OR lastSeq = 0)

@@ -44,10 +44,11 @@ export function createDelivery(context: Context, conversations: Conversations, b
       lng: 'lng' in sent ? sent.lng : null,
       body: 'body' in sent ? sent.body : null,
     };
+    const { seq, kind, sentAt, mediaKey, lat, lng, body } = row;
     db.run(
-      `INSERT INTO messages VALUES (:conversationId, :seq, :authorId, :clientId, :kind, :sentAt,
-         :mediaKey, :lat, :lng, :body)`,
-      row,
+      `INSERT INTO messages (conversationId, seq, authorId, clientId, kind, sentAt, mediaKey, lat,
+         lng, body) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      [conversationId, seq, authorId, clientId, kind, sentAt, mediaKey, lat, lng, body],
     );
 
     for (const readerId of [authorId, recipientId]) {
@@ -55,7 +56,6 @@ export function createDelivery(context: Context, conversations: Conversations, b
       live.send(readerId, chatFrames.message, { message });
     }
     conversations.advance(membership, recipientId);
-    const { seq, kind, body } = row;
     events.emit('messageSent', { conversationId, seq, authorId, recipientId, kind, body });
     return seq;
   }
