@@ -1,5 +1,7 @@
 import type { Media } from '@sikka/contract/media';
+import { useCallback, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { useOnline } from '../../hooks/store';
 import { leftToRight } from '../../i18n/format';
 import { radius, useTheme } from '../../theme';
 import { Bubble, Stamp, TileBubble, type BubbleProps } from './Bubble';
@@ -16,6 +18,24 @@ interface Props extends BubbleProps {
   onPress?(): void;
   /** The photo would not load, most likely because its address is too old. */
   onExpired?(): void;
+}
+
+function Photo({ uri, onExpired }: { uri: string } & Pick<Props, 'onExpired'>) {
+  const online = useOnline();
+  const [failed, setFailed] = useState(false);
+  const onError = useCallback(() => {
+    setFailed(true);
+    onExpired?.();
+  }, [onExpired]);
+  // The key makes a photo that failed load again when the connection returns.
+  return (
+    <Image
+      key={String(failed && online)}
+      source={{ uri }}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 export function AttachmentBubble({ media, busy, onExpired, ...bubble }: Props) {
@@ -41,9 +61,7 @@ export function AttachmentBubble({ media, busy, onExpired, ...bubble }: Props) {
   return (
     <Bubble {...bubble} label={label} style={styles.frame}>
       <View style={[styles.photo, { aspectRatio, backgroundColor: media.tint ?? colors.quiet }]}>
-        {!!cardUrl && (
-          <Image source={{ uri: cardUrl }} onError={onExpired} style={StyleSheet.absoluteFill} />
-        )}
+        {!!cardUrl && <Photo uri={cardUrl} onExpired={onExpired} />}
         <Stamp entry={bubble.entry} mark={bubble.mark} onPhoto />
       </View>
     </Bubble>

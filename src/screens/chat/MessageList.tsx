@@ -101,6 +101,8 @@ export function MessageList({ conversation, entries, history }: Props) {
         }
         renderItem={renderEntry}
         initialNumToRender={20}
+        // On Android, clipping stops text from being selected.
+        removeClippedSubviews={false}
         onEndReached={() => history.error || history.loadMore()}
         onEndReachedThreshold={1}
         ListFooterComponent={<Older history={history} />}

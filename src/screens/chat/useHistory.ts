@@ -20,9 +20,8 @@ export function useHistory(id: string) {
     hasOlder,
     error: isFetching ? undefined : (newest.error ?? older.error),
     loadMore() {
-      if (isFetching) return;
       if (newest.isError) void newest.refetch();
-      else if (hasOlder) void fetchOlder({ id, after: String(firstSeq) });
+      else if (hasOlder && !older.isLoading) void fetchOlder({ id, after: String(firstSeq) });
     },
   };
 }
