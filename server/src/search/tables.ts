@@ -6,7 +6,7 @@ import { createRollUp } from './rollups';
 import { toBlob } from './tally';
 
 /** Raise this when the same tables would be filled differently, so that servers build them again. */
-const CONTENTS_VERSION = 1;
+const CONTENTS_VERSION = 2;
 const REBUILD_BATCH = 5000;
 
 /** Keeps one market's derived tables in step with its active ads. */

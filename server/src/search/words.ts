@@ -1,11 +1,10 @@
 import { foldText } from '@sikka/contract/text';
+import { bareFormsOf } from './arabicPrefixes';
 
 // Arabic letters part from the Latin letters and digits that they touch.
 const WORD =
   /(?:(?=\p{L})\p{sc=Arabic})+|(?:(?!\p{sc=Arabic}|\p{sc=Inherited})[\p{L}\p{M}\p{N}])+/gu;
 const LETTERS_OR_DIGITS = /\d+|\D+/g;
-// "And", "with" and "the", in the order in which they attach. A root keeps three letters.
-const ARABIC_PREFIXES = [/^و(?=...)/, /^ب(?=...)/, /^ال(?=...)/];
 
 /** The words of each stretch between spaces: "Ford F-150" gives [[ford], [f, 150]]. */
 const compoundsOf = (text: string) =>
@@ -14,10 +13,7 @@ const compoundsOf = (text: string) =>
     .map(stretch => stretch.match(WORD))
     .filter(words => words !== null);
 
-function formsOf(word: string) {
-  let bare = word;
-  return [word, ...ARABIC_PREFIXES.map(prefix => (bare = bare.replace(prefix, '')))];
-}
+const formsOf = (word: string) => [word, ...bareFormsOf(word)];
 
 /** Every term that finds this text. "F-150" and "F150" both give f150, f and 150. */
 export const termsOf = (text: string) =>

@@ -1,4 +1,5 @@
 import { commaList } from '@sikka/contract/choiceAliases';
+import { bareFormsOf } from '../../search/arabicPrefixes';
 import { isAttached, keyOf, wordsOf, type Word } from './words';
 
 /** A phrase found at the start of some words. */
@@ -12,9 +13,6 @@ export interface Found<Meaning> {
 export type Phrasebook<Meaning> = ReturnType<typeof phrasebook<Meaning>>;
 
 const LONGEST_PHRASE = 5;
-/** Arabic writes "and", "in", "for" and "the" as part of the next word. */
-const ARABIC_PREFIXES = [/^و(?=...)/, /^و?ب(?=...)/, /^و?(ب?ال|لل)(?=...)/];
-
 /** Looks up phrases whatever their case, spaces and hyphens. */
 export function phrasebook<Meaning>(entries: (readonly [phrase: string, Meaning])[]) {
   const byKey = new Map<string, { phrase: string } & Omit<Found<Meaning>, 'length'>>();
@@ -27,9 +25,7 @@ export function phrasebook<Meaning>(entries: (readonly [phrase: string, Meaning]
   const all = [...byKey.values()];
 
   function entryFor(key: string) {
-    const bareKeys = /^[وبال]/.test(key)
-      ? ARABIC_PREFIXES.map(start => key.replace(start, ''))
-      : [];
+    const bareKeys = bareFormsOf(key);
     return byKey.get(key) ?? bareKeys.map(bare => byKey.get(bare)).find(Boolean);
   }
 
