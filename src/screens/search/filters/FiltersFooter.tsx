@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SaveAlertButton } from '../../../components/saved/SaveAlertButton';
 import { Button, Column, Footer, Row, Text } from '../../../components/ui';
 import { useShowResults } from '../../../hooks/useShowResults';
@@ -40,6 +40,7 @@ export function FiltersFooter({ form }: FormProps) {
           <Button
             label={t('search.showResults') + total}
             disabled={showsProblem}
+            style={styles.show}
             // Half-typed text is not yet marked, and settling it shows what is wrong.
             onPress={() => (form.isValid ? showResults(search) : form.set({}))}
           />
@@ -48,3 +49,6 @@ export function FiltersFooter({ form }: FormProps) {
     </Footer>
   );
 }
+
+// Leaves room for a count of six digits.
+const styles = StyleSheet.create({ show: { paddingHorizontal: 0 } });

@@ -28,7 +28,7 @@ export function useCounts(search: Search, catalogue: Make[]) {
     total: counts?.total,
     prices: counts?.prices ?? [],
     options,
-    failed: main.isError,
+    failed: failures.length > 0,
     retry: () => failures.forEach(query => query.refetch()),
   };
 }
