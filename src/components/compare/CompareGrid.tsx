@@ -1,16 +1,8 @@
-import { useState, type PropsWithChildren } from 'react';
-import {
-  Animated,
-  Platform,
-  ScrollView,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { useState } from 'react';
+import { Animated, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../i18n/format';
-import { space, themedStyles } from '../../theme';
+import { space, themedStyles, type Color } from '../../theme';
 import { Column, Tap, Text, ToggleMark } from '../ui';
 import { Band, LabelCell, ValueCell } from './gridCells';
 import {
@@ -20,10 +12,8 @@ import {
   type GridAction,
   type GridColumn,
 } from './gridColumns';
+import { useColumnWidths, useHeights } from './gridSizes';
 import type { GridRow } from './rows';
-
-const LABEL_WIDTH = 92;
-const NARROWEST_COLUMN = 106;
 
 export interface GridProps {
   columns: GridColumn[];
@@ -32,39 +22,12 @@ export interface GridProps {
   note?: string | false;
 }
 
-/** Columns share the screen where they fit. Where they do not, the next one shows its edge. */
-function useColumnWidths(count: number) {
-  const window = useWindowDimensions();
-  const [screen, onLayout] = useWidth(window.width);
-  const textScale = Math.min(Math.max(window.fontScale, 1), 1.6);
-  const label = LABEL_WIDTH * textScale;
-  const room = screen - label - space.sm;
-  const fitting = Math.max(Math.floor(room / (NARROWEST_COLUMN * textScale)), 1);
-  const shared = room / (count <= fitting ? count : fitting + 0.35);
-  return { screen, label, column: Math.max(shared, NARROWEST_COLUMN * textScale), onLayout };
-}
-
-function useHeights() {
-  const [heights, setHeights] = useState<Record<string, number>>({});
-  const measure =
-    (key: string) =>
-    ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-      setHeights(known => (layout.height > 0 ? { ...known, [key]: layout.height } : known));
-  return [heights, measure] as const;
-}
-
 /**
- * Items side by side, under heads and beside labels that stay put. The labels in view are a copy
- * laid over the table, which follows only its vertical offset: each platform reports a mirrored
- * sideways offset differently.
+ * Items side by side, under heads and beside labels that stay put. The labels and the note in view
+ * are a copy laid over the table, which follows only its vertical offset: each platform reports a
+ * mirrored sideways offset differently.
  */
-export function CompareGrid({
-  columns,
-  rows,
-  note,
-  add,
-  children,
-}: PropsWithChildren<GridProps & { add: GridAction }>) {
+export function CompareGrid({ columns, rows, note, add }: GridProps & { add: GridAction }) {
   const { t } = useWords();
   const styles = useStyles();
   const marginBottom = useSafeAreaInsets().bottom;
@@ -75,7 +38,11 @@ export function CompareGrid({
 
   const alone = columns.length === 1;
   const shown = differencesOnly && !alone ? rows.filter(row => row.differs) : rows;
-  const smallPrint = shown.length === 0 ? t('compare.noDifferences') : note;
+  const smallPrint = (color: Color) => (
+    <Text variant="caption" color={color} style={[styles.below, { width: widths.screen }]}>
+      {shown.length === 0 && differencesOnly ? t('compare.noDifferences') : note}
+    </Text>
+  );
   const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], {
     useNativeDriver: Platform.OS !== 'web',
   });
@@ -107,14 +74,7 @@ export function CompareGrid({
                 ))}
               </Band>
             ))}
-            <Column gap="md" style={[styles.below, { width: widths.screen }]}>
-              {children}
-              {!!smallPrint && (
-                <Text variant="caption" color="muted">
-                  {smallPrint}
-                </Text>
-              )}
-            </Column>
+            {smallPrint('page')}
           </Animated.ScrollView>
           <View style={[styles.feet, { paddingStart: widths.label }]}>
             {columns.map(column => (
@@ -142,18 +102,16 @@ export function CompareGrid({
             </Tap>
           )}
         </View>
-        <View aria-hidden style={[styles.labels, { height: heights.body }]}>
-          <Animated.View
-            style={[
-              styles.opaque,
-              { transform: [{ translateY: Animated.multiply(scrolled, -1) }] },
-            ]}
-          >
-            {shown.map(row => (
-              <Band key={row.label} row={row} style={{ height: heights[row.label] }}>
-                <LabelCell row={row} width={widths.label} />
-              </Band>
-            ))}
+        <View aria-hidden style={[styles.labels, { height: heights.body, width: widths.screen }]}>
+          <Animated.View style={{ transform: [{ translateY: Animated.multiply(scrolled, -1) }] }}>
+            <View style={[styles.opaque, { width: widths.label }]}>
+              {shown.map(row => (
+                <Band key={row.label} row={row} style={{ height: heights[row.label] }}>
+                  <LabelCell row={row} width={widths.label} />
+                </Band>
+              ))}
+            </View>
+            {smallPrint('muted')}
           </Animated.View>
         </View>
         <View style={styles.bottomCorner} />

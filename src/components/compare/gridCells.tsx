@@ -62,7 +62,7 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     minHeight: TOUCH_TARGET,
     borderBottomWidth: 1,
-    borderBottomColor: colors.border,
+    borderBottomColor: `${colors.outline}44`,
   },
   // A wash rather than the accent's tint, which in the dark is too loud for most of a screen.
   differing: { backgroundColor: `${colors.accent}16` },

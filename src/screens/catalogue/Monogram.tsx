@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../components/ui';
 import { useTheme } from '../../theme';
 
-const SIZE = 56;
+const SIZE = 60;
 
 /** A roundel, a shield, a hexagon and a cushion, each centred on the origin. */
 const emblems = [

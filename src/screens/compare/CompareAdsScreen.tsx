@@ -4,7 +4,7 @@ import { AdPicture } from '../../components/ad/AdPicture';
 import { StatusBadge } from '../../components/ad/StatusBadge';
 import type { GridColumn } from '../../components/compare/gridColumns';
 import { rowsOf } from '../../components/compare/rows';
-import { Badge, Skeleton } from '../../components/ui';
+import { Badge } from '../../components/ui';
 import { useAppSelector } from '../../hooks/store';
 import { useOpenAd } from '../../hooks/useOpenAd';
 import { useWords } from '../../i18n/format';
@@ -65,12 +65,14 @@ export function CompareAdsScreen() {
       kind={kind}
       latest={latest}
       columns={saved.map(columnOf)}
-      rows={rowsOf(ads, rules, ad => ad?.status === 'active')}
-      note={ads.some(ad => ad?.trim) && t('compare.referenceNote')}
+      rows={rowsOf(ads, rules, ad => ad.status === 'active')}
+      note={
+        latest.isLoading
+          ? t('common.loading')
+          : ads.some(ad => ad?.trim) && t('compare.referenceNote')
+      }
       onAdd={browse}
-    >
-      {latest.isLoading && <Skeleton heights={[32, 32, 32]} />}
-    </Comparison>
+    />
   );
 }
 

@@ -1,5 +1,4 @@
 import type { AdKind } from '@sikka/contract/adFields';
-import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { CompareGrid, type GridProps } from '../../components/compare/CompareGrid';
 import { useCompare } from '../../components/compare/useCompare';
@@ -43,7 +42,7 @@ function RefreshFailed({ error, isFetching, refetch }: Query<unknown>) {
 }
 
 /** The screen around the grid, for ads and for trims alike. */
-export function Comparison({ kind, latest, onAdd, ...grid }: PropsWithChildren<Props>) {
+export function Comparison({ kind, latest, onAdd, ...grid }: Props) {
   const { t } = useWords();
   const { clear } = useCompare();
   const list = kind === 'trim' ? 'trims' : 'ads';
