@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useWidth } from '../../hooks/useWidth';
+import { space } from '../../theme';
 
 const LABEL_WIDTH = 92;
 const NARROWEST_COLUMN = 106;
