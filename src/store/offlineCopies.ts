@@ -11,6 +11,7 @@ const KEPT_BY_PATH: Record<string, number> = {
   '/ads': 4,
   '/ads/:id': 40,
   '/favourites': 15,
+  '/catalogue/trims/:id': 40,
 };
 
 interface Copy {

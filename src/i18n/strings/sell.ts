@@ -66,7 +66,6 @@ export const sell = {
       partial: 'Some specs could not be found',
       complete: 'Filled in from the VIN',
     },
-    since: 'from {{year}}',
     generationHint: 'More than one was sold in {{year}}. Choose yours to see its trims.',
     trimHint: '{{name}}, {{years}}. Pick a trim to fill in its specs.',
 
@@ -174,7 +173,6 @@ export const sell = {
       partial: 'تعذّر العثور على بعض المواصفات',
       complete: 'ملأنا البيانات من رقم الهيكل',
     },
-    since: 'منذ {{year}}',
     generationHint: 'بيع أكثر من جيل في {{year}}. اختر جيل سيارتك لتظهر فئاته.',
     trimHint: '{{name}}، {{years}}. اختر فئة لنملأ مواصفاتها.',
 

@@ -1,4 +1,5 @@
 import type { AdCard } from '@sikka/contract/ads';
+import { useWindowDimensions } from 'react-native';
 import { Button, Column, Footer, Row, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
 import { useOwnerActions } from '../../hooks/useOwnerActions';
@@ -17,11 +18,12 @@ function EditButton({ ad }: { ad: AdCard }) {
 export function AdBar({ ad }: { ad: AdCard }) {
   const { format } = useWords();
   const mine = useIsMine(ad.sellerId);
+  const narrow = useWindowDimensions().width < 360;
   return (
     <Footer>
       <Row>
         <Column grow>
-          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant={narrow ? 'strong' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
             {format.aed(ad.priceAed)}
           </Text>
         </Column>

@@ -1,3 +1,4 @@
+import { CompareTray } from '../../components/compare/CompareTray';
 import { ReportMenu } from '../../components/report/ReportMenu';
 import { EmptyState, Header, Loaded, Screen, Skeleton } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
@@ -25,7 +26,7 @@ export function SellerScreen({ route, navigation }: ScreenProps<'Seller'>) {
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={<CompareTray />}>
       {gone ? (
         <EmptyState
           icon="account-off-outline"

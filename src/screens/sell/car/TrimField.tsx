@@ -1,8 +1,9 @@
 import type { Generation, Trim } from '@sikka/contract/catalogue';
 import { limits } from '@sikka/contract/limits';
 import { useEffect } from 'react';
+import { useTrimWords } from '../../../components/catalogue/useTrimWords';
 import { Chip, Column, Field, FormText, Row, Text } from '../../../components/ui';
-import { leftToRight, useWords } from '../../../i18n/format';
+import { useWords } from '../../../i18n/format';
 import { setFields, useAdForm } from '../adForm';
 import type { Trims } from './useTrims';
 
@@ -13,6 +14,7 @@ const generationsOf = (trims: Trim[]) => [
 /** The catalogue's generations and trims for the make, model and year. A trim can be typed too. */
 export function TrimField({ year, trims, setTrim }: Trims) {
   const { t } = useWords();
+  const words = useTrimWords();
   const form = useAdForm();
   const { control, formState, setValue } = form;
   const { modelName: model, generationId, trimId } = form.watch();
@@ -27,9 +29,6 @@ export function TrimField({ year, trims, setTrim }: Trims) {
   useEffect(() => {
     if (suggestedId) setValue('generationId', suggestedId);
   }, [setValue, suggestedId]);
-
-  const yearsOf = ({ yearFrom, yearTo }: Generation) =>
-    yearTo ? leftToRight(`${yearFrom}–${yearTo}`) : t('sell.since', { year: yearFrom });
 
   function pickGeneration({ id }: Generation) {
     if (id === generationId) return;
@@ -46,8 +45,8 @@ export function TrimField({ year, trims, setTrim }: Trims) {
               <Chip
                 key={each.id}
                 role="radio"
-                label={each.name}
-                detail={yearsOf(each)}
+                label={words.generationName(each)}
+                detail={words.years(each)}
                 selected={each === generation}
                 onPress={() => pickGeneration(each)}
               />
@@ -69,8 +68,8 @@ export function TrimField({ year, trims, setTrim }: Trims) {
           <>
             <Text variant="caption" color="muted">
               {t('sell.trimHint', {
-                name: leftToRight(generation.name),
-                years: yearsOf(generation),
+                name: words.generationName(generation),
+                years: words.years(generation),
               })}
             </Text>
             <Row wrap role="radiogroup" aria-label={t('specs.trimName')}>
@@ -80,7 +79,7 @@ export function TrimField({ year, trims, setTrim }: Trims) {
                   <Chip
                     key={trim.id}
                     role="radio"
-                    label={leftToRight(trim.name)}
+                    label={words.name(trim)}
                     selected={trim.id === trimId}
                     onPress={() => setTrim(trim)}
                   />
