@@ -18,6 +18,7 @@ const given = () => models.batches.flatMap(batch => batch.sentences);
 
 test.each([
   ['الموتر صبغ وكاله وفل اوبشن', 'السيارة الطلاء الأصلي ومجهزة بالكامل'],
+  ['الباترول نظييييف بأوراق جمارك', 'Patrol نظيف بوثائق جمركية'],
   ['خليـــجي، قير عادي', 'مواصفات GCC، ناقل حركة يدوي'],
   ['ماشي ٨٥ ألف، مطلوب ١٢٠٬٠٠٠', 'المسافة المقطوعة 85,000، السعر 120,000'],
   ['للبيع نيسان باترول ٢٠١٩ بترول', 'للبيع Nissan Patrol 2019 بترول'],
@@ -29,6 +30,13 @@ test.each([
 test('"number one" is a trim on a car, and a number on a plate', async () => {
   expect(await translate('رقم واحد')).toBe('en«أعلى فئة»');
   expect(await translate('رقم واحد', 'en', [])).toBe('en«رقم واحد»');
+});
+
+test('lines of nothing but names and figures need no model', async () => {
+  expect(await translate('نيسان باترول ٢٠١٩\nدبل\nواتساب 0501234567')).toBe(
+    'Nissan Patrol 2019\n4WD\nWhatsApp 0501234567',
+  );
+  expect(given()).toEqual([]);
 });
 
 test('English shorthand and capitals are made plain', async () => {
@@ -90,7 +98,7 @@ test('any text is cut into short pieces with nothing lost, and keeps its price',
     fc.asyncProperty(text, name, async (any, typedName) => {
       const pieces = piecesOf(any);
       expect(pieces.map(piece => piece.text).join('')).toBe(any);
-      expect(pieces.filter(piece => piece.isProse && [...piece.text].length > 200)).toEqual([]);
+      expect(pieces.filter(piece => piece.language && [...piece.text].length > 200)).toEqual([]);
       const names = [{ name: typedName, nameAr: null, aliases: [] }];
       expect(await translate(`${any} السعر 85,500 فقط`, 'ru', names).catch(String)).toMatch(
         /85,500|Only \d+ of/,

@@ -14,6 +14,7 @@ export function Description({ ad }: { ad: Ad }) {
   return (
     <Section title={t('specs.description')} action={<TranslateButton translator={translator} />}>
       <Column gap="xs">
+        <TranslationNote translator={translator} />
         {!!title && title !== format.title(ad) && (
           <Text written variant="strong">
             {title}
@@ -22,7 +23,6 @@ export function Description({ ad }: { ad: Ad }) {
         <Text written selectable>
           {text}
         </Text>
-        <TranslationNote translator={translator} />
       </Column>
     </Section>
   );

@@ -3,8 +3,9 @@ import { needsTranslating } from '@sikka/contract/translation';
 import { TranslateButton } from '../../components/translation/TranslateButton';
 import { TranslationNote } from '../../components/translation/TranslationNote';
 import { useTranslator } from '../../components/translation/useTranslator';
+import { Text } from '../../components/ui';
 import { useWords } from '../../i18n/format';
-import { TextBubble } from './Bubble';
+import { Bubble, Stamp, TextBubble } from './Bubble';
 
 interface Props {
   entry: Message;
@@ -15,8 +16,13 @@ function Translatable({ entry, body }: Props) {
   const translator = useTranslator({ id: entry.conversationId, seq: entry.seq, text: body });
   return (
     <>
-      <TextBubble entry={entry} body={translator.translated?.text ?? body} />
-      <TranslationNote translator={translator} />
+      <Bubble entry={entry}>
+        <Text written selectable>
+          {translator.translated?.text ?? body}
+        </Text>
+        <TranslationNote translator={translator} />
+        <Stamp entry={entry} />
+      </Bubble>
       <TranslateButton translator={translator} />
     </>
   );

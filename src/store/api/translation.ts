@@ -3,10 +3,11 @@ import { translationEndpoints } from '@sikka/contract/translation';
 import type { Reply } from '@sikka/contract/endpoint';
 import { api, calls } from './api';
 
-/** An ad, or with `seq` a message of a conversation. Its text is part of the cache's key, so an edit is never shown an old translation. */
+/** An ad, or with `seq` a message of a conversation. */
 export interface Original {
   id: string;
   seq?: number;
+  /** Never sent. As part of the cache's key, it keeps an old translation off an edited ad. */
   text: string;
 }
 

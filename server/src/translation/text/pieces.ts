@@ -1,3 +1,6 @@
+import type { TextLanguage } from '@sikka/contract/textLanguage';
+import { languageOfSentence } from '@sikka/contract/translation';
+
 const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
 
 /** Line breaks, bullets, emoji and rules, which a model drops. Links are no sentence either. */
@@ -16,17 +19,25 @@ function byLanguage(sentence: string) {
   return clause && hasSmallWord(clause) ? sentence.split(ENGLISH_CLAUSE) : [sentence];
 }
 
-export interface Piece {
+/** None for bare figures, or for a script that no model knows, such as Malayalam. */
+function languageOfPiece(text: string) {
+  const language = languageOfSentence(text);
+  const isKnown = language !== 'en' || (/[a-z]/i.test(text) && !OTHER_SCRIPT.test(text));
+  return isKnown ? language : undefined;
+}
+
+interface Piece {
   text: string;
-  isProse: boolean;
+  /** Without one, it stays as it is. */
+  language?: TextLanguage;
 }
 
 /** Cuts a text into what a model can take: short, and in one language. Joined, they are the text. */
-export const piecesOf = (whole: string): Piece[] =>
+export const piecesOf = (whole: string) =>
   whole.split(LAYOUT).flatMap((part, at): Piece[] => {
-    if (at % 2 === 1) return [{ text: part, isProse: false }];
+    if (at % 2 === 1) return [{ text: part }];
     return [...sentences.segment(part)]
       .flatMap(({ segment }) => byLanguage(segment))
       .flatMap(sentence => sentence.match(STRETCH) ?? [])
-      .map(text => ({ text, isProse: true }));
+      .map(text => ({ text, language: languageOfPiece(text) }));
   });

@@ -1,12 +1,11 @@
-import { plainDigits } from '@sikka/contract/text';
 import type { Direction, Models } from '../translator';
-import { isFactAt, mask, shownIn } from './facts';
+import { isFactAt, mask, shownIn, westernDigits } from './facts';
 
 /** From the first letter or digit to the last, with the mark that ends a sentence. */
 const WORDS = /[\p{L}\p{N}](?:.*[\p{L}\p{M}\p{N}%])?[.!?؟。।]?/su;
 const STUCK = /(\p{L}.{0,30}?)\1{4}/u;
 
-export const hasWords = (text: string) => /\p{L}/u.test(text);
+const hasWords = (text: string) => /\p{L}/u.test(text);
 
 /** Models know few words in capitals. */
 const unshouted = (text: string) =>
@@ -22,13 +21,13 @@ const stepsOf = ({ from, to }: Direction): Direction[] =>
 
 /** Each text's translation. One on which the model fell silent or got stuck is left out. */
 async function ask(models: Models, texts: string[], direction: Direction) {
-  let answers = new Map(texts.map(text => [text, unshouted(text)]));
+  let answers = new Map(texts.filter(hasWords).map(text => [text, unshouted(text)]));
   for (const step of stepsOf(direction)) {
     if (answers.size === 0) break;
     const said = await models.run([...answers.values()], step);
     answers = new Map(
       [...answers.keys()]
-        .map((text, at) => [text, plainDigits(said[at] ?? '').trim()] as const)
+        .map((text, at) => [text, westernDigits(said[at] ?? '').trim()] as const)
         .filter(([, answer]) => answer && !STUCK.test(answer)),
     );
   }

@@ -27,9 +27,9 @@ const THOUSANDS = /(?<![\d,.])\d+(?:\.\d+)? ?(?:[أا]لف|[آا]لاف)(?!\p{L}
 const prefixOf = (words: Word[], { length, key }: Found<string>) =>
   keyOf(words.slice(0, length)).slice(0, -key.length);
 
-/** A phrase does not run over a comma, and of Arabic's prefixes only "and" leaves it the same. */
+/** A phrase does not run over a comma. "The" or "in" may change what one Arabic word means. */
 const isWhole = (words: Word[], found: Found<string>) =>
-  /^و?$/.test(prefixOf(words, found)) &&
+  (/^و?$/.test(prefixOf(words, found)) || found.length > 1 || /^\w/.test(found.meanings[0])) &&
   words.slice(1, found.length).every(({ gap }) => /^[ /-]*$/.test(gap));
 
 function reword(text: string, book: Phrasebook<string>, next = /^/) {
@@ -41,7 +41,8 @@ function reword(text: string, book: Phrasebook<string>, next = /^/) {
       words,
       phrase => isWhole(words, phrase) && next.test(words[phrase.length]?.key ?? ''),
     );
-    said += words[0].gap + (found ? prefixOf(words, found) + found.meanings[0] : words[0].typed);
+    const standard = found && prefixOf(words, found).replace(/ا?ل$/, '') + found.meanings[0];
+    said += words[0].gap + (standard ?? words[0].typed);
     words.splice(0, found?.length ?? 1);
   }
   return (said + ending).trim();
@@ -73,6 +74,7 @@ export function standardiser(names: Named[]) {
     if (language !== 'ar') return sentence;
     const plain = sentence
       .replaceAll('ـ', '')
+      .replace(/([ء-ي])\1{2,}/g, '$1')
       .replace(/(?<=\d)[٬،](?=\d{3}(?!\d))/g, ',')
       .replaceAll('٫', '.')
       .replace(THOUSANDS, inFull);
