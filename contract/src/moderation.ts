@@ -14,8 +14,8 @@ export const decisionFields = z.strictObject({ reason: text(NOTE_LENGTH).min(1, 
 /** What a target says at one moment. */
 const content = z
   .object({
-    title: z.string(),
-    text: z.string(),
+    title: z.string().optional(),
+    text: z.string().optional(),
     stars: z.int().optional(),
     priceAed: z.int().nullish(),
     mileageKm: z.int().nullish(),
@@ -68,7 +68,8 @@ const caseSummary = target
     /** The target as it is now. Null once deleted. */
     content: content.nullable(),
     ad: adCard.nullable(),
-    reviewedSellerId: id.nullable(),
+    /** Kept out of a review's content, whose copies can outlast the seller's account. */
+    reviewedSeller: publicUser.pick({ id: true, displayName: true }).nullable(),
   })
   .meta({ id: 'CaseSummary' });
 export type CaseSummary = z.output<typeof caseSummary>;

@@ -16,7 +16,7 @@ export async function loadReports(server: SampleServer, { ads, logins }: Market)
   const { db, users, call, backdate } = server;
   const person = (mailbox: string) => users.findOrCreate(`${mailbox}@sikka.example`);
   const adOf = (mailbox: string) =>
-    ads.find(ad => ad.sellerId === person(mailbox).id && ad.status === 'active') ??
+    ads.findLast(ad => ad.sellerId === person(mailbox).id && ad.status === 'active') ??
     assert.fail(`${mailbox} has no active ad`);
 
   function report(mailbox: string, hoursAgo: number, fields: NewReport) {

@@ -30,7 +30,7 @@ export async function loadReviews(server: SampleServer, { people, ads, logins }:
   const buyers = people.filter(({ id, sellerType }) => sellerType === 'private' && !isLogin(id));
 
   for (const seller of people) {
-    const ad = ads.filter(each => each.sellerId === seller.id && each.status === 'active').at(-1);
+    const ad = ads.findLast(each => each.sellerId === seller.id && each.status === 'active');
     if (!ad) continue;
     const unused = { en: random.shuffled(opinions.en), ar: random.shuffled(opinions.ar) };
     const likelihood = isLogin(seller.id) ? 1 : seller.sellerType === 'trader' ? 0.7 : 0.15;

@@ -55,7 +55,9 @@ function formatsFor(language: Language) {
     ago: orUnknown(ago),
     date,
     month: dated('MMMM YYYY'),
-    clock: dated('h:mm A'),
+    // The Arabic locale of dayjs counts the hour after noon as morning.
+    clock: (time: Time) =>
+      `${dated('h:mm')(time)} ${t(dayjs(time).hour() < 12 ? 'common.am' : 'common.pm')}`,
   };
 }
 

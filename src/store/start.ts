@@ -8,6 +8,7 @@ import { wireChat } from './wiring/chat';
 import { wireConnection } from './wiring/connection';
 import { wireHistory } from './wiring/history';
 import { wireInbox } from './wiring/inbox';
+import { wireModeration } from './wiring/moderation';
 import { wirePush } from './wiring/push';
 
 const wires = [
@@ -18,6 +19,7 @@ const wires = [
   wireAdEdits,
   wireHistory,
   wireInbox,
+  wireModeration,
   wirePush,
 ];
 

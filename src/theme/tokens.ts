@@ -15,7 +15,8 @@ export const fonts = {
 
 export const typeScale = {
   display: { fontSize: 24, lineHeight: 34, fontFamily: fonts.bold },
-  title: { fontSize: 20, lineHeight: 28, fontFamily: fonts.bold },
+  // Any tighter, and a one-line title loses the dots under a final ي.
+  title: { fontSize: 20, lineHeight: 32, fontFamily: fonts.bold },
   heading: { fontSize: 18, lineHeight: 26, fontFamily: fonts.bold },
   strong: { fontSize: 16, lineHeight: 24, fontFamily: fonts.semibold },
   body: { fontSize: 16, lineHeight: 24, fontFamily: fonts.regular },

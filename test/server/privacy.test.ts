@@ -119,7 +119,7 @@ test('a deleted account leaves no row and no file, and ratings are recomputed', 
   await say(server, leaver, chat, { kind: 'photo', mediaKey });
   await say(server, leaver, chat, { kind: 'location', lat: 25.123456, lng: 55.2 });
   await report(seller, await leaveReview(server, leaver, ad, 1, `Ask me at ${leaver.email}`));
-  await leaveReview(server, seller, theirAd, 3);
+  await report(leaver, await leaveReview(server, seller, theirAd, 3));
   await report(leaver, ad, { note: `Reach me at ${leaver.email}` });
   await report(seller, theirAd);
   await report(seller, leaver, { conversationId: chat.id });

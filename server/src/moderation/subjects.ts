@@ -1,7 +1,7 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { maySee } from '@sikka/contract/adStatus';
 import { adTitle } from '@sikka/contract/adTitle';
-import type { Content } from '@sikka/contract/moderation';
+import type { CaseSummary, Content } from '@sikka/contract/moderation';
 import type { Target } from '@sikka/contract/reports';
 import { isOnboarded, type UserRow } from '../accounts/userRow';
 import type { AdRow } from '../ads/adRow';
@@ -12,7 +12,7 @@ import type { ReviewRow } from '../reviews/reviewRow';
 export interface Subject {
   id: string;
   ownerId: string;
-  reviewedSellerId?: string;
+  reviewedSeller?: CaseSummary['reviewedSeller'];
   isPublic: boolean;
   content: Content;
   ad?: AdCard;
@@ -39,9 +39,9 @@ const loaders: Record<Target['targetType'], (context: Context, ids: string) => S
       .map(review => ({
         id: review.id,
         ownerId: review.authorId,
-        reviewedSellerId: review.sellerId,
+        reviewedSeller: { id: review.sellerId, displayName: review.sellerName },
         isPublic: review.hiddenReason === null,
-        content: { title: review.sellerName, text: review.text, stars: review.stars },
+        content: { text: review.text, stars: review.stars },
       })),
 
   user: ({ db }, ids) =>
@@ -49,7 +49,7 @@ const loaders: Record<Target['targetType'], (context: Context, ids: string) => S
       id: user.id,
       ownerId: user.id,
       isPublic: isOnboarded(user) && user.hiddenReason === null,
-      content: { title: user.displayName, text: '' },
+      content: { title: user.displayName },
     })),
 };
 

@@ -25,7 +25,7 @@ export function caseSummariser(context: Context, rows: CaseRow[]) {
     const owner = owners.find(user => user.id === ownerId);
     if (!owner) throw notFound('user');
     const tally = tallies.filter(each => each.targetId === targetId);
-    const { content = null, ad = null, reviewedSellerId = null } = subjects.get(targetId) ?? {};
+    const { content = null, ad = null, reviewedSeller = null } = subjects.get(targetId) ?? {};
     return {
       id: targetId,
       targetType,
@@ -39,7 +39,7 @@ export function caseSummariser(context: Context, rows: CaseRow[]) {
       ownerHidden: owner.hiddenReason !== null,
       content,
       ad,
-      reviewedSellerId,
+      reviewedSeller,
     };
   };
 }

@@ -7,12 +7,21 @@ import { Text } from './Text';
 
 interface Props {
   text: string;
+  /** The text is a person's own, in either language. */
+  written?: boolean;
   title?: string;
   tone?: Tone;
   icon?: IconName;
 }
 
-export function Notice({ text, title, tone = 'accent', icon, children }: PropsWithChildren<Props>) {
+export function Notice({
+  text,
+  written,
+  title,
+  tone = 'accent',
+  icon,
+  children,
+}: PropsWithChildren<Props>) {
   const { ink, ground } = tones[tone];
   const backgroundColor = useTheme().colors[ground];
   const urgent = tone === 'warning' || tone === 'danger';
@@ -29,7 +38,7 @@ export function Notice({ text, title, tone = 'accent', icon, children }: PropsWi
             {title}
           </Text>
         )}
-        <Text variant="small" color={ink}>
+        <Text variant="small" color={ink} written={written}>
           {text}
         </Text>
         {children}

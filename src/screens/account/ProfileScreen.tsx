@@ -54,7 +54,7 @@ export function ProfileScreen() {
       <Page>
         <Card flush={!user}>{user ? <Identity user={user} /> : <GuestInvitation />}</Card>
         {!!user?.hiddenReason && (
-          <Notice tone="danger" title={t('account.suspended')} text={user.hiddenReason} />
+          <Notice written tone="danger" title={t('account.suspended')} text={user.hiddenReason} />
         )}
         <RowGroup>
           <ListRow

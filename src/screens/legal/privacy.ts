@@ -13,25 +13,25 @@ export const privacy: Article = {
         'What Sikka keeps',
         'Your e-mail address, name, seller type and settings, and a photo and phone number if you add them.',
         `Your ads, chats, reviews, reports, favourites, alerts and follows, your last ${HISTORY_LENGTH} searches, 60 days of notifications, and the tokens that keep your phones signed in and notified.`,
-        'Your network address is used to limit abuse and to count views of ads. It is not written to Sikka’s logs.',
+        'Your network address is used to limit abuse. It is not written to Sikka’s logs.',
       ],
       ar: [
         'ما تحتفظ به سكة',
         'بريدك الإلكتروني واسمك ونوع البائع وإعداداتك، وصورتك ورقم هاتفك إن أضفتهما.',
         `إعلاناتك ومحادثاتك وتقييماتك وبلاغاتك ومفضلتك وتنبيهاتك ومتابعاتك، وآخر ${HISTORY_LENGTH} عملية بحث، وإشعارات آخر 60 يومًا، والرموز التي تُبقي هواتفك مسجّلة وتوصل إليها الإشعارات.`,
-        'يُستخدم عنوان شبكتك للحد من إساءة الاستخدام ولعدّ مشاهدات الإعلانات، ولا يُكتب في سجلات سكة.',
+        'يُستخدم عنوان شبكتك للحد من إساءة الاستخدام، ولا يُكتب في سجلات سكة.',
       ],
     },
     {
       icon: 'eye-outline',
       en: [
         'What others see',
-        'Anyone can see your name, photo, seller type, joining date, rating, published ads and reviews. Guests do not see the last six characters of a VIN.',
+        'Anyone can see your name, photo, seller type, joining date, rating, published ads and reviews. Guests do not see the last six characters of a VIN. Moderators can also open drafts and hidden items.',
         'Sikka shows your e-mail address to no other user or moderator. Signed-in users see your phone number only on ads where you show it. The location is removed from the photos and videos that you post.',
       ],
       ar: [
         'ما يراه الآخرون',
-        'يرى الجميع اسمك وصورتك ونوع البائع وتاريخ انضمامك وتقييمك وإعلاناتك المنشورة وتقييماتك. لا يرى الزوار آخر ست خانات من رقم الهيكل.',
+        'يرى الجميع اسمك وصورتك ونوع البائع وتاريخ انضمامك وتقييمك وإعلاناتك المنشورة وتقييماتك. لا يرى الزوار آخر ست خانات من رقم الهيكل. ويمكن للمشرفين أيضًا فتح المسودات والمحتوى المخفي.',
         'لا تعرض سكة بريدك الإلكتروني لأي مستخدم أو مشرف. يرى المسجّلون رقم هاتفك فقط في الإعلانات التي تُظهره فيها. ويُزال الموقع الجغرافي من الصور والفيديوهات التي تنشرها.',
       ],
     },
@@ -40,19 +40,19 @@ export const privacy: Article = {
       en: [
         'Chats and reports',
         'Chats are stored on Sikka’s server and are not end-to-end encrypted. In the app, only a chat’s two members can open it. Messages are checked automatically for signs of a scam, to warn their reader.',
-        `A report gives moderators a copy of the reported text. From a chat, that is the reported person’s last ${COPIED_MESSAGES} text messages. The copy is erased ${COPY_LIFE_DAYS} days after the report closes. Nobody is told who reported them.`,
+        `A report shows moderators your name and a copy of the reported text. From a chat, that is the reported person’s last ${COPIED_MESSAGES} text messages. The copy is erased ${COPY_LIFE_DAYS} days after the report closes. Nobody is told who reported them.`,
       ],
       ar: [
         'المحادثات والبلاغات',
         'تُحفظ المحادثات على خادم سكة وليست مشفّرة بين الطرفين. لا يفتح المحادثة في التطبيق إلا طرفاها. تُفحص الرسائل آليًا بحثًا عن علامات الاحتيال لتحذير قارئها.',
-        `يصل إلى المشرفين مع البلاغ نسخة من النص المُبلغ عنه، وهي في المحادثة آخر ${COPIED_MESSAGES} رسالة نصية من الشخص المُبلغ عنه. تُمحى النسخة بعد ${COPY_LIFE_DAYS} يومًا من إغلاق البلاغ. ولا نخبر أحدًا بمن أبلغ عنه.`,
+        `يصل إلى المشرفين مع البلاغ اسمك ونسخة من النص المُبلغ عنه، وهي في المحادثة آخر ${COPIED_MESSAGES} رسالة نصية من الشخص المُبلغ عنه. تُمحى النسخة بعد ${COPY_LIFE_DAYS} يومًا من إغلاق البلاغ. ولا نخبر أحدًا بمن أبلغ عنه.`,
       ],
     },
     {
       icon: 'cellphone',
       en: [
         'On your phone',
-        'The app saves recent searches, results, drafts and chats so that it works offline. It uses the camera only when you scan a VIN or take a photo or video, and your position only when you choose a place to share in a chat.',
+        'The app saves recent searches, results, drafts and chats so that it works offline. It uses the camera only when you scan a VIN or take a photo, and your position only when you choose a place to share in a chat.',
       ],
       ar: [
         'على هاتفك',
@@ -63,12 +63,12 @@ export const privacy: Article = {
       icon: 'share-variant-outline',
       en: [
         'Who else is involved',
-        'Sikka does not sell your data, and has no advertising trackers. VINs are decoded and ads are translated on its own server.',
+        'Sikka does not sell your data, and has no advertising trackers. VINs are decoded, and ads and messages translated, on its own server.',
         'E-mails pass through a mail provider, and push notifications through your phone’s push service. Maps come from Google, which learns the area that you view. On Android, Google’s scanner reads barcodes on your phone and may send Google usage figures.',
       ],
       ar: [
         'الأطراف الأخرى',
-        'لا تبيع سكة بياناتك ولا تستخدم أدوات تتبّع إعلانية. وتجري قراءة أرقام الهيكل وترجمة الإعلانات على خادمها.',
+        'لا تبيع سكة بياناتك ولا تستخدم أدوات تتبّع إعلانية. وتجري قراءة أرقام الهيكل وترجمة الإعلانات والرسائل على خادمها.',
         'تمر رسائل البريد عبر مزوّد بريد، والإشعارات عبر خدمة الإشعارات في هاتفك. الخرائط من Google، وتعرف المنطقة التي تعرضها. وفي أندرويد يقرأ ماسح Google الباركود على هاتفك وقد يرسل إليها إحصاءات الاستخدام.',
       ],
     },

@@ -65,7 +65,12 @@ function Case({ targetType, targetId }: Target) {
         <>
           <Page>
             {!!file.hiddenReason && (
-              <Notice tone="danger" title={t('ad.status.hidden')} text={file.hiddenReason} />
+              <Notice
+                written
+                tone="danger"
+                title={t('ad.status.hidden')}
+                text={file.hiddenReason}
+              />
             )}
             {file.ownerHidden && targetType !== 'user' && (
               <Notice tone="warning" text={t('moderation.errors.ownerHidden')} />

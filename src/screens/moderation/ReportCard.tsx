@@ -40,10 +40,19 @@ function Twin({ ad, seller }: NonNullable<FiledReport['twin']>) {
 function AsReported({ copy, current }: { copy: Content | null; current: Content | null }) {
   const { t } = useWords();
   if (copy && !shallowEqual(copy, current)) {
+    // Only what differs, so that one changed figure is not lost in a long description.
+    const changed: Content = Object.fromEntries(
+      Object.entries(copy).filter(([part, was]) => was !== current?.[part as keyof Content]),
+    );
+    if (changed.text === '') changed.text = t('moderation.noText');
     return (
       <Evidence title={t('moderation.asReported')}>
-        <Text variant="strong">{copy.title}</Text>
-        <TargetContent content={copy} />
+        {!!changed.title && (
+          <Text variant="strong" written>
+            {changed.title}
+          </Text>
+        )}
+        <TargetContent content={changed} />
       </Evidence>
     );
   }

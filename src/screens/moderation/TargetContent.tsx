@@ -8,7 +8,7 @@ export function TargetContent({ content }: { content: Content }) {
   const { format } = useWords();
   const { stars, priceAed, mileageKm, vin, text } = content;
   const figures = dotted(format.aed(priceAed), format.km(mileageKm));
-  if (!stars && !figures && !text) return null;
+  if (!stars && !figures && !vin && !text) return null;
   return (
     <Column gap="xs">
       {!!stars && <Stars rating={stars} />}

@@ -3,27 +3,32 @@ import { AdThumbnail } from '../../components/ad/AdPicture';
 import { Avatar, Column, Icon, IconDisc, Row, Text } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 
+const PICTURE_WIDTH = 56;
+
 type Props = Pick<CaseSummary, 'targetType' | 'ad' | 'owner'> &
-  Partial<Pick<CaseSummary, 'content'>>;
+  Partial<Pick<CaseSummary, 'content' | 'reviewedSeller'>>;
 
 function Picture({ targetType, ad, owner }: Props) {
-  if (ad) return <AdThumbnail ad={ad} />;
-  if (targetType === 'user') return <Avatar user={owner} size={48} />;
+  if (ad) return <AdThumbnail ad={ad} width={PICTURE_WIDTH} />;
+  if (targetType === 'user') return <Avatar user={owner} size={PICTURE_WIDTH} />;
   return (
-    <IconDisc size={48} name={targetType === 'ad' ? 'tag-off-outline' : 'comment-quote-outline'} />
+    <IconDisc
+      size={PICTURE_WIDTH}
+      name={targetType === 'ad' ? 'tag-off-outline' : 'comment-quote-outline'}
+    />
   );
 }
 
 /** What a target is, and whose. */
 export function TargetHeading(props: Props) {
   const { t, format } = useWords();
-  const { targetType, ad, owner, content } = props;
+  const { targetType, ad, owner, content, reviewedSeller } = props;
 
   function title() {
     if (ad) return format.title(ad);
     if (targetType === 'user') return owner.displayName;
-    if (!content) return t(`moderation.deleted.${targetType}`);
-    return t('moderation.reviewOf', { name: content.title });
+    if (!reviewedSeller) return t(`moderation.deleted.${targetType}`);
+    return t('moderation.reviewOf', { name: reviewedSeller.displayName });
   }
 
   return (

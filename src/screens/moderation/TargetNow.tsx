@@ -9,11 +9,11 @@ import { TargetHeading } from './TargetHeading';
 export function TargetNow({ file }: { file: CaseFile }) {
   const { t } = useWords();
   const stack = useStack();
-  const { targetType, ad, content, owner, reviewedSellerId } = file;
+  const { targetType, ad, content, owner, reviewedSeller } = file;
 
   function open() {
     if (ad) stack.push('Ad', { id: ad.id });
-    else stack.push('Seller', { id: reviewedSellerId ?? owner.id });
+    else stack.push('Seller', { id: (reviewedSeller ?? owner).id });
   }
 
   return (

@@ -44,7 +44,7 @@ export const ReviewCard = memo(({ review }: { review: Review }) => {
         </Text>
       )}
       {!!review.hiddenReason && (
-        <Notice tone="danger" title={t('seller.reviewHidden')} text={review.hiddenReason} />
+        <Notice written tone="danger" title={t('seller.reviewHidden')} text={review.hiddenReason} />
       )}
     </Card>
   );

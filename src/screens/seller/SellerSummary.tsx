@@ -57,7 +57,7 @@ export function SellerSummary({ seller, onReview }: Props) {
       </Row>
       <RatingSpread seller={seller} />
       {seller.hiddenReason ? (
-        <Notice tone="danger" title={t('seller.suspended')} text={seller.hiddenReason} />
+        <Notice written tone="danger" title={t('seller.suspended')} text={seller.hiddenReason} />
       ) : (
         !mine && <Actions seller={seller} onReview={onReview} />
       )}

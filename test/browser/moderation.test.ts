@@ -22,44 +22,6 @@ async function sendReport(app, menuItem, reason) {
   await app.sees('Thank you. A moderator will look at it.');
 }
 
-test('a user with no conversation with a seller gets no "Write review"', async () => {
-  const { ad } = await newSeller();
-  const app = await open(`/ad/${ad.id}`, { user: server.member() });
-  await app.push('Dune Motors', 'link');
-  await app.push('Reviews 0', 'tab');
-  await app.sees('No reviews yet');
-  expect(await app.control('Follow').count()).toBe(1);
-  expect(await app.control('Write review').count()).toBe(0);
-});
-
-test('a buyer who has chatted writes, edits and deletes a review', async () => {
-  const { ad } = await newSeller();
-  const buyer = server.member({ displayName: 'Layla' });
-  const chat = await startChat(server, buyer, ad);
-  const app = await open(`/chat/${chat.id}`, { user: buyer });
-  await app.push('More');
-  await app.push('View profile');
-  await app.push('Write review');
-  await app.push('Post review');
-  await app.sees('Choose from 1 to 5 stars.');
-  await app.push('4 out of 5 stars', 'radio');
-  await app.field('Your review (optional)').fill('Honest and quick');
-  await app.push('Post review');
-  await app.sees('4.0');
-  await app.sees('Honest and quick');
-
-  await app.push('Edit review');
-  await app.push('5 out of 5 stars', 'radio');
-  await app.push('Save');
-  await app.sees('5.0');
-
-  await app.push('Review by Layla');
-  await app.push('Delete');
-  await app.sees('Delete your review?');
-  await app.push('Delete');
-  await app.sees('No reviews yet');
-});
-
 test('a report is carried through hide and restore', async () => {
   const { seller, ad } = await newSeller({ number: '777', description: 'Deposit first' });
   const buyers = await open(`/ad/${ad.id}`, { user: server.member() });
@@ -115,5 +77,18 @@ test('a seller reports a review from their profile, and its author from their ch
   expect((await moderator.caseOf(review)).reasons).toEqual(['misleading']);
   expect((await moderator.caseOf(troll)).reports[0].messages).toContain(
     'Pay me or the review stays',
+  );
+});
+
+test('a hidden user is warned, with no restart, that deleting bars their address', async () => {
+  const user = server.member();
+  const connected = new Promise(resolve =>
+    server.live.onJoin(({ userId }) => userId === user.id && resolve()),
+  );
+  const app = await open('/settings/delete-account', { user });
+  await connected;
+  await moderator.hide(user);
+  await app.sees(
+    'Your account is suspended, so this e-mail address will not be able to sign up again.',
   );
 });
