@@ -1,7 +1,7 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
 import { photoFile } from '../support/ads';
 import { browserForFile } from '../support/browser';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -38,7 +38,7 @@ test('a new user signs in with an e-mailed code, stays signed in, and signs out'
   await app.sees('Sign out of Sikka?');
   await app.push('Sign out');
   const { id } = server.users.findOrCreate('noor@example.com');
-  await eventually(() =>
+  await waitUntil(() =>
     expect(server.db.all('SELECT * FROM sessions WHERE userId = ?', id)).toEqual([]),
   );
 });
@@ -55,7 +55,7 @@ test('Arabic mirrors the layout and reaches the account', async () => {
   const app = await open('/settings', { user });
   await app.push('العربية', 'tab');
   expect((await app.control('رجوع').boundingBox()).x).toBeGreaterThan(300);
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect(await user.call(accountEndpoints.me)).toMatchObject({ language: 'ar' }),
   );
 });

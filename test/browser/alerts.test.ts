@@ -7,7 +7,7 @@ import assert from 'node:assert/strict';
 import { publishCar, publishPlate } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { newChat, say } from '../support/chat';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { inboxOf } from '../support/inbox';
 import { serverForFile } from '../support/server';
 import { signInAs } from '../support/signIn';
@@ -21,7 +21,7 @@ const banners = app => app.locator('.banners button');
 const tokensOf = ({ id }) => server.db.column('SELECT token FROM push_tokens WHERE userId = ?', id);
 
 /** The app registers for pushes once its socket is ready. */
-const untilListening = user => eventually(() => expect(tokensOf(user)).toHaveLength(1));
+const untilListening = user => waitUntil(() => expect(tokensOf(user)).toHaveLength(1));
 
 test('an alert for Toyotas up to 80,000 brings a push that opens the new ad', async () => {
   const buyer = server.member();
@@ -55,7 +55,7 @@ test("a guest's alert is saved after sign-in, then paused, opened and deleted", 
   await app.push('Alert saved');
 
   await app.push(`Alert: ${line}`, 'switch');
-  await eventually(async () => expect(await saved()).toMatchObject([{ ...search, active: false }]));
+  await waitUntil(async () => expect(await saved()).toMatchObject([{ ...search, active: false }]));
   await app.push(line, 'link');
   await app.sees('No plates match');
   await app.push('Back');
@@ -70,12 +70,12 @@ test('a banner opens its chat, which clears the bell and raises no more while in
   const app = await open('/', { user: owner });
   await untilListening(owner);
   await say(server, buyer, chat, 'Last price?');
-  const notification = await eventually(
+  const notification = await waitUntil(
     async () => (await inboxOf(server, owner))[0] ?? assert.fail(),
   );
   await app.push('Layla Haddad Last price?');
   await app.waitForURL(`**/chat/${chat.id}`);
-  await eventually(async () => expect(await inboxOf(server, owner)).toEqual([]));
+  await waitUntil(async () => expect(await inboxOf(server, owner)).toEqual([]));
 
   const elsewhere = { ...notification, id: 'other', body: 'Elsewhere', link: 'sikka://chat/other' };
   for (const each of [notification, elsewhere]) {
@@ -92,7 +92,7 @@ test('switches in Settings reach the account', async () => {
   const app = await open('/settings', { user });
   await app.push('Price drops', 'switch');
   await app.push('E-mail me too', 'switch');
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect(await user.call(notificationEndpoints.switches)).toMatchObject({
       priceDrops: false,
       email: true,
@@ -123,7 +123,7 @@ test("after A signs out, even offline, and B signs in, nothing of A's appears", 
   await app.control('Sign in').waitFor();
   expect(await banners(app).count()).toBe(0);
   await app.setOffline(false);
-  await eventually(() => expect(tokensOf(a)).toEqual([]));
+  await waitUntil(() => expect(tokensOf(a)).toEqual([]));
 
   await app.push('Sign in');
   await signInAs(app, server, b);

@@ -8,7 +8,7 @@ import { text } from 'node:stream/consumers';
 import { photoFile, publishPlate } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { newChat, say } from '../support/chat';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -76,12 +76,12 @@ test('two browsers exchange each kind of message, and open them hours later', as
   server.travel(3 * HOUR);
   const viewer = reader.getByRole('dialog');
   await reader.push('Photo');
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect(await viewer.locator('img').evaluate(image => image.naturalWidth)).toBe(320),
   );
   await reader.push('Close');
   await reader.push('Video');
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect(await viewer.locator('video').evaluate(video => video.duration)).toBeGreaterThan(0),
   );
   await reader.push('Close');
@@ -110,7 +110,7 @@ test('with permission the pin starts where the phone is, and an oversized file i
   await app.push('Attach');
   await app.push('Location');
   await app.push('Send this location');
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect((await buyer.call(chatEndpoints.messages, chat)).items).toMatchObject([
       { lat: 24.45, lng: 54.38 },
     ]),

@@ -3,7 +3,7 @@ import { chatEndpoints } from '@sikka/contract/chat';
 import { photoFile } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { newChat, say } from '../support/chat';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -58,7 +58,7 @@ test('the chat, its queued photo and its draft survive a restart with no connect
 
   await app.unroute('**/api/**');
   await app.setOffline(false);
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect(await stored()).toMatchObject([{}, { kind: 'photo' }, { body: 'My trade-in' }]),
   );
 });
@@ -70,7 +70,7 @@ test('a chat catches up on what it missed, and scrolls back through its history'
   await app.setOffline(false);
   await app.getByText('Offer 45').hover();
 
-  await eventually(async () => {
+  await waitUntil(async () => {
     await app.mouse.wheel(0, -600);
     expect(await app.getByText('Hello').count()).toBe(1);
   });

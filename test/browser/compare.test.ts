@@ -1,7 +1,7 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { publishCar, publishPlate } from '../support/ads';
 import { browserForFile } from '../support/browser';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -125,7 +125,7 @@ test.each([
     const { x } = await label.boundingBox();
     await lastPrice.scrollIntoViewIfNeeded();
 
-    await eventually(async () => {
+    await waitUntil(async () => {
       const [pinned, cell] = [await label.boundingBox(), await lastPrice.boundingBox()];
       expect(pinned.x).toBe(x);
       expect(pinned.y + pinned.height / 2).toBeCloseTo(cell.y + cell.height / 2, 0);

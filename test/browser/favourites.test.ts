@@ -4,7 +4,7 @@ import { followEndpoints } from '@sikka/contract/follows';
 import { publishCar, publishPlate } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { startChat } from '../support/chat';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
 import { signInAs } from '../support/signIn';
 
@@ -14,7 +14,7 @@ const seller = server.member({ displayName: 'Dune Motors' });
 
 const heartOn = (app, title) => app.control(`Favourite: ${title}`, 'checkbox');
 const untilSaved = (user, ids) =>
-  eventually(async () => expect(await user.call(favouriteEndpoints.ids)).toEqual({ ids }));
+  waitUntil(async () => expect(await user.call(favouriteEndpoints.ids)).toEqual({ ids }));
 
 test('a deleted ad leaves search and favourites, and its chat says "Ad removed"', async () => {
   const buyer = server.member();
@@ -32,7 +32,7 @@ test('a deleted ad leaves search and favourites, and its chat says "Ad removed"'
   await sellersApp.push('Delete');
   await sellersApp.control('Cancel').waitFor();
   await sellersApp.push('Delete');
-  await eventually(() => expect(server.ads.find(ad.id)).toBeUndefined());
+  await waitUntil(() => expect(server.ads.find(ad.id)).toBeUndefined());
 
   await app.push('Favourites');
   await app.sees('No favourites yet');
@@ -56,8 +56,8 @@ test('a heart answers before the server does, and quick taps end as the last one
     await heart.click();
     expect(await heart.isChecked()).toBe(expected);
   }
-  await eventually(() => held[0].continue());
-  await eventually(() => expect(held).toHaveLength(2));
+  await waitUntil(() => held[0].continue());
+  await waitUntil(() => expect(held).toHaveLength(2));
   expect(await heart.isChecked()).toBe(false);
   await held[1].continue();
   await untilSaved(buyer, []);
@@ -83,7 +83,7 @@ test("a guest's heart is saved after sign-in, and a followed seller shows their 
   await untilSaved(buyer, [ad.id]);
   await app.push('Follow');
   await app.sees('Following');
-  await eventually(async () => expect((await buyer.call(followEndpoints.list)).total).toBe(1));
+  await waitUntil(async () => expect((await buyer.call(followEndpoints.list)).total).toBe(1));
 
   await app.goto('/alerts');
   await app.push('Following', 'tab');
@@ -102,7 +102,7 @@ test('recently viewed ads outlast a restart, take new prices, and drop out when 
     await app.push(`${title}, AED 75,000`, 'link');
     await app.push('Back');
   }
-  await eventually(async () => {
+  await waitUntil(async () => {
     const saved = await app.evaluate(() => globalThis.localStorage.getItem('sikka.recentAds'));
     expect(saved).toContain(goes.id);
   });

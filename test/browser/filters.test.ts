@@ -1,7 +1,7 @@
 import { publishCar, publishPlate, uploadPhoto } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { expectListed, expectRemovable, linkTo } from '../support/browsing';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -32,7 +32,7 @@ for (const [emirate, code, number] of [
 
 const tick = (app, name) => app.push(name, 'checkbox');
 const expectCount = (app, name, count) =>
-  eventually(async () =>
+  waitUntil(async () =>
     expect((await app.control(name, 'checkbox').innerText()).split('\n')).toContain(String(count)),
   );
 
@@ -129,7 +129,7 @@ test('plates are found by shape, fragment, pattern and code', async () => {
 
   await tick(app, 'Sharjah');
   await app.push('Code: Any code');
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect(await app.getByRole('dialog').getByRole('checkbox').count()).toBe(5),
   );
   await tick(app, 'No code');
@@ -158,7 +158,7 @@ test('counts stay while new ones load, and go if those fail', async () => {
   const held = [];
   await app.route(/\/cars\/counts/, route => held.push(route), { times: 1 });
   await tick(app, 'Nissan');
-  await eventually(() => expect(held).toHaveLength(1));
+  await waitUntil(() => expect(held).toHaveLength(1));
   await app.sees('Show results (5)');
   await held[0].abort();
   await app.sees('Show results');

@@ -1,7 +1,7 @@
 import { historyEndpoints } from '@sikka/contract/history';
 import { browserForFile } from '../support/browser';
 import { expectRemovable, searchFor } from '../support/browsing';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -17,7 +17,7 @@ async function memberWhoSought(...makes) {
 }
 
 const expectInAccount = (user, makes) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const { items } = await user.call(historyEndpoints.list);
     expect(items.flatMap(item => item.search.filters.makes)).toEqual(makes);
   });

@@ -7,7 +7,7 @@ import {
   listedTitles,
   searchFor,
 } from '../support/browsing';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -51,7 +51,7 @@ test('each sort puts its own cars first', async () => {
     await app.push(current);
     await app.push((current = sort), 'radio');
     const first = camrys.toSorted(order).slice(0, 2).map(titleOf);
-    await eventually(async () => expect((await listedTitles(app)).slice(0, 2)).toEqual(first));
+    await waitUntil(async () => expect((await listedTitles(app)).slice(0, 2)).toEqual(first));
   }
 });
 
@@ -59,7 +59,7 @@ test('scrolling reaches every car, past the first page', async () => {
   const app = await open(CAMRYS, { height: 2400 });
   await app.sees('25 cars');
   const seen = new Set();
-  await eventually(async () => {
+  await waitUntil(async () => {
     const titles = await listedTitles(app);
     titles.forEach(title => seen.add(title));
     await app

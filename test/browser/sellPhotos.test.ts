@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { draftCar } from '../support/ads';
 import { browserForFile } from '../support/browser';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { holdNext, onlyAd, photosOfWidths, withWidths } from '../support/selling';
 import { serverForFile } from '../support/server';
 
@@ -30,7 +30,7 @@ test('photos are reordered by dragging and from their menu, and removed', async 
   await handle.hover();
   await app.mouse.down();
   let nudge = 0;
-  await eventually(async () => {
+  await waitUntil(async () => {
     await app.mouse.move(last.x + 20, last.y + 40 + (nudge++ % 2), { steps: 12 });
     expect((await app.control('Drag: Photo 3').boundingBox()).y).toBeLessThan(last.y - 40);
   });
@@ -83,7 +83,7 @@ test('photos picked offline outlive a restart, and their copies are then cleared
   await app.goto(address);
   await adHas(withWidths(301, 302));
   const copies = async () => (await (await globalThis.caches.open('sikka.kept')).keys()).length;
-  await eventually(async () => expect(await app.evaluate(copies)).toBe(0));
+  await waitUntil(async () => expect(await app.evaluate(copies)).toBe(0));
 });
 
 test('a failed upload holds up Publish until it is retried', async () => {

@@ -3,7 +3,7 @@ import { chatEndpoints } from '@sikka/contract/chat';
 import { HOUR } from '@sikka/contract/time';
 import { pino } from 'pino';
 import { newChat, say, trySending } from '../support/chat';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
 import { openSocket } from '../support/socket';
 
@@ -81,7 +81,7 @@ describe('delivery', () => {
     for (let index = 0; index < 200; index++)
       socket.send(textFrame(chat, `${index}`, `${index}`.padEnd(4000, '.')));
     const answers = () => socket.unread.filter(frame => frame.clientId);
-    await eventually(() => expect(answers()).toHaveLength(200));
+    await waitUntil(() => expect(answers()).toHaveLength(200));
     connection.pragma('max_page_count = 1000000');
 
     expect(answers().map(answer => answer.code)).toContain('diskFull');
@@ -95,7 +95,7 @@ describe('delivery', () => {
     const { buyer, chat } = await newChat(server);
     const socket = await openSocket(server, buyer);
     for (let seq = 1; seq <= 45; seq++) socket.send(textFrame(chat, `${seq}`));
-    await eventually(() => expect(bodiesIn(chat)).toHaveLength(45));
+    await waitUntil(() => expect(bodiesIn(chat)).toHaveLength(45));
 
     const page = query => buyer.call(chatEndpoints.messages, { id: chat.id, ...query });
     const second = await page({ after: (await page()).nextCursor });

@@ -6,7 +6,7 @@ import { notificationEndpoints as endpoints } from '@sikka/contract/notification
 import { DAY, MINUTE } from '@sikka/contract/time';
 import { aPlate, publishPlate } from '../support/ads';
 import { newChat, say } from '../support/chat';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { inboxOf } from '../support/inbox';
 import { serverForFile } from '../support/server';
 import { openSocket } from '../support/socket';
@@ -117,7 +117,7 @@ test('a chat has one entry, which moves to the top and goes when the chat is rea
 
   const socket = await openSocket(server, seller);
   socket.send({ type: 'conversation.read', conversationId: chat.id, seq: 1 });
-  await eventually(() =>
+  await waitUntil(() =>
     expect(socket.unread).toContainEqual(expect.objectContaining({ total: 1 })),
   );
   expect(await inbox(seller)).toHaveLength(2);

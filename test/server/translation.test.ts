@@ -3,7 +3,7 @@ import { translationEndpoints } from '@sikka/contract/translation';
 import { pino } from 'pino';
 import { draftCar, publishCar, publishPlate } from '../support/ads';
 import { newChat, say } from '../support/chat';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { clean, fixedPrice, testModels } from '../support/models';
 import { startTestServer } from '../support/server';
 
@@ -23,7 +23,7 @@ const translate = ({ id }, language = 'en', reader = server.guest) =>
 const refusal = ({ id }, language = 'en', reader = server.guest) =>
   reader.refusal(translationEndpoints.ad, { id, language });
 const arabicAd = () => publishCar(seller, { description: clean.ar });
-const modelsStart = () => eventually(() => expect(models.batches).not.toEqual([]));
+const modelsStart = () => waitUntil(() => expect(models.batches).not.toEqual([]));
 const cached = () => server.db.column('SELECT descriptionText FROM translations');
 
 test('a guest gets the title and description in each language that is offered', async () => {
@@ -115,7 +115,7 @@ test('a slow translation is refused, and goes on for the next try', async () => 
   const release = models.hold();
   expect(await refusal(ad)).toMatchObject(UNAVAILABLE);
   release();
-  await eventually(() => expect(cached()).toEqual([clean.en]));
+  await waitUntil(() => expect(cached()).toEqual([clean.en]));
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { modelProcess } from '../../server/src/translation/models/modelProcess';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { scratchFolder } from '../support/server';
 
 let folder, models;
@@ -20,7 +20,7 @@ afterEach(() => {
 const start = limits =>
   (models = modelProcess(folder, { script: 'test/support/modelsWorker.js', ...limits }));
 const run = async order => Number(await models.run([order], { from: 'ar', to: 'en' }));
-const ends = pid => eventually(() => expect(() => process.kill(pid, 0)).toThrow());
+const ends = pid => waitUntil(() => expect(() => process.kill(pid, 0)).toThrow());
 
 test('a language is offered from the moment that it has both its models', () => {
   start();

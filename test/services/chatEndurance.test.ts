@@ -4,7 +4,7 @@ import { firstOf } from '../../src/services/firstOf';
 import { chatApi } from '../../src/store/api/chat';
 import { selectThread } from '../../src/store/chats';
 import { newChat } from '../support/chat';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { startPhone, wires } from '../support/phone';
 import { startServerProcess } from '../support/process';
 
@@ -57,13 +57,13 @@ test('1,000 messages cross 50 disconnects and 5 killed servers once each, in ord
     if (mishap % 10 !== 0) reconnect();
   }
 
-  await eventually(() => expect(sender.outbox.items()).toEqual([]));
-  await eventually(() => expect(thread().at(-1).seq).toBe(1000));
+  await waitUntil(() => expect(sender.outbox.items()).toEqual([]));
+  await waitUntil(() => expect(thread().at(-1).seq).toBe(1000));
   while (thread()[0].seq > 1) {
     const older = { id: chat.id, after: String(thread()[0].seq) };
     await reader.store.dispatch(chatApi.endpoints.olderMessages.initiate(older)).unwrap();
   }
   expect(thread().map(message => message.body)).toEqual(bodies);
   expect(heard).toEqual([...new Set(heard)].sort((a, b) => a - b));
-  await eventually(() => expect(reader.store.getState().chats.unreadTotal).toBe(1000));
+  await waitUntil(() => expect(reader.store.getState().chats.unreadTotal).toBe(1000));
 }, 300_000);

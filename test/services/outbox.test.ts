@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { pino } from 'pino';
 import { joinMessages } from '../../src/store/chatMerging';
 import { newChat, say } from '../support/chat';
-import { eventually } from '../support/eventually';
+import { waitUntil } from '../support/waitUntil';
 import { startPhone, wires } from '../support/phone';
 import { serverForFile } from '../support/server';
 
@@ -27,7 +27,7 @@ async function phoneOf(user, disk) {
 
 const text = body => ({ kind: 'text', body });
 const FILE = { kind: 'file', file: { kind: 'file', name: 'offer.txt', contents: 'AED 8,000' } };
-const emptied = phone => eventually(() => expect(phone.outbox.items()).toEqual([]));
+const emptied = phone => waitUntil(() => expect(phone.outbox.items()).toEqual([]));
 const stored = async (user, { id }) =>
   (await user.call(chatEndpoints.messages, { id })).items.reverse();
 
@@ -65,7 +65,7 @@ test('a message fails after 3 retries, lets the next one by, and can be retried'
     if (body === 'Unlucky') throw new Error(`Fault ${++attempts}`);
   };
   phone.socket.open();
-  await eventually(() => expect(phone.outbox.items()).toMatchObject([{ failure: 'serverError' }]));
+  await waitUntil(() => expect(phone.outbox.items()).toMatchObject([{ failure: 'serverError' }]));
   expect(attempts).toBe(4);
 
   onStore = undefined;
@@ -93,7 +93,7 @@ test('a refusal is not retried', async () => {
   const refusals = [];
   phone.socket.on(chatFrames.refused, refusal => refusals.push(refusal.code));
   phone.socket.open();
-  await eventually(() => expect(phone.outbox.items()).toMatchObject([{ failure: 'blocked' }]));
+  await waitUntil(() => expect(phone.outbox.items()).toMatchObject([{ failure: 'blocked' }]));
   expect(refusals).toEqual(['blocked']);
 });
 
@@ -101,7 +101,7 @@ describe('signing out', () => {
   test('by choice wipes unsent messages and their files', async () => {
     const { phone } = await queued(text('Private'), FILE);
     phone.signOut({ forced: false });
-    await eventually(() => expect(phone.discarded).toEqual(['offer.txt']));
+    await waitUntil(() => expect(phone.discarded).toEqual(['offer.txt']));
     expect([...phone.disk.values()].join()).not.toContain('Private');
   });
 
@@ -110,7 +110,7 @@ describe('signing out', () => {
     phone.signOut({ forced: true });
     const restarted = await phoneOf(server.signIn(buyer.email), new Map(phone.disk));
     restarted.socket.open();
-    await eventually(async () =>
+    await waitUntil(async () =>
       expect(await stored(buyer, chat)).toMatchObject([{ body: 'Kept' }]),
     );
   });

@@ -1,4 +1,4 @@
-import { eventually } from './eventually';
+import { waitUntil } from './waitUntil';
 
 /** The link to Results or Filters for a search. */
 export const linkTo = (screen, kind, filters = {}) =>
@@ -19,11 +19,11 @@ export const listedTitles = async app =>
   (await labelsOf(app, 'link', /, (AED |.* درهم)/)).map(label => label.split(', ')[0]);
 
 export const expectListed = (app, titles) =>
-  eventually(async () => expect(await listedTitles(app)).toEqual(titles));
+  waitUntil(async () => expect(await listedTitles(app)).toEqual(titles));
 
 /** What can be removed: the chips on Results, or the recent searches on Home and Search. */
 export const expectRemovable = (app, expected) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const verb = /^(Remove|إزالة) /;
     const labels = await labelsOf(app, 'button', verb);
     expect(labels.map(label => label.replace(verb, ''))).toEqual(expected);

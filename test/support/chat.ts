@@ -2,7 +2,7 @@ import { chatEndpoints } from '@sikka/contract/chat';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { publishPlate } from './ads';
-import { eventually } from './eventually';
+import { waitUntil } from './waitUntil';
 import { openSocket } from './socket';
 
 /**
@@ -18,7 +18,7 @@ export async function trySending(server, author, conversation, content) {
     ...(typeof content === 'string' ? { kind: 'text', body: content } : content),
   };
   socket.send(frame);
-  const answer = await eventually(
+  const answer = await waitUntil(
     () => socket.unread.find(each => each.clientId === frame.clientId) ?? assert.fail('No answer'),
   );
   socket.socket.close();

@@ -4,7 +4,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { clientOf } from './client';
-import { eventually } from './eventually';
+import { waitUntil } from './waitUntil';
 import { scratchFolder, startTestServer, testEnvironment } from './server';
 
 /**
@@ -29,7 +29,7 @@ export async function startServerProcess({ env = {}, prepare } = {}) {
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     exited = once(child, 'exit');
-    await eventually(() => child.exitCode !== null || fetch(`${url}/health`), 90_000);
+    await waitUntil(() => child.exitCode !== null || fetch(`${url}/health`), 90_000);
     assert.equal(child.exitCode, null, 'The server did not start');
   }
 

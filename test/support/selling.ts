@@ -1,12 +1,12 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { photoFile } from './ads';
-import { eventually } from './eventually';
+import { waitUntil } from './waitUntil';
 
 export const ACCORD = '1HGCM82633A004352';
 
 /** Waits for a seller to have exactly one ad, with these fields, and gives it. */
 export const onlyAd = (server, seller, fields = {}) =>
-  eventually(async () => {
+  waitUntil(async () => {
     const ids = server.db.column('SELECT id FROM ads WHERE sellerId = ?', seller.id);
     expect(ids).toHaveLength(1);
     const ad = await seller.call(adEndpoints.get, { id: ids[0] });

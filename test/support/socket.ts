@@ -2,7 +2,7 @@ import { SOCKET_PATH } from '@sikka/contract/live';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
-import { eventually } from './eventually';
+import { waitUntil } from './waitUntil';
 
 /** A raw socket to the server. Given a user, it has already signed in. */
 export async function openSocket(server, user) {
@@ -18,7 +18,7 @@ export async function openSocket(server, user) {
     send: frame => socket.send(JSON.stringify(frame)),
     /** Takes the earliest unread frame of a type, waiting for one if need be. */
     next: type =>
-      eventually(() => {
+      waitUntil(() => {
         const index = unread.findIndex(frame => frame.type === type);
         assert.ok(index >= 0, `No ${type} frame among ${JSON.stringify(unread)}`);
         return unread.splice(index, 1)[0];
