@@ -7,6 +7,8 @@ export interface Events {
   adChanged: { before?: AdRow; after?: AdRow };
   /** Someone other than its seller opened an ad. `viewer` is a user's id or a guest's address. */
   adViewed: { ad: AdRow; viewer: string };
+  /** A favourite was added (`delta` 1) or removed (-1). `createdAt` is when it was added. */
+  favouriteChanged: { adId: string; createdAt: number; delta: 1 | -1 };
   userChanged: { before: UserRow; after: UserRow };
   /** The user's row is about to go, and with it every row that cascades from it. */
   accountDeleting: { user: UserRow };
