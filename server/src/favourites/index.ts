@@ -9,18 +9,27 @@ import { route } from '../http/route';
 const SAVED_ADS = `favourites CROSS JOIN ads ON ads.id = adId
   WHERE userId = :userId AND ${IS_PUBLIC_AD}`;
 
-export function favouritesFeature({ db, ads, cards, now }: Context): Feature {
+export function favouritesFeature({ db, ads, cards, events, now }: Context): Feature {
   const countOf = (userId: string) => db.number(`SELECT count(*) FROM ${SAVED_ADS}`, { userId });
 
   function add(userId: string, adId: string) {
-    db.run('INSERT OR IGNORE INTO favourites (userId, adId, createdAt) VALUES (?, ?, ?)', [
-      userId,
-      ads.visible(adId, undefined).id,
-      now(),
-    ]);
+    const createdAt = now();
+    const { changes } = db.run(
+      'INSERT OR IGNORE INTO favourites (userId, adId, createdAt) VALUES (?, ?, ?)',
+      [userId, ads.visible(adId, undefined).id, createdAt],
+    );
     if (countOf(userId) > FAVOURITES_PER_USER) {
       throw new Refusal(409, 'tooManyFavourites', `You can save ${FAVOURITES_PER_USER} ads.`);
     }
+    if (changes > 0) events.emit('favouriteChanged', { adId, createdAt, delta: 1 });
+  }
+
+  function removeFavourite(userId: string, adId: string) {
+    const removed = db.get<{ createdAt: number }>(
+      'DELETE FROM favourites WHERE userId = ? AND adId = ? RETURNING createdAt',
+      [userId, adId],
+    );
+    if (removed) events.emit('favouriteChanged', { adId, createdAt: removed.createdAt, delta: -1 });
   }
 
   return {
@@ -44,9 +53,17 @@ export function favouritesFeature({ db, ads, cards, now }: Context): Feature {
       route(favouriteEndpoints.add, ({ user, params }) =>
         db.transaction(() => add(user.id, params.adId)),
       ),
-      route(favouriteEndpoints.remove, ({ user, params }) => {
-        db.run('DELETE FROM favourites WHERE userId = ? AND adId = ?', user.id, params.adId);
-      }),
+      route(favouriteEndpoints.remove, ({ user, params }) =>
+        db.transaction(() => removeFavourite(user.id, params.adId)),
+      ),
     ],
+
+    on: {
+      // The foreign key's cascade would delete these rows without emitting `favouriteChanged`.
+      accountDeleting({ user }) {
+        const adIds = db.column<string>('SELECT adId FROM favourites WHERE userId = ?', user.id);
+        for (const adId of adIds) removeFavourite(user.id, adId);
+      },
+    },
   };
 }

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+
+export const STATS_DAY_COUNT = 30;
+
+export const metrics = ['views', 'favourites', 'chats'] as const;
+export type Metric = (typeof metrics)[number];
+
+export const metricCounts = z.object({ views: z.int(), favourites: z.int(), chats: z.int() });
+export type MetricCounts = z.output<typeof metricCounts>;
+
+const dailyCounts = metricCounts.extend({ date: z.iso.date() });
+export type DailyCounts = z.output<typeof dailyCounts>;
+
+const dailyStats = z
+  .object({
+    days: z.array(dailyCounts).describe('Dubai calendar days, oldest first, ending today.'),
+    totals: metricCounts.describe('The sums over `days`.'),
+  })
+  .meta({ id: 'DailyStats' });
+export type DailyStats = z.output<typeof dailyStats>;
+
+export const adStatsEndpoints = {
+  ad: endpoint({
+    method: 'GET',
+    path: '/ads/:id/stats',
+    summary: `Daily views, favourites and chats of one of your ads, for ${STATS_DAY_COUNT} days`,
+    access: 'account',
+    reply: dailyStats,
+  }),
+  seller: endpoint({
+    method: 'GET',
+    path: '/me/ads/stats',
+    summary: `Daily views, favourites and chats of all your ads, for ${STATS_DAY_COUNT} days`,
+    access: 'account',
+    reply: dailyStats,
+  }),
+};

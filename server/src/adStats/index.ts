@@ -1,0 +1,57 @@
+import { adStatsEndpoints } from '@sikka/contract/adStats';
+import { maySee } from '@sikka/contract/adStatus';
+import { dubaiDay, SECOND } from '@sikka/contract/time';
+import type { Context, Feature } from '../feature';
+import { route } from '../http/route';
+import { createCounters, type CountedAd } from './counters';
+import { createViewBuffer } from './viewBuffer';
+
+const FLUSH_INTERVAL = 5 * SECOND;
+/** A buffer of this size is flushed early, which keeps each transaction short. */
+const FLUSH_THRESHOLD = 250;
+
+export function adStatsFeature(context: Context): Feature {
+  const { db, ads, chores, now } = context;
+  const counters = createCounters(context);
+  const viewBuffer = createViewBuffer(context, counters);
+
+  const scheduleFlush = chores.every(FLUSH_INTERVAL, 'ad statistics', () => {
+    // In this order: views buffered before midnight are deduplicated against yesterday's rows.
+    viewBuffer.flushViews();
+    counters.deleteExpiredRows();
+  });
+
+  return {
+    routes: [
+      route(adStatsEndpoints.ad, ({ user, params }) =>
+        counters.readAdStats(ads.owned(params.id, user)),
+      ),
+      route(adStatsEndpoints.seller, ({ user }) => counters.readSellerStats(user.id)),
+    ],
+
+    on: {
+      adViewed({ ad, viewer }) {
+        // Only a moderator can open another user's draft or hidden ad.
+        if (!maySee(ad)) return;
+        viewBuffer.addView(ad.num, viewer);
+        if (viewBuffer.getSize() >= FLUSH_THRESHOLD) void scheduleFlush();
+      },
+
+      favouriteChanged({ adId, createdAt, delta }) {
+        const ad = ads.find(adId);
+        if (ad) counters.addCount(ad, 'favourites', dubaiDay(createdAt), delta);
+      },
+
+      messageSent({ conversationId, seq }) {
+        if (seq !== 1) return;
+        const ad = db.get<CountedAd>(
+          'SELECT num, sellerId FROM ads WHERE id = (SELECT adId FROM conversations WHERE id = ?)',
+          conversationId,
+        );
+        if (ad) counters.addCount(ad, 'chats', dubaiDay(now()), 1);
+      },
+    },
+
+    stop: viewBuffer.flushViews,
+  };
+}

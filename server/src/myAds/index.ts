@@ -1,0 +1,80 @@
+import type { MetricCounts } from '@sikka/contract/adStats';
+import { stateAfter, type AdStatus } from '@sikka/contract/adStatus';
+import {
+  myAdsEndpoints,
+  type BulkAction,
+  type MyAd,
+  type StatusCounts,
+} from '@sikka/contract/myAds';
+import { isoTime } from '@sikka/contract/time';
+import type { AdRow } from '../ads/adRow';
+import type { Context, Feature } from '../feature';
+import { pageOf } from '../http/paging';
+import { route, type Call } from '../http/route';
+import { buildSearchFilter } from './searchFilter';
+
+type MyAdRow = AdRow & MetricCounts;
+
+export function myAdsFeature(context: Context): Feature {
+  const { db, ads, cards } = context;
+
+  function presentMyAd(row: MyAdRow): MyAd {
+    const ownerFields = {
+      hiddenReason: row.hiddenReason,
+      updatedAt: isoTime(row.updatedAt),
+      totals: { views: row.views, favourites: row.favourites, chats: row.chats },
+    };
+    return row.kind === 'car'
+      ? { ...cards.ofCar(row), ...ownerFields, vin: row.vin }
+      : { ...cards.ofPlate(row), ...ownerFields };
+  }
+
+  function listAds({ user, query }: Call<typeof myAdsEndpoints.list>) {
+    const filter = buildSearchFilter(context, user.id, query.q);
+    const params = { ...filter.params, sellerId: user.id, status: query.status };
+
+    const statusCounts: StatusCounts = { draft: 0, active: 0, paused: 0, sold: 0, hidden: 0 };
+    const countRows = db.all<{ status: AdStatus; adCount: number }>(
+      `SELECT status, count(*) AS adCount FROM ads INDEXED BY ads_for_owner_search
+       WHERE sellerId = :sellerId AND ${filter.sql} GROUP BY status`,
+      params,
+    );
+    for (const { status, adCount } of countRows) statusCounts[status] = adCount;
+
+    const page = pageOf(query, {
+      total: statusCounts[query.status],
+      rows: window =>
+        db.all<MyAdRow>(
+          `SELECT ads.*, ifnull(views, 0) AS views, ifnull(favourites, 0) AS favourites,
+             ifnull(chats, 0) AS chats
+           FROM ads INDEXED BY ads_for_owner_search LEFT JOIN ad_total_stats ON adNum = num
+           WHERE sellerId = :sellerId AND status = :status AND ${filter.sql}
+           AND num < :after ORDER BY num DESC LIMIT :limit OFFSET :offset`,
+          { ...params, ...window },
+        ),
+      keyOf: row => row.num,
+      present: rows => rows.map(presentMyAd),
+    });
+    return { ...page, statusCounts };
+  }
+
+  /** Skips an ad that was hidden or deleted after it was selected, and still changes the rest. */
+  function changeStatuses(sellerId: string, ids: string[], action: BulkAction) {
+    const skippedIds: string[] = [];
+    for (const id of new Set(ids)) {
+      const ad = ads.find(id);
+      if (ad?.sellerId === sellerId && stateAfter(ad, action)) ads.act(ad, action);
+      else skippedIds.push(id);
+    }
+    return { skippedIds };
+  }
+
+  return {
+    routes: [
+      route(myAdsEndpoints.list, listAds),
+      route(myAdsEndpoints.changeStatus, ({ user, body }) =>
+        db.transaction(() => changeStatuses(user.id, body.ids, body.action)),
+      ),
+    ],
+  };
+}
