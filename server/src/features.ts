@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts';
 import { adsFeature } from './ads';
+import { adStatsFeature } from './adStats';
 import { alertsFeature } from './alerts';
 import { catalogueFeature } from './catalogue';
 import { chatFeature } from './chat';
@@ -10,6 +11,7 @@ import { historyFeature } from './history';
 import { interpretFeature } from './interpret';
 import { mediaFeature } from './media';
 import { moderationFeature } from './moderation';
+import { myAdsFeature } from './myAds';
 import { notificationsFeature } from './notifications';
 import { reviewsFeature } from './reviews';
 import { searchFeature } from './search';
@@ -26,6 +28,8 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   catalogueFeature,
   accountsFeature,
   chatFeature,
+  myAdsFeature,
+  adStatsFeature,
   sellersFeature,
   reviewsFeature,
   moderationFeature,

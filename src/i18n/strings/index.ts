@@ -8,6 +8,7 @@ export { compare } from './compare';
 export { home } from './home';
 export { leaving } from './leaving';
 export { moderation } from './moderation';
+export { myAds } from './myAds';
 export { notifications } from './notifications';
 export { report } from './report';
 export { saved } from './saved';
