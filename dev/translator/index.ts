@@ -11,7 +11,7 @@ const STAND_IN =
 
 /** The operator's own command, in a process of its own so that nothing waits for it. */
 function fetchArabic({ dataDir, modelsDir }: StorageSettings) {
-  console.log(`Translator: fetching the Arabic models (230 MB). Meanwhile ${STAND_IN}.`);
+  console.log(`Translator: fetching the Arabic models (50 MB). Meanwhile ${STAND_IN}.`);
   return execFile(
     process.execPath,
     [...process.execArgv, ADMIN, 'fetch-models', 'ar'],

@@ -2,7 +2,7 @@ import { program } from 'commander';
 import { createCatalogue } from '../../server/src/catalogue/catalogue';
 import { openDatabase } from '../../server/src/core/db';
 import { namesOf } from '../../server/src/translation/descriptions';
-import { modelProcess } from '../../server/src/translation/models/modelProcess';
+import { createModelProcess } from '../../server/src/translation/models/modelProcess';
 import { textTranslator } from '../../server/src/translation/text';
 import { scratchFolder } from '../../bench/support/folders';
 import { heldOut, tuning, type GulfAd } from './gulfAds';
@@ -15,7 +15,7 @@ const { show } = program
   .parse()
   .opts<{ show?: true }>();
 
-const models = modelProcess(MODELS_DIR);
+const models = createModelProcess(MODELS_DIR);
 if (!models.languages().includes('ar')) {
   program.error(
     `${MODELS_DIR} has no Arabic models. \`npm run dev\` or \`fetch-models\` gets them.`,

@@ -1,5 +1,6 @@
-import { modelProcess } from './models/modelProcess';
+import { createModelProcess } from './models/modelProcess';
 import { textTranslator } from './text';
 
-/** Translates with the models in this folder, including those added while it runs. */
-export const neuralTranslator = (modelsDir: string) => textTranslator(modelProcess(modelsDir));
+/** Translates with the models in `modelsDir`, including those added while it runs. */
+export const neuralTranslator = (modelsDir: string) =>
+  textTranslator(createModelProcess(modelsDir));

@@ -1,46 +1,70 @@
-import type { PretrainedModelOptions } from '@huggingface/transformers';
-import type { TextLanguage } from '@sikka/contract/textLanguage';
-import { availableParallelism } from 'node:os';
-import { TARGET_TOKENS } from './opusMt';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { loadBergamotRuntime } from './bergamotRuntime';
+import { MODEL_FILE_NAMES } from './modelFiles';
 
-const BATCH_SIZE = 8;
+// Marian's decoder options. The input is already split, so `ssplit-mode` keeps each line whole.
+const DECODER_CONFIG = `
+beam-size: 1
+normalize: 1.0
+word-penalty: 0
+max-length-break: 128
+max-length-factor: 2.0
+mini-batch-words: 1024
+workspace: 128
+skip-cost: true
+cpu-threads: 0
+quiet: true
+quiet-translation: true
+gemm-precision: int8shiftAlphaAll
+ssplit-mode: sentence
+`;
+const MEMORY_ALIGNMENT_BYTES = 256;
 
-export type Model = Awaited<ReturnType<typeof loadModel>>;
+const runtime = await loadBergamotRuntime();
+const service = new runtime.BlockingService({ cacheSize: 0 });
 
-/** `source` is a folder, or a name on the model hub. */
-export async function loadModel(source: string, options: PretrainedModelOptions) {
-  // Imported late, so that the operator's other commands do not load the runtime.
-  const { env, LogLevel, pipeline } = await import('@huggingface/transformers');
-  env.logLevel = LogLevel.ERROR;
-  const generate = await pipeline('translation', source, {
-    ...options,
-    dtype: 'q8',
-    device: 'cpu',
-    session_options: {
-      intraOpNumThreads: availableParallelism() >= 4 ? 2 : 1,
-      // Higher levels have refused these models' 8-bit files with "Missing required scale".
-      graphOptimizationLevel: 'basic',
-      // Unpacks the output layer once, and not again for every word.
-      extra: { session: { disable_quant_qdq: '1', intra_op: { allow_spinning: '0' } } },
-    },
-  });
+function copyToRuntime(bytes: Buffer) {
+  const memory = new runtime.AlignedMemory(bytes.length, MEMORY_ALIGNMENT_BYTES);
+  memory.getByteArrayView().set(bytes);
+  return memory;
+}
 
-  async function translate(sentences: string[], to: TextLanguage) {
-    // A batch takes as long as its longest sentence, so like lengths go together.
-    const waiting = [...new Set(sentences)].sort((a, b) => a.length - b.length);
-    const answers = new Map<string, string | undefined>();
-    while (waiting.length > 0) {
-      const batch = waiting.splice(0, BATCH_SIZE);
-      const tokens = Math.max(...batch.map(text => generate.tokenizer.encode(text).length));
-      const outputs = await generate(
-        batch.map(text => (TARGET_TOKENS[to] ?? '') + text),
-        // The library follows only the first beam. The limit ends a model that repeats itself.
-        { num_beams: 1, max_new_tokens: 3 * tokens + 8 },
-      );
-      batch.forEach((text, at) => answers.set(text, outputs[at]?.translation_text));
+export type Model = ReturnType<typeof loadModel>;
+
+export function loadModel(directory: string) {
+  const readModelFile = (file: keyof typeof MODEL_FILE_NAMES) =>
+    readFileSync(join(directory, MODEL_FILE_NAMES[file]));
+
+  const sourceVocabulary = readModelFile('sourceVocabulary');
+  const targetVocabulary = readModelFile('targetVocabulary');
+  const vocabularies = new runtime.AlignedMemoryList();
+  vocabularies.push_back(copyToRuntime(sourceVocabulary));
+  // A shared vocabulary must be passed once: only then may the decoder copy source tokens.
+  if (!targetVocabulary.equals(sourceVocabulary)) {
+    vocabularies.push_back(copyToRuntime(targetVocabulary));
+  }
+  const model = new runtime.TranslationModel(
+    DECODER_CONFIG,
+    copyToRuntime(readModelFile('weights')),
+    copyToRuntime(readModelFile('shortlist')),
+    vocabularies,
+    null,
+  );
+
+  function translateSentences(sentences: string[]) {
+    const texts = new runtime.VectorString();
+    const options = new runtime.VectorResponseOptions();
+    for (const sentence of sentences) {
+      texts.push_back(sentence);
+      options.push_back({ alignment: false, html: false, qualityScores: false });
     }
-    return sentences.map(text => answers.get(text) ?? '');
+    const responseVector = service.translate(model, texts, options);
+    const responses = sentences.map((_, index) => responseVector.get(index));
+    const translations = responses.map(response => response.getTranslatedText());
+    for (const handle of [texts, options, responseVector, ...responses]) handle.delete();
+    return translations;
   }
 
-  return { translate, unload: () => generate.dispose() };
+  return { translateSentences, freeMemory: () => model.delete() };
 }

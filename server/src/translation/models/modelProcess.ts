@@ -1,67 +1,73 @@
-import type { TextLanguage } from '@sikka/contract/textLanguage';
 import { MINUTE } from '@sikka/contract/time';
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Models } from '../translator';
-import { installedLanguages, modelFolder } from './opusMt';
+import { getModelDirectory, listInstalledLanguages } from './modelFiles';
 
 export interface Job {
-  folder: string;
+  modelDirectory: string;
   sentences: string[];
-  to: TextLanguage;
 }
-export type Answer = { sentences: string[] } | { error: string };
+export type JobResult = { sentences: string[] } | { error: string };
 
-// Beside this module, both as source and built.
-const WORKER = fileURLToPath(new URL(`models.worker${extname(import.meta.url)}`, import.meta.url));
+// The worker is in this module's directory, both in the source tree and in the build.
+const WORKER_PATH = fileURLToPath(
+  new URL(`models.worker${extname(import.meta.url)}`, import.meta.url),
+);
 
 /**
- * Runs the models in a process that starts on demand. Unlike a thread, a process can be ended in
- * the middle of native code, gives all its memory back, and crashes alone.
+ * Runs the models in a child process that starts on demand. Unlike a thread, a process has its own
+ * scheduling priority and releases all of its memory when it is killed.
  */
-export function modelProcess(
+export function createModelProcess(
   modelsDir: string,
-  { script = WORKER, jobLimitMs = 2 * MINUTE, idleMs = 15 * MINUTE } = {},
-): Models {
-  let running: { child: ChildProcess; ended: AbortController } | undefined;
-  let timer: NodeJS.Timeout | undefined;
+  { workerPath = WORKER_PATH, jobTimeoutMs = 2 * MINUTE, idleTimeoutMs = 15 * MINUTE } = {},
+): Required<Models> {
+  let worker: { child: ChildProcess; abortController: AbortController } | undefined;
+  let killTimer: NodeJS.Timeout | undefined;
 
-  function end(why: string) {
-    clearTimeout(timer);
-    running?.ended.abort(why);
-    running?.child.kill('SIGKILL');
-    running = undefined;
+  function killWorker(reason: string) {
+    clearTimeout(killTimer);
+    worker?.abortController.abort(reason);
+    worker?.child.kill('SIGKILL');
+    worker = undefined;
   }
 
-  function endAfter(ms: number, why: string) {
-    clearTimeout(timer);
-    timer = setTimeout(end, ms, why).unref();
+  function scheduleKill(delayMs: number, reason: string) {
+    clearTimeout(killTimer);
+    killTimer = setTimeout(killWorker, delayMs, reason).unref();
   }
 
-  function start() {
-    const child = fork(script);
-    const died = (cause: unknown) =>
-      running?.child === child && end(`The models' process ended: ${cause}`);
-    child.on('error', died).on('exit', (code, signal) => died(signal ?? code));
-    return { child, ended: new AbortController() };
+  function startWorker() {
+    const child = fork(workerPath);
+    function handleExit(cause: unknown) {
+      if (worker?.child === child) killWorker(`The model process exited: ${cause}`);
+    }
+    child.on('error', handleExit).on('exit', (code, signal) => handleExit(signal ?? code));
+    return { child, abortController: new AbortController() };
   }
 
   return {
-    languages: () => installedLanguages(modelsDir),
+    languages: () => listInstalledLanguages(modelsDir),
 
     async run(sentences, direction) {
-      const { child, ended } = (running ??= start());
-      const job: Job = { folder: modelFolder(modelsDir, direction), sentences, to: direction.to };
-      endAfter(jobLimitMs, 'The model took too long.');
+      const { child, abortController } = (worker ??= startWorker());
+      const job: Job = { modelDirectory: getModelDirectory(modelsDir, direction), sentences };
+      scheduleKill(jobTimeoutMs, `The job timed out after ${jobTimeoutMs} ms.`);
       child.send(job);
-      const [answer] = (await once(child, 'message', { signal: ended.signal })) as [Answer];
-      endAfter(idleMs, 'The models are idle.');
-      if ('error' in answer) throw new Error(answer.error);
-      return answer.sentences;
+      const { signal } = abortController;
+      const [result] = (await once(child, 'message', { signal })) as [JobResult];
+      if ('error' in result) {
+        // An exception leaves the WebAssembly instance in an undefined state.
+        killWorker(result.error);
+        throw new Error(result.error);
+      }
+      scheduleKill(idleTimeoutMs, `The model process was idle for ${idleTimeoutMs} ms.`);
+      return result.sentences;
     },
 
-    stop: () => end('The server is stopping.'),
+    stop: () => killWorker('The server is stopping.'),
   };
 }

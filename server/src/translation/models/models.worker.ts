@@ -1,35 +1,35 @@
+import { LRUCache } from 'lru-cache';
 import { constants, getPriority, setPriority } from 'node:os';
 import { loadModel, type Model } from './loadModel';
-import type { Answer, Job } from './modelProcess';
+import type { Job, JobResult } from './modelProcess';
 
-// Both ways of one language, or the two steps through English.
-const MODELS_IN_MEMORY = 2;
+// Both directions of one language, or the two steps through English.
+const MAX_LOADED_MODELS = 2;
 
-/** By folder, the least recently used first. */
-const loaded = new Map<string, Model>();
+const modelsByDirectory = new LRUCache<string, Model>({
+  max: MAX_LOADED_MODELS,
+  dispose: model => model.freeMemory(),
+});
 
-async function modelIn(folder: string) {
-  const known = loaded.get(folder);
-  loaded.delete(folder);
-  for (const [oldest, model] of loaded) {
-    if (loaded.size < MODELS_IN_MEMORY) break;
-    loaded.delete(oldest);
-    await model.unload();
-  }
-  const model = known ?? (await loadModel(folder, { local_files_only: true }));
-  loaded.set(folder, model);
+function getModel(directory: string) {
+  const cached = modelsByDirectory.get(directory);
+  if (cached) return cached;
+  // Evict before loading, because WebAssembly memory never shrinks from its peak.
+  if (modelsByDirectory.size === MAX_LOADED_MODELS) modelsByDirectory.pop();
+  const model = loadModel(directory);
+  modelsByDirectory.set(directory, model);
   return model;
 }
 
-async function answer({ folder, sentences, to }: Job): Promise<Answer> {
+function runJob({ modelDirectory, sentences }: Job): JobResult {
   try {
-    return { sentences: await (await modelIn(folder)).translate(sentences, to) };
+    return { sentences: getModel(modelDirectory).translateSentences(sentences) };
   } catch (error) {
     return { error: String(error) };
   }
 }
 
-// When cores are short, the server that answers searches goes first.
+// Under CPU contention, the server process that answers searches takes precedence.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-process.on('message', async (job: Job) => process.send?.(await answer(job)));
+process.on('message', (job: Job) => process.send?.(runJob(job)));
 process.on('disconnect', () => process.exit());
