@@ -1,5 +1,5 @@
 import type { AdCard } from '@sikka/contract/ads';
-import { allows } from '@sikka/contract/adStatus';
+import { allows, type AdStatus } from '@sikka/contract/adStatus';
 import { useConfirm, type MenuItem } from '../components/ui';
 import { useWords } from '../i18n/format';
 import { useStack } from '../navigation/routes';
@@ -12,6 +12,9 @@ const stateChanges = [
   { action: 'pause', icon: 'pause' },
   { action: 'sold', icon: 'check-decagram-outline' },
 ] as const;
+
+export const getStatusChanges = (status: AdStatus) =>
+  stateChanges.filter(({ action }) => allows(status, action));
 
 /** What a seller can do with their own ad in its present state. */
 export function useOwnerActions({ id, kind, status }: AdCard, onDeleted?: () => void) {
@@ -49,13 +52,11 @@ export function useOwnerActions({ id, kind, status }: AdCard, onDeleted?: () => 
 
   const menu: MenuItem[] = [
     { icon: 'pencil-outline', label: t('common.edit'), onPress: edit },
-    ...stateChanges
-      .filter(({ action }) => allows(status, action))
-      .map(({ action, icon }) => ({
-        icon,
-        label: t(`ad.actions.${action}`),
-        onPress: () => change(action).catch(toast.error),
-      })),
+    ...getStatusChanges(status).map(({ action, icon }) => ({
+      icon,
+      label: t(`ad.actions.${action}`),
+      onPress: () => change(action).catch(toast.error),
+    })),
     {
       icon: 'trash-can-outline',
       label: t('common.delete'),

@@ -4,21 +4,22 @@ import { useWords } from '../../i18n/format';
 import { space } from '../../theme';
 import { IconButton, TextField } from '../ui';
 
-export function NameSearchField({
-  text,
-  onChange,
-}: {
+interface Props {
+  /** Defaults to the catalogue's label. */
+  label?: string;
   text: string;
   onChange(text: string): void;
-}) {
+}
+
+export function NameSearchField({ label, text, onChange }: Props) {
   const { t } = useWords();
   return (
     <View style={styles.place}>
       <TextField
         hideLabel
         icon="magnify"
-        label={t('catalogue.search')}
-        placeholder={t('catalogue.search')}
+        label={label ?? t('catalogue.search')}
+        placeholder={label ?? t('catalogue.search')}
         autoCorrect={false}
         returnKeyType="search"
         maxLength={limits.nameLength}

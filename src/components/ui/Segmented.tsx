@@ -7,6 +7,8 @@ interface Props<Value> {
   label: string;
   options: readonly Value[];
   labelOf(option: Value): string;
+  /** A second line under each label, such as a count. */
+  getDetail?(option: Value): string;
   value: Value;
   onChange(value: Value): void;
 }
@@ -16,6 +18,7 @@ export function Segmented<Value extends string>({
   label,
   options,
   labelOf,
+  getDetail,
   value,
   onChange,
 }: Props<Value>) {
@@ -27,6 +30,7 @@ export function Segmented<Value extends string>({
           key={option}
           role="tab"
           label={labelOf(option)}
+          accessibilityHint={getDetail?.(option)}
           aria-selected={option === value}
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.selected]}
@@ -34,6 +38,11 @@ export function Segmented<Value extends string>({
           <Text variant="label" color={option === value ? 'text' : 'muted'} numberOfLines={1}>
             {labelOf(option)}
           </Text>
+          {getDetail && (
+            <Text variant="caption" color={option === value ? 'accent' : 'muted'} numberOfLines={1}>
+              {getDetail(option)}
+            </Text>
+          )}
         </Tap>
       ))}
     </View>
@@ -47,6 +56,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
+    paddingVertical: 2,
     // A border rather than a margin, so that the whole height takes a press.
     borderWidth: space.xs,
     borderColor: colors.quiet,

@@ -18,6 +18,7 @@ import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { ModerationRow } from '../moderation/ModerationRow';
+import { MyAdsRow } from '../myAds/MyAdsRow';
 import { GuestInvitation } from './GuestInvitation';
 
 function Identity({ user }: { user: Account }) {
@@ -57,6 +58,7 @@ export function ProfileScreen() {
           <Notice written tone="danger" title={t('account.suspended')} text={user.hiddenReason} />
         )}
         <RowGroup>
+          <MyAdsRow />
           <ListRow
             icon="heart-outline"
             label={t('saved.favourites')}

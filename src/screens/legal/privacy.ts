@@ -14,12 +14,14 @@ export const privacy: Article = {
         'Your e-mail address, name, seller type and settings, and a photo and phone number if you add them.',
         `Your ads, chats, reviews, reports, favourites, alerts and follows, your last ${HISTORY_LENGTH} searches, 60 days of notifications, and the tokens that keep your phones signed in and notified.`,
         'Your network address is used to limit abuse. It is not written to Sikka’s logs.',
+        'Sellers see how many people viewed or saved their ads, but not who. To count you once a day, Sikka keeps a keyed hash of the ad, the date and your account or, for a guest, network address. It is deleted soon after midnight in the UAE.',
       ],
       ar: [
         'ما تحتفظ به سكة',
         'بريدك الإلكتروني واسمك ونوع البائع وإعداداتك، وصورتك ورقم هاتفك إن أضفتهما.',
         `إعلاناتك ومحادثاتك وتقييماتك وبلاغاتك ومفضلتك وتنبيهاتك ومتابعاتك، وآخر ${HISTORY_LENGTH} عملية بحث، وإشعارات آخر 60 يومًا، والرموز التي تُبقي هواتفك مسجّلة وتوصل إليها الإشعارات.`,
         'يُستخدم عنوان شبكتك للحد من إساءة الاستخدام، ولا يُكتب في سجلات سكة.',
+        'يرى البائعون عدد من شاهدوا إعلاناتهم أو حفظوها دون أن يعرفوا من هم. ولاحتسابك مرة واحدة في اليوم تحتفظ سكة ببصمة مشفّرة للإعلان والتاريخ وحسابك، أو عنوان شبكتك إن كنت زائرًا، وتُحذف بُعيد منتصف الليل بتوقيت الإمارات.',
       ],
     },
     {

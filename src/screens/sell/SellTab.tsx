@@ -1,16 +1,26 @@
-import { Header, Page, Screen } from '../../components/ui';
+import { Header, Page, RowGroup, Screen } from '../../components/ui';
+import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
+import { MyAdsRow } from '../myAds/MyAdsRow';
+import { UnfinishedDrafts } from '../myAds/UnfinishedDrafts';
 import { SellCard } from './SellCard';
 
 export function SellTab() {
   const { t } = useWords();
+  const user = useUser();
   return (
     <Screen
       header={<Header back={false} title={t('common.tabs.sell')} subtitle={t('sell.intro')} />}
     >
       <Page>
+        {user && <UnfinishedDrafts />}
         <SellCard kind="car" />
         <SellCard kind="plate" />
+        {user && (
+          <RowGroup>
+            <MyAdsRow />
+          </RowGroup>
+        )}
       </Page>
     </Screen>
   );

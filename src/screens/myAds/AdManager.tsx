@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { NameSearchField } from '../../components/catalogue/NameSearchField';
+import { Column, Header, IconButton, PagedList, Screen } from '../../components/ui';
+import { useDebounced } from '../../hooks/useDebounced';
+import { getStatusChanges } from '../../hooks/useOwnerActions';
+import { useWords } from '../../i18n/format';
+import { myAdsApi } from '../../store/api/myAds';
+import { space } from '../../theme';
+import { EmptyTab, NoSearchResults } from './emptyStates';
+import { CARD_HEIGHT, MyAdCard } from './MyAdCard';
+import { MyAdsMenu } from './MyAdsMenu';
+import { SelectionFooter, SelectionHeader } from './selectionBars';
+import { SellerStats } from './stats/SellerStats';
+import { StatusTabs, type TabStatus } from './StatusTabs';
+import { useSelection } from './useSelection';
+
+const SEARCH_DEBOUNCE_MS = 200;
+const ALWAYS_REFETCH = { refetchOnMountOrArgChange: true };
+
+interface Props {
+  status: TabStatus;
+  onStatusChange(status: TabStatus): void;
+}
+
+/** The seller's ads in one status, with search, statistics and multi-select. */
+export function AdManager({ status, onStatusChange }: Props) {
+  const { t } = useWords();
+  const [searchText, setSearchText] = useState('');
+  const q = useDebounced(searchText.trim(), searchText ? SEARCH_DEBOUNCE_MS : 0);
+  const adsQuery = myAdsApi.useMyAdsInfiniteQuery({ status, q }, ALWAYS_REFETCH);
+  const statsQuery = myAdsApi.useSellerStatsQuery(undefined, ALWAYS_REFETCH);
+  const selection = useSelection(status);
+
+  // `data` outlasts a change of tab or search text, so the counts do not flicker.
+  const counts = adsQuery.data?.pages[0]?.statusCounts;
+  const loadedAds = adsQuery.currentData?.pages.flatMap(page => page.items) ?? [];
+  const canSelect = loadedAds.length > 0 && getStatusChanges(status).length > 0;
+  const refetchAll = () => Promise.all([adsQuery.refetch(), statsQuery.refetch()]);
+
+  const header = selection.isActive ? (
+    <SelectionHeader
+      selection={selection}
+      loadedIds={loadedAds.map(ad => ad.id)}
+      totalCount={counts?.[status] ?? 0}
+    />
+  ) : (
+    <Header title={t('myAds.title')}>
+      {canSelect && (
+        <IconButton
+          icon="checkbox-multiple-marked-outline"
+          label={t('myAds.select')}
+          onPress={() => selection.addIds([])}
+        />
+      )}
+      <MyAdsMenu />
+    </Header>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={selection.isActive && <SelectionFooter selection={selection} status={status} />}
+    >
+      <NameSearchField label={t('myAds.search')} text={searchText} onChange={setSearchText} />
+      <PagedList
+        // New results start at the top.
+        key={q}
+        query={{ ...adsQuery, refetch: refetchAll }}
+        rowHeight={CARD_HEIGHT}
+        keyboardDismissMode="on-drag"
+        getItemType={ad => ad.kind}
+        renderItem={({ item }) => (
+          <MyAdCard ad={item} selection={canSelect ? selection : undefined} />
+        )}
+        ListHeaderComponent={
+          <Column gap="md" style={styles.listHeader}>
+            {!q && <SellerStats query={statsQuery} />}
+            <StatusTabs status={status} counts={counts} onChange={onStatusChange} />
+          </Column>
+        }
+        empty={
+          q ? (
+            <NoSearchResults
+              counts={counts}
+              onStatusChange={onStatusChange}
+              onClear={() => setSearchText('')}
+            />
+          ) : (
+            <EmptyTab status={status} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ listHeader: { paddingBottom: space.md } });

@@ -1,0 +1,146 @@
+import type { MyAd } from '@sikka/contract/myAds';
+import { AdThumbnail } from '../../components/ad/AdPicture';
+import { StatusBadge } from '../../components/ad/StatusBadge';
+import {
+  Card,
+  CheckMark,
+  Column,
+  Divider,
+  IconButton,
+  MenuButton,
+  Notice,
+  Row,
+  Tap,
+  Text,
+} from '../../components/ui';
+import { useOwnerActions } from '../../hooks/useOwnerActions';
+import { useWords } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+import { space, themedStyles, TOUCH_TARGET } from '../../theme';
+import { AdStats } from './stats/AdStats';
+import type { Selection } from './useSelection';
+
+export const CARD_HEIGHT = 164;
+
+const THUMBNAIL_WIDTH = 104;
+/** The serial number, by which a trader tells identical cars apart. */
+const VIN_SUFFIX_LENGTH = 6;
+
+function AdSummary({ ad }: { ad: MyAd }) {
+  const { t, format } = useWords();
+  const styles = useStyles();
+  return (
+    <Column grow>
+      <Text variant="label" numberOfLines={2}>
+        {format.title(ad)}
+      </Text>
+      {ad.priceAed !== null && (
+        <Text variant="strong" weight="bold" color="accent">
+          {format.aed(ad.priceAed)}
+        </Text>
+      )}
+      {ad.kind === 'car' && (
+        <Row wrap gap="none" style={styles.details}>
+          {ad.mileageKm !== null && (
+            <Text variant="caption" color="muted">
+              {format.km(ad.mileageKm)}
+            </Text>
+          )}
+          {!!ad.vin && (
+            <Text variant="caption" color="muted">
+              {t('myAds.vinEnding', { ending: ad.vin.slice(-VIN_SUFFIX_LENGTH) })}
+            </Text>
+          )}
+        </Row>
+      )}
+      <Row wrap gap="none" style={styles.status}>
+        <StatusBadge ad={ad} />
+        {!!ad.publishedAt && (
+          <Text variant="caption" color="muted">
+            {format.ago(ad.status === 'active' ? ad.publishedAt : ad.updatedAt)}
+          </Text>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+interface Props {
+  ad: MyAd;
+  /** Omitted where the ad's status has no bulk action. */
+  selection?: Selection;
+}
+
+export function MyAdCard({ ad, selection }: Props) {
+  const { t, format } = useWords();
+  const styles = useStyles();
+  const stack = useStack();
+  const { edit, menu } = useOwnerActions(ad);
+  const name = format.title(ad);
+  const isDraft = ad.status === 'draft';
+  const isSelecting = !!selection?.isActive;
+  const isSelected = !!selection?.ids.includes(ad.id);
+  const toggleSelected = selection && (() => selection.toggleId(ad.id));
+  const openAd = isDraft ? edit : () => stack.push('Ad', { id: ad.id });
+
+  return (
+    <Card flush style={isSelected && styles.selected}>
+      <Tap
+        wide
+        role={isSelecting ? 'checkbox' : 'link'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        label={ad.priceAed === null ? name : `${name}, ${format.aed(ad.priceAed)}`}
+        onPress={isSelecting ? toggleSelected : openAd}
+        onLongPress={toggleSelected}
+        style={styles.body}
+      >
+        <AdThumbnail ad={ad} width={THUMBNAIL_WIDTH} />
+        <AdSummary ad={ad} />
+        {isSelecting && <CheckMark checked={isSelected} />}
+      </Tap>
+      {!!ad.hiddenReason && (
+        <Column style={styles.reason}>
+          <Notice written tone="danger" title={t('ad.hiddenTitle')} text={ad.hiddenReason} />
+        </Column>
+      )}
+      <Divider />
+      {/* The key closes an open sheet when the list recycles this card for another ad. */}
+      <Row key={ad.id} gap="none" style={styles.footer}>
+        <Column grow>
+          {ad.publishedAt ? (
+            <AdStats ad={ad} />
+          ) : (
+            <Text variant="caption" color="muted">
+              {t('myAds.savedAgo', { when: format.ago(ad.updatedAt) })}
+            </Text>
+          )}
+        </Column>
+        {!isSelecting && (
+          <>
+            <IconButton
+              look="plain"
+              icon="pencil-outline"
+              label={t('myAds.editNamed', { name })}
+              onPress={edit}
+            />
+            <MenuButton
+              look="plain"
+              label={t('myAds.moreNamed', { name })}
+              title={name}
+              items={menu}
+            />
+          </>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  selected: { borderColor: colors.accent },
+  body: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  details: { columnGap: space.md },
+  status: { columnGap: space.sm, paddingTop: space.xs },
+  reason: { paddingHorizontal: space.md, paddingBottom: space.md },
+  footer: { minHeight: TOUCH_TARGET, paddingStart: space.md, paddingEnd: space.xs },
+}));

@@ -1,0 +1,49 @@
+import type { MyAd } from '@sikka/contract/myAds';
+import { AdThumbnail } from '../../components/ad/AdPicture';
+import { Button, ListRow, RowGroup, Section } from '../../components/ui';
+import { useOwnerActions } from '../../hooks/useOwnerActions';
+import { useWords } from '../../i18n/format';
+import { useStack } from '../../navigation/routes';
+import { myAdsApi } from '../../store/api/myAds';
+
+const MAX_VISIBLE_DRAFTS = 2;
+
+function DraftRow({ draft }: { draft: MyAd }) {
+  const { t, format } = useWords();
+  const { edit } = useOwnerActions(draft);
+  return (
+    <ListRow
+      leading={<AdThumbnail ad={draft} width={64} />}
+      label={format.title(draft)}
+      detail={t('myAds.savedAgo', { when: format.ago(draft.updatedAt) })}
+      onPress={edit}
+    />
+  );
+}
+
+/** The signed-in user's newest drafts. Renders nothing if there are none. */
+export function UnfinishedDrafts() {
+  const { t } = useWords();
+  const stack = useStack();
+  const { currentData } = myAdsApi.useMyAdsFirstPageQuery({ status: 'draft' });
+  const drafts = currentData?.items ?? [];
+  if (drafts.length === 0) return null;
+
+  const seeAllButton = drafts.length > MAX_VISIBLE_DRAFTS && (
+    <Button
+      small
+      look="plain"
+      label={t('common.seeAll')}
+      onPress={() => stack.navigate('MyAds', { status: 'draft' })}
+    />
+  );
+  return (
+    <Section title={t('myAds.unfinished')} action={seeAllButton}>
+      <RowGroup>
+        {drafts.slice(0, MAX_VISIBLE_DRAFTS).map(draft => (
+          <DraftRow key={draft.id} draft={draft} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,60 @@
+import { metrics, type DailyStats, type Metric } from '@sikka/contract/adStats';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Icon, Row, Tap, Text, type Query } from '../../../components/ui';
+import { useWords } from '../../../i18n/format';
+import { space } from '../../../theme';
+import { metricIcons } from './metricIcons';
+import { StatsSheet } from './StatsSheet';
+
+/** The recent totals of all the seller's ads. Each figure opens its chart. */
+export function SellerStats({ query }: { query: Query<DailyStats> }) {
+  const { t, format } = useWords();
+  const [openMetric, setOpenMetric] = useState<Metric>();
+
+  return (
+    <Card flush>
+      <Row justify="space-between" style={styles.caption}>
+        <Text variant="label">{t('myAds.period')}</Text>
+        <Icon name="poll" size={18} color="muted" />
+      </Row>
+      <Row gap="none">
+        {metrics.map(metric => {
+          const name = t(`myAds.metrics.${metric}`);
+          const total = format.number(query.currentData?.totals[metric]);
+          return (
+            <Tap
+              key={metric}
+              label={`${name}: ${total}`}
+              onPress={() => setOpenMetric(metric)}
+              style={styles.figure}
+            >
+              <Text variant="title" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+                {total}
+              </Text>
+              <Row gap="xs">
+                <Icon name={metricIcons[metric]} size={14} color="muted" />
+                <Text variant="caption" color="muted" numberOfLines={1}>
+                  {name}
+                </Text>
+              </Row>
+            </Tap>
+          );
+        })}
+      </Row>
+      {openMetric && (
+        <StatsSheet
+          title={t('myAds.allAds')}
+          query={query}
+          initialMetric={openMetric}
+          onClose={() => setOpenMetric(undefined)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: space.lg, paddingTop: space.md },
+  figure: { flex: 1, alignItems: 'center', paddingTop: space.xs, paddingBottom: space.md },
+});

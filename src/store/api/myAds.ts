@@ -1,0 +1,16 @@
+import { adStatsEndpoints } from '@sikka/contract/adStats';
+import { myAdsEndpoints } from '@sikka/contract/myAds';
+import { api, calls, pagesThrough } from './api';
+
+export const myAdsApi = api.injectEndpoints({
+  endpoints: build => ({
+    myAds: build.infiniteQuery({ ...pagesThrough(myAdsEndpoints.list), providesTags: ['AdList'] }),
+    myAdsFirstPage: build.query({ ...calls(myAdsEndpoints.list), providesTags: ['AdList'] }),
+    changeAdStatuses: build.mutation({
+      ...calls(myAdsEndpoints.changeStatus),
+      invalidatesTags: ['Ad', 'AdList'],
+    }),
+    adStats: build.query(calls(adStatsEndpoints.ad)),
+    sellerStats: build.query(calls(adStatsEndpoints.seller)),
+  }),
+});
