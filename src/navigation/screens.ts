@@ -6,6 +6,7 @@ import { chatScreens } from '../screens/chat';
 import { compareScreens } from '../screens/compare';
 import { legalScreens } from '../screens/legal';
 import { moderationScreens } from '../screens/moderation';
+import { myAdsScreens } from '../screens/myAds';
 import { notificationScreens } from '../screens/notifications';
 import { savedScreens } from '../screens/saved';
 import { searchScreens } from '../screens/search';
@@ -24,6 +25,7 @@ export const screens: ScreenList = {
   ...compareScreens,
   ...legalScreens,
   ...moderationScreens,
+  ...myAdsScreens,
   ...notificationScreens,
   ...savedScreens,
   ...searchScreens,
