@@ -3,9 +3,9 @@ import type { AdRow } from '../ads/adRow';
 import { createFiring } from '../alerts/firing';
 import type { Listeners } from '../core/events';
 import { inBatches } from '../core/inBatches';
+import { slicedChore } from '../core/slicedChore';
 import type { Context } from '../feature';
 import type { Notice, Notify } from './notice';
-import { slicedChore } from './slicedChore';
 
 interface Broadcast {
   num: number;

@@ -1,9 +1,9 @@
 import { SECOND } from '@sikka/contract/time';
 import type { Listeners } from '../core/events';
+import { slicedChore } from '../core/slicedChore';
 import type { Context } from '../feature';
 import type { Inbox } from './inbox';
 import type { Notify } from './notice';
-import { slicedChore } from './slicedChore';
 
 const TIME_TO_READ = 2 * SECOND;
 

@@ -1,11 +1,11 @@
 import { notificationFrames } from '@sikka/contract/notifications';
 import { DAY, HOUR } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
+import { slicedChore } from '../core/slicedChore';
 import type { Context } from '../feature';
 import { createDeliveries } from './deliveries';
 import type { Inbox } from './inbox';
 import type { Notice, Notify } from './notice';
-import { slicedChore } from './slicedChore';
 import { allows, switchesOf } from './switches';
 
 const KEPT_PER_USER = 300;

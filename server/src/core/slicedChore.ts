@@ -1,7 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Core } from '../core/core';
+import type { Core } from './core';
 
-const SLICE_MS = 10;
+export interface SliceSchedule {
+  sliceMs: number;
+  waitForNextSlice(): Promise<unknown>;
+}
+
+const DEFAULT_SCHEDULE: SliceSchedule = { sliceMs: 10, waitForNextSlice: nextTurn };
 
 /**
  * A chore for work of any size. It runs in short transactions, with requests served in between.
@@ -12,9 +17,10 @@ export function slicedChore(
   intervalMs: number,
   name: string,
   work: () => Iterator<unknown>,
+  { sliceMs, waitForNextSlice } = DEFAULT_SCHEDULE,
 ) {
   function finishesInSlice() {
-    const deadline = performance.now() + SLICE_MS;
+    const deadline = performance.now() + sliceMs;
     for (const steps = work(); !steps.next().done;) {
       if (performance.now() > deadline) return false;
     }
@@ -22,6 +28,6 @@ export function slicedChore(
   }
 
   return chores.every(intervalMs, name, async () => {
-    while (!chores.isStopping() && !db.transaction(finishesInSlice)) await nextTurn();
+    while (!chores.isStopping() && !db.transaction(finishesInSlice)) await waitForNextSlice();
   });
 }
