@@ -31,7 +31,8 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
     requireValid(after);
     db.run(`UPDATE ads SET ${assignments} WHERE num = :num`, after);
     events.emit('adChanged', { before, after });
-    return after;
+    // Reloaded because listeners update derived columns, such as `priceRating`.
+    return db.one<AdRow>('SELECT * FROM ads WHERE num = ?', after.num);
   }
 
   function edited(ad: AdRow, { mediaKeys, showPhone = !!ad.showPhone, ...fields }: AdChanges) {

@@ -1,0 +1,68 @@
+import {
+  priceEndpoints,
+  priceSubject,
+  ratePrice,
+  type PriceGuide,
+  type PriceSubject,
+} from '@sikka/contract/prices';
+import type { AdRow } from '../ads/adRow';
+import type { Context, Feature } from '../feature';
+import { route } from '../http/route';
+import { excludeSeller, loadCarCandidates, loadSegmentSample } from './candidates';
+import { estimateCarPrice } from './carValuation';
+import { estimatePlatePrice } from './plateValuation';
+import { listPriceHistory, recordPrice } from './priceHistory';
+import { scheduleRatingJobs } from './ratingJobs';
+import { getCarAttributes, getModelKey, getSegmentKey } from './segments';
+import { syncAskingPrice } from './syncAskingPrice';
+import { createEmptyValuation } from './valuation';
+
+export function pricesFeature(context: Context): Feature {
+  const { db, ads, cards } = context;
+  scheduleRatingJobs(context);
+
+  function estimatePrice(subject: PriceSubject, sellerId: string | undefined) {
+    if (subject.kind === 'plate') {
+      const plates = loadSegmentSample(db, getSegmentKey(subject));
+      return estimatePlatePrice(excludeSeller(plates, sellerId));
+    }
+    const cars = loadCarCandidates(db, getModelKey(subject), subject.year);
+    return estimateCarPrice(getCarAttributes(subject), excludeSeller(cars, sellerId));
+  }
+
+  function getPriceGuide(ad: AdRow): PriceGuide {
+    // Undefined for an incomplete draft.
+    const subject = priceSubject.safeParse(ad).data;
+    const { estimate, comparables } = subject
+      ? estimatePrice(subject, ad.sellerId)
+      : createEmptyValuation([]);
+    const { range } = estimate;
+    return {
+      rating: ad.kind === 'car' && ad.priceAed && range ? ratePrice(ad.priceAed, range) : null,
+      ...estimate,
+      comparables: cards.rowsByNums(comparables.map(({ adNum }) => adNum)).map(cards.of),
+    };
+  }
+
+  return {
+    routes: [
+      route(priceEndpoints.guide, ({ user, params }) =>
+        getPriceGuide(ads.visible(params.id, user)),
+      ),
+      route(
+        priceEndpoints.estimate,
+        ({ user, query }) => estimatePrice(query.subject, user?.id).estimate,
+      ),
+      route(priceEndpoints.history, ({ user, params }) => ({
+        items: listPriceHistory(db, ads.visible(params.id, user).num),
+      })),
+    ],
+
+    on: {
+      adChanged(change) {
+        syncAskingPrice(db, change);
+        if (change.after) recordPrice(context, change.after);
+      },
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import { MIN_COMPARABLE_COUNT, MIN_SELLER_COUNT, type PriceEstimate } from '@sikka/contract/prices';
+
+const MAX_ADS_PER_SELLER = 3;
+
+export interface AskingPrice {
+  adNum: number;
+  sellerId: string;
+  priceAed: number;
+}
+
+export interface Valuation {
+  estimate: PriceEstimate;
+  /** The ads that the estimate rests on. Empty when there is no typical price. */
+  comparables: AskingPrice[];
+}
+
+type LogPrices = Record<'typical' | 'low' | 'high' | 'caution', number>;
+
+export const countSellers = (ads: AskingPrice[]) => new Set(ads.map(ad => ad.sellerId)).size;
+
+export const hasEnoughComparables = (ads: AskingPrice[]) =>
+  ads.length >= MIN_COMPARABLE_COUNT && countSellers(ads) >= MIN_SELLER_COUNT;
+
+/** The weights of one seller's ads sum to 1, so posting more ads adds no influence. */
+export const getSellerWeight = ({ sellerId }: AskingPrice, ads: AskingPrice[]) =>
+  1 / ads.filter(ad => ad.sellerId === sellerId).length;
+
+/** `acceptAd` is stateful: it accepts only the first `MAX_ADS_PER_SELLER` ads of each seller. */
+export function createSellerQuota() {
+  const adCounts = new Map<string, number>();
+  const exhaustedSellerIds: string[] = [];
+  return {
+    exhaustedSellerIds,
+    acceptAd({ sellerId }: AskingPrice) {
+      const adCount = (adCounts.get(sellerId) ?? 0) + 1;
+      adCounts.set(sellerId, adCount);
+      if (adCount === MAX_ADS_PER_SELLER) exhaustedSellerIds.push(sellerId);
+      return adCount <= MAX_ADS_PER_SELLER;
+    },
+  };
+}
+
+/** Three significant digits, because more would overstate the precision. */
+const toRoundedAed = (logPrice: number) => Math.round(Number(Math.exp(logPrice).toPrecision(3)));
+
+const countEvidence = (ads: AskingPrice[]) => ({
+  comparableCount: ads.length,
+  sellerCount: countSellers(ads),
+});
+
+export const createEmptyValuation = (ads: AskingPrice[]): Valuation => ({
+  estimate: { typicalAed: null, range: null, ...countEvidence(ads) },
+  comparables: [],
+});
+
+export function createValuation(comparables: AskingPrice[], logPrices: LogPrices): Valuation {
+  if (!hasEnoughComparables(comparables)) return createEmptyValuation(comparables);
+  return {
+    estimate: {
+      typicalAed: toRoundedAed(logPrices.typical),
+      range: {
+        lowAed: toRoundedAed(logPrices.low),
+        highAed: toRoundedAed(logPrices.high),
+        cautionAed: toRoundedAed(logPrices.caution),
+      },
+      ...countEvidence(comparables),
+    },
+    comparables,
+  };
+}

@@ -1,0 +1,213 @@
+import { adEndpoints } from '@sikka/contract/ads';
+import { priceEndpoints } from '@sikka/contract/prices';
+import { measureAccuracy } from '../../bench/suites/prices/measureAccuracy';
+import { draftCar } from '../support/ads';
+import { createCarMarket, publishPlates } from '../support/prices';
+import { serverForFile } from '../support/server';
+import { newModerator } from '../support/trust';
+
+const server = await serverForFile();
+const { guest } = server;
+const moderator = newModerator(server);
+
+const NO_GUIDE = { rating: null, typicalAed: null, range: null, comparables: [] };
+
+const getGuide = ({ id }, client = guest) => client.call(priceEndpoints.guide, { id });
+const getSortedIds = ads => ads.map(ad => ad.id).sort();
+
+describe('a car', () => {
+  test.each([
+    [69_999, 'tooLow'],
+    [70_000, 'good'],
+    [94_999, 'good'],
+    [95_000, 'fair'],
+    [105_000, 'fair'],
+    [105_001, 'high'],
+  ])('at AED %d against a typical 100,000 is rated %s', async (priceAed, rating) => {
+    const { addCar } = await createCarMarket(server);
+    expect(await getGuide(await addCar({ priceAed }))).toMatchObject({
+      rating,
+      typicalAed: 100_000,
+    });
+  });
+
+  test('lists the comparables that its guide rests on', async () => {
+    const { addCar, cars } = await createCarMarket(server);
+    const guide = await getGuide(await addCar());
+    expect(guide).toMatchObject({ comparableCount: 5, sellerCount: 5 });
+    expect(getSortedIds(guide.comparables)).toEqual(getSortedIds(cars));
+  });
+
+  test.each([
+    [[1, 1, 1, 1], null],
+    [[3, 3], null],
+    [[3, 1, 1], 'fair'],
+    [[2, 2, 1], 'fair'],
+  ])('with %j ads per other seller is rated %s', async (adCounts, expectedRating) => {
+    const { addCar } = await createCarMarket(server, []);
+    for (const adCount of adCounts) {
+      const seller = server.member();
+      for (let index = 0; index < adCount; index++) await addCar({}, seller);
+    }
+    expect((await getGuide(await addCar())).rating).toBe(expectedRating);
+  });
+
+  test("is not compared with its seller's other ads", async () => {
+    const { addCar } = await createCarMarket(server, Array(4).fill(100_000));
+    const seller = server.member();
+    await addCar({}, seller);
+    expect(await getGuide(await addCar({}, seller))).toMatchObject(NO_GUIDE);
+  });
+
+  test.each([
+    ['another model', { modelName: 'Unrelated' }],
+    ['a year 4 apart', { year: 2015 }],
+    ['a far higher mileage', { mileageKm: 400_000 }],
+  ])('with %s has no guide', async (_title, fields) => {
+    const { addCar } = await createCarMarket(server);
+    expect(await getGuide(await addCar(fields))).toMatchObject(NO_GUIDE);
+  });
+
+  test('matches a typed model name regardless of case and separators', async () => {
+    const { addCar, model } = await createCarMarket(server);
+    const modelName = model.modelName.toUpperCase().replace(' ', '-');
+    expect((await getGuide(await addCar({ modelName }))).comparableCount).toBe(5);
+  });
+
+  test.each([
+    ['an earlier year', { year: 2017 }],
+    ['a higher mileage', { mileageKm: 120_000 }],
+    ['American specs', { regionalSpecs: 'american' }],
+  ])('with %s than its comparables has a lower typical price', async (_title, fields) => {
+    const { addCar } = await createCarMarket(server);
+    expect((await getGuide(await addCar(fields))).typicalAed).toBeLessThan(92_000);
+  });
+
+  test('in an expensive trim is valued by that trim', async () => {
+    const { addCar } = await createCarMarket(server);
+    const topTrim = { trimName: 'Platinum', priceAed: 150_000 };
+    for (let index = 0; index < 3; index++) await addCar(topTrim);
+    expect((await getGuide(await addCar(topTrim))).rating).toBe('fair');
+  });
+
+  test('keeps its guide when outliers are published', async () => {
+    const { addCar } = await createCarMarket(server);
+    const ad = await addCar();
+    const expectedGuide = await getGuide(ad);
+    for (const priceAed of [1, 1500, 45_000, 1_000_000]) await addCar({ priceAed });
+    expect(await getGuide(ad)).toEqual(expectedGuide);
+  });
+
+  test("gives one seller's 45 ads the influence of a single ad", async () => {
+    const { addCar } = await createCarMarket(server);
+    const [ad, trader] = [await addCar(), server.member()];
+    await addCar({ priceAed: 110_000 }, trader);
+    const { typicalAed } = await getGuide(ad);
+    for (let index = 1; index < 45; index++) await addCar({ priceAed: 110_000 }, trader);
+    expect(await getGuide(ad)).toMatchObject({ typicalAed, sellerCount: 6 });
+  });
+});
+
+describe('an ad that is not active', () => {
+  test.each([
+    ['hidden', ad => moderator.hide(ad)],
+    ['of a hidden seller', (_ad, seller) => moderator.hide(seller)],
+    ['paused', (ad, seller) => seller.call(adEndpoints.pause, ad)],
+    ['sold', (ad, seller) => seller.call(adEndpoints.sold, ad)],
+    ['deleted', (ad, seller) => seller.call(adEndpoints.remove, ad)],
+  ])('is not a comparable: %s', async (_title, deactivateAd) => {
+    const { addCar, cars } = await createCarMarket(server);
+    const seller = server.member();
+    await deactivateAd(await addCar({}, seller), seller);
+    expect(await getGuide(cars[0])).toMatchObject({ ...NO_GUIDE, comparableCount: 4 });
+  });
+
+  test('is not a comparable: draft', async () => {
+    const { model, cars } = await createCarMarket(server);
+    await draftCar(server.member(), { ...model, priceAed: 100_000 });
+    expect(await getGuide(cars[0])).toMatchObject({ ...NO_GUIDE, comparableCount: 4 });
+  });
+
+  test.each(['guide', 'history'])('answers 404 for the %s of a draft or hidden ad', async name => {
+    const { model, addCar } = await createCarMarket(server, []);
+    const [draft, hidden] = [await draftCar(server.member(), model), await addCar()];
+    await moderator.hide(hidden);
+    for (const { id } of [draft, hidden]) {
+      expect((await server.member().refusal(priceEndpoints[name], { id })).status).toBe(404);
+    }
+  });
+
+  test('has an empty guide while it is an incomplete draft', async () => {
+    const seller = server.member();
+    const draft = await seller.call(adEndpoints.create, { kind: 'car' });
+    expect(await getGuide(draft, seller)).toMatchObject(NO_GUIDE);
+  });
+});
+
+describe('an estimate', () => {
+  const createSubject = model => ({ kind: 'car', ...model, year: 2019, mileageKm: '٦٠٬٠٠٠' });
+
+  test('equals the guide of the same car once published', async () => {
+    const { model, addCar } = await createCarMarket(server);
+    const estimate = await guest.call(priceEndpoints.estimate, { subject: createSubject(model) });
+    expect(await getGuide(await addCar())).toMatchObject({ ...estimate, rating: 'fair' });
+  });
+
+  test("excludes the caller's own ads", async () => {
+    const { model, addCar } = await createCarMarket(server);
+    const seller = server.member();
+    await addCar({}, seller);
+    const estimate = await seller.call(priceEndpoints.estimate, { subject: createSubject(model) });
+    expect(estimate.comparableCount).toBe(5);
+  });
+
+  test('names the invalid field', async () => {
+    const subject = { kind: 'plate', emirate: 'dubai', number: '012' };
+    expect(await guest.refusal(priceEndpoints.estimate, { subject })).toMatchObject({
+      status: 400,
+      fields: { 'subject.number': 'plateLeadingZero' },
+    });
+  });
+});
+
+describe('a plate', () => {
+  const PLAIN_PRICES = { 2739: 10_000, 4816: 12_000, 5927: 14_000, 6038: 16_000, 7149: 18_000 };
+  const EXPECTED_GUIDE = {
+    rating: null,
+    typicalAed: 14_000,
+    range: { lowAed: 12_000, highAed: 16_000 },
+    comparableCount: 5,
+  };
+
+  async function getPlainPlateGuide(emirate, otherPrices = {}) {
+    await publishPlates(server, emirate, { ...PLAIN_PRICES, ...otherPrices });
+    const [plate] = await publishPlates(server, emirate, { 8251: 15_000 });
+    return getGuide(plate);
+  }
+
+  test('has the quartiles of similar plates, and no rating', async () => {
+    expect(await getPlainPlateGuide('dubai')).toMatchObject(EXPECTED_GUIDE);
+  });
+
+  test('is not compared with other digit counts or pattern classes', async () => {
+    const guide = await getPlainPlateGuide('ajman', { 27395: 13_000, 1221: 17_000, 7777: 19_000 });
+    expect(guide).toMatchObject(EXPECTED_GUIDE);
+  });
+
+  test('keeps its range when outliers are published', async () => {
+    const guide = await getPlainPlateGuide('sharjah', { 9362: 1, 1473: 5_000_000 });
+    expect(guide).toMatchObject(EXPECTED_GUIDE);
+  });
+});
+
+test.each([
+  [30, [9001, 9002, 9003, 9004, 9005, 9006]],
+  [200, [9007, 9008]],
+])(
+  'on simulated markets of %d ads, the median error is at most half that of the same-year median',
+  async (adCount, seeds) => {
+    const { guideError, baselineError, ratedShare } = await measureAccuracy(server, seeds, adCount);
+    expect(ratedShare).toBeGreaterThan(0.9);
+    expect(guideError).toBeLessThanOrEqual(baselineError / 2);
+  },
+);
