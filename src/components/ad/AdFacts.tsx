@@ -1,62 +1,33 @@
-import type { AdCard, CarAd, CarCard, PlateCard } from '@sikka/contract/ads';
+import type { AdCard, CarAd } from '@sikka/contract/ads';
+import { listKeySpecs, type KeySpecField } from '@sikka/contract/keySpecs';
 import { leftToRight, UNKNOWN, useWords } from '../../i18n/format';
-import { FactGrid, FactTable, Section, Text } from '../ui';
+import { FactGrid, FactTable, Section, Text, type IconName } from '../ui';
 
-const mainChoices = [
-  { topic: 'regionalSpecs', icon: 'earth' },
-  { topic: 'bodyType', icon: 'car-side' },
-  { topic: 'fuel', icon: 'gas-station-outline' },
-  { topic: 'transmission', icon: 'car-shift-pattern' },
-] as const;
+const keySpecIcons: Record<KeySpecField, IconName> = {
+  mileageKm: 'speedometer',
+  year: 'calendar-blank-outline',
+  regionalSpecs: 'earth',
+  bodyType: 'car-side',
+  fuel: 'gas-station-outline',
+  transmission: 'car-shift-pattern',
+  emirate: 'map-marker-outline',
+  code: 'format-letter-case-upper',
+  number: 'pound',
+  digitCount: 'numeric',
+};
 
 const lesserChoices = ['color', 'accidentHistory', 'serviceHistory', 'warranty'] as const;
 
-function CarFacts({ ad }: { ad: CarCard }) {
-  const { t, format } = useWords();
-  return (
-    <FactGrid
-      facts={[
-        { icon: 'speedometer', label: t('specs.mileageKm'), value: format.km(ad.mileageKm) },
-        {
-          icon: 'calendar-blank-outline',
-          label: t('specs.year'),
-          value: String(ad.year ?? UNKNOWN),
-        },
-        ...mainChoices.map(({ topic, icon }) => ({
-          icon,
-          label: t(`specs.${topic}`),
-          value: format.stated(topic, ad[topic]),
-        })),
-      ]}
-    />
-  );
-}
-
-function PlateFacts({ ad }: { ad: PlateCard }) {
-  const { t, format } = useWords();
-  return (
-    <FactGrid
-      facts={[
-        {
-          icon: 'map-marker-outline',
-          label: t('specs.emirate'),
-          value: format.label('emirate', ad.emirate),
-        },
-        {
-          icon: 'format-letter-case-upper',
-          label: t('specs.code'),
-          value: ad.code || t('specs.noCode'),
-        },
-        { icon: 'pound', label: t('specs.number'), value: ad.number ?? UNKNOWN },
-        { icon: 'numeric', label: t('specs.digitCount'), value: format.number(ad.number?.length) },
-      ]}
-    />
-  );
-}
-
 /** The facts that a card already holds, so that they show before the ad has loaded. */
-export const AdFacts = ({ ad }: { ad: AdCard }) =>
-  ad.kind === 'car' ? <CarFacts ad={ad} /> : <PlateFacts ad={ad} />;
+export function AdFacts({ ad }: { ad: AdCard }) {
+  const { format } = useWords();
+  const facts = listKeySpecs(ad, format.language).map(({ field, label, value }) => ({
+    icon: keySpecIcons[field],
+    label,
+    value: value ?? UNKNOWN,
+  }));
+  return <FactGrid facts={facts} />;
+}
 
 export function CarDetails({ ad }: { ad: CarAd }) {
   const { t, format } = useWords();
