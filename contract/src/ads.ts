@@ -61,6 +61,8 @@ const details = {
   showPhone: z.boolean(),
   /** Given only to signed-in readers, and only where the seller shows it. */
   phone: z.string().nullable(),
+  /** The ad's web page. It responds with 404 unless a guest may see the ad. */
+  shareUrl: z.string(),
   hiddenReason: z.string().nullable(),
   /** Tells the owner that another seller's active ad has this VIN or plate. */
   duplicate: z.boolean(),

@@ -8,8 +8,9 @@ import { frame } from './live';
 
 const LINK_PREFIX = 'sikka://';
 
-/** The links that notifications open. */
+/** The deep links that notifications and the share page open. */
 export const appLinks = {
+  home: LINK_PREFIX,
   ad: (adId: string) => `${LINK_PREFIX}ad/${adId}`,
   chat: (conversationId: string) => `${LINK_PREFIX}chat/${conversationId}`,
   results: (search: Search) =>

@@ -5,7 +5,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
 import { useServices } from '../hooks/useServices';
 import { useToast } from '../hooks/useToast';
 import { i18n } from '../i18n';
@@ -17,19 +17,21 @@ import { screens } from './screens';
 
 const Stack = createNativeStackNavigator();
 
-const linking: LinkingOptions<Routes> = {
-  prefixes: ['sikka://'],
+/** Share links start with `apiUrl`, because the API server also serves the share pages. */
+const createLinkingOptions = (apiUrl: string): LinkingOptions<Routes> => ({
+  prefixes: ['sikka://', apiUrl],
   config: {
     initialRouteName: 'Tabs',
     screens: Object.fromEntries(Object.entries(screens).map(([name, { link }]) => [name, link])),
   },
-};
+});
 
 const framed = ({ children }: { children: ReactElement }) => <ScreenFrame>{children}</ScreenFrame>;
 
 export function Navigator() {
   const { colors, dark, rtl } = useTheme();
-  const { session } = useServices();
+  const { apiUrl, session } = useServices();
+  const linking = useMemo(() => createLinkingOptions(apiUrl), [apiUrl]);
   const toast = useToast();
   const navigator = useNavigationContainerRef<Routes>();
 

@@ -1,4 +1,5 @@
 import type { Ad } from '@sikka/contract/ads';
+import { getShareUrl } from '@sikka/contract/share';
 import { isoTime } from '@sikka/contract/time';
 import { maskVin } from '@sikka/contract/vin';
 import type { UserRow } from '../accounts/userRow';
@@ -7,7 +8,7 @@ import type { AdRow } from './adRow';
 
 /** A whole ad, with as much as this viewer may know. */
 export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefined): Ad {
-  const { ads, cards, media, users } = context;
+  const { ads, cards, media, settings, users } = context;
   const seller = users.get(ad.sellerId);
   const mayCall = ad.showPhone && ad.status === 'active' && viewer?.hiddenReason === null;
   const details = {
@@ -15,8 +16,9 @@ export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefin
     language: ad.language,
     media: media.heldBy(ad.id).map(media.present),
     seller: users.toPublic(seller),
-    showPhone: ad.showPhone === 1,
+    showPhone: ad.showPhone === 1 && seller.phone !== null,
     phone: mayCall ? seller.phone : null,
+    shareUrl: getShareUrl(settings.publicUrl, ad.id),
     hiddenReason: ad.hiddenReason,
     duplicate: viewer?.id === ad.sellerId && ads.duplicateOf(ad) !== undefined,
     createdAt: isoTime(ad.createdAt),

@@ -1,4 +1,5 @@
 import type { AdCard } from '@sikka/contract/ads';
+import { maySee } from '@sikka/contract/adStatus';
 import { StyleSheet } from 'react-native';
 import { ReportMenu } from '../../components/report/ReportMenu';
 import { Heart } from '../../components/saved/Heart';
@@ -8,6 +9,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useOwnerActions } from '../../hooks/useOwnerActions';
 import { useWords } from '../../i18n/format';
 import { space } from '../../theme';
+import { ShareButton } from './ShareButton';
 
 function OwnerMenu({ ad }: { ad: AdCard }) {
   const { format } = useWords();
@@ -29,6 +31,7 @@ export function AdButtons({ ad }: { ad: AdCard }) {
     <Row justify="space-between" style={styles.buttons}>
       <IconButton look="onPhoto" icon="arrow-left" label={t('common.back')} onPress={goBack} />
       <Row>
+        {maySee(ad) && <ShareButton adId={ad.id} />}
         {!mine && <Heart onPhoto ad={ad} />}
         {mine ? <OwnerMenu ad={ad} /> : <VisitorMenu ad={ad} />}
       </Row>

@@ -2,7 +2,9 @@ import type { Ad } from '@sikka/contract/ads';
 import { FollowButton } from '../../components/saved/FollowButton';
 import { SellerLine } from '../../components/SellerLine';
 import { Avatar, Card, Column, Row, Tap, Text } from '../../components/ui';
+import { useIsMine } from '../../hooks/store';
 import { useStack } from '../../navigation/routes';
+import { ContactButtons } from './ContactButtons';
 
 function ProfileLink({ seller }: Pick<Ad, 'seller'>) {
   const stack = useStack();
@@ -28,11 +30,15 @@ function ProfileLink({ seller }: Pick<Ad, 'seller'>) {
   );
 }
 
-export const SellerCard = ({ ad: { seller } }: { ad: Ad }) => (
-  <Card gap="md">
-    <Row gap="md">
-      <ProfileLink seller={seller} />
-      <FollowButton sellerId={seller.id} />
-    </Row>
-  </Card>
-);
+export function SellerCard({ ad }: { ad: Ad }) {
+  const isOwnAd = useIsMine(ad.sellerId);
+  return (
+    <Card gap="md">
+      <Row gap="md">
+        <ProfileLink seller={ad.seller} />
+        <FollowButton sellerId={ad.sellerId} />
+      </Row>
+      {ad.showPhone && ad.status === 'active' && !isOwnAd && <ContactButtons ad={ad} />}
+    </Card>
+  );
+}

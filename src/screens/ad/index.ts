@@ -1,6 +1,7 @@
+import { shareEndpoints } from '@sikka/contract/share';
 import type { ScreenList } from '../../navigation/screenList';
 import { AdScreen } from './AdScreen';
 
 export const adScreens = {
-  Ad: { component: AdScreen, link: 'ad/:id' },
+  Ad: { component: AdScreen, link: { path: 'ad/:id', alias: [shareEndpoints.page.path] } },
 } satisfies ScreenList;

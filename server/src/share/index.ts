@@ -1,0 +1,69 @@
+import { maySee } from '@sikka/contract/adStatus';
+import { shareEndpoints } from '@sikka/contract/share';
+import { MINUTE } from '@sikka/contract/time';
+import { languages, type Language } from '@sikka/contract/vocabulary';
+import type { Request } from 'express';
+import type { AdRow } from '../ads/adRow';
+import { presentAd } from '../ads/details';
+import type { Context, Feature } from '../feature';
+import { route } from '../http/route';
+import { renderAdPage, renderNotFoundPage } from './pages';
+import { createPreviewRenderer } from './previewImage';
+import { stylesheetHashSource } from './stylesheet';
+
+/** Both routes ignore the caller's token: a link gives everyone the guest's view. */
+const GUEST = undefined;
+const PREVIEW_RATE = { limit: 600, windowMs: MINUTE };
+
+const getRequestLanguage = (request: Request): Language =>
+  request.acceptsLanguages(...languages) === 'ar' ? 'ar' : 'en';
+
+/** Undefined if the description is empty, or in a language that the page does not support. */
+const getAdLanguage = (ad: AdRow) =>
+  ad.description ? languages.find(language => language === ad.language) : undefined;
+
+export function shareFeature(context: Context): Feature {
+  const { ads, settings } = context;
+  const renderPreview = createPreviewRenderer(settings.dataDir);
+  const contentSecurityPolicy = [
+    "default-src 'none'",
+    `style-src ${stylesheetHashSource}`,
+    `img-src ${new URL(settings.publicUrl).origin}`,
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join('; ');
+
+  return {
+    routes: [
+      route(shareEndpoints.page, ({ params, request, response }) => {
+        response.set({
+          'Content-Security-Policy': contentSecurityPolicy,
+          'Cache-Control': 'no-store',
+        });
+        const ad = ads.find(params.id);
+        if (!ad || !maySee(ad, GUEST)) {
+          response.status(404).send(renderNotFoundPage(getRequestLanguage(request)));
+          return;
+        }
+        const language = getAdLanguage(ad) ?? getRequestLanguage(request);
+        response.send(renderAdPage(presentAd(context, ad, GUEST), language, settings.publicUrl));
+      }),
+
+      route(
+        shareEndpoints.previewImage,
+        async ({ params, response }) => {
+          const image = await renderPreview(ads.visible(params.id, GUEST));
+          response.set({
+            'Content-Type': shareEndpoints.previewImage.produces,
+            // A shared cache would keep serving the image after the ad is hidden.
+            'Cache-Control': 'private, max-age=300',
+            'Cross-Origin-Resource-Policy': 'cross-origin',
+          });
+          response.send(image);
+        },
+        PREVIEW_RATE,
+      ),
+    ],
+  };
+}

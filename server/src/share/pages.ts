@@ -1,0 +1,70 @@
+import type { Ad } from '@sikka/contract/ads';
+import { adTitle } from '@sikka/contract/adTitle';
+import { formatAed } from '@sikka/contract/format';
+import { listKeySpecs } from '@sikka/contract/keySpecs';
+import { appLinks } from '@sikka/contract/notifications';
+import { patternsOf } from '@sikka/contract/plates';
+import { getPreviewImageUrl } from '@sikka/contract/share';
+import { specLabels } from '@sikka/contract/specLabels';
+import { labelOf, type Language } from '@sikka/contract/vocabulary';
+import { Eta } from 'eta';
+import { readFileSync } from 'node:fs';
+import { shippedPath } from '../shippedPath';
+import { getAssetPath } from './assets';
+import { pageStrings } from './pageStrings';
+import { renderPlateSvg } from './plateSvg';
+import { PREVIEW_SIZE } from './previewImage';
+import { stylesheet } from './stylesheet';
+
+const eta = new Eta({ views: shippedPath('templates'), cache: true, rmWhitespace: true });
+const logoSvg = readFileSync(getAssetPath('icon.svg'), 'utf8');
+
+const renderTemplate = (name: string, language: Language, data: object) =>
+  eta.render(name, { ...data, language, strings: pageStrings[language], stylesheet, logoSvg });
+
+const joinParts = (parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
+
+const formatSubtitle = (ad: Ad, language: Language) =>
+  ad.kind === 'car'
+    ? joinParts([ad.trimName, ad.city && labelOf('city', ad.city, language)])
+    : joinParts(
+        patternsOf(ad.number ?? '').map(pattern => labelOf('platePattern', pattern, language)),
+      );
+
+/** `ad` must be the guest's view of the ad. */
+export function renderAdPage(ad: Ad, language: Language, publicUrl: string) {
+  const strings = pageStrings[language];
+  const labels = specLabels[language];
+  const title = adTitle(ad, language);
+  const price = ad.priceAed === null ? null : formatAed(ad.priceAed, language);
+  const subtitle = formatSubtitle(ad, language);
+  const specs = listKeySpecs(ad, language).filter(({ value }) => value !== labels.notStated);
+  const statusNotice =
+    ad.status === 'sold' || ad.status === 'paused' ? strings.statusNotices[ad.status] : null;
+  // A plate's specs would only repeat its title.
+  const summarySpecs = ad.kind === 'car' ? specs.map(({ value }) => value) : [];
+
+  return renderTemplate('ad', language, {
+    ad,
+    title,
+    subtitle,
+    price,
+    specs,
+    statusNotice,
+    documentTitle: joinParts([title, price]),
+    summary: joinParts([statusNotice, subtitle, ...summarySpecs]) || strings.tagline,
+    previewImage: { url: getPreviewImageUrl(publicUrl, ad.id), ...PREVIEW_SIZE },
+    plateSvg: ad.kind === 'plate' ? renderPlateSvg(ad) : null,
+    photos: ad.media.filter(file => file.kind === 'photo'),
+    descriptionLabel: labels.description,
+    sellerType: labelOf('sellerType', ad.seller.sellerType, language),
+    appLink: appLinks.ad(ad.id),
+  });
+}
+
+export const renderNotFoundPage = (language: Language) =>
+  renderTemplate('notFound', language, {
+    documentTitle: pageStrings[language].notFoundTitle,
+    summary: pageStrings[language].notFoundText,
+    appLink: appLinks.home,
+  });

@@ -1,0 +1,142 @@
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+body {
+  display: flex;
+  flex-direction: column;
+  max-width: 560px;
+  min-height: 100dvh;
+  margin-inline: auto;
+  background: var(--page);
+  color: var(--text);
+  font:
+    1rem/1.5 system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+svg {
+  display: block;
+}
+header {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 16px 20px;
+}
+main {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 16px;
+  padding: 0 20px 16px;
+}
+footer {
+  position: sticky;
+  bottom: 0;
+  display: grid;
+  gap: 8px;
+  padding: 12px 20px;
+  border-top: 1px solid var(--border);
+  background: var(--page);
+  text-align: center;
+}
+h1,
+.price {
+  font-size: 1.5rem;
+  font-weight: 700;
+  line-height: 1.4;
+}
+h2 {
+  margin-bottom: 4px;
+  font-size: 1.125rem;
+}
+dl {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+}
+dd {
+  font-weight: 600;
+}
+.logo svg {
+  width: 40px;
+  border-radius: 12px;
+}
+.muted {
+  color: var(--muted);
+}
+.caption {
+  color: var(--muted);
+  font-size: 0.8125rem;
+}
+.price {
+  margin-top: 4px;
+  color: var(--accent);
+}
+.gallery {
+  display: flex;
+  gap: 8px;
+  overflow-x: auto;
+  border-radius: 16px;
+  scroll-snap-type: x mandatory;
+}
+.gallery img {
+  flex: 1 0 90%;
+  min-width: 0;
+  aspect-ratio: 4 / 3;
+  border-radius: 16px;
+  background: var(--quiet);
+  object-fit: cover;
+  scroll-snap-align: start;
+}
+.plate {
+  padding: 56px 20px;
+  border-radius: 16px;
+  background: var(--quiet);
+}
+.card {
+  padding: 16px;
+  border: 1px solid var(--border);
+  border-radius: 16px;
+  background: var(--card);
+}
+.notice {
+  padding: 12px 16px;
+  border-radius: 12px;
+  background: var(--warningTint);
+  color: var(--warning);
+  font-weight: 600;
+}
+.description {
+  white-space: pre-line;
+}
+.button {
+  padding: 14px 24px;
+  border-radius: 16px;
+  background: var(--fill);
+  color: var(--onFill);
+  font-weight: 600;
+  text-decoration: none;
+}
+.button:active {
+  opacity: 0.85;
+}
+.not-found {
+  align-items: center;
+  justify-content: center;
+  padding-bottom: 96px;
+  text-align: center;
+}
+.empty-icon {
+  width: 72px;
+  padding: 20px;
+  border-radius: 50%;
+  overflow: visible;
+  background: var(--accentTint);
+  fill: none;
+  stroke: var(--accent);
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}

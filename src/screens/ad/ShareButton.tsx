@@ -1,0 +1,32 @@
+import { IconButton } from '../../components/ui';
+import { useDevice } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { dotted, useWords } from '../../i18n/format';
+import { adsApi } from '../../store/api/ads';
+
+const PREFER_CACHE = true;
+
+export function ShareButton({ adId }: { adId: string }) {
+  const { t, format } = useWords();
+  const device = useDevice();
+  const toast = useToast();
+  const [fetchAd] = adsApi.useLazyAdQuery();
+
+  // The button renders from the ad's card, possibly before the ad and its `shareUrl` have loaded.
+  async function shareAd() {
+    const ad = await fetchAd({ id: adId }, PREFER_CACHE).unwrap();
+    await device.share({
+      title: dotted(format.title(ad), format.aed(ad.priceAed)),
+      url: ad.shareUrl,
+    });
+  }
+
+  return (
+    <IconButton
+      look="onPhoto"
+      icon="share-variant-outline"
+      label={t('ad.share')}
+      onPress={() => shareAd().catch(toast.error)}
+    />
+  );
+}
