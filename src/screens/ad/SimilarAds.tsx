@@ -1,0 +1,17 @@
+import type { AdCard } from '@sikka/contract/ads';
+import { AdShelf } from '../../components/ad/AdTile';
+import { Section } from '../../components/ui';
+import { useWords } from '../../i18n/format';
+import { useSimilarAdsQuery } from '../../store/api/similarAds';
+
+/** Optional content at the end of the page, so it has no loading, empty or error state. */
+export function SimilarAds({ ad }: { ad: AdCard }) {
+  const { t } = useWords();
+  const similarAds = useSimilarAdsQuery({ id: ad.id }).currentData?.items;
+  if (!similarAds?.length) return null;
+  return (
+    <Section title={t(`ad.similar.${ad.kind}`)}>
+      <AdShelf ads={similarAds} />
+    </Section>
+  );
+}
