@@ -1,4 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { FAVOURITES_PER_USER } from '@sikka/contract/favourites';
+import { PAGE_SIZE } from '@sikka/contract/limits';
 import { signedOut } from './account';
 
 /**
@@ -10,8 +12,10 @@ const KEPT_BY_PATH: Record<string, number> = {
   '/plates': 10,
   '/ads': 4,
   '/ads/:id': 40,
-  '/favourites': 15,
+  '/favourites': Math.ceil(FAVOURITES_PER_USER / PAGE_SIZE),
   '/catalogue/trims/:id': 40,
+  '/me/ads': 8,
+  '/me/ads/stats': 1,
 };
 
 interface Copy {

@@ -16,6 +16,7 @@ export const wireInbox: Wire = (store, { socket, device: { tray } }) => {
   /** These subscriptions last until a sign-out resets the cache. */
   function subscribe() {
     void store.dispatch(favouritesApi.endpoints.favouriteIds.initiate());
+    void store.dispatch(favouritesApi.endpoints.prefetchFavourites.initiate());
     void store.dispatch(favouritesApi.endpoints.followedIds.initiate());
   }
 
