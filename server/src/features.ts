@@ -13,6 +13,7 @@ import { mediaFeature } from './media';
 import { moderationFeature } from './moderation';
 import { myAdsFeature } from './myAds';
 import { notificationsFeature } from './notifications';
+import { pricesFeature } from './prices';
 import { reviewsFeature } from './reviews';
 import { searchFeature } from './search';
 import { sellersFeature } from './sellers';
@@ -37,6 +38,7 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   followsFeature,
   alertsFeature,
   notificationsFeature,
+  pricesFeature,
   translationFeature,
   vinFeature,
   interpretFeature,

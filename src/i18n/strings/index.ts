@@ -10,6 +10,7 @@ export { leaving } from './leaving';
 export { moderation } from './moderation';
 export { myAds } from './myAds';
 export { notifications } from './notifications';
+export { price } from './price';
 export { report } from './report';
 export { saved } from './saved';
 export { search } from './search';
