@@ -17,6 +17,8 @@ import { pricesFeature } from './prices';
 import { reviewsFeature } from './reviews';
 import { searchFeature } from './search';
 import { sellersFeature } from './sellers';
+import { shareFeature } from './share';
+import { similarAdsFeature } from './similarAds';
 import { translationFeature } from './translation';
 import { vinFeature } from './vin';
 
@@ -32,6 +34,8 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   myAdsFeature,
   adStatsFeature,
   sellersFeature,
+  shareFeature,
+  similarAdsFeature,
   reviewsFeature,
   moderationFeature,
   favouritesFeature,

@@ -7,6 +7,7 @@ export { common } from './common';
 export { compare } from './compare';
 export { home } from './home';
 export { leaving } from './leaving';
+export { loan } from './loan';
 export { moderation } from './moderation';
 export { myAds } from './myAds';
 export { notifications } from './notifications';

@@ -2,6 +2,7 @@ import type { Ad } from '@sikka/contract/ads';
 import { CarDetails } from '../../components/ad/AdFacts';
 import { Description } from './Description';
 import { SellerCard } from './SellerCard';
+import { SimilarAds } from './SimilarAds';
 import { TrimSpecs } from './TrimSpecs';
 
 /** The parts of an ad that its card does not hold. */
@@ -11,5 +12,6 @@ export const AdBody = ({ ad }: { ad: Ad }) => (
     <SellerCard ad={ad} />
     {ad.kind === 'car' && <CarDetails ad={ad} />}
     {ad.kind === 'car' && !!ad.trimId && <TrimSpecs id={ad.trimId} />}
+    <SimilarAds ad={ad} />
   </>
 );
