@@ -1,3 +1,4 @@
+import { MB } from '@sikka/contract/limits';
 import Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { mkdirSync } from 'node:fs';
@@ -20,6 +21,8 @@ export async function openDatabase(dataDir: string) {
   connection.pragma('secure_delete = ON');
   // In kilobytes. Enough for the search indexes of 100,000 ads.
   connection.pragma('cache_size = -64000');
+  // The WAL grows while a backup holds its snapshot. This truncates it afterwards.
+  connection.pragma(`journal_size_limit = ${64 * MB}`);
   await migrate(connection);
 
   const statements = new LRUCache<string, Sqlite.Statement>({
@@ -28,6 +31,13 @@ export async function openDatabase(dataDir: string) {
   });
   const rows = (sql: string) => statements.memo(sql).pluck(false);
   const firstColumn = (sql: string) => statements.memo(sql).pluck(true);
+
+  function getFirstRow(sql: string, params: unknown[]) {
+    const statement = rows(sql);
+    // A write with RETURNING commits after its last row, and `get` discards that commit's error.
+    return statement.readonly ? statement.get(...params) : statement.all(...params)[0];
+  }
+
   const finishers = new Set<() => void>();
   const atomically = connection.transaction((work: () => unknown, isOutermost: boolean) => {
     if (isOutermost) finishers.clear();
@@ -40,9 +50,9 @@ export async function openDatabase(dataDir: string) {
   return {
     connection,
     run: (sql: string, ...params: unknown[]) => statements.memo(sql).run(...params),
-    get: <Row>(sql: string, ...params: unknown[]) => rows(sql).get(...params) as Row | undefined,
+    get: <Row>(sql: string, ...params: unknown[]) => getFirstRow(sql, params) as Row | undefined,
     /** For a statement that always gives a row, such as `INSERT … RETURNING`. */
-    one: <Row>(sql: string, ...params: unknown[]) => rows(sql).get(...params) as Row,
+    one: <Row>(sql: string, ...params: unknown[]) => getFirstRow(sql, params) as Row,
     all: <Row>(sql: string, ...params: unknown[]) => rows(sql).all(...params) as Row[],
     column: <Value>(sql: string, ...params: unknown[]) =>
       firstColumn(sql).all(...params) as Value[],

@@ -19,11 +19,14 @@ export const notFound = (what: string) => new Refusal(404, 'notFound', `There is
 export const unauthorized = () =>
   new Refusal(401, 'unauthorized', 'Sign in, or refresh the access token.');
 
+// Without a cap, a 64 KB array of invalid items would produce megabytes of errors.
+const MAX_REPORTED_FIELDS = 50;
+
 export function invalid(fields: Record<string, string>) {
-  const causes = Object.entries(fields).map(
-    ([field, problem]) => `${field || 'input'}: ${problem}`,
-  );
-  return new Refusal(400, 'invalid', `Check these fields. ${causes.join('; ')}`, fields);
+  const reported = Object.entries(fields).slice(0, MAX_REPORTED_FIELDS);
+  const causes = reported.map(([field, problem]) => `${field || 'input'}: ${problem}`);
+  const message = `Check these fields. ${causes.join('; ')}`;
+  return new Refusal(400, 'invalid', message, Object.fromEntries(reported));
 }
 
 export function parseInput<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
@@ -32,7 +35,8 @@ export function parseInput<S extends z.ZodType>(schema: S, input: unknown): z.ou
   return result.data;
 }
 
-const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
+// SQLite reports ENOSPC as SQLITE_FULL, but EDQUOT and EFBIG as SQLITE_IOERR_WRITE.
+const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'EFBIG', 'SQLITE_FULL', 'SQLITE_IOERR_WRITE'];
 
 export const isDiskFull = (error: unknown) =>
   DISK_FULL_CODES.includes((error as NodeJS.ErrnoException | undefined)?.code ?? '');
