@@ -1,4 +1,4 @@
-import { pino } from 'pino';
+import { createLogger } from './core/logger';
 import { smtpMailer } from './core/mailer';
 import { startServer } from './server';
 import { readSettings } from './settings';
@@ -6,7 +6,7 @@ import { neuralTranslator } from './translation/neuralTranslator';
 
 try {
   const settings = readSettings(process.env);
-  const log = pino({ level: settings.logLevel });
+  const log = createLogger(settings);
   const server = await startServer({
     settings,
     log,
