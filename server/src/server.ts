@@ -1,6 +1,5 @@
 import { SECOND } from '@sikka/contract/time';
 import { once } from 'node:events';
-import { createServer, type Server as HttpServer } from 'node:http';
 import { createSessions } from './accounts/sessions';
 import { createUsers } from './accounts/users';
 import { createAds } from './ads/ads';
@@ -12,6 +11,7 @@ import { createEventBus } from './core/events';
 import type { Context, Parts } from './feature';
 import { allFeatures } from './features';
 import { createHttpApp } from './http/app';
+import { createHttpServer } from './http/httpServer';
 import { createLive } from './live/live';
 import { acceptSockets } from './live/sockets';
 import { createMediaStore } from './media/mediaStore';
@@ -36,7 +36,7 @@ async function createContext(parts: Parts): Promise<Context> {
 }
 
 /** Puts the server together from its parts, and listens unless `http` already does. */
-export async function startServer(parts: Parts, http: HttpServer = createServer()) {
+export async function startServer(parts: Parts, http = createHttpServer(parts.settings)) {
   const context = await createContext(parts);
   const features = allFeatures.map(feature => feature(context));
   const routes = features.flatMap(feature => feature.routes ?? []);

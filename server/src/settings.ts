@@ -1,3 +1,4 @@
+import { SECOND } from '@sikka/contract/time';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
 
@@ -13,6 +14,16 @@ const storage = z.object({ DATA_DIR: folder, MODELS_DIR: folder.optional() }).tr
   modelsDir: env.MODELS_DIR ?? join(env.DATA_DIR, 'models'),
 }));
 
+// Express would read a hop count such as "1" as the address 0.0.0.1, and trust no proxy.
+const proxyAddress = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be an IP address, a CIDR range, loopback, linklocal or uniquelocal',
+);
+const proxyList = z
+  .string()
+  .transform(list => list.split(',').map(entry => entry.trim()))
+  .pipe(z.array(proxyAddress));
+
 const serving = z
   .object({
     PORT: z.coerce.number().int().min(0).max(65535).default(8080),
@@ -22,9 +33,10 @@ const serving = z
     MAIL_FROM: required.includes('@', 'must hold an e-mail address'),
     CONTACT_EMAIL: z.email().optional(),
     APP_SECRET: required.min(32, 'must have at least 32 characters'),
-    TRUST_PROXY: z.string().default('loopback'),
+    TRUST_PROXY: proxyList.default(['loopback']),
     USER_STORAGE_MB: z.coerce.number().positive().default(10_240),
     RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
+    IDLE_TIMEOUT_SECONDS: z.coerce.number().positive().max(3600).default(120),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform(env => ({
@@ -38,6 +50,7 @@ const serving = z
     trustProxy: env.TRUST_PROXY,
     userStorageMb: env.USER_STORAGE_MB,
     rateLimitFactor: env.RATE_LIMIT_FACTOR,
+    idleTimeoutMs: env.IDLE_TIMEOUT_SECONDS * SECOND,
     logLevel: env.LOG_LEVEL,
   }));
 

@@ -8,7 +8,7 @@ import type { Context } from '../feature';
 import { requireAccess } from './access';
 import { errorHandler } from './errorHandler';
 import { openApiDocument } from './openApi';
-import { rateLimiter } from './rateLimiter';
+import { limitConcurrency, rateLimiter } from './rateLimiter';
 import type { Route } from './route';
 
 declare global {
@@ -22,6 +22,8 @@ declare global {
 // High, because a mobile carrier puts thousands of phones behind one address.
 const RATE_PER_ADDRESS = { limit: 60_000, windowMs: MINUTE };
 const RATE_PER_WRITE_ROUTE = { limit: 1200, windowMs: MINUTE };
+// Bounds one user's temporary files, which their storage quota does not count.
+const MAX_CONCURRENT_UPLOADS = 30;
 
 const readJson = express.json({ limit: '64kb' });
 
@@ -65,14 +67,14 @@ const answer =
   };
 
 function handlersOf(context: Context, route: Route) {
-  const { method, path, body } = route.endpoint;
+  const { method, path, body, upload } = route.endpoint;
   const rate = route.rate ?? (method === 'GET' ? undefined : RATE_PER_WRITE_ROUTE);
   return [
     // These routes hand out tokens, so a stale one must not bar the way.
     !path.startsWith('/auth/') && admit(context, route.endpoint),
     rate && rateLimiter(context.settings, rate),
     body && readJson,
-    answer(route),
+    upload ? limitConcurrency(MAX_CONCURRENT_UPLOADS, answer(route)) : answer(route),
   ].filter(handler => !!handler);
 }
 

@@ -8,6 +8,9 @@ import { promisify } from 'node:util';
 import { invalid, isDiskFull, Refusal } from '../core/errors';
 import type { Settings } from '../settings';
 
+// Allowance for the boundaries, part headers and text fields of a multipart body.
+const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+
 export interface UploadedFile {
   path: string;
   name: string;
@@ -18,6 +21,9 @@ export const uploadsFolder = ({ dataDir }: Settings) => join(dataDir, 'uploads')
 export const fileTooLarge = (maxBytes: number) =>
   new Refusal(413, 'fileTooLarge', `The file is larger than ${maxBytes / MB} MB.`);
 
+const createIncompleteError = (cause: string) =>
+  new Refusal(400, 'malformedRequest', `The upload is incomplete: ${cause}`);
+
 /** Takes the part named `file` to disk for as long as `read` runs, however the request ends. */
 export async function withUpload<Result>(
   settings: Settings,
@@ -25,6 +31,10 @@ export async function withUpload<Result>(
   maxBytes: number,
   read: (file: UploadedFile) => Promise<Result>,
 ) {
+  // Multer would report this only after the client has sent the whole body.
+  if (Number(request.get('Content-Length')) > maxBytes + MULTIPART_OVERHEAD_BYTES) {
+    throw fileTooLarge(maxBytes);
+  }
   await mkdir(uploadsFolder(settings), { recursive: true });
   const folder = await mkdtemp(join(uploadsFolder(settings), 'upload-'));
   const receive = multer({
@@ -34,10 +44,12 @@ export async function withUpload<Result>(
   }).single('file');
 
   try {
+    // Multer never calls back for a request that closed before it attached its listeners.
+    if (request.destroyed) throw createIncompleteError('Request aborted');
     await promisify(receive)(request, response).catch((error: NodeJS.ErrnoException) => {
       if (isDiskFull(error)) throw error;
       if (error.code === 'LIMIT_FILE_SIZE') throw fileTooLarge(maxBytes);
-      throw new Refusal(400, 'malformedRequest', `The upload is incomplete: ${error.message}`);
+      throw createIncompleteError(error.message);
     });
     if (!request.file) throw invalid({ file: 'required' });
     // React Native percent-encodes the name.

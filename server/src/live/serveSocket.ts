@@ -82,6 +82,11 @@ export function serveSocket(
     if (connection) void dispatch(frame, connection);
     else authenticate(frame);
   });
+  // `ws` queues a pong for each protocol ping, so pings are subject to the same two limits.
+  socket.on('ping', () => {
+    if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
+    else if (isOverRate()) close(closeCodes.tooManyFrames);
+  });
   socket.on('error', err => log.debug({ err }, 'socket failed'));
   socket.on('close', () => {
     clearTimeout(deadline);
