@@ -1,4 +1,5 @@
 import { program } from 'commander';
+import { backupCommand } from './backup/command';
 import { importCatalogueCommand } from './catalogue/importCommand';
 import { grantModeratorCommand, revokeModeratorCommand } from './moderation/roleCommands';
 import { fetchModelsCommand } from './translation/models/fetchCommand';
@@ -9,6 +10,7 @@ program
   .addCommand(grantModeratorCommand)
   .addCommand(revokeModeratorCommand)
   .addCommand(importCatalogueCommand)
+  .addCommand(backupCommand)
   .addCommand(fetchModelsCommand);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -23,6 +23,7 @@ export interface Prepared extends Partial<
   Pick<MediaRow, 'width' | 'height' | 'durationS' | 'tint' | 'fileName'>
 > {
   contentType: string;
-  full: Uint8Array;
+  /** The content, or the file to copy it from. */
+  full: Uint8Array | { path: string; byteLength: number };
   card?: Uint8Array;
 }

@@ -1,7 +1,8 @@
 import { MB } from '@sikka/contract/limits';
 import type { Media, MediaPurpose } from '@sikka/contract/media';
-import { DAY, HOUR } from '@sikka/contract/time';
+import { DAY, MINUTE } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
+import { isBackupRunning } from '../backup/lock';
 import type { Core } from '../core/core';
 import { notFound, Refusal, unauthorized } from '../core/errors';
 import type { UploadedFile } from '../http/upload';
@@ -11,6 +12,7 @@ import type { MediaRow } from './mediaRow';
 import { prepare } from './prepare';
 
 const UNATTACHED_LIFE = DAY;
+const SWEEP_INTERVAL_MS = 5 * MINUTE;
 
 /** The ad, profile or conversation that uploads are attached to. */
 interface Holder {
@@ -27,9 +29,15 @@ export function createMediaStore(core: Core) {
   const addresses = createAddresses(core);
   const find = (key: string) => db.get<MediaRow>('SELECT * FROM media WHERE key = ?', key);
 
-  const sweep = chores.every(HOUR, 'erase discarded files', async () => {
+  const keysBeingWritten = new Set<string>();
+
+  const sweep = chores.every(SWEEP_INTERVAL_MS, 'erase discarded files', async () => {
     db.run('DELETE FROM media WHERE holderId IS NULL AND createdAt < ?', now() - UNATTACHED_LIFE);
-    const keys = db.column<string>('SELECT key FROM discarded_files');
+    const keys = db
+      .column<string>('SELECT key FROM discarded_files')
+      .filter(key => !keysBeingWritten.has(key));
+    // Checked after `keys` is read: a backup that starts later has none of them in its snapshot.
+    if (keys.length === 0 || isBackupRunning(settings.dataDir)) return;
     for (const key of keys) await eraseFiles(settings.dataDir, key);
     db.run(
       'DELETE FROM discarded_files WHERE key IN (SELECT value FROM json_each(?))',
@@ -46,6 +54,21 @@ export function createMediaStore(core: Core) {
     }
   }
 
+  const insertRow = (row: Omit<MediaRow, 'holderId' | 'isPublic'>) =>
+    db.transaction(() => {
+      // Concurrent uploads may have used the owner's quota while the files were being written.
+      requireRoom(row.ownerId, row.bytes);
+      db.run('DELETE FROM discarded_files WHERE key = ?', row.key);
+      return db.one<MediaRow>(
+        `INSERT INTO media (key, ownerId, purpose, kind, contentType, bytes, width, height,
+           durationS, tint, fileName, createdAt)
+         VALUES (:key, :ownerId, :purpose, :kind, :contentType, :bytes, :width, :height,
+           :durationS, :tint, :fileName, :createdAt)
+         RETURNING *`,
+        { ...row, createdAt: now() },
+      );
+    });
+
   async function keep(
     ownerId: string,
     purpose: MediaPurpose,
@@ -53,25 +76,21 @@ export function createMediaStore(core: Core) {
   ) {
     const bytes = prepared.full.byteLength;
     requireRoom(ownerId, bytes);
-    const unknowns = { width: null, height: null, durationS: null, tint: null, fileName: null };
-    // The row goes first: if the process dies now, it expires and takes the half-written files.
-    const row = db.one<MediaRow>(
-      `INSERT INTO media (key, ownerId, purpose, kind, contentType, bytes, width, height,
-         durationS, tint, fileName, createdAt)
-       VALUES (:key, :ownerId, :purpose, :kind, :contentType, :bytes, :width, :height,
-         :durationS, :tint, :fileName, :createdAt)
-       RETURNING *`,
-      { ...unknowns, ...prepared, key: randomUUID(), ownerId, purpose, bytes, createdAt: now() },
-    );
+    const key = randomUUID();
+    const defaults = { width: null, height: null, durationS: null, tint: null, fileName: null };
+    // The files count as discarded until their row commits. So every row has complete files, and
+    // the sweep erases what a crash leaves.
+    db.run('INSERT INTO discarded_files VALUES (?)', key);
+    keysBeingWritten.add(key);
     try {
-      await writeFiles(settings.dataDir, row.key, prepared);
-      if (!find(row.key)) throw unauthorized();
+      await writeFiles(settings.dataDir, key, prepared);
+      return insertRow({ ...defaults, ...prepared, key, ownerId, purpose, bytes });
     } catch (error) {
-      await eraseFiles(settings.dataDir, row.key);
-      db.run('DELETE FROM media WHERE key = ?', row.key);
+      await eraseFiles(settings.dataDir, key);
       throw error;
+    } finally {
+      keysBeingWritten.delete(key);
     }
-    return row;
   }
 
   /** Only an upload's owner can attach it, only for its purpose, and only to one holder. */

@@ -1,8 +1,7 @@
 import { limits } from '@sikka/contract/limits';
 import { uploadLimits, type MediaKind, type MediaPurpose } from '@sikka/contract/media';
 import { fileTypeFromFile } from 'file-type';
-import { readFile, stat } from 'node:fs/promises';
-import pLimit from 'p-limit';
+import { stat } from 'node:fs/promises';
 import { Refusal } from '../core/errors';
 import { fileTooLarge, type UploadedFile } from '../http/upload';
 import type { Prepared } from './mediaRow';
@@ -11,10 +10,6 @@ import { prepareVideo } from './video';
 
 const CLEANABLE = /^(image\/(jpeg|png|webp|avif|gif|tiff)|video\/(mp4|x-m4v|quicktime|webm))$/;
 const FILE_NAME_LENGTH = 150;
-
-// Photos and videos are cleaned in memory, so only a few at a time.
-const photoTurn = pLimit(4);
-const videoTurn = pLimit(1);
 
 /** A picture that cannot be cleaned of its location is not let through as a plain file. */
 function kindOf(mime = ''): MediaKind | undefined {
@@ -28,13 +23,13 @@ async function clean(
   file: UploadedFile,
 ): Promise<Prepared> {
   const maxSeconds = purpose === 'ad' ? limits.videoSeconds : Infinity;
-  if (kind === 'photo') return photoTurn(preparePhoto, file.path);
-  if (kind === 'video') return videoTurn(prepareVideo, file.path, maxSeconds);
+  if (kind === 'photo') return preparePhoto(file.path);
+  if (kind === 'video') return prepareVideo(file.path, maxSeconds);
   // Direction marks in a name can disguise its ending.
   const name = [...file.name.replace(/\p{C}/gu, '')].slice(-FILE_NAME_LENGTH).join('');
   return {
     contentType: 'application/octet-stream',
-    full: await readFile(file.path),
+    full: { path: file.path, byteLength: (await stat(file.path)).size },
     fileName: name || 'file',
   };
 }

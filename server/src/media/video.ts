@@ -12,6 +12,21 @@ import {
 } from 'mediabunny';
 import { Refusal } from '../core/errors';
 import type { Prepared } from './mediaRow';
+import { queueBufferedJob } from './queues';
+
+// Over half an hour at 30 frames a second with sound. Each packet costs memory, however small.
+const MAX_PACKET_COUNT = 150_000;
+
+async function checkPacketCount(input: Input) {
+  let packetCount = 0;
+  for (const track of await input.getTracks()) {
+    packetCount += (await track.computePacketStats(MAX_PACKET_COUNT + 1)).packetCount;
+    if (packetCount > MAX_PACKET_COUNT) {
+      const message = `The video has over ${MAX_PACKET_COUNT} video and audio packets.`;
+      throw new Refusal(400, 'videoTooLong', message);
+    }
+  }
+}
 
 async function repackage(input: Input, maxSeconds: number): Promise<Prepared> {
   const picture = await input.getPrimaryVideoTrack();
@@ -21,6 +36,7 @@ async function repackage(input: Input, maxSeconds: number): Promise<Prepared> {
   if (Math.round(durationS) > maxSeconds) {
     throw new Refusal(400, 'videoTooLong', `The video is longer than ${maxSeconds} seconds.`);
   }
+  await checkPacketCount(input);
 
   const isWebm = (await input.getFormat()) === WEBM;
   const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'in-memory' });
@@ -40,7 +56,7 @@ async function repackage(input: Input, maxSeconds: number): Promise<Prepared> {
 export async function prepareVideo(path: string, maxSeconds: number) {
   const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
   try {
-    return await repackage(input, maxSeconds);
+    return await queueBufferedJob(repackage, input, maxSeconds);
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw new Refusal(415, 'unreadableMedia', 'The video is damaged.');
