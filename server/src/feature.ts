@@ -11,6 +11,7 @@ import type { Live } from './live/live';
 import type { MediaStore } from './media/mediaStore';
 import type { PushSender } from './notifications/pushSender';
 import type { Translator } from './translation/translator';
+import type { VinDecoder } from './vin/decoder';
 
 /** What an entry point hands to the server. */
 export interface Parts extends Pick<Core, 'settings' | 'log' | 'now' | 'mailer'> {
@@ -29,6 +30,7 @@ export interface Context extends Parts, Core {
   ads: Ads;
   cards: Cards;
   live: Live;
+  vinDecoder: VinDecoder;
 }
 
 /** What a feature adds to the server. */

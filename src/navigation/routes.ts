@@ -24,6 +24,9 @@ export type Routes = {
   SellPlate: { id?: string } | undefined;
 
   MyAds: { status?: AdStatus } | undefined;
+  ImportStock: undefined;
+  /** `id` is the draft to start at. */
+  PublishDrafts: { id?: string } | undefined;
 
   Make: { make: string };
   Model: { make: string; model: string };

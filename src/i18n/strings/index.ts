@@ -18,4 +18,5 @@ export { search } from './search';
 export { sell } from './sell';
 export { seller } from './seller';
 export { specs } from './specs';
+export { stock } from './stock';
 export { translator } from './translator';
