@@ -1,0 +1,157 @@
+import { z } from 'zod';
+import { carFields } from './adFields';
+import { endpoint, jsonParam } from './endpoint';
+import { id } from './fields';
+import { MB } from './limits';
+import { languages, vocabulary, type Topic } from './vocabulary';
+
+export const stockLimits = {
+  fileBytes: 5 * MB,
+  rows: 2000,
+  rowsPerBatch: 100,
+} as const;
+
+/** The car fields that a sheet can state, in the column order of an export. */
+export const stockFields = [
+  'vin',
+  'makeName',
+  'modelName',
+  'trimName',
+  'year',
+  'priceAed',
+  'mileageKm',
+  'bodyType',
+  'fuel',
+  'transmission',
+  'engineL',
+  'color',
+  'city',
+  'regionalSpecs',
+  'accidentHistory',
+  'serviceHistory',
+  'warranty',
+  'description',
+] as const;
+export type StockField = (typeof stockFields)[number];
+
+export const isChoiceField = (field: string): field is StockField & Topic => field in vocabulary;
+
+/** `title` is year, make and model in one cell. `adId` is the column that an export adds. */
+export const columnFields = [...stockFields, 'title', 'adId'] as const;
+export type ColumnField = (typeof columnFields)[number];
+
+const stockField = z.enum(stockFields);
+const columnField = z.enum(columnFields);
+
+const stockAd = carFields
+  .omit({ showPhone: true, generationId: true, trimId: true })
+  .partial()
+  .extend({ kind: z.literal('car') });
+export type StockAd = z.output<typeof stockAd>;
+
+const rowIssue = z.object({
+  code: z.string(),
+  message: z.string(),
+  field: columnField.optional(),
+  /** The text of the cell, or the value that the issue is about. */
+  value: z.string().optional(),
+});
+export type RowIssue = z.output<typeof rowIssue>;
+
+const fieldValue = z.union([z.string(), z.number()]);
+
+const previewRow = z.object({
+  line: z.int(),
+  action: z.enum(['create', 'update', 'unchanged', 'skip']),
+  /** The parsed values. Absent for a skipped row. */
+  ad: stockAd.optional(),
+  /** Every error skips the row, except `notAChoice`, which omits only that cell. */
+  errors: z.array(rowIssue),
+  warnings: z.array(rowIssue),
+  /** The start of each non-blank cell's text. */
+  cells: z.partialRecord(columnField, z.string()),
+  /** The fields of `ad` that were decoded from the VIN. */
+  vinFields: z.array(stockField),
+  changes: z.array(z.object({ field: stockField, from: fieldValue.nullable(), to: fieldValue })),
+  /** The importer's ad that the row matched. */
+  adId: id.optional(),
+  /** The idempotency key of a new row that has no VIN. */
+  clientId: id.optional(),
+});
+export type PreviewRow = z.output<typeof previewRow>;
+
+const previewColumn = z.object({
+  index: z.int(),
+  heading: z.string(),
+  /** Null for a column that is not imported. */
+  field: columnField.nullable(),
+  example: z.string(),
+});
+export type PreviewColumn = z.output<typeof previewColumn>;
+
+const stockPreview = z.object({
+  /** The tab that was read, if the workbook has several. */
+  tabName: z.string().optional(),
+  columns: z.array(previewColumn),
+  rows: z.array(previewRow),
+});
+export type StockPreview = z.output<typeof stockPreview>;
+
+const columnOverrides = z
+  .record(z.string().regex(/^\d+$/), columnField.nullable())
+  .describe('The field for each 0-based column index, in place of the one that its heading names.');
+export type ColumnOverrides = z.output<typeof columnOverrides>;
+
+const importRow = z
+  .object({ line: z.int(), ad: stockAd, adId: id.optional(), clientId: id.optional() })
+  .refine(row => row.adId ?? row.clientId ?? row.ad.vin, { path: ['clientId'], error: 'required' });
+export type ImportRow = z.output<typeof importRow>;
+
+const importResult = z.discriminatedUnion('outcome', [
+  z.object({ line: z.int(), outcome: z.enum(['created', 'updated']), adId: id }),
+  z.object({ line: z.int(), outcome: z.literal('failed'), error: rowIssue }),
+]);
+export type ImportResult = z.output<typeof importResult>;
+
+export const stockEndpoints = {
+  preview: endpoint({
+    method: 'POST',
+    path: '/stock/preview',
+    summary: 'Parse a CSV or XLSX stock sheet and describe what importing it would do',
+    access: 'member',
+    query: z.object({ columns: jsonParam(columnOverrides).optional() }),
+    upload: true,
+    reply: stockPreview,
+  }),
+  import: endpoint({
+    method: 'POST',
+    path: '/stock/import',
+    summary: 'Save a batch of previewed rows. Idempotent',
+    access: 'member',
+    body: z.object({ rows: z.array(importRow).max(stockLimits.rowsPerBatch) }),
+    reply: z.object({ rows: z.array(importResult) }),
+  }),
+  drafts: endpoint({
+    method: 'GET',
+    path: '/stock/drafts',
+    summary: "The ids of the caller's car drafts, oldest first, starting at `fromId`",
+    access: 'account',
+    query: z.object({ fromId: id.optional() }),
+    reply: z.object({ ids: z.array(id) }),
+  }),
+  count: endpoint({
+    method: 'GET',
+    path: '/stock/count',
+    summary: "The number of the caller's unsold cars",
+    access: 'account',
+    reply: z.object({ carCount: z.int() }),
+  }),
+  export: endpoint({
+    method: 'GET',
+    path: '/stock/export',
+    summary: "The caller's unsold cars as an XLSX file",
+    access: 'account',
+    query: z.object({ language: z.enum(languages).default('en') }),
+    produces: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  }),
+};
