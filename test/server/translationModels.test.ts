@@ -27,8 +27,8 @@ function createModelDirectories(...names) {
   for (const name of names) mkdirSync(join(modelsDir, name));
 }
 
-const runJob = command => models.run([command], { from: 'ar', to: 'en' });
-const getWorkerPid = async () => Number(await runJob('succeed'));
+const runJob = (command, from = 'ar') => models.run([command], { from, to: 'en' });
+const getWorkerPid = async from => Number(await runJob('succeed', from));
 const waitForExit = pid => waitUntil(() => expect(() => process.kill(pid, 0)).toThrow());
 
 test('a language is offered only if both of its directions are installed', () => {
@@ -36,9 +36,19 @@ test('a language is offered only if both of its directions are installed', () =>
   expect(listInstalledLanguages(modelsDir)).toEqual(['en', 'ar']);
 });
 
-test('consecutive jobs reuse one process', async () => {
+test('two models share one process', async () => {
   startModels();
-  expect(await getWorkerPid()).toBe(await getWorkerPid());
+  const firstPid = await getWorkerPid('ar');
+  expect(await getWorkerPid('ru')).toBe(firstPid);
+  expect(await getWorkerPid('ar')).toBe(firstPid);
+});
+
+test('a third model replaces the process, which bounds its memory', async () => {
+  startModels();
+  const firstPid = await getWorkerPid('ar');
+  await getWorkerPid('ru');
+  expect(await getWorkerPid('zh')).not.toBe(firstPid);
+  await waitForExit(firstPid);
 });
 
 test.each(['crash', 'throw'])('the process is replaced after a job makes it %s', async command => {

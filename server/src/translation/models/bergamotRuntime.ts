@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { compileFunction } from 'node:vm';
 
 /** A C++ object in WebAssembly memory, which the garbage collector does not free. */
-export interface Handle {
+interface Handle {
   delete(): void;
 }
 

@@ -10,8 +10,8 @@ normalize: 1.0
 word-penalty: 0
 max-length-break: 128
 max-length-factor: 2.0
-mini-batch-words: 1024
-workspace: 128
+mini-batch-words: 256
+workspace: 16
 skip-cost: true
 cpu-threads: 0
 quiet: true
@@ -66,5 +66,5 @@ export function loadModel(directory: string) {
     return translations;
   }
 
-  return { translateSentences, freeMemory: () => model.delete() };
+  return { translateSentences };
 }

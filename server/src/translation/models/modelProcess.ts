@@ -12,6 +12,15 @@ export interface Job {
 }
 export type JobResult = { sentences: string[] } | { error: string };
 
+interface Worker {
+  child: ChildProcess;
+  abortController: AbortController;
+  loadedDirectories: Set<string>;
+}
+
+// Both directions of one language, or the two steps through English.
+const MAX_LOADED_MODELS = 2;
+
 // The worker is in this module's directory, both in the source tree and in the build.
 const WORKER_PATH = fileURLToPath(
   new URL(`models.worker${extname(import.meta.url)}`, import.meta.url),
@@ -25,7 +34,7 @@ export function createModelProcess(
   modelsDir: string,
   { workerPath = WORKER_PATH, jobTimeoutMs = 2 * MINUTE, idleTimeoutMs = 15 * MINUTE } = {},
 ): Required<Models> {
-  let worker: { child: ChildProcess; abortController: AbortController } | undefined;
+  let worker: Worker | undefined;
   let killTimer: NodeJS.Timeout | undefined;
 
   function killWorker(reason: string) {
@@ -40,21 +49,32 @@ export function createModelProcess(
     killTimer = setTimeout(killWorker, delayMs, reason).unref();
   }
 
-  function startWorker() {
+  function startWorker(): Worker {
     const child = fork(workerPath);
     function handleExit(cause: unknown) {
       if (worker?.child === child) killWorker(`The model process exited: ${cause}`);
     }
     child.on('error', handleExit).on('exit', (code, signal) => handleExit(signal ?? code));
-    return { child, abortController: new AbortController() };
+    return { child, abortController: new AbortController(), loadedDirectories: new Set() };
+  }
+
+  function getWorker(modelDirectory: string) {
+    const loaded = worker?.loadedDirectories;
+    // Unloading a model does not shrink WebAssembly memory, so eviction restarts the process.
+    if (loaded?.size === MAX_LOADED_MODELS && !loaded.has(modelDirectory)) {
+      killWorker('The process holds MAX_LOADED_MODELS.');
+    }
+    worker ??= startWorker();
+    worker.loadedDirectories.add(modelDirectory);
+    return worker;
   }
 
   return {
     languages: () => listInstalledLanguages(modelsDir),
 
     async run(sentences, direction) {
-      const { child, abortController } = (worker ??= startWorker());
       const job: Job = { modelDirectory: getModelDirectory(modelsDir, direction), sentences };
+      const { child, abortController } = getWorker(job.modelDirectory);
       scheduleKill(jobTimeoutMs, `The job timed out after ${jobTimeoutMs} ms.`);
       child.send(job);
       const { signal } = abortController;
