@@ -6,12 +6,16 @@ import { languageOfText, textLanguages, type TextLanguage } from './textLanguage
 export const languageOfSentence = (sentence: string) =>
   languageOfText(sentence.replace(/[a-z]/gi, ''));
 
+/** Urdu shares the Arabic script, but the Arabic model cannot translate it. */
+export const isUrdu = (sentence: string) => /[ٹڈڑںہے]/.test(sentence);
+
 /** Whether a reader of this language would find a sentence in another one. */
 export const needsTranslating = (text: string, reader: TextLanguage) =>
   text
     .split(/[.!?؟\n]/)
     .some(
       sentence =>
+        !isUrdu(sentence) &&
         languageOfSentence(sentence) !== reader &&
         (languageOfSentence(sentence) !== 'en' || /[a-z]{3}/i.test(sentence)),
     );

@@ -143,7 +143,7 @@ test.each([
 
 test("a guest's rate is limited, and a user at the same address is not held to it", async () => {
   const ad = await arabicAd();
-  await Promise.all(Array.from({ length: 60 }, () => translate(ad)));
+  for (let requestCount = 0; requestCount < 600; requestCount++) await translate(ad);
   expect(await refusal(ad)).toMatchObject({ status: 429, code: 'tooManyRequests' });
   expect(await translate(ad, 'en', seller)).toMatchObject({ descriptionText: clean.en });
 });

@@ -19,10 +19,10 @@ const given = () => models.batches.flatMap(batch => batch.sentences);
 test.each([
   ['الموتر صبغ وكاله وفل اوبشن', 'السيارة الطلاء الأصلي ومجهزة بالكامل'],
   ['الباترول نظييييف بأوراق جمارك', 'Patrol نظيف بوثائق جمركية'],
-  ['خليـــجي، قير عادي', 'مواصفات GCC، ناقل حركة يدوي'],
-  ['ماشي ٨٥ ألف، مطلوب ١٢٠٬٠٠٠', 'المسافة المقطوعة 85,000، السعر 120,000'],
+  ['خليـــجي، قير عادي', 'GCC specs, ناقل حركة يدوي'],
+  ['ماشي ٨٥ ألف، مطلوب ١٢٠٬٠٠٠', 'المسافة المقطوعة 85,000, السعر 120,000'],
   ['للبيع نيسان باترول ٢٠١٩ بترول', 'للبيع Nissan Patrol 2019 بترول'],
-  ['ماشي، مطلوب فحص في ورش بدون عيب مخفي', 'ماشي، مطلوب فحص في ورش بدون عيب مخفي'],
+  ['ماشي، مطلوب فحص في ورش بدون عيب مخفي', 'ماشي, مطلوب فحص في ورش بدون عيب مخفي'],
 ])('dialect is put in standard Arabic: %s', async (gulf, standard) => {
   expect(await translate(gulf)).toBe(`en«${standard}»`);
 });
@@ -43,6 +43,29 @@ test('English shorthand and capitals are made plain', async () => {
   expect(await translate('FSH, lady driven.\nURGENT SALE PATROL V8', 'ru')).toBe(
     'ru«full maintenance record, driven by a woman.»\nru«urgent sale PATROL V8»',
   );
+});
+
+test('an uppercase word in mixed-case text is lowercased, and an acronym is not', async () => {
+  expect(await translate('URGENT sale with ABS', 'ru')).toBe('ru«urgent sale with ABS»');
+});
+
+test('Russian "selling" is rewritten as "for sale", since the model reads it as "sold"', async () => {
+  expect(await translate('Продаю Nissan')).toBe('en«Продается Nissan»');
+});
+
+test("commas take the target language's form, with no space before them", async () => {
+  models.answer = () => 'نظيفة , جديدة';
+  expect(await translate('Clean, new', 'ar')).toBe('نظيفة، جديدة');
+});
+
+test('a full stop that the model drops is restored', async () => {
+  models.answer = () => 'نظيفة';
+  expect(await translate('It is clean. It is tidy', 'ar')).toBe('نظيفة. نظيفة');
+});
+
+test('an Urdu sentence is not sent to the Arabic model', async () => {
+  const urdu = 'گاڑی بہت اچھی حالت میں ہے';
+  expect(await translate(`${clean.ar}\n${urdu}`)).toBe(`${clean.en}\n${urdu}`);
 });
 
 test('the model never sees a price, a phone number, a name or an address', async () => {

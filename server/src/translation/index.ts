@@ -7,7 +7,8 @@ import { route } from '../http/route';
 import { createDescriptions, namesOf } from './descriptions';
 import { createQueue, inTime } from './queue';
 
-const RATE = { limit: 60, windowMs: MINUTE };
+// Guests are counted by IP address, which a mobile carrier shares among many phones.
+const RATE = { limit: 600, windowMs: MINUTE };
 
 export function translationFeature(context: Context): Feature {
   const { db, ads, cards, catalogue, translator } = context;

@@ -1,5 +1,5 @@
 import type { TextLanguage } from '@sikka/contract/textLanguage';
-import { languageOfSentence } from '@sikka/contract/translation';
+import { isUrdu, languageOfSentence } from '@sikka/contract/translation';
 
 const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
 
@@ -19,11 +19,11 @@ function byLanguage(sentence: string) {
   return clause && hasSmallWord(clause) ? sentence.split(ENGLISH_CLAUSE) : [sentence];
 }
 
-/** None for bare figures, or for a script that no model knows, such as Malayalam. */
+/** Undefined for digits only, and for a language with no model, such as Malayalam or Urdu. */
 function languageOfPiece(text: string) {
   const language = languageOfSentence(text);
   const isKnown = language !== 'en' || (/[a-z]/i.test(text) && !OTHER_SCRIPT.test(text));
-  return isKnown ? language : undefined;
+  return isKnown && !isUrdu(text) ? language : undefined;
 }
 
 interface Piece {

@@ -1,3 +1,4 @@
+import type { TextLanguage } from '@sikka/contract/textLanguage';
 import type { Direction, Models } from '../translator';
 import { isFactAt, mask, shownIn, westernDigits } from './facts';
 
@@ -7,9 +8,21 @@ const STUCK = /(\p{L}.{0,30}?)\1{4}/u;
 
 const hasWords = (text: string) => /\p{L}/u.test(text);
 
-/** Models know few words in capitals. */
-const unshouted = (text: string) =>
-  /[a-z]/.test(text) ? text : text.replace(/[A-Z]{2,}/g, word => word.toLowerCase());
+/** The models mistranslate uppercase words. In mixed-case text, short ones are acronyms. */
+function normaliseCase(text: string) {
+  const uppercaseWord = /[a-z]/.test(text) ? /[A-Z]{4,}/g : /[A-Z]{2,}/g;
+  return text.replace(uppercaseWord, word => word.toLowerCase());
+}
+
+/** The models emit a space before a comma, and text between facts keeps its source's commas. */
+const normaliseCommas = (text: string, to: TextLanguage) =>
+  text.replace(/ *[,،](?= )/g, to === 'ar' ? '،' : ',');
+
+/** Without the full stop that a model dropped, two sentences would read as one. */
+const restoreFullStop = (translation: string, source: string) =>
+  /[.。।]$/.test(source) && /[\p{L}\p{M}\p{N}\u2069]$/u.test(translation)
+    ? `${translation}.`
+    : translation;
 
 const stepsOf = ({ from, to }: Direction): Direction[] =>
   from === 'en' || to === 'en'
@@ -21,7 +34,7 @@ const stepsOf = ({ from, to }: Direction): Direction[] =>
 
 /** Each text's translation. One on which the model fell silent or got stuck is left out. */
 async function ask(models: Models, texts: string[], direction: Direction) {
-  let answers = new Map(texts.filter(hasWords).map(text => [text, unshouted(text)]));
+  let answers = new Map(texts.filter(hasWords).map(text => [text, normaliseCase(text)]));
   for (const step of stepsOf(direction)) {
     if (answers.size === 0) break;
     const said = await models.run([...answers.values()], step);
@@ -85,5 +98,9 @@ export async function translateSentences(
       .trim();
   }
 
-  return sentences.map((parts, at) => whole[at] ?? byStretches(parts));
+  return sentences.map((parts, index) => {
+    const translation = whole[index] ?? byStretches(parts);
+    if (!translation) return undefined;
+    return restoreFullStop(normaliseCommas(translation, direction.to), parts.join(''));
+  });
 }

@@ -17,6 +17,7 @@ const bookOf = (table: Record<string, string>) =>
 
 const books = {
   english: bookOf(glossary.englishShorthand),
+  russian: bookOf(glossary.russianShorthand),
   speech: bookOf(glossary.gulfSpeech),
   cars: bookOf({ ...glossary.gulfSpeech, ...glossary.carTalk }),
   beforeFigure: bookOf(glossary.beforeFigure),
@@ -71,6 +72,7 @@ export function standardiser(names: Named[]) {
 
   return (sentence: string, language: TextLanguage) => {
     if (language === 'en') return reword(sentence, books.english);
+    if (language === 'ru') return reword(sentence, books.russian);
     if (language !== 'ar') return sentence;
     const plain = sentence
       .replaceAll('ـ', '')
