@@ -1,4 +1,5 @@
 import type { AdCard } from '@sikka/contract/ads';
+import { isFinanceable } from '@sikka/contract/loan';
 import { useWindowDimensions } from 'react-native';
 import { Button, Column, Footer, Row, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
@@ -6,6 +7,9 @@ import { useOwnerActions } from '../../hooks/useOwnerActions';
 import { useWords } from '../../i18n/format';
 import { ChatButton } from '../chat/ChatButton';
 import { CompareButton } from './CompareButton';
+import { MonthlyEstimate } from './loan/MonthlyEstimate';
+
+const COMPACT_BREAKPOINT = 360;
 
 function EditButton({ ad }: { ad: AdCard }) {
   const { t } = useWords();
@@ -17,18 +21,29 @@ function EditButton({ ad }: { ad: AdCard }) {
 /** The price and the main action, always in reach. */
 export function AdBar({ ad }: { ad: AdCard }) {
   const { format } = useWords();
-  const mine = useIsMine(ad.sellerId);
-  const narrow = useWindowDimensions().width < 360;
+  const isOwnAd = useIsMine(ad.sellerId);
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < COMPACT_BREAKPOINT;
+  const price = (
+    <Text variant={isCompact ? 'strong' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
+      {format.aed(ad.priceAed)}
+    </Text>
+  );
   return (
     <Footer>
       <Row>
         <Column grow>
-          <Text variant={narrow ? 'strong' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
-            {format.aed(ad.priceAed)}
-          </Text>
+          {isFinanceable(ad) ? (
+            // The key resets the down payment, whose limits depend on the price.
+            <MonthlyEstimate key={ad.priceAed} car={ad} isCompact={isCompact}>
+              {price}
+            </MonthlyEstimate>
+          ) : (
+            price
+          )}
         </Column>
         <CompareButton ad={ad} />
-        {mine ? <EditButton ad={ad} /> : <ChatButton ad={ad} />}
+        {isOwnAd ? <EditButton ad={ad} /> : <ChatButton ad={ad} />}
       </Row>
     </Footer>
   );
