@@ -77,12 +77,14 @@ dd {
 .gallery {
   display: flex;
   gap: 8px;
+  margin-inline: -20px;
+  padding-inline: 20px;
   overflow-x: auto;
-  border-radius: 16px;
+  scroll-padding-inline: 20px;
   scroll-snap-type: x mandatory;
 }
 .gallery img {
-  flex: 1 0 90%;
+  flex: 1 0 94%;
   min-width: 0;
   aspect-ratio: 4 / 3;
   border-radius: 16px;

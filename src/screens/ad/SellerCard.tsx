@@ -19,7 +19,7 @@ function ProfileLink({ seller }: Pick<Ad, 'seller'>) {
         <Row gap="md">
           <Avatar user={seller} />
           <Column grow>
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={2}>
               {seller.displayName}
             </Text>
             <SellerLine seller={seller} />
