@@ -1,7 +1,10 @@
 import { adEndpoints } from '@sikka/contract/ads';
-import { publishCar } from '../support/ads';
+import { favouriteEndpoints } from '@sikka/contract/favourites';
+import { PAGE_SIZE } from '@sikka/contract/limits';
+import { publishCar, publishPlate } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { serverForFile } from '../support/server';
+import { waitUntil } from '../support/waitUntil';
 
 const server = await serverForFile();
 const { open } = await browserForFile(server);
@@ -28,4 +31,46 @@ test('results and ads already seen can be read after a restart with no network',
   await seller.call(adEndpoints.update, { id, description: 'Now with new tyres.' });
   await app.setOffline(false);
   await app.sees('Now with new tyres.');
+});
+
+const waitForStoredFavourite = (app, adId) =>
+  waitUntil(async () => {
+    const storedCopies = await app.evaluate(() => globalThis.localStorage['sikka.offlineCopies']);
+    expect(JSON.parse(storedCopies)['/favourites']).toContain(adId);
+  });
+
+async function openFavouritesAfterOfflineRestart(app) {
+  await app.setOffline(true);
+  await app.restart('/');
+  await app.push('Favourites');
+}
+
+test('a new favourite is readable offline although Favourites was never opened', async () => {
+  const { id } = await publishPlate(seller, { number: '404' });
+  const app = await open(`/ad/${id}`, { user: server.member() });
+  await app.push('Favourite: Dubai A 404', 'checkbox');
+  await waitForStoredFavourite(app, id);
+
+  await openFavouritesAfterOfflineRestart(app);
+  await app.sees('1 ad');
+  await app.control('Dubai A 404, AED 9,000', 'link').waitFor();
+});
+
+test('every page of the favourites saved on another device is readable offline', async () => {
+  const buyer = server.member();
+  const ads = [];
+  for (let index = 0; index <= PAGE_SIZE; index++) {
+    ads.push(await publishPlate(seller, { number: String(500 + index) }));
+    await buyer.call(favouriteEndpoints.add, { adId: ads[index].id });
+  }
+  const app = await open('/', { user: buyer });
+  await waitForStoredFavourite(app, ads[0].id);
+
+  await openFavouritesAfterOfflineRestart(app);
+  for (const ad of ads.toReversed()) {
+    await app
+      .control(`Dubai A ${ad.number}, AED 9,000`, 'link')
+      .evaluate(card => card.scrollIntoView());
+  }
+  expect(await app.control('Dubai A 500, AED 9,000', 'link').isVisible()).toBe(true);
 });
