@@ -24,8 +24,10 @@ async function publishYears(modelName, years) {
 }
 await publishYears('Camry', [2016, 2017, 2018, 2019, 2020]);
 
-const tickOf = (page, year) =>
-  page.getByRole('checkbox', { name: String(year) }).filter({ visible: true });
+const getCompareCheckbox = (page, year) =>
+  page
+    .getByRole('checkbox', { name: new RegExp(`^(Compare|قارن) .*${year}`) })
+    .filter({ visible: true });
 
 /** A guest's results for a model, tall enough to show every card, with these years ticked. */
 async function ticking(model, years, options) {
@@ -34,7 +36,7 @@ async function ticking(model, years, options) {
     height: 2200,
     ...options,
   });
-  for (const year of years) await tickOf(page, year).click();
+  for (const year of years) await getCompareCheckbox(page, year).click();
   return page;
 }
 
@@ -44,7 +46,7 @@ test('a fifth ad gets a toast, and the list stays at four, after a restart too',
   const page = await ticking('Camry', [2016, 2017, 2018, 2019, 2020]);
   await page.sees('Compare holds up to 4');
   await page.sees('4 of 4 selected');
-  expect(await tickOf(page, 2020).isChecked()).toBe(false);
+  expect(await getCompareCheckbox(page, 2020).isChecked()).toBe(false);
 
   await page.push('Compare');
   await page.waitForFunction(() => localStorage['sikka.compare'].includes('2019,'));
