@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted, useWords } from '../../i18n/format';
 import { CompareTick } from '../compare/CompareTick';
+import { PriceTag } from '../price/PriceTag';
 import { Strip, Text } from '../ui';
 import { CardFrame } from './CardFrame';
 
@@ -10,7 +11,12 @@ import { CardFrame } from './CardFrame';
 export const AdTile = memo(({ ad }: { ad: AdCard }) => {
   const { format } = useWords();
   return (
-    <CardFrame ad={ad} pictureRatio={3 / 2} bottomControls={<CompareTick item={ad} />}>
+    <CardFrame
+      ad={ad}
+      pictureRatio={3 / 2}
+      pictureTag={ad.kind === 'car' && ad.priceRating && <PriceTag rating={ad.priceRating} />}
+      bottomControls={<CompareTick item={ad} />}
+    >
       <Text variant="label" numberOfLines={2}>
         {format.title(ad)}
       </Text>

@@ -13,6 +13,7 @@ interface Props {
   ad: AdCard;
   pictureRatio: number;
   pictureNote?: string;
+  pictureTag?: ReactNode;
   /** For a picture that the heart would cover too much of. */
   heartBelow?: boolean;
   bottomControls?: ReactNode;
@@ -23,24 +24,28 @@ export function CardFrame({
   ad,
   pictureRatio,
   pictureNote,
+  pictureTag,
   heartBelow,
   bottomControls,
   children,
 }: PropsWithChildren<Props>) {
-  const { format } = useWords();
+  const { t, format } = useWords();
   const openAd = useOpenAd();
+  const rating = ad.kind === 'car' ? ad.priceRating : null;
   return (
     <Card flush style={styles.fill}>
       <Tap
         wide
         role="link"
         label={`${format.title(ad)}, ${format.aed(ad.priceAed)}`}
+        accessibilityHint={rating ? t(`price.ratings.${rating}`) : undefined}
         onPress={() => openAd(ad)}
         style={styles.fill}
       >
         <AdPicture ad={ad} style={{ aspectRatio: pictureRatio }}>
           {ad.status !== 'active' && <StatusBadge ad={ad} style={styles.status} />}
           {!!pictureNote && <Badge tone="onPhoto" label={pictureNote} style={styles.note} />}
+          {!!pictureTag && <Row style={styles.tag}>{pictureTag}</Row>}
         </AdPicture>
         <Column style={styles.body}>{children}</Column>
       </Tap>
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, padding: space.md },
   status: { position: 'absolute', top: space.sm, start: space.sm },
   note: { position: 'absolute', bottom: space.sm, end: space.sm },
+  tag: { position: 'absolute', bottom: space.sm, start: space.sm },
   top: { position: 'absolute', top: space.xs, end: space.xs },
   bottom: { position: 'absolute', bottom: 0, end: space.xs },
 });

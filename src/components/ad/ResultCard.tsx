@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { dotted, useWords } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../theme';
 import { CompareTick } from '../compare/CompareTick';
+import { PriceTag } from '../price/PriceTag';
 import { Column, Icon, Row, Text, type IconName } from '../ui';
 import { CardFrame } from './CardFrame';
 import { PatternTags } from './PatternTags';
@@ -42,6 +43,7 @@ function CarResult({ ad }: { ad: CarCard }) {
           <Text variant="heading" color="accent">
             {format.aed(ad.priceAed)}
           </Text>
+          {ad.priceRating && <PriceTag rating={ad.priceRating} />}
         </Column>
       </Row>
       <Row justify="space-between" style={styles.specs}>

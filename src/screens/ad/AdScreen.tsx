@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AdFacts } from '../../components/ad/AdFacts';
 import { AdGallery } from '../../components/ad/AdGallery';
 import { AdHeading } from '../../components/ad/AdHeading';
+import { PriceSummary } from '../../components/price/PriceSummary';
 import { EmptyState, Header, Loaded, Page, Screen, Skeleton } from '../../components/ui';
 import { useAppSelector } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
@@ -47,6 +48,7 @@ export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
             </View>
             <AdHeading ad={card} />
             {ad && <OwnerNotices ad={ad} />}
+            <PriceSummary ad={card} />
             <AdFacts ad={card} />
           </>
         )}

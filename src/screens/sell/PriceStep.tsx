@@ -7,6 +7,7 @@ import type { StepProps } from './editor/step';
 import { Anchor, StepPage } from './editor/StepPage';
 import { AdChoice, AdNumber } from './fields';
 import { PhoneToggle } from './PhoneToggle';
+import { PriceAdvice } from './PriceAdvice';
 
 export function PriceStep({ kind, ad }: StepProps) {
   const { t, format } = useWords();
@@ -16,23 +17,23 @@ export function PriceStep({ kind, ad }: StepProps) {
   return (
     <StepPage step="price">
       {ad && <OwnerNotices ad={ad} />}
+      {/* Mileage comes first, because the typical range depends on it. */}
+      {kind === 'car' && (
+        <AdNumber
+          name="mileageKm"
+          suffix={t('sell.units.km')}
+          hint={t('sell.mileageHint')}
+          readBack={format.km}
+        />
+      )}
       <AdNumber
         name="priceAed"
         suffix={t('sell.units.aed')}
         hint={t('sell.priceHint')}
         readBack={format.aed}
       />
-      {kind === 'car' && (
-        <>
-          <AdNumber
-            name="mileageKm"
-            suffix={t('sell.units.km')}
-            hint={t('sell.mileageHint')}
-            readBack={format.km}
-          />
-          <AdChoice name="city" />
-        </>
-      )}
+      <PriceAdvice kind={kind} />
+      {kind === 'car' && <AdChoice name="city" />}
       <Anchor name="description">
         <FormText
           multiline

@@ -1,0 +1,22 @@
+import type { PriceRating } from '@sikka/contract/ads';
+import { useWords } from '../../i18n/format';
+import type { Tone } from '../../theme';
+import { Badge } from '../ui';
+
+const RATING_TONES: Record<PriceRating, Tone> = {
+  good: 'good',
+  fair: 'neutral',
+  high: 'warning',
+  tooLow: 'danger',
+};
+
+export function PriceTag({ rating }: { rating: PriceRating }) {
+  const { t } = useWords();
+  return (
+    <Badge
+      label={t(`price.ratings.${rating}`)}
+      tone={RATING_TONES[rating]}
+      icon={rating === 'tooLow' ? 'alert-outline' : undefined}
+    />
+  );
+}

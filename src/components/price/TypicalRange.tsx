@@ -1,0 +1,25 @@
+import type { PriceRange } from '@sikka/contract/prices';
+import { useWords } from '../../i18n/format';
+import { Column, Row, Text } from '../ui';
+
+const Figure = ({ label, value }: { label: string; value: string }) => (
+  <Column accessible>
+    <Text variant="caption" color="muted">
+      {label}
+    </Text>
+    <Text variant="strong">{value}</Text>
+  </Column>
+);
+
+export function TypicalRange({ typicalAed, range }: { typicalAed: number; range: PriceRange }) {
+  const { t, format } = useWords();
+  const bounds = { low: format.number(range.lowAed), high: format.number(range.highAed) };
+  return (
+    <Row wrap gap="md" justify="space-between">
+      <Figure label={t('price.typicalPrice')} value={format.aed(typicalAed)} />
+      {range.lowAed < range.highAed && (
+        <Figure label={t('price.typicalRange')} value={t('price.range', bounds)} />
+      )}
+    </Row>
+  );
+}
