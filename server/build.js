@@ -1,14 +1,16 @@
 import { build } from 'esbuild';
 import { readdirSync, readFileSync } from 'node:fs';
-import { basename } from 'node:path';
+import { parse } from 'node:path';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
-const workers = readdirSync('src', { recursive: true }).filter(file => file.endsWith('.worker.ts'));
+const workers = readdirSync('src', { recursive: true }).filter(file =>
+  /\.worker\.[jt]s$/.test(file),
+);
 
 await build({
   entryPoints: ['main.ts', 'admin.ts', ...workers].map(file => ({
     in: `src/${file}`,
-    out: basename(file, '.ts'),
+    out: parse(file).name,
   })),
   // The contract is TypeScript source, so it is the one dependency that has to be bundled.
   external: Object.keys(dependencies).filter(name => name !== '@sikka/contract'),

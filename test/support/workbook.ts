@@ -26,7 +26,7 @@ export function workbookOf(...tabs) {
     ],
     ...tabs.map((tab, at) => [
       `xl/worksheets/sheet${at + 1}.xml`,
-      `<worksheet><sheetData>${typeof tab === 'string' ? tab : tab.map(rowXml).join('')}</sheetData></worksheet>`,
+      `<worksheet xmlns:r="${RELATIONS}"><sheetData>${typeof tab === 'string' ? tab : tab.map(rowXml).join('')}</sheetData></worksheet>`,
     ]),
   ];
   return Buffer.from(

@@ -1,16 +1,9 @@
-import { foldName } from '@sikka/contract/text';
 import { Refusal } from '../core/errors';
-import { fileTooLarge } from '../http/upload';
-import { csvTables } from './csv';
-import { brokenLine, sheetLimits, sheetTooLarge } from './sheetLimits';
-import type { Table } from './table';
-import { xlsxTables } from './xlsx';
+import { findTable, type TableLayout } from './findTable';
+import { brokenLine } from './sheetLimits';
 
-interface Layout<Field extends string> {
-  /** The headings that each field goes by, besides its own name. Case and punctuation do not count. */
-  headings: Record<Field, readonly string[]>;
+interface Layout<Field extends string> extends TableLayout<Field> {
   required: readonly NoInfer<Field>[];
-  maxRows: number;
 }
 
 export interface SheetRow<Field extends string> {
@@ -20,77 +13,33 @@ export interface SheetRow<Field extends string> {
   cells: Partial<Record<Field, string>>;
 }
 
-const ZIP = '504b0304';
-/** An .xls file, or any workbook with a password. */
-const OLD_OFFICE = 'd0cf11e0';
-const LONGEST_HEADING = 100;
-
-const unreadable = () =>
-  new Refusal(
-    400,
-    'sheetUnreadable',
-    'The file cannot be read. Save it as XLSX or CSV, without a password.',
-  );
-
-async function tablesIn(bytes: Buffer): Promise<Table[]> {
-  if (bytes.length > sheetLimits.fileBytes) throw fileTooLarge(sheetLimits.fileBytes);
-  const signature = bytes.toString('hex', 0, 4);
-  if (signature === OLD_OFFICE) throw unreadable();
-  try {
-    return signature === ZIP ? await xlsxTables(bytes) : csvTables(bytes);
-  } catch (error) {
-    throw error instanceof Refusal ? error : unreadable();
-  }
-}
-
 function refuseColumns(fields: string[], code: string, cause: string) {
   if (fields.length === 0) return;
   const problems = Object.fromEntries(fields.map(field => [field, code]));
   throw new Refusal(400, code, `${cause}: ${fields.join(', ')}.`, problems);
 }
 
-/** Reads the one table in a CSV or XLSX file, wherever its headings are, or refuses the file. */
-export async function readSheet<Field extends string>(
-  bytes: Buffer,
-  { headings, required, maxRows }: Layout<Field>,
-) {
-  const fields = Object.keys(headings) as Field[];
-  const byHeading = new Map(
-    fields.flatMap(field => [field, ...headings[field]].map(name => [foldName(name), field])),
+/** Returns each row's cells by field. Throws on a missing or duplicate column, or a malformed row. */
+export async function readSheet<Field extends string>(bytes: Buffer, layout: Layout<Field>) {
+  const table = await findTable(bytes, layout);
+  const fields = table.columns.flatMap(column => column.field ?? []);
+  const missing = layout.required.filter(field => !fields.includes(field));
+  const doubled = [...new Set(fields)].filter(
+    field => fields.indexOf(field) !== fields.lastIndexOf(field),
   );
-  const fieldOf = (cell: string) =>
-    cell && cell.length <= LONGEST_HEADING ? byHeading.get(foldName(cell)) : undefined;
-
-  const [header] = (await tablesIn(bytes))
-    .flatMap(table =>
-      table.top.map((row, at) => {
-        const cells = row.slice(0, sheetLimits.columns);
-        const columns = cells.map(fieldOf);
-        return { table, at, cells, columns, known: new Set(columns.filter(Boolean)).size };
-      }),
-    )
-    .sort((a, b) => b.known - a.known);
-  const columns = header?.columns ?? [];
-  const missing = required.filter(field => !columns.includes(field));
-  const doubled = fields.filter(field => columns.indexOf(field) !== columns.lastIndexOf(field));
   refuseColumns(missing, 'sheetColumnMissing', 'The sheet has no column headed');
   refuseColumns(doubled, 'sheetColumnDoubled', 'More than one column holds');
 
-  const places = columns.flatMap((field, place) => (field ? { field, place } : []));
-  const isHeadingsAgain = (row: string[]) =>
-    places.every(({ field, place }) => fieldOf(row[place] ?? '') === field);
-
-  const rows: SheetRow<Field>[] = [];
-  header?.table.all().forEach((row, at) => {
-    const width = row.findLastIndex(cell => cell.trim()) + 1;
-    if (at <= header.at || width === 0 || isHeadingsAgain(row)) return;
-    // An unquoted separator has pushed the later values into the wrong columns.
-    if (width > columns.length) throw brokenLine(at + 1, 'has more cells than there are headings');
-    if (rows.length === maxRows) throw sheetTooLarge(`The sheet has more than ${maxRows} rows.`);
-    const cells = places.map(({ field, place }) => [field, row[place]?.trim() ?? '']);
-    rows.push({ line: at + 1, cells: Object.fromEntries(cells) });
+  const knownColumns = table.columns.flatMap(({ field }, index) => (field ? { field, index } : []));
+  const rows = table.rows.map(({ line, values }): SheetRow<Field> => {
+    // An unquoted separator has shifted the later values into the wrong columns.
+    if (values.length > table.columns.length) {
+      throw brokenLine(line, 'has more cells than there are headings');
+    }
+    const cells = knownColumns.map(({ field, index }) => [field, values[index] ?? '']);
+    return { line, cells: Object.fromEntries(cells) };
   });
 
-  const ignoredHeadings = header?.cells.filter(cell => cell.trim() && !fieldOf(cell)) ?? [];
-  return { rows, ignoredHeadings };
+  const ignoredColumns = table.columns.filter(({ heading, field }) => heading && !field);
+  return { rows, ignoredHeadings: ignoredColumns.map(column => column.heading) };
 }

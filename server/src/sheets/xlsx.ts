@@ -1,12 +1,14 @@
 import { MB } from '@sikka/contract/limits';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/node';
 import { sheetLimits, sheetTooLarge } from './sheetLimits';
 import type { Table } from './table';
+import { parseWorkbook } from './workbookPool';
 
 // A step can unpack to a thousand times its size before the limit is looked at.
 const STEP_BYTES = 8192;
-const ADDRESS = /[\s:]r\s*=\s*["']([^\d"']*)([^"']*)(["'](?: \w+="\w*")* ?\/>)?/g;
+const SHEET_DATA_TAG = /<(?:[^\s<>]*:)?sheetData/;
+// The `r` attribute of a row or a cell. `xmlns:r` is a namespace declaration.
+const ADDRESS = /(?:\s|(?<!xmlns):)r\s*=\s*["']([^\d"']*)([^"']*)(["'](?: \w+="\w*")* ?\/>)?/g;
 
 /** The workbook's XML files. The sizes that a zip declares can be false, so bytes are counted. */
 function unpack(bytes: Buffer) {
@@ -37,9 +39,9 @@ function unpack(bytes: Buffer) {
 }
 
 /** How many cells and rows the reader would make of a tab: it fills in all before the farthest value. */
-function extentOf(tab: Buffer) {
+function extentOf(tab: string) {
   let [filledRows, filledColumns, rows] = [0, 0, 0];
-  for (const [, letters = '', row, isEmpty] of String(tab).matchAll(ADDRESS)) {
+  for (const [, letters = '', row, isEmpty] of tab.matchAll(ADDRESS)) {
     rows = Math.max(rows, Number(row));
     if (!letters || isEmpty) continue;
     const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
@@ -58,7 +60,8 @@ function textOf(cell: unknown) {
 export async function xlsxTables(bytes: Buffer): Promise<Table[]> {
   const files = unpack(bytes);
   const cells = Object.values(files)
-    .filter(file => file.includes('sheetData'))
+    .map(String)
+    .filter(xml => SHEET_DATA_TAG.test(xml))
     .reduce((sum, tab) => sum + extentOf(tab), 0);
   if (!(cells <= sheetLimits.cells)) {
     throw sheetTooLarge(
@@ -66,8 +69,10 @@ export async function xlsxTables(bytes: Buffer): Promise<Table[]> {
     );
   }
   // Packed anew, so that the reader sees only what was measured.
-  const tabs = await readWorkbook(Buffer.from(zipSync(files, { level: 0 })));
-  return tabs.map(({ data }) => ({
+  const allTabs = await parseWorkbook(zipSync(files, { level: 0 }));
+  const tabs = allTabs.filter(({ data }) => data.length > 0);
+  return tabs.map(({ sheet, data }) => ({
+    tabName: tabs.length > 1 ? sheet : undefined,
     top: data.slice(0, sheetLimits.headerLine).map(row => row.map(textOf)),
     all: () => data.map(row => row.map(textOf)),
   }));
