@@ -1,0 +1,67 @@
+import { commaList } from '@sikka/contract/choiceAliases';
+import { columnFields, type ColumnField } from '@sikka/contract/stock';
+import type { Language, Localised } from '@sikka/contract/vocabulary';
+
+/**
+ * Comma-separated aliases. An export uses the first. "Notes", "Remarks" and "Cost" are absent on
+ * purpose: they often hold private text, which an update would publish.
+ */
+const HEADINGS: Record<ColumnField, Localised> = {
+  vin: {
+    en: 'VIN, VIN no, VIN number, chassis, chassis no, chassis number, chasis, chasis no, VIN/chassis, chassis/VIN',
+    ar: 'رقم الهيكل, رقم الشاصي, الشاصي, شاصي, رقم الشاسيه, الشاسيه, رقم الشاسي, رقم القاعدة',
+  },
+  makeName: {
+    en: 'Make, brand, manufacturer, car make, vehicle make',
+    ar: 'الماركة, ماركة, الشركة المصنعة, الصانع, العلامة التجارية',
+  },
+  modelName: { en: 'Model, car model, vehicle model', ar: 'الطراز, طراز, الموديل, موديل' },
+  trimName: { en: 'Trim, trim level, variant, grade, version', ar: 'الفئة, فئة' },
+  year: {
+    en: 'Year, model year, year model, year of manufacture, mfg year, yr',
+    ar: 'سنة الصنع, السنة, سنة, سنة الموديل, العام',
+  },
+  priceAed: {
+    en: 'Price (AED), price, price in AED, price (Dhs), AED, asking, asking price, asking price (AED), selling price, selling price (AED), sale price, sale price (AED)',
+    ar: 'السعر (درهم), السعر, سعر, السعر بالدرهم, السعر (د.إ), سعر البيع, السعر المطلوب, المطلوب',
+  },
+  mileageKm: {
+    en: 'Mileage (km), mileage, mileage (kms), mileage in km, milage, km, kms, kilometres, kilometers, odometer, odometer (km), odo, miles, mileage (miles), mileage (mi), odometer (miles)',
+    ar: 'الممشى (كم), الممشى, ممشى, الكيلومترات, كيلومترات, الكيلومتر, كم, العداد, عداد المسافات, المسافة, المسافة المقطوعة, الممشى (ميل), الأميال',
+  },
+  bodyType: { en: 'Body, body style', ar: 'نوع الهيكل, الهيكل, الشكل' },
+  fuel: { en: 'Fuel, fuel type', ar: 'الوقود, وقود, نوع الوقود' },
+  transmission: {
+    en: 'Transmission, transmission type, trans, gearbox, gear',
+    ar: 'ناقل الحركة, القير, قير, الجير, جير',
+  },
+  engineL: {
+    en: 'Engine (L), engine, engine size, engine capacity, engine (cc), cc',
+    ar: 'المحرك (لتر), المحرك, سعة المحرك, حجم المحرك, المكينة',
+  },
+  color: {
+    en: 'Colour, exterior colour, exterior color, ext colour, ext color',
+    ar: 'اللون, لون, اللون الخارجي',
+  },
+  city: { en: 'City, emirate, location', ar: 'المدينة, مدينة, الإمارة, الموقع' },
+  regionalSpecs: {
+    en: 'Regional specs, regional spec, specs, spec',
+    ar: 'المواصفات الإقليمية, المواصفات, مواصفات, الوارد',
+  },
+  accidentHistory: { en: 'Accident history, accidents, accident', ar: 'سجل الحوادث, الحوادث' },
+  serviceHistory: { en: 'Service history, service', ar: 'سجل الصيانة, الصيانة' },
+  warranty: { en: 'Warranty, under warranty', ar: 'الضمان, ضمان' },
+  description: { en: 'Description, ad text, details', ar: 'الوصف, وصف, التفاصيل' },
+  title: {
+    en: 'Car, vehicle, car name, vehicle name, make/model, make and model',
+    ar: 'السيارة, المركبة, اسم السيارة, نوع السيارة, النوع',
+  },
+  adId: { en: 'Sikka ID', ar: 'معرّف سكة' },
+};
+
+export const headingAliases = Object.fromEntries(
+  columnFields.map(field => [field, commaList(HEADINGS[field].en, HEADINGS[field].ar)]),
+) as Record<ColumnField, string[]>;
+
+export const getExportHeading = (field: ColumnField, language: Language) =>
+  commaList(HEADINGS[field][language])[0] ?? field;

@@ -1,0 +1,45 @@
+import { limits } from '@sikka/contract/limits';
+import type { ColumnField, RowIssue } from '@sikka/contract/stock';
+
+const MAX_EXCERPT_LENGTH = 80;
+
+const formatRange = ({ min, max }: { min: number; max: number }) => `is outside ${min} to ${max}`;
+
+/** For API clients. The app words each code itself. */
+const REASONS: Record<string, string> = {
+  notANumber: 'is not a single number',
+  notWhole: 'is not a whole number',
+  notAChoice: 'is not a known option, so the cell is omitted',
+  tooLong: 'exceeds the maximum length',
+  priceRange: formatRange(limits.priceAed),
+  mileageRange: formatRange(limits.mileageKm),
+  engineRange: formatRange(limits.engineL),
+  yearRange: `is not a four-digit year from ${limits.firstYear} to next year`,
+  vinLength: 'does not have 17 characters',
+  vinCharacters: 'has a character other than A-Z and 0-9, or has I, O or Q',
+  foreignCurrency: 'is not in AED',
+  columnsDisagree: 'comes from columns that disagree; unmap one with the `columns` parameter',
+  extraCells: 'The row has more cells than there are headings; quote values that hold a separator',
+  carUnidentified: 'The row has neither a VIN nor a make and a model',
+  rowRepeated: 'The row duplicates line',
+  rowsConflict: 'The same car has different values on line',
+  vinAmbiguous: "matches more than one of the importer's unsold ads",
+  adSold: "The row's ad has been marked sold",
+  vinMissing: 'The row has no VIN, so it becomes another draft if it is changed and imported again',
+  vinSoldBefore: 'The importer has a sold ad with this VIN, so the row becomes a new draft',
+  vinMakeDiffers: 'The VIN fills no blanks, because it decodes to the make',
+  modelUnknown: 'is not in the catalogue, and is kept as typed',
+  priceImplausible: 'may be in thousands; write the full amount or add "k"',
+};
+
+export const truncateText = (text: string) =>
+  text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text;
+
+export function createCellIssue(code: string, field: ColumnField, text: string): RowIssue {
+  const value = truncateText(text);
+  return { code, field, value, message: `${field} "${value}" ${REASONS[code] ?? 'is invalid'}.` };
+}
+
+export function createRowIssue(code: string, value?: string): RowIssue {
+  return { code, value, message: value ? `${REASONS[code]} ${value}.` : `${REASONS[code]}.` };
+}

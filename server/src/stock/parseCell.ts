@@ -1,0 +1,69 @@
+import { carFields } from '@sikka/contract/adFields';
+import { readChoice } from '@sikka/contract/choiceAliases';
+import { readNumber } from '@sikka/contract/numbers';
+import { isChoiceField, type StockField } from '@sikka/contract/stock';
+import { foldText } from '@sikka/contract/text';
+
+const KM_PER_MILE = 1.609344;
+/** An engine size of at least this is in cubic centimetres. */
+const MIN_ENGINE_CC = 500;
+/** Bounds the cost of the patterns below. Only a description is ever longer. */
+const MAX_CELL_LENGTH = 200;
+
+/** Excel writes a checkbox as TRUE or FALSE. */
+const BOOLEAN_CHOICES = new Map([
+  ['true', 'yes'],
+  ['false', 'no'],
+]);
+
+// These patterns match the output of `foldText`.
+const DIRHAM_UNIT = /aed|dirhams?|dhs?\.?|درهم(?: اماراتي)?|دراهم|د\. ?ا\.?|\/[-=]$/g;
+const FOREIGN_CURRENCY = /\p{Sc}|usd|eur|gbp|sar|qar|omr|دولار|ريال|يورو/u;
+const KM_UNIT = /kilomet(?:er|re)s?|kms?\.?|كيلو ?(?:مترات|متر)?|كلم|كم/;
+const MILE_UNIT = /(?<!\p{L})(?:miles?|mi|ميل|(?:ال)?اميال)(?!\p{L})/u;
+const ENGINE_UNIT = /\bv(?:6|8|10|12)\b|lit(?:er|re)s?|ltr|turbo|cc|[lt]\b|لتر|سي ?سي/g;
+const DECIMAL_LITRES = /^\d{1,2}[.٫]\d+$/;
+
+type ParsedCell = { value: string | number } | { errorCode: string };
+
+function parseMileage(text: string, heading: string) {
+  const distance = readNumber(text.replace(KM_UNIT, '').replace(MILE_UNIT, ''));
+  const isMiles = !KM_UNIT.test(text) && MILE_UNIT.test(`${text} ${foldText(heading)}`);
+  return distance && isMiles ? Math.round(distance * KM_PER_MILE) : distance;
+}
+
+function parseEngineSize(text: string) {
+  const digits = text.replace(ENGINE_UNIT, '').trim();
+  // `readNumber` would take the dot of 1.598 for a thousands separator.
+  if (DECIMAL_LITRES.test(digits)) return Number(digits.replace('٫', '.'));
+  const size = readNumber(digits);
+  return size && size >= MIN_ENGINE_CC ? Math.round(size / 100) / 10 : size;
+}
+
+/** Converts `text` to the input type of the field's schema. Undefined if it cannot be parsed. */
+function convertText(field: StockField, text: string, heading: string) {
+  if (isChoiceField(field)) return readChoice(field, BOOLEAN_CHOICES.get(foldText(text)) ?? text);
+  switch (field) {
+    case 'priceAed':
+      return readNumber(foldText(text).replace(DIRHAM_UNIT, ''));
+    case 'mileageKm':
+      return parseMileage(foldText(text), heading);
+    case 'engineL':
+      return parseEngineSize(foldText(text));
+    default:
+      return text;
+  }
+}
+
+/** Parses a non-blank cell and validates it with the schema that the sell form uses. */
+export function parseCell(field: StockField, text: string, heading = ''): ParsedCell {
+  if (field !== 'description' && text.length > MAX_CELL_LENGTH) return { errorCode: 'tooLong' };
+  if (field === 'priceAed' && FOREIGN_CURRENCY.test(foldText(text))) {
+    return { errorCode: 'foreignCurrency' };
+  }
+  const { data, error } = carFields.shape[field].safeParse(convertText(field, text, heading));
+  if (data === undefined || data === null) {
+    return { errorCode: error?.issues[0]?.message ?? 'required' };
+  }
+  return { value: data };
+}

@@ -1,0 +1,124 @@
+import { stockFields, type PreviewRow, type RowIssue, type StockAd } from '@sikka/contract/stock';
+import { foldName } from '@sikka/contract/text';
+import type { VinSpecs } from '@sikka/contract/vin';
+import type { AdRow } from '../ads/adRow';
+import type { Catalogue } from '../catalogue/catalogue';
+import type { Context } from '../feature';
+import { createCellIssue, createRowIssue } from './issues';
+import { isSold, type CarKeys, type OwnCars } from './ownCars';
+import type { ParsedRow } from './parseRow';
+
+/** No car sells for less, so a lower price was probably written in thousands. */
+const MIN_PLAUSIBLE_PRICE_AED = 1000;
+
+export interface KeyedRow extends ParsedRow {
+  keys: CarKeys;
+}
+
+export function skipRow(row: Omit<ParsedRow, 'ad'>, ...newErrors: RowIssue[]): PreviewRow {
+  const { line, cells } = row;
+  const errors = [...row.errors, ...newErrors];
+  return { line, action: 'skip', cells, errors, warnings: [], vinFields: [], changes: [] };
+}
+
+/** Applies the catalogue's spelling, as saving would, so that "TOYOTA" is not seen as a change. */
+function normalizeNames(catalogue: Catalogue, ad: StockAd, existingAd?: AdRow): StockAd {
+  const makeName = ad.makeName ?? existingAd?.makeName ?? '';
+  const make = ad.makeName && catalogue.findMake(ad.makeName);
+  const model = ad.modelName && catalogue.findModel(makeName, ad.modelName);
+  return { ...ad, ...(make && { makeName: make.name }), ...(model && { modelName: model.name }) };
+}
+
+const areNamesDifferent = (stated?: string | null, decoded?: string) =>
+  !!stated && !!decoded && foldName(stated) !== foldName(decoded);
+
+/** The decoded specs that do not contradict the sheet, so that a row never mixes two cars. */
+function selectCompatibleSpecs(ad: StockAd, specs: VinSpecs): VinSpecs {
+  if (areNamesDifferent(ad.makeName, specs.makeName)) return {};
+  if (areNamesDifferent(ad.modelName, specs.modelName)) {
+    return { makeName: specs.makeName, year: specs.year };
+  }
+  return specs;
+}
+
+function listDraftWarnings(catalogue: Catalogue, ad: StockAd, specs: VinSpecs) {
+  const warnings: RowIssue[] = [];
+  if (!ad.vin) warnings.push(createRowIssue('vinMissing'));
+  if (areNamesDifferent(ad.makeName, specs.makeName)) {
+    warnings.push(createRowIssue('vinMakeDiffers', specs.makeName));
+  }
+  if (ad.modelName && !catalogue.findModel(ad.makeName ?? '', ad.modelName)) {
+    warnings.push(createCellIssue('modelUnknown', 'modelName', ad.modelName));
+  }
+  return warnings;
+}
+
+async function planDraft(
+  { catalogue, vinDecoder }: Context,
+  { keys, ...row }: KeyedRow,
+  wasSoldBefore: boolean,
+): Promise<PreviewRow> {
+  const { vin, makeName, modelName } = row.ad;
+  if (!vin && !(makeName && modelName)) return skipRow(row, createRowIssue('carUnidentified'));
+
+  const specs = vin ? await vinDecoder.decodeVin(vin) : {};
+  const compatibleSpecs = selectCompatibleSpecs(normalizeNames(catalogue, row.ad), specs);
+  const ad = normalizeNames(catalogue, { ...compatibleSpecs, ...row.ad });
+  const warnings = listDraftWarnings(catalogue, ad, specs);
+  if (wasSoldBefore) warnings.push(createRowIssue('vinSoldBefore'));
+  return {
+    ...row,
+    action: 'create',
+    ad,
+    warnings,
+    vinFields: stockFields.filter(field => ad[field] !== undefined && !(field in row.ad)),
+    changes: [],
+    clientId: vin ? undefined : keys.clientId,
+  };
+}
+
+/** Spreadsheets store every line break as LF. */
+const normalizeLineBreaks = (value: unknown) => String(value).replace(/\r\n?/g, '\n');
+
+function planUpdate(catalogue: Catalogue, row: ParsedRow, existingAd: AdRow): PreviewRow {
+  const { line, cells, errors } = row;
+  const ad = normalizeNames(catalogue, row.ad, existingAd);
+  const changes = stockFields.flatMap(field => {
+    const [from, to] = [existingAd[field], ad[field] ?? null];
+    const isUnchanged = to === null || normalizeLineBreaks(to) === normalizeLineBreaks(from);
+    return isUnchanged ? [] : { field, from, to };
+  });
+  const action = changes.length > 0 ? 'update' : 'unchanged';
+  const adId = existingAd.id;
+  return { line, action, ad, adId, cells, errors, warnings: [], vinFields: [], changes };
+}
+
+/** The ad that `adId` or `clientId` refers to, unless the row's VIN shows that it is another car. */
+function findReferencedAd(ownCars: OwnCars, keys: CarKeys) {
+  const ad = ownCars.findByReference(keys);
+  if (!ad || !keys.vin || ad.vin === keys.vin) return ad;
+  const isVinAdded = ad.vin === null && ownCars.findByVin(keys).length === 0;
+  return isVinAdded ? ad : undefined;
+}
+
+/** Decides whether a row creates a draft, updates one of `ownCars`, or is skipped. */
+export async function planRow(context: Context, ownCars: OwnCars, row: KeyedRow) {
+  if (row.errors.some(error => error.code !== 'notAChoice')) return skipRow(row);
+  const { vin, priceAed } = row.ad;
+
+  const referencedAd = findReferencedAd(ownCars, row.keys);
+  if (referencedAd && isSold(referencedAd)) return skipRow(row, createRowIssue('adSold'));
+
+  const vinMatches = ownCars.findByVin(row.keys);
+  const [existingAd, otherAd] = referencedAd
+    ? [referencedAd]
+    : vinMatches.filter(ad => !isSold(ad));
+  if (otherAd) return skipRow(row, createCellIssue('vinAmbiguous', 'vin', vin ?? ''));
+
+  if (priceAed && priceAed < MIN_PLAUSIBLE_PRICE_AED && priceAed !== existingAd?.priceAed) {
+    return skipRow(row, createCellIssue('priceImplausible', 'priceAed', String(priceAed)));
+  }
+  return existingAd
+    ? planUpdate(context.catalogue, row, existingAd)
+    : planDraft(context, row, vinMatches.length > 0);
+}

@@ -1,0 +1,88 @@
+import { adEndpoints } from '@sikka/contract/ads';
+import { stockEndpoints } from '@sikka/contract/stock';
+import fc from 'fast-check';
+import { strFromU8, unzipSync } from 'fflate';
+import Papa from 'papaparse';
+import { generateCars } from '../../dev/stock/generateCars';
+import { parseWorkbook } from '../../server/src/sheets/workbookPool';
+import { publishCar, publishPlate } from '../support/ads';
+import { ACCORD } from '../support/selling';
+import { serverForFile } from '../support/server';
+import { createDraft, importSheet, previewSheet } from '../support/stock';
+
+const server = await serverForFile();
+let seller;
+beforeEach(() => {
+  seller = server.member();
+});
+
+async function exportStock(language) {
+  const response = await seller.send(stockEndpoints.export, { language });
+  return Buffer.from(await response.arrayBuffer());
+}
+
+async function expectUnchangedRoundTrip(rowCount, language) {
+  const { rows } = await previewSheet(seller, await exportStock(language));
+  const expectedRow = { action: 'unchanged', changes: [], errors: [], warnings: [] };
+  expect(rows).toMatchObject(Array(rowCount).fill(expectedRow));
+}
+
+describe.each(['en', 'ar'])('an export in "%s"', language => {
+  const cars = generateCars(150, 'export');
+  beforeEach(() => importSheet(seller, Papa.unparse(cars)));
+
+  test('imports back unchanged', () => expectUnchangedRoundTrip(cars.length, language));
+
+  test('holds every field', async () => {
+    const { rows } = await previewSheet(server.member(), await exportStock(language));
+    expect(rows.map(row => row.ad)).toMatchObject(cars);
+  });
+});
+
+test('incomplete and unusual drafts import back unchanged', async () => {
+  const drafts = [
+    {},
+    { makeName: 'Kia' },
+    { vin: ACCORD },
+    { vin: ACCORD, priceAed: 500, mileageKm: 0, engineL: 1.598 },
+    { vin: '12345678901234567', makeName: 'Peugeot', modelName: '2008', trimName: '007' },
+  ];
+  for (const fields of drafts) await createDraft(seller, fields);
+  await expectUnchangedRoundTrip(drafts.length);
+});
+
+test('any description imports back unchanged', async () => {
+  const unit = fc.constantFrom(
+    ...'=+-@\'"<&;, \t\r\n\u0007\u200Fa1س🚗',
+    '_x0041_',
+    ' r="9e9" sheetData',
+  );
+  const descriptions = fc.sample(fc.string({ unit, maxLength: 12 }), { seed: 9, numRuns: 100 });
+  for (const description of descriptions) await createDraft(seller, { description });
+  await expectUnchangedRoundTrip(descriptions.length);
+});
+
+test('text that looks like a formula is stored as a string', async () => {
+  await createDraft(seller, { description: '=SUM(1,1)' });
+  const files = unzipSync(await exportStock());
+  expect(strFromU8(files['xl/sharedStrings.xml'])).toContain('<t>=SUM(1,1)</t>');
+  expect(strFromU8(files['xl/worksheets/sheet1.xml'])).not.toMatch(/<f[ >]/);
+});
+
+test("an export holds only the caller's unsold cars", async () => {
+  const activeAd = await publishCar(seller);
+  await seller.call(adEndpoints.sold, { id: (await publishCar(seller)).id });
+  await publishPlate(seller);
+  await publishCar(server.member());
+  const [{ data }] = await parseWorkbook(await exportStock());
+  expect(data.map(row => row[0])).toEqual(['VIN', activeAd.vin]);
+});
+
+test('an exported row that is copied and given another VIN makes a new draft', async () => {
+  const ad = await publishCar(seller);
+  const { rows } = await previewSheet(
+    seller,
+    `VIN,Sikka ID\n${ad.vin},${ad.id}\n${ACCORD},${ad.id}`,
+  );
+  expect(rows.map(row => row.action)).toEqual(['unchanged', 'create']);
+});
