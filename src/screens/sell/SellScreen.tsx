@@ -1,56 +1,10 @@
-import type { AdKind } from '@sikka/contract/adFields';
-import type { Ad } from '@sikka/contract/ads';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
-import { SignInPrompt } from '../../components/SignInPrompt';
-import { EmptyState, ErrorState, Header, Screen, Skeleton } from '../../components/ui';
-import { useUser } from '../../hooks/store';
-import { useWords } from '../../i18n/format';
-import { useStack, type ScreenProps } from '../../navigation/routes';
-import { hasCode } from '../../services/requestError';
-import { adsApi } from '../../store/api/ads';
-import { AdEditor } from './editor/AdEditor';
-
-/** Reads the ad once, and never from the cache: saving an old copy would undo newer changes. */
-function useFreshAd(id: string | undefined) {
-  const [openedAt] = useState(Date.now);
-  const [ad, setAd] = useState<Ad>();
-  const query = adsApi.useAdQuery(id && !ad ? { id } : skipToken, {
-    refetchOnMountOrArgChange: true,
-  });
-  const { currentData, fulfilledTimeStamp = 0, isFetching, refetch } = query;
-  if (!ad && currentData && fulfilledTimeStamp >= openedAt) setAd(currentData);
-  return { ad, error: isFetching ? undefined : query.error, refetch };
-}
+import type { ScreenProps } from '../../navigation/routes';
+import { AdEditorLoader } from './editor/AdEditorLoader';
 
 /** Writes a new ad, resumes a draft or edits a published ad. */
 export function SellScreen({ route }: Pick<ScreenProps<'SellCar' | 'SellPlate'>, 'route'>) {
-  const { t } = useWords();
-  const stack = useStack();
-  const user = useUser();
   // A new draft's id joins the route later, which is no reason to load it.
   const [id] = useState(route.params?.id);
-  const { ad, error, refetch } = useFreshAd(user ? id : undefined);
-  const kind: AdKind = ad?.kind ?? (route.name === 'SellCar' ? 'car' : 'plate');
-
-  function obstacle() {
-    if (!user) {
-      return (
-        <SignInPrompt icon="tag-outline" title={t('sell.guestTitle')} text={t('sell.guestIntro')} />
-      );
-    }
-    if (user.hiddenReason) {
-      return <EmptyState icon="cancel" title={t('account.suspended')} text={user.hiddenReason} />;
-    }
-    if (hasCode(error, 'notFound') || (ad && ad.sellerId !== user.id)) {
-      const action = { label: t('sell.startNew'), onPress: () => stack.replace(route.name) };
-      return <EmptyState icon="tag-off-outline" title={t('ad.goneTitle')} action={action} />;
-    }
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return id && !ad ? <Skeleton inset heights={[72, 52, 52, 160]} /> : undefined;
-  }
-
-  const instead = obstacle();
-  if (!instead) return <AdEditor kind={kind} opened={ad} />;
-  return <Screen header={<Header title={t(`sell.title.${kind}`)} />}>{instead}</Screen>;
+  return <AdEditorLoader id={id} kind={route.name === 'SellCar' ? 'car' : 'plate'} />;
 }

@@ -26,7 +26,7 @@ const questions: Record<AdKind, Step[]> = {
       Content: SpecsStep,
     },
     { name: 'photos', fields: [], Content: PhotosStep },
-    { name: 'price', fields: ['priceAed', 'mileageKm', 'city', 'description'], Content: PriceStep },
+    { name: 'price', fields: ['mileageKm', 'priceAed', 'city', 'description'], Content: PriceStep },
   ],
   plate: [
     { name: 'plate', fields: ['emirate', 'code', 'number'], Content: PlateStep },
@@ -37,8 +37,8 @@ const questions: Record<AdKind, Step[]> = {
 const preview: Step = { name: 'preview', fields: [], Content: PreviewStep };
 
 /** A plate is drawn at every step, so only a car's draft ends with a preview. */
-export const stepsOf = (kind: AdKind, isDraft: boolean) =>
-  kind === 'car' && isDraft ? [...questions.car, preview] : questions[kind];
+export const stepsOf = (kind: AdKind, withPreview: boolean) =>
+  kind === 'car' && withPreview ? [...questions.car, preview] : questions[kind];
 
 /** The index of the first step that is not done, or -1. */
 export const firstAtFault = (steps: Step[], problems: object, photosAtFault: boolean) =>

@@ -7,6 +7,7 @@ import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { isUploading, uploaded } from '../../../store/adEdit';
 import { readForm, resolverFor, startingValues, type AdValues, type FieldName } from '../adForm';
 import { useVinLookup } from '../car/useVinLookup';
+import type { DraftQueue } from './draftQueue';
 import type { Step, StepProps } from './step';
 import { firstAtFault, stepsOf } from './steps';
 import { useAdEdit } from './useAdEdit';
@@ -42,16 +43,16 @@ function useEditorForm(kind: AdKind, opened: Ad | undefined) {
 export type Editor = ReturnType<typeof useEditor>;
 
 /** Where the seller is in an ad, and what each button does there. */
-export function useEditor(kind: AdKind, opened: Ad | undefined) {
+export function useEditor(kind: AdKind, opened: Ad | undefined, queue?: DraftQueue) {
   const isDraft = !opened || opened.status === 'draft';
-  const steps = stepsOf(kind, isDraft);
+  const steps = stepsOf(kind, isDraft && !queue);
   const online = useOnline();
   const { form, fields, problems, hasMistakes } = useEditorForm(kind, opened);
   const vinLookup = useVinLookup(form);
   const { key, files, filesChanged, mediaProblem } = useAdEdit(kind, opened);
   const identified = !IDENTITY.some(name => name in problems);
   const saving = useSaving(key, opened, fields, isDraft && identified);
-  const { finish, sending, finished } = useFinish(isDraft, saving.save);
+  const { finish, sending, finished } = useFinish(isDraft, saving.save, queue?.onPublished);
   const uploading = files.some(isUploading);
 
   const [index, setIndex] = useState(() => {
@@ -63,7 +64,7 @@ export function useEditor(kind: AdKind, opened: Ad | undefined) {
   const [fault, setFault] = useState<{ field?: FieldName }>();
   const [finishAsked, setFinishAsked] = useState(false);
 
-  useSaveOnLeave(isDraft && !finished, { ...saving, hasMistakes });
+  const confirmLeave = useSaveOnLeave(isDraft && !finished, { ...saving, hasMistakes });
   useLeaveGuard(!isDraft && !finished && (saving.unsaved || hasMistakes || filesChanged));
 
   function goTo(next: number) {
@@ -80,7 +81,9 @@ export function useEditor(kind: AdKind, opened: Ad | undefined) {
   }
 
   const atFault = firstAtFault(steps, problems, !!mediaProblem);
-  const finishes = !isDraft || index === steps.length - 1;
+  // An imported draft usually lacks only photos, so a queue publishes without the later steps.
+  const areLaterStepsComplete = firstAtFault(steps.slice(index + 1), problems, !!mediaProblem) < 0;
+  const finishes = !isDraft || (queue ? areLaterStepsComplete : index === steps.length - 1);
 
   function advance() {
     if (finishes) setFinishAsked(true);
@@ -121,5 +124,6 @@ export function useEditor(kind: AdKind, opened: Ad | undefined) {
     busy,
     goTo,
     advance,
+    confirmLeave,
   };
 }

@@ -7,8 +7,12 @@ import { useWords } from '../../../i18n/format';
 import { useStack } from '../../../navigation/routes';
 import { adsApi } from '../../../store/api/ads';
 
-/** The last save. It publishes a draft and opens the ad, or returns from an edit. */
-export function useFinish(isDraft: boolean, save: () => Promise<Ad | undefined>) {
+/** Saves, publishes a draft, then opens the ad or goes back. `onFinished` replaces the navigation. */
+export function useFinish(
+  isDraft: boolean,
+  save: () => Promise<Ad | undefined>,
+  onFinished?: () => void,
+) {
   const { t } = useWords();
   const stack = useStack();
   const goBack = useGoBack();
@@ -36,9 +40,10 @@ export function useFinish(isDraft: boolean, save: () => Promise<Ad | undefined>)
   // After a render, so that the guards against leaving have stood down.
   useEffect(() => {
     if (!finishedId) return;
-    if (isDraft) stack.popTo('Ad', { id: finishedId });
+    if (onFinished) onFinished();
+    else if (isDraft) stack.popTo('Ad', { id: finishedId });
     else goBack();
-  }, [finishedId, isDraft, stack, goBack]);
+  }, [finishedId, isDraft, stack, goBack, onFinished]);
 
   return { finish, sending, finished: finishedId !== undefined };
 }

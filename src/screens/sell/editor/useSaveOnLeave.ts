@@ -11,13 +11,17 @@ interface Draft {
   save(): Promise<unknown>;
 }
 
-/** Saves a draft as its screen is left, and asks first if any of it would be lost. */
+/**
+ * Saves a draft as its screen is left, and asks first if any of it would be lost. Returns the same
+ * check for a caller that unmounts the editor without navigating.
+ */
 export function useSaveOnLeave(active: boolean, { unsaved, hasMistakes, save }: Draft) {
   const { t } = useWords();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const toast = useToast();
   const leaving = useRef(false);
+  const hasPendingChanges = active && (unsaved || hasMistakes);
 
   async function mayLeave() {
     const failed = unsaved && !(await save());
@@ -33,10 +37,12 @@ export function useSaveOnLeave(active: boolean, { unsaved, hasMistakes, save }: 
     });
   }
 
-  usePreventRemove(active && (unsaved || hasMistakes), async ({ data }) => {
+  usePreventRemove(hasPendingChanges, async ({ data }) => {
     if (leaving.current) return;
     leaving.current = true;
     if (await mayLeave()) navigation.dispatch(data.action);
     leaving.current = false;
   });
+
+  return async () => !hasPendingChanges || mayLeave();
 }

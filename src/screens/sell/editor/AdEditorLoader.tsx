@@ -1,0 +1,64 @@
+import type { AdKind } from '@sikka/contract/adFields';
+import type { Ad } from '@sikka/contract/ads';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { SignInPrompt } from '../../../components/SignInPrompt';
+import { EmptyState, ErrorState, Header, Screen, Skeleton } from '../../../components/ui';
+import { useUser } from '../../../hooks/store';
+import { useWords } from '../../../i18n/format';
+import { useStack } from '../../../navigation/routes';
+import { hasCode } from '../../../services/requestError';
+import { adsApi } from '../../../store/api/ads';
+import { AdEditor } from './AdEditor';
+import type { DraftQueue } from './draftQueue';
+
+/** Reads the ad once, and never from the cache: saving an old copy would undo newer changes. */
+function useFreshAd(id: string | undefined) {
+  const [openedAt] = useState(Date.now);
+  const [ad, setAd] = useState<Ad>();
+  const query = adsApi.useAdQuery(id && !ad ? { id } : skipToken, {
+    refetchOnMountOrArgChange: true,
+  });
+  const { currentData, fulfilledTimeStamp = 0, isFetching, refetch } = query;
+  if (!ad && currentData && fulfilledTimeStamp >= openedAt) setAd(currentData);
+  return { ad, error: isFetching ? undefined : query.error, refetch };
+}
+
+interface Props {
+  /** Undefined for a new ad. */
+  id: string | undefined;
+  kind: AdKind;
+  queue?: DraftQueue;
+}
+
+/** Renders the editor once the ad has loaded, or the reason that it cannot be edited. */
+export function AdEditorLoader({ id, kind, queue }: Props) {
+  const { t } = useWords();
+  const stack = useStack();
+  const user = useUser();
+  const { ad, error, refetch } = useFreshAd(user ? id : undefined);
+  const startNewAd = () => stack.replace(kind === 'car' ? 'SellCar' : 'SellPlate');
+
+  function obstacle() {
+    if (!user) {
+      return (
+        <SignInPrompt icon="tag-outline" title={t('sell.guestTitle')} text={t('sell.guestIntro')} />
+      );
+    }
+    if (user.hiddenReason) {
+      return <EmptyState icon="cancel" title={t('account.suspended')} text={user.hiddenReason} />;
+    }
+    if (hasCode(error, 'notFound') || (ad && ad.sellerId !== user.id)) {
+      const action = queue
+        ? { label: t('stock.queue.skip'), onPress: queue.onSkip }
+        : { label: t('sell.startNew'), onPress: startNewAd };
+      return <EmptyState icon="tag-off-outline" title={t('ad.goneTitle')} action={action} />;
+    }
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    return id && !ad ? <Skeleton inset heights={[72, 52, 52, 160]} /> : undefined;
+  }
+
+  const instead = obstacle();
+  if (!instead) return <AdEditor kind={ad?.kind ?? kind} opened={ad} queue={queue} />;
+  return <Screen header={<Header title={t(`sell.title.${kind}`)} />}>{instead}</Screen>;
+}

@@ -1,0 +1,38 @@
+import { SignInPrompt } from '../../components/SignInPrompt';
+import { Header, Screen } from '../../components/ui';
+import { useUser } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
+import { PickFileStep } from './PickFileStep';
+import { ProgressStep } from './ProgressStep';
+import { ResultStep } from './ResultStep';
+import { ReviewStep } from './ReviewStep';
+import { useBatchImport } from './useBatchImport';
+import { useSheetPreview } from './useSheetPreview';
+
+function ImportSteps() {
+  const previewState = useSheetPreview();
+  const { progress, startImport, resumeImport } = useBatchImport();
+  const { sheet } = previewState;
+
+  if (!sheet) return <PickFileStep {...previewState} />;
+  if (!progress) {
+    const importRows = () => startImport(sheet.preview.rows);
+    return (
+      <ReviewStep key={sheet.file.uri} {...previewState} sheet={sheet} onImport={importRows} />
+    );
+  }
+  if (progress.pendingBatches.length > 0) {
+    return <ProgressStep fileName={sheet.file.name} progress={progress} onRetry={resumeImport} />;
+  }
+  return <ResultStep sheet={sheet} results={progress.results} />;
+}
+
+export function ImportStockScreen() {
+  const { t } = useWords();
+  if (useUser()) return <ImportSteps />;
+  return (
+    <Screen header={<Header title={t('stock.title')} />}>
+      <SignInPrompt icon="table-arrow-up" title={t('sell.guestTitle')} text={t('stock.intro')} />
+    </Screen>
+  );
+}
