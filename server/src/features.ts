@@ -19,6 +19,7 @@ import { searchFeature } from './search';
 import { sellersFeature } from './sellers';
 import { shareFeature } from './share';
 import { similarAdsFeature } from './similarAds';
+import { stockFeature } from './stock';
 import { translationFeature } from './translation';
 import { vinFeature } from './vin';
 
@@ -45,6 +46,7 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   pricesFeature,
   translationFeature,
   vinFeature,
+  stockFeature,
   interpretFeature,
   historyFeature,
 ];
