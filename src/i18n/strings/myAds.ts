@@ -6,7 +6,7 @@ export const myAds = {
     title: 'My ads',
     guestTitle: 'Manage what you sell',
     guestIntro: 'Edit, pause and follow your ads, and see how many people open them.',
-    search: 'Make, model, year, VIN or plate',
+    search: 'Make, model, VIN or plate',
     status: 'Status',
     tabs: { active: 'Active', paused: 'Paused', sold: 'Sold', draft: 'Drafts' },
     hiddenTitle: 'Hidden ads',

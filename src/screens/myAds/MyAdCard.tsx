@@ -1,4 +1,5 @@
 import type { MyAd } from '@sikka/contract/myAds';
+import { View } from 'react-native';
 import { AdThumbnail } from '../../components/ad/AdPicture';
 import { StatusBadge } from '../../components/ad/StatusBadge';
 import {
@@ -16,7 +17,7 @@ import {
 import { useOwnerActions } from '../../hooks/useOwnerActions';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
-import { space, themedStyles, TOUCH_TARGET } from '../../theme';
+import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { AdStats } from './stats/AdStats';
 import type { Selection } from './useSelection';
 
@@ -40,7 +41,7 @@ function AdSummary({ ad }: { ad: MyAd }) {
         </Text>
       )}
       {ad.kind === 'car' && (
-        <Row wrap gap="none" style={styles.details}>
+        <View style={styles.wrappingRow}>
           {ad.mileageKm !== null && (
             <Text variant="caption" color="muted">
               {format.km(ad.mileageKm)}
@@ -51,16 +52,16 @@ function AdSummary({ ad }: { ad: MyAd }) {
               {t('myAds.vinEnding', { ending: ad.vin.slice(-VIN_SUFFIX_LENGTH) })}
             </Text>
           )}
-        </Row>
+        </View>
       )}
-      <Row wrap gap="none" style={styles.status}>
+      <View style={[styles.wrappingRow, styles.status]}>
         <StatusBadge ad={ad} />
         {!!ad.publishedAt && (
           <Text variant="caption" color="muted">
             {format.ago(ad.status === 'active' ? ad.publishedAt : ad.updatedAt)}
           </Text>
         )}
-      </Row>
+      </View>
     </Column>
   );
 }
@@ -96,7 +97,11 @@ export function MyAdCard({ ad, selection }: Props) {
       >
         <AdThumbnail ad={ad} width={THUMBNAIL_WIDTH} />
         <AdSummary ad={ad} />
-        {isSelecting && <CheckMark checked={isSelected} />}
+        {isSelecting && (
+          <View style={styles.checkMark}>
+            <CheckMark checked={isSelected} />
+          </View>
+        )}
       </Tap>
       {!!ad.hiddenReason && (
         <Column style={styles.reason}>
@@ -138,9 +143,23 @@ export function MyAdCard({ ad, selection }: Props) {
 
 const useStyles = themedStyles(colors => ({
   selected: { borderColor: colors.accent },
-  body: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  details: { columnGap: space.md },
-  status: { columnGap: space.sm, paddingTop: space.xs },
+  body: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, padding: space.md },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  status: { paddingTop: space.xs },
+  // Positioned over the thumbnail, so that entering selection does not reflow the list.
+  checkMark: {
+    position: 'absolute',
+    top: space.sm,
+    start: space.sm,
+    padding: 2,
+    borderRadius: radius.small,
+    backgroundColor: colors.card,
+  },
   reason: { paddingHorizontal: space.md, paddingBottom: space.md },
   footer: { minHeight: TOUCH_TARGET, paddingStart: space.md, paddingEnd: space.xs },
 }));

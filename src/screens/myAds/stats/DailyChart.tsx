@@ -23,7 +23,7 @@ export function DailyChart({ days, metric }: { days: DailyCounts[]; metric: Metr
   const dayLabels = days.map((day, index) =>
     index === lastIndex ? t('myAds.today') : format.date(day.date),
   );
-  const readout = `${dayLabels[selectedIndex]}: ${format.number(days[selectedIndex]?.[metric])}`;
+  const selectedCount = format.number(days[selectedIndex]?.[metric]);
 
   const selectDay = (index: number) => setSelectedIndex(Math.min(Math.max(index, 0), lastIndex));
 
@@ -35,9 +35,14 @@ export function DailyChart({ days, metric }: { days: DailyCounts[]; metric: Metr
 
   return (
     <Column gap="xs">
-      <Text variant="strong" align="center">
-        {readout}
-      </Text>
+      <Row aria-hidden justify="center" align="baseline">
+        <Text variant="display" color="accent">
+          {selectedCount}
+        </Text>
+        <Text variant="small" color="muted">
+          {dayLabels[selectedIndex]}
+        </Text>
+      </Row>
       <Text aria-hidden variant="caption" color="muted">
         {format.number(axisMax)}
       </Text>
@@ -48,7 +53,7 @@ export function DailyChart({ days, metric }: { days: DailyCounts[]; metric: Metr
         aria-valuemin={0}
         aria-valuemax={lastIndex}
         aria-valuenow={selectedIndex}
-        aria-valuetext={readout}
+        aria-valuetext={`${dayLabels[selectedIndex]}: ${selectedCount}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
           selectDay(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))

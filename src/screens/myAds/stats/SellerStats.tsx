@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Tap, Text, type Query } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
-import { space } from '../../../theme';
+import { space, TOUCH_TARGET } from '../../../theme';
 import { metricIcons } from './metricIcons';
 import { StatsSheet } from './StatsSheet';
 
@@ -14,10 +14,15 @@ export function SellerStats({ query }: { query: Query<DailyStats> }) {
 
   return (
     <Card flush>
-      <Row justify="space-between" style={styles.caption}>
+      <Tap
+        wide
+        label={t('myAds.period')}
+        onPress={() => setOpenMetric('views')}
+        style={styles.caption}
+      >
         <Text variant="label">{t('myAds.period')}</Text>
-        <Icon name="poll" size={18} color="muted" />
-      </Row>
+        <Icon name="poll" size={18} color="accent" />
+      </Tap>
       <Row gap="none">
         {metrics.map(metric => {
           const name = t(`myAds.metrics.${metric}`);
@@ -55,6 +60,12 @@ export function SellerStats({ query }: { query: Query<DailyStats> }) {
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: space.lg, paddingTop: space.md },
-  figure: { flex: 1, alignItems: 'center', paddingTop: space.xs, paddingBottom: space.md },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
+  },
+  figure: { flex: 1, alignItems: 'center', paddingBottom: space.md },
 });
