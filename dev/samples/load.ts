@@ -1,3 +1,4 @@
+import { loadAdStats } from './adStats';
 import { loadChats } from './chats';
 import { loadMarket } from './market';
 import { loadReports } from './reports';
@@ -13,4 +14,5 @@ export async function loadSamples(server: SampleServer) {
   await loadReports(server, market);
   await loadChats(server, market);
   await loadSaved(server, market);
+  await loadAdStats(server, market);
 }
