@@ -19,7 +19,7 @@ export const notFound = (what: string) => new Refusal(404, 'notFound', `There is
 export const unauthorized = () =>
   new Refusal(401, 'unauthorized', 'Sign in, or refresh the access token.');
 
-// Without a cap, a 64 KB array of invalid items would produce megabytes of errors.
+// Without a cap, the error for a body of unknown fields would be several times the body's size.
 const MAX_REPORTED_FIELDS = 50;
 
 export function invalid(fields: Record<string, string>) {

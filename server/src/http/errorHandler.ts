@@ -14,7 +14,8 @@ export const errorHandler =
   (log: Logger): ErrorRequestHandler =>
   (err: Error, _request, response, next) => {
     const { status, code, message, fields } = refusalFor(err);
-    if (status >= 500) log.error({ err }, 'request failed');
+    if (status === 503) log.warn({ code, cause: message }, 'dependency unavailable');
+    else if (status >= 500) log.error({ err }, 'request failed');
     if (response.headersSent) return next(err);
     response.status(status).type('json').json({ error: { code, message, fields } });
   };
