@@ -11,7 +11,12 @@ import { scratchFolder, startTestServer, testEnvironment } from './server';
  * The production entry in a process of its own, which can be killed and started again on the same
  * port and data. `prepare` first fills the data through a test server, and gives `prepared`.
  */
-export async function startServerProcess({ env = {}, prepare } = {}) {
+export async function startServerProcess({
+  env = {},
+  prepare,
+  nodeArgs = ['--import', 'tsx', 'server/src/main.ts'],
+  stdout = 'ignore',
+} = {}) {
   const dataDir = scratchFolder();
   const filler = prepare && (await startTestServer({ env: { DATA_DIR: dataDir } }));
   const prepared = await prepare?.(filler);
@@ -24,9 +29,9 @@ export async function startServerProcess({ env = {}, prepare } = {}) {
   let exited;
 
   async function start() {
-    child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+    child = spawn(process.execPath, nodeArgs, {
       env: settings,
-      stdio: ['ignore', 'ignore', 'inherit'],
+      stdio: ['ignore', stdout, 'inherit'],
     });
     exited = once(child, 'exit');
     await waitUntil(() => child.exitCode !== null || fetch(`${url}/health`), 90_000);
@@ -46,6 +51,7 @@ export async function startServerProcess({ env = {}, prepare } = {}) {
     prepared,
     start,
     kill,
+    getPid: () => child.pid,
     /** A client for someone whom `prepare` signed in. */
     as: user => clientOf(url, user),
     async stop() {

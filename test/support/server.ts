@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
+import { createHttpServer } from '../../server/src/http/httpServer';
 import { startServer } from '../../server/src/server';
 import { readSettings } from '../../server/src/settings';
 import { clientOf } from './client';
@@ -23,14 +23,12 @@ export const testEnvironment = (url, dataDir) => ({
  * `env` adds settings, and the other options replace parts.
  */
 export async function startTestServer({ env = {}, ...parts } = {}) {
-  // A busy test must not find its idle connection closed just as it reuses it.
-  const http = createServer({ keepAliveTimeout: 600_000 }).listen(0, '127.0.0.1');
+  const dataDir = env.DATA_DIR ?? scratchFolder();
+  const getSettings = url => readSettings({ ...testEnvironment(url, dataDir), ...env });
+  const http = createHttpServer(getSettings('http://127.0.0.1')).listen(0, '127.0.0.1');
   await once(http, 'listening');
   const url = `http://127.0.0.1:${http.address().port}`;
-  const settings = readSettings({
-    ...testEnvironment(url, env.DATA_DIR ?? scratchFolder()),
-    ...env,
-  });
+  const settings = getSettings(url);
   const mails = [];
   const people = [];
   let clockAhead = 0;
@@ -56,6 +54,7 @@ export async function startTestServer({ env = {}, ...parts } = {}) {
 
   return {
     ...server,
+    http,
     url,
     mails,
     guest: clientOf(url),
