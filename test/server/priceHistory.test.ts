@@ -3,6 +3,7 @@ import { alertEndpoints } from '@sikka/contract/alerts';
 import { favouriteEndpoints } from '@sikka/contract/favourites';
 import { notificationEndpoints } from '@sikka/contract/notifications';
 import { priceEndpoints } from '@sikka/contract/prices';
+import { DAY } from '@sikka/contract/time';
 import { aPlate, publishPlate } from '../support/ads';
 import { serverForFile } from '../support/server';
 import { newModerator } from '../support/trust';
@@ -90,6 +91,15 @@ describe('the price drop notification', () => {
     const { buyer, setPrices } = await publishFavourite();
     await setPrices(50_000, 9500);
     expect(await listNotifications(buyer)).toMatchObject([{ title: 'Price dropped by AED 500' }]);
+  });
+
+  test('is sent at most 5 times per ad in 24 hours', async () => {
+    const { buyer, setPrices } = await publishFavourite();
+    await setPrices(9999, 9998, 9997, 9996, 9995, 9994, 9993);
+    expect(await listNotifications(buyer)).toHaveLength(5);
+    server.travel(DAY);
+    await setPrices(9000);
+    expect(await listNotifications(buyer)).toHaveLength(6);
   });
 
   test('waits until a paused ad is resumed', async () => {

@@ -1,10 +1,12 @@
 import type { PriceChange } from '@sikka/contract/prices';
-import { isoTime } from '@sikka/contract/time';
+import { DAY, isoTime } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
 import type { Core } from '../core/core';
 import type { Db } from '../core/db';
 
 const MAX_LISTED_PRICES = 20;
+/** Stops a seller from flooding buyers with notifications through many tiny reductions. */
+const MAX_DROP_EVENTS_PER_DAY = 5;
 
 interface PriceHistoryRow {
   priceAed: number;
@@ -23,6 +25,13 @@ export const listPriceHistory = (db: Db, adNum: number): PriceChange[] =>
       changeAed,
       createdAt: isoTime(createdAt),
     }));
+
+const countPriceDrops = (db: Db, adNum: number, since: number) =>
+  db.number(
+    `SELECT count(DISTINCT lowestAed) FROM price_history
+     WHERE adNum = :adNum AND createdAt > :since AND changeAed < 0 AND priceAed = lowestAed`,
+    { adNum, since },
+  );
 
 /**
  * Records the price of an active ad if it changed, and emits `priceDropped` at a new minimum.
@@ -45,8 +54,9 @@ export function recordPrice({ db, events, now }: Core, ad: AdRow) {
       createdAt: now(),
     },
   );
+
+  if (!previous || priceAed >= previous.lowestAed) return;
+  if (countPriceDrops(db, ad.num, now() - DAY) > MAX_DROP_EVENTS_PER_DAY) return;
   // The drop is measured from the previous minimum, so raising the price first cannot inflate it.
-  if (previous && priceAed < previous.lowestAed) {
-    events.emit('priceDropped', { ad, fromAed: previous.lowestAed });
-  }
+  events.emit('priceDropped', { ad, fromAed: previous.lowestAed });
 }
