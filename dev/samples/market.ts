@@ -5,7 +5,11 @@ import { sampleListings, type Listing } from './listings';
 import { logins } from './logins';
 import { signUpPeople } from './people';
 import { uploadPhotos } from './photos';
+import { askingPrice } from './prices';
 import type { Market, SampleServer } from './types';
+
+/** A reduction from more than this multiple of the final price is made in two steps. */
+const TWO_STEP_REDUCTION_RATIO = 1.07;
 
 /** The catalogue's trim for a car, which gives its ad the factory specs and equipment. */
 function catalogueTrim(
@@ -33,6 +37,10 @@ function place(server: SampleServer, listing: Listing, mediaKeys: string[] = [])
   let ad = ads.create(users.findOrCreate(seller.email).id, { ...firstWritten, kind });
   const [publish, ending] = actions;
   if (publish) ad = ads.act(ad, publish);
+  backdate(age * 0.75);
+  if (firstPriceAed > fields.priceAed * TWO_STEP_REDUCTION_RATIO) {
+    ad = ads.update(ad, { priceAed: askingPrice((firstPriceAed + fields.priceAed) / 2) });
+  }
   backdate(age / 2);
   if (ad.priceAed !== fields.priceAed) ad = ads.update(ad, { priceAed: fields.priceAed });
   backdate(age / 4);

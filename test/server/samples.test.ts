@@ -1,8 +1,13 @@
 import { adChanges, publishProblems } from '@sikka/contract/adFields';
 import { patternsOf, plateCodeProblem } from '@sikka/contract/plates';
+import { priceSubject, ratePrice } from '@sikka/contract/prices';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import { popularModels } from '../../dev/samples/carModels';
 import { sampleListings } from '../../dev/samples/listings';
+import { estimateCarPrice, getComparableYears } from '../../server/src/prices/carValuation';
+import { estimatePlatePrice } from '../../server/src/prices/plateValuation';
+import { getCarAttributes, getSegmentKey } from '../../server/src/prices/segments';
+import { createSellerQuota } from '../../server/src/prices/valuation';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -52,3 +57,40 @@ test.each([...new Set(popularModels.map(([, , model]) => model))])(
     expect(new Set(ads.map(ad => ad.seller)).size).toBeGreaterThanOrEqual(5);
   },
 );
+
+describe('sample prices', () => {
+  const askingPrices = onSale.map(({ kind, fields, seller }) => ({
+    ...priceSubject.parse({ ...fields, kind }),
+    ...getCarAttributes(fields),
+    sellerId: seller.email,
+    priceAed: fields.priceAed,
+  }));
+  const listCompetitors = ad => askingPrices.filter(other => other.sellerId !== ad.sellerId);
+
+  function rateCar(car) {
+    const years = getComparableYears(car.year);
+    const candidates = listCompetitors(car).filter(
+      other => other.modelName === car.modelName && years.includes(other.year),
+    );
+    const { range } = estimateCarPrice(car, candidates).estimate;
+    return range && ratePrice(car.priceAed, range);
+  }
+
+  test('cover every rating', () => {
+    const ratings = askingPrices.filter(ad => ad.kind === 'car').map(rateCar);
+    expect(new Set(ratings)).toEqual(new Set(['good', 'fair', 'high', 'tooLow', null]));
+  });
+
+  test('give the newest plate a range', () => {
+    const plate = askingPrices.findLast(ad => ad.kind === 'plate');
+    const candidates = listCompetitors(plate)
+      .filter(other => getSegmentKey(other) === getSegmentKey(plate))
+      .toReversed()
+      .filter(createSellerQuota().acceptAd);
+    expect(estimatePlatePrice(candidates).estimate.range).not.toBeNull();
+  });
+
+  test('include a reduction', () => {
+    expect(onSale.some(ad => ad.firstPriceAed > ad.fields.priceAed)).toBe(true);
+  });
+});
