@@ -7,6 +7,8 @@ import type { PlotAxis } from './plotAxis';
 
 const PLOT_HEIGHT = 190;
 const LABEL_WIDTH = 56;
+/** The most Arabic labels that fit side by side on a screen 320 wide. */
+const MAX_MILEAGE_LABELS = 4;
 const LABEL_HEIGHT = typeScale.caption.lineHeight;
 
 function AxisLabel({ text, align }: { text: string; align?: 'center' }) {
@@ -33,6 +35,8 @@ interface Props {
 export function PlotFrame({ priceAxis, mileageAxis, children }: PropsWithChildren<Props>) {
   const { t } = useWords();
   const styles = useStyles();
+  const labelStride = Math.ceil(mileageAxis.ticks.length / MAX_MILEAGE_LABELS);
+  const mileageTicks = mileageAxis.ticks.filter((_tick, index) => index % labelStride === 0);
 
   function formatTick(value: number) {
     if (value >= 1_000_000) return t('price.plot.millions', { value: value / 1_000_000 });
@@ -56,7 +60,7 @@ export function PlotFrame({ priceAxis, mileageAxis, children }: PropsWithChildre
             </View>
           </View>
         ))}
-        {mileageAxis.ticks.map(tick => (
+        {mileageTicks.map(tick => (
           <View
             key={tick}
             aria-hidden

@@ -13,12 +13,20 @@ import { useAdForm } from './adForm';
 
 const TYPING_DEBOUNCE_MS = 500;
 
-function RatingPreview({ priceAed, range }: { priceAed: number; range: PriceRange }) {
+interface RatingPreviewProps {
+  kind: AdKind;
+  priceAed: number;
+  range: PriceRange;
+}
+
+/** What buyers will see at this price. A plate has no rating, only the caution. */
+function RatingPreview({ kind, priceAed, range }: RatingPreviewProps) {
   const { t, format } = useWords();
   const rating = ratePrice(priceAed, range);
+  if (kind === 'plate' && rating !== 'tooLow') return null;
   return (
     <Column gap="sm" aria-live="polite">
-      <PriceGauge priceAed={priceAed} range={range} />
+      {rating !== 'tooLow' && <PriceGauge priceAed={priceAed} range={range} />}
       <Row accessible>
         <PriceTag rating={rating} />
         <Text variant="caption" color="muted">
@@ -49,7 +57,7 @@ export function PriceAdvice({ kind }: { kind: AdKind }) {
           t('price.sellers', { count: estimate.sellerCount }),
         )}
       </Text>
-      {kind === 'car' && !!priceAed && <RatingPreview priceAed={priceAed} range={estimate.range} />}
+      {!!priceAed && <RatingPreview kind={kind} priceAed={priceAed} range={estimate.range} />}
     </Card>
   );
 }
