@@ -6,6 +6,7 @@ import {
   type PlateLabel,
 } from '@sikka/contract/plateDrawing';
 import { create as parseFont, type Font } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 import { readFileSync } from 'node:fs';
 import { getAssetPath } from './assets';
 
@@ -38,6 +39,15 @@ function renderLabel({ text, x, y, size, face, fill }: PlateLabel) {
   return `<path transform="${transform}" fill="${fill}" d="${pathData}"/>`;
 }
 
+/** Text shaping dominates the render time, and all plates of an emirate share their name labels. */
+const labelCache = new LRUCache<string, string, PlateLabel>({
+  max: 500,
+  memoMethod: (_key, _staleSvg, { context: label }) => renderLabel(label),
+});
+
+const renderCachedLabel = (label: PlateLabel) =>
+  labelCache.memo(JSON.stringify(label), { context: label });
+
 /** Renders text as glyph outlines, so neither the server nor the browser needs a system font. */
 export function renderPlateSvg(plate: DrawnPlate) {
   const { width, height, radius, border, paper, ink } = PLATE;
@@ -49,7 +59,7 @@ export function renderPlateSvg(plate: DrawnPlate) {
     <g clip-path="url(#plate)">
       <rect ${outline} fill="${paper}"/>
       ${blocks.map(renderBlock).join('')}
-      ${labels.map(renderLabel).join('')}
+      ${labels.map(renderCachedLabel).join('')}
       <rect ${outline} fill="none" stroke="${ink}" stroke-width="${border * 2}"/>
     </g>
   </svg>`;
