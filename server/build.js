@@ -14,6 +14,8 @@ await build({
   })),
   // The contract is TypeScript source, so it is the one dependency that has to be bundled.
   external: Object.keys(dependencies).filter(name => name !== '@sikka/contract'),
+  // The contract would otherwise use the app's tsconfig, which extends a development dependency.
+  tsconfig: 'tsconfig.json',
   bundle: true,
   platform: 'node',
   target: 'node20',
