@@ -6,7 +6,8 @@ import { endpoint, listOf, pageQuery } from './endpoint';
 import { id, text, timestamp } from './fields';
 import { limits } from './limits';
 
-export const MAX_BULK_AD_COUNT = 200;
+/** A bulk change is one transaction, which blocks other requests while it runs. */
+export const MAX_BULK_AD_COUNT = 100;
 
 export const bulkActions = ['resume', 'pause', 'sold'] as const;
 export type BulkAction = (typeof bulkActions)[number];

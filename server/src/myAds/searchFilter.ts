@@ -94,8 +94,9 @@ export function buildSearchFilter(context: Context, sellerId: string, query: str
     const text = bindParam(term.text.toUpperCase());
     const alternatives = [
       ...spellingsByColumn.map(([column, spellings]) => {
-        const values = bindParam(JSON.stringify(findMatchingValues(spellings, term)));
-        return `${column} IN (SELECT value FROM json_each(${values}))`;
+        const values = findMatchingValues(spellings, term);
+        if (values.length === 0) return 'FALSE';
+        return `${column} IN (SELECT value FROM json_each(${bindParam(JSON.stringify(values))}))`;
       }),
       term.text.length >= MIN_SUBSTRING_LENGTH ? `instr(year, ${text}) = 1` : 'FALSE',
       buildVinCondition(term.text),

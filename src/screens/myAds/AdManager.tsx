@@ -1,9 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { NameSearchField } from '../../components/catalogue/NameSearchField';
-import { Column, Header, IconButton, PagedList, Screen } from '../../components/ui';
+import {
+  Column,
+  Header,
+  IconButton,
+  ListRow,
+  PagedList,
+  RowGroup,
+  Screen,
+} from '../../components/ui';
 import { useDebounced } from '../../hooks/useDebounced';
 import { getStatusChanges } from '../../hooks/useOwnerActions';
+import { useStockActions } from '../../hooks/useStockActions';
 import { useWords } from '../../i18n/format';
 import { myAdsApi } from '../../store/api/myAds';
 import { space } from '../../theme';
@@ -31,11 +40,13 @@ export function AdManager({ status, onStatusChange }: Props) {
   const adsQuery = myAdsApi.useMyAdsInfiniteQuery({ status, q }, ALWAYS_REFETCH);
   const statsQuery = myAdsApi.useSellerStatsQuery(undefined, ALWAYS_REFETCH);
   const selection = useSelection(status);
+  const { publishDrafts } = useStockActions();
 
   // `data` outlasts a change of tab or search text, so the counts do not flicker.
   const counts = adsQuery.data?.pages[0]?.statusCounts;
   const loadedAds = adsQuery.currentData?.pages.flatMap(page => page.items) ?? [];
   const canSelect = loadedAds.length > 0 && getStatusChanges(status).length > 0;
+  const carDraftCount = loadedAds.filter(ad => ad.kind === 'car' && ad.status === 'draft').length;
   const refetchAll = () => Promise.all([adsQuery.refetch(), statsQuery.refetch()]);
 
   const header = selection.isActive ? (
@@ -77,6 +88,11 @@ export function AdManager({ status, onStatusChange }: Props) {
           <Column gap="md" style={styles.listHeader}>
             {!q && <SellerStats query={statsQuery} />}
             <StatusTabs status={status} counts={counts} onChange={onStatusChange} />
+            {!q && carDraftCount > 1 && (
+              <RowGroup>
+                <ListRow {...publishDrafts} />
+              </RowGroup>
+            )}
           </Column>
         }
         empty={

@@ -1,5 +1,6 @@
-import { Header, Page, RowGroup, Screen } from '../../components/ui';
+import { Header, ListRow, Page, RowGroup, Screen } from '../../components/ui';
 import { useUser } from '../../hooks/store';
+import { useStockActions } from '../../hooks/useStockActions';
 import { useWords } from '../../i18n/format';
 import { MyAdsRow } from '../myAds/MyAdsRow';
 import { UnfinishedDrafts } from '../myAds/UnfinishedDrafts';
@@ -8,6 +9,7 @@ import { SellCard } from './SellCard';
 export function SellTab() {
   const { t } = useWords();
   const user = useUser();
+  const { importStock } = useStockActions();
   return (
     <Screen
       header={<Header back={false} title={t('common.tabs.sell')} subtitle={t('sell.intro')} />}
@@ -16,11 +18,10 @@ export function SellTab() {
         {user && <UnfinishedDrafts />}
         <SellCard kind="car" />
         <SellCard kind="plate" />
-        {user && (
-          <RowGroup>
-            <MyAdsRow />
-          </RowGroup>
-        )}
+        <RowGroup>
+          {user && <MyAdsRow />}
+          <ListRow {...importStock} />
+        </RowGroup>
       </Page>
     </Screen>
   );

@@ -48,7 +48,7 @@ export function DailyChart({ days, metric }: { days: DailyCounts[]; metric: Metr
       </Text>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('myAds.chartNamed', { metric: t(`myAds.metrics.${metric}`) })}
         aria-valuemin={0}
         aria-valuemax={lastIndex}
