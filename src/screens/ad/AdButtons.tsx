@@ -1,6 +1,5 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { maySee } from '@sikka/contract/adStatus';
-import { StyleSheet } from 'react-native';
 import { ReportMenu } from '../../components/report/ReportMenu';
 import { Heart } from '../../components/saved/Heart';
 import { IconButton, MenuButton, Row } from '../../components/ui';
@@ -8,8 +7,10 @@ import { useIsMine } from '../../hooks/store';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOwnerActions } from '../../hooks/useOwnerActions';
 import { useWords } from '../../i18n/format';
-import { space } from '../../theme';
+import { space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { ShareButton } from './ShareButton';
+
+export const AD_BUTTONS_HEIGHT = TOUCH_TARGET + 2 * space.md;
 
 function OwnerMenu({ ad }: { ad: AdCard }) {
   const { format } = useWords();
@@ -22,13 +23,17 @@ function VisitorMenu({ ad }: { ad: AdCard }) {
   return <ReportMenu look="onPhoto" title={title} target={{ targetType: 'ad', targetId: ad.id }} />;
 }
 
-/** The round buttons that float over the top of an ad. */
-export function AdButtons({ ad }: { ad: AdCard }) {
+/** The round buttons that float over the gallery. `isOpaque` puts a bar behind them. */
+export function AdButtons({ ad, isOpaque }: { ad: AdCard; isOpaque: boolean }) {
+  const styles = useStyles();
   const { t } = useWords();
   const goBack = useGoBack();
   const mine = useIsMine(ad.sellerId);
   return (
-    <Row justify="space-between" style={styles.buttons}>
+    <Row
+      justify="space-between"
+      style={[styles.buttons, isOpaque ? styles.opaque : styles.transparent]}
+    >
       <IconButton look="onPhoto" icon="arrow-left" label={t('common.back')} onPress={goBack} />
       <Row>
         {maySee(ad) && <ShareButton adId={ad.id} />}
@@ -39,12 +44,14 @@ export function AdButtons({ ad }: { ad: AdCard }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   buttons: {
     position: 'absolute',
-    top: space.md,
-    start: space.lg,
-    end: space.lg,
-    pointerEvents: 'box-none',
+    top: 0,
+    width: '100%',
+    height: AD_BUTTONS_HEIGHT,
+    paddingHorizontal: space.lg,
   },
-});
+  transparent: { pointerEvents: 'box-none' },
+  opaque: { backgroundColor: colors.page, boxShadow: `0 1px 0 ${colors.border}` },
+}));

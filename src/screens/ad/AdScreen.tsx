@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AdFacts } from '../../components/ad/AdFacts';
 import { AdGallery } from '../../components/ad/AdGallery';
@@ -12,7 +13,7 @@ import { adsApi } from '../../store/api/ads';
 import { space } from '../../theme';
 import { AdBar } from './AdBar';
 import { AdBody } from './AdBody';
-import { AdButtons } from './AdButtons';
+import { AD_BUTTONS_HEIGHT, AdButtons } from './AdButtons';
 import { OwnerNotices } from './OwnerNotices';
 
 function AdGone() {
@@ -35,15 +36,26 @@ export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
   const tapped = useAppSelector(state => state.recentAds.cards.find(({ id }) => id === params.id));
   const ad = query.currentData;
   const card = ad ?? tapped;
+  const [galleryHeight, setGalleryHeight] = useState(Infinity);
+  const [isPastGallery, setIsPastGallery] = useState(false);
 
   if (hasCode(query.error, 'notFound')) return <AdGone />;
 
   return (
     <Screen header={!card && <Header />} footer={card && <AdBar ad={card} />}>
-      <Page contentContainerStyle={styles.page}>
+      <Page
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsPastGallery(nativeEvent.contentOffset.y > galleryHeight - AD_BUTTONS_HEIGHT)
+        }
+        contentContainerStyle={styles.page}
+      >
         {card && (
           <>
-            <View style={styles.edgeToEdge}>
+            <View
+              style={styles.edgeToEdge}
+              onLayout={({ nativeEvent }) => setGalleryHeight(nativeEvent.layout.height)}
+            >
               <AdGallery ad={card} media={ad?.media} />
             </View>
             <AdHeading ad={card} />
@@ -56,7 +68,7 @@ export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
           {loaded => <AdBody ad={loaded} />}
         </Loaded>
       </Page>
-      {card && <AdButtons ad={card} />}
+      {card && <AdButtons ad={card} isOpaque={isPastGallery} />}
     </Screen>
   );
 }
