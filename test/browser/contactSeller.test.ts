@@ -62,7 +62,7 @@ test('the number is shown when the device cannot open the link', async () => {
   });
 
   await app.push('WhatsApp');
-  await app.sees('This device cannot open that app. The seller’s number is +971501234567.');
+  await app.sees('The seller’s number is +971501234567.');
 });
 
 test.each([

@@ -27,8 +27,9 @@ export function ContactButtons({ ad }: { ad: Ad }) {
     // After a sign-in, `ad` is still the guest's response, which has no phone number.
     const phone = ad.phone ?? (await fetchAd({ id: ad.id }).unwrap()).phone;
     if (!phone) return toast.show(t('ad.noPhone'));
+    // `openURL` rejects if no app handles the URL, and on iOS if the call prompt is cancelled.
     await Linking.openURL(buildUrl(phone)).catch(() =>
-      toast.show(t('ad.noContactApp', { phone: leftToRight(phone) })),
+      toast.show(t('ad.sellerPhone', { phone: leftToRight(phone) })),
     );
   }
 
