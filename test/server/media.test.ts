@@ -52,6 +52,7 @@ test.each([
   ['an empty file', 'unsupportedMedia', () => ({ name: 'car.jpg', bytes: '' })],
   ['half a photo', 'unreadableMedia', () => photoOfSize(300)],
   ['a photo one byte too large', 'fileTooLarge', () => photoOfSize(limits.photoBytes + 1)],
+  ['a video in an unknown codec', 'unsupportedMedia', () => fixture('unsupported-codec.mp4')],
   ['a video over a minute', 'videoTooLong', () => fixture('62-seconds.mp4')],
 ])('%s is refused as %s and leaves nothing stored', async (_, code, makeFile) => {
   const before = server.storedFiles();

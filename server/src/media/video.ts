@@ -3,6 +3,8 @@ import {
   Conversion,
   FilePathSource,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -16,6 +18,9 @@ import { queueBufferedJob } from './queues';
 
 // Over half an hour at 30 frames a second with sound. Each packet costs memory, however small.
 const MAX_PACKET_COUNT = 150_000;
+
+// Mediabunny would print its findings about each damaged upload outside the JSON log.
+Logging.level = LogLevel.Silent;
 
 async function checkPacketCount(input: Input) {
   let packetCount = 0;
@@ -41,7 +46,22 @@ async function repackage(input: Input, maxSeconds: number): Promise<Prepared> {
   const isWebm = (await input.getFormat()) === WEBM;
   const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'in-memory' });
   const output = new Output({ format, target: new BufferTarget() });
-  const conversion = await Conversion.init({ input, output, tags: {}, copy: { mode: 'forced' } });
+  const conversion = await Conversion.init({
+    input,
+    output,
+    tags: {},
+    copy: { mode: 'forced' },
+    showWarnings: false,
+  });
+  // The conversion skips tracks that it cannot copy, which is acceptable only for secondary ones.
+  const sound = await input.getPrimaryAudioTrack();
+  if (conversion.discardedTracks.some(({ track }) => track === picture || track === sound)) {
+    throw new Refusal(
+      415,
+      'unsupportedMedia',
+      'The video or audio codec is not supported. Use H.264 and AAC.',
+    );
+  }
   await conversion.execute();
   return {
     contentType: format.mimeType,
