@@ -1,5 +1,6 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
 import { searchEndpoints } from '@sikka/contract/search';
+import { stockEndpoints } from '@sikka/contract/stock';
 import { vinEndpoints } from '@sikka/contract/vin';
 import { startMailbox } from '../../dev/mailbox';
 import { publishCar, publishPlate } from '../support/ads';
@@ -7,6 +8,7 @@ import { buildServerForFile } from '../support/build';
 import { startChat } from '../support/chat';
 import { startServerProcess } from '../support/process';
 import { openSocket } from '../support/socket';
+import { workbookOf } from '../support/workbook';
 
 const { mainPath, runAdminCommand } = buildServerForFile();
 const mailbox = await startMailbox();
@@ -49,6 +51,19 @@ test('a chat message reaches the seller’s socket', async () => {
   const socket = await openSocket(server, seller);
   await startChat(server, await signUp('buyer@example.com'), await publishPlate(seller), 'Salaam');
   expect((await socket.next('message.new')).message.body).toBe('Salaam');
+});
+
+test('the built worker reads a workbook', async () => {
+  const trader = await signUp('trader@example.com');
+  await trader.call(accountEndpoints.update, { sellerType: 'trader' });
+  const bytes = workbookOf([
+    ['VIN', 'Price'],
+    ['1HGCM82633A004352', 9000],
+  ]);
+  const { rows } = await trader.call(stockEndpoints.preview, {
+    file: { name: 'stock.xlsx', bytes },
+  });
+  expect(rows).toMatchObject([{ line: 2 }]);
 });
 
 test('an admin command takes effect on the running server', async () => {

@@ -12,6 +12,7 @@ import { startChat } from '../support/chat';
 import { serverForFile } from '../support/server';
 import { openSocket } from '../support/socket';
 import { leaveReview, report } from '../support/trust';
+import { workbookOf } from '../support/workbook';
 
 const SAMPLING = {
   seed: Number(process.env.FUZZ_SEED ?? 1),
@@ -32,6 +33,10 @@ const sampleFiles = [
   (await photoFile()).bytes,
   readFileSync('test/fixtures/located.mp4'),
   Buffer.from('make,model,year,price,mileage\nToyota,Camry,2019,75000,60000\n'),
+  workbookOf([
+    ['vin', 'price'],
+    ['1HGCM82633A004352', 9000],
+  ]),
 ];
 
 /** A sample file, either intact or with some bytes overwritten. */
