@@ -1,0 +1,330 @@
+import { accountEndpoints } from '@sikka/contract/accounts';
+import { adEndpoints } from '@sikka/contract/ads';
+import { alertEndpoints } from '@sikka/contract/alerts';
+import { catalogueEndpoints } from '@sikka/contract/catalogue';
+import { liveFrames } from '@sikka/contract/live';
+import { aPlate, draftCar, photoFile, publishCar, publishPlate, uploadPhoto } from '../support/ads';
+import { say, startChat } from '../support/chat';
+import { serverForFile } from '../support/server';
+import { openSocket } from '../support/socket';
+import { leaveReview, newModerator, report, targetOf } from '../support/trust';
+
+const server = await serverForFile();
+const moderator = newModerator(server);
+const otherAd = await publishPlate(server.member());
+const otherUserId = otherAd.sellerId;
+const [trim] = (await server.guest.call(catalogueEndpoints.trims)).items;
+
+const ANY_CAR = { kind: 'car', filters: {} };
+const VIN = '1HGCM82633A004352';
+const STOCK_FILE = { name: 'stock.csv', bytes: 'Make,Model,Year,Price\nToyota,Camry,2019,75000' };
+const STOCK_ROWS = [{ line: 2, ad: { kind: 'car', vin: VIN } }];
+
+async function hideUser(user) {
+  await moderator.hide(user);
+  return user;
+}
+
+/** The columns of both tables, in order. The hidden user is the owner, after a moderator's hide. */
+const callerFactories = {
+  guest: () => server.guest,
+  stranger: () => server.member(),
+  owner: owner => owner,
+  hiddenUser: hideUser,
+  moderator: () => newModerator(server),
+};
+const roles = Object.keys(callerFactories);
+
+// Each function below creates an object of `owner`, and returns the input that addresses it.
+
+async function createDraft(owner) {
+  const { id } = await owner.call(adEndpoints.create, aPlate());
+  return { id };
+}
+
+async function createActiveAd(owner) {
+  const { id } = await publishPlate(owner);
+  return { id };
+}
+
+async function createPausedAd(owner) {
+  const { id } = await owner.call(adEndpoints.pause, await publishPlate(owner));
+  return { id };
+}
+
+async function createHiddenAd(owner) {
+  const ad = await publishPlate(owner);
+  await moderator.hide(ad);
+  return { id: ad.id };
+}
+
+async function createCase(owner) {
+  const ad = await publishPlate(owner);
+  await report(server.member(), ad);
+  return { ...targetOf(ad), reason: 'Checked' };
+}
+
+async function createAlert(owner) {
+  const { id } = await owner.call(alertEndpoints.create, ANY_CAR);
+  return { id };
+}
+
+async function createReview(owner) {
+  const { id } = await leaveReview(server, owner, otherAd, 5);
+  return { id };
+}
+
+async function createChat(owner) {
+  const { id } = await startChat(server, server.member(), await publishPlate(owner));
+  return { id, conversationId: id, seq: 1 };
+}
+
+async function chatWithSeller(owner) {
+  await startChat(server, owner, otherAd);
+  return { id: otherUserId };
+}
+
+async function createAdPhoto(owner) {
+  const { media } = await publishCar(owner);
+  return { key: media[0].mediaKey };
+}
+
+async function createDraftPhoto(owner) {
+  const { media } = await draftCar(owner);
+  return { key: media[0].mediaKey };
+}
+
+async function createChatPhoto(owner) {
+  const { mediaKey } = await uploadPhoto(owner, 'chat');
+  await say(server, owner, await createChat(owner), { kind: 'photo', mediaKey });
+  return { key: mediaKey };
+}
+
+async function requestCode({ email }) {
+  await server.guest.call(accountEndpoints.requestCode, { email });
+  return { email, code: server.mails.at(-1).subject.match(/\d{6}/)[0] };
+}
+
+const getRefreshToken = ({ refreshToken }) => ({ refreshToken });
+
+/**
+ * The status for a guest, a stranger, the owner, a hidden user and a moderator; the route; and the
+ * parts of its input, each an object or one of the functions above.
+ */
+// prettier-ignore
+const routeTable = [
+  [[200, 200, 200, 200, 200], 'GET /health'],
+  [[200, 200, 200, 200, 200], 'GET /openapi.json'],
+  [[200, 200, 200, 200, 200], 'GET /contact'],
+
+  [[204, 204, 204, 204, 204], 'POST /auth/code', requestCode],
+  [[200, 200, 200, 200, 200], 'POST /auth/login', requestCode],
+  [[200, 200, 200, 200, 200], 'POST /auth/refresh', getRefreshToken],
+  [[401, 401, 401, 401, 401], 'POST /auth/refresh', { refreshToken: 'unknown' }],
+  [[204, 204, 204, 204, 204], 'POST /auth/logout', getRefreshToken],
+  [[401, 200, 200, 200, 200], 'GET /me'],
+  [[401, 200, 200, 200, 200], 'PATCH /me', { theme: 'dark' }],
+  [[401, 204, 204, 204, 204], 'DELETE /me'],
+
+  [[401, 200, 200, 403, 200], 'POST /media', { file: await photoFile() }],
+  // A private file needs a signed URL, whatever the token.
+  [[200, 200, 200, 404, 200], 'GET /media/:key', createAdPhoto],
+  [[404, 404, 404, 404, 404], 'GET /media/:key', createDraftPhoto],
+  [[404, 404, 404, 404, 404], 'GET /media/:key', createChatPhoto],
+
+  [[401, 200, 200, 403, 200], 'POST /ads', aPlate()],
+  [[200, 200, 200, 200, 200], 'GET /ads', { ids: [otherAd.id] }],
+  [[200, 200, 200, 200, 200], 'GET /ads/:id', createActiveAd],
+  [[404, 404, 200, 200, 200], 'GET /ads/:id', createDraft],
+  [[404, 404, 200, 200, 200], 'GET /ads/:id', createHiddenAd],
+  [[401, 404, 200, 403, 404], 'PATCH /ads/:id', createActiveAd, { priceAed: 1000 }],
+  [[401, 404, 200, 403, 404], 'PATCH /ads/:id', createHiddenAd, { priceAed: 1000 }],
+  [[401, 404, 204, 204, 404], 'DELETE /ads/:id', createActiveAd],
+  [[401, 404, 204, 204, 404], 'DELETE /ads/:id', createHiddenAd],
+  [[401, 404, 200, 403, 404], 'POST /ads/:id/publish', createDraft],
+  [[401, 404, 409, 403, 404], 'POST /ads/:id/publish', createHiddenAd],
+  [[401, 404, 200, 403, 404], 'POST /ads/:id/pause', createActiveAd],
+  [[401, 404, 409, 403, 404], 'POST /ads/:id/pause', createHiddenAd],
+  [[401, 404, 200, 403, 404], 'POST /ads/:id/resume', createPausedAd],
+  [[401, 404, 409, 403, 404], 'POST /ads/:id/resume', createHiddenAd],
+  [[401, 404, 200, 403, 404], 'POST /ads/:id/sold', createActiveAd],
+  [[401, 404, 409, 403, 404], 'POST /ads/:id/sold', createHiddenAd],
+
+  [[200, 200, 200, 200, 200], 'GET /ads/:id/similar', createActiveAd],
+  [[404, 404, 200, 200, 200], 'GET /ads/:id/similar', createHiddenAd],
+  [[200, 200, 200, 200, 200], 'GET /ads/:id/price-guide', createActiveAd],
+  [[404, 404, 200, 200, 200], 'GET /ads/:id/price-guide', createHiddenAd],
+  [[200, 200, 200, 200, 200], 'GET /ads/:id/price-history', createActiveAd],
+  [[404, 404, 200, 200, 200], 'GET /ads/:id/price-history', createHiddenAd],
+  [[200, 200, 200, 200, 200], 'GET /price-estimate', { subject: aPlate() }],
+  [[200, 200, 200, 200, 200], 'POST /ads/:id/translate', createActiveAd, { language: 'en' }],
+  [[404, 404, 200, 200, 200], 'POST /ads/:id/translate', createHiddenAd, { language: 'en' }],
+  [[200, 200, 200, 200, 200], 'GET /translation/languages'],
+  // A shared link gives every caller the guest's view.
+  [[200, 200, 200, 404, 200], 'GET /a/:id', createActiveAd],
+  [[404, 404, 404, 404, 404], 'GET /a/:id', createDraft],
+  [[404, 404, 404, 404, 404], 'GET /a/:id', createHiddenAd],
+  [[200, 200, 200, 404, 200], 'GET /a/:id/preview.jpg', createActiveAd],
+  [[404, 404, 404, 404, 404], 'GET /a/:id/preview.jpg', createHiddenAd],
+
+  [[401, 200, 200, 200, 200], 'GET /me/ads'],
+  [[401, 200, 200, 403, 200], 'POST /me/ads/status', { ids: [otherAd.id], action: 'pause' }],
+  [[401, 200, 200, 200, 200], 'GET /me/ads/stats'],
+  [[401, 404, 200, 200, 404], 'GET /ads/:id/stats', createActiveAd],
+  [[401, 200, 200, 403, 200], 'POST /stock/preview', { file: STOCK_FILE }],
+  [[401, 200, 200, 403, 200], 'POST /stock/import', { rows: STOCK_ROWS }],
+  [[401, 200, 200, 200, 200], 'GET /stock/drafts'],
+  [[401, 200, 200, 200, 200], 'GET /stock/count'],
+  [[401, 200, 200, 200, 200], 'GET /stock/export'],
+
+  [[200, 200, 200, 200, 200], 'GET /cars'],
+  [[200, 200, 200, 200, 200], 'GET /cars/counts'],
+  [[200, 200, 200, 200, 200], 'GET /cars/counts/generations'],
+  [[200, 200, 200, 200, 200], 'GET /plates'],
+  [[200, 200, 200, 200, 200], 'GET /plates/counts'],
+  [[200, 200, 200, 200, 200], 'GET /search/interpret', { q: 'camry' }],
+  [[200, 200, 200, 200, 200], 'GET /search/suggest', { q: 'cam' }],
+  [[401, 200, 200, 200, 200], 'GET /search/history'],
+  [[401, 200, 200, 200, 200], 'PATCH /search/history', { changes: [{ action: 'clear' }] }],
+  [[200, 200, 200, 200, 200], 'GET /vin/:vin', { vin: VIN }],
+  [[200, 200, 200, 200, 200], 'GET /catalogue/makes'],
+  [[200, 200, 200, 200, 200], 'GET /catalogue/trims'],
+  [[200, 200, 200, 200, 200], 'GET /catalogue/trims/:id', trim],
+  [[200, 200, 200, 200, 200], 'GET /catalogue/generations/:id/on-sale', trim.generation],
+
+  [[401, 200, 200, 403, 200], 'POST /conversations', { adId: otherAd.id }],
+  [[401, 200, 200, 200, 200], 'GET /conversations'],
+  [[401, 404, 200, 200, 404], 'GET /conversations/:id', createChat],
+  [[401, 404, 200, 200, 404], 'GET /conversations/:id/messages', createChat],
+  [[401, 404, 200, 200, 404], 'GET /conversations/:id/attachments', createChat, { seqs: [1] }],
+  [[401, 404, 200, 200, 404], 'POST /conversations/:id/messages/:seq/translate', createChat, { language: 'en' }],
+  [[401, 200, 200, 200, 200], 'GET /blocks'],
+  [[401, 204, 204, 204, 204], 'PUT /blocks/:userId', { userId: server.member().id }],
+  [[401, 204, 204, 204, 204], 'DELETE /blocks/:userId', { userId: otherUserId }],
+
+  [[401, 200, 200, 200, 200], 'GET /favourites'],
+  [[401, 200, 200, 200, 200], 'GET /favourites/ids'],
+  [[401, 204, 204, 204, 204], 'PUT /favourites/:adId', { adId: otherAd.id }],
+  [[401, 204, 204, 204, 204], 'DELETE /favourites/:adId', { adId: otherAd.id }],
+  [[401, 200, 200, 200, 200], 'GET /follows'],
+  [[401, 200, 200, 200, 200], 'GET /follows/ids'],
+  [[401, 204, 204, 204, 204], 'PUT /follows/:sellerId', { sellerId: otherUserId }],
+  [[401, 204, 204, 204, 204], 'DELETE /follows/:sellerId', { sellerId: otherUserId }],
+  [[401, 200, 200, 200, 200], 'GET /alerts'],
+  [[401, 200, 200, 200, 200], 'POST /alerts', ANY_CAR],
+  [[401, 404, 200, 200, 404], 'PATCH /alerts/:id', createAlert, { active: false }],
+  [[401, 404, 204, 204, 404], 'DELETE /alerts/:id', createAlert],
+  [[401, 200, 200, 200, 200], 'GET /notifications'],
+  [[401, 200, 200, 200, 200], 'GET /notifications/unread'],
+  [[401, 204, 204, 204, 204], 'POST /notifications/read'],
+  [[401, 200, 200, 200, 200], 'GET /notifications/settings'],
+  [[401, 200, 200, 200, 200], 'PATCH /notifications/settings', { chats: false }],
+  [[401, 204, 204, 204, 204], 'PUT /push-token', { token: 'device', platform: 'ios' }],
+  [[204, 204, 204, 204, 204], 'POST /push-token/forget', { token: 'device' }],
+
+  [[200, 200, 200, 200, 200], 'GET /sellers/:id', { id: otherUserId }],
+  [[404, 404, 200, 200, 200], 'GET /sellers/:id', hideUser],
+  [[200, 200, 200, 200, 200], 'GET /sellers/:id/ads', { id: otherUserId }],
+  [[404, 404, 200, 200, 200], 'GET /sellers/:id/ads', hideUser],
+  [[200, 200, 200, 200, 200], 'GET /sellers/:id/reviews', { id: otherUserId }],
+  [[404, 404, 200, 200, 200], 'GET /sellers/:id/reviews', hideUser],
+  [[401, 403, 200, 403, 403], 'POST /sellers/:id/reviews', chatWithSeller, { stars: 5 }],
+  [[401, 404, 200, 403, 404], 'PATCH /reviews/:id', createReview, { stars: 1 }],
+  [[401, 404, 204, 204, 404], 'DELETE /reviews/:id', createReview],
+  [[401, 200, 200, 403, 200], 'POST /reports', targetOf(otherAd), { reason: 'scam' }],
+
+  [[401, 403, 403, 403, 200], 'GET /moderation/cases'],
+  [[401, 403, 403, 403, 200], 'GET /moderation/cases/:targetType/:targetId', createCase],
+  [[401, 403, 403, 403, 204], 'POST /moderation/cases/:targetType/:targetId/hide', createCase],
+  [[401, 403, 403, 403, 204], 'POST /moderation/cases/:targetType/:targetId/dismiss', createCase],
+  [[401, 403, 403, 403, 204], 'POST /moderation/cases/:targetType/:targetId/restore', createCase],
+];
+
+const TEXT_MESSAGE = { clientId: 'reply', kind: 'text', body: 'Yes' };
+
+/** The same for frames. An outcome is a close code, an error's code, or the first reply's type. */
+// prettier-ignore
+const frameTable = [
+  [[4401, 'ready', 'ready', 'ready', 'ready'], 'auth'],
+  [[4401, 'pong', 'pong', 'pong', 'pong'], 'ping'],
+  [[4401, 'notFound', 'message.new', 'accountHidden', 'notFound'], 'message.send', createChat, TEXT_MESSAGE],
+  [[4401, 'notFound', 'unread', 'unread', 'notFound'], 'conversation.read', createChat],
+];
+
+const formatRoute = ({ method, path }) => `${method} ${path}`;
+
+const endpoints = [
+  { method: 'GET', path: '/health' },
+  { method: 'GET', path: '/openapi.json' },
+  ...server.routes.map(route => route.endpoint),
+];
+
+async function sendRequest(caller, route, input) {
+  const endpoint = endpoints.find(each => formatRoute(each) === route);
+  const response = await caller.send(endpoint, input);
+  await response.arrayBuffer();
+  return response.status;
+}
+
+async function sendFrame(caller, type, input) {
+  const { accessToken } = caller;
+  const isAuthenticated = accessToken && type !== 'auth';
+  const { socket, send } = await openSocket(server, isAuthenticated ? caller : undefined);
+  const outcome = new Promise(resolve => {
+    socket.on('close', resolve);
+    socket.on('message', data => {
+      const reply = JSON.parse(data);
+      if (!reply.type.startsWith('notification.')) resolve(reply.code ?? reply.type);
+    });
+  });
+  send(type === 'auth' ? { type, accessToken } : { type, ...input });
+  return outcome.finally(() => socket.close());
+}
+
+/** Gives each role its own owner and objects, so that no call affects another. */
+async function collectOutcomes(send, name, inputParts) {
+  const outcomes = {};
+  for (const role of roles) {
+    const owner = server.member();
+    const input = {};
+    for (const part of inputParts) {
+      Object.assign(input, typeof part === 'function' ? await part(owner) : part);
+    }
+    outcomes[role] = await send(await callerFactories[role](owner), name, input);
+  }
+  return outcomes;
+}
+
+const parseRow = ([outcomes, name, ...inputParts]) => ({
+  title: typeof inputParts[0] === 'function' ? `${name} after ${inputParts[0].name}` : name,
+  name,
+  inputParts,
+  expected: Object.fromEntries(roles.map((role, index) => [role, outcomes[index]])),
+});
+
+const listNames = rows => [...new Set(rows.map(row => row.name))].sort();
+
+describe('routes', () => {
+  const rows = routeTable.map(parseRow);
+
+  test('are all in the table', () => {
+    expect(listNames(rows)).toEqual(endpoints.map(formatRoute).sort());
+  });
+
+  test.each(rows)('$title', async ({ name, inputParts, expected }) => {
+    expect(await collectOutcomes(sendRequest, name, inputParts)).toEqual(expected);
+  });
+});
+
+describe('frames', () => {
+  const rows = frameTable.map(parseRow);
+
+  test('are all in the table', () => {
+    const kinds = [liveFrames.auth, liveFrames.ping, ...server.frames.map(frame => frame.kind)];
+    expect(listNames(rows)).toEqual(kinds.map(kind => kind.type).sort());
+  });
+
+  test.each(rows)('$title', async ({ name, inputParts, expected }) => {
+    expect(await collectOutcomes(sendFrame, name, inputParts)).toEqual(expected);
+  });
+});
