@@ -8,7 +8,7 @@ export interface AskingPrice {
   priceAed: number;
 }
 
-export interface Valuation {
+interface Valuation {
   estimate: PriceEstimate;
   /** The ads that the estimate rests on. Empty when there is no typical price. */
   comparables: AskingPrice[];
