@@ -20,8 +20,9 @@ export type Routes = {
 
   Ad: { id: string };
 
-  SellCar: { id?: string } | undefined;
-  SellPlate: { id?: string } | undefined;
+  /** `editKey` opens a draft from the `adEdits` slice, which may have no `id` yet. */
+  SellCar: { id?: string; editKey?: string } | undefined;
+  SellPlate: { id?: string; editKey?: string } | undefined;
 
   MyAds: { status?: AdStatus } | undefined;
   ImportStock: undefined;
