@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
 import { adEndpoints } from '@sikka/contract/ads';
 import { searchEndpoints } from '@sikka/contract/search';
+import { createSearch } from '../../server/src/search/search';
 import { publishCar, publishPlate } from '../support/ads';
 import { serverForFile } from '../support/server';
 
@@ -104,7 +105,14 @@ test("a deleted ad's words leave the database file", async () => {
   const isInFile = () => server.db.connection.serialize().includes('ylophonist');
   expect(isInFile()).toBe(true);
   await seller.call(adEndpoints.remove, { id });
+  await server.chores.runAll();
   expect(isInFile()).toBe(false);
+});
+
+test('an unlisted ad leaves a text count before its terms are deleted', async () => {
+  const { id } = await publishCar(seller, { description: 'Harpsichord' });
+  server.ads.act(server.ads.find(id), 'pause');
+  expect(createSearch(server).count({ kind: 'car', filters: { text: 'harpsichord' } })).toBe(0);
 });
 
 test('the longest search that the contract allows is answered', async () => {

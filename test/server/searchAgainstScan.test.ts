@@ -82,7 +82,15 @@ const shared = kind => ({
   priceFrom: bound(priceSteps[kind]),
   priceTo: bound(priceSteps[kind]),
   sellerTypes: some(choicesOf('sellerType')),
-  text: fc.constantFrom('full option', 'sunroof', 'snorkel', 'toyota se', 'صبغ', 'zeppelin'),
+  text: fc.constantFrom(
+    'full option',
+    'sunroof',
+    'snorkel',
+    'toyota se',
+    'صبغ',
+    'bentley option',
+    'zeppelin',
+  ),
 });
 const values = {
   car: {

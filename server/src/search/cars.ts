@@ -3,6 +3,7 @@ import { latestModelYear, limits } from '@sikka/contract/limits';
 import { mileageSteps } from '@sikka/contract/searchSteps';
 import { foldName } from '@sikka/contract/text';
 import type { Context } from '../feature';
+import { createTermMatcher } from './commonTerms';
 import { anyOfTopic, atLeast, atMost, isAmong, sharedFilters } from './filterKinds';
 import type { Column, Condition, Market } from './market';
 import { createNames } from './names';
@@ -18,10 +19,11 @@ const mileage: Column = {
 // Columns with few values, which together narrow about as much as a make does.
 const BODY_AND_CITY = ['bodyType', 'city'];
 const SELLER_AND_SPECS = ['sellerType', 'transmission', 'fuel', 'regionalSpecs'];
-const HISTORY_AND_COLOR = ['warranty', 'serviceHistory', 'accidentHistory', 'color'];
+const HISTORY = ['warranty', 'serviceHistory', 'accidentHistory'];
+const AMOUNTS = ['year', 'mileageKm', 'priceAed'];
 
 export function carMarket(context: Pick<Context, 'db' | 'catalogue'>): Market<CarFilters> {
-  const { catalogue } = context;
+  const { db, catalogue } = context;
   const names = createNames(context);
 
   function inGenerations(ids: string[]): Condition[] {
@@ -46,7 +48,7 @@ export function carMarket(context: Pick<Context, 'db' | 'catalogue'>): Market<Ca
     kind: 'car',
 
     filters: {
-      ...sharedFilters('car'),
+      ...sharedFilters('car', createTermMatcher(db, 'car')),
       yearFrom: atLeast(year),
       yearTo: atMost(year),
       mileageMax: atMost(mileage),
@@ -72,23 +74,32 @@ export function carMarket(context: Pick<Context, 'db' | 'catalogue'>): Market<Ca
 
     indexes: [
       ['model', 'year', 'priceAed'],
+      ['make', 'priceAed'],
       ['make', 'year', 'priceAed'],
       [...BODY_AND_CITY, 'year', 'priceAed'],
       [...SELLER_AND_SPECS, 'priceAed'],
-      [...HISTORY_AND_COLOR, 'priceAed'],
+      [...HISTORY, 'color', 'priceAed'],
     ],
-    rollups: [
+    tallyRollups: [
       ['priceAed'],
-      ['make', 'year'],
       ['make', 'priceAed'],
       ['year', 'mileageKm'],
-      ['year', 'mileageKm', 'priceAed'],
-      ...['make', 'year', 'priceAed'].flatMap(column => [
-        [...BODY_AND_CITY, column],
-        [...SELLER_AND_SPECS, column],
-      ]),
+      AMOUNTS,
+      [...BODY_AND_CITY, 'priceAed'],
+      [...SELLER_AND_SPECS, 'year'],
+      [...SELLER_AND_SPECS, 'priceAed'],
       [...BODY_AND_CITY, ...SELLER_AND_SPECS],
-      HISTORY_AND_COLOR,
+      [...HISTORY, 'color'],
+    ],
+    countRollups: [
+      ['make', ...AMOUNTS],
+      ['regionalSpecs', 'bodyType', ...AMOUNTS],
+      ['fuel', 'transmission', 'sellerType', ...AMOUNTS],
+      ['make', ...BODY_AND_CITY, 'year'],
+      ['make', ...SELLER_AND_SPECS, 'year', 'priceAed'],
+      ['make', ...HISTORY, 'year'],
+      [...HISTORY, 'fuel', 'year', 'priceAed'],
+      ['bodyType', ...HISTORY, ...SELLER_AND_SPECS],
     ],
 
     terms(ad) {

@@ -1,7 +1,7 @@
 import type { Db } from '../core/db';
-import { allOf, type Condition } from './market';
-import { COST, type Plan, type Planner, type Plans } from './planner';
-import { sumUp } from './tally';
+import type { Condition } from './market';
+import type { Plan, Planner, Plans } from './planner';
+import { concatenateBlobs, sumUp } from './tally';
 
 /** Below this cost, planning a split takes longer than it could save. */
 const WORTH_SPLITTING = 5000;
@@ -21,20 +21,13 @@ export function createCounter(db: Db, planner: Planner) {
     return split.some(plan => plan.isRollup) && costOf(split) < whole.cost ? split : [whole];
   }
 
-  /** Reads a plan's rows once, and joins the options of those that pass each variant. */
-  function readOptions({ rows, isRollup = false }: Plan, variants: Condition[][]) {
-    const tests = variants.map(allOf);
-    const joined = `group_concat(${isRollup ? 'tally' : 'options'}, '')`;
-    const columns = tests.map(
-      ({ sql }, at) => `CAST(${joined} FILTER (WHERE ${sql}) AS BLOB) AS "${at}"`,
-    );
+  function readOptions({ rows, isRollup = false }: Plan) {
     const { sql, params } = rows();
-    const row = db.one<Record<number, Buffer | null>>(
-      `SELECT ${columns} FROM ${sql}`,
-      allOf(tests).params,
+    const [blob = null] = db.column<Buffer | null>(
+      `SELECT ${concatenateBlobs(isRollup ? 'tally' : 'options')} FROM ${sql}`,
       params,
     );
-    return Object.values(row).map(blob => ({ blob, areTallies: isRollup }));
+    return { blob, areTallies: isRollup };
   }
 
   return {
@@ -46,14 +39,8 @@ export function createCounter(db: Db, planner: Planner) {
         );
       }, 0),
 
-    /** For each variant, the sum of the options of the ads that pass both it and `shared`. */
-    sumOptions(shared: Condition[], variants: Condition[][]) {
-      const apart = variants.map(variant => inParts(planner([...shared, ...variant]), 'toTally'));
-      const { toAds, likelyMatches } = planner(shared);
-      const together = toAds.cost + likelyMatches * variants.length * COST.optionList;
-      return together < costOf(apart.flat())
-        ? readOptions(toAds, variants).map(joined => sumUp([joined]))
-        : apart.map(parts => sumUp(parts.flatMap(plan => readOptions(plan, [[]]))));
-    },
+    /** The number of ads with each option, among those that pass `conditions`. */
+    sumOptions: (conditions: Condition[]) =>
+      sumUp(inParts(planner(conditions), 'toTally').map(readOptions)),
   };
 }

@@ -6,7 +6,7 @@ import { rowsOf, type Condition } from './market';
 
 const TEXT_SAMPLE = 1000;
 
-interface Narrowing {
+export interface Narrowing {
   valueCount: number;
   share: number;
 }

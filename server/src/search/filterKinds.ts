@@ -2,6 +2,7 @@ import type { AdKind } from '@sikka/contract/adFields';
 import { limits } from '@sikka/contract/limits';
 import { priceSteps } from '@sikka/contract/searchSteps';
 import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
+import type { TermMatcher } from './commonTerms';
 import type { Column, Condition, Filter, ListedAd, Value } from './market';
 import { wantedTerms } from './words';
 
@@ -9,12 +10,6 @@ export function isAmong(column: string, values: number[]): Condition {
   const params = [...new Set(values)];
   return { sql: `${column} IN (${params.map(() => '?')})`, params, columns: [column] };
 }
-
-export const hasAnyTerm = (terms: string[]): Condition => ({
-  sql: `(SELECT ${terms.map(() => 'instr(terms, ?)').join(' OR ')} FROM search_terms WHERE ad = num)`,
-  params: terms.map(term => ` ${term} `),
-  terms,
-});
 
 function boundOn(column: Column, operator: '<=' | '>=', bound: number): Condition {
   const { name, ceilings = [] } = column;
@@ -77,7 +72,7 @@ export function anyChoice(
 export const anyOfTopic = (topic: Topic & keyof ListedAd) =>
   anyChoice(topic, choicesOf(topic), ad => [ad[topic]]);
 
-export function sharedFilters(kind: AdKind) {
+export function sharedFilters(kind: AdKind, hasAnyTerm: TermMatcher) {
   const steps = priceSteps[kind];
   const price: Column = {
     name: 'priceAed',

@@ -20,7 +20,7 @@ export interface Column {
 
 export interface Sql {
   sql: string;
-  params: Value[];
+  params: (Value | bigint)[];
 }
 
 /** One part of a WHERE clause on the narrow table. */
@@ -33,6 +33,8 @@ export interface Condition extends Sql {
   parts?: Condition[];
   /** The text index finds the same ads: those with any of these terms. */
   terms?: string[];
+  /** Whether testing a row also reads the ad's terms from another table. */
+  needsLookup?: boolean;
 }
 
 export interface Filter<Given> {
@@ -50,8 +52,10 @@ export interface Market<Filters = Record<string, unknown>> {
   terms(ad: AdRow): string[];
   /** The leading columns of each covering index, besides those that the sorts get. */
   indexes: string[][];
-  /** The columns that each table of ready counts is grouped by. */
-  rollups: string[][];
+  /** The GROUP BY columns of each rollup that serves totals and option counts. */
+  tallyRollups: string[][];
+  /** The same for rollups that serve totals only. Their rows are small, so their keys can be long. */
+  countRollups: string[][];
 }
 
 const publishedAt: Column = { name: 'publishedAt', of: ad => ad.publishedAt ?? 0 };
@@ -77,8 +81,11 @@ export const allOf = (conditions: Condition[]): Sql => ({
   params: conditions.flatMap(condition => condition.params),
 });
 
+// better-sqlite3 binds a number as a float, which SQLite would convert again for each row.
+const toInteger = (param: Value | bigint) => (typeof param === 'number' ? BigInt(param) : param);
+
 /** What follows FROM, to the end of the WHERE clause. */
 export function rowsOf(source: string, conditions: Condition[], ...sourceParams: Value[]): Sql {
   const { sql, params } = allOf(conditions);
-  return { sql: `${source} WHERE ${sql}`, params: [...sourceParams, ...params] };
+  return { sql: `${source} WHERE ${sql}`, params: [...sourceParams, ...params.map(toInteger)] };
 }

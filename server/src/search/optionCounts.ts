@@ -20,25 +20,23 @@ export function createOptionCounts(market: Market) {
         counted,
         conditions: conditionsOf(market, { [name]: given[name] }),
       }));
-    const shared = inUse.flatMap(({ counted, conditions }) => (counted ? [] : conditions));
-    const without = (column?: string) =>
-      inUse.flatMap(({ counted, conditions }) => (counted && counted !== column ? conditions : []));
+    const sumOptions = (applied: typeof inUse) =>
+      counter.sumOptions(applied.flatMap(filter => filter.conditions));
+    const ofMatches = sumOptions(inUse);
 
-    const lifted = [...new Set(inUse.flatMap(filter => filter.counted ?? []))];
-    const [ofMatches, ...ofLifted] = counter.sumOptions(shared, [
-      without(),
-      ...lifted.map(without),
-    ]);
-    const countsOf = (column: string) =>
-      numbers.read(ofLifted[lifted.indexOf(column)] ?? ofMatches, column);
+    function countColumn(column: string) {
+      const otherFilters = inUse.filter(filter => filter.counted !== column);
+      const isFiltered = otherFilters.length < inUse.length;
+      return numbers.read(isFiltered ? sumOptions(otherFilters) : ofMatches, column);
+    }
 
     const options: Counts['options'] = {};
     for (const { name, counted } of filters) {
       // There are too many models to send before a make is chosen.
       if (name === 'models' && !isGiven(given.makes)) continue;
-      if (counted && counted !== 'priceAed') options[name] = countsOf(counted);
+      if (counted && counted !== 'priceAed') options[name] = countColumn(counted);
     }
-    const bands = countsOf('priceAed');
+    const bands = countColumn('priceAed');
     const prices = priceSteps[market.kind].map((from, band, steps) => ({
       from,
       to: steps[band + 1] ?? limits.priceAed.max,

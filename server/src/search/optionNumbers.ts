@@ -14,7 +14,7 @@ export function numberOptions(market: Market) {
       ),
 
     /** One column's counts out of a sum, by label. An option with no ads is left out. */
-    read(sum: ArrayLike<number> = [], column: string) {
+    read(sum: Int32Array, column: string) {
       const turn = counted.findIndex(({ name }) => name === column);
       const adsWith = (option: number) => sum[option * counted.length + turn] ?? 0;
       const present = [];

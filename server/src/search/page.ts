@@ -3,42 +3,59 @@ import { PAGE_SIZE } from '@sikka/contract/limits';
 import type { Sort } from '@sikka/contract/search';
 import type { Db } from '../core/db';
 import { invalid } from '../core/errors';
+import type { Counter } from './counting';
 import { orders } from './orders';
-import type { Plans } from './planner';
+import type { Plan, Plans } from './planner';
 
 export type Paging = PageQuery & { sort: Sort };
 
-/** A cursor is a place in one order, so it holds even when its ad has gone. */
-function readCursor(after: string, sort: Sort) {
-  const place = after.match(`^${sort}_(\\d{1,15})_(\\d{1,15})$`);
-  if (!place) throw invalid({ after: 'badCursor' });
-  return place.slice(1).map(Number);
+/** A cursor is a position in one order, so it holds even when its ad has gone. */
+export function readCursor({ after, sort }: Paging) {
+  if (!after) return [];
+  const position = after.match(`^${sort}_(\\d{1,15})_(\\d{1,15})$`);
+  if (!position) throw invalid({ after: 'badCursor' });
+  return position.slice(1).map(Number);
 }
 
 /** The numbers of the ads on one page of the matches. */
-export function readPage(
-  db: Db,
-  plans: Plans,
-  total: number,
-  { sort, page = 1, after }: Paging,
-): List<number> {
-  const cursor = after ? readCursor(after, sort) : [];
+export function readPage(db: Db, plans: Plans, counter: Counter, paging: Paging): List<number> {
+  const { sort, page = 1, after } = paging;
+  const cursor = readCursor(paging);
   const offset = after ? 0 : (page - 1) * PAGE_SIZE;
-  if (offset >= total) return { items: [], total, nextCursor: null };
-
-  const { column, direction } = orders[sort];
-  const { sql, params } = plans.toPage(column, offset + PAGE_SIZE, total).rows();
   // One more than a page tells whether another follows.
-  const nums = db.column<number>(
-    `SELECT num FROM ${sql}
-     ${after ? `AND (${column}, num) ${direction === 'ASC' ? '>' : '<'} (?, ?)` : ''}
-     ORDER BY ${column} ${direction}, num ${direction} LIMIT ${PAGE_SIZE + 1} OFFSET ?`,
-    [...params, ...cursor, offset],
-  );
+  const end = offset + PAGE_SIZE + 1;
+  const { column, direction } = orders[sort];
+
+  function selectInOrder(plan: Plan, limitClause = '', ...limitParams: number[]) {
+    const { sql, params } = plan.rows();
+    return db.column<number>(
+      `SELECT num FROM ${sql}
+       ${after ? `AND (${column}, num) ${direction === 'ASC' ? '>' : '<'} (?, ?)` : ''}
+       ORDER BY ${column} ${direction}, num ${direction} ${limitClause}`,
+      [...params, ...cursor, ...limitParams],
+    );
+  }
+
+  /** One scan gives the total and the page. Cheaper when few of the scanned rows match. */
+  function readInOnePass() {
+    const matches = selectInOrder(plans.toSortedAds);
+    return { total: matches.length, nums: matches.slice(offset, end) };
+  }
+
+  function readInTwoPasses() {
+    const total = counter.countAds(plans);
+    if (offset >= total) return { total, nums: [] };
+    const plan = plans.toPage(column, end, total);
+    return { total, nums: selectInOrder(plan, `LIMIT ${PAGE_SIZE + 1} OFFSET ?`, offset) };
+  }
+
+  const twoPassCost = plans.toCount().cost + plans.toPage(column, end, plans.likelyMatches).cost;
+  const isOnePassCheaper = !after && plans.toSortedAds.cost < twoPassCost;
+  const { total, nums } = isOnePassCheaper ? readInOnePass() : readInTwoPasses();
   const items = nums.slice(0, PAGE_SIZE);
   if (nums.length <= PAGE_SIZE) return { items, total, nextCursor: null };
 
   const last = items.at(-1);
-  const place = db.number(`SELECT ${column} FROM ${plans.table} WHERE num = ?`, last);
-  return { items, total, nextCursor: `${sort}_${place}_${last}` };
+  const sortValue = db.number(`SELECT ${column} FROM ${plans.table} WHERE num = ?`, last);
+  return { items, total, nextCursor: `${sort}_${sortValue}_${last}` };
 }

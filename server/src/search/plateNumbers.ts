@@ -1,6 +1,3 @@
-import { hasAnyTerm, isAmong } from './filterKinds';
-import type { Condition } from './market';
-
 /** Which places hold the same character: 7337 and XYYX both have the shape 1221. */
 export function shapeOf(characters: string) {
   const distinct = [...new Set(characters)];
@@ -16,10 +13,10 @@ const shapesOfLength = (length: number): string[] =>
       );
 
 // No typed word holds a #, so free text never finds these terms.
-const asTerm = (fragment: string) => `#${fragment}`;
+export const asTerm = (fragment: string) => `#${fragment}`;
 
 /** Each digit in its place: 12?4 gives 1???, ?2?? and ???4. */
-const placedDigits = (pattern: string) =>
+export const placedDigits = (pattern: string) =>
   [...pattern.matchAll(/\d/g)].map(({ 0: digit, index }) =>
     digit.padStart(index + 1, '?').padEnd(pattern.length, '?'),
   );
@@ -33,13 +30,11 @@ export function numberTerms(number: string) {
   return [...runs.filter(run => /\d/.test(run)), ...placedDigits(number)].map(asTerm);
 }
 
-export const hasFragment = (fragment: string) => hasAnyTerm([asTerm(fragment)]);
-
-/** For a whole number written with digits, `?` and letters. */
-export function numberConditions(pattern: string): Condition[] {
+/** The shapes that fit `pattern`, a whole number written with digits, `?` and letters. */
+export function findShapes(pattern: string) {
   const underLetters = (text: string) =>
     shapeOf([...pattern.matchAll(/[A-Z]/g)].map(({ index }) => text[index]).join(''));
-  const wanted = underLetters(pattern);
-  const shapes = shapesOfLength(pattern.length).filter(shape => underLetters(shape) === wanted);
-  return [isAmong('shape', shapes.map(Number)), ...placedDigits(pattern).map(hasFragment)];
+  const expected = underLetters(pattern);
+  const shapes = shapesOfLength(pattern.length).filter(shape => underLetters(shape) === expected);
+  return shapes.map(Number);
 }

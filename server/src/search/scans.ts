@@ -1,4 +1,4 @@
-import type { Estimates } from './estimates';
+import type { Estimates, Narrowing } from './estimates';
 import type { Layout } from './layout';
 import { rowsOf, type Condition } from './market';
 
@@ -13,9 +13,9 @@ export function createScans(layout: Layout, estimates: Estimates, conditions: Co
     if (column && !another) byColumn.set(column, [...(byColumn.get(column) ?? []), condition]);
   }
   const on = (column: string) => byColumn.get(column) ?? [];
-  const narrowings = new Map(
-    [...byColumn].map(([column, own]) => [column, estimates.narrowing(column, own)]),
-  );
+  const narrowings: Record<string, Narrowing> = {};
+  const getNarrowing = (column: string) =>
+    (narrowings[column] ??= estimates.narrowing(column, on(column)));
 
   /** Naming each value that passes, even for a column with no filter, lets SQLite use the next. */
   function seekIn(column: string) {
@@ -23,33 +23,47 @@ export function createScans(layout: Layout, estimates: Estimates, conditions: Co
     return { sql: `${column} IN (SELECT ${column} FROM ${sql})`, params };
   }
 
+  /** A text condition has no column, and is taken to be the most selective. */
+  function estimateShare(condition: Condition) {
+    const [column] = (condition.roughly ?? condition).columns ?? [];
+    return column ? getNarrowing(column).share : 0;
+  }
+
   function rowsSeeking(source: string, columns: string[]) {
     const settled = columns.flatMap(on);
     const others = conditions.filter(condition => !settled.includes(condition));
+    // SQLite tests conditions in the order written, so the most selective comes first.
+    others.sort((a, b) => estimateShare(a) - estimateShare(b));
     return rowsOf(source, [...columns.map(seekIn), ...others]);
   }
 
   return {
     /** The share of all ads that pass, text aside, if the columns are independent. */
-    share: [...narrowings.values()].reduce((left, { share }) => left * share, 1),
+    share: [...byColumn.keys()].reduce((share, column) => share * getNarrowing(column).share, 1),
 
-    /** Seeks in as many of the key's leading columns as pays. */
-    scan(source: string, key: string[], rowCount: number) {
-      const useful = key.slice(0, key.findLastIndex(column => byColumn.has(column)) + 1);
-      let best = { cost: rowCount, depth: 0 };
-      let seeks = 1;
+    /** Seeks in as many of the leading `key` columns as is cheapest, and in at least `minDepth`. */
+    planScan(source: string, key: string[], rowCount: number, minDepth = 0) {
+      const maxDepth = Math.max(minDepth, key.findLastIndex(column => byColumn.has(column)) + 1);
+      let best = { depth: 0, seekCount: 1, cost: minDepth > 0 ? Infinity : rowCount };
+      let seekCount = 1;
       let rowsLeft = rowCount;
-      for (const [at, column] of useful.entries()) {
-        const { valueCount, share } = narrowings.get(column) ?? estimates.narrowing(column, []);
+      for (const [index, column] of key.slice(0, maxDepth).entries()) {
+        const { valueCount, share } = getNarrowing(column);
         // A rounded column's real values are not listed anywhere, so it is read as one range.
         const isRange = layout.rounded.includes(column);
-        if (!isRange) seeks *= valueCount;
+        const depth = isRange ? index : index + 1;
+        if (!isRange) seekCount *= valueCount;
         rowsLeft *= share;
-        const cost = seeks * SEEK_COST + rowsLeft;
-        if (cost < best.cost) best = { cost, depth: isRange ? at : at + 1 };
+        const cost = seekCount * SEEK_COST + rowsLeft;
+        if (depth >= minDepth && cost < best.cost) best = { depth, seekCount, cost };
         if (isRange) break;
       }
-      return { cost: best.cost, rows: () => rowsSeeking(source, key.slice(0, best.depth)) };
+      return {
+        rows: () => rowsSeeking(source, key.slice(0, best.depth)),
+        cost: best.cost,
+        seekCount: best.seekCount,
+        seekCost: best.seekCount * SEEK_COST,
+      };
     },
   };
 }

@@ -35,8 +35,7 @@ export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
   return {
     page(search: Search, paging: Paging) {
       const { counter, plan } = begin(search);
-      const plans = plan();
-      return readPage(db, plans, counter.countAds(plans), paging);
+      return readPage(db, plan(), counter, paging);
     },
 
     count(search: Search) {
@@ -46,6 +45,9 @@ export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
 
     counts: (search: Search) =>
       markets[search.kind].countOptions(begin(search).counter, search.filters),
+
+    /** The number of active ads, up to a few seconds old. */
+    estimateAdCount: (kind: Search['kind']) => markets[kind].newEstimates().adCount,
 
     /** How many ads match, and their lowest and highest price. */
     priceRange(search: Search) {

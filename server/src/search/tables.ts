@@ -1,47 +1,59 @@
 import type { Db } from '../core/db';
+import { inBatches } from '../core/inBatches';
+import { computeTermMasks, selectCommonTerms } from './commonTerms';
 import { layoutOf } from './layout';
+import { createLoggedTable } from './loggedTable';
 import { allColumns, type ListedAd, type Market } from './market';
 import { numberOptions } from './optionNumbers';
 import { createRollUp } from './rollups';
 import { toBlob } from './tally';
 
 /** Raise this when the same tables would be filled differently, so that servers build them again. */
-const CONTENTS_VERSION = 2;
-const REBUILD_BATCH = 5000;
+const CONTENTS_VERSION = 1;
+/** How many of the newest ads decide which terms are common. */
+const TERM_SAMPLE_SIZE = 5000;
+
+export const ACTIVE_ADS = `SELECT ads.*, sellerType FROM ads CROSS JOIN users ON users.id = sellerId
+  WHERE status = 'active'`;
 
 /** Keeps one market's derived tables in step with its active ads. */
 export function createTables(db: Db, market: Market) {
+  const { kind } = market;
   const layout = layoutOf(market);
   const { table, textIndex } = layout;
   const columns = allColumns(market);
   const options = numberOptions(market);
   const rollUp = createRollUp(db, market);
+  const narrowTable = createLoggedTable(db, table, ['num', ...layout.columns, 'options'], rollUp);
+  const termsTable = createLoggedTable(db, layout.termsTable, ['ad', 'terms'], rollUp);
 
-  /** Makes a function that sets an ad's row in `target`, or removes it, and logs what changed. */
-  const writerFor = (target: string, key: string, log: string) => (num: number, row?: object) => {
-    const own = `${target} WHERE ${key} = ?`;
-    const values = Object.values(row ?? {});
-    const marks = values.map(() => '?');
-    if (row && db.number(`SELECT (${Object.keys(row)}) = (${marks}) FROM ${own}`, values, num))
-      return;
-
-    if (db.run(`INSERT INTO ${log} SELECT *, -1 FROM ${own}`, num).changes)
-      db.run(`DELETE FROM ${own}`, num);
-    if (row) {
-      db.run(`INSERT INTO ${target} VALUES (?, ${marks})`, num, values);
-      db.run(`INSERT INTO ${log} SELECT *, 1 FROM ${own}`, num);
-    }
-    db.beforeCommit(rollUp);
-  };
-  const writeRow = writerFor(table, 'num', layout.rowLog);
-  const writeTerms = writerFor('search_terms', 'ad', layout.termsLog);
+  function readTermRanks() {
+    const sql = 'SELECT term FROM search_common_terms WHERE kind = ? ORDER BY rank';
+    return new Map(db.column<string>(sql, kind).map((term, rank) => [term, rank]));
+  }
+  let rankByTerm = readTermRanks();
+  const getDistinctTerms = (ad: ListedAd) => [...new Set(market.terms(ad))];
 
   /** Lists an ad as it now is, whether or not it was listed before. */
   function list(ad: ListedAd) {
     const row = Object.fromEntries(columns.map(({ name, of }) => [name, of(ad)]));
-    writeRow(ad.num, { ...row, options: toBlob(options.of(row)) });
+    const terms = getDistinctTerms(ad);
+    const termMasks = computeTermMasks(terms, rankByTerm);
+    narrowTable.upsertRow(ad.num, [...termMasks, ...Object.values(row), toBlob(options.of(row))]);
     // A space on each side lets `instr` find a whole term.
-    writeTerms(ad.num, { terms: ` ${[...new Set(market.terms(ad))].join(' ')} ` });
+    termsTable.upsertRow(ad.num, [` ${terms.join(' ')} `]);
+  }
+
+  function refreshCommonTerms() {
+    const sample = db.all<ListedAd>(
+      `${ACTIVE_ADS} AND kind = ? ORDER BY num DESC LIMIT ${TERM_SAMPLE_SIZE}`,
+      kind,
+    );
+    db.run('DELETE FROM search_common_terms WHERE kind = ?', kind);
+    selectCommonTerms(sample.map(getDistinctTerms)).forEach((term, rank) =>
+      db.run('INSERT INTO search_common_terms VALUES (?, ?, ?)', kind, term, rank),
+    );
+    rankByTerm = readTermRanks();
   }
 
   function rebuild() {
@@ -51,40 +63,42 @@ export function createTables(db: Db, market: Market) {
       `${table}*`,
     );
     for (const name of outdated) db.connection.exec(`DROP TABLE IF EXISTS ${name}`);
-    db.run('DELETE FROM search_terms WHERE (SELECT kind FROM ads WHERE num = ad) = ?', market.kind);
     db.connection.exec(layout.createTables);
+    refreshCommonTerms();
 
-    let after: number | undefined = 0;
-    while (after !== undefined) {
-      const batch: ListedAd[] = db.all(
-        `SELECT ads.*, sellerType FROM ads CROSS JOIN users ON users.id = sellerId
-         WHERE num > ? AND kind = ? AND status = 'active' ORDER BY num LIMIT ${REBUILD_BATCH}`,
-        after,
-        market.kind,
-      );
-      batch.forEach(list);
-      after = batch.at(-1)?.num;
-    }
+    const params = { kind, after: 0 };
+    const sql = `${ACTIVE_ADS} AND kind = :kind AND num > :after`;
+    for (const ad of inBatches<ListedAd>(db, sql, params)) list(ad);
     rollUp();
     db.connection.exec(layout.createIndexes);
     db.run(`INSERT INTO ${textIndex} (${textIndex}) VALUES ('optimize')`);
   }
 
+  /** Whether the market has doubled since its common terms were selected. */
+  const hasOutgrown = (adCount: number) =>
+    db.number(`SELECT count(*) FROM ${table}`) > Math.max(2 * adCount, TERM_SAMPLE_SIZE);
+
   return {
     list,
+    /** Removes an ad from every result and count. Its terms stay stored until `deleteTerms`. */
+    unlist: narrowTable.deleteRow,
+    deleteTerms: termsTable.deleteRow,
 
-    unlist(num: number) {
-      writeRow(num);
-      writeTerms(num);
-    },
-
-    /** Builds the tables afresh from the ads if the market's description has changed. */
+    /** Rebuilds the tables from the ads if the market's description changed or its size doubled. */
     bringUpToDate() {
       const description = JSON.stringify([CONTENTS_VERSION, layout, columns]);
-      if (db.get('SELECT 1 FROM search_layouts WHERE layout = ?', description)) return;
+      const lastBuild = db.get<{ adCount: number }>(
+        'SELECT adCount FROM search_layouts WHERE layout = ?',
+        description,
+      );
+      if (lastBuild && !hasOutgrown(lastBuild.adCount)) return;
       db.transaction(() => {
         rebuild();
-        db.run('REPLACE INTO search_layouts VALUES (?, ?)', market.kind, description);
+        db.run(
+          `REPLACE INTO search_layouts SELECT ?, ?, count(*) FROM ${table}`,
+          kind,
+          description,
+        );
       });
     },
   };

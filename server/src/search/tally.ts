@@ -8,6 +8,9 @@ import type { Db } from '../core/db';
 export const toBlob = (numbers: number[]) => Buffer.from(new Int32Array(numbers).buffer);
 const fromBlob = (blob: Buffer) => new Int32Array(blob.buffer, blob.byteOffset, blob.length / 4);
 
+/** The SQL aggregate that joins the blobs of `column` end to end. */
+export const concatenateBlobs = (column: string) => `CAST(group_concat(${column}, '') AS BLOB)`;
+
 interface Part {
   numbers: Int32Array;
   step: number;
@@ -51,17 +54,11 @@ function pack(tally: Tally) {
   return toBlob(pairs);
 }
 
-/** Gives SQL `tally_of(options, sign)`, an aggregate, and `add_tallies(tally, change)`. */
+/** Gives SQL `tally_of(options, sign)` and `add_tallies(tally, change)`. */
 export function defineTallyFunctions({ connection }: Db) {
-  connection.aggregate('tally_of', {
-    varargs: true,
-    start: (): Tally => new Map(),
-    step(tally, ...row: unknown[]) {
-      const [list, sign] = row as [Buffer, number];
-      for (const option of fromBlob(list)) add(tally, option, sign);
-    },
-    result: pack,
-  });
+  connection.function('tally_of', (options: Buffer, sign: number) =>
+    pack(fromBlob(options).reduce((tally, option) => add(tally, option, sign), new Map())),
+  );
   connection.function('add_tallies', (tally: Buffer, change: Buffer) =>
     pack([tally, change].reduce(addPairs, new Map())),
   );

@@ -6,10 +6,10 @@ import type { Context } from '../feature';
 import type { ListedAd } from './market';
 import { forEachMarket } from './markets';
 import { forgetUnusedNames } from './names';
-import { createTables } from './tables';
+import { ACTIVE_ADS, createTables } from './tables';
 import { defineTallyFunctions } from './tally';
 
-const ADS_PER_TURN = 50;
+const BATCH_SIZE = 20;
 
 /** Readies the search tables, and gives the listeners that keep them true. */
 export function keepSearchInStep(context: Context): Listeners {
@@ -18,19 +18,21 @@ export function keepSearchInStep(context: Context): Listeners {
   const tables = forEachMarket(context, market => createTables(db, market));
   for (const kind of adKinds) tables[kind].bringUpToDate();
 
-  /** Tells whether more may be waiting. */
-  function refreshSome() {
-    const turn = `SELECT ad FROM search_backlog ORDER BY ad LIMIT ${ADS_PER_TURN}`;
-    const ads = db.all<ListedAd>(
-      `SELECT ads.*, sellerType FROM ads CROSS JOIN users ON users.id = sellerId
-       WHERE num IN (${turn}) AND status = 'active'`,
+  /** Returns whether the backlog may hold more ads. */
+  function processBacklogBatch() {
+    const nums = db.column<number>(
+      `DELETE FROM search_backlog RETURNING ad ORDER BY ad LIMIT ${BATCH_SIZE}`,
     );
-    for (const ad of ads) tables[ad.kind].list(ad);
-    return db.run(`DELETE FROM search_backlog WHERE ad IN (${turn})`).changes === ADS_PER_TURN;
+    for (const num of nums) {
+      const ad = db.get<ListedAd>(`${ACTIVE_ADS} AND num = ?`, num);
+      if (ad) tables[ad.kind].list(ad);
+      else for (const kind of adKinds) tables[kind].deleteTerms(num);
+    }
+    return nums.length === BATCH_SIZE;
   }
 
-  const refreshTheRest = chores.every(MINUTE, 'search backlog', async () => {
-    while (db.transaction(refreshSome)) await nextTurn();
+  const processBacklog = chores.every(MINUTE, 'search backlog', async () => {
+    while (!chores.isStopping() && db.transaction(processBacklogBatch)) await nextTurn();
   });
   chores.every(MINUTE, 'unused search names', () => forgetUnusedNames(context));
 
@@ -38,7 +40,12 @@ export function keepSearchInStep(context: Context): Listeners {
     adChanged({ before, after }) {
       if (after?.status === 'active') {
         tables[after.kind].list({ ...after, sellerType: users.get(after.sellerId).sellerType });
-      } else if (before?.status === 'active') tables[before.kind].unlist(before.num);
+      } else if (before?.status === 'active') {
+        tables[before.kind].unlist(before.num);
+        // Erasing terms from the text index is the slow part, and no result depends on it.
+        db.run('INSERT OR IGNORE INTO search_backlog VALUES (?)', before.num);
+        db.afterCommit(processBacklog);
+      }
     },
 
     // Thousands of ads at once would hold up every other request, so they take turns.
@@ -49,7 +56,7 @@ export function keepSearchInStep(context: Context): Listeners {
          SELECT num FROM ads WHERE sellerId = ? AND status = 'active'`,
         after.id,
       );
-      if (refreshSome()) db.afterCommit(refreshTheRest);
+      if (processBacklogBatch()) db.afterCommit(processBacklog);
     },
   };
 }

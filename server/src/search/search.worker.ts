@@ -1,0 +1,26 @@
+import type { Search } from '@sikka/contract/filters';
+import { createCatalogue } from '../catalogue/catalogue';
+import { openDatabase } from '../core/db';
+import type { Paging } from './page';
+import { createSearch } from './search';
+
+export interface SearchTask {
+  dataDir: string;
+  method: 'count' | 'counts' | 'page';
+  query: Search & Paging;
+}
+
+async function openSearch(dataDir: string) {
+  const db = await openDatabase(dataDir);
+  const search = createSearch({ db, catalogue: createCatalogue({ db }) });
+  db.connection.pragma('query_only = ON');
+  // In one transaction, all of a task's statements see one snapshot while the server writes.
+  return db.connection.transaction(({ method, query }: SearchTask) => search[method](query, query));
+}
+
+let runInTransaction: Awaited<ReturnType<typeof openSearch>> | undefined;
+
+export default async function runTask(task: SearchTask) {
+  runInTransaction ??= await openSearch(task.dataDir);
+  return runInTransaction(task);
+}
