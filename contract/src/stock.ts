@@ -65,6 +65,8 @@ const previewRow = z.object({
   action: z.enum(['create', 'update', 'unchanged', 'skip']),
   /** The parsed values. Absent for a skipped row. */
   ad: stockAd.optional(),
+  /** The ad's title after the import, by language. Absent for a skipped row. */
+  title: z.record(z.enum(languages), z.string()).optional(),
   /** Every error skips the row, except `notAChoice`, which omits only that cell. */
   errors: z.array(rowIssue),
   warnings: z.array(rowIssue),

@@ -30,7 +30,7 @@ const SAMPLE_SHEET = readFileSync('dev/stock/sample-stock.csv');
 test('the preview explains the errors of each row', async () => {
   const page = await openPreview(SAMPLE_SHEET);
   await page.push('To check', 'checkbox');
-  await page.sees('Price “45-48k”: Enter a number.');
+  await page.sees('Price “45-48k”: This is not one exact number. Remove any range, words or date.');
   await page.sees('2 rows have errors and will be skipped');
 });
 

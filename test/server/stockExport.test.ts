@@ -53,7 +53,7 @@ test('incomplete and unusual drafts import back unchanged', async () => {
 
 test('any description imports back unchanged', async () => {
   const unit = fc.constantFrom(
-    ...'=+-@\'"<&;, \t\r\n\u0007\u200Fa1س🚗',
+    ...'=+-@\'"<&;, \t\r\n\u0007\u00A0\u200Fa1س🚗',
     '_x0041_',
     ' r="9e9" sheetData',
   );

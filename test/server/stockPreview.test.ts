@@ -68,6 +68,7 @@ test.each([
   ['Engine', '2,5', { engineL: 2.5 }],
   ['Engine', '1,598 cc', { engineL: 1.6 }],
   ['Engine', '5.6L V8', { engineL: 5.6 }],
+  ['Trim', 'GT\u00A0Line', { trimName: 'GT Line' }],
   ['Warranty', 'TRUE', { warranty: 'yes' }],
 ])('%s "%s" is read as %j', async (heading, text, expected) => {
   expect(await previewCell(heading, text)).toMatchObject({ ad: expected, errors: [] });
@@ -108,8 +109,23 @@ test('an unquoted separator skips only its own row', async () => {
   ]);
 });
 
-test('a totals row does not become a draft', async () => {
-  const row = await previewRow('Make,Model,Price\nTotal,,950000');
+test('a totals row is ignored', async () => {
+  const { rows } = await previewSheet(seller, 'Make,Model,Price\nKia,Rio,25000\nTotal,,25000');
+  expect(rows).toMatchObject([{ line: 2 }]);
+});
+
+test('a row of units applies to the rows below it', async () => {
+  const row = await previewRow('Make,Model,Price,Mileage\n,,AED,(miles)\nKia,Rio,25000,10000');
+  expect(row).toMatchObject({ line: 3, ad: { priceAed: 25_000, mileageKm: 16_093 } });
+});
+
+test('prices under a foreign currency unit are rejected', async () => {
+  const row = await previewRow('Make,Model,Price\n,,$\nKia,Rio,7000');
+  expect(row).toMatchObject({ line: 3, errors: [{ code: 'foreignCurrency' }] });
+});
+
+test('a row with neither a VIN nor a model is skipped', async () => {
+  const row = await previewRow('Make,Model,Price\nKia,,25000');
   expect(row).toMatchObject({ action: 'skip', errors: [{ code: 'carUnidentified' }] });
 });
 

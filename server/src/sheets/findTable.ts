@@ -10,6 +10,8 @@ export interface TableLayout<Field extends string> {
   /** The aliases of each field, besides its own name. Case and punctuation are ignored. */
   headings: Record<Field, readonly string[]>;
   maxRows: number;
+  /** Rows for which this returns true are dropped, and do not count toward `maxRows`. */
+  isIgnoredRow?(values: string[]): boolean;
 }
 
 export interface TableRow {
@@ -53,7 +55,7 @@ async function parseTables(bytes: Buffer): Promise<Table[]> {
 /** Finds the row with the most known headings in a CSV or XLSX file, and returns the rows below. */
 export async function findTable<Field extends string>(
   bytes: Buffer,
-  { headings, maxRows }: TableLayout<Field>,
+  { headings, maxRows, isIgnoredRow }: TableLayout<Field>,
 ): Promise<FoundTable<Field>> {
   const fields = Object.keys(headings) as Field[];
   const fieldsByHeading = new Map(
@@ -82,8 +84,10 @@ export async function findTable<Field extends string>(
   header.table.all().forEach((row, rowIndex) => {
     const width = row.findLastIndex(cell => cell.trim()) + 1;
     if (rowIndex <= header.rowIndex || width === 0 || isRepeatedHeader(row)) return;
+    const values = row.slice(0, width).map(cell => cell.trim());
+    if (isIgnoredRow?.(values)) return;
     if (rows.length === maxRows) throw sheetTooLarge(`The sheet has more than ${maxRows} rows.`);
-    rows.push({ line: rowIndex + 1, values: row.slice(0, width).map(cell => cell.trim()) });
+    rows.push({ line: rowIndex + 1, values });
   });
   return { tabName: header.table.tabName, columns, rows };
 }

@@ -1,13 +1,11 @@
-import type { ColumnField, ColumnOverrides, PreviewColumn } from '@sikka/contract/stock';
+import type { ColumnOverrides, PreviewColumn } from '@sikka/contract/stock';
 import { Refusal } from '../core/errors';
-import type { FoundTable } from '../sheets/findTable';
 import { sheetTooLarge } from '../sheets/sheetLimits';
 import { truncateText } from './issues';
 import { isYearText } from './parseTitle';
+import type { StockTable } from './readStockTable';
 
 const MAX_HEADED_COLUMNS = 200;
-
-type StockTable = FoundTable<ColumnField>;
 
 const listValues = ({ rows }: StockTable, columnIndex: number) =>
   rows.map(row => row.values[columnIndex] ?? '').filter(Boolean);

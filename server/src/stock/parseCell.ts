@@ -26,6 +26,13 @@ const DECIMAL_LITRES = /^\d{1,2}[.٫]\d+$/;
 
 type ParsedCell = { value: string | number } | { errorCode: string };
 
+/** Whether `text` is only a currency or a unit of distance, such as "AED" or "(miles)". */
+export function isUnitText(text: string) {
+  const unit = foldText(text).replace(/[()[\]]/g, '');
+  const patterns = [DIRHAM_UNIT, FOREIGN_CURRENCY, KM_UNIT, MILE_UNIT];
+  return patterns.some(pattern => unit.replace(pattern, '') === '');
+}
+
 function parseMileage(text: string, heading: string) {
   const distance = readNumber(text.replace(KM_UNIT, '').replace(MILE_UNIT, ''));
   const isMiles = !KM_UNIT.test(text) && MILE_UNIT.test(`${text} ${foldText(heading)}`);
@@ -58,7 +65,7 @@ function convertText(field: StockField, text: string, heading: string) {
 /** Parses a non-blank cell and validates it with the schema that the sell form uses. */
 export function parseCell(field: StockField, text: string, heading = ''): ParsedCell {
   if (field !== 'description' && text.length > MAX_CELL_LENGTH) return { errorCode: 'tooLong' };
-  if (field === 'priceAed' && FOREIGN_CURRENCY.test(foldText(text))) {
+  if (field === 'priceAed' && FOREIGN_CURRENCY.test(foldText(`${text} ${heading}`))) {
     return { errorCode: 'foreignCurrency' };
   }
   const { data, error } = carFields.shape[field].safeParse(convertText(field, text, heading));

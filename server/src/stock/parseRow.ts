@@ -15,6 +15,9 @@ import { parseTitle } from './parseTitle';
 /** What people and spreadsheets write in a cell that has no value. */
 const BLANK_MARKER = /^(?:[-–—?]*|#?n\/?a|null|tb[acd]|unknown|not stated|غير محدد|غير معروف)$/i;
 
+/** Characters that an XLSX file does not keep. */
+const NON_PRINTING_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Noncharacter_Code_Point}\uFFFD]/gu;
+
 export interface ParsedRow extends Pick<PreviewRow, 'line' | 'cells' | 'errors'> {
   ad: StockAd;
 }
@@ -25,10 +28,20 @@ interface Cell {
   heading?: string;
 }
 
+export const isBlankCell = (text: string) => BLANK_MARKER.test(text);
+
+/** Removes the differences between texts that look the same in a spreadsheet. */
+export const normalizeText = (text: string) =>
+  text
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00A0\u202F]/g, ' ')
+    .replace(NON_PRINTING_CHARACTERS, '')
+    .trim();
+
 function listFilledCells(columns: PreviewColumn[], values: string[]): Cell[] {
   return columns.flatMap(({ index, field, heading }) => {
-    const text = values[index] ?? '';
-    return field && !BLANK_MARKER.test(text) ? { field, text, heading } : [];
+    const text = normalizeText(values[index] ?? '');
+    return field && !isBlankCell(text) ? { field, text, heading } : [];
   });
 }
 

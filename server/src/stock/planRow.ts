@@ -1,3 +1,4 @@
+import { adTitle } from '@sikka/contract/adTitle';
 import { stockFields, type PreviewRow, type RowIssue, type StockAd } from '@sikka/contract/stock';
 import { foldName } from '@sikka/contract/text';
 import type { VinSpecs } from '@sikka/contract/vin';
@@ -6,7 +7,7 @@ import type { Catalogue } from '../catalogue/catalogue';
 import type { Context } from '../feature';
 import { createCellIssue, createRowIssue } from './issues';
 import { isSold, type CarKeys, type OwnCars } from './ownCars';
-import type { ParsedRow } from './parseRow';
+import { normalizeText, type ParsedRow } from './parseRow';
 
 /** No car sells for less, so a lower price was probably written in thousands. */
 const MIN_PLAUSIBLE_PRICE_AED = 1000;
@@ -27,6 +28,21 @@ function normalizeNames(catalogue: Catalogue, ad: StockAd, existingAd?: AdRow): 
   const make = ad.makeName && catalogue.findMake(ad.makeName);
   const model = ad.modelName && catalogue.findModel(makeName, ad.modelName);
   return { ...ad, ...(make && { makeName: make.name }), ...(model && { modelName: model.name }) };
+}
+
+function buildTitle(
+  catalogue: Catalogue,
+  { year = null, makeName = null, modelName = null }: StockAd,
+) {
+  const car = {
+    kind: 'car' as const,
+    year,
+    makeName,
+    modelName,
+    makeNameAr: catalogue.findMake(makeName ?? '')?.nameAr ?? null,
+    modelNameAr: catalogue.findModel(makeName ?? '', modelName ?? '')?.nameAr ?? null,
+  };
+  return { en: adTitle(car, 'en'), ar: adTitle(car, 'ar') };
 }
 
 const areNamesDifferent = (stated?: string | null, decoded?: string) =>
@@ -70,6 +86,7 @@ async function planDraft(
     ...row,
     action: 'create',
     ad,
+    title: buildTitle(catalogue, ad),
     warnings,
     vinFields: stockFields.filter(field => ad[field] !== undefined && !(field in row.ad)),
     changes: [],
@@ -77,20 +94,19 @@ async function planDraft(
   };
 }
 
-/** Spreadsheets store every line break as LF. */
-const normalizeLineBreaks = (value: unknown) => String(value).replace(/\r\n?/g, '\n');
-
 function planUpdate(catalogue: Catalogue, row: ParsedRow, existingAd: AdRow): PreviewRow {
   const { line, cells, errors } = row;
   const ad = normalizeNames(catalogue, row.ad, existingAd);
   const changes = stockFields.flatMap(field => {
     const [from, to] = [existingAd[field], ad[field] ?? null];
-    const isUnchanged = to === null || normalizeLineBreaks(to) === normalizeLineBreaks(from);
+    const isUnchanged =
+      to === null || to === (typeof from === 'string' ? normalizeText(from) : from);
     return isUnchanged ? [] : { field, from, to };
   });
   const action = changes.length > 0 ? 'update' : 'unchanged';
   const adId = existingAd.id;
-  return { line, action, ad, adId, cells, errors, warnings: [], vinFields: [], changes };
+  const title = buildTitle(catalogue, { ...existingAd, ...ad });
+  return { line, action, ad, adId, title, cells, errors, warnings: [], vinFields: [], changes };
 }
 
 /** The ad that `adId` or `clientId` refers to, unless the row's VIN shows that it is another car. */

@@ -1,15 +1,15 @@
-import { stockLimits, type ColumnOverrides, type StockPreview } from '@sikka/contract/stock';
+import type { ColumnOverrides, StockPreview } from '@sikka/contract/stock';
 import { hash } from 'node:crypto';
 import type { Context } from '../feature';
-import { findTable, type TableRow } from '../sheets/findTable';
+import type { TableRow } from '../sheets/findTable';
 import { mapColumns } from './columns';
 import { skipDuplicateRows } from './duplicates';
-import { headingAliases } from './headings';
 import { createRowIssue } from './issues';
 import { mapInChunks } from './mapInChunks';
 import { loadOwnCars } from './ownCars';
 import { parseRow, type ParsedRow } from './parseRow';
 import { planRow, type KeyedRow } from './planRow';
+import { readStockTable } from './readStockTable';
 
 const ROWS_PER_CHUNK = 50;
 
@@ -34,7 +34,7 @@ export async function previewSheet(
   bytes: Buffer,
   overrides: ColumnOverrides = {},
 ): Promise<StockPreview> {
-  const table = await findTable(bytes, { headings: headingAliases, maxRows: stockLimits.rows });
+  const table = await readStockTable(bytes);
   const columns = mapColumns(table, overrides);
   const generateClientId = createClientIdGenerator();
 

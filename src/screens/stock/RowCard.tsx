@@ -43,9 +43,9 @@ function ChangeLine({ field, from, to }: PreviewRow['changes'][number]) {
   );
 }
 
-/** Falls back to the raw cells, because a skipped row has no parsed values. */
-function getCarName({ ad, cells }: PreviewRow) {
-  const { year, makeName, modelName } = ad ?? cells;
+/** Names the car of a skipped row, which has no parsed values. */
+function joinNameCells({ cells }: PreviewRow) {
+  const { year, makeName, modelName } = cells;
   if (!makeName && !modelName) return cells.title ?? cells.vin;
   return [year, makeName, modelName].filter(Boolean).join(' ');
 }
@@ -56,7 +56,7 @@ export function RowCard({ row, onPress }: { row: PreviewRow; onPress(): void }) 
   const { line, action, ad, changes, errors, warnings } = row;
   const rowLabel = t('stock.row', { line });
   const actionLabel = t(`stock.actions.${action}`);
-  const carName = getCarName(row);
+  const carName = row.title?.[format.language] ?? joinNameCells(row);
   const summary = action !== 'update' && dotted(format.aed(ad?.priceAed), format.km(ad?.mileageKm));
 
   return (

@@ -30,6 +30,7 @@ export function useStockText() {
       const options = choicesOf(field).map(choice => format.label(field, choice));
       return t('stock.unknownChoice', { options: options.join(t('stock.listSeparator')) });
     }
+    if (code === 'notANumber') return t('stock.notOneNumber');
     return problemText(code).replace('{{value}}', () => value);
   }
 

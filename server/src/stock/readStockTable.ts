@@ -1,0 +1,31 @@
+import { stockLimits, type ColumnField } from '@sikka/contract/stock';
+import { findTable, type FoundTable } from '../sheets/findTable';
+import { headingAliases } from './headings';
+import { isUnitText } from './parseCell';
+import { isBlankCell } from './parseRow';
+
+const TOTALS_LABEL = /^(?:(?:grand |sub[ -]?)?totals?|(?:ال)?(?:مجموع|[إا]جمالي)):?$/i;
+
+export type StockTable = FoundTable<ColumnField>;
+
+const isTotalsRow = (values: string[]) => TOTALS_LABEL.test(values.find(Boolean) ?? '');
+
+const isUnitsRow = (values: string[]) =>
+  values.every(text => isBlankCell(text) || isUnitText(text));
+
+/** Reads a stock sheet without its totals rows. A row of units is merged into the headings. */
+export async function readStockTable(bytes: Buffer): Promise<StockTable> {
+  const table = await findTable(bytes, {
+    headings: headingAliases,
+    maxRows: stockLimits.rows,
+    isIgnoredRow: isTotalsRow,
+  });
+  const [firstRow, ...laterRows] = table.rows;
+  if (!firstRow || !isUnitsRow(firstRow.values)) return table;
+
+  const columns = table.columns.map((column, index) => {
+    const unit = firstRow.values[index] ?? '';
+    return isBlankCell(unit) ? column : { ...column, heading: `${column.heading} ${unit}` };
+  });
+  return { ...table, columns, rows: laterRows };
+}
