@@ -39,6 +39,6 @@ export const equipment = {
   surroundCamera: { en: '360° camera', ar: 'كاميرا 360 درجة' },
 } satisfies Record<string, Localised>;
 
-export type Equipment = keyof typeof equipment;
+type Equipment = keyof typeof equipment;
 
 export const equipmentKeys = Object.keys(equipment) as Equipment[];

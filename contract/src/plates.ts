@@ -3,7 +3,7 @@ import { plainDigits } from './text';
 import { choicesOf, type Choice } from './vocabulary';
 
 type Emirate = Choice<'emirate'>;
-export type PlatePattern = Choice<'platePattern'>;
+type PlatePattern = Choice<'platePattern'>;
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const oneTo = (last: number) => Array.from({ length: last }, (_, index) => String(index + 1));

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { palettes, type Palette } from './palettes';
 
-export interface Theme {
+interface Theme {
   colors: Palette;
   dark: boolean;
   rtl: boolean;

@@ -9,7 +9,7 @@ import type { Context } from '../feature';
 import type { ReviewRow } from '../reviews/reviewRow';
 
 /** An ad, a review or a user as it is now, in the one shape that moderation needs. */
-export interface Subject {
+interface Subject {
   id: string;
   ownerId: string;
   reviewedSeller?: CaseSummary['reviewedSeller'];

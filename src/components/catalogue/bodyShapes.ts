@@ -1,7 +1,7 @@
 import type { Choice } from '@sikka/contract/vocabulary';
 
 /** Positions are percentages: of the length from the nose, and of the height from the ground. */
-export interface BodyShape {
+interface BodyShape {
   /** Length, width, height and wheelbase to draw where the real ones are not known. */
   typicalMm: [number, number, number, number];
   /** Corners from under the nose, over the roof, to under the tail. */

@@ -13,7 +13,7 @@ import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { ToggleMark, type ToggleProps } from './Toggle';
 
-export interface ListRowProps extends Omit<TapProps, 'children'> {
+interface ListRowProps extends Omit<TapProps, 'children'> {
   icon?: IconName;
   /** In the icon's place. */
   leading?: ReactNode;

@@ -9,7 +9,7 @@ import { Button } from './Button';
 import { Skeleton } from './Skeleton';
 import { Loaded, type Query } from './states';
 
-export interface PagedQuery<Item> extends Query<{ pages: List<Item>[] }> {
+interface PagedQuery<Item> extends Query<{ pages: List<Item>[] }> {
   hasNextPage: boolean;
   fetchNextPage(): unknown;
 }

@@ -5,7 +5,7 @@ import { Column, Row } from './layout';
 import { RowGroup } from './ListRow';
 import { Text } from './Text';
 
-export interface Fact {
+interface Fact {
   label: string;
   value: string;
 }
