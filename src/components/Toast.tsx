@@ -1,8 +1,9 @@
 import { SECOND } from '@sikka/contract/time';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Animated, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { toastEnded } from '../store/toast';
 import { radius, space, themedStyles } from '../theme';
 import { Text, useEntrance } from './ui';
@@ -11,12 +12,12 @@ const READING_TIME = 4 * SECOND;
 
 function Bubble({ text }: { text: string }) {
   const dispatch = useAppDispatch();
+  useAnnouncement(text);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(() => dispatch(toastEnded()), READING_TIME);
     return () => clearTimeout(timer);
-  }, [dispatch, text]);
+  }, [dispatch]);
 
   return (
     <Animated.View style={[useStyles().bubble, useEntrance(-space.lg)]}>

@@ -1,16 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's back button while a handler is given and its screen is in front. */
+/** Handles Android's back button while `onBack` is defined and the screen is focused. */
 export function useBackButton(onBack: (() => void) | undefined) {
-  const inFront = useIsFocused();
+  const { isFocused } = useNavigation();
+  const isEnabled = onBack !== undefined && Platform.OS === 'android';
+  const latestOnBack = useRef(onBack);
+
   useEffect(() => {
-    if (!onBack || !inFront || Platform.OS !== 'android') return;
+    latestOnBack.current = onBack;
+  });
+
+  // The newest subscription runs first, so resubscribing would take priority over an open sheet.
+  useEffect(() => {
+    if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      if (!isFocused()) return false;
+      latestOnBack.current?.();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack, inFront]);
+  }, [isEnabled, isFocused]);
 }

@@ -15,7 +15,9 @@ const wordingOf = (table: Table, code: string) =>
 /** Words whatever a request rejected with. */
 export function errorText(error: unknown) {
   const code = (error as { code?: string } | undefined)?.code ?? '';
-  return wordingOf('errors', code) ?? i18n.t('common.errors.serverError');
+  return (
+    wordingOf('errors', code) ?? wordingOf('problems', code) ?? i18n.t('common.errors.serverError')
+  );
 }
 
 export const problemText = (code: string) =>

@@ -27,7 +27,7 @@ function BarItem({ tab, icon, useCount = () => 0, current, onSelect }: TabEntry 
       onPress={() => onSelect(tab)}
       style={[styles.item, selected && styles.selected]}
     >
-      <View>
+      <View style={styles.icon}>
         <Icon name={icon} size={24} color={color} />
         <CountBadge count={count} style={styles.badge} />
       </View>
@@ -72,5 +72,7 @@ const useStyles = themedStyles(colors => ({
   },
   item: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radius.field },
   selected: { backgroundColor: colors.accentTint },
+  // In a column, Yoga caps the absolute badge at the icon's width, which truncates two digits.
+  icon: { flexDirection: 'row' },
   badge: { position: 'absolute', top: -4, start: 14 },
 }));

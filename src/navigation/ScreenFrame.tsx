@@ -1,9 +1,15 @@
-import { PortalHost, PortalProvider } from '@gorhom/portal';
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { ConfirmProvider, EmptyState, Header, Screen } from '../components/ui';
+import {
+  ConfirmProvider,
+  EmptyState,
+  Header,
+  OverlayHost,
+  OverlayProvider,
+  Screen,
+} from '../components/ui';
 import { useWords } from '../i18n/format';
+import { KeyboardFrame } from './KeyboardFrame';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useWords();
@@ -21,19 +27,14 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 /** What every screen stands in: clear of the keyboard, with its own layer for sheets. */
 export function ScreenFrame({ children }: PropsWithChildren) {
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View style={styles.fill}>
-        <ErrorBoundary FallbackComponent={Crashed}>
-          <PortalProvider shouldAddRootHost={false}>
-            <ConfirmProvider>
-              {children}
-              <PortalHost name="root" />
-            </ConfirmProvider>
-          </PortalProvider>
-        </ErrorBoundary>
-      </View>
-    </KeyboardAvoidingView>
+    <KeyboardFrame>
+      <ErrorBoundary FallbackComponent={Crashed}>
+        <OverlayProvider>
+          <ConfirmProvider>
+            <OverlayHost>{children}</OverlayHost>
+          </ConfirmProvider>
+        </OverlayProvider>
+      </ErrorBoundary>
+    </KeyboardFrame>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

@@ -23,7 +23,8 @@ function PhotoPager({ photos }: { photos: Media[] }) {
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={100}
+          // Above 16 ms, Android drops throttled events, including the final offset.
+          scrollEventThrottle={16}
           onScroll={({ nativeEvent }) =>
             setShown(Math.round(nativeEvent.contentOffset.x / (width || 1)))
           }

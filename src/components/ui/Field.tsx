@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, space, themedStyles } from '../../theme';
 import { Column } from './layout';
 import { Text } from './Text';
@@ -24,6 +25,7 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>) {
   const note = !hideNote && (error ?? hint);
+  useAnnouncement(hideNote ? undefined : error);
   return (
     <Column gap="sm">
       {!hideLabel && <Text variant="label">{label}</Text>}

@@ -2,6 +2,7 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, tones, useTheme, type Color, type Tone } from '../../theme';
+import { HIDDEN_TEXT_PROPS } from './nativeText';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
 
@@ -19,7 +20,7 @@ export function Icon({ name, size = 20, color = 'text' }: Props) {
   const mirrored = rtl && POINTS_ALONG_THE_LINE.test(name);
   return (
     <MaterialDesignIcons
-      aria-hidden
+      {...HIDDEN_TEXT_PROPS}
       name={name}
       size={size}
       color={colors[color]}

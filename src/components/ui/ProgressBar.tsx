@@ -6,6 +6,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -26,6 +26,7 @@ export function Skeleton({ heights, inset }: Props) {
 
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.blocks, inset && styles.inset, { opacity }]}

@@ -1,6 +1,7 @@
 import { languageOfText } from '@sikka/contract/textLanguage';
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
 import { fonts, typeScale, useTheme, type Color } from '../../theme';
+import { addDirectionMarks, HIDDEN_TEXT_PROPS } from './nativeText';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -26,10 +27,11 @@ export function Text({
   align,
   written,
   style,
+  children,
   ...props
 }: Props) {
   const { colors, rtl } = useTheme();
-  const textRtl = written ? languageOfText(String(props.children)) === 'ar' : rtl;
+  const textRtl = written ? languageOfText(String(children)) === 'ar' : rtl;
   const look: TextStyle = {
     ...typeScale[variant],
     ...(weight && { fontFamily: fonts[weight] }),
@@ -38,5 +40,17 @@ export function Text({
     writingDirection: textRtl ? 'rtl' : 'ltr',
     flexShrink: 1,
   };
-  return <NativeText maxFontSizeMultiplier={1.6} style={[look, style]} {...props} />;
+  const isLiveRegion = props['aria-live'] === 'polite' || props.role === 'status';
+  const needsDirectionMarks = Platform.OS === 'android' && typeof children === 'string';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      accessibilityLiveRegion={isLiveRegion ? 'polite' : undefined}
+      style={[look, style]}
+      {...(props['aria-hidden'] && HIDDEN_TEXT_PROPS)}
+      {...props}
+    >
+      {needsDirectionMarks ? addDirectionMarks(children, textRtl) : children}
+    </NativeText>
+  );
 }

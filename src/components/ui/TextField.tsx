@@ -54,6 +54,8 @@ export function TextField({
         {icon && <Icon name={icon} color="muted" />}
         <Input
           aria-label={label}
+          // iOS scrolls the page to a multiline input's caret only if the input itself cannot scroll.
+          scrollEnabled={!input.multiline}
           {...input}
           style={[input.multiline && styles.paragraph, input.style]}
           onFocus={event => {

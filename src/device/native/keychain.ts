@@ -9,9 +9,15 @@ import type { Keychain } from '../types';
 
 const service = 'ae.sikka.app.session';
 
+/** Android can lose a Keystore key. Treating its entry as absent lets the user sign in again. */
+function ignoreDecryptionFailure(error: { code?: string }) {
+  if (error.code === 'E_CRYPTO_FAILED') return null;
+  throw error;
+}
+
 export const keychain: Keychain = {
   async read() {
-    const entry = await getGenericPassword({ service });
+    const entry = await getGenericPassword({ service }).catch(ignoreDecryptionFailure);
     return entry ? entry.password : null;
   },
 

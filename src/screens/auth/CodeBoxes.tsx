@@ -27,7 +27,6 @@ export const CodeBoxes = ({ code, onChange, ...field }: Props) => (
       <Input
         aria-label={field.label}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         value={code}

@@ -111,7 +111,8 @@ export function MessageList({ conversation, entries, history }: Props) {
           autoscrollToTopThreshold: READING_BACK,
         }}
         onScroll={({ nativeEvent }) => setReadingBack(nativeEvent.contentOffset.y > READING_BACK)}
-        scrollEventThrottle={100}
+        // Above 16 ms, Android drops throttled events, including the final offset.
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

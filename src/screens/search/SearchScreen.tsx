@@ -59,7 +59,10 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
             onSubmitEditing={() => submit(text)}
             suffix={
               busy ? (
-                <ActivityIndicator aria-label={t('search.searching')} color={colors.accent} />
+                <ActivityIndicator
+                  accessibilityLabel={t('search.searching')}
+                  color={colors.accent}
+                />
               ) : (
                 clear
               )
