@@ -1,0 +1,60 @@
+import { createTestDevice } from '../support/device';
+import {
+  describeInEachLanguage,
+  fixture,
+  openApp,
+  pressControl,
+  setUpNativeTests,
+  t,
+  waitForText,
+} from '../support/native/app';
+import { listNativeDefects } from '../support/native/defects';
+
+setUpNativeTests();
+
+const STOCK_CSV = Buffer.from('Make,Model,Year,Price\nNissan,Patrol,2022,215000\n');
+
+const pickDocument = async () => ({
+  kind: 'file',
+  name: 'stock.csv',
+  mimeType: 'text/csv',
+  bytes: STOCK_CSV.length,
+  uri: `data:text/csv;base64,${STOCK_CSV.toString('base64')}`,
+});
+
+describeInEachLanguage(() => {
+  test('the preview of a car draft renders', async () => {
+    await openApp(`sell/car/${fixture.draft.id}`, { user: 'seller' });
+
+    await waitForText(fixture.draft.vin);
+    expect(listNativeDefects()).toEqual([]);
+  });
+
+  test.each(['vin', 'specs', 'photos', 'price'])('the %s step of a car renders', async step => {
+    await openApp(`sell/car/${fixture.draft.id}`, { user: 'seller' });
+
+    await pressControl(t(`sell.steps.${step}`));
+
+    await waitForText(t(`sell.questions.${step}`));
+    expect(listNativeDefects()).toEqual([]);
+  });
+
+  test.each(['plate', 'price'])('the %s step of a published plate renders', async step => {
+    await openApp(`sell/plate/${fixture.plate.id}`, { user: 'seller' });
+
+    await pressControl(t(`sell.steps.${step}`));
+
+    await waitForText(t(`sell.questions.${step}`));
+    expect(listNativeDefects()).toEqual([]);
+  });
+
+  test('the preview of a stock file renders', async () => {
+    const files = { ...createTestDevice().files, pickDocument };
+    await openApp('stock/import', { user: 'seller', parts: { files } });
+
+    await pressControl(t('stock.chooseFile'));
+
+    await waitForText('2022 Nissan Patrol');
+    expect(listNativeDefects()).toEqual([]);
+  });
+});

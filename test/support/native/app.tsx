@@ -1,0 +1,132 @@
+import {
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { format } from 'node:util';
+import { Linking } from 'react-native';
+import { Provider } from 'react-redux';
+import { WebSocket } from 'ws';
+import { App } from '../../../src/App';
+import { i18n } from '../../../src/i18n';
+import { api } from '../../../src/store/api/api';
+import { createTestDevice } from '../device';
+
+export const { t } = i18n;
+
+globalThis.WebSocket = WebSocket;
+configure({ asyncUtilTimeout: 30_000 });
+
+/** The seeded server's address, users and data. `setUpNativeTests` fills it in. */
+export const fixture = {};
+
+function startServer() {
+  // The server is made of ES modules and native addons, which React Native's preset cannot load.
+  const child = fork(require.resolve('./seededServer'), { execArgv: ['--import', 'tsx'] });
+  const exited = once(child, 'exit');
+  const ready = Promise.race([
+    once(child, 'message'),
+    exited.then(([exitCode]) => Promise.reject(new Error(`The server exited with ${exitCode}`))),
+  ]);
+  return { child, exited, ready };
+}
+
+let store;
+
+function closeApp() {
+  cleanup();
+  // Clears RTK Query's cache timers, which would keep the process alive.
+  store?.dispatch(api.util.resetApiState());
+}
+
+/** Starts the server for this file, and fails any test that logs an error or a warning. */
+export function setUpNativeTests() {
+  const consoleMessages = [];
+  let server;
+
+  beforeAll(async () => {
+    // Real network responses arrive outside `act`.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    for (const level of ['error', 'warn']) {
+      jest.spyOn(console, level).mockImplementation((...args) => {
+        consoleMessages.push(format(...args));
+      });
+    }
+    server = startServer();
+    const [message] = await server.ready;
+    Object.assign(fixture, message);
+  });
+
+  afterEach(() => {
+    closeApp();
+    expect(consoleMessages.splice(0)).toEqual([]);
+  });
+
+  afterAll(async () => {
+    server.child.disconnect();
+    await server.exited;
+  });
+}
+
+/** Repeats `defineTests` for each language, which applies to both `t` and `openApp`. */
+export function describeInEachLanguage(defineTests) {
+  describe.each(['en', 'ar'])('in %s', language => {
+    beforeAll(() => i18n.changeLanguage(language));
+    defineTests();
+  });
+}
+
+/** Serializes a slice in redux-persist's format. */
+function serializeSlice(slice) {
+  const entries = Object.entries({ ...slice, _persist: { version: 1 } });
+  return JSON.stringify(
+    Object.fromEntries(entries.map(([key, value]) => [key, JSON.stringify(value)])),
+  );
+}
+
+/**
+ * Starts the app from the link `sikka://<path>`. `user` is a key of `fixture`, or null for a guest.
+ * `state` holds persisted slices, and `parts` replaces parts of the device.
+ */
+export async function openApp(path, { user = 'buyer', state, parts } = {}) {
+  const device = createTestDevice(parts);
+  const slices = {
+    preferences: { language: i18n.language },
+    account: { user: user && fixture[user].account },
+    ...state,
+  };
+  for (const [name, slice] of Object.entries(slices)) {
+    await device.storage.setItem(`sikka.${name}`, serializeSlice(slice));
+  }
+  if (user) await device.keychain.write(JSON.stringify(fixture[user].tokens));
+
+  Linking.getInitialURL.mockResolvedValue(`sikka://${path}`);
+  render(<App device={device} apiUrl={fixture.url} />);
+  store = await waitFor(() => screen.UNSAFE_getByType(Provider).props.store);
+}
+
+export const waitForText = text => screen.findAllByText(text, { exact: false });
+
+export const waitForSkeletons = () =>
+  waitFor(() => expect(screen.queryAllByLabelText(t('common.loading')).length).toBe(0));
+
+/** Presses the first control whose accessibility label is `label`. */
+export async function pressControl(label) {
+  const control = await waitFor(() => {
+    const match = screen.getAllByLabelText(label).find(element => element.props.onClick);
+    if (!match) throw new Error(`No control has the label "${label}"`);
+    return match;
+  });
+  fireEvent.press(control);
+}
+
+/** The labels of the open sheets and viewers, from bottom to top. */
+export const getDialogLabels = () =>
+  screen.UNSAFE_root.findAll(
+    element => element.type === 'View' && element.props.role === 'dialog',
+  ).map(dialog => dialog.props['aria-label']);
