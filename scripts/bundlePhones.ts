@@ -4,6 +4,10 @@ import path from 'node:path';
 
 const OUTPUT = 'out/bundles';
 const UNSHIPPED_FOLDERS = ['dev', 'test', 'bench', 'server'];
+const BYTECODE_LIMIT_MB = 7;
+
+// The flags of React Native's Gradle plugin, and of its Xcode script when SOURCEMAP_FILE is set.
+const RELEASE_HERMES_FLAGS = ['-emit-binary', '-O', '-output-source-map'];
 
 const hermesBuild = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const hermesc = `node_modules/react-native/sdks/hermesc/${hermesBuild}/hermesc`;
@@ -40,8 +44,10 @@ for (const platform of ['android', 'ios']) {
     throw new Error(`The ${platform} release holds files that must not ship: ${strays.join(', ')}`);
   }
 
-  run(hermesc, ['-O', '-w', '-emit-binary', '-out', `${stem}.hbc`, `${stem}.js`]);
-  console.log(
-    `${platform}: ${(statSync(`${stem}.hbc`).size / 1e6).toFixed(2)} MB of Hermes bytecode`,
-  );
+  run(hermesc, [...RELEASE_HERMES_FLAGS, '-w', '-out', `${stem}.hbc`, `${stem}.js`]);
+  const sizeMb = statSync(`${stem}.hbc`).size / 1e6;
+  console.log(`${platform}: ${sizeMb.toFixed(2)} MB of Hermes bytecode`);
+  if (sizeMb >= BYTECODE_LIMIT_MB) {
+    throw new Error(`The ${platform} bytecode must be smaller than ${BYTECODE_LIMIT_MB} MB`);
+  }
 }
