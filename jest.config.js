@@ -9,6 +9,26 @@ const inNode = folder => ({
   },
 });
 
+// These packages publish JSX, TypeScript or ES modules for React Native.
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'd3-array',
+  'immer',
+  'react-redux',
+];
+
+const createNativeProject = platform => ({
+  displayName: platform,
+  preset: 'react-native',
+  roots: ['<rootDir>/test/native'],
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  runtime: '<rootDir>/test/support/native/runtime.cjs',
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+});
+
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '50%',
@@ -17,6 +37,8 @@ module.exports = {
     inNode('contract'),
     inNode('server'),
     inNode('services'),
+    createNativeProject('android'),
+    createNativeProject('ios'),
     { ...inNode('browser'), globalSetup: '<rootDir>/test/support/buildWeb.cjs' },
   ],
 };
