@@ -43,8 +43,10 @@ export function createSocket(apiUrl: string, session: Session) {
     readiness.emit(value);
   }
 
-  const write = <Kind extends FrameKind>({ type }: Kind, fields: FrameFields<Kind>) =>
-    wire?.send(JSON.stringify({ type, ...fields }));
+  function write<Kind extends FrameKind>({ type }: Kind, fields: FrameFields<Kind>) {
+    // The socket is CLOSING for a moment before `onclose` reports it.
+    if (wire?.readyState === WebSocket.OPEN) wire.send(JSON.stringify({ type, ...fields }));
+  }
 
   function close() {
     if (timer) clearTimeout(timer);
