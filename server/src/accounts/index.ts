@@ -3,12 +3,14 @@ import { MINUTE } from '@sikka/contract/time';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { createSignInCodes } from './signInCodes';
+import { createWalTruncation } from './walTruncation';
 
 const SIGN_IN_RATE = { limit: 600, windowMs: 10 * MINUTE };
 
 export function accountsFeature(context: Context): Feature {
   const { users, sessions, media } = context;
   const codes = createSignInCodes(context);
+  const truncateWal = createWalTruncation(context);
 
   return {
     routes: [
@@ -35,6 +37,7 @@ export function accountsFeature(context: Context): Feature {
       route(accountEndpoints.remove, async ({ user }) => {
         users.remove(user);
         await media.sweep();
+        await truncateWal();
       }),
     ],
   };

@@ -1,0 +1,32 @@
+import { MINUTE } from '@sikka/contract/time';
+import type { Core } from '../core/core';
+
+/**
+ * `secure_delete` overwrites a deleted row, but the WAL still holds older copies of its page.
+ * Returns a function that truncates the WAL. If a reader such as a backup prevents that, the
+ * truncation is retried every minute.
+ */
+export function createWalTruncation({ db: { connection }, chores }: Core) {
+  let isPending = false;
+
+  function tryTruncateWal() {
+    const busyTimeoutMs = connection.pragma('busy_timeout', { simple: true });
+    // Waiting for a reader would block the event loop.
+    connection.pragma('busy_timeout = 0');
+    try {
+      const isBusy = connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
+      isPending = isBusy;
+    } finally {
+      connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
+    }
+  }
+
+  const runChore = chores.every(MINUTE, 'truncate the WAL', () => {
+    if (isPending) tryTruncateWal();
+  });
+
+  return function truncateWal() {
+    isPending = true;
+    return runChore();
+  };
+}
