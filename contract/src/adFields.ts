@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { choice, clearable, engineL, id, mileageKm, modelYear, priceAed, text } from './fields';
 import { limits } from './limits';
 import { plateCode, plateNumber } from './plates';
+import { textLanguages } from './textLanguage';
 import { vin } from './vin';
 
 export const adKinds = ['car', 'plate'] as const;
@@ -49,9 +50,15 @@ export type PlateFields = z.output<typeof plateFields>;
 /** The photos in order, cover first, and at most one video. */
 const mediaKeys = z.array(id).max(limits.photosPerAd + 1, 'tooManyPhotos');
 
+const language = z
+  .enum(textLanguages, 'notAChoice')
+  .describe('Has no effect: the server detects the language of `description`.');
+
 export const adChanges = {
-  car: carFields.extend({ kind: z.literal('car'), mediaKeys }).partial(),
-  plate: plateFields.extend({ kind: z.literal('plate'), mediaKeys: mediaKeys.max(0) }).partial(),
+  car: carFields.extend({ kind: z.literal('car'), mediaKeys, language }).partial(),
+  plate: plateFields
+    .extend({ kind: z.literal('plate'), mediaKeys: mediaKeys.max(0), language })
+    .partial(),
 };
 export type AdChanges = z.output<(typeof adChanges)[AdKind]>;
 

@@ -8,6 +8,7 @@ export const ALERTS_PER_USER = 50;
 const [carSearch, plateSearch] = search.options;
 const saved = {
   id,
+  userId: id,
   active: z.boolean(),
   lastNotifiedAt: timestamp.nullable(),
   createdAt: timestamp,

@@ -44,7 +44,9 @@ export const reportEndpoints = {
     summary: 'Report an ad, a review or a user. A second report amends your open one',
     access: 'member',
     body: newReport,
-    reply: target.extend({ id, reason: reportReason, status: reportStatus }).meta({ id: 'Report' }),
+    reply: target
+      .extend({ id, reporterId: id, reason: reportReason, status: reportStatus })
+      .meta({ id: 'Report' }),
   }),
   contact: endpoint({
     method: 'GET',

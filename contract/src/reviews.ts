@@ -23,6 +23,7 @@ export const review = z
     createdAt: timestamp,
     edited: z.boolean(),
     /** Only its author is given a hidden review. */
+    hidden: z.boolean(),
     hiddenReason: z.string().nullable(),
   })
   .meta({ id: 'Review' });

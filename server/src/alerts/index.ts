@@ -12,6 +12,7 @@ import { createSieve } from './sieve';
 const present = (alert: AlertRow): Alert => ({
   ...searchOf(alert),
   id: alert.id,
+  userId: alert.userId,
   active: !!alert.active,
   lastNotifiedAt: alert.lastNotifiedAt === null ? null : isoTime(alert.lastNotifiedAt),
   createdAt: isoTime(alert.createdAt),

@@ -31,7 +31,7 @@ export function moderationFeature(context: Context): Feature {
         ({ user, body }) => {
           const { targetType, targetId, reason } = body;
           const id = reports.file({ ...body, reporterId: user.id });
-          return { id, targetType, targetId, reason, status: 'open' as const };
+          return { id, reporterId: user.id, targetType, targetId, reason, status: 'open' as const };
         },
         REPORT_RATE,
       ),

@@ -3,7 +3,7 @@ import { isoTime } from '@sikka/contract/time';
 import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
 
-export interface ReviewRow extends Omit<Review, 'author' | 'createdAt' | 'edited'> {
+export interface ReviewRow extends Omit<Review, 'author' | 'createdAt' | 'edited' | 'hidden'> {
   num: number;
   edited: 0 | 1;
   createdAt: number;
@@ -24,5 +24,6 @@ export const presentReview = (
   text: row.text,
   createdAt: isoTime(row.createdAt),
   edited: row.edited === 1,
+  hidden: row.hiddenReason !== null,
   hiddenReason: row.hiddenReason,
 });
