@@ -1,4 +1,5 @@
 import type { Caution } from '@sikka/contract/chat';
+import { limits } from '@sikka/contract/limits';
 import { foldText } from '@sikka/contract/text';
 
 // The patterns read folded text: lower case, Western digits, and ا ي ه و for أ ى ة ؤ and their kin.
@@ -22,12 +23,17 @@ const CODE_AR = ar('رمز|كود');
 /** The gravest first, because a message gets one caution. Any one cue raises it. */
 const cues: Record<Caution, string[]> = {
   code: [
-    en('otp|one.time (?:code|password|pin)|uae ?pass (?:code|request|pin)'),
+    en('otp|one.time (?:code|password|pin)|uae ?pass (?:code|request|pin|notification)'),
     en('(?:verification|confirmation|sms|login|sign.in|(?:[46]|four|six).digit) (?:code|pin)'),
-    then(en('code'), en('(?:you|u) (?:just )?(?:got|get|received?)|sms|your (?:phone|mobile)')),
+    then(
+      en('code'),
+      en('(?:you|u) (?:just )?(?:got|get|received?)|sms|(?:to|on|from|in) your (?:phone|mobile)'),
+    ),
+    en('(?:receive|received|get|got) an? (?:sms )?code|digits (?:you|u) (?:just )?received?'),
     then(GIVE, en('code (?:that )?(?:i|we) (?:just |have )?sent')),
     ar('(?:رمز|كود) (?:ال)?(?:تحقق|تفعيل|تاكيد|دخول)'),
     then(CODE_AR, ar('وصل|يوصل|يصل|جاك|ياك|هاتف|جوال|تلفون|موبايل')),
+    then(ar('وصلك|يوصلك|يصلك|جاك'), CODE_AR),
   ],
   card: [
     en('cvv2?|cvc|(?:credit|debit|bank|atm|your) card (?:number|no|details?|info|pin|expiry)'),
@@ -59,12 +65,14 @@ const cues: Record<Caution, string[]> = {
     en(
       '(?:money|amount|payment|funds) (?:is |was |ha(?:s|ve) been )?(?:already )?(?:sent|transferred|wired)',
     ),
+    then(en('already paid|just paid|paid you'), en('receipt|screenshot|slip')),
     ar('(?:ايصال|وصل|اشعار|صوره|اثبات) (?:ال)?(?:تحويل|حواله|دفع|ايداع)'),
     ar('تم (?:التحويل|الايداع)|(?:تم تحويل|حولت|اودعت) ?(?:لك )?(?:ال)?(?:مبلغ|فلوس)'),
   ],
   deposit: [
     `(?<!no |without |without a |without any |carbon |zero )${en('deposit')}`,
     en('advance payment|(?:token|advance|booking) (?:money|amount)|iban'),
+    en('(?:send|transfer|wire)(?: me| us)? (?:aed ?)?\\d[\\d,]*k?(?: aed| dirhams?)? first'),
     en('(?:booking|reservation|holding) fee|ae\\d{2}(?: ?\\d){19}'),
     then(
       PAY,
@@ -87,6 +95,25 @@ const MONEY_BEHIND_LINK = new RegExp(
 );
 const HAS_LINK = /https?:\/\/|www\.|\w\.(?:com|net|org|ae|me|ly|co|io|app|link|xyz|top|info)\b/;
 
+/** Harmless phrases that contain a cue. They are removed before the cues are matched. */
+const HARMLESS_PHRASES = new RegExp(
+  [
+    // An e-mail domain or a map link is not a payment link.
+    '@[\\w.-]+',
+    '(?:https?://)?(?:maps\\.app\\.goo\\.gl|maps\\.apple\\.com|(?:www\\.)?google\\.com/maps)/\\S*',
+    en('(?:plate|fault|error|engine|paint) code'),
+    en(
+      '(?:know|tell me|call me|thanks|thank you) in advance|cash up.?front|up.?front,? (?:in )?cash',
+    ),
+    // A plate's code, a lien on a car, and booking an appointment.
+    ar('(?:رمز|كود) (?:ال)?(?:لوحه|عطل)|عليها? حجز|(?:حجز|احجز|نحجز) (?:ال)?(?:موعد|فحص)'),
+  ].join('|'),
+  'g',
+);
+
+// Folding expands some ligatures to 18 characters, and matching takes time in proportion.
+const MAX_FOLDED_LENGTH = 2 * limits.textLength;
+
 const rules = (Object.keys(cues) as Caution[]).map(caution => ({
   caution,
   pattern: new RegExp(cues[caution].join('|')),
@@ -94,7 +121,10 @@ const rules = (Object.keys(cues) as Caution[]).map(caution => ({
 
 /** The scam that a message resembles, if any. */
 export function cautionFor(message: string): Caution | null {
-  const text = foldText(message).replace(/[^\S\n]+|_/g, ' ');
+  const text = foldText(message)
+    .slice(0, MAX_FOLDED_LENGTH)
+    .replace(/[^\S\n]+|_/g, ' ')
+    .replace(HARMLESS_PHRASES, ' ');
   const linksToMoney = HAS_LINK.test(text) && MONEY_BEHIND_LINK.test(text);
   const rule = rules.find(
     ({ caution, pattern }) => (caution === 'link' && linksToMoney) || pattern.test(text),
