@@ -7,6 +7,7 @@ import { publishPlate, uploadPhoto } from '../support/ads';
 import { newChat, say, startChat, trySending } from '../support/chat';
 import { serverForFile } from '../support/server';
 import { openSocket } from '../support/socket';
+import { newModerator } from '../support/trust';
 
 const server = await serverForFile();
 const { start, list, get, messages, attachments, block, unblock, blocks } = chatEndpoints;
@@ -150,6 +151,38 @@ test('a block covers the person in all chats until it is lifted', async () => {
 
   await seller.call(unblock, { userId: buyer.id });
   await say(server, buyer, chat, 'Thank you');
+});
+
+describe('a hidden user', () => {
+  const moderator = newModerator(server);
+
+  test('receives no message until they are restored', async () => {
+    const { buyer, seller, chat } = await newChat(server);
+    await moderator.hide(seller);
+    expect((await trySending(server, buyer, chat, PIN)).code).toBe('partnerHidden');
+    await moderator.restore(seller);
+    expect((await trySending(server, buyer, chat, PIN)).state).toBe('sent');
+  });
+
+  test('can be blocked by a chat partner', async () => {
+    const { buyer, seller } = await newChat(server);
+    await moderator.hide(seller);
+    await buyer.call(block, { userId: seller.id });
+    expect((await buyer.call(blocks)).items).toMatchObject([{ id: seller.id }]);
+  });
+
+  test("does not leak through a stranger's block list", async () => {
+    const user = server.member();
+    await moderator.hide(user);
+    expect((await server.member().refusal(block, { userId: user.id })).status).toBe(404);
+  });
+});
+
+test("a partner's new name is announced on the socket", async () => {
+  const { buyer, seller, chat } = await newChat(server);
+  const socket = await openSocket(server, buyer);
+  await seller.call(accountEndpoints.update, { displayName: 'Oasis Motors' });
+  expect(await socket.next('conversation.changed')).toMatchObject({ conversationId: chat.id });
 });
 
 test('a deleted account leaves only its text, and the conversation goes with the second', async () => {

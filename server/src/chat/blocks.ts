@@ -3,10 +3,12 @@ import type { UserRow } from '../accounts/userRow';
 import { Refusal } from '../core/errors';
 import type { Context } from '../feature';
 import { pageOf } from '../http/paging';
+import { visibleSeller } from '../sellers/visibleSeller';
 
 export type Blocks = ReturnType<typeof createBlocks>;
 
-export function createBlocks({ db, users }: Context) {
+export function createBlocks(context: Context) {
+  const { db, users } = context;
   const has = (blockerId: string, blockedId: string) =>
     db.number('SELECT 1 FROM blocks WHERE blockerId = ? AND blockedId = ?', blockerId, blockedId);
 
@@ -14,11 +16,14 @@ export function createBlocks({ db, users }: Context) {
     add(blockerId: string, blockedId: string) {
       if (blockerId === blockedId)
         throw new Refusal(400, 'blockSelf', 'You cannot block yourself.');
-      db.run(
-        'INSERT OR IGNORE INTO blocks (blockerId, blockedId) VALUES (?, ?)',
-        blockerId,
-        users.get(blockedId).id,
+      const pair = [blockerId, blockedId];
+      const isPartner = db.get(
+        'SELECT 1 FROM memberships WHERE userId = ? AND partnerId = ?',
+        pair,
       );
+      // The block list shows profiles, so it must not accept one that is hidden from the blocker.
+      if (!isPartner) visibleSeller(context, blockedId, undefined);
+      db.run('INSERT OR IGNORE INTO blocks (blockerId, blockedId) VALUES (?, ?)', pair);
     },
 
     lift: (blockerId: string, blockedId: string) =>

@@ -22,6 +22,9 @@ export function createDelivery(context: Context, conversations: Conversations, b
     const membership = conversations.membership(conversationId, authorId);
     const recipientId = membership.partnerId;
     if (!recipientId) throw new Refusal(410, 'partnerGone', 'The other account has been deleted.');
+    if (db.get('SELECT 1 FROM users WHERE id = ? AND hiddenReason IS NOT NULL', recipientId)) {
+      throw new Refusal(403, 'partnerHidden', 'A moderator has hidden the other account.');
+    }
     blocks.requireNone(authorId, recipientId);
 
     const file =

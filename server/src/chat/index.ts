@@ -38,6 +38,11 @@ export function chatFeature(context: Context): Feature {
       adChanged({ before }) {
         if (before?.publishedAt) conversations.announceChange({ adId: before.id });
       },
+      userChanged({ before, after }) {
+        if (before.displayName !== after.displayName || before.avatarKey !== after.avatarKey) {
+          conversations.announceChange({ partnerId: after.id });
+        }
+      },
       accountDeleting({ user }) {
         conversations.announceChange({ partnerId: user.id });
         conversations.forget(user.id);
