@@ -43,6 +43,14 @@ test('a follower hears live of a new ad, and opening the ad reads the notificati
   expect(await unread(fan)).toBe(0);
 });
 
+test('a follower is notified once of an ad that was paused before its broadcast ran', async () => {
+  const { fan, seller } = await following();
+  const { id } = ads.act(ads.act(ads.create(seller.id, aPlate()), 'publish'), 'pause');
+  await server.chores.runAll();
+  await seller.call(adEndpoints.resume, { id });
+  expect(await inbox(fan)).toMatchObject([{ kind: 'follow', adId: id }]);
+});
+
 test('only its reader can mark a notification as read', async () => {
   const { fan, seller } = await following();
   for (const number of ['1', '2', '3']) await publishPlate(seller, { number });

@@ -47,12 +47,19 @@ export function broadcastAds(context: Context, notify: Notify): Listeners {
     },
   };
 
+  function notifyAudience(broadcast: Broadcast) {
+    const ad = ads.find(broadcast.adId);
+    if (!ad) return [];
+    // Followers get no second broadcast when the ad becomes active again.
+    if (ad.status !== 'active' && broadcast.audience !== 'followers') return [];
+    return tellings[broadcast.audience](ad, broadcast);
+  }
+
   const oldest = () => db.get<Broadcast>('SELECT * FROM broadcasts ORDER BY num LIMIT 1');
 
   const wake = slicedChore(context, MINUTE, 'tell people of ads', function* () {
     for (let news = oldest(); news; news = oldest()) {
-      const ad = ads.find(news.adId);
-      for (const reached of ad?.status === 'active' ? tellings[news.audience](ad, news) : []) {
+      for (const reached of notifyAudience(news)) {
         yield db.run('UPDATE broadcasts SET reached = ? WHERE num = ?', reached, news.num);
       }
       yield db.run('DELETE FROM broadcasts WHERE num = ?', news.num);
