@@ -28,8 +28,11 @@ export function createTables(db: Db, market: Market) {
   const termsTable = createLoggedTable(db, layout.termsTable, ['ad', 'terms'], rollUp);
 
   function readTermRanks() {
-    const sql = 'SELECT term FROM search_common_terms WHERE kind = ? ORDER BY rank';
-    return new Map(db.column<string>(sql, kind).map((term, rank) => [term, rank]));
+    const rows = db.all<{ term: string; rank: number }>(
+      'SELECT term, rank FROM search_common_terms WHERE kind = ?',
+      kind,
+    );
+    return new Map(rows.map(({ term, rank }) => [term, rank]));
   }
   let rankByTerm = readTermRanks();
   const getDistinctTerms = (ad: ListedAd) => [...new Set(market.terms(ad))];
@@ -83,6 +86,15 @@ export function createTables(db: Db, market: Market) {
     /** Removes an ad from every result and count. Its terms stay stored until `deleteTerms`. */
     unlist: narrowTable.deleteRow,
     deleteTerms: termsTable.deleteRow,
+
+    /** In a small market one ad's words can be common terms, and they must not outlive the ad. */
+    deleteUnusedCommonTerms() {
+      db.run(
+        `DELETE FROM search_common_terms
+         WHERE kind = ? AND NOT EXISTS (SELECT 1 FROM ${textIndex}('"' || term || '"'))`,
+        kind,
+      );
+    },
 
     /** Rebuilds the tables from the ads if the market's description changed or its size doubled. */
     bringUpToDate() {

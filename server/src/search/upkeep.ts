@@ -34,9 +34,15 @@ export function keepSearchInStep(context: Context): Listeners {
   const processBacklog = chores.every(MINUTE, 'search backlog', async () => {
     while (!chores.isStopping() && db.transaction(processBacklogBatch)) await nextTurn();
   });
-  chores.every(MINUTE, 'unused search names', () => forgetUnusedNames(context));
+  chores.every(MINUTE, 'unused search names and terms', () => {
+    forgetUnusedNames(context);
+    for (const kind of adKinds) tables[kind].deleteUnusedCommonTerms();
+  });
 
   return {
+    // The ads feature listens first, so the account's ads are already unlisted.
+    accountDeleting: () => forgetUnusedNames(context),
+
     adChanged({ before, after }) {
       if (after?.status === 'active') {
         tables[after.kind].list({ ...after, sellerType: users.get(after.sellerId).sellerType });
