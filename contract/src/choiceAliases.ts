@@ -87,7 +87,7 @@ const aliases: { [T in Topic]: Partial<Record<Choice<T>, string[]>> } = {
   },
   platePattern: {
     repeating: commaList('repeated, repeat', 'مكررة, متكرر'),
-    allSame: commaList('all same, same digits, identical', 'متطابقة, متشابه'),
+    allSame: commaList('all same, same digits, same numbers, identical', 'متطابقة, متشابه'),
     mirror: commaList('mirrored, palindrome, symmetric', 'متناظرة, مرآة'),
     sequence: commaList('sequential, consecutive, serial', 'متسلسلة, تسلسل, متتالي'),
     round: commaList('zeros'),

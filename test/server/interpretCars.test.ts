@@ -74,6 +74,29 @@ reads('names', [
   ['a 7 seater', { text: '7 seater' }],
 ]);
 
+reads('short misspellings', [
+  ['hnda accord|accord hnda|onda accord|hondaaccord', car('Honda', 'Accord')],
+  ['hnda', { makes: ['Honda'] }],
+  ['civc', car('Honda', 'Civic')],
+  ['bwm x5', car('BMW', 'X5')],
+  ['gcc yukon|yukon gcc', { ...car('GMC', 'Yukon'), regionalSpecs: ['gcc'] }],
+]);
+
+reads('trim names in Arabic', [
+  ['باترول بلاتينيوم', { ...patrol, text: 'Platinum' }],
+  ['لاند كروزر جي اكس ار فتحة', { ...car('Toyota', 'Land Cruiser'), text: 'GXR فتحة' }],
+]);
+
+reads('categories', [
+  ['cheap family car|سياره عائليه', { bodyTypes: ['suv', 'van', 'wagon'] }],
+  ['low mileage camry|كامري ممشى قليل', { ...camry, mileageMax: 60_000 }],
+  ['90k km low mileage|low mileage under 90k km', { mileageMax: 90_000 }],
+  ['korean cars|سيارات كورية', { makes: ['Hyundai', 'Kia', 'Genesis', 'SsangYong'] }],
+  ['korean specs|سيارة وارد كوريا', { regionalSpecs: ['korean'] }],
+]);
+
+reads('praise', [['camry in good condition|كامري نظيفه|كامري بحالة ممتازة', camry]]);
+
 reads(
   'plain words',
   [

@@ -58,5 +58,6 @@ export function readAll<Filters extends { text?: string }>(
     else leftOver.push(...rest.slice(0, best.length));
     at += best.length;
   }
-  return leftOver.length > 0 ? { ...filters, text: textOf(leftOver, words) } : filters;
+  const text = [filters.text, textOf(leftOver, words)].filter(Boolean).join(' ');
+  return text ? { ...filters, text } : filters;
 }

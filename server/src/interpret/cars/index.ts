@@ -6,9 +6,11 @@ import { isWholeIn, phraseList, phraseTable } from '../language/phrasebook';
 import type { Word } from '../language/words';
 import { readAll, readFiller, type Reader } from '../reader';
 import { readAccidents } from './accidents';
+import { readCategory, readMakeCountry } from './categories';
 import { nameBooksOf } from './nameBooks';
 import { nameReaders } from './names';
 import { readQuantity, readShortenedYear, readUnused } from './quantities';
+import { readArabicTrimName } from './trims';
 
 // Accidents have a reader of their own, which is stricter about denials.
 export const carChoices = choiceReaders(
@@ -76,7 +78,10 @@ export function readCarSearch(catalogue: Catalogue, words: Word[]) {
   const names = nameReaders(nameBooksOf(catalogue.makes()));
   const filters = readAll<CarFilters>(words, [
     readAccidents,
+    readArabicTrimName,
     ...names.exact,
+    readMakeCountry,
+    readCategory,
     readQuantity,
     readShortenedYear,
     readUnused,
@@ -88,6 +93,7 @@ export function readCarSearch(catalogue: Catalogue, words: Word[]) {
     readFiller,
     carChoices.readMisspeltChoice,
     names.readMisspeltName,
+    names.readMisspeltMakeOfModel,
   ]);
   return withoutDriveAsBody(catalogue, filters);
 }

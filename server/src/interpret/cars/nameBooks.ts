@@ -35,6 +35,7 @@ function compile(makes: Make[]) {
   return {
     makes: phrasebook(makes.flatMap(spellings)),
     models: modelBook(models),
+    fullNames: phrasebook(models.map(model => [`${model.makeName} ${model.name}`, model])),
     modelsByMake: new Map(makes.map(make => [make.name, modelBook(make.models)])),
     // A stray word is likelier to be just a word than a misspelling of a rare car.
     popularMakes: phrasebook(makes.slice(0, POPULAR_MAKES).flatMap(spellings)),

@@ -2,7 +2,7 @@ import type { CarFilters } from '@sikka/contract/filters';
 import { foldName } from '@sikka/contract/text';
 import type { Make, Model } from '../../catalogue/catalogue';
 import { denials, isEveryday } from '../language/everyday';
-import { misspeltAt } from '../language/misspellings';
+import { isMisspellingOf, misspeltAt } from '../language/misspellings';
 import { isWholeIn, phraseList, type Found } from '../language/phrasebook';
 import type { Word } from '../language/words';
 import type { Reader, Reading } from '../reader';
@@ -14,11 +14,16 @@ const RANGE_ROVER = 'Range Rover';
 
 const alternatives = phraseList('or, and, vs', 'او, و');
 
-const TOLERANCE = { unknownWord: 5 };
+const MIN_DISTINCT_NAME_LENGTH = 5;
+
+/** A dictionary rules out real English words of four letters. There is none for Arabic. */
+const getTolerance = ([first]: Word[]) => ({
+  unknownWord: /^[a-z]/.test(first?.key ?? '') ? 4 : 5,
+});
 
 /** Short and ambiguous names are too close to too many words to be guessed at. */
 const isDistinct = ({ key }: Found<unknown>) =>
-  key.length >= TOLERANCE.unknownWord && !doubleMeanings.has(key);
+  key.length >= MIN_DISTINCT_NAME_LENGTH && !doubleMeanings.has(key);
 
 /** A name that several makes share means the most traded one's model. */
 function modelReading(
@@ -78,6 +83,12 @@ export function nameReaders(books: NameBooks) {
     return model && modelOrFamilyReading(model);
   };
 
+  /** A make and a model with no space between them: "toyotacamry". */
+  const readJoinedName: Reader<CarFilters> = words => {
+    const model = books.fullNames.at(words.slice(0, 1));
+    return model && modelReading(model);
+  };
+
   const readName: Reader<CarFilters> = (words, soFar) =>
     readMake(words, soFar) ?? readModel(words, soFar);
 
@@ -99,14 +110,24 @@ export function nameReaders(books: NameBooks) {
   const readMisspeltName: Reader<CarFilters> = (words, { filters, earlier }) => {
     // After a model, an unknown word is likelier its trim: an RS 6 Avant is no Hyundai Avante.
     if (filters.models && !alternatives.at(earlier.slice(-1))) return undefined;
-    const make = misspeltAt(books.popularMakes, words, TOLERANCE);
+    const make = misspeltAt(books.popularMakes, words, getTolerance(words));
     if (make && isDistinct(make)) return makeReading(make, words);
-    const model = misspeltAt(books.popularModels, words, TOLERANCE);
+    const model = misspeltAt(books.popularModels, words, getTolerance(words));
     return model && isDistinct(model) ? modelOrFamilyReading(model) : undefined;
   };
 
+  /** "BWM X5", "sportage kai": the model confirms a make that is too short to guess alone. */
+  const readMisspeltMakeOfModel: Reader<CarFilters> = ([first, ...rest], { filters }) => {
+    if (!first || !/^[a-z]{3,}$/.test(first.key)) return undefined;
+    const makesOfNextModel = modelAlone(books.models, rest)?.meanings.map(model => model.makeName);
+    const candidates = makesOfNextModel ?? (filters.models && filters.makes);
+    const make = candidates?.find(name => isMisspellingOf(first.key, foldName(name)));
+    return make ? { length: 1, filters: { makes: [make] } } : undefined;
+  };
+
   return {
-    exact: [readAnyJeep, readMake, readModelOfNamedMake, readModel, readDeniedName],
+    exact: [readAnyJeep, readMake, readModelOfNamedMake, readModel, readJoinedName, readDeniedName],
     readMisspeltName,
+    readMisspeltMakeOfModel,
   };
 }

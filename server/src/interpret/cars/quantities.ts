@@ -72,7 +72,7 @@ export const readShortenedYear: Reader<CarFilters> = ([word]) => {
   return { length: 1, filters: { yearFrom: year, yearTo: year } };
 };
 
-const unused = phraseList('brand new', 'اصفار, زيرو');
+const unused = phraseList('brand new, new car, new cars', 'اصفار, زيرو, سيارة جديدة, سيارات جديدة');
 
 export const readUnused: Reader<CarFilters> = words => {
   const found = unused.at(words);

@@ -10,10 +10,12 @@ export const fillers = phraseList(
   'sale, sell, selling, available, used, second hand, pre-owned, cheap, cheapest, best, near, nearby',
   'car, cars, vehicle, vehicles, model, models, year, price, low price, budget, AED, UAE, emirates',
   'under, below, above, over, between, around, less than, more than, up to',
+  'latest, nice, good, reliable, affordable, good condition, excellent condition, perfect condition',
   'و, ب, ل, ال, او, في, من, مع, على, الى, عن, فيه, فيها, عليه, عليها, فقط, بس, لو سمحت, يكون, تكون',
   'ابي, ابا, ابغى, ابغي, ابغا, اريد, بغيت, ادور, ابحث, محتاج, مطلوب, بيع, شراء, مستعمل, مستعملة',
   'سيارة, سيارات, موتر, مواتر, موديل, موديلات, سنة, سعر, اسعار, كم, بكم, درهم, رخيص, رخيصة, ارخص, الامارات',
   'تحت, فوق, بين, حدود, اقل من, اكثر من',
+  'نظيف, نظيفة, ممتاز, ممتازة, حالة ممتازة, حالة جيدة, اقتصادي, اقتصادية',
 );
 
 export const denials = phraseList(

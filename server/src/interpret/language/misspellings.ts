@@ -29,6 +29,10 @@ function closestTo<Meaning>(book: Phrasebook<Meaning>, typed: string) {
     .sort((a, b) => a.slips - b.slips)[0];
 }
 
+/** Whether `typed` is within one edit of `key`, and is not a word in its own right. */
+export const isMisspellingOf = (typed: string, key: string) =>
+  !english.has(typed) && !isEveryday(typed) && editsBetween(typed, key).steps <= 1;
+
 /** The fewest letters in which a slip is looked for. */
 interface Tolerance {
   unknownWord: number;
