@@ -114,6 +114,12 @@ test('an empty result offers to clear the filters', async () => {
   await app.sees('No plates match');
 });
 
+test('an empty result offers to drop the one filter that excludes every ad', async () => {
+  const app = await open(linkTo('results', 'car', { makes: ['Nissan'], colors: ['red', 'blue'] }));
+  await app.push('Without: Red, Blue');
+  await expectListed(app, PATROLS);
+});
+
 test('a malformed link says so and shows all cars', async () => {
   const app = await open('/results');
   await app.sees('27 cars');

@@ -16,6 +16,7 @@ import { searchApi } from '../../store/api/search';
 import { countText } from './countText';
 import { ResultChips } from './ResultChips';
 import { useRouteSearch } from './useRouteSearch';
+import { WiderSearches } from './WiderSearches';
 
 const CARD_HEIGHT = { car: 340, plate: 180 };
 
@@ -62,6 +63,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
         empty={
           <NoMatches search={search} onClear={clear}>
             <SaveAlertButton worded search={search} />
+            <WiderSearches search={search} onSearch={show} />
           </NoMatches>
         }
       />
