@@ -10,13 +10,22 @@ const untitled = {
   plate: { en: 'Untitled plate', ar: 'لوحة بلا عنوان' },
 };
 
+const RIGHT_TO_LEFT_MARK = '\u200F';
+const LATIN_ENDING = /[a-z][^\u0621-\u064A]*$/i;
+
+/** After a Latin name the year would join its left-to-right run, and "X5 2017" would read backwards. */
+const closeLatinRun = (name: string | null) =>
+  name && LATIN_ENDING.test(name) ? name + RIGHT_TO_LEFT_MARK : name;
+
 function titleParts(ad: TitledAd, language: Language) {
   if (ad.kind === 'plate') {
     return [ad.emirate && labelOf('emirate', ad.emirate, language), ad.code, ad.number];
   }
-  return language === 'ar'
-    ? [ad.makeNameAr ?? ad.makeName, ad.modelNameAr ?? ad.modelName, ad.year]
-    : [ad.year, ad.makeName, ad.modelName];
+  if (language !== 'ar') return [ad.year, ad.makeName, ad.modelName];
+  const model = ad.modelNameAr ?? ad.modelName;
+  return ad.makeNameAr
+    ? [ad.makeNameAr, closeLatinRun(model), ad.year]
+    : [ad.makeName, model, ad.year];
 }
 
 /** "2019 Toyota Camry" or "Dubai A 777", in the reader's language. */

@@ -7,6 +7,9 @@ import { PriceTag } from '../price/PriceTag';
 import { Strip, Text } from '../ui';
 import { CardFrame } from './CardFrame';
 
+/** From seven digits, a price overflows a tile on a 320-point screen at the body size. */
+const LONG_PRICE_AED = 1_000_000;
+
 /** An ad in half the width of a screen. */
 export const AdTile = memo(({ ad }: { ad: AdCard }) => {
   const { format } = useWords();
@@ -25,7 +28,14 @@ export const AdTile = memo(({ ad }: { ad: AdCard }) => {
           ? dotted(format.km(ad.mileageKm), format.label('regionalSpecs', ad.regionalSpecs))
           : format.ago(ad.publishedAt)}
       </Text>
-      <Text weight="bold" color="accent" numberOfLines={1} style={styles.price}>
+      <Text
+        variant={(ad.priceAed ?? 0) < LONG_PRICE_AED ? 'body' : 'small'}
+        weight="bold"
+        color="accent"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.price}
+      >
         {format.aed(ad.priceAed)}
       </Text>
       <Text variant="caption" color="muted" numberOfLines={1} style={styles.besideTick}>

@@ -2,12 +2,12 @@ import type { AdCard } from '@sikka/contract/ads';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOpenAd } from '../../hooks/useOpenAd';
-import { useWords } from '../../i18n/format';
+import { dotted, useWords } from '../../i18n/format';
 import { space } from '../../theme';
 import { Heart } from '../saved/Heart';
 import { Badge, Card, Column, Row, Tap } from '../ui';
 import { AdPicture } from './AdPicture';
-import { StatusBadge } from './StatusBadge';
+import { StatusBadge, useStatusLabel } from './StatusBadge';
 
 interface Props {
   ad: AdCard;
@@ -17,6 +17,21 @@ interface Props {
   /** For a picture that the heart would cover too much of. */
   heartBelow?: boolean;
   bottomControls?: ReactNode;
+}
+
+/** A screen reader skips the text inside a labelled link, so the hint carries the card's details. */
+function useCardHint(ad: AdCard) {
+  const { t, format } = useWords();
+  const statusLabel = useStatusLabel(ad);
+  const carDetails =
+    ad.kind === 'car' &&
+    dotted(
+      ad.priceRating && t(`price.ratings.${ad.priceRating}`),
+      format.km(ad.mileageKm),
+      format.label('regionalSpecs', ad.regionalSpecs),
+      format.label('city', ad.city),
+    );
+  return dotted(ad.status !== 'active' && statusLabel, carDetails, format.ago(ad.publishedAt));
 }
 
 /** What every ad's card has. Its controls lie over the link, since one control cannot hold another. */
@@ -29,16 +44,16 @@ export function CardFrame({
   bottomControls,
   children,
 }: PropsWithChildren<Props>) {
-  const { t, format } = useWords();
+  const { format } = useWords();
   const openAd = useOpenAd();
-  const rating = ad.kind === 'car' ? ad.priceRating : null;
+  const hint = useCardHint(ad);
   return (
     <Card flush style={styles.fill}>
       <Tap
         wide
         role="link"
         label={`${format.title(ad)}, ${format.aed(ad.priceAed)}`}
-        accessibilityHint={rating ? t(`price.ratings.${rating}`) : undefined}
+        accessibilityHint={hint}
         onPress={() => openAd(ad)}
         style={styles.fill}
       >
@@ -51,7 +66,7 @@ export function CardFrame({
       </Tap>
       {!heartBelow && (
         <Row style={styles.top}>
-          <Heart small onPhoto ad={ad} />
+          <Heart small look="onPhoto" ad={ad} />
         </Row>
       )}
       <Row gap="none" style={styles.bottom}>

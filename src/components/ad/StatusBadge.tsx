@@ -15,9 +15,12 @@ const statusTones: Record<AdStatus, Tone> = {
 };
 
 /** That an ad is paused is its seller's business. To others it is unavailable. */
-export function StatusBadge({ ad, style }: { ad: AdCard; style?: StyleProp<ViewStyle> }) {
+export function useStatusLabel(ad: AdCard) {
   const { t } = useWords();
   const mine = useIsMine(ad.sellerId);
-  const label = ad.status === 'paused' && !mine ? t('ad.unavailable') : t(`ad.status.${ad.status}`);
-  return <Badge label={label} tone={statusTones[ad.status]} style={style} />;
+  return ad.status === 'paused' && !mine ? t('ad.unavailable') : t(`ad.status.${ad.status}`);
 }
+
+export const StatusBadge = ({ ad, style }: { ad: AdCard; style?: StyleProp<ViewStyle> }) => (
+  <Badge label={useStatusLabel(ad)} tone={statusTones[ad.status]} style={style} />
+);

@@ -52,7 +52,7 @@ export function CompareGrid({ columns, rows, note, add }: GridProps & { add: Gri
       <ScrollView horizontal bounces={false} showsHorizontalScrollIndicator={false}>
         <View role="table" aria-label={t('compare.title')}>
           <View role="row" onLayout={measure('heads')} style={styles.heads}>
-            <View style={{ width: widths.label }} />
+            <View role="cell" style={{ width: widths.label }} />
             {columns.map(column => (
               <ColumnHead key={column.id} column={column} width={widths.column} />
             ))}
@@ -76,7 +76,8 @@ export function CompareGrid({ columns, rows, note, add }: GridProps & { add: Gri
             ))}
             {smallPrint('page')}
           </Animated.ScrollView>
-          <View style={[styles.feet, { paddingStart: widths.label }]}>
+          <View role="row" style={styles.feet}>
+            <View role="cell" style={{ width: widths.label }} />
             {columns.map(column => (
               <ColumnFoot key={column.id} column={column} width={widths.column} />
             ))}

@@ -62,7 +62,7 @@ export function ColumnFoot({ column, width }: Props) {
   const styles = useStyles();
   const { action } = column;
   return (
-    <View style={[styles.place, { width }]}>
+    <View role="cell" style={[styles.place, { width }]}>
       {action && (
         <Tap
           label={`${action.label}: ${nameOf(column)}`}
@@ -82,7 +82,7 @@ export function ColumnFoot({ column, width }: Props) {
 export function VacantHead({ label, onPress, width }: GridAction & { width: number }) {
   const styles = useStyles();
   return (
-    <View style={[styles.place, { width }]}>
+    <View role="cell" style={[styles.place, { width }]}>
       <Tap label={label} onPress={onPress} style={styles.vacant}>
         <Icon name="plus" color="accent" />
         <Text variant="caption" weight="semibold" color="accent" align="center">

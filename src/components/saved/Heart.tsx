@@ -8,19 +8,22 @@ import { useMark } from './useMark';
 
 interface Props {
   ad: AdCard;
-  /** On a dark disc, to show over any picture. */
-  onPhoto?: boolean;
+  /** The disc behind the icon, as on an `IconButton`. There is none by default. */
+  look?: 'onPhoto' | 'quiet';
   /** A smaller disc in the corner of the same touch target, for a card. */
   small?: boolean;
 }
 
-export function Heart({ ad, onPhoto, small }: Props) {
+const outlineColors = { onPhoto: 'onFill', quiet: 'text' } as const;
+
+export function Heart({ ad, look, small }: Props) {
   const { t, format } = useWords();
   const styles = useStyles();
   const [on, set] = useMark('favourites', ad.id);
   if (!maySee(ad)) return null;
 
-  const outline = onPhoto ? 'onFill' : 'muted';
+  const outline = look ? outlineColors[look] : 'muted';
+  const discStyles = { onPhoto: on ? styles.lit : styles.dim, quiet: styles.quiet };
   return (
     <Tap
       role="checkbox"
@@ -29,7 +32,7 @@ export function Heart({ ad, onPhoto, small }: Props) {
       onPress={() => set(!on)}
       style={styles.circle}
     >
-      <View style={[styles.circle, small && styles.small, onPhoto && styles[on ? 'lit' : 'dim']]}>
+      <View style={[styles.circle, small && styles.small, look && discStyles[look]]}>
         <Icon
           name={on ? 'heart' : 'heart-outline'}
           size={small ? 18 : 22}
@@ -50,5 +53,6 @@ const useStyles = themedStyles(colors => ({
   },
   small: { position: 'absolute', top: 2, end: 2, width: 32, height: 32 },
   dim: { backgroundColor: colors.scrim },
+  quiet: { backgroundColor: colors.quiet },
   lit: { backgroundColor: colors.onFill },
 }));

@@ -28,6 +28,7 @@ export function Chip({ icon, selected, removable, detail, style, ...props }: Pro
     <Tap
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
+      accessibilityHint={detail}
       style={[styles.chip, { backgroundColor }, style]}
       {...props}
     >

@@ -2,7 +2,7 @@ import type { AdCard } from '@sikka/contract/ads';
 import { maySee } from '@sikka/contract/adStatus';
 import { ReportMenu } from '../../components/report/ReportMenu';
 import { Heart } from '../../components/saved/Heart';
-import { IconButton, MenuButton, Row } from '../../components/ui';
+import { Column, IconButton, MenuButton, Row, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOwnerActions } from '../../hooks/useOwnerActions';
@@ -12,33 +12,43 @@ import { ShareButton } from './ShareButton';
 
 export const AD_BUTTONS_HEIGHT = TOUCH_TARGET + 2 * space.md;
 
-function OwnerMenu({ ad }: { ad: AdCard }) {
+interface MenuProps {
+  ad: AdCard;
+  look: 'onPhoto' | 'quiet';
+}
+
+function OwnerMenu({ ad, look }: MenuProps) {
   const { format } = useWords();
   const { menu } = useOwnerActions(ad, useGoBack());
-  return <MenuButton look="onPhoto" title={format.title(ad)} items={menu} />;
+  return <MenuButton look={look} title={format.title(ad)} items={menu} />;
 }
 
-function VisitorMenu({ ad }: { ad: AdCard }) {
+function VisitorMenu({ ad, look }: MenuProps) {
   const title = useWords().format.title(ad);
-  return <ReportMenu look="onPhoto" title={title} target={{ targetType: 'ad', targetId: ad.id }} />;
+  return <ReportMenu look={look} title={title} target={{ targetType: 'ad', targetId: ad.id }} />;
 }
 
-/** The round buttons that float over the gallery. `isOpaque` puts a bar behind them. */
+/** The round buttons that float over the gallery. `isOpaque` turns them into a titled header. */
 export function AdButtons({ ad, isOpaque }: { ad: AdCard; isOpaque: boolean }) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t, format } = useWords();
   const goBack = useGoBack();
   const mine = useIsMine(ad.sellerId);
+  const look = isOpaque ? 'quiet' : 'onPhoto';
   return (
-    <Row
-      justify="space-between"
-      style={[styles.buttons, isOpaque ? styles.opaque : styles.transparent]}
-    >
-      <IconButton look="onPhoto" icon="arrow-left" label={t('common.back')} onPress={goBack} />
+    <Row style={[styles.buttons, isOpaque ? styles.opaque : styles.transparent]}>
+      <IconButton look={look} icon="arrow-left" label={t('common.back')} onPress={goBack} />
+      <Column grow style={styles.title}>
+        {isOpaque && (
+          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {format.title(ad)}
+          </Text>
+        )}
+      </Column>
       <Row>
-        {maySee(ad) && <ShareButton adId={ad.id} />}
-        {!mine && <Heart onPhoto ad={ad} />}
-        {mine ? <OwnerMenu ad={ad} /> : <VisitorMenu ad={ad} />}
+        {maySee(ad) && <ShareButton adId={ad.id} look={look} />}
+        {!mine && <Heart look={look} ad={ad} />}
+        {mine ? <OwnerMenu ad={ad} look={look} /> : <VisitorMenu ad={ad} look={look} />}
       </Row>
     </Row>
   );
@@ -52,6 +62,7 @@ const useStyles = themedStyles(colors => ({
     height: AD_BUTTONS_HEIGHT,
     paddingHorizontal: space.lg,
   },
+  title: { pointerEvents: 'none' },
   transparent: { pointerEvents: 'box-none' },
   opaque: { backgroundColor: colors.page, boxShadow: `0 1px 0 ${colors.border}` },
 }));

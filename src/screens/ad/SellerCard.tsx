@@ -1,6 +1,6 @@
 import type { Ad } from '@sikka/contract/ads';
 import { FollowButton } from '../../components/saved/FollowButton';
-import { SellerLine } from '../../components/SellerLine';
+import { SellerLine, useSellerSummary } from '../../components/SellerLine';
 import { Avatar, Card, Column, Row, Tap, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
 import { useStack } from '../../navigation/routes';
@@ -14,6 +14,7 @@ function ProfileLink({ seller }: Pick<Ad, 'seller'>) {
         wide
         role="link"
         label={seller.displayName}
+        accessibilityHint={useSellerSummary(seller)}
         onPress={() => stack.push('Seller', { id: seller.id })}
       >
         <Row gap="md">

@@ -6,7 +6,7 @@ import { adsApi } from '../../store/api/ads';
 
 const PREFER_CACHE = true;
 
-export function ShareButton({ adId }: { adId: string }) {
+export function ShareButton({ adId, look }: { adId: string; look: 'onPhoto' | 'quiet' }) {
   const { t, format } = useWords();
   const device = useDevice();
   const toast = useToast();
@@ -23,7 +23,7 @@ export function ShareButton({ adId }: { adId: string }) {
 
   return (
     <IconButton
-      look="onPhoto"
+      look={look}
       icon="share-variant-outline"
       label={t('ad.share')}
       onPress={() => shareAd().catch(toast.error)}

@@ -14,6 +14,7 @@ export function SearchLauncher({ search }: { search: Search }) {
       <Tap
         wide
         label={t('common.search')}
+        accessibilityHint={t(`search.placeholder.${search.kind}`)}
         onPress={() => stack.navigate('Search', { kind: search.kind })}
         style={styles.field}
       >

@@ -27,15 +27,22 @@ export function SellBanner({ kind }: { kind: AdKind }) {
   const { t } = useWords();
   const styles = useStyles();
   const title = t(`home.sell.${kind}`);
+  const intro = t(`home.sellIntro.${kind}`);
   return (
-    <Tap wide label={title} onPress={useStartSelling(kind)} style={styles.banner}>
+    <Tap
+      wide
+      label={title}
+      accessibilityHint={intro}
+      onPress={useStartSelling(kind)}
+      style={styles.banner}
+    >
       <Gradient />
       <Column grow>
         <Text variant="title" color="onFill">
           {title}
         </Text>
         <Text variant="small" color="onFill">
-          {t(`home.sellIntro.${kind}`)}
+          {intro}
         </Text>
       </Column>
       <View style={styles.start}>

@@ -2,7 +2,7 @@ import type { FollowedSeller } from '@sikka/contract/follows';
 import { StyleSheet } from 'react-native';
 import { AdShelf } from '../../components/ad/AdTile';
 import { useMark } from '../../components/saved/useMark';
-import { SellerLine } from '../../components/SellerLine';
+import { SellerLine, useSellerSummary } from '../../components/SellerLine';
 import {
   Avatar,
   Button,
@@ -39,12 +39,13 @@ function SellerWithAds({ seller }: { seller: FollowedSeller }) {
           wide
           role="link"
           label={name}
+          accessibilityHint={useSellerSummary(seller)}
           onPress={() => stack.navigate('Seller', { id })}
           style={styles.seller}
         >
           <Avatar user={seller} />
           <Column grow>
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={2}>
               {name}
             </Text>
             <SellerLine seller={seller} />
