@@ -11,6 +11,7 @@ import { Directed } from './components/ui';
 import { useAppSelector } from './hooks/store';
 import { ServicesContext } from './hooks/useServices';
 import { useWords } from './i18n/format';
+import { LanguageProvider } from './i18n/LanguageProvider';
 import { Navigator } from './navigation/Navigator';
 import { createServices, type AppParts } from './services';
 import { startStore } from './store/start';
@@ -63,7 +64,9 @@ export function App(parts: AppParts) {
       <Provider store={store}>
         <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
-            <ThemedApp />
+            <LanguageProvider>
+              <ThemedApp />
+            </LanguageProvider>
           </SafeAreaProvider>
         </GestureRoot>
       </Provider>

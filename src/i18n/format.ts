@@ -1,9 +1,10 @@
 import { adTitle, type TitledAd } from '@sikka/contract/adTitle';
 import { formatAed, formatKm, formatNumber } from '@sikka/contract/format';
+import { DAY, HOUR, MINUTE } from '@sikka/contract/time';
 import { labelOf, type Choice, type Language, type Topic } from '@sikka/contract/vocabulary';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ar';
-import { useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 import { currentLanguage, i18n } from '.';
 
 export const UNKNOWN = '–';
@@ -30,11 +31,12 @@ function formatsFor(language: Language) {
   const date = dated('D MMM YYYY');
 
   function ago(time: Time) {
-    const since = (unit: 'minute' | 'hour' | 'day') => dayjs().diff(time, unit);
-    if (since('minute') < 1) return t('common.justNow');
-    if (since('hour') < 1) return t('common.minutesAgo', { count: since('minute') });
-    if (since('day') < 1) return t('common.hoursAgo', { count: since('hour') });
-    return since('day') <= 30 ? t('common.daysAgo', { count: since('day') }) : date(time);
+    const elapsedMs = dayjs().diff(time);
+    const countUnits = (unitMs: number) => Math.floor(elapsedMs / unitMs);
+    if (elapsedMs < MINUTE) return t('common.justNow');
+    if (elapsedMs < HOUR) return t('common.minutesAgo', { count: countUnits(MINUTE) });
+    if (elapsedMs < DAY) return t('common.hoursAgo', { count: countUnits(HOUR) });
+    return countUnits(DAY) <= 30 ? t('common.daysAgo', { count: countUnits(DAY) }) : date(time);
   }
 
   return {
@@ -63,10 +65,15 @@ function formatsFor(language: Language) {
 
 export type Format = ReturnType<typeof formatsFor>;
 
-const formats = { en: formatsFor('en'), ar: formatsFor('ar') };
+const createWords = (language: Language) => ({
+  t: i18n.getFixedT(language),
+  format: formatsFor(language),
+});
+
+const wordsByLanguage = { en: createWords('en'), ar: createWords('ar') };
+
+/** Provided once at the root, because `useTranslation` copies the i18next instance on each mount. */
+export const LanguageContext = createContext<Language>('en');
 
 /** The strings and the formats of the reader's language. */
-export function useWords() {
-  const { t } = useTranslation();
-  return { t, format: formats[currentLanguage()] };
-}
+export const useWords = () => wordsByLanguage[use(LanguageContext)];
