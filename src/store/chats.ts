@@ -1,4 +1,10 @@
-import { createSelector, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  current,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { chatFrames, Conversation, Message } from '@sikka/contract/chat';
 import type { FrameFields } from '@sikka/contract/live';
 import { signedOut } from './account';
@@ -22,7 +28,8 @@ const NO_MESSAGES: Message[] = [];
 const { endpoints } = chatApi;
 
 function keepMessages({ threads }: Chats, id: string, messages: Message[]) {
-  threads[id] = joinMessages(threads[id] ?? [], messages);
+  // Reading the draft itself would create an Immer proxy for every message.
+  threads[id] = joinMessages(current(threads)[id] ?? [], messages);
 }
 
 function keepConversation({ conversations, threads }: Chats, fetched: Conversation) {

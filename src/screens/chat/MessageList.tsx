@@ -1,18 +1,10 @@
 import type { Conversation } from '@sikka/contract/chat';
-import dayjs from 'dayjs';
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  Page,
-  Skeleton,
-  Text,
-} from '../../components/ui';
+import { Button, EmptyState, ErrorState, IconButton, Page, Skeleton } from '../../components/ui';
 import { space } from '../../theme';
-import { isPending, markOf, timeOf, type Entry } from './entries';
+import { DayLabel } from './DayLabel';
+import { isPending, markOf, type Entry } from './entries';
 import { MessageRow } from './MessageRow';
 import { useChatWords } from './useChatWords';
 import type { History } from './useHistory';
@@ -27,14 +19,11 @@ interface Props {
   history: History;
 }
 
-function Older({ history: { hasOlder, error, loadMore } }: Pick<Props, 'history'>) {
+function Older({ history: { hasOlder, isFetching, error, loadMore } }: Pick<Props, 'history'>) {
   const { t } = useChatWords();
   if (!hasOlder) return null;
-  return error ? (
-    <Button small look="tinted" label={t('chat.loadOlder')} onPress={loadMore} />
-  ) : (
-    <Skeleton heights={[56, 56]} />
-  );
+  if (error) return <Button small look="tinted" label={t('chat.loadOlder')} onPress={loadMore} />;
+  return isFetching && <Skeleton heights={[56, 56]} />;
 }
 
 function NoEntries({ history: { hasOlder, error, loadMore } }: Pick<Props, 'history'>) {
@@ -56,7 +45,7 @@ function NoEntries({ history: { hasOlder, error, loadMore } }: Pick<Props, 'hist
 }
 
 export function MessageList({ conversation, entries, history }: Props) {
-  const { t, day } = useChatWords();
+  const { t } = useChatWords();
   const list = useRef<FlatList<Entry>>(null);
   const [readingBack, setReadingBack] = useState(false);
   const [latest] = entries;
@@ -68,15 +57,9 @@ export function MessageList({ conversation, entries, history }: Props) {
   }, [justWritten]);
 
   function renderEntry({ item, index }: ListRenderItemInfo<Entry>) {
-    const earlier = entries[index + 1];
-    const startsDay = !earlier || !dayjs(timeOf(earlier)).isSame(timeOf(item), 'day');
     return (
       <View>
-        {startsDay && (
-          <Text variant="caption" color="muted" align="center" style={styles.day}>
-            {day(timeOf(item))}
-          </Text>
-        )}
+        <DayLabel entry={item} previousEntry={entries[index + 1]} />
         <MessageRow entry={item} mark={markOf(item, conversation)} />
       </View>
     );
@@ -101,6 +84,8 @@ export function MessageList({ conversation, entries, history }: Props) {
         }
         renderItem={renderEntry}
         initialNumToRender={20}
+        // In viewports. Each new page or message re-renders the cells in this window.
+        windowSize={7}
         // On Android, clipping stops text from being selected.
         removeClippedSubviews={false}
         onEndReached={() => history.error || history.loadMore()}
@@ -139,6 +124,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.page,
     paddingVertical: space.sm,
   },
-  day: { paddingTop: space.md, paddingBottom: space.xs },
   toLatest: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
 });

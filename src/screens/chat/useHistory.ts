@@ -18,6 +18,7 @@ export function useHistory(id: string) {
   return {
     thread,
     hasOlder,
+    isFetching,
     error: isFetching ? undefined : (newest.error ?? older.error),
     loadMore() {
       if (newest.isError) void newest.refetch();

@@ -1,0 +1,25 @@
+import dayjs from 'dayjs';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../components/ui';
+import { space } from '../../theme';
+import { timeOf, type Entry } from './entries';
+import { useChatWords } from './useChatWords';
+
+interface Props {
+  entry: Entry;
+  previousEntry?: Entry;
+}
+
+/** The date above the first message of a day. */
+export const DayLabel = memo(({ entry, previousEntry }: Props) => {
+  const { day } = useChatWords();
+  if (previousEntry && dayjs(timeOf(previousEntry)).isSame(timeOf(entry), 'day')) return null;
+  return (
+    <Text variant="caption" color="muted" align="center" style={styles.label}>
+      {day(timeOf(entry))}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({ label: { paddingTop: space.md, paddingBottom: space.xs } });
