@@ -1,7 +1,7 @@
 import type { FilterValue, ListFilter } from '@sikka/contract/searchEdits';
 import { choiceFilters } from '@sikka/contract/searchWords';
 import { choicesOf } from '@sikka/contract/vocabulary';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import {
   Chip,
   PickerSheet,
@@ -14,23 +14,47 @@ import {
 import { useWords } from '../../../i18n/format';
 import type { FormProps } from './useFilterForm';
 
+interface Option {
+  value: FilterValue;
+  label: string;
+  icon?: IconName;
+}
+
+interface OptionChipProps extends Option {
+  name: ListFilter;
+  countText?: string;
+  selected: boolean;
+  onToggle(name: ListFilter, value: FilterValue): void;
+}
+
+/** Memoised, so that a tap, a keystroke or a slider re-renders only the chips that it changes. */
+const OptionChip = memo(({ name, value, countText, onToggle, ...chip }: OptionChipProps) => (
+  <Chip
+    {...chip}
+    detail={countText}
+    accessibilityHint={countText}
+    onPress={() => onToggle(name, value)}
+  />
+));
+
 interface ChipsProps extends FormProps {
   name: ListFilter;
-  options: { value: FilterValue; label: string; icon?: IconName }[];
+  options: Option[];
 }
 
 /** A filter's values, each with the number of ads that it would show. */
 export function OptionChips({ form, name, options }: ChipsProps) {
   const chosen: FilterValue[] = form.filters[name] ?? [];
   return options.map(({ value, label, icon }) => (
-    <Chip
+    <OptionChip
       key={value}
+      name={name}
+      value={value}
       label={label}
       icon={icon}
-      detail={form.countText(name, value)}
-      accessibilityHint={form.countText(name, value)}
+      countText={form.countText(name, value)}
       selected={chosen.includes(value)}
-      onPress={() => form.toggle(name, value)}
+      onToggle={form.toggle}
     />
   ));
 }

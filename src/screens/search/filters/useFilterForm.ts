@@ -9,7 +9,7 @@ import {
   type FilterValue,
   type ListFilter,
 } from '@sikka/contract/searchEdits';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useDebounced } from '../../../hooks/useDebounced';
 import { useMakes } from '../../../hooks/useMakes';
 import { problemText } from '../../../i18n/wording';
@@ -30,8 +30,16 @@ export function useFilterForm(initial: Search) {
   const settled = useDebounced(current, typing ? TYPING_PAUSE_MS : 0);
   const counts = useCounts(settled.search, catalogue.makes);
 
-  const edit = (change: (search: Search) => Search, byTyping = false) =>
-    setState(state => ({ draft: change(state.draft), typing: byTyping }));
+  const edit = useCallback(
+    (change: (search: Search) => Search, byTyping = false) =>
+      setState(state => ({ draft: change(state.draft), typing: byTyping })),
+    [],
+  );
+  const toggleOption = useCallback(
+    (name: ListFilter, value: FilterValue) =>
+      edit(search => toggled(search, name, value, catalogue.makes)),
+    [edit, catalogue.makes],
+  );
 
   const filters: AnyFilters = current.search.filters;
   const typed: FilterChanges = draft.filters;
@@ -61,8 +69,7 @@ export function useFilterForm(initial: Search) {
     set: (changes: FilterChanges) => edit(search => withFilters(search, changes)),
     /** For changes that come in a stream, from a keyboard or a slider. */
     type: (changes: FilterChanges) => edit(search => withFilters(search, changes), true),
-    toggle: (name: ListFilter, value: FilterValue) =>
-      edit(search => toggled(search, name, value, catalogue.makes)),
+    toggle: toggleOption,
     reset: () => edit(({ kind }) => ({ kind, filters: {} })),
   };
 }
