@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { NameSearchField } from '../../components/catalogue/NameSearchField';
 import {
   Column,
   Header,
@@ -10,12 +9,12 @@ import {
   RowGroup,
   Screen,
 } from '../../components/ui';
-import { useDebounced } from '../../hooks/useDebounced';
 import { getStatusChanges } from '../../hooks/useOwnerActions';
 import { useStockActions } from '../../hooks/useStockActions';
 import { useWords } from '../../i18n/format';
 import { myAdsApi } from '../../store/api/myAds';
 import { space } from '../../theme';
+import { AdSearchField } from './AdSearchField';
 import { EmptyTab, NoSearchResults } from './emptyStates';
 import { CARD_HEIGHT, MyAdCard } from './MyAdCard';
 import { MyAdsMenu } from './MyAdsMenu';
@@ -24,7 +23,6 @@ import { SellerStats } from './stats/SellerStats';
 import { StatusTabs, type TabStatus } from './StatusTabs';
 import { useSelection } from './useSelection';
 
-const SEARCH_DEBOUNCE_MS = 200;
 const ALWAYS_REFETCH = { refetchOnMountOrArgChange: true };
 
 interface Props {
@@ -35,8 +33,9 @@ interface Props {
 /** The seller's ads in one status, with search, statistics and multi-select. */
 export function AdManager({ status, onStatusChange }: Props) {
   const { t } = useWords();
-  const [searchText, setSearchText] = useState('');
-  const q = useDebounced(searchText.trim(), searchText ? SEARCH_DEBOUNCE_MS : 0);
+  const [q, setQuery] = useState('');
+  // A new key empties the search field.
+  const [searchFieldKey, setSearchFieldKey] = useState(0);
   const adsQuery = myAdsApi.useMyAdsInfiniteQuery({ status, q }, ALWAYS_REFETCH);
   const statsQuery = myAdsApi.useSellerStatsQuery(undefined, ALWAYS_REFETCH);
   const selection = useSelection(status);
@@ -73,10 +72,10 @@ export function AdManager({ status, onStatusChange }: Props) {
       header={header}
       footer={selection.isActive && <SelectionFooter selection={selection} status={status} />}
     >
-      <NameSearchField label={t('myAds.search')} text={searchText} onChange={setSearchText} />
+      <AdSearchField key={searchFieldKey} onSearch={setQuery} />
       <PagedList
         // New results start at the top.
-        key={q}
+        key={`results ${q}`}
         query={{ ...adsQuery, refetch: refetchAll }}
         rowHeight={CARD_HEIGHT}
         keyboardDismissMode="on-drag"
@@ -100,7 +99,7 @@ export function AdManager({ status, onStatusChange }: Props) {
             <NoSearchResults
               counts={counts}
               onStatusChange={onStatusChange}
-              onClear={() => setSearchText('')}
+              onClear={() => setSearchFieldKey(searchFieldKey + 1)}
             />
           ) : (
             <EmptyTab status={status} />
