@@ -1,4 +1,5 @@
 import type { AdKind } from '@sikka/contract/adFields';
+import { useDeferredValue } from 'react';
 import { AdShelf } from '../../components/ad/AdTile';
 import { Section } from '../../components/ui';
 import { useAppSelector, useUser } from '../../hooks/store';
@@ -8,7 +9,8 @@ import { adsApi } from '../../store/api/ads';
 export function RecentlyViewed({ kind }: { kind: AdKind }) {
   const { t } = useWords();
   const user = useUser();
-  const opened = useAppSelector(state => state.recentAds.cards);
+  // Deferred, so that the ad being opened renders before its tile on this covered screen.
+  const opened = useDeferredValue(useAppSelector(state => state.recentAds.cards));
   const ads = opened.filter(ad => ad.kind === kind && ad.sellerId !== user?.id);
   // The reply renews the saved cards, and drops those of ads that have gone.
   adsApi.endpoints.adCards.useQuerySubscription(
