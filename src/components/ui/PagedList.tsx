@@ -42,12 +42,12 @@ export function PagedList<Item extends { id: string }>({
     setPulled(false);
   }
 
-  const more =
-    error && !isFetching ? (
-      <Button look="tinted" label={t('common.retry')} onPress={() => fetchNextPage()} />
-    ) : (
-      <Skeleton heights={[rowHeight]} />
-    );
+  // The footer is mounted while off screen too, so an idle list must not animate a skeleton.
+  const more = isFetching ? (
+    <Skeleton heights={[rowHeight]} />
+  ) : (
+    !!error && <Button look="tinted" label={t('common.retry')} onPress={() => fetchNextPage()} />
+  );
 
   return (
     <FlashList
