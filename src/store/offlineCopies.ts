@@ -1,49 +1,77 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { FAVOURITES_PER_USER } from '@sikka/contract/favourites';
-import { PAGE_SIZE } from '@sikka/contract/limits';
+import { combineReducers, createAction, createSlice } from '@reduxjs/toolkit';
+import type { List } from '@sikka/contract/endpoint';
 import { signedOut } from './account';
+import type { savedIn } from './saved';
 
-/**
- * The routes that can be read offline, and how many replies of each are kept.
- * Together they stay well under the 2 MB that Android can read back from one key.
- */
-const KEPT_BY_PATH: Record<string, number> = {
+/** The routes that can be read offline, and how many replies of each are stored. */
+const MAX_COPIES_BY_PATH: Record<string, number> = {
   '/cars': 20,
   '/plates': 10,
   '/ads': 4,
   '/ads/:id': 40,
-  '/favourites': Math.ceil(FAVOURITES_PER_USER / PAGE_SIZE),
   '/catalogue/trims/:id': 40,
   '/me/ads': 8,
   '/me/ads/stats': 1,
 };
 
+/** Later pages are not stored, so a long scroll neither writes to storage nor evicts page one. */
+const MAX_PAGES_PER_LIST = 5;
+
 interface Copy {
   url: string;
   reply: unknown;
+  pageIndex: number;
 }
 
-/** By path, newest first. */
-type Copies = Partial<Record<string, Copy[]>>;
+interface Address {
+  path: string;
+  url: string;
+}
 
-export const isKeptOffline = (path: string) => path in KEPT_BY_PATH;
+/** An undefined `reply` deletes the copy. `cursor` is the request's `after` parameter. */
+export const replied = createAction<Address & { reply: unknown; cursor?: string }>(
+  'offlineCopies/replied',
+);
 
-export const offlineCopiesSlice = createSlice({
-  name: 'offlineCopies',
-  initialState: {} as Copies,
-  reducers: {
-    /** With no reply, the thing has gone, and so does its copy. */
-    replied(copies, { payload: { path, ...copy } }: PayloadAction<Copy & { path: string }>) {
-      const others = copies[path]?.filter(({ url }) => url !== copy.url) ?? [];
-      copies[path] = copy.reply ? [copy, ...others].slice(0, KEPT_BY_PATH[path]) : others;
-    },
-  },
-  extraReducers: builder => builder.addCase(signedOut, () => ({})),
-  selectors: {
-    selectCopy: (copies, { path, url }: { path: string; url: string }) =>
-      copies[path]?.find(copy => copy.url === url)?.reply,
-  },
-});
+export const isKeptOffline = (path: string) => path in MAX_COPIES_BY_PATH;
 
-export const { replied } = offlineCopiesSlice.actions;
-export const { selectCopy } = offlineCopiesSlice.selectors;
+/** Returns undefined if the previous page has no copy, since only its cursor leads to this page. */
+function findPageIndex(copies: Copy[], cursor?: string) {
+  if (!cursor) return 0;
+  const previousPage = copies.find(({ reply }) => (reply as List<unknown>).nextCursor === cursor);
+  return previousPage && previousPage.pageIndex + 1;
+}
+
+/** One route's copies, newest first. */
+const createRouteSlice = (path: string) =>
+  createSlice({
+    name: `offlineCopies${path}`,
+    initialState: { copies: [] as Copy[] },
+    reducers: {},
+    extraReducers: builder =>
+      builder
+        .addCase(signedOut, () => ({ copies: [] }))
+        .addCase(replied, (state, { payload }) => {
+          if (payload.path !== path) return;
+          const { url, reply, cursor } = payload;
+          const pageIndex = findPageIndex(state.copies, cursor);
+          if (pageIndex === undefined || pageIndex >= MAX_PAGES_PER_LIST) return;
+          const otherCopies = state.copies.filter(copy => copy.url !== url);
+          state.copies = reply
+            ? [{ url, reply, pageIndex }, ...otherCopies].slice(0, MAX_COPIES_BY_PATH[path])
+            : otherCopies;
+        }),
+  });
+
+/** Each route is persisted under its own key, so a reply serialises only that route's copies. */
+export const createOfflineCopiesReducer = (persistSlice: ReturnType<typeof savedIn>) =>
+  combineReducers(
+    Object.fromEntries(
+      Object.keys(MAX_COPIES_BY_PATH).map(path => [path, persistSlice(createRouteSlice(path))]),
+    ),
+  );
+
+export const selectCopy = (
+  state: { offlineCopies: Record<string, { copies: Copy[] }> },
+  { path, url }: Address,
+) => state.offlineCopies[path]?.copies.find(copy => copy.url === url)?.reply;

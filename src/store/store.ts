@@ -12,7 +12,8 @@ import { chatsSlice } from './chats';
 import { compareSlice } from './compare';
 import { composerSlice } from './composer';
 import { marksSlice, wantedMarksSlice } from './marks';
-import { offlineCopiesSlice } from './offlineCopies';
+import { createOfflineCopiesReducer } from './offlineCopies';
+import { offlineFavouritesSlice } from './offlineFavourites';
 import { preferencesSlice } from './preferences';
 import { pushTokenSlice } from './pushToken';
 import { recentAdsSlice } from './recentAds';
@@ -31,7 +32,8 @@ export function createStore(services: Services) {
     compare: saved(compareSlice),
     composer: saved(composerSlice),
     marks: saved(marksSlice),
-    offlineCopies: saved(offlineCopiesSlice),
+    offlineCopies: createOfflineCopiesReducer(saved),
+    offlineFavourites: saved(offlineFavouritesSlice),
     preferences: saved(preferencesSlice),
     pushToken: saved(pushTokenSlice),
     recentAds: saved(recentAdsSlice),

@@ -12,7 +12,7 @@ const seller = server.member();
 
 const hasSaved = (app, text) =>
   app.waitForFunction(
-    sought => globalThis.localStorage['sikka.offlineCopies']?.includes(sought),
+    sought => globalThis.localStorage['sikka.offlineCopies/ads/:id']?.includes(sought),
     text,
   );
 
@@ -35,8 +35,8 @@ test('results and ads already seen can be read after a restart with no network',
 
 const waitForStoredFavourite = (app, adId) =>
   waitUntil(async () => {
-    const storedCopies = await app.evaluate(() => globalThis.localStorage['sikka.offlineCopies']);
-    expect(JSON.parse(storedCopies)['/favourites']).toContain(adId);
+    const stored = await app.evaluate(() => globalThis.localStorage['sikka.offlineFavourites']);
+    expect(stored).toContain(adId);
   });
 
 async function openFavouritesAfterOfflineRestart(app) {

@@ -1,5 +1,5 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
-import { describeRequest, type Endpoint } from '@sikka/contract/endpoint';
+import { describeRequest, type Endpoint, type PageQuery } from '@sikka/contract/endpoint';
 import type { Services } from '../../services';
 import { hasCode, type RequestError } from '../../services/requestError';
 import { isKeptOffline, replied, selectCopy } from '../offlineCopies';
@@ -15,11 +15,12 @@ export const baseQuery: BaseQueryFn<Request, unknown, RequestError> = async (
   { extra, signal, dispatch, getState },
 ) => {
   const address = { path: endpoint.path, url: describeRequest(endpoint, input).url };
+  const cursor = (input as PageQuery).after;
   const isKept = endpoint.method === 'GET' && isKeptOffline(endpoint.path);
 
   function keep(reply: unknown) {
     // Signing out aborts the requests under way, whose replies are not the next user's to see.
-    if (isKept && !signal.aborted) dispatch(replied({ ...address, reply }));
+    if (isKept && !signal.aborted) dispatch(replied({ ...address, reply, cursor }));
   }
 
   /** Checked like a fresh reply, so that a copy from an older version is never misread. */

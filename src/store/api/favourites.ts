@@ -1,4 +1,5 @@
-import type { Reply } from '@sikka/contract/endpoint';
+import type { AdCard } from '@sikka/contract/ads';
+import type { List } from '@sikka/contract/endpoint';
 import { favouriteEndpoints } from '@sikka/contract/favourites';
 import { followEndpoints } from '@sikka/contract/follows';
 import { api, calls, pagesThrough } from './api';
@@ -11,17 +12,24 @@ export const favouritesApi = api
         ...pagesThrough(favouriteEndpoints.list),
         providesTags: ['Favourites', 'AdList'],
       }),
-      /** Requests every page, so that `baseQuery` stores an offline copy of each. */
-      prefetchFavourites: build.query<null, void>({
+      /** Every page, for `offlineFavouritesSlice`. It has no tag, so a heart does not refetch it. */
+      allFavourites: build.query<AdCard[], void>({
         async queryFn(_argument, _api, _options, baseQuery) {
+          const cards: AdCard[] = [];
           let after: string | undefined;
           do {
-            const page = await baseQuery({ endpoint: favouriteEndpoints.list, input: { after } });
-            if (page.error) return { error: page.error };
-            after = (page.data as Reply<typeof favouriteEndpoints.list>).nextCursor ?? undefined;
+            const result = await baseQuery({ endpoint: favouriteEndpoints.list, input: { after } });
+            if (result.error) return { error: result.error };
+            const page = result.data as List<AdCard>;
+            cards.push(...page.items);
+            after = page.nextCursor ?? undefined;
           } while (after);
-          return { data: null };
+          return { data: cards };
         },
+      }),
+      /** The first page, from which `offlineFavouritesSlice` takes the card of a new favourite. */
+      newestFavourites: build.query({
+        ...calls(favouriteEndpoints.list),
         providesTags: ['Favourites'],
       }),
       favouriteIds: build.query({ ...calls(favouriteEndpoints.ids), providesTags: ['Favourites'] }),

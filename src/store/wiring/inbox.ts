@@ -1,9 +1,12 @@
 import { notificationFrames } from '@sikka/contract/notifications';
+import { HOUR, SECOND } from '@sikka/contract/time';
 import { selectUser } from '../account';
 import { favouritesApi } from '../api/favourites';
 import { notificationsApi } from '../api/notifications';
 import type { State } from '../store';
 import { watch, type Wire } from './wire';
+
+const REFETCH_HOURLY = { subscribe: false, forceRefetch: HOUR / SECOND };
 
 const selectUserId = (state: State) => selectUser(state)?.id;
 // The server words the inbox in the account's language.
@@ -16,13 +19,15 @@ export const wireInbox: Wire = (store, { socket, device: { tray } }) => {
   /** These subscriptions last until a sign-out resets the cache. */
   function subscribe() {
     void store.dispatch(favouritesApi.endpoints.favouriteIds.initiate());
-    void store.dispatch(favouritesApi.endpoints.prefetchFavourites.initiate());
+    void store.dispatch(favouritesApi.endpoints.allFavourites.initiate());
+    void store.dispatch(favouritesApi.endpoints.newestFavourites.initiate({}));
     void store.dispatch(favouritesApi.endpoints.followedIds.initiate());
   }
 
   function catchUp() {
     store.dispatch(favouritesApi.util.invalidateTags(['Favourites', 'Follows']));
     refreshInbox();
+    void store.dispatch(favouritesApi.endpoints.allFavourites.initiate(undefined, REFETCH_HOURLY));
   }
 
   return [
