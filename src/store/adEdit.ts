@@ -1,5 +1,6 @@
-import type { AdKind } from '@sikka/contract/adFields';
+import type { AdChanges, AdKind, carFields, plateFields } from '@sikka/contract/adFields';
 import type { Media, MediaKind } from '@sikka/contract/media';
+import type { z } from 'zod';
 import type { KeptFile } from '../device/types';
 import type { RequestError } from '../services/requestError';
 
@@ -25,6 +26,23 @@ export interface AdEdit {
   savedKeys: string[];
   savedAt: string;
 }
+
+/** One kind's fields as the seller has typed them, so a number may still be text. */
+export type AdValues = Partial<z.input<typeof carFields> & z.input<typeof plateFields>>;
+
+/** Form input that the server does not have yet. */
+export interface PendingChanges {
+  /** The ad's title, for listing the draft while offline. */
+  title: string;
+  /** The raw input of each changed field, valid or not. */
+  values: AdValues;
+  /** The valid subset of `values`, parsed. */
+  fields: AdChanges;
+}
+
+/** Whether saving `changes` would create the draft or change one of its fields. */
+export const needsSync = (edit: AdEdit, changes: PendingChanges) =>
+  edit.isDraft && (!edit.adId || Object.keys(changes.fields).length > 0);
 
 export const isUploading = (file: AdFile) => !file.media && !file.error;
 

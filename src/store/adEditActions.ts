@@ -1,17 +1,26 @@
 import type { AdChanges } from '@sikka/contract/adFields';
 import { adEndpoints, type Ad } from '@sikka/contract/ads';
-import type { Input } from '@sikka/contract/endpoint';
+import { describeRequest, type Input } from '@sikka/contract/endpoint';
 import type { LocalFile } from '../device/types';
+import { i18n } from '../i18n';
 import type { RequestError } from '../services/requestError';
 import { unsavedKeys } from './adEdit';
-import { adEdits } from './adEdits';
+import { adEdits, selectUnsyncedDrafts } from './adEdits';
 import { api } from './api/api';
+import { replied } from './offlineCopies';
 import type { Thunk } from './store';
+import { toasted } from './toast';
 
 const CLOSED: RequestError = { code: 'notFound', message: 'The ad is no longer being edited.' };
 
 /** Apart from saving, or each pause in typing would reload every list behind the editor. */
 export const refreshAds = () => api.util.invalidateTags(['Ad', 'AdList']);
+
+/** An editor opened offline starts from this copy, and a stale one would revert saved changes. */
+function updateOfflineCopy(ad: Ad) {
+  const { url } = describeRequest(adEndpoints.get, { id: ad.id });
+  return replied({ path: adEndpoints.get.path, url, reply: ad });
+}
 
 let lastSave: Promise<unknown> = Promise.resolve();
 
@@ -32,6 +41,8 @@ export const saveAd =
         ? await http.call(adEndpoints.update, { ...changes, id: adId })
         : await http.call(adEndpoints.create, draft);
       dispatch(adEdits.saved({ key, ad }));
+      dispatch(adEdits.fieldsSaved({ key, fields }));
+      dispatch(updateOfflineCopy(ad));
       return ad;
     }
 
@@ -39,6 +50,31 @@ export const saveAd =
     lastSave = saving.catch((error: RequestError) => dispatch(adEdits.refused({ key, error })));
     return saving;
   };
+
+/** Ends an edit, and saves a draft's pending changes in the background. */
+export const closeEdit =
+  (key: string): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    dispatch(adEdits.closed({ key }));
+    const draft = selectUnsyncedDrafts(getState()).find(unsynced => unsynced.key === key);
+    if (draft) {
+      try {
+        await dispatch(saveAd(key, draft.changes.fields));
+        dispatch(toasted(i18n.t('sell.status.saved')));
+      } catch {
+        dispatch(toasted(i18n.t('sell.savedLocally')));
+      }
+    }
+    dispatch(refreshAds());
+  };
+
+/** Saves every draft's pending changes. Those that fail stay pending. */
+export const syncDrafts = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const drafts = selectUnsyncedDrafts(getState());
+  if (drafts.length === 0) return;
+  await Promise.allSettled(drafts.map(({ key, changes }) => dispatch(saveAd(key, changes.fields))));
+  dispatch(refreshAds());
+};
 
 /** Copies picked files, so that a photo taken offline outlives a restart. */
 export const addFiles =

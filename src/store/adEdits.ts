@@ -1,11 +1,21 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { AdKind } from '@sikka/contract/adFields';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AdChanges, AdKind } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
+import { shallowEqual } from 'react-redux';
 import type { KeptFile } from '../device/types';
 import { hasCode, type RequestError } from '../services/requestError';
 import type { UploadOutcome } from '../services/uploadQueue';
 import { signedOut } from './account';
-import { keysOf, photosOf, unsavedKeys, withUnsent, type AdEdit } from './adEdit';
+import {
+  keysOf,
+  needsSync,
+  photosOf,
+  unsavedKeys,
+  withUnsent,
+  type AdEdit,
+  type AdValues,
+  type PendingChanges,
+} from './adEdit';
 import { adsApi } from './api/ads';
 
 /** By a key of this phone's making, because a new ad has no id until its first save. */
@@ -19,9 +29,15 @@ const fileIn = (edits: AdEdits, id: string) => filesIn(edits).find(file => file.
 export const keyOfAd = (edits: AdEdits, adId: string) =>
   Object.keys(edits).find(key => edits[key]?.adId === adId);
 
+const initialState = {
+  edits: {} as AdEdits,
+  /** By edit key. Separate from `edits`, so that a keystroke does not notify the upload queue. */
+  pendingChanges: {} as Record<string, PendingChanges>,
+};
+
 export const adEditsSlice = createSlice({
   name: 'adEdits',
-  initialState: { edits: {} as AdEdits },
+  initialState,
   reducers: {
     opened({ edits }, { payload: { key, kind, ad } }: About<{ kind: AdKind; ad?: Ad }>) {
       const known = edits[key];
@@ -38,11 +54,30 @@ export const adEditsSlice = createSlice({
       };
     },
 
-    /** A draft's uploads go on without the screen. A published ad's are dropped with the edit. */
-    closed({ edits }, { payload: { key } }: About) {
+    formChanged({ pendingChanges }, { payload: { key, ...changes } }: About<PendingChanges>) {
+      if (Object.keys(changes.values).length > 0) pendingChanges[key] = changes;
+      else delete pendingChanges[key];
+    },
+
+    /** A draft keeps its unsaved input and uploads. A published ad's are discarded. */
+    closed({ edits, pendingChanges }, { payload: { key } }: About) {
       const edit = edits[key];
-      const goesOn = edit?.isDraft && (unsavedKeys(edit) || edit.files.some(file => file.kept));
-      if (!goesOn) delete edits[key];
+      const hasUnsavedMedia = edit && (unsavedKeys(edit) || edit.files.some(file => file.kept));
+      if (edit?.isDraft && (hasUnsavedMedia || pendingChanges[key])) return;
+      delete edits[key];
+      delete pendingChanges[key];
+    },
+
+    /** A field that was edited again while the request was in flight stays pending. */
+    fieldsSaved({ pendingChanges }, { payload: { key, fields } }: About<{ fields: AdChanges }>) {
+      const changes = pendingChanges[key];
+      if (!changes) return;
+      for (const name of Object.keys(fields) as (keyof AdChanges & keyof AdValues)[]) {
+        if (changes.fields[name] !== fields[name]) continue;
+        delete changes.fields[name];
+        delete changes.values[name];
+      }
+      if (Object.keys(changes.values).length === 0) delete pendingChanges[key];
     },
 
     saved({ edits }, { payload: { key, ad } }: About<{ ad: Ad }>) {
@@ -59,10 +94,16 @@ export const adEditsSlice = createSlice({
       }
     },
 
-    refused({ edits }, { payload: { key, error } }: About<{ error: RequestError }>) {
+    refused(
+      { edits, pendingChanges },
+      { payload: { key, error } }: About<{ error: RequestError }>,
+    ) {
       const edit = edits[key];
       if (!edit) return;
-      if (hasCode(error, 'notFound')) Object.assign(edit, { files: [], savedKeys: [] });
+      if (hasCode(error, 'notFound')) {
+        Object.assign(edit, { files: [], savedKeys: [] });
+        delete pendingChanges[key];
+      }
       if (!hasCode(error, 'unknownUpload')) return;
       // An upload that no ad took in time has expired, and can be sent again from its copy.
       for (const file of edit.files) {
@@ -98,13 +139,33 @@ export const adEditsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(signedOut, () => ({ edits: {} }))
+      .addCase(signedOut, () => initialState)
       .addCase(adsApi.internalActions.onOnline, ({ edits }) => {
         for (const file of filesIn(edits)) if (hasCode(file.error, 'network')) delete file.error;
       })
-      .addMatcher(adsApi.endpoints.removeAd.matchFulfilled, ({ edits }, { meta }) => {
-        delete edits[keyOfAd(edits, meta.arg.originalArgs.id) ?? ''];
+      .addMatcher(adsApi.endpoints.removeAd.matchFulfilled, (state, { meta }) => {
+        const key = keyOfAd(state.edits, meta.arg.originalArgs.id) ?? '';
+        delete state.edits[key];
+        delete state.pendingChanges[key];
       }),
+  selectors: {
+    /** Drafts with valid changes that exist only on this phone, newest first. */
+    selectUnsyncedDrafts: createSelector(
+      [
+        (state: typeof initialState) => state.edits,
+        (state: typeof initialState) => state.pendingChanges,
+      ],
+      (edits, pendingChanges) =>
+        Object.entries(pendingChanges)
+          .flatMap(([key, changes]) => {
+            const edit = edits[key];
+            return edit && needsSync(edit, changes) ? { key, edit, changes } : [];
+          })
+          .reverse(),
+      { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+    ),
+  },
 });
 
 export const adEdits = adEditsSlice.actions;
+export const { selectUnsyncedDrafts } = adEditsSlice.selectors;

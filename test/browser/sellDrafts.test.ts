@@ -1,3 +1,4 @@
+import { adEndpoints } from '@sikka/contract/ads';
 import { draftCar, publishCar } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { ACCORD, onlyAd } from '../support/selling';
@@ -11,33 +12,88 @@ async function atPriceStep() {
   const { id } = await draftCar(user, { priceAed: null });
   const app = await open(`/sell/car/${id}`, { user });
   await app.sees('Step 4 of 4 · Price');
-  return { user, app };
+  return { user, app, id };
 }
 
-test('leaving saves the draft, and asks before dropping a mistake', async () => {
+/** redux-persist writes asynchronously, and a test restarts faster than a user can. */
+const waitUntilPersisted = (app, text) =>
+  app.waitForFunction(expected => localStorage['sikka.adEdits']?.includes(expected), text);
+
+test('leaving saves the valid fields of a draft', async () => {
   const { user, app } = await atPriceStep();
   await app.field('Price').fill('call me');
   await app.field('Description').fill('New tyres.');
   await app.push('Save and close');
-  await app.sees('Leave without saving?');
-  await app.push('Cancel');
-  await app.field('Price').fill('50k');
-  await app.push('Save and close');
   await app.control('Home', 'tab').waitFor();
-  await onlyAd(server, user, { status: 'draft', priceAed: 50_000, description: 'New tyres.' });
+  await onlyAd(server, user, { status: 'draft', priceAed: null, description: 'New tyres.' });
 });
 
-test('what is typed offline is not lost, and is saved on reconnection', async () => {
+test('input typed offline is restored after a restart, valid or not', async () => {
+  const { app } = await atPriceStep();
+  await app.setOffline(true);
+  await app.field('Price').fill('call me');
+  await app.field('Description').fill('New tyres.');
+  await waitUntilPersisted(app, 'New tyres.');
+  await app.restart();
+  expect(await app.field('Price').inputValue()).toBe('call me');
+  expect(await app.field('Description').inputValue()).toBe('New tyres.');
+});
+
+test('a draft closed offline is saved on reconnection', async () => {
   const { user, app } = await atPriceStep();
   await app.setOffline(true);
   await app.field('Price').fill('42000');
-  await app.sees('Not saved');
+  await app.sees('On this phone');
   await app.push('Save and close');
-  await app.sees('Your latest changes could not be saved, and will be lost.');
-  await app.push('Cancel');
+  await app.sees('Saved on this phone. It will sync when you reconnect.');
   await app.setOffline(false);
-  await app.sees('Draft saved');
   await onlyAd(server, user, { priceAed: 42_000 });
+});
+
+test('syncing a draft keeps a field that another device changed', async () => {
+  const { user, app, id } = await atPriceStep();
+  await app.setOffline(true);
+  await app.field('Price').fill('42000');
+  await app.push('Save and close');
+  await user.call(adEndpoints.update, { id, description: 'From the tablet.' });
+  await app.setOffline(false);
+  await onlyAd(server, user, { priceAed: 42_000, description: 'From the tablet.' });
+});
+
+test('a draft reopened offline shows its last saved values', async () => {
+  const { user, app } = await atPriceStep();
+  await app.field('Description').fill('New tyres.');
+  await onlyAd(server, user, { description: 'New tyres.' });
+  await app.waitForFunction(() => localStorage['sikka.offlineCopies'].includes('New tyres.'));
+  await app.setOffline(true);
+  await app.restart();
+  expect(await app.field('Description').inputValue()).toBe('New tyres.');
+});
+
+test('an ad started offline is resumed from the Sell tab after a restart', async () => {
+  const user = server.member();
+  const app = await open('/sell/car', { user });
+  await app.field('VIN').waitFor();
+  await app.setOffline(true);
+  await app.field('VIN').fill(ACCORD);
+  await waitUntilPersisted(app, ACCORD);
+  await app.restart('/sell');
+  await app.push('Untitled car');
+  await app.sees('Step 2 of 4 · Specs');
+  await app.setOffline(false);
+  await onlyAd(server, user, { vin: ACCORD, makeName: 'Honda' });
+});
+
+test('an edit to a published ad is restored after a restart, but not published', async () => {
+  const user = server.member();
+  const { id, description } = await publishCar(user);
+  const app = await open(`/sell/car/${id}`, { user });
+  await app.field('Description').fill('New tyres.');
+  await waitUntilPersisted(app, 'New tyres.');
+  await app.restart();
+  await app.sees('Your unsaved changes are back. Save them to update the ad.');
+  expect(await app.field('Description').inputValue()).toBe('New tyres.');
+  await onlyAd(server, user, { description });
 });
 
 test('a first save whose reply is lost is shown, and its retry makes no second draft', async () => {

@@ -12,14 +12,14 @@ export const privacy: Article = {
       en: [
         'What Sikka keeps',
         'Your e-mail address, name, seller type and settings, and a photo and phone number if you add them.',
-        `Your ads, chats, reviews, reports, favourites, alerts and follows, your last ${HISTORY_LENGTH} searches, 60 days of notifications, and the tokens that keep your phones signed in and notified.`,
+        `Your ads, chats, blocks, reviews, reports, favourites, alerts and follows, your last ${HISTORY_LENGTH} searches, 60 days of notifications, and the tokens that keep your phones signed in and notified.`,
         'Your network address is used to limit abuse. It is not written to Sikka’s logs.',
         'Sellers see how many people viewed or saved their ads, but not who. To count you once a day, Sikka keeps a keyed hash of the ad, the date and your account or, for a guest, network address. It is deleted soon after midnight in the UAE.',
       ],
       ar: [
         'ما تحتفظ به سكة',
         'بريدك الإلكتروني واسمك ونوع البائع وإعداداتك، وصورتك ورقم هاتفك إن أضفتهما.',
-        `إعلاناتك ومحادثاتك وتقييماتك وبلاغاتك ومفضلتك وتنبيهاتك ومتابعاتك، وآخر ${HISTORY_LENGTH} عملية بحث، وإشعارات آخر 60 يومًا، والرموز التي تُبقي هواتفك مسجّلة وتوصل إليها الإشعارات.`,
+        `إعلاناتك ومحادثاتك وقائمة من حظرتهم وتقييماتك وبلاغاتك ومفضلتك وتنبيهاتك ومتابعاتك، وآخر ${HISTORY_LENGTH} عملية بحث، وإشعارات آخر 60 يومًا، والرموز التي تُبقي هواتفك مسجّلة وتوصل إليها الإشعارات.`,
         'يُستخدم عنوان شبكتك للحد من إساءة الاستخدام، ولا يُكتب في سجلات سكة.',
         'يرى البائعون عدد من شاهدوا إعلاناتهم أو حفظوها دون أن يعرفوا من هم. ولاحتسابك مرة واحدة في اليوم تحتفظ سكة ببصمة مشفّرة للإعلان والتاريخ وحسابك، أو عنوان شبكتك إن كنت زائرًا، وتُحذف بُعيد منتصف الليل بتوقيت الإمارات.',
       ],
@@ -28,12 +28,12 @@ export const privacy: Article = {
       icon: 'eye-outline',
       en: [
         'What others see',
-        'Anyone can see your name, photo, seller type, joining date, rating, published ads and reviews. Guests do not see the last six characters of a VIN. Moderators can also open drafts and hidden items.',
+        'Anyone can see your name, photo, seller type, joining date, rating, reviews and published ads, with their earlier prices. A published ad also has a public web page. Guests do not see the last six characters of a VIN. Moderators can also open drafts and hidden items.',
         'Sikka shows your e-mail address to no other user or moderator. Signed-in users see your phone number only on ads where you show it. The location is removed from the photos and videos that you post.',
       ],
       ar: [
         'ما يراه الآخرون',
-        'يرى الجميع اسمك وصورتك ونوع البائع وتاريخ انضمامك وتقييمك وإعلاناتك المنشورة وتقييماتك. لا يرى الزوار آخر ست خانات من رقم الهيكل. ويمكن للمشرفين أيضًا فتح المسودات والمحتوى المخفي.',
+        'يرى الجميع اسمك وصورتك ونوع البائع وتاريخ انضمامك وتقييمك وما كتبته من تقييمات، وإعلاناتك المنشورة مع أسعارها السابقة. ولكل إعلان منشور صفحة عامة على الويب. لا يرى الزوار آخر ست خانات من رقم الهيكل. ويمكن للمشرفين أيضًا فتح المسودات والمحتوى المخفي.',
         'لا تعرض سكة بريدك الإلكتروني لأي مستخدم أو مشرف. يرى المسجّلون رقم هاتفك فقط في الإعلانات التي تُظهره فيها. ويُزال الموقع الجغرافي من الصور والفيديوهات التي تنشرها.',
       ],
     },
@@ -54,11 +54,11 @@ export const privacy: Article = {
       icon: 'cellphone',
       en: [
         'On your phone',
-        'The app saves recent searches, results, drafts and chats so that it works offline. It uses the camera only when you scan a VIN or take a photo, and your position only when you choose a place to share in a chat.',
+        'The app saves recent searches, results, the ads that you open, favourites, drafts and chats so that it works offline. It uses the camera only when you scan a VIN or take a photo, and your position only when you choose a place to share in a chat.',
       ],
       ar: [
         'على هاتفك',
-        'يحفظ التطبيق آخر عمليات البحث والنتائج والمسودات والمحادثات ليعمل دون اتصال. ولا يستخدم الكاميرا إلا عند مسح رقم الهيكل أو التصوير، ولا موقعك إلا عند اختيار مكان لمشاركته في محادثة.',
+        'يحفظ التطبيق آخر عمليات البحث والنتائج والإعلانات التي فتحتها والمفضلة والمسودات والمحادثات ليعمل دون اتصال. ولا يستخدم الكاميرا إلا عند مسح رقم الهيكل أو التصوير، ولا موقعك إلا عند اختيار مكان لمشاركته في محادثة.',
       ],
     },
     {
@@ -67,11 +67,13 @@ export const privacy: Article = {
         'Who else is involved',
         'Sikka does not sell your data, and has no advertising trackers. VINs are decoded, and ads and messages translated, on its own server.',
         'E-mails pass through a mail provider, and push notifications through your phone’s push service. Maps come from Google, which learns the area that you view. On Android, Google’s scanner reads barcodes on your phone and may send Google usage figures.',
+        'Call, WhatsApp and Share open other apps, which have their own privacy terms. A seller whom you call or message there sees your number.',
       ],
       ar: [
         'الأطراف الأخرى',
         'لا تبيع سكة بياناتك ولا تستخدم أدوات تتبّع إعلانية. وتجري قراءة أرقام الهيكل وترجمة الإعلانات والرسائل على خادمها.',
         'تمر رسائل البريد عبر مزوّد بريد، والإشعارات عبر خدمة الإشعارات في هاتفك. الخرائط من Google، وتعرف المنطقة التي تعرضها. وفي أندرويد يقرأ ماسح Google الباركود على هاتفك وقد يرسل إليها إحصاءات الاستخدام.',
+        'تفتح أزرار الاتصال وواتساب والمشاركة تطبيقات أخرى لها شروط خصوصيتها. ويرى البائع رقمك إن اتصلت به أو راسلته عبرها.',
       ],
     },
     {

@@ -1,9 +1,11 @@
 import type { MyAd } from '@sikka/contract/myAds';
 import { AdThumbnail } from '../../components/ad/AdPicture';
 import { Button, ListRow, RowGroup, Section } from '../../components/ui';
+import { useAppSelector } from '../../hooks/store';
 import { useOwnerActions } from '../../hooks/useOwnerActions';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
+import { selectUnsyncedDrafts } from '../../store/adEdits';
 import { myAdsApi } from '../../store/api/myAds';
 
 const MAX_VISIBLE_DRAFTS = 2;
@@ -21,13 +23,16 @@ function DraftRow({ draft }: { draft: MyAd }) {
   );
 }
 
-/** The signed-in user's newest drafts. Renders nothing if there are none. */
+/** The signed-in user's unsynced drafts, then their newest others. Renders nothing if there are none. */
 export function UnfinishedDrafts() {
   const { t } = useWords();
   const stack = useStack();
   const { currentData } = myAdsApi.useMyAdsFirstPageQuery({ status: 'draft' });
-  const drafts = currentData?.items ?? [];
-  if (drafts.length === 0) return null;
+  const unsyncedDrafts = useAppSelector(selectUnsyncedDrafts);
+  const drafts = (currentData?.items ?? []).filter(
+    ({ id }) => !unsyncedDrafts.some(({ edit }) => edit.adId === id),
+  );
+  if (drafts.length === 0 && unsyncedDrafts.length === 0) return null;
 
   const seeAllButton = drafts.length > MAX_VISIBLE_DRAFTS && (
     <Button
@@ -40,6 +45,17 @@ export function UnfinishedDrafts() {
   return (
     <Section title={t('myAds.unfinished')} action={seeAllButton}>
       <RowGroup>
+        {unsyncedDrafts.map(({ key, edit, changes }) => (
+          <ListRow
+            key={key}
+            icon="cloud-off-outline"
+            label={changes.title}
+            detail={t('sell.status.local')}
+            onPress={() =>
+              stack.navigate(edit.kind === 'car' ? 'SellCar' : 'SellPlate', { editKey: key })
+            }
+          />
+        ))}
         {drafts.slice(0, MAX_VISIBLE_DRAFTS).map(draft => (
           <DraftRow key={draft.id} draft={draft} />
         ))}

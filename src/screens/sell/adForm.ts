@@ -3,16 +3,15 @@ import {
   carFields,
   plateFields,
   publishProblems,
+  type AdChanges,
   type AdKind,
 } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
 import { problemsByField } from '@sikka/contract/fields';
 import { plateCodeProblem } from '@sikka/contract/plates';
 import { useFormContext, type Resolver, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type { AdValues } from '../../store/adEdit';
 
-/** One kind's fields as the seller has typed them, so a number may still be text. */
-export type AdValues = Partial<z.input<typeof carFields> & z.input<typeof plateFields>>;
 export type FieldName = keyof AdValues;
 export type AdForm = UseFormReturn<AdValues, unknown>;
 
@@ -41,6 +40,16 @@ export function readForm(kind: AdKind, values: AdValues) {
     ...mistakes,
   };
   return { fields, problems, hasMistakes: Object.keys(mistakes).length > 0 };
+}
+
+/** The part of a form that is invalid or differs from `savedFields`, both raw and parsed. */
+export function diffForm(values: AdValues, fields: AdChanges, savedFields: AdChanges) {
+  const isSaved = (name: keyof AdChanges) => name in fields && fields[name] === savedFields[name];
+  const omitSaved = (source: object) =>
+    Object.fromEntries(
+      Object.entries(source).filter(([name]) => !isSaved(name as keyof AdChanges)),
+    );
+  return { values: omitSaved(values), fields: omitSaved(fields) };
 }
 
 export const resolverFor =

@@ -2,7 +2,7 @@ import type { KeptFile } from '../../device/types';
 import { i18n } from '../../i18n';
 import { hasCode } from '../../services/requestError';
 import { isUploading, unsavedKeys } from '../adEdit';
-import { refreshAds, saveAd } from '../adEditActions';
+import { refreshAds, saveAd, syncDrafts } from '../adEditActions';
 import { adEdits, filesIn } from '../adEdits';
 import { selectOnline } from '../online';
 import type { State } from '../store';
@@ -11,7 +11,7 @@ import { watch, type Wire } from './wire';
 
 const selectEdits = (state: State) => state.adEdits.edits;
 
-/** Uploads picked files and adds them to their drafts, whichever screen is open. */
+/** Uploads picked files and syncs drafts with the server, whichever screen is open. */
 export const wireAdEdits: Wire = (store, { uploads, device }) => {
   let copies: KeptFile[] = [];
   /** The list last sent for each draft. One that failed waits for a change or a reconnection. */
@@ -53,6 +53,9 @@ export const wireAdEdits: Wire = (store, { uploads, device }) => {
     uploads.onEnd(outcome => store.dispatch(adEdits.uploadEnded(outcome))),
     watch(store, selectEdits, discardSpareCopies),
     watch(store, state => selectOnline(state) && selectEdits(state), sync),
+    watch(store, selectOnline, isOnline => {
+      if (isOnline) void store.dispatch(syncDrafts());
+    }),
     () => uploads.replace([]),
   ];
 };

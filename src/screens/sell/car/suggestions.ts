@@ -1,5 +1,6 @@
 import type { VinSpecs } from '@sikka/contract/vin';
-import type { AdValues, FieldName } from '../adForm';
+import type { AdValues } from '../../../store/adEdit';
+import type { FieldName } from '../adForm';
 
 const isSellersOwn = (value: unknown, suggested: unknown) =>
   !['', String(suggested)].includes(String(value ?? '').trim());

@@ -1,23 +1,15 @@
-import type { AdKind } from '@sikka/contract/adFields';
-import type { Ad } from '@sikka/contract/ads';
 import { FormProvider } from 'react-hook-form';
 import { Screen } from '../../../components/ui';
 import { LivePlate } from '../plate/LivePlate';
-import type { DraftQueue } from './draftQueue';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
 import { QueueHeader } from './QueueHeader';
 import { FaultContext } from './StepPage';
-import { useEditor } from './useEditor';
+import { useEditor, type EditorOptions } from './useEditor';
 
-interface Props {
-  kind: AdKind;
-  opened: Ad | undefined;
-  queue?: DraftQueue;
-}
-
-export function AdEditor({ kind, opened, queue }: Props) {
-  const editor = useEditor(kind, opened, queue);
+export function AdEditor(options: EditorOptions) {
+  const { kind, queue } = options;
+  const editor = useEditor(options);
   const header = queue ? (
     <QueueHeader editor={editor} queue={queue} />
   ) : (

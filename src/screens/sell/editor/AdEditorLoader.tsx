@@ -1,4 +1,3 @@
-import type { AdKind } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
@@ -10,7 +9,7 @@ import { useStack } from '../../../navigation/routes';
 import { hasCode } from '../../../services/requestError';
 import { adsApi } from '../../../store/api/ads';
 import { AdEditor } from './AdEditor';
-import type { DraftQueue } from './draftQueue';
+import type { EditorOptions } from './useEditor';
 
 /** Reads the ad once, and never from the cache: saving an old copy would undo newer changes. */
 function useFreshAd(id: string | undefined) {
@@ -24,15 +23,13 @@ function useFreshAd(id: string | undefined) {
   return { ad, error: isFetching ? undefined : query.error, refetch };
 }
 
-interface Props {
+interface Props extends Omit<EditorOptions, 'opened'> {
   /** Undefined for a new ad. */
   id: string | undefined;
-  kind: AdKind;
-  queue?: DraftQueue;
 }
 
 /** Renders the editor once the ad has loaded, or the reason that it cannot be edited. */
-export function AdEditorLoader({ id, kind, queue }: Props) {
+export function AdEditorLoader({ id, kind, editKey, queue }: Props) {
   const { t } = useWords();
   const stack = useStack();
   const user = useUser();
@@ -59,6 +56,7 @@ export function AdEditorLoader({ id, kind, queue }: Props) {
   }
 
   const instead = obstacle();
-  if (!instead) return <AdEditor kind={ad?.kind ?? kind} opened={ad} queue={queue} />;
+  if (!instead)
+    return <AdEditor kind={ad?.kind ?? kind} opened={ad} editKey={editKey} queue={queue} />;
   return <Screen header={<Header title={t(`sell.title.${kind}`)} />}>{instead}</Screen>;
 }

@@ -22,14 +22,14 @@ const ROOM_FOR_WORDS = 375;
 const statusIcons = {
   saving: 'cloud-sync-outline',
   saved: 'cloud-check-outline',
-  failed: 'cloud-off-outline',
+  local: 'cloud-off-outline',
 } as const;
 
 function DraftStatus({ status }: { status: SaveStatus }) {
   const { t } = useWords();
   const { width, fontScale } = useWindowDimensions();
   const label = t(`sell.status.${status}`);
-  const color = status === 'failed' ? 'danger' : 'muted';
+  const color = status === 'local' ? 'warning' : 'muted';
   return width / fontScale < ROOM_FOR_WORDS ? (
     <View accessible role="img" aria-label={label}>
       <Icon name={statusIcons[status]} color={color} />

@@ -8,14 +8,10 @@ import type { Editor } from './useEditor';
 /** The editor's header for one of several drafts. It names the car, so the right photos are added. */
 export function QueueHeader({ editor, queue }: { editor: Editor; queue: DraftQueue }) {
   const { t, format } = useWords();
-  const { steps, step, stepProps, busy, goTo, confirmLeave } = editor;
+  const { steps, step, stepProps, busy, goTo } = editor;
   const { ad } = stepProps;
   const stepNames = steps.map(({ name }) => name);
   const title = t('stock.queue.position', { position: queue.position, total: queue.total });
-
-  async function skipDraft() {
-    if (await confirmLeave()) queue.onSkip();
-  }
 
   return (
     <>
@@ -25,7 +21,7 @@ export function QueueHeader({ editor, queue }: { editor: Editor; queue: DraftQue
           look="tinted"
           label={t('stock.queue.skip')}
           disabled={busy}
-          onPress={skipDraft}
+          onPress={queue.onSkip}
         />
       </Header>
       <Column gap="md" style={styles.details}>

@@ -4,15 +4,16 @@ import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useOnline } from '../../../hooks/store';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { isUploading, uploaded } from '../../../store/adEdit';
-import { readForm, resolverFor, startingValues, type AdValues, type FieldName } from '../adForm';
+import { isUploading, uploaded, type AdValues } from '../../../store/adEdit';
+import { readForm, resolverFor, startingValues, type FieldName } from '../adForm';
 import { useVinLookup } from '../car/useVinLookup';
 import type { DraftQueue } from './draftQueue';
 import type { Step, StepProps } from './step';
 import { firstAtFault, stepsOf } from './steps';
 import { useAdEdit } from './useAdEdit';
 import { useFinish } from './useFinish';
-import { useSaveOnLeave } from './useSaveOnLeave';
+import { usePersistForm } from './usePersistForm';
+import { useRestoredEdit } from './useRestoredEdit';
 import { useSaving } from './useSaving';
 
 /** The fields that say which car or plate is for sale. */
@@ -20,10 +21,11 @@ const IDENTITY: FieldName[] = ['vin', 'emirate', 'code', 'number'];
 
 const identityOf = (values: AdValues) => IDENTITY.map(name => values[name]).join();
 
-function useEditorForm(kind: AdKind, opened: Ad | undefined) {
+function useEditorForm(kind: AdKind, opened: Ad | undefined, restoredValues: AdValues | undefined) {
+  const [openedFields] = useState(() => readForm(kind, startingValues(kind, opened)).fields);
   const form = useForm({
     resolver: resolverFor(kind),
-    defaultValues: startingValues(kind, opened),
+    defaultValues: { ...startingValues(kind, opened), ...restoredValues },
     mode: 'onTouched',
   });
   const values = useWatch({ control: form.control });
@@ -37,21 +39,40 @@ function useEditorForm(kind: AdKind, opened: Ad | undefined) {
     [form],
   );
 
-  return { form, ...useMemo(() => readForm(kind, values), [kind, values]) };
+  return { form, values, openedFields, ...useMemo(() => readForm(kind, values), [kind, values]) };
+}
+
+export interface EditorOptions {
+  kind: AdKind;
+  /** Undefined until the ad exists on the server. */
+  opened: Ad | undefined;
+  /** Resumes a draft that exists only on this phone. */
+  editKey?: string;
+  queue?: DraftQueue;
 }
 
 export type Editor = ReturnType<typeof useEditor>;
 
 /** Where the seller is in an ad, and what each button does there. */
-export function useEditor(kind: AdKind, opened: Ad | undefined, queue?: DraftQueue) {
+export function useEditor({ kind, opened, editKey, queue }: EditorOptions) {
   const isDraft = !opened || opened.status === 'draft';
   const steps = stepsOf(kind, isDraft && !queue);
   const online = useOnline();
-  const { form, fields, problems, hasMistakes } = useEditorForm(kind, opened);
+  const { key, restoredValues } = useRestoredEdit(opened, editKey);
+  const { form, values, openedFields, fields, problems, hasMistakes } = useEditorForm(
+    kind,
+    opened,
+    restoredValues,
+  );
   const vinLookup = useVinLookup(form);
-  const { key, files, filesChanged, mediaProblem } = useAdEdit(kind, opened);
+  const { files, filesChanged, mediaProblem } = useAdEdit(key, kind, opened);
   const identified = !IDENTITY.some(name => name in problems);
-  const saving = useSaving(key, opened, fields, isDraft && identified);
+  const saving = useSaving(
+    key,
+    { ad: opened, fields: openedFields },
+    fields,
+    isDraft && identified,
+  );
   const { finish, sending, finished } = useFinish(isDraft, saving.save, queue?.onPublished);
   const uploading = files.some(isUploading);
 
@@ -64,7 +85,7 @@ export function useEditor(kind: AdKind, opened: Ad | undefined, queue?: DraftQue
   const [fault, setFault] = useState<{ field?: FieldName }>();
   const [finishAsked, setFinishAsked] = useState(false);
 
-  const confirmLeave = useSaveOnLeave(isDraft && !finished, { ...saving, hasMistakes });
+  usePersistForm(key, { kind, values, fields, savedFields: saving.saved.fields });
   useLeaveGuard(!isDraft && !finished && (saving.unsaved || hasMistakes || filesChanged));
 
   function goTo(next: number) {
@@ -124,6 +145,5 @@ export function useEditor(kind: AdKind, opened: Ad | undefined, queue?: DraftQue
     busy,
     goTo,
     advance,
-    confirmLeave,
   };
 }

@@ -8,18 +8,18 @@ import { saveAd } from '../../../store/adEditActions';
 
 const PAUSE_IN_TYPING = SECOND;
 
-export type SaveStatus = 'saving' | 'saved' | 'failed';
+export type SaveStatus = 'saving' | 'saved' | 'local';
 
 /** Saves the form's sound fields when asked and, if `automatic`, whenever the seller pauses. */
 export function useSaving(
   key: string,
-  opened: Ad | undefined,
+  initial: { ad: Ad | undefined; fields: AdChanges },
   fields: AdChanges,
   automatic: boolean,
 ) {
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const [saved, setSaved] = useState({ ad: opened, fields });
+  const [saved, setSaved] = useState(initial);
   const [underWay, setUnderWay] = useState(0);
   const [error, setError] = useState<unknown>();
   const changed = !shallowEqual(fields, saved.fields);
@@ -48,7 +48,7 @@ export function useSaving(
 
   function status(): SaveStatus | undefined {
     if (underWay > 0) return 'saving';
-    if (error || (changed && !online)) return 'failed';
+    if (error || (changed && !online)) return 'local';
     return saved.ad && !changed ? 'saved' : undefined;
   }
 
