@@ -64,7 +64,7 @@ test('a user edits their profile, and is asked before losing changes', async () 
   const user = server.member();
   const app = await open('/profile', { user });
   await app.push('Edit profile');
-  await app.pick('Change photo', [await photoFile()]);
+  await app.pick('Add a photo', [await photoFile()]);
   await app.sees('Remove photo');
   await app.field('Your name').fill('Falcon Cars');
   await app.push('Trader', 'radio');

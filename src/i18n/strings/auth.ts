@@ -2,7 +2,8 @@ export const auth = {
   en: {
     signIn: 'Sign in',
     title: 'Sign in to Sikka',
-    intro: 'We will e-mail you a code. There is no password, and a new address starts an account.',
+    intro:
+      'We will e-mail you a code. No password is needed, and if you are new we will set up your account.',
     email: 'E-mail address',
     sendCode: 'Send code',
     codeTitle: 'Check your e-mail',
@@ -34,7 +35,7 @@ export const auth = {
   ar: {
     signIn: 'تسجيل الدخول',
     title: 'سجّل الدخول إلى سكة',
-    intro: 'سنرسل رمزًا إلى بريدك. لا حاجة إلى كلمة مرور، والعنوان الجديد ينشئ حسابًا.',
+    intro: 'سنرسل رمزًا إلى بريدك. لا حاجة إلى كلمة مرور، وإن لم يكن لديك حساب فسننشئه لك.',
     email: 'البريد الإلكتروني',
     sendCode: 'إرسال الرمز',
     codeTitle: 'تحقق من بريدك',

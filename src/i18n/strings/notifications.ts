@@ -21,7 +21,7 @@ export const notifications = {
       alerts: 'New ads that match',
       follows: 'Each new ad of theirs',
       priceDrops: 'On your favourites',
-      email: 'For all that is on above',
+      email: 'For everything switched on above',
     },
   },
   ar: {

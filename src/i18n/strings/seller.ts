@@ -14,7 +14,7 @@ export const seller = {
     reviewHidden: 'A moderator has hidden your review',
     write: 'Write review',
     edit: 'Edit review',
-    question: 'How was dealing with {{name}}?',
+    question: 'How was your experience with {{name}}?',
     rating: 'Your rating',
     tapToRate: 'Tap a star',
     verdicts: {
@@ -40,10 +40,14 @@ export const seller = {
   ar: {
     title: 'الملف الشخصي',
     mine: 'ملفي العام',
-    view: 'عرض الملف',
-    gone: 'لم يعد هذا الملف متاحًا',
+    view: 'عرض الملف الشخصي',
+    gone: 'لم يعد هذا الحساب متاحًا',
     suspended: 'هذا الحساب موقوف',
-    shelves: { car: 'سيارات {{total}}', plate: 'لوحات {{total}}', reviews: 'تقييمات {{total}}' },
+    shelves: {
+      car: 'سيارات ({{total}})',
+      plate: 'لوحات ({{total}})',
+      reviews: 'تقييمات ({{total}})',
+    },
     noAds: 'لا شيء معروض حاليًا',
     whoReviews: 'يمكن للمشتري تقييم البائع بعد مراسلته.',
     outOfFive: '{{rating}} من 5 نجوم',

@@ -31,7 +31,7 @@ export function AvatarEditor({ user }: { user: Account }) {
         <Button
           small
           look="tinted"
-          label={t('account.changePhoto')}
+          label={t(user.avatarUrl ? 'account.changePhoto' : 'account.addPhoto')}
           busy={busy}
           onPress={() => whileBusy(() => change().catch(toast.error))}
         />

@@ -5,13 +5,14 @@ import {
   Card,
   Column,
   Header,
-  IconButton,
+  Icon,
   ListRow,
   Notice,
   Page,
   Row,
   RowGroup,
   Screen,
+  Tap,
   Text,
 } from '../../components/ui';
 import { useUser } from '../../hooks/store';
@@ -25,23 +26,26 @@ function Identity({ user }: { user: Account }) {
   const { t, format } = useWords();
   const stack = useStack();
   return (
-    <Row gap="md">
-      <Avatar user={user} size={64} />
-      <Column grow>
-        <Text variant="heading" numberOfLines={2}>
-          {user.displayName}
-        </Text>
-        <SellerLine seller={user} />
-        <Text variant="caption" color="muted">
-          {t('account.memberSince', { month: format.month(user.createdAt) })}
-        </Text>
-      </Column>
-      <IconButton
-        icon="pencil-outline"
-        label={t('account.editProfile')}
-        onPress={() => stack.navigate('EditProfile')}
-      />
-    </Row>
+    <Tap
+      wide
+      label={t('account.editProfile')}
+      accessibilityHint={user.displayName}
+      onPress={() => stack.navigate('EditProfile')}
+    >
+      <Row gap="md">
+        <Avatar user={user} size={56} />
+        <Column grow>
+          <Text variant="heading" numberOfLines={2}>
+            {user.displayName}
+          </Text>
+          <SellerLine seller={user} />
+          <Text variant="caption" color="muted">
+            {t('account.memberSince', { month: format.month(user.createdAt) })}
+          </Text>
+        </Column>
+        <Icon name="pencil-outline" color="muted" />
+      </Row>
+    </Tap>
   );
 }
 

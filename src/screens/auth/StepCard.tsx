@@ -8,8 +8,10 @@ export const StepCard = ({
   children,
 }: PropsWithChildren<{ title: string; intro: string }>) => (
   <>
-    <Column gap="sm" align="center">
-      <Mark size={64} />
+    <Column gap="sm">
+      <Column align="center">
+        <Mark size={64} />
+      </Column>
       <Text variant="display" role="heading" align="center">
         {title}
       </Text>

@@ -11,7 +11,10 @@ export function useChatWords() {
 
   function day(time: number) {
     if (isDaysAgo(time, 0)) return t('chat.today');
-    return isDaysAgo(time, 1) ? t('chat.yesterday') : format.date(time);
+    if (isDaysAgo(time, 1)) return t('chat.yesterday');
+    const date = dayjs(time).locale(format.language);
+    if (date.isAfter(dayjs().subtract(1, 'week'), 'day')) return date.format('dddd');
+    return date.isSame(dayjs(), 'year') ? date.format('D MMM') : format.date(time);
   }
 
   return {

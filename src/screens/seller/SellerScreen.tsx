@@ -18,7 +18,10 @@ export function SellerScreen({ route, navigation }: ScreenProps<'Seller'>) {
   const name = query.currentData?.displayName;
 
   const header = (
-    <Header title={t(mine ? 'seller.mine' : 'seller.title')}>
+    <Header
+      title={t(mine ? 'seller.mine' : 'seller.title')}
+      subtitle={mine || gone ? undefined : name}
+    >
       {!!name && !mine && !gone && (
         <ReportMenu title={name} target={{ targetType: 'user', targetId: id }} />
       )}

@@ -1,8 +1,9 @@
-import { cleanVin, vin as vinRule, VIN_LENGTH } from '@sikka/contract/vin';
+import { cleanVin, vin as vinRule, VIN_LENGTH, type VinSpecs } from '@sikka/contract/vin';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, Notice, TextField } from '../../../components/ui';
+import { useMakes } from '../../../hooks/useMakes';
 import { leftToRight, useWords } from '../../../i18n/format';
 import { problemText } from '../../../i18n/wording';
 import { fonts } from '../../../theme';
@@ -15,6 +16,23 @@ import { VinScanner } from './VinScanner';
 
 // Latin keys with no suggestions, whatever language the phone's keyboard is in.
 const LATIN_KEYS = Platform.select({ ios: 'ascii-capable', android: 'visible-password' } as const);
+
+function DecodedCarNotice({ specs }: { specs: VinSpecs }) {
+  const { t, format } = useWords();
+  const { year = null, makeName = null, modelName = null } = specs;
+  const make = useMakes().makes.find(({ name }) => name === makeName);
+  const model = make?.models.find(({ name }) => name === modelName);
+  const arabicNames = { makeNameAr: make?.nameAr ?? null, modelNameAr: model?.nameAr ?? null };
+  if (!makeName) return null;
+  return (
+    <Notice
+      tone="good"
+      icon="check-circle-outline"
+      title={format.title({ kind: 'car', year, makeName, modelName, ...arabicNames })}
+      text={t('sell.vinFound')}
+    />
+  );
+}
 
 export function VinStep({ ad, vinLookup: { specs } }: StepProps) {
   const { t } = useWords();
@@ -49,14 +67,7 @@ export function VinStep({ ad, vinLookup: { specs } }: StepProps) {
       {(camera === 'refused' || camera === 'noCamera') && (
         <Notice tone="warning" icon="camera-off-outline" text={t(`sell.scanFailed.${camera}`)} />
       )}
-      {!!specs.makeName && (
-        <Notice
-          tone="good"
-          icon="check-circle-outline"
-          title={leftToRight([specs.year, specs.makeName, specs.modelName].join(' ').trim())}
-          text={t('sell.vinFound')}
-        />
-      )}
+      <DecodedCarNotice specs={specs} />
       {ad && <OwnerNotices ad={ad} />}
       <Button
         look="tinted"
