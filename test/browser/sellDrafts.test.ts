@@ -50,6 +50,17 @@ test('a draft closed offline is saved on reconnection', async () => {
   await onlyAd(server, user, { priceAed: 42_000 });
 });
 
+test('signing out warns of an unsynced draft', async () => {
+  const { app } = await atPriceStep();
+  await app.setOffline(true);
+  await app.field('Price').fill('42000');
+  await app.push('Save and close');
+  await app.push('Profile', 'tab');
+  await app.push('Settings');
+  await app.push('Sign out');
+  await app.sees('Changes to your drafts that are only on this phone will be lost.');
+});
+
 test('syncing a draft keeps a field that another device changed', async () => {
   const { user, app, id } = await atPriceStep();
   await app.setOffline(true);

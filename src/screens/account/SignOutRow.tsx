@@ -1,9 +1,10 @@
 import { ListRow, useConfirm } from '../../components/ui';
-import { useAppDispatch } from '../../hooks/store';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useUnsent } from '../../hooks/useUnsent';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { signOut } from '../../store/accountActions';
+import { filesIn, selectUnsyncedDrafts } from '../../store/adEdits';
 
 export function SignOutRow({ email }: { email: string }) {
   const { t } = useWords();
@@ -11,10 +12,21 @@ export function SignOutRow({ email }: { email: string }) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const count = useUnsent().length;
+  const hasUnsyncedDrafts = useAppSelector(
+    state =>
+      selectUnsyncedDrafts(state).length > 0 ||
+      filesIn(state.adEdits.edits).some(file => file.kept),
+  );
 
   async function leave() {
     const question = { title: t('account.signOutTitle'), action: t('account.signOut') };
-    const warning = count > 0 && { text: t('chat.unsentWarning', { count }), destructive: true };
+    const text = [
+      count > 0 && t('chat.unsentWarning', { count }),
+      hasUnsyncedDrafts && t('sell.unsyncedWarning'),
+    ]
+      .filter(Boolean)
+      .join(' ');
+    const warning = !!text && { text, destructive: true };
     if (!(await confirm({ ...question, ...warning }))) return;
     stack.popToTop();
     await dispatch(signOut());

@@ -12,7 +12,7 @@ import { watch, type Wire } from './wire';
 const selectEdits = (state: State) => state.adEdits.edits;
 
 /** Uploads picked files and syncs drafts with the server, whichever screen is open. */
-export const wireAdEdits: Wire = (store, { uploads, device }) => {
+export const wireAdEdits: Wire = (store, { uploads, device, socket }) => {
   let copies: KeptFile[] = [];
   /** The list last sent for each draft. One that failed waits for a change or a reconnection. */
   const attempts = new Map<string, string | undefined>();
@@ -53,8 +53,9 @@ export const wireAdEdits: Wire = (store, { uploads, device }) => {
     uploads.onEnd(outcome => store.dispatch(adEdits.uploadEnded(outcome))),
     watch(store, selectEdits, discardSpareCopies),
     watch(store, state => selectOnline(state) && selectEdits(state), sync),
-    watch(store, selectOnline, isOnline => {
-      if (isOnline) void store.dispatch(syncDrafts());
+    // Unlike the network state, a ready socket also signals the end of a server outage.
+    socket.onReadyChange(isReady => {
+      if (isReady) void store.dispatch(syncDrafts());
     }),
     () => uploads.replace([]),
   ];
