@@ -15,9 +15,24 @@ async function atPriceStep() {
   return { user, app, id };
 }
 
+async function startAdOffline() {
+  const user = server.member();
+  const app = await open('/sell/car', { user });
+  await app.field('VIN').waitFor();
+  await app.setOffline(true);
+  await app.field('VIN').fill(ACCORD);
+  return { user, app };
+}
+
 /** redux-persist writes asynchronously, and a test restarts faster than a user can. */
-const waitUntilPersisted = (app, text) =>
-  app.waitForFunction(expected => localStorage['sikka.adEdits']?.includes(expected), text);
+const waitUntilPersisted = (app, text, slice = 'adEdits') =>
+  app.waitForFunction(
+    ([prefix, expected]) =>
+      Object.entries(localStorage).some(
+        ([key, json]) => key.startsWith(prefix) && json.includes(expected),
+      ),
+    [`sikka.${slice}`, text],
+  );
 
 test('leaving saves the valid fields of a draft', async () => {
   const { user, app } = await atPriceStep();
@@ -75,24 +90,28 @@ test('a draft reopened offline shows its last saved values', async () => {
   const { user, app } = await atPriceStep();
   await app.field('Description').fill('New tyres.');
   await onlyAd(server, user, { description: 'New tyres.' });
-  await app.waitForFunction(() => localStorage['sikka.offlineCopies'].includes('New tyres.'));
+  await waitUntilPersisted(app, 'New tyres.', 'offlineCopies');
   await app.setOffline(true);
   await app.restart();
   expect(await app.field('Description').inputValue()).toBe('New tyres.');
 });
 
 test('an ad started offline is resumed from the Sell tab after a restart', async () => {
-  const user = server.member();
-  const app = await open('/sell/car', { user });
-  await app.field('VIN').waitFor();
-  await app.setOffline(true);
-  await app.field('VIN').fill(ACCORD);
+  const { app } = await startAdOffline();
   await waitUntilPersisted(app, ACCORD);
   await app.restart('/sell');
   await app.push('Untitled car');
   await app.sees('Step 2 of 4 · Specs');
+  await app.push('Back');
+  expect(await app.field('VIN').inputValue()).toBe(ACCORD);
+});
+
+test('an ad started offline becomes a draft on reconnection', async () => {
+  const { user, app } = await startAdOffline();
+  await app.push('Back');
+  await app.sees('Saved on this phone. It will sync when you reconnect.');
   await app.setOffline(false);
-  await onlyAd(server, user, { vin: ACCORD, makeName: 'Honda' });
+  await onlyAd(server, user, { status: 'draft', vin: ACCORD });
 });
 
 test('an edit to a published ad is restored after a restart, but not published', async () => {
@@ -101,7 +120,7 @@ test('an edit to a published ad is restored after a restart, but not published',
   const app = await open(`/sell/car/${id}`, { user });
   await app.field('Description').fill('New tyres.');
   await waitUntilPersisted(app, 'New tyres.');
-  await app.restart();
+  await app.reload();
   await app.sees('Your unsaved changes are back. Save them to update the ad.');
   expect(await app.field('Description').inputValue()).toBe('New tyres.');
   await onlyAd(server, user, { description });
