@@ -36,7 +36,7 @@ export function AdEditorLoader({ id, kind, editKey, queue }: Props) {
   const { ad, error, refetch } = useFreshAd(user ? id : undefined);
   const startNewAd = () => stack.replace(kind === 'car' ? 'SellCar' : 'SellPlate');
 
-  function obstacle() {
+  function renderFallback() {
     if (!user) {
       return (
         <SignInPrompt icon="tag-outline" title={t('sell.guestTitle')} text={t('sell.guestIntro')} />
@@ -55,8 +55,8 @@ export function AdEditorLoader({ id, kind, editKey, queue }: Props) {
     return id && !ad ? <Skeleton inset heights={[72, 52, 52, 160]} /> : undefined;
   }
 
-  const instead = obstacle();
-  if (!instead)
+  const fallback = renderFallback();
+  if (!fallback)
     return <AdEditor kind={ad?.kind ?? kind} opened={ad} editKey={editKey} queue={queue} />;
-  return <Screen header={<Header title={t(`sell.title.${kind}`)} />}>{instead}</Screen>;
+  return <Screen header={<Header title={t(`sell.title.${kind}`)} />}>{fallback}</Screen>;
 }

@@ -16,7 +16,9 @@ export function useAdEdit(key: string, kind: AdKind, ad: Ad | undefined) {
 
   useLayoutEffect(() => {
     dispatch(adEdits.opened({ key, kind, ad }));
-    return () => void dispatch(closeEdit(key));
+    return () => {
+      void dispatch(closeEdit(key));
+    };
   }, [dispatch, key, kind, ad]);
 
   useEffect(() => {
