@@ -4,6 +4,7 @@ import { mediaEndpoints } from '@sikka/contract/media';
 import { DAY, HOUR } from '@sikka/contract/time';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
+import { createVideo } from '../../bench/suites/routes/mediaFiles';
 import { draftCar, photoFile, uploadPhoto } from '../support/ads';
 import { serverForFile } from '../support/server';
 
@@ -39,6 +40,22 @@ test('a video is served without its location', async () => {
   const video = await seller.call(upload, { file });
   expect(video).toMatchObject({ kind: 'video', width: 160, height: 120, durationS: 2 });
   expect((await download(video.url)).includes('loci')).toBe(false);
+});
+
+test('a video is served with its index before its frames, so that it plays while it downloads', async () => {
+  const file = { name: 'car.mp4', bytes: await createVideo(2) };
+  const served = await download((await seller.call(upload, { file })).url);
+  expect(served.toString('latin1').match(/moov|mdat/)[0]).toBe('moov');
+});
+
+test.each([
+  ['greyscale', image => image.toColourspace('b-w').jpeg()],
+  ['CMYK', image => image.toColourspace('cmyk').jpeg()],
+  ['transparent', image => image.ensureAlpha(0.5).png()],
+])('a %s photo gets an RGB tint', async (_, encodeImage) => {
+  const bytes = await encodeImage(sharp((await photoFile()).bytes)).toBuffer();
+  const { tint } = await seller.call(upload, { file: { name: 'car', bytes } });
+  expect(tint).toMatch(/^#[0-9a-f]{6}$/);
 });
 
 test('a photo of exactly the limit is taken', async () => {

@@ -12,9 +12,6 @@ const CARD_LONG_EDGE = 720;
 // Each upload is read once, so libvips' cache would only hold memory and deleted files.
 sharp.cache(false);
 
-const within = (edge: number) =>
-  ({ width: edge, height: edge, fit: 'inside', withoutEnlargement: true }) as const;
-
 function rejectUnreadable(): never {
   throw new Refusal(415, 'unreadableMedia', 'The photo is damaged.');
 }
@@ -34,27 +31,27 @@ function checkDimensions(metadata: Metadata) {
   }
 }
 
-const decodePixels = (path: string) =>
-  sharp(path, { failOn: 'truncated' })
+const resizePhoto = (source: string | Buffer, longEdge: number) =>
+  sharp(source, { failOn: 'truncated' })
     .autoOrient()
-    .resize(within(limits.photoLongEdge))
+    .resize({ width: longEdge, height: longEdge, fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+    .toColourspace('srgb');
 
-/** Re-encodes a photo from its pixels alone: upright, and with no location or other metadata. */
+/**
+ * Re-encodes a photo from its pixels alone: upright, and with no location or other metadata.
+ * Each size is decoded from the previous one's file, so no full-size bitmap is held in memory.
+ */
 async function reencodePhoto(path: string): Promise<Prepared> {
-  const { data, info } = await decodePixels(path).catch(rejectUnreadable);
-  const { width, height, channels } = info;
-  const pixels = () => sharp(data, { raw: { width, height, channels } });
-  const [full, card, average] = await Promise.all([
-    pixels().jpeg({ quality: 82 }).toBuffer(),
-    pixels().resize(within(CARD_LONG_EDGE)).webp({ quality: 70, effort: 2 }).toBuffer(),
-    pixels().resize(1, 1, { fit: 'fill' }).toBuffer(),
-  ]);
-  const tint = `#${average.toString('hex')}`;
-  return { contentType: 'image/jpeg', full, card, width, height, tint };
+  const { data: full, info } = await resizePhoto(path, limits.photoLongEdge)
+    // Optimised coding would buffer the whole image, and double the time, to save a few percent.
+    .jpeg({ quality: 82, optimiseCoding: false })
+    .toBuffer({ resolveWithObject: true })
+    .catch(rejectUnreadable);
+  const card = await resizePhoto(full, CARD_LONG_EDGE).webp({ quality: 55 }).toBuffer();
+  const averagePixel = await sharp(card).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
+  const tint = `#${averagePixel.toString('hex')}`;
+  return { contentType: 'image/jpeg', full, card, width: info.width, height: info.height, tint };
 }
 
 export async function preparePhoto(path: string) {

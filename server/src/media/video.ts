@@ -1,7 +1,8 @@
+import { MB } from '@sikka/contract/limits';
 import {
-  BufferTarget,
   Conversion,
   FilePathSource,
+  FilePathTarget,
   Input,
   Logging,
   LogLevel,
@@ -12,7 +13,8 @@ import {
   WEBM,
   WebMOutputFormat,
 } from 'mediabunny';
-import { Refusal } from '../core/errors';
+import { stat } from 'node:fs/promises';
+import { isDiskFull, Refusal } from '../core/errors';
 import type { Prepared } from './mediaRow';
 import { queueBufferedJob } from './queues';
 
@@ -22,7 +24,8 @@ const MAX_PACKET_COUNT = 150_000;
 // Mediabunny would print its findings about each damaged upload outside the JSON log.
 Logging.level = LogLevel.Silent;
 
-async function checkPacketCount(input: Input) {
+/** Throws once the count exceeds `MAX_PACKET_COUNT`. */
+async function countPackets(input: Input) {
   let packetCount = 0;
   for (const track of await input.getTracks()) {
     packetCount += (await track.computePacketStats(MAX_PACKET_COUNT + 1)).packetCount;
@@ -31,31 +34,48 @@ async function checkPacketCount(input: Input) {
       throw new Refusal(400, 'videoTooLong', message);
     }
   }
+  return packetCount;
 }
 
-async function repackage(input: Input, maxSeconds: number): Promise<Prepared> {
-  const picture = await input.getPrimaryVideoTrack();
-  if (!picture) throw new Refusal(415, 'unreadableMedia', 'The video has no picture.');
+/** `FilePathTarget` ignores a short write, which is how a full disk reports its last bytes. */
+async function checkFileSize(path: string, expectedBytes: number) {
+  const { size } = await stat(path);
+  if (size >= expectedBytes) return;
+  const message = `Wrote ${size} of ${expectedBytes} bytes to ${path}.`;
+  throw Object.assign(new Error(message), { code: 'ENOSPC' });
+}
+
+async function remuxVideo(input: Input, outputPath: string, maxSeconds: number): Promise<Prepared> {
+  const videoTrack = await input.getPrimaryVideoTrack();
+  if (!videoTrack) throw new Refusal(415, 'unreadableMedia', 'The video has no picture.');
   const durationS = await input.computeDuration();
   // Rounded, because a camera that stops at the limit runs a few frames past it.
   if (Math.round(durationS) > maxSeconds) {
     throw new Refusal(400, 'videoTooLong', `The video is longer than ${maxSeconds} seconds.`);
   }
-  await checkPacketCount(input);
+  const maximumPacketCount = await countPackets(input);
 
   const isWebm = (await input.getFormat()) === WEBM;
-  const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'in-memory' });
-  const output = new Output({ format, target: new BufferTarget() });
+  // Reserving space puts the index first, for playback during download, without buffering frames.
+  const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' });
+  const target = new FilePathTarget(outputPath, { chunkSize: MB });
+  let byteLength = 0;
+  target.on('write', ({ end }) => (byteLength = Math.max(byteLength, end)));
+  const output = new Output({ format, target });
   const conversion = await Conversion.init({
     input,
     output,
+    video: { maximumPacketCount },
+    audio: { maximumPacketCount },
     tags: {},
     copy: { mode: 'forced' },
     showWarnings: false,
   });
   // The conversion skips tracks that it cannot copy, which is acceptable only for secondary ones.
-  const sound = await input.getPrimaryAudioTrack();
-  if (conversion.discardedTracks.some(({ track }) => track === picture || track === sound)) {
+  const audioTrack = await input.getPrimaryAudioTrack();
+  if (
+    conversion.discardedTracks.some(({ track }) => track === videoTrack || track === audioTrack)
+  ) {
     throw new Refusal(
       415,
       'unsupportedMedia',
@@ -63,22 +83,23 @@ async function repackage(input: Input, maxSeconds: number): Promise<Prepared> {
     );
   }
   await conversion.execute();
+  await checkFileSize(outputPath, byteLength);
   return {
     contentType: format.mimeType,
-    full: new Uint8Array(output.target.buffer as ArrayBuffer),
-    width: picture.displayWidth,
-    height: picture.displayHeight,
+    full: { path: outputPath, byteLength },
+    width: videoTrack.displayWidth,
+    height: videoTrack.displayHeight,
     durationS,
   };
 }
 
-/** Moves a video's picture and sound into a new container, leaving its location behind. */
+/** Copies a video's tracks, without its location metadata, into a new file in the directory of `path`. */
 export async function prepareVideo(path: string, maxSeconds: number) {
   const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
   try {
-    return await queueBufferedJob(repackage, input, maxSeconds);
+    return await queueBufferedJob(remuxVideo, input, `${path}.remuxed`, maxSeconds);
   } catch (error) {
-    if (error instanceof Refusal) throw error;
+    if (error instanceof Refusal || isDiskFull(error)) throw error;
     throw new Refusal(415, 'unreadableMedia', 'The video is damaged.');
   } finally {
     input.dispose();
