@@ -96,9 +96,12 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
 
     /** Tells each member whose view matches that their conversation has changed. */
     announceChange(match: Partial<Pick<Membership, 'adId' | 'userId' | 'partnerId'>>) {
-      const conditions = Object.keys(match).map(column => `${column} = :${column}`);
+      // A unary plus keeps SQLite to the first column's index: the user's chats, not the partner's.
+      const condition = Object.keys(match)
+        .map(column => `${column} = :${column}`)
+        .join(' AND +');
       const members = db.all<Pick<Membership, 'id' | 'userId'>>(
-        `SELECT id, userId FROM memberships WHERE ${conditions.join(' AND ')}`,
+        `SELECT id, userId FROM memberships WHERE ${condition}`,
         match,
       );
       for (const { id, userId } of members) {
