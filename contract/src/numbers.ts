@@ -1,5 +1,7 @@
 import { foldText } from './text';
 
+export const KM_PER_MILE = 1.609344;
+
 const MULTIPLIERS = new Map([
   ['', 1],
   ['k', 1e3],
@@ -32,3 +34,6 @@ export function readNumber(typed: string): number | undefined {
   const fraction = afterPoint ?? afterComma ?? '0';
   return Number(`${whole.replace(/\D/g, '')}.${fraction}e${Math.log10(multiplier)}`);
 }
+
+export const clamp = (value: number, { min, max }: { min: number; max: number }) =>
+  Math.min(max, Math.max(min, value));

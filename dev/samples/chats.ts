@@ -3,8 +3,7 @@ import type { FrameFields, FrameKind } from '@sikka/contract/live';
 import { MINUTE } from '@sikka/contract/time';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { join } from 'node:path';
-import { mediaFile, mediaFolder } from '../../server/src/media/files';
+import { getMediaPath } from '../../server/src/media/files';
 import { scripts, type Line, type Script } from './chatScripts';
 import type { Market, SampleServer } from './types';
 
@@ -32,7 +31,7 @@ async function contentOf(
   if ('lat' in line) return { kind: 'location', ...line };
   if ('adPhoto' in line) {
     const { key } = media.heldBy(adId)[line.adPhoto] ?? assert.fail('The ad has no such photo');
-    const path = join(mediaFolder(settings.dataDir), mediaFile(key, 'full'));
+    const path = getMediaPath(settings.dataDir, key, 'full');
     const photo = await media.store(authorId, 'chat', { name: 'photo.jpg', path });
     return { kind: 'photo', mediaKey: photo.key };
   }

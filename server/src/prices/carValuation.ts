@@ -1,8 +1,9 @@
+import { clamp } from '@sikka/contract/numbers';
 import { MIN_SELLER_COUNT } from '@sikka/contract/prices';
 import { sum } from 'd3-array';
 import { fitRobustRegression, type Observation } from './regression';
 import type { CarAttributes } from './segments';
-import { clamp, computeMedian } from './statistics';
+import { computeMedian } from './statistics';
 import {
   countSellers,
   createEmptyValuation,

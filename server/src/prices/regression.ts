@@ -1,5 +1,6 @@
+import { clamp } from '@sikka/contract/numbers';
 import { Matrix, solve } from 'ml-matrix';
-import { clamp, computeMedian, computeRobustDeviation, type WeightedValue } from './statistics';
+import { computeMedian, computeRobustDeviation, type WeightedValue } from './statistics';
 
 export interface Observation extends WeightedValue {
   /** Scaled so that each coefficient has a standard normal prior. */

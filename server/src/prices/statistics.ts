@@ -29,6 +29,3 @@ export function computeRobustDeviation(samples: WeightedValue[], center: number)
   }));
   return MAD_TO_STANDARD_DEVIATION * computeMedian(deviations);
 }
-
-export const clamp = (value: number, { min, max }: { min: number; max: number }) =>
-  Math.min(max, Math.max(min, value));

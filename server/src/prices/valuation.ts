@@ -10,7 +10,7 @@ export interface AskingPrice {
 
 interface Valuation {
   estimate: PriceEstimate;
-  /** The ads that the estimate rests on. Empty when there is no typical price. */
+  /** The ads from which `estimate` is computed. Empty when there is no typical price. */
   comparables: AskingPrice[];
 }
 
@@ -43,13 +43,13 @@ export function createSellerQuota() {
 /** Three significant digits, because more would overstate the precision. */
 const toRoundedAed = (logPrice: number) => Math.round(Number(Math.exp(logPrice).toPrecision(3)));
 
-const countEvidence = (ads: AskingPrice[]) => ({
+const countComparables = (ads: AskingPrice[]) => ({
   comparableCount: ads.length,
   sellerCount: countSellers(ads),
 });
 
 export const createEmptyValuation = (ads: AskingPrice[]): Valuation => ({
-  estimate: { typicalAed: null, range: null, ...countEvidence(ads) },
+  estimate: { typicalAed: null, range: null, ...countComparables(ads) },
   comparables: [],
 });
 
@@ -63,7 +63,7 @@ export function createValuation(comparables: AskingPrice[], logPrices: LogPrices
         highAed: toRoundedAed(logPrices.high),
         cautionAed: toRoundedAed(logPrices.caution),
       },
-      ...countEvidence(comparables),
+      ...countComparables(comparables),
     },
     comparables,
   };

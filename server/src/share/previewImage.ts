@@ -2,10 +2,9 @@ import { MB } from '@sikka/contract/limits';
 import { palettes } from '@sikka/contract/palettes';
 import type { DrawnPlate } from '@sikka/contract/plateDrawing';
 import { LRUCache } from 'lru-cache';
-import { join } from 'node:path';
 import sharp from 'sharp';
 import type { AdRow } from '../ads/adRow';
-import { mediaFile, mediaFolder } from '../media/files';
+import { getMediaPath } from '../media/files';
 import { renderPlateSvg } from './plateSvg';
 
 /** The size that messengers recommend for a large Open Graph preview. */
@@ -14,7 +13,7 @@ export const PREVIEW_SIZE = { width: 1200, height: 630 };
 const PLATE_MARGIN = 90;
 const CACHE_BYTES = 16 * MB;
 
-const renderPlatePreview = (plate: DrawnPlate) => {
+function renderPlatePreview(plate: DrawnPlate) {
   const background = palettes.light.quiet;
   return sharp(Buffer.from(renderPlateSvg(plate)))
     .resize(PREVIEW_SIZE.width - 2 * PLATE_MARGIN, PREVIEW_SIZE.height, {
@@ -25,7 +24,7 @@ const renderPlatePreview = (plate: DrawnPlate) => {
     .flatten({ background })
     .jpeg({ quality: 90, chromaSubsampling: '4:4:4' })
     .toBuffer();
-};
+}
 
 /** Messengers skip large files and some skip WebP, so neither stored size of a photo is suitable. */
 const renderPhotoPreview = (photoPath: string) =>
@@ -40,7 +39,7 @@ export function createPreviewRenderer(dataDir: string) {
     ignoreFetchAbort: true,
     fetchMethod: (_key, _staleImage, { context: ad }) =>
       ad.kind === 'car' && ad.coverKey
-        ? renderPhotoPreview(join(mediaFolder(dataDir), mediaFile(ad.coverKey, 'full')))
+        ? renderPhotoPreview(getMediaPath(dataDir, ad.coverKey, 'full'))
         : renderPlatePreview(ad),
   });
 

@@ -1,10 +1,9 @@
 import { carFields } from '@sikka/contract/adFields';
 import { readChoice } from '@sikka/contract/choiceAliases';
-import { readNumber } from '@sikka/contract/numbers';
+import { KM_PER_MILE, readNumber } from '@sikka/contract/numbers';
 import { isChoiceField, type StockField } from '@sikka/contract/stock';
 import { foldText } from '@sikka/contract/text';
 
-const KM_PER_MILE = 1.609344;
 /** An engine size of at least this is in cubic centimetres. */
 const MIN_ENGINE_CC = 500;
 /** Bounds the cost of the patterns below. Only a description is ever longer. */

@@ -1,3 +1,4 @@
+import { clamp } from '@sikka/contract/numbers';
 import type { PriceRange } from '@sikka/contract/prices';
 import { View } from 'react-native';
 import { radius, themedStyles } from '../../theme';
@@ -5,14 +6,14 @@ import { Row } from '../ui';
 
 const MARKER_SIZE = 16;
 /** Keeps the marker on the track when the price is off the scale. */
-const EDGE_FRACTION = 0.03;
+const FRACTION_BOUNDS = { min: 0.03, max: 0.97 };
 
 /** A track in thirds (below, within and above `range`) with a marker at `priceAed`. */
 export function PriceGauge({ priceAed, range }: { priceAed: number; range: PriceRange }) {
   const styles = useStyles();
   const rangeWidthAed = Math.max(1, range.highAed - range.lowAed);
   const fraction = (1 + (priceAed - range.lowAed) / rangeWidthAed) / 3;
-  const percent = 100 * Math.min(1 - EDGE_FRACTION, Math.max(EDGE_FRACTION, fraction));
+  const percent = 100 * clamp(fraction, FRACTION_BOUNDS);
   return (
     <View aria-hidden style={styles.gauge}>
       <Row gap="none" align="stretch" style={styles.track}>

@@ -1,3 +1,4 @@
+import { clamp } from '@sikka/contract/numbers';
 import type { Coordinates } from '../../../../src/device/types';
 
 /** The place in the middle of the map, and the pixels in a degree of latitude. */
@@ -17,8 +18,6 @@ const MIDDLE: Point = { x: 0, y: 0 };
 /** How much shorter a degree of longitude is than one of latitude, across the UAE. */
 const NARROWING = 0.91;
 
-const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
-
 export const pointOf = (view: Viewport, { lat, lng }: Coordinates): Point => ({
   x: (lng - view.lng) * view.zoom * NARROWING,
   y: (view.lat - lat) * view.zoom,
@@ -35,9 +34,16 @@ export const degreesToPixels = ({ lat, lng, zoom }: Viewport) =>
 
 export function dragged(view: Viewport, by: Point): Viewport {
   const { lat, lng } = placeAt(view, { x: -by.x, y: -by.y });
-  return { zoom: view.zoom, lat: clamp(lat, 22.5, 26.3), lng: clamp(lng, 51.5, 56.6) };
+  return {
+    zoom: view.zoom,
+    lat: clamp(lat, { min: 22.5, max: 26.3 }),
+    lng: clamp(lng, { min: 51.5, max: 56.6 }),
+  };
 }
 
 /** Zooms so that the place under `anchor` stays there. */
 export const zoomed = (view: Viewport, factor: number, anchor = MIDDLE) =>
-  dragged({ ...placeAt(view, anchor), zoom: clamp(view.zoom * factor, 110, 7200) }, anchor);
+  dragged(
+    { ...placeAt(view, anchor), zoom: clamp(view.zoom * factor, { min: 110, max: 7200 }) },
+    anchor,
+  );

@@ -1,4 +1,5 @@
 import type { DailyCounts, Metric } from '@sikka/contract/adStats';
+import { clamp } from '@sikka/contract/numbers';
 import { useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Column, Row, Text } from '../../../components/ui';
@@ -25,7 +26,7 @@ export function DailyChart({ days, metric }: { days: DailyCounts[]; metric: Metr
   );
   const selectedCount = format.number(days[selectedIndex]?.[metric]);
 
-  const selectDay = (index: number) => setSelectedIndex(Math.min(Math.max(index, 0), lastIndex));
+  const selectDay = (index: number) => setSelectedIndex(clamp(index, { min: 0, max: lastIndex }));
 
   function selectTouchedDay({ nativeEvent }: GestureResponderEvent) {
     if (!plotWidth) return;
