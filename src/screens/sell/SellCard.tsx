@@ -2,9 +2,8 @@ import type { AdKind } from '@sikka/contract/adFields';
 import { View } from 'react-native';
 import { Plate } from '../../components/ad/Plate';
 import { Card, Column, IconDisc, Row, Tap, Text } from '../../components/ui';
-import { useWithAccount } from '../../hooks/useWithAccount';
+import { useStartSelling } from '../../hooks/useStartSelling';
 import { useWords } from '../../i18n/format';
-import { useStack } from '../../navigation/routes';
 import { space, themedStyles } from '../../theme';
 import { CarDrawing } from './CarDrawing';
 
@@ -12,13 +11,12 @@ import { CarDrawing } from './CarDrawing';
 export function SellCard({ kind }: { kind: AdKind }) {
   const { t } = useWords();
   const styles = useStyles();
-  const stack = useStack();
-  const withAccount = useWithAccount();
+  const startSelling = useStartSelling(kind);
   const title = t(`sell.start.${kind}`);
-  const start = () => stack.navigate(kind === 'car' ? 'SellCar' : 'SellPlate');
+  const pitch = t(`sell.pitch.${kind}`);
 
   return (
-    <Tap wide label={title} onPress={() => withAccount(start)}>
+    <Tap wide label={title} accessibilityHint={pitch} onPress={startSelling}>
       <Card flush>
         <View aria-hidden style={[styles.stage, styles[kind]]}>
           <View style={styles.subject}>
@@ -33,7 +31,7 @@ export function SellCard({ kind }: { kind: AdKind }) {
           <Column grow>
             <Text variant="heading">{title}</Text>
             <Text variant="small" color="muted">
-              {t(`sell.pitch.${kind}`)}
+              {pitch}
             </Text>
           </Column>
           <IconDisc name="arrow-right" size={40} />
