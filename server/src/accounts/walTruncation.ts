@@ -14,8 +14,8 @@ export function createWalTruncation({ db: { connection }, chores }: Core) {
     // Waiting for a reader would block the event loop.
     connection.pragma('busy_timeout = 0');
     try {
-      const isBusy = connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
-      isPending = isBusy;
+      // The result is 1 if a reader blocked the checkpoint.
+      isPending = connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
     } finally {
       connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
     }

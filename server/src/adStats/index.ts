@@ -6,7 +6,7 @@ import { route } from '../http/route';
 import { createCounters, type CountedAd } from './counters';
 import { createViewBuffer } from './viewBuffer';
 
-const FLUSH_INTERVAL = 5 * SECOND;
+const FLUSH_INTERVAL_MS = 5 * SECOND;
 /** A buffer of this size is flushed early, which keeps each transaction short. */
 const FLUSH_THRESHOLD = 250;
 
@@ -15,7 +15,7 @@ export function adStatsFeature(context: Context): Feature {
   const counters = createCounters(context);
   const viewBuffer = createViewBuffer(context, counters);
 
-  const scheduleFlush = chores.every(FLUSH_INTERVAL, 'ad statistics', () => {
+  const scheduleFlush = chores.every(FLUSH_INTERVAL_MS, 'ad statistics', () => {
     // In this order: views buffered before midnight are deduplicated against yesterday's rows.
     viewBuffer.flushViews();
     counters.deleteExpiredRows();

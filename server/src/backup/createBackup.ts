@@ -69,7 +69,9 @@ export async function createBackup(dataDir: string, backupDir: string) {
     // Renamed last, so that only a complete backup contains a database.
     const snapshotPath = `${databasePath(backupDir)}.partial`;
     // SQLite's incremental backup API restarts at each write, and never ends on a busy server.
-    readDatabase(databasePath(dataDir), live => live.prepare('VACUUM INTO ?').run(snapshotPath));
+    readDatabase(databasePath(dataDir), source =>
+      source.prepare('VACUUM INTO ?').run(snapshotPath),
+    );
     await syncPath(snapshotPath);
 
     const entries = readDatabase(snapshotPath, snapshot =>

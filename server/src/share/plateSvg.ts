@@ -34,8 +34,8 @@ function renderLabel({ text, x, y, size, face, fill }: PlateLabel) {
 
   // Font coordinates have the y axis pointing up from the baseline.
   const scale = size / font.unitsPerEm;
-  const centring = `translate(${-textWidth / 2} ${-font.capHeight / 2})`;
-  const transform = `translate(${x} ${y}) scale(${scale} ${-scale}) ${centring}`;
+  const centerTransform = `translate(${-textWidth / 2} ${-font.capHeight / 2})`;
+  const transform = `translate(${x} ${y}) scale(${scale} ${-scale}) ${centerTransform}`;
   return `<path transform="${transform}" fill="${fill}" d="${pathData}"/>`;
 }
 

@@ -10,7 +10,7 @@ const MAX_HEADED_COLUMNS = 200;
 const listValues = ({ rows }: StockTable, columnIndex: number) =>
   rows.map(row => row.values[columnIndex] ?? '').filter(Boolean);
 
-/** Gulf traders often head the model year "Model" or "الموديل". The values show which is meant. */
+/** Gulf traders often label the year column "Model" or "الموديل". The values show which is meant. */
 function detectField(table: StockTable, columnIndex: number) {
   const field = table.columns[columnIndex]?.field ?? null;
   if (field !== 'modelName' || table.columns.some(column => column.field === 'year')) return field;

@@ -5,7 +5,7 @@ const MAX_EXCERPT_LENGTH = 80;
 
 const formatRange = ({ min, max }: { min: number; max: number }) => `is outside ${min} to ${max}`;
 
-/** For API clients. The app words each code itself. */
+/** For API clients. The app has its own localized message for each code. */
 const REASONS: Record<string, string> = {
   notANumber: 'is not a single number',
   notWhole: 'is not a whole number',

@@ -10,7 +10,7 @@ export type VinDecoder = ReturnType<typeof createVinDecoder>;
 
 /** Opens the vPIC database in the background. A failed open is retried on the next decode. */
 export function createVinDecoder({ settings, log }: Core, catalogue: Catalogue) {
-  // Every server of one install shares the first. The second is for an install that is read-only.
+  // All servers of one install share the first directory. A read-only install uses the second.
   const cacheDirectories = [
     shippedPath('node_modules/.cache/vpic'),
     join(settings.dataDir, 'vpic'),

@@ -31,7 +31,7 @@ function ComparableLink({ ad, onPress }: { ad: AdCard; onPress(): void }) {
   );
 }
 
-/** States how many ads a guide rests on, and opens them as a list, cheapest first. */
+/** Shows the number of comparables in `guide`, and opens them as a list, cheapest first. */
 export function ComparablesRow({ kind, guide }: { kind: AdKind; guide: PriceGuide }) {
   const { t } = useWords();
   const openAd = useOpenAd();

@@ -17,14 +17,17 @@ const MILEAGE_TICK_COUNT = 3;
 const getPrice = (car: CarCard) => car.priceAed ?? 0;
 const getMileage = (car: CarCard) => car.mileageKm ?? 0;
 
-const LegendItem = ({ label, symbol }: { label: string; symbol: StyleProp<ViewStyle> }) => (
-  <Row style={useStyles().legendItem}>
-    <View style={[useStyles().legendSymbol, symbol]} />
-    <Text variant="caption" color="muted">
-      {label}
-    </Text>
-  </Row>
-);
+function LegendItem({ label, symbol }: { label: string; symbol: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.legendItem}>
+      <View style={[styles.legendSymbol, symbol]} />
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </Row>
+  );
+}
 
 interface Props {
   ad: CarCard;

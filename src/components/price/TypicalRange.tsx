@@ -2,7 +2,7 @@ import type { PriceRange } from '@sikka/contract/prices';
 import { useWords } from '../../i18n/format';
 import { Column, Row, Text } from '../ui';
 
-const Figure = ({ label, value }: { label: string; value: string }) => (
+const LabelledValue = ({ label, value }: { label: string; value: string }) => (
   <Column accessible>
     <Text variant="caption" color="muted">
       {label}
@@ -16,9 +16,9 @@ export function TypicalRange({ typicalAed, range }: { typicalAed: number; range:
   const bounds = { low: format.number(range.lowAed), high: format.number(range.highAed) };
   return (
     <Row wrap gap="md" justify="space-between">
-      <Figure label={t('price.typicalPrice')} value={format.aed(typicalAed)} />
+      <LabelledValue label={t('price.typicalPrice')} value={format.aed(typicalAed)} />
       {range.lowAed < range.highAed && (
-        <Figure label={t('price.typicalRange')} value={t('price.range', bounds)} />
+        <LabelledValue label={t('price.typicalRange')} value={t('price.range', bounds)} />
       )}
     </Row>
   );

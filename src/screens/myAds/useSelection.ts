@@ -1,6 +1,6 @@
 import type { AdStatus } from '@sikka/contract/adStatus';
 import { MAX_BULK_AD_COUNT } from '@sikka/contract/myAds';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDevice } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -17,8 +17,7 @@ export function useSelection(status: AdStatus) {
   if (state && state.status !== status) setState(undefined);
   const ids = state?.ids ?? [];
 
-  // Android calls the newest back handler first. A stable one stays below an open sheet's.
-  const exitSelection = useCallback(() => setState(undefined), []);
+  const exitSelection = () => setState(undefined);
   useBackButton(state && exitSelection);
 
   /** Also enters selection mode. */

@@ -9,13 +9,13 @@ const STUCK = /(\p{L}.{0,30}?)\1{4}/u;
 const hasWords = (text: string) => /\p{L}/u.test(text);
 
 /** The models mistranslate uppercase words. In mixed-case text, short ones are acronyms. */
-function normaliseCase(text: string) {
+function normalizeCase(text: string) {
   const uppercaseWord = /[a-z]/.test(text) ? /[A-Z]{4,}/g : /[A-Z]{2,}/g;
   return text.replace(uppercaseWord, word => word.toLowerCase());
 }
 
 /** The models emit a space before a comma, and text between facts keeps its source's commas. */
-const normaliseCommas = (text: string, to: TextLanguage) =>
+const normalizeCommas = (text: string, to: TextLanguage) =>
   text.replace(/ *[,،](?= )/g, to === 'ar' ? '،' : ',');
 
 /** Without the full stop that a model dropped, two sentences would read as one. */
@@ -34,7 +34,7 @@ const stepsOf = ({ from, to }: Direction): Direction[] =>
 
 /** Each text's translation. One on which the model fell silent or got stuck is left out. */
 async function ask(models: Models, texts: string[], direction: Direction) {
-  let answers = new Map(texts.filter(hasWords).map(text => [text, normaliseCase(text)]));
+  let answers = new Map(texts.filter(hasWords).map(text => [text, normalizeCase(text)]));
   for (const step of stepsOf(direction)) {
     if (answers.size === 0) break;
     const said = await models.run([...answers.values()], step);
@@ -101,6 +101,6 @@ export async function translateSentences(
   return sentences.map((parts, index) => {
     const translation = whole[index] ?? byStretches(parts);
     if (!translation) return undefined;
-    return restoreFullStop(normaliseCommas(translation, direction.to), parts.join(''));
+    return restoreFullStop(normalizeCommas(translation, direction.to), parts.join(''));
   });
 }

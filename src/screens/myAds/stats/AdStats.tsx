@@ -19,7 +19,7 @@ function AdStatsSheet({ ad, onClose }: { ad: MyAd; onClose(): void }) {
 export function AdStats({ ad }: { ad: MyAd }) {
   const { t, format } = useWords();
   const [isOpen, setIsOpen] = useState(false);
-  const spokenTotals = metrics
+  const totalsHint = metrics
     .map(metric => `${t(`myAds.metrics.${metric}`)}: ${ad.totals[metric]}`)
     .join(', ');
 
@@ -28,7 +28,7 @@ export function AdStats({ ad }: { ad: MyAd }) {
       <Tap
         wide
         label={t('myAds.statsNamed', { name: format.title(ad) })}
-        accessibilityHint={spokenTotals}
+        accessibilityHint={totalsHint}
         onPress={() => setIsOpen(true)}
         style={styles.totals}
       >

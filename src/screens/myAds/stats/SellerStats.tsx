@@ -7,7 +7,7 @@ import { space, TOUCH_TARGET } from '../../../theme';
 import { metricIcons } from './metricIcons';
 import { StatsSheet } from './StatsSheet';
 
-/** The recent totals of all the seller's ads. Each figure opens its chart. */
+/** The recent totals of all the seller's ads. Each metric opens its chart. */
 export function SellerStats({ query }: { query: Query<DailyStats> }) {
   const { t, format } = useWords();
   const [openMetric, setOpenMetric] = useState<Metric>();
@@ -32,7 +32,7 @@ export function SellerStats({ query }: { query: Query<DailyStats> }) {
               key={metric}
               label={`${name}: ${total}`}
               onPress={() => setOpenMetric(metric)}
-              style={styles.figure}
+              style={styles.metric}
             >
               <Text variant="title" color="accent" numberOfLines={1} adjustsFontSizeToFit>
                 {total}
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.lg,
   },
-  figure: { flex: 1, alignItems: 'center', paddingBottom: space.md },
+  metric: { flex: 1, alignItems: 'center', paddingBottom: space.md },
 });
