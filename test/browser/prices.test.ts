@@ -69,12 +69,21 @@ test('a guide that failed to load can be retried', async () => {
   await app.sees('5 similar cars');
 });
 
-test('a plate shows the range of similar plates, and lists them', async () => {
+/** Each test passes its own `emirate`, because plates in one emirate are comparables. */
+async function openPlate(emirate) {
   const prices = { 2739: 10_000, 4816: 12_000, 5927: 14_000, 6038: 16_000, 7149: 18_000 };
-  const [cheapest] = await publishPlates(server, 'dubai', prices);
-  const [plate] = await publishPlates(server, 'dubai', { 8251: 15_000 });
-  const app = await open(`/ad/${plate.id}`);
+  const [cheapest] = await publishPlates(server, emirate, prices);
+  const [plate] = await publishPlates(server, emirate, { 8251: 15_000 });
+  return { app: await open(`/ad/${plate.id}`), cheapest };
+}
+
+test('a plate shows the range of similar plates', async () => {
+  const { app } = await openPlate('dubai');
   await app.sees('AED 12,000 – 16,000');
+});
+
+test('the list of similar plates starts with a link to the cheapest', async () => {
+  const { app, cheapest } = await openPlate('ajman');
   await app.push('5 similar plates');
   await app.getByRole('dialog').getByRole('link').first().click();
   await app.waitForURL(`/ad/${cheapest.id}`);

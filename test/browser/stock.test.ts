@@ -41,11 +41,16 @@ test('a row shows where each value came from', async () => {
   await page.sees('Read from “58k”');
 });
 
-test('an update shows the old and new values, then saves the new one', async () => {
+test('the preview of an update shows the old and new values', async () => {
   const { vin } = await publishCar(seller, { priceAed: 75_000 });
   const page = await openPreview(`VIN,Price\n${vin},70k`);
   await page.sees('AED 75,000');
   await page.sees('AED 70,000');
+});
+
+test('importing an update saves the new value', async () => {
+  const { vin } = await publishCar(seller, { priceAed: 75_000 });
+  const page = await openPreview(`VIN,Price\n${vin},70k`);
   await page.push('Import 1 car');
   await page.sees('Import finished');
   expect(listStoredCars(server, seller)).toMatchObject([{ status: 'active', priceAed: 70_000 }]);

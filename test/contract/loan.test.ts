@@ -20,11 +20,11 @@ describe.each([
   ({ expectedPayment, expectedRate, ...overrides }) => {
     const terms = createTerms(overrides);
 
-    test('monthly payment', () => {
+    test('has the expected monthly payment', () => {
       expect(estimateLoan(PRICE_AED, terms).monthlyPaymentAed).toBeCloseTo(expectedPayment, 2);
     });
 
-    test('reducing-balance rate', () => {
+    test('has the expected reducing-balance rate', () => {
       expect(getReducingRatePercent(terms)).toBeCloseTo(expectedRate, 2);
     });
   },

@@ -1,18 +1,31 @@
-import { accountEndpoints } from '@sikka/contract/accounts';
-import { adEndpoints } from '@sikka/contract/ads';
-import { alertEndpoints } from '@sikka/contract/alerts';
 import { catalogueEndpoints } from '@sikka/contract/catalogue';
 import { liveFrames } from '@sikka/contract/live';
-import { aPlate, draftCar, photoFile, publishCar, publishPlate, uploadPhoto } from '../support/ads';
-import { say, startChat } from '../support/chat';
+import {
+  chatWithSeller,
+  createActiveAd,
+  createAdPhoto,
+  createAlert,
+  createCase,
+  createChat,
+  createChatPhoto,
+  createDraft,
+  createDraftPhoto,
+  createHiddenAd,
+  createPausedAd,
+  createReview,
+  hideUser,
+  requestCode,
+} from '../support/accessInputs';
+import { aPlate, photoFile, publishPlate } from '../support/ads';
 import { serverForFile } from '../support/server';
 import { openSocket } from '../support/socket';
-import { leaveReview, newModerator, report, targetOf } from '../support/trust';
+import { newModerator, targetOf } from '../support/trust';
 
 const server = await serverForFile();
 const moderator = newModerator(server);
 const otherAd = await publishPlate(server.member());
 const otherUserId = otherAd.sellerId;
+const context = { server, moderator, otherAd };
 const [trim] = (await server.guest.call(catalogueEndpoints.trims)).items;
 
 const ANY_CAR = { kind: 'car', filters: {} };
@@ -20,96 +33,21 @@ const VIN = '1HGCM82633A004352';
 const STOCK_FILE = { name: 'stock.csv', bytes: 'Make,Model,Year,Price\nToyota,Camry,2019,75000' };
 const STOCK_ROWS = [{ line: 2, ad: { kind: 'car', vin: VIN } }];
 
-async function hideUser(user) {
-  await moderator.hide(user);
-  return user;
-}
-
 /** The columns of both tables, in order. The hidden user is the owner, after a moderator's hide. */
 const callerFactories = {
   guest: () => server.guest,
   stranger: () => server.member(),
   owner: owner => owner,
-  hiddenUser: hideUser,
+  hiddenUser: owner => hideUser(owner, context),
   moderator: () => newModerator(server),
 };
 const roles = Object.keys(callerFactories);
-
-// Each function below creates an object of `owner`, and returns the input that addresses it.
-
-async function createDraft(owner) {
-  const { id } = await owner.call(adEndpoints.create, aPlate());
-  return { id };
-}
-
-async function createActiveAd(owner) {
-  const { id } = await publishPlate(owner);
-  return { id };
-}
-
-async function createPausedAd(owner) {
-  const { id } = await owner.call(adEndpoints.pause, await publishPlate(owner));
-  return { id };
-}
-
-async function createHiddenAd(owner) {
-  const ad = await publishPlate(owner);
-  await moderator.hide(ad);
-  return { id: ad.id };
-}
-
-async function createCase(owner) {
-  const ad = await publishPlate(owner);
-  await report(server.member(), ad);
-  return { ...targetOf(ad), reason: 'Checked' };
-}
-
-async function createAlert(owner) {
-  const { id } = await owner.call(alertEndpoints.create, ANY_CAR);
-  return { id };
-}
-
-async function createReview(owner) {
-  const { id } = await leaveReview(server, owner, otherAd, 5);
-  return { id };
-}
-
-async function createChat(owner) {
-  const { id } = await startChat(server, server.member(), await publishPlate(owner));
-  return { id, conversationId: id, seq: 1 };
-}
-
-async function chatWithSeller(owner) {
-  await startChat(server, owner, otherAd);
-  return { id: otherUserId };
-}
-
-async function createAdPhoto(owner) {
-  const { media } = await publishCar(owner);
-  return { key: media[0].mediaKey };
-}
-
-async function createDraftPhoto(owner) {
-  const { media } = await draftCar(owner);
-  return { key: media[0].mediaKey };
-}
-
-async function createChatPhoto(owner) {
-  const { mediaKey } = await uploadPhoto(owner, 'chat');
-  await say(server, owner, await createChat(owner), { kind: 'photo', mediaKey });
-  return { key: mediaKey };
-}
-
-async function requestCode({ email }) {
-  await server.guest.call(accountEndpoints.requestCode, { email });
-  return { email, code: server.mails.at(-1).subject.match(/\d{6}/)[0] };
-}
 
 const getRefreshToken = ({ refreshToken }) => ({ refreshToken });
 
 /**
  * The status for a guest, a stranger, the owner, a hidden user and a moderator; the route; and the
- * parts of its input, each an object or one of the functions above.
+ * parts of its input, each an object or a function that builds one.
  */
 // prettier-ignore
 const routeTable = [
@@ -260,7 +198,7 @@ const endpoints = [
 ];
 
 async function sendRequest(caller, route, input) {
-  const endpoint = endpoints.find(each => formatRoute(each) === route);
+  const endpoint = endpoints.find(candidate => formatRoute(candidate) === route);
   const response = await caller.send(endpoint, input);
   await response.arrayBuffer();
   return response.status;
@@ -288,7 +226,7 @@ async function collectOutcomes(send, name, inputParts) {
     const owner = server.member();
     const input = {};
     for (const part of inputParts) {
-      Object.assign(input, typeof part === 'function' ? await part(owner) : part);
+      Object.assign(input, typeof part === 'function' ? await part(owner, context) : part);
     }
     outcomes[role] = await send(await callerFactories[role](owner), name, input);
   }

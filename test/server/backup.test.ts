@@ -53,7 +53,7 @@ describe('a backup taken while ads are published and deleted', () => {
     }
   });
 
-  test('holds each message that was acknowledged before it', () => {
+  test('contains each message that was acknowledged before it', () => {
     const storedIds = new Set(restored.db.column('SELECT clientId FROM messages'));
     expect(acknowledgedBefore.messageClientIds.filter(id => !storedIds.has(id))).toHaveLength(0);
   });

@@ -33,7 +33,7 @@ describe('a car', () => {
     });
   });
 
-  test('lists the comparables that its guide rests on', async () => {
+  test('lists the comparables of its guide', async () => {
     const { addCar, cars } = await createCarMarket(server);
     const guide = await getGuide(await addCar());
     expect(guide).toMatchObject({ comparableCount: 5, sellerCount: 5 });
@@ -130,14 +130,17 @@ describe('an ad that is not active', () => {
     expect(await getGuide(cars[0])).toMatchObject({ ...NO_GUIDE, comparableCount: 4 });
   });
 
-  test.each(['guide', 'history'])('answers 404 for the %s of a draft or hidden ad', async name => {
-    const { model, addCar } = await createCarMarket(server, []);
-    const [draft, hidden] = [await draftCar(server.member(), model), await addCar()];
-    await moderator.hide(hidden);
-    for (const { id } of [draft, hidden]) {
-      expect((await server.member().refusal(priceEndpoints[name], { id })).status).toBe(404);
-    }
-  });
+  test.each(['guide', 'history'])(
+    'responds with 404 for the %s of a draft or hidden ad',
+    async name => {
+      const { model, addCar } = await createCarMarket(server, []);
+      const [draft, hidden] = [await draftCar(server.member(), model), await addCar()];
+      await moderator.hide(hidden);
+      for (const { id } of [draft, hidden]) {
+        expect((await server.member().refusal(priceEndpoints[name], { id })).status).toBe(404);
+      }
+    },
+  );
 
   test('has an empty guide while it is an incomplete draft', async () => {
     const seller = server.member();

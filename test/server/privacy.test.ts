@@ -124,11 +124,16 @@ test("no reply contains another user's e-mail address", async () => {
   expect(await findRoutesContaining(guest, ['@example.com'])).toEqual([]);
 });
 
-test("no reply to a guest contains a whole VIN or a seller's phone number", async () => {
-  const { seller, buyer, ad, findRoutesContaining } = await createScenario({ showPhone: true });
+test('no reply to a guest contains a whole VIN', async () => {
+  const { ad, findRoutesContaining } = await createScenario();
+  expect(await findRoutesContaining(guest, [ad.vin])).toEqual([]);
+});
+
+test("no reply to a guest contains a seller's phone number", async () => {
+  const { seller, buyer, findRoutesContaining } = await createScenario({ showPhone: true });
   await seller.call(accountEndpoints.update, { phone: '0509998877' });
   expect(await findRoutesContaining(buyer, ['509998877'])).toEqual(['/ads/:id']);
-  expect(await findRoutesContaining(guest, ['509998877', ad.vin])).toEqual([]);
+  expect(await findRoutesContaining(guest, ['509998877'])).toEqual([]);
 });
 
 describe('a client', () => {

@@ -1,99 +1,23 @@
-// Routes, fields and frames are spelled out here and nothing is imported from the contract, so a
-// rename that would break a third-party client fails.
 import { photoFile } from '../support/ads';
 import { clean, testModels } from '../support/models';
+import {
+  CAR,
+  createForm,
+  createListOfOne,
+  createPublicClient,
+  GUEST,
+  ID,
+  PLATE,
+  TIMESTAMP,
+} from '../support/publicApi';
 import { serverForFile } from '../support/server';
-import { openSocket } from '../support/socket';
 import { waitUntil } from '../support/waitUntil';
 
 const server = await serverForFile({ translator: testModels().translator });
-
-const GUEST = {};
-const ID = expect.stringMatching(/^[\da-f-]{36}$/);
-const TIMESTAMP = expect.stringMatching(/^\d{4}-\d\d-\d\dT[\d:.]+Z$/);
-const CAR = {
-  kind: 'car',
-  vin: '4T1B11HK5KU123456',
-  makeName: 'Toyota',
-  modelName: 'Camry',
-  year: 2019,
-  mileageKm: 60_000,
-  priceAed: 75_000,
-  bodyType: 'sedan',
-  fuel: 'petrol',
-  transmission: 'automatic',
-  engineL: 2.5,
-  color: 'white',
-  city: 'dubai',
-  description: clean.ar,
-  language: 'ar',
-};
-const PLATE = { kind: 'plate', emirate: 'dubai', code: 'A', number: '48213', priceAed: 9000 };
-
-async function sendRequest({ accessToken }, route, body) {
-  const [method, path] = route.split(' ');
-  const isJson = body && !(body instanceof FormData);
-  const response = await fetch(server.url + path, {
-    method,
-    headers: {
-      ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
-      ...(isJson && { 'Content-Type': 'application/json' }),
-    },
-    body: isJson ? JSON.stringify(body) : body,
-  });
-  const { status } = response;
-  return { status, body: status === 204 ? undefined : await response.json() };
-}
-
-/** Returns the body of a request that must succeed. */
-async function callApi(caller, route, body) {
-  const reply = await sendRequest(caller, route, body);
-  expect(reply.body?.error).toBeUndefined();
-  return reply.body;
-}
-
-function createForm({ bytes, name }) {
-  const form = new FormData();
-  form.append('file', new Blob([bytes]), name);
-  return form;
-}
-
-async function signUp() {
-  const email = `user${server.mails.length}@example.com`;
-  await callApi(GUEST, 'POST /auth/code', { email });
-  const [code] = server.mails.at(-1).text.match(/\d{6}/);
-  const { user, ...tokens } = await callApi(GUEST, 'POST /auth/login', { email, code });
-  await callApi(tokens, 'PATCH /me', { displayName: 'Layla', acceptTerms: true });
-  return { ...tokens, id: user.id, email };
-}
-
-async function createDraft(seller, fields) {
-  if (fields.kind === 'plate') return callApi(seller, 'POST /ads', { ...fields, mediaKeys: [] });
-  const { mediaKey } = await callApi(seller, 'POST /media', createForm(await photoFile()));
-  return callApi(seller, 'POST /ads', { ...fields, mediaKeys: [mediaKey] });
-}
-
-async function publishAd(seller, fields) {
-  const { id } = await createDraft(seller, fields);
-  return callApi(seller, `POST /ads/${id}/publish`);
-}
-
-async function createChat() {
-  const [seller, buyer] = [await signUp(), await signUp()];
-  const ad = await publishAd(seller, PLATE);
-  const conversation = await callApi(buyer, 'POST /conversations', { adId: ad.id });
-  const buyerSocket = await openSocket(server, buyer);
-  function sendMessage(content = { kind: 'text', body: 'Hello' }) {
-    const envelope = { type: 'message.send', conversationId: conversation.id, clientId: 'c1' };
-    buyerSocket.send({ ...envelope, ...content });
-  }
-  return { seller, buyer, ad, conversation, buyerSocket, sendMessage };
-}
+const { sendRequest, callApi, signUp, createDraft, publishAd } = createPublicClient(server);
 
 const searchAds = (path, filters) =>
   callApi(GUEST, `GET ${path}?page=1&sort=&filters=${encodeURIComponent(JSON.stringify(filters))}`);
-
-const createListOfOne = item => ({ items: [item], total: 1, nextCursor: null });
 
 describe('accounts', () => {
   test('a known and an unknown address get the same reply to a code request', async () => {
@@ -245,76 +169,5 @@ describe('search', () => {
       const notifications = await callApi(buyer, 'GET /notifications');
       expect(notifications).toMatchObject(createListOfOne({ adId: ad.id }));
     });
-  });
-});
-
-describe('chat', () => {
-  test.each([
-    { kind: 'text', body: 'Is it available?' },
-    { kind: 'location', lat: 25.2, lng: 55.27 },
-  ])('a $kind message is acknowledged, delivered and stored', async content => {
-    const { seller, buyer, conversation, buyerSocket, sendMessage } = await createChat();
-    const sellerSocket = await openSocket(server, seller);
-    const conversationId = conversation.id;
-    const expected = { ...content, conversationId, authorId: buyer.id, sentAt: TIMESTAMP };
-
-    sendMessage(content);
-
-    expect(await buyerSocket.next('message.state')).toMatchObject({
-      clientId: 'c1',
-      state: 'sent',
-    });
-    expect(await sellerSocket.next('message.new')).toMatchObject({ message: expected });
-    expect(await sellerSocket.next('unread')).toMatchObject({ total: 1 });
-    const messages = await callApi(seller, `GET /conversations/${conversationId}/messages`);
-    expect(messages).toMatchObject(createListOfOne(expected));
-  });
-
-  test('a conversation has its ad and its members', async () => {
-    const { seller, buyer, ad, conversation, buyerSocket, sendMessage } = await createChat();
-    sendMessage();
-    await buyerSocket.next('message.state');
-    expect(await callApi(seller, 'GET /conversations')).toMatchObject(
-      createListOfOne({
-        id: conversation.id,
-        externalChatId: conversation.id,
-        adId: ad.id,
-        adKind: 'plate',
-        buyerId: buyer.id,
-        sellerId: seller.id,
-        lastMessageAt: TIMESTAMP,
-      }),
-    );
-  });
-
-  test('a blocked sender gets a refusal frame', async () => {
-    const { seller, buyer, buyerSocket, sendMessage } = await createChat();
-    await callApi(seller, `PUT /blocks/${buyer.id}`);
-    sendMessage();
-    const expected = { clientId: 'c1', code: 'blocked' };
-    expect(await buyerSocket.next('message.refused')).toMatchObject(expected);
-  });
-});
-
-describe('reviews and reports', () => {
-  test("a review sets the seller's rating", async () => {
-    const { seller, buyer, buyerSocket, sendMessage } = await createChat();
-    sendMessage();
-    await buyerSocket.next('message.state');
-    const fields = { stars: 4, text: 'Honest seller' };
-
-    const review = await callApi(buyer, `POST /sellers/${seller.id}/reviews`, fields);
-
-    const expected = { ...fields, id: ID, authorId: buyer.id, sellerId: seller.id, hidden: false };
-    expect(review).toMatchObject(expected);
-    const profile = await callApi(GUEST, `GET /sellers/${seller.id}`);
-    expect(profile).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
-  });
-
-  test('a new report is open', async () => {
-    const [reporter, suspect] = [await signUp(), await signUp()];
-    const fields = { targetType: 'user', targetId: suspect.id, reason: 'scam' };
-    const expected = { ...fields, id: ID, reporterId: reporter.id, status: 'open' };
-    expect(await callApi(reporter, 'POST /reports', fields)).toEqual(expected);
   });
 });

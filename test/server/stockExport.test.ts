@@ -33,7 +33,7 @@ describe.each(['en', 'ar'])('an export in "%s"', language => {
 
   test('imports back unchanged', () => expectUnchangedRoundTrip(cars.length, language));
 
-  test('holds every field', async () => {
+  test('contains every field', async () => {
     const { rows } = await previewSheet(server.member(), await exportStock(language));
     expect(rows.map(row => row.ad)).toMatchObject(cars);
   });
@@ -69,7 +69,7 @@ test('text that looks like a formula is stored as a string', async () => {
   expect(strFromU8(files['xl/worksheets/sheet1.xml'])).not.toMatch(/<f[ >]/);
 });
 
-test("an export holds only the caller's unsold cars", async () => {
+test("an export contains only the caller's unsold cars", async () => {
   const activeAd = await publishCar(seller);
   await seller.call(adEndpoints.sold, { id: (await publishCar(seller)).id });
   await publishPlate(seller);
@@ -78,7 +78,7 @@ test("an export holds only the caller's unsold cars", async () => {
   expect(data.map(row => row[0])).toEqual(['VIN', activeAd.vin]);
 });
 
-test('an exported row that is copied and given another VIN makes a new draft', async () => {
+test('an exported row that is copied and given another VIN creates a new draft', async () => {
   const ad = await publishCar(seller);
   const { rows } = await previewSheet(
     seller,

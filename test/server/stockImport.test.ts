@@ -56,7 +56,7 @@ describe('a retry', () => {
   });
 });
 
-test('a VIN added to an imported row goes to its existing draft', async () => {
+test('a VIN added to an imported row updates its existing draft', async () => {
   await importSheet(seller, 'VIN,Make,Model\n,Honda,Accord');
   await importSheet(seller, `VIN,Make,Model\n${ACCORD},Honda,Accord`);
   expect(listStoredCars(server, seller)).toMatchObject([{ vin: ACCORD }]);
@@ -85,7 +85,7 @@ describe('an update', () => {
     expect(await getAd(ad)).toMatchObject({ media: ad.media, publishedAt: ad.publishedAt });
   });
 
-  test('leaves an ad that the sheet omits', async () => {
+  test('does not change an ad that the sheet omits', async () => {
     const omittedAd = await publishCar(seller);
     await importSheet(seller, buildPriceSheet(await publishCar(seller)));
     expect(await getAd(omittedAd)).toMatchObject({
@@ -102,7 +102,7 @@ describe('an update', () => {
     expect(await getAd(ad)).toMatchObject({ priceAed: 70_000, mileageKm: 61_000 });
   });
 
-  test('fails alone when its ad was sold after the preview', async () => {
+  test('fails only its own row when its ad was sold after the preview', async () => {
     const ad = await publishCar(seller);
     const rows = await previewRows(`${buildPriceSheet(ad)}\n${ACCORD},9k,`);
     await seller.call(adEndpoints.sold, { id: ad.id });
@@ -120,7 +120,7 @@ describe('an update', () => {
     expect((await getAd(ad)).priceAed).toBe(ad.priceAed);
   });
 
-  test("cannot reach another seller's ad by id", async () => {
+  test("cannot change another seller's ad by id", async () => {
     const otherAd = await publishCar(server.member());
     const rows = [{ line: 2, adId: otherAd.id, ad: { kind: 'car', priceAed: 1000 } }];
     await seller.call(stockEndpoints.import, { rows });
@@ -136,12 +136,12 @@ describe('an update', () => {
   });
 });
 
-test("another seller's VIN makes a new draft", async () => {
+test("another seller's VIN creates a new draft", async () => {
   const otherAd = await publishCar(server.member());
   expect(await previewRows(buildPriceSheet(otherAd))).toMatchObject([{ action: 'create' }]);
 });
 
-test("a sold ad's VIN makes a new draft, with a warning", async () => {
+test("a sold ad's VIN creates a new draft, with a warning", async () => {
   const ad = await publishCar(seller, { vin: ACCORD });
   await seller.call(adEndpoints.sold, { id: ad.id });
   expect(await previewRows(buildPriceSheet(ad))).toMatchObject([

@@ -65,9 +65,13 @@ function fetchModels(...languages) {
 
 const readInstalledFile = path => readFileSync(join(modelsDir, path), 'utf8');
 
-test('the Arabic pair is installed by default, with progress', async () => {
+test('a download prints its progress', async () => {
   const { stdout } = await fetchModels();
   expect(stdout).toMatch('ar-en: 50% of');
+});
+
+test('the Arabic pair is installed by default', async () => {
+  await fetchModels();
   expect(readdirSync(modelsDir)).toEqual(['ar-en', 'en-ar']);
   expect(readInstalledFile('ar-en/model.bin')).toBe('aren/model');
   expect(readInstalledFile('ar-en/shortlist.bin')).toBe('aren/lexicalShortlist');

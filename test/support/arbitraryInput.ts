@@ -58,7 +58,8 @@ export function createInputArbitrary(zodSchema, getExamples, isCorrupted) {
 
   function createShape(schema, name) {
     const alternatives = schema.anyOf ?? schema.oneOf;
-    if (alternatives) return fc.oneof(...alternatives.map(each => createField(each, name)));
+    if (alternatives)
+      return fc.oneof(...alternatives.map(alternative => createField(alternative, name)));
     if ('const' in schema) return fc.constant(schema.const);
     if (schema.enum) return fc.constantFrom(...schema.enum);
 
