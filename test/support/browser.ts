@@ -1,45 +1,10 @@
-import express from 'express';
-import { createProxyMiddleware } from 'http-proxy-middleware';
-import { execSync } from 'node:child_process';
-import { once } from 'node:events';
-import { chromium } from 'playwright-core';
-
-/** The built browser app, with `/api` leading to the server. */
-async function serveWeb(server) {
-  const api = createProxyMiddleware({
-    target: server.url,
-    pathFilter: '/api',
-    pathRewrite: { '^/api': '' },
-  });
-  const web = express()
-    .use(api, express.static('out/web'))
-    .use((_request, response) => response.sendFile('index.html', { root: 'out/web' }))
-    .listen(0, '127.0.0.1')
-    .on('upgrade', api.upgrade);
-  await once(web, 'listening');
-  return web;
-}
-
-/** What the app would have saved after this user signed in. */
-function savedSignIn(server, { id, email }) {
-  const { accessToken, refreshToken } = server.signIn(email);
-  const user = JSON.stringify(server.users.toAccount(server.users.get(id)));
-  return [
-    { name: 'sikka.keychain', value: JSON.stringify({ accessToken, refreshToken }) },
-    { name: 'sikka.account', value: JSON.stringify({ user, _persist: '{"version":1}' }) },
-  ];
-}
+import { createSignInEntries, launchChromium, serveWebBuild } from '../../dev/chromium';
 
 /** Chromium, ready to open the app against this server on any number of phones. */
 export async function startBrowser(server) {
-  const web = await serveWeb(server);
-  const origin = `http://127.0.0.1:${web.address().port}`;
-  const browser = await chromium.launch({
-    executablePath:
-      process.env.CHROMIUM ??
-      execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim(),
-    args: ['--disable-gpu', '--disable-quic'],
-  });
+  const web = await serveWebBuild(server.url);
+  const { origin } = web;
+  const browser = await launchChromium();
   const errors = [];
 
   /** A page at phone size, with short ways to do what a user does. */
@@ -55,7 +20,7 @@ export async function startBrowser(server) {
       colorScheme: dark ? 'dark' : 'light',
       storageState: {
         cookies: [],
-        origins: [{ origin, localStorage: user ? savedSignIn(server, user) : [] }],
+        origins: [{ origin, localStorage: user ? createSignInEntries(server, user.id) : [] }],
       },
     });
 
@@ -102,6 +67,8 @@ export async function startBrowser(server) {
 
       /** Starts the app again. A phone has the app's own files even when it is offline. */
       async restart(at = page.url()) {
+        // Chromium treats a fulfilled document as public, and would block its WebSocket to loopback.
+        await context.grantPermissions(['local-network-access']);
         await context.route(
           url => url.origin === origin && !url.pathname.startsWith('/api'),
           async route => route.fulfill({ response: await route.fetch() }),
@@ -124,7 +91,7 @@ export async function startBrowser(server) {
     closePages: () => Promise.all(browser.contexts().map(context => context.close())),
     async stop() {
       await browser.close();
-      web.close().closeAllConnections();
+      web.stop();
     },
   };
 }

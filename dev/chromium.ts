@@ -1,0 +1,47 @@
+import express from 'express';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+import { execSync } from 'node:child_process';
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { chromium } from 'playwright-core';
+import type { Server } from '../server/src/server';
+
+/** Serves the web build in out/web, and proxies `/api` to `serverUrl`. */
+export async function serveWebBuild(serverUrl: string) {
+  const api = createProxyMiddleware({
+    target: serverUrl,
+    pathFilter: '/api',
+    pathRewrite: { '^/api': '' },
+  });
+  const listener = express()
+    .use(api, express.static('out/web'))
+    .use((_request, response) => response.sendFile('index.html', { root: 'out/web' }))
+    .listen(0, '127.0.0.1')
+    .on('upgrade', api.upgrade);
+  await once(listener, 'listening');
+  return {
+    origin: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    stop: () => listener.close().closeAllConnections(),
+  };
+}
+
+export const launchChromium = () =>
+  chromium.launch({
+    executablePath:
+      process.env.CHROMIUM ??
+      execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim(),
+    args: ['--disable-gpu', '--disable-quic'],
+  });
+
+/** Starts a session, and returns the `localStorage` entries that the app writes after a sign-in. */
+export function createSignInEntries(
+  { users, sessions }: Pick<Server, 'users' | 'sessions'>,
+  userId: string,
+) {
+  const { accessToken, refreshToken } = sessions.start(userId);
+  const user = JSON.stringify(users.toAccount(users.get(userId)));
+  return [
+    { name: 'sikka.keychain', value: JSON.stringify({ accessToken, refreshToken }) },
+    { name: 'sikka.account', value: JSON.stringify({ user, _persist: '{"version":1}' }) },
+  ];
+}
