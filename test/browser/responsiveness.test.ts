@@ -1,0 +1,120 @@
+import { favouriteEndpoints } from '@sikka/contract/favourites';
+import { PAGE_SIZE } from '@sikka/contract/limits';
+import { aPlate, publishCar } from '../support/ads';
+import { browserForFile } from '../support/browser';
+import { linkTo } from '../support/browsing';
+import { startChat } from '../support/chat';
+import { countRerendered, openWithRenderProbe } from '../support/renders';
+import { serverForFile } from '../support/server';
+import { waitUntil } from '../support/waitUntil';
+
+const server = await serverForFile();
+const browser = await browserForFile(server);
+const seller = server.member();
+const car = await publishCar(seller);
+const plates = Array.from({ length: 8 * PAGE_SIZE }, () =>
+  server.ads.act(server.ads.create(seller.id, aPlate()), 'publish'),
+).reverse();
+
+const getCards = app => app.getByRole('link', { name: /, AED / }).locator('..');
+
+const readStorage = (app, key) => app.evaluate(name => globalThis.localStorage[name], key);
+
+const waitUntilStored = (app, key, text) =>
+  waitUntil(async () => expect(await readStorage(app, key)).toContain(text));
+
+async function addFavourite(app, plate) {
+  await app.push(`Favourite: Dubai A ${plate.number}`, 'checkbox');
+  await waitUntilStored(app, 'sikka.offlineFavourites', plate.id);
+}
+
+/** Stops the page's timers first, so that no debounce ends between two keys on a slow machine. */
+async function typeWithoutPause(field, text) {
+  await field.page().evaluate(() => (globalThis.setTimeout = () => 0));
+  await field.pressSequentially(text);
+}
+
+test("an ad shows its card's data before the server answers", async () => {
+  const app = await browser.open('/results');
+  await app.route(`**/api/ads/${car.id}`, () => {});
+  await app.push('2019 Toyota Camry, AED 75,000', 'link');
+  await app.control('2019 Toyota Camry', 'heading').waitFor();
+  await app.sees('AED 75,000');
+  await app.sees('60,000 km');
+});
+
+test("a card shows its photo's tint while the photo loads", async () => {
+  const app = await browser.open('/api/health');
+  await app.route('**/media/**', () => {});
+  await app.goto('/results', { waitUntil: 'commit' });
+  const [red, green, blue] = Buffer.from(car.cover.tint.slice(1), 'hex');
+  await getCards(app)
+    .locator(`[style*="background-color: rgb(${red}, ${green}, ${blue})"]`)
+    .waitFor();
+});
+
+test('a heart re-renders one card', async () => {
+  const app = await openWithRenderProbe(browser, linkTo('results', 'plate'), server.member());
+  await getCards(app).nth(3).waitFor();
+  expect(await countRerendered(getCards(app), () => addFavourite(app, plates[0]))).toBe(1);
+});
+
+test('a heart requests only the first page of favourites', async () => {
+  const buyer = server.member();
+  for (const { id } of plates.slice(-2 * PAGE_SIZE).reverse()) {
+    await buyer.call(favouriteEndpoints.add, { adId: id });
+  }
+  const app = await browser.open(linkTo('results', 'plate'), { user: buyer });
+  await waitUntilStored(app, 'sikka.offlineFavourites', plates.at(-1).id);
+  const urls = [];
+  app.on('request', request => urls.push(request.url()));
+
+  await addFavourite(app, plates[0]);
+  await addFavourite(app, plates[1]);
+  expect(urls.filter(url => url.includes('/favourites?after='))).toEqual([]);
+});
+
+test('typing a search re-renders no suggestion', async () => {
+  const app = await openWithRenderProbe(browser, '/search');
+  const suggestions = app.getByRole('link', { name: /^Toyota/ });
+  const makesReply = app.waitForResponse('**/catalogue/makes');
+  await app.field('Search').fill('toy');
+  await (await makesReply).finished();
+  await suggestions.first().waitFor();
+  const typeText = () => typeWithoutPause(app.field('Search'), 'ota');
+  expect(await countRerendered(suggestions, typeText)).toBe(0);
+});
+
+test('typing a message re-renders no bubble', async () => {
+  const buyer = server.member();
+  const chat = await startChat(server, buyer, car, 'Good morning');
+  const app = await openWithRenderProbe(browser, `/chat/${chat.id}`, buyer);
+  const bubbles = app.getByText('Good morning').locator('..');
+  const typeText = () => typeWithoutPause(app.field('Message'), 'Is it sold?');
+  expect(await countRerendered(bubbles, typeText)).toBe(0);
+});
+
+test('typing in My ads re-renders no card', async () => {
+  const app = await openWithRenderProbe(browser, '/my-ads', seller);
+  const cards = app.getByRole('link', { name: /^Dubai A/ });
+  const typeText = () => typeWithoutPause(app.getByRole('textbox'), 'Dubai');
+  expect(await countRerendered(cards, typeText)).toBe(0);
+});
+
+test('typing a filter re-renders no chip', async () => {
+  const app = await openWithRenderProbe(browser, '/filters');
+  await app.control('Show results (1)').waitFor();
+  const typeText = () => typeWithoutPause(app.field('Keywords'), 'sunroof');
+  expect(await countRerendered(app.getByRole('checkbox'), typeText)).toBe(0);
+});
+
+test('scrolling stores only the first five pages of results', async () => {
+  const app = await browser.open(linkTo('results', 'plate'));
+  await getCards(app).first().hover();
+  const lastCard = app.control(`Dubai A ${plates.at(-1).number}, AED 9,000`, 'link');
+  while (!(await lastCard.isVisible())) await app.mouse.wheel(0, 3000);
+
+  const stored = await readStorage(app, 'sikka.offlineCopies/plates');
+  const storedPlates = plates.filter(({ id }) => stored.includes(id));
+  expect(storedPlates).toEqual(plates.slice(0, 5 * PAGE_SIZE));
+});

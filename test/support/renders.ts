@@ -1,0 +1,20 @@
+/** Opens the app with a hook that records React's renders, and waits for its first requests. */
+export async function openWithRenderProbe(browser, path, user) {
+  const app = await browser.open('/api/health', { user });
+  await app.addInitScript({ path: 'test/support/renderProbe.js' });
+  await app.goto(path, { waitUntil: 'networkidle' });
+  return app;
+}
+
+/** Returns how many of the current matches of `locator` contain a component that `action` renders. */
+export async function countRerendered(locator, action) {
+  const app = locator.page();
+  await locator.first().waitFor();
+  const matches = await locator.elementHandles();
+  await app.evaluate(() => (globalThis.renderContainers = []));
+  await action();
+  return app.evaluate(elements => {
+    const hasRendered = element => globalThis.renderContainers.some(node => element.contains(node));
+    return elements.filter(hasRendered).length;
+  }, matches);
+}
