@@ -115,6 +115,35 @@ test('an unlisted ad leaves a text count before its terms are deleted', async ()
   expect(createSearch(server).count({ kind: 'car', filters: { text: 'harpsichord' } })).toBe(0);
 });
 
+describe('150 ads hidden in one transaction', () => {
+  const query = { kind: 'plate', filters: { priceFrom: 654_321, priceTo: 654_321 } };
+  const search = createSearch(server);
+  let pagesBeforeBacklog;
+  beforeAll(() => {
+    const { id } = server.users.findOrCreate('trader@example.com');
+    const fields = { kind: 'plate', emirate: 'dubai', code: 'B', priceAed: 654_321 };
+    const ads = server.db.transaction(() =>
+      Array.from({ length: 150 }, (_, index) =>
+        server.ads.act(
+          server.ads.create(id, { ...fields, number: `${40_000 + index}` }),
+          'publish',
+        ),
+      ),
+    );
+    server.db.transaction(() => ads.forEach(ad => server.ads.act(ad, 'hide', 'scam')));
+    pagesBeforeBacklog = [1, 2, 3].map(page => search.page(query, { sort: 'newest', page }));
+  });
+
+  test('leave every page at once', () => {
+    expect(pagesBeforeBacklog.flatMap(page => page.items)).toEqual([]);
+  });
+
+  test('leave the total when the backlog has run', async () => {
+    await server.chores.runAll();
+    expect(search.count(query)).toBe(0);
+  });
+});
+
 test('the longest search that the contract allows is answered', async () => {
   const fifty = sql => server.db.column(`${sql} LIMIT 50`);
   const filters = {

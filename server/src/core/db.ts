@@ -10,9 +10,9 @@ export const databasePath = (dataDir: string) => join(dataDir, 'sikka.db');
 export type Db = Awaited<ReturnType<typeof openDatabase>>;
 
 /** Opens and migrates the database. SQL is written where it is used, and prepared once. */
-export async function openDatabase(dataDir: string) {
+export async function openDatabase(dataDir: string, { readonly = false } = {}) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const connection = new Sqlite(databasePath(dataDir));
+  const connection = new Sqlite(databasePath(dataDir), { readonly });
   connection.pragma('journal_mode = WAL');
   // Under WAL the default, NORMAL, can lose acknowledged writes when the power fails.
   connection.pragma('synchronous = FULL');
@@ -23,7 +23,7 @@ export async function openDatabase(dataDir: string) {
   connection.pragma('cache_size = -64000');
   // The WAL grows while a backup holds its snapshot. This truncates it afterwards.
   connection.pragma(`journal_size_limit = ${64 * MB}`);
-  await migrate(connection);
+  if (!readonly) await migrate(connection);
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 2000,

@@ -11,6 +11,12 @@ export interface Narrowing {
   share: number;
 }
 
+export function getOrCompute<Value>(cache: Map<string, Value>, key: string, compute: () => Value) {
+  const value = cache.get(key) ?? compute();
+  cache.set(key, value);
+  return value;
+}
+
 export type Estimates = ReturnType<ReturnType<typeof createEstimates>>;
 
 /** What the planner knows of the data. It affects how fast an answer comes, never the answer. */
@@ -44,17 +50,16 @@ export function createEstimates(db: Db, { table, textIndex, spreadOf }: Layout) 
 
   // One request plans many variants of its filters, and looks each estimate up once.
   return function forOneRequest() {
-    const narrowings: Record<string, Narrowing> = {};
-    const textShares: Record<string, number> = {};
+    const narrowings = new Map<string, Narrowing>();
+    const textShares = new Map<string, number>();
     return {
       adCount: adCount(),
       rowCount,
-      narrowing: (column: string, conditions: Condition[]) =>
-        (narrowings[column + conditions.map(({ sql, params }) => sql + params)] ??= narrowing(
-          column,
-          conditions,
-        )),
-      textShare: (match: string) => (textShares[match] ??= textShare(match)),
+      narrowing(column: string, conditions: Condition[]) {
+        const key = column + conditions.map(({ sql, params }) => sql + params);
+        return getOrCompute(narrowings, key, () => narrowing(column, conditions));
+      },
+      textShare: (match: string) => getOrCompute(textShares, match, () => textShare(match)),
     };
   };
 }

@@ -17,6 +17,14 @@ export function readCursor({ after, sort }: Paging) {
   return position.slice(1).map(Number);
 }
 
+/** An inactive ad in the backlog may still be counted, but must never be shown. */
+const excludeInactiveAds = (db: Db, nums: number[]) =>
+  db.column<number>(
+    `SELECT value FROM json_each(?)
+     WHERE value NOT IN search_backlog OR (SELECT status FROM ads WHERE num = value) = 'active'`,
+    JSON.stringify(nums),
+  );
+
 /** The numbers of the ads on one page of the matches. */
 export function readPage(db: Db, plans: Plans, counter: Counter, paging: Paging): List<number> {
   const { sort, page = 1, after } = paging;
@@ -52,10 +60,10 @@ export function readPage(db: Db, plans: Plans, counter: Counter, paging: Paging)
   const twoPassCost = plans.toCount().cost + plans.toPage(column, end, plans.likelyMatches).cost;
   const isOnePassCheaper = !after && plans.toSortedAds.cost < twoPassCost;
   const { total, nums } = isOnePassCheaper ? readInOnePass() : readInTwoPasses();
-  const items = nums.slice(0, PAGE_SIZE);
+  const items = excludeInactiveAds(db, nums.slice(0, PAGE_SIZE));
   if (nums.length <= PAGE_SIZE) return { items, total, nextCursor: null };
 
-  const last = items.at(-1);
+  const last = nums[PAGE_SIZE - 1];
   const sortValue = db.number(`SELECT ${column} FROM ${plans.table} WHERE num = ?`, last);
   return { items, total, nextCursor: `${sort}_${sortValue}_${last}` };
 }

@@ -62,16 +62,16 @@ export function plansFor(layout: Layout, estimates: Estimates, conditions: Condi
   };
 
   // The text index holds an unlisted ad until the backlog reaches it.
-  const isListed = `rowid NOT IN (SELECT ad FROM search_backlog WHERE ad NOT IN (SELECT num FROM ${table}))`;
+  const isListedSql = `rowid NOT IN (SELECT ad FROM search_backlog WHERE ad NOT IN (SELECT num FROM ${table}))`;
   const byTextWithoutJoin = {
-    rows: () => ({ sql: `${textIndex}(?) WHERE ${isListed}`, params: [match] }),
+    rows: () => ({ sql: `${textIndex}(?) WHERE ${isListedSql}`, params: [match] }),
     cost:
       match && !onColumns.length ? likelyMatches * conditions.length * COST.textEntry : Infinity,
   };
 
   const canTestAll = (key: string[]) =>
     conditions.every(({ columns }) => columns?.every(column => key.includes(column)));
-  const byRollup = (rollups: typeof countRollups, costPerMatch = 0) =>
+  const planRollupScans = (rollups: typeof countRollups, costPerMatch = 0) =>
     rollups
       .filter(({ key }) => canTestAll(key))
       .map(({ name, key }) => {
@@ -103,12 +103,17 @@ export function plansFor(layout: Layout, estimates: Estimates, conditions: Condi
     toSortedAds: addCost(toAds, likelyMatches * COST.sortInsertion),
 
     toCount: () =>
-      cheapest([toAds, byTextWithoutJoin, ...byRollup(countRollups), ...byRollup(tallyRollups)]),
+      cheapest([
+        toAds,
+        byTextWithoutJoin,
+        ...planRollupScans(countRollups),
+        ...planRollupScans(tallyRollups),
+      ]),
 
     toTally: () =>
       cheapest([
         addCost(toAds, likelyMatches * COST.optionList),
-        ...byRollup(tallyRollups, COST.tally),
+        ...planRollupScans(tallyRollups, COST.tally),
       ]),
 
     /** Sorts all `total` matches, or reads them in `column` order until it has `limit` of them. */

@@ -1,4 +1,4 @@
-import type { Estimates, Narrowing } from './estimates';
+import { getOrCompute, type Estimates, type Narrowing } from './estimates';
 import type { Layout } from './layout';
 import { rowsOf, type Condition } from './market';
 
@@ -13,9 +13,9 @@ export function createScans(layout: Layout, estimates: Estimates, conditions: Co
     if (column && !another) byColumn.set(column, [...(byColumn.get(column) ?? []), condition]);
   }
   const on = (column: string) => byColumn.get(column) ?? [];
-  const narrowings: Record<string, Narrowing> = {};
+  const narrowings = new Map<string, Narrowing>();
   const getNarrowing = (column: string) =>
-    (narrowings[column] ??= estimates.narrowing(column, on(column)));
+    getOrCompute(narrowings, column, () => estimates.narrowing(column, on(column)));
 
   /** Naming each value that passes, even for a column with no filter, lets SQLite use the next. */
   function seekIn(column: string) {

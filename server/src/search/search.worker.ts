@@ -11,9 +11,8 @@ export interface SearchTask {
 }
 
 async function openSearch(dataDir: string) {
-  const db = await openDatabase(dataDir);
+  const db = await openDatabase(dataDir, { readonly: true });
   const search = createSearch({ db, catalogue: createCatalogue({ db }) });
-  db.connection.pragma('query_only = ON');
   // In one transaction, all of a task's statements see one snapshot while the server writes.
   return db.connection.transaction(({ method, query }: SearchTask) => search[method](query, query));
 }

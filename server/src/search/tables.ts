@@ -83,9 +83,13 @@ export function createTables(db: Db, market: Market) {
 
   return {
     list,
-    /** Removes an ad from every result and count. Its terms stay stored until `deleteTerms`. */
+    /** Removes an ad from every result and count. Its terms stay stored until `eraseAd`. */
     unlist: narrowTable.deleteRow,
-    deleteTerms: termsTable.deleteRow,
+
+    eraseAd(num: number) {
+      narrowTable.deleteRow(num);
+      termsTable.deleteRow(num);
+    },
 
     /** In a small market one ad's words can be common terms, and they must not outlive the ad. */
     deleteUnusedCommonTerms() {

@@ -1,6 +1,7 @@
 import { adKinds } from '@sikka/contract/adFields';
 import { MINUTE } from '@sikka/contract/time';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { AdRow } from '../ads/adRow';
 import type { Listeners } from '../core/events';
 import type { Context } from '../feature';
 import type { ListedAd } from './market';
@@ -10,6 +11,8 @@ import { ACTIVE_ADS, createTables } from './tables';
 import { defineTallyFunctions } from './tally';
 
 const BATCH_SIZE = 20;
+/** With a longer backlog, as when a large account is hidden, unlisting is deferred too. */
+const MAX_IMMEDIATE_UNLISTINGS = 100;
 
 /** Readies the search tables, and gives the listeners that keep them true. */
 export function keepSearchInStep(context: Context): Listeners {
@@ -26,7 +29,7 @@ export function keepSearchInStep(context: Context): Listeners {
     for (const num of nums) {
       const ad = db.get<ListedAd>(`${ACTIVE_ADS} AND num = ?`, num);
       if (ad) tables[ad.kind].list(ad);
-      else for (const kind of adKinds) tables[kind].deleteTerms(num);
+      else for (const kind of adKinds) tables[kind].eraseAd(num);
     }
     return nums.length === BATCH_SIZE;
   }
@@ -39,19 +42,24 @@ export function keepSearchInStep(context: Context): Listeners {
     for (const kind of adKinds) tables[kind].deleteUnusedCommonTerms();
   });
 
+  /** Erasing the ad's terms is slow and affects no result, so it always goes to the backlog. */
+  function unlistAd({ kind, num }: AdRow) {
+    db.run('INSERT OR IGNORE INTO search_backlog VALUES (?)', num);
+    db.afterCommit(processBacklog);
+    const isBacklogLong = db.get(
+      `SELECT 1 FROM search_backlog LIMIT 1 OFFSET ${MAX_IMMEDIATE_UNLISTINGS}`,
+    );
+    if (!isBacklogLong) tables[kind].unlist(num);
+  }
+
   return {
-    // The ads feature listens first, so the account's ads are already unlisted.
+    // The ads feature listens first, so the account's ads are already unlisted or in the backlog.
     accountDeleting: () => forgetUnusedNames(context),
 
     adChanged({ before, after }) {
       if (after?.status === 'active') {
         tables[after.kind].list({ ...after, sellerType: users.get(after.sellerId).sellerType });
-      } else if (before?.status === 'active') {
-        tables[before.kind].unlist(before.num);
-        // Erasing terms from the text index is the slow part, and no result depends on it.
-        db.run('INSERT OR IGNORE INTO search_backlog VALUES (?)', before.num);
-        db.afterCommit(processBacklog);
-      }
+      } else if (before?.status === 'active') unlistAd(before);
     },
 
     // Thousands of ads at once would hold up every other request, so they take turns.
