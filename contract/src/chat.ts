@@ -108,6 +108,9 @@ export const chatFrames = {
   changed: frame('conversation.changed', { conversationId: id }),
 };
 
+export const conversationFilters = ['all', 'buying', 'selling', 'unread'] as const;
+export type ConversationFilter = (typeof conversationFilters)[number];
+
 export const chatEndpoints = {
   start: endpoint({
     method: 'POST',
@@ -122,7 +125,7 @@ export const chatEndpoints = {
     path: '/conversations',
     summary: 'Conversations, the last written to first',
     access: 'account',
-    query: pageQuery,
+    query: pageQuery.extend({ filter: z.enum(conversationFilters).default('all') }),
     reply: listOf(conversation),
   }),
   get: endpoint({

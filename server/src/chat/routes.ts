@@ -1,4 +1,4 @@
-import { chatEndpoints } from '@sikka/contract/chat';
+import { chatEndpoints, type ConversationFilter } from '@sikka/contract/chat';
 import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
 import { pageOf } from '../http/paging';
@@ -7,6 +7,13 @@ import type { Blocks } from './blocks';
 import type { Conversations } from './conversations';
 import { conversationPresenter, presentMessages } from './present';
 import type { Membership, MessageRow } from './rows';
+
+const filterConditions: Record<ConversationFilter, string> = {
+  all: 'TRUE',
+  buying: `side = 'buyer'`,
+  selling: `side = 'seller'`,
+  unread: 'unreadCount > 0',
+};
 
 export function chatRoutes(context: Context, conversations: Conversations, blocks: Blocks) {
   const { db } = context;
@@ -23,10 +30,13 @@ export function chatRoutes(context: Context, conversations: Conversations, block
 
     route(chatEndpoints.list, ({ user, query }) =>
       pageOf(query, {
-        total: db.number('SELECT count(*) FROM memberships WHERE userId = ?', user.id),
+        total: db.number(
+          `SELECT count(*) FROM memberships WHERE userId = ? AND ${filterConditions[query.filter]}`,
+          user.id,
+        ),
         rows: window =>
           db.all<Membership>(
-            `SELECT * FROM memberships WHERE userId = :userId
+            `SELECT * FROM memberships WHERE userId = :userId AND ${filterConditions[query.filter]}
                AND recency < :after ORDER BY recency DESC LIMIT :limit OFFSET :offset`,
             { userId: user.id, ...window },
           ),
