@@ -77,7 +77,7 @@ function Conversations({ userId }: { userId: string }) {
     <>
       {hasConversations && (
         <View style={styles.filters}>
-          <Segmented
+          <Segmented<ConversationFilter>
             label={t('common.tabs.chats')}
             options={conversationFilters}
             labelOf={option => t(`chat.filters.${option}`)}
