@@ -20,6 +20,15 @@ function textAlignOf(align: Props['align'], textRtl: boolean, appRtl: boolean) {
   return onRight === swapped ? 'left' : 'right';
 }
 
+const LATIN_ONLY = /^[A-Za-z][ -~]*$/;
+const ARABIC_ONLY = /^[\u0621-\u06D3 ]+$/;
+
+/** Single-script text, such as a name, takes its own direction so that truncation cuts its end. */
+function isTruncatedTextRtl(text: string, defaultRtl: boolean) {
+  if (LATIN_ONLY.test(text)) return false;
+  return ARABIC_ONLY.test(text) || defaultRtl;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -32,12 +41,15 @@ export function Text({
 }: Props) {
   const { colors, rtl } = useTheme();
   const textRtl = written ? languageOfText(String(children)) === 'ar' : rtl;
+  const paragraphRtl = props.numberOfLines
+    ? isTruncatedTextRtl(String(children), textRtl)
+    : textRtl;
   const look: TextStyle = {
     ...typeScale[variant],
     ...(weight && { fontFamily: fonts[weight] }),
     color: colors[color],
     textAlign: textAlignOf(align, textRtl, rtl),
-    writingDirection: textRtl ? 'rtl' : 'ltr',
+    writingDirection: paragraphRtl ? 'rtl' : 'ltr',
     flexShrink: 1,
   };
   const isLiveRegion = props['aria-live'] === 'polite' || props.role === 'status';
@@ -50,7 +62,7 @@ export function Text({
       {...(props['aria-hidden'] && HIDDEN_TEXT_PROPS)}
       {...props}
     >
-      {needsDirectionMarks ? addDirectionMarks(children, textRtl) : children}
+      {needsDirectionMarks ? addDirectionMarks(children, paragraphRtl) : children}
     </NativeText>
   );
 }

@@ -27,7 +27,16 @@ function Subject({ ad }: { ad: AdCard | null }) {
     );
   }
   return (
-    <Tap wide role="link" label={format.title(ad)} onPress={() => openAd(ad)}>
+    <Tap
+      wide
+      role="link"
+      label={format.title(ad)}
+      accessibilityHint={dotted(
+        format.aed(ad.priceAed),
+        ad.status === 'sold' && t('ad.status.sold'),
+      )}
+      onPress={() => openAd(ad)}
+    >
       <Row gap="md">
         {picture}
         <Column grow>

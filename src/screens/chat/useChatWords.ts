@@ -14,7 +14,7 @@ export function useChatWords() {
     if (isDaysAgo(time, 1)) return t('chat.yesterday');
     const date = dayjs(time).locale(format.language);
     if (date.isAfter(dayjs().subtract(1, 'week'), 'day')) return date.format('dddd');
-    return date.isSame(dayjs(), 'year') ? date.format('D MMM') : format.date(time);
+    return date.isAfter(dayjs().subtract(6, 'month')) ? date.format('D MMM') : format.date(time);
   }
 
   return {

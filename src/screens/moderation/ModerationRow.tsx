@@ -12,6 +12,7 @@ export function ModerationRow() {
     <ListRow
       icon="shield-search"
       label={t('moderation.title')}
+      accessibilityHint={waiting ? `${t('moderation.statuses.open')}: ${waiting}` : undefined}
       trailing={waiting ? <CountBadge count={waiting} /> : undefined}
       onPress={() => stack.navigate('Moderation')}
     />

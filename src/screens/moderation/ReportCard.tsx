@@ -25,13 +25,17 @@ function Twin({ ad, seller }: NonNullable<FiledReport['twin']>) {
       wide
       role="link"
       label={t('moderation.twin')}
+      accessibilityHint={dotted(format.title(ad), seller.displayName, format.aed(ad.priceAed))}
       onPress={() => stack.push('Case', { targetType: 'ad', targetId: ad.id })}
     >
       <Evidence title={t('moderation.twin')}>
         <TargetHeading targetType="ad" ad={ad} owner={seller} />
-        <Text variant="small">
-          {dotted(format.aed(ad.priceAed), t(`ad.status.${ad.status}`), format.ago(ad.publishedAt))}
-        </Text>
+        <Column>
+          <Text variant="label">{format.aed(ad.priceAed)}</Text>
+          <Text variant="caption" color="muted">
+            {dotted(t(`ad.status.${ad.status}`), format.ago(ad.publishedAt))}
+          </Text>
+        </Column>
       </Evidence>
     </Tap>
   );

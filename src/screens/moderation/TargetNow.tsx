@@ -7,7 +7,7 @@ import { TargetHeading } from './TargetHeading';
 
 /** The target as it is now, with the ways to its own screen and to its owner's case. */
 export function TargetNow({ file }: { file: CaseFile }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const stack = useStack();
   const { targetType, ad, content, owner, reviewedSeller } = file;
 
@@ -23,6 +23,7 @@ export function TargetNow({ file }: { file: CaseFile }) {
           wide
           role="link"
           label={t(ad ? 'moderation.openAd' : 'seller.view')}
+          accessibilityHint={ad ? format.title(ad) : (reviewedSeller ?? owner).displayName}
           disabled={!content}
           onPress={open}
         >

@@ -39,10 +39,10 @@ export function SellerSummary({ seller, onReview }: Props) {
   const isTrader = seller.sellerType === 'trader';
   return (
     <Card gap="lg">
-      <Row gap="lg">
-        <Avatar user={seller} size={72} />
+      <Row gap="md">
+        <Avatar user={seller} size={64} />
         <Column grow gap="xs" align="flex-start">
-          <Text variant="title" role="heading">
+          <Text variant="heading" role="heading">
             {seller.displayName}
           </Text>
           <Badge

@@ -58,5 +58,6 @@ export function AdEditorLoader({ id, kind, editKey, queue }: Props) {
   const fallback = renderFallback();
   if (!fallback)
     return <AdEditor kind={ad?.kind ?? kind} opened={ad} editKey={editKey} queue={queue} />;
-  return <Screen header={<Header title={t(`sell.title.${kind}`)} />}>{fallback}</Screen>;
+  const title = t(queue ? 'stock.queue.title' : `sell.title.${kind}`);
+  return <Screen header={<Header title={title} />}>{fallback}</Screen>;
 }

@@ -20,5 +20,5 @@ export function LivePlate() {
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingHorizontal: space.page, paddingTop: space.xs, paddingBottom: space.md },
+  frame: { paddingHorizontal: space.page, paddingTop: space.sm, paddingBottom: space.md },
 });
