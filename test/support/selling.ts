@@ -1,5 +1,5 @@
 import { adEndpoints } from '@sikka/contract/ads';
-import { photoFile } from './ads';
+import { draftCar, photoFile } from './ads';
 import { waitUntil } from './waitUntil';
 
 export const ACCORD = '1HGCM82633A004352';
@@ -32,4 +32,21 @@ export async function holdNext(page, url) {
     await route.continue();
   });
   return release;
+}
+
+export async function openAtPriceStep(server, open) {
+  const user = server.member();
+  const { id } = await draftCar(user, { priceAed: null });
+  const app = await open(`/sell/car/${id}`, { user });
+  await app.sees('Step 4 of 4 · Price');
+  return { user, app, id };
+}
+
+export async function startAdOffline(server, open) {
+  const user = server.member();
+  const app = await open('/sell/car', { user });
+  await app.field('VIN').waitFor();
+  await app.setOffline(true);
+  await app.field('VIN').fill(ACCORD);
+  return { user, app };
 }
