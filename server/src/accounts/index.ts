@@ -1,11 +1,14 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
-import { MINUTE } from '@sikka/contract/time';
+import { MINUTE, SECOND } from '@sikka/contract/time';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { createSignInCodes } from './signInCodes';
 import { createWalTruncation } from './walTruncation';
 
 const SIGN_IN_RATE = { limit: 600, windowMs: 10 * MINUTE };
+/** A large trader's files take longer to erase than the app waits. The rest go after the reply. */
+const FILE_ERASURE_TIMEOUT = 2 * SECOND;
 
 export function accountsFeature(context: Context): Feature {
   const { users, sessions, media } = context;
@@ -36,7 +39,7 @@ export function accountsFeature(context: Context): Feature {
       ),
       route(accountEndpoints.remove, async ({ user }) => {
         users.remove(user);
-        await media.sweep();
+        await Promise.race([media.sweep(), sleep(FILE_ERASURE_TIMEOUT, undefined, { ref: false })]);
         await truncateWal();
       }),
     ],
