@@ -5,6 +5,12 @@ import type { Context } from '../feature';
 import { allOf, conditionsOf, isGiven, type Condition } from './market';
 import { forEachMarket } from './markets';
 
+/** The filters' entries, with one for each word of `text`, since many searches share a word. */
+function splitFilters({ text, ...otherFilters }: Search['filters']) {
+  const wordEntries = text?.split(' ').map((word): [string, unknown] => ['text', word]) ?? [];
+  return [...Object.entries(otherFilters), ...wordEntries];
+}
+
 /**
  * Search turned round: which saved searches would show one ad? A table of saved searches keeps a
  * nullable integer column for each of the `sieved` filters, named after it. SQL sifts on those, and
@@ -61,7 +67,7 @@ export function createReverseSearch(context: Pick<Context, 'db' | 'catalogue'>, 
       }
 
       return ({ kind, filters }: Search) =>
-        isListed && kind === ad.kind && Object.entries(filters).every(passes);
+        isListed && kind === ad.kind && splitFilters(filters).every(passes);
     },
   };
 }
