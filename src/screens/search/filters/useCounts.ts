@@ -4,23 +4,32 @@ import type { Search } from '@sikka/contract/filters';
 import type { Counts } from '@sikka/contract/search';
 import { generationsWithin, withoutFilters } from '@sikka/contract/searchEdits';
 import { searchApi } from '../../../store/api/search';
-import { latestReply } from '../latestReply';
+import { latestReply, type QueryState } from '../latestReply';
+
+/** Omits the loading flags, so that the start of a request does not re-render the form. */
+const selectReply = <Reply>(query: QueryState<Reply>) => ({
+  reply: latestReply(query),
+  isError: query.isError,
+});
 
 /** How many ads a search has, in all and for each option. */
 export function useCounts(search: Search, catalogue: Make[]) {
   const generations = generationsWithin(search.filters, catalogue).map(({ id }) => id);
-  const main = searchApi.useCountsQuery(search);
+  const main = searchApi.useCountsQuery(search, { selectFromResult: selectReply<Counts> });
   // Beside a chosen model, every other make would count as empty.
-  const byMake = searchApi.useCountsQuery(withoutFilters(search, ['models', 'generations']));
+  const byMake = searchApi.useCountsQuery(withoutFilters(search, ['models', 'generations']), {
+    selectFromResult: selectReply<Counts>,
+  });
   const byGeneration = searchApi.useGenerationCountsQuery(
     generations.length ? { filters: { ...search.filters, generations } } : skipToken,
+    { selectFromResult: selectReply<Record<string, number>> },
   );
 
-  const counts = latestReply(main);
+  const counts = main.reply;
   const options: Partial<Counts['options']> = {
     ...counts?.options,
-    makes: latestReply(byMake)?.options.makes,
-    generations: latestReply(byGeneration),
+    makes: byMake.reply?.options.makes,
+    generations: byGeneration.reply,
   };
   const failures = [main, byMake, byGeneration].filter(query => query.isError);
 
