@@ -1,4 +1,5 @@
 import type { Ad } from '@sikka/contract/ads';
+import { memo } from 'react';
 import { CarDetails } from '../../components/ad/AdFacts';
 import { PriceGuideSection } from '../../components/price/PriceGuideSection';
 import { PriceHistory } from '../../components/price/PriceHistory';
@@ -7,8 +8,8 @@ import { SellerCard } from './SellerCard';
 import { SimilarAds } from './SimilarAds';
 import { TrimSpecs } from './TrimSpecs';
 
-/** The parts of an ad that its card does not hold. */
-export const AdBody = ({ ad }: { ad: Ad }) => (
+/** What an ad has beyond its card. Memoised, because scrolling re-renders `AdScreen`. */
+export const AdBody = memo(({ ad }: { ad: Ad }) => (
   <>
     <Description ad={ad} />
     <SellerCard ad={ad} />
@@ -18,4 +19,4 @@ export const AdBody = ({ ad }: { ad: Ad }) => (
     {ad.kind === 'car' && !!ad.trimId && <TrimSpecs id={ad.trimId} />}
     <SimilarAds ad={ad} />
   </>
-);
+));
