@@ -105,6 +105,12 @@ test('suggestions come with counts as the user types', async () => {
   await expectListed(app, PATROLS);
 });
 
+test('a suggested filter narrows the results with one press', async () => {
+  const app = await open(linkTo('results', 'car'));
+  await app.push('Add GCC');
+  await expectListed(app, PATROLS);
+});
+
 test('an empty result offers to clear the filters', async () => {
   const app = await open(linkTo('results', 'car', { makes: ['Ferrari'] }));
   await app.sees('No cars match');

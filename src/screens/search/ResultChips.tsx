@@ -7,16 +7,19 @@ import { Chip, MenuSheet, Strip } from '../../components/ui';
 import { useMakes } from '../../hooks/useMakes';
 import { useWords } from '../../i18n/format';
 import { space } from '../../theme';
+import { SuggestedFilters } from './SuggestedFilters';
 
 interface Props {
   search: Search;
   onSearch(search: Search): void;
   sort: Sort;
   onSort(sort: Sort): void;
+  /** Whether there are enough results to suggest more filters. */
+  canNarrow: boolean;
 }
 
 /** The order of the results, then each part of the search, which a press removes. */
-export function ResultChips({ search, onSearch, sort, onSort }: Props) {
+export function ResultChips({ search, onSearch, sort, onSort, canNarrow }: Props) {
   const { t, format } = useWords();
   const { makes } = useMakes();
   const [sorting, setSorting] = useState(false);
@@ -38,6 +41,7 @@ export function ResultChips({ search, onSearch, sort, onSort }: Props) {
             onPress={() => onSearch(without())}
           />
         ))}
+        {canNarrow && <SuggestedFilters search={search} onSearch={onSearch} />}
       </Strip>
       {sorting && (
         <MenuSheet

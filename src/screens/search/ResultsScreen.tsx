@@ -53,7 +53,13 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
 
   return (
     <Screen header={header} footer={<CompareTray />}>
-      <ResultChips search={search} onSearch={show} sort={sort} onSort={setSort} />
+      <ResultChips
+        search={search}
+        onSearch={show}
+        sort={sort}
+        onSort={setSort}
+        canNarrow={total === undefined || total > 1}
+      />
       <PagedList
         // Another search or order starts at the top.
         key={searchKey(search) + sort}
