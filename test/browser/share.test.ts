@@ -59,3 +59,12 @@ test('the link of a missing ad shows an explanation in the browser’s language'
 
   await page.sees('لم يعد هذا الإعلان متاحًا');
 });
+
+test('an ad opened from a link appears under Recently viewed', async () => {
+  const { id } = await publishCar(seller, { description: 'Opened from a link.' });
+  const app = await open(`/a/${id}`);
+  await app.sees('Opened from a link.');
+
+  await app.push('Back');
+  await app.sees('Recently viewed');
+});

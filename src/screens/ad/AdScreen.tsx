@@ -15,6 +15,7 @@ import { AdBar } from './AdBar';
 import { AdBody } from './AdBody';
 import { AD_BUTTONS_HEIGHT, AdButtons } from './AdButtons';
 import { OwnerNotices } from './OwnerNotices';
+import { useRecordOpenedAd } from './useRecordOpenedAd';
 
 function AdGone() {
   const { t } = useWords();
@@ -38,6 +39,7 @@ export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
   const card = ad ?? tapped;
   const [galleryHeight, setGalleryHeight] = useState(Infinity);
   const [isPastGallery, setIsPastGallery] = useState(false);
+  useRecordOpenedAd(ad);
 
   if (hasCode(query.error, 'notFound')) return <AdGone />;
 

@@ -1,9 +1,13 @@
 import type { Ad } from '@sikka/contract/ads';
+import { StyleSheet } from 'react-native';
 import { FollowButton } from '../../components/saved/FollowButton';
 import { SellerLine, useSellerSummary } from '../../components/SellerLine';
-import { Avatar, Card, Column, Row, Tap, Text } from '../../components/ui';
+import { Avatar, Button, Card, Column, Row, Tap, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
+import { space } from '../../theme';
+import { articles } from '../legal/articles';
 import { ContactButtons } from './ContactButtons';
 
 function ProfileLink({ seller }: Pick<Ad, 'seller'>) {
@@ -20,7 +24,7 @@ function ProfileLink({ seller }: Pick<Ad, 'seller'>) {
         <Row gap="md">
           <Avatar user={seller} />
           <Column grow>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={3}>
               {seller.displayName}
             </Text>
             <SellerLine seller={seller} />
@@ -28,6 +32,23 @@ function ProfileLink({ seller }: Pick<Ad, 'seller'>) {
         </Row>
       </Tap>
     </Column>
+  );
+}
+
+function SafetyLink() {
+  const { language } = useWords().format;
+  const stack = useStack();
+  const { icon, title } = articles.Safety;
+  return (
+    <Button
+      small
+      look="plain"
+      role="link"
+      icon={icon}
+      label={title[language]}
+      onPress={() => stack.navigate('Safety')}
+      style={styles.safetyLink}
+    />
   );
 }
 
@@ -40,6 +61,9 @@ export function SellerCard({ ad }: { ad: Ad }) {
         <FollowButton sellerId={ad.sellerId} />
       </Row>
       {ad.showPhone && ad.status === 'active' && !isOwnAd && <ContactButtons ad={ad} />}
+      {!isOwnAd && <SafetyLink />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ safetyLink: { marginVertical: -space.sm } });

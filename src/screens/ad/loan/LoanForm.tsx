@@ -24,7 +24,7 @@ interface Props {
 export function LoanForm({ car, initialTerms, onValidTerms }: Props) {
   const { t, format } = useWords();
   const [input, setInput] = useState({
-    downPaymentAed: String(initialTerms.downPaymentAed),
+    downPaymentAed: format.number(initialTerms.downPaymentAed),
     termMonths: String(initialTerms.termMonths),
     flatRatePercent: String(initialTerms.flatRatePercent),
   });
