@@ -21,11 +21,11 @@ function titleParts(ad: TitledAd, language: Language) {
   if (ad.kind === 'plate') {
     return [ad.emirate && labelOf('emirate', ad.emirate, language), ad.code, ad.number];
   }
-  if (language !== 'ar') return [ad.year, ad.makeName, ad.modelName];
-  const model = ad.modelNameAr ?? ad.modelName;
-  return ad.makeNameAr
-    ? [ad.makeNameAr, closeLatinRun(model), ad.year]
-    : [ad.makeName, model, ad.year];
+  // People say "Range Rover Sport", without the make.
+  const omitsMake = ad.modelName?.startsWith('Range Rover');
+  if (language !== 'ar') return [ad.year, !omitsMake && ad.makeName, ad.modelName];
+  if (!ad.makeNameAr) return [ad.makeName, ad.modelName, ad.year];
+  return [!omitsMake && ad.makeNameAr, closeLatinRun(ad.modelNameAr ?? ad.modelName), ad.year];
 }
 
 /** "2019 Toyota Camry" or "Dubai A 777", in the reader's language. */

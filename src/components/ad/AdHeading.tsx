@@ -8,7 +8,7 @@ export function AdHeading({ ad }: { ad: AdCard }) {
   const { format } = useWords();
   const age = format.ago(ad.publishedAt);
   return (
-    <Column>
+    <Column gap="xs">
       <Text variant="display" role="heading">
         {format.title(ad)}
       </Text>

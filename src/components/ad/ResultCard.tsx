@@ -29,7 +29,7 @@ function CarResult({ ad }: { ad: CarCard }) {
     >
       <Row align="flex-start">
         <Column grow>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {format.title(ad)}
           </Text>
           <Text variant="small" color="muted" numberOfLines={1}>
@@ -46,7 +46,7 @@ function CarResult({ ad }: { ad: CarCard }) {
           {ad.priceRating && <PriceTag rating={ad.priceRating} />}
         </Column>
       </Row>
-      <Row justify="space-between" style={styles.specs}>
+      <Row wrap gap="xs" justify="space-between" style={styles.specs}>
         <Detail icon="speedometer" text={format.km(ad.mileageKm)} />
         <Detail icon="gas-station-outline" text={format.label('fuel', ad.fuel)} />
         <Detail icon="car-shift-pattern" text={format.label('transmission', ad.transmission)} />
@@ -72,7 +72,7 @@ function PlateResult({ ad }: { ad: PlateCard }) {
         </Text>
         <PatternTags number={ad.number} />
       </Row>
-      <Text variant="caption" color="muted" numberOfLines={1} style={useStyles().besideControls}>
+      <Text variant="caption" color="muted" style={useStyles().besideControls}>
         {dotted(format.label('emirate', ad.emirate), digits, format.ago(ad.publishedAt))}
       </Text>
     </CardFrame>
@@ -88,7 +88,8 @@ const useStyles = themedStyles(colors => ({
   detail: { flexShrink: 1 },
   specs: {
     marginTop: space.sm,
-    padding: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: 6,
     borderRadius: radius.small,
     backgroundColor: colors.page,
   },

@@ -72,5 +72,5 @@ const useStyles = themedStyles(colors => ({
     paddingEnd: space.xs,
     paddingVertical: space.xs,
   },
-  value: { gap: 2, paddingStart: space.xs, paddingVertical: space.sm },
+  value: { gap: 2, paddingHorizontal: space.xs, paddingVertical: space.sm },
 }));

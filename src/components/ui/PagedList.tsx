@@ -18,6 +18,8 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
   /** About how tall a row is, for the skeleton. */
   rowHeight: number;
+  /** The number of cards in a row, for the skeleton. */
+  cardsPerRow?: number;
   empty: ReactElement;
 }
 
@@ -27,6 +29,7 @@ const Gap = () => <View style={styles.gap} />;
 export function PagedList<Item extends { id: string }>({
   query,
   rowHeight,
+  cardsPerRow,
   empty,
   ...list
 }: Props<Item>) {
@@ -44,7 +47,7 @@ export function PagedList<Item extends { id: string }>({
 
   // The footer is mounted while off screen too, so an idle list must not animate a skeleton.
   const more = isFetching ? (
-    <Skeleton heights={[rowHeight]} />
+    <Skeleton heights={[rowHeight]} columnCount={cardsPerRow} />
   ) : (
     !!error && <Button look="tinted" label={t('common.retry')} onPress={() => fetchNextPage()} />
   );
@@ -62,7 +65,12 @@ export function PagedList<Item extends { id: string }>({
       onEndReachedThreshold={2}
       onEndReached={() => hasNextPage && !error && fetchNextPage()}
       ListEmptyComponent={
-        <Loaded query={query} skeleton={<Skeleton heights={[rowHeight, rowHeight, rowHeight]} />}>
+        <Loaded
+          query={query}
+          skeleton={
+            <Skeleton heights={[rowHeight, rowHeight, rowHeight]} columnCount={cardsPerRow} />
+          }
+        >
           {() => empty}
         </Loaded>
       }

@@ -7,11 +7,13 @@ import { animateTo } from './motion';
 interface Props {
   /** The height of each block, to match what is coming. */
   heights: number[];
+  /** The number of blocks in each row, for a grid. */
+  columnCount?: number;
   /** Adds the page margins, where nothing around it has. */
   inset?: boolean;
 }
 
-export function Skeleton({ heights, inset }: Props) {
+export function Skeleton({ heights, columnCount = 1, inset }: Props) {
   const { t } = useWords();
   const styles = useStyles();
   const [opacity] = useState(() => new Animated.Value(1));
@@ -32,7 +34,11 @@ export function Skeleton({ heights, inset }: Props) {
       style={[styles.blocks, inset && styles.inset, { opacity }]}
     >
       {heights.map((height, index) => (
-        <View key={index} style={[styles.block, { height }]} />
+        <View key={index} style={[styles.row, { height }]}>
+          {Array.from({ length: columnCount }, (_, column) => (
+            <View key={column} style={styles.block} />
+          ))}
+        </View>
       ))}
     </Animated.View>
   );
@@ -41,5 +47,6 @@ export function Skeleton({ heights, inset }: Props) {
 const useStyles = themedStyles(colors => ({
   blocks: { gap: space.md },
   inset: { paddingHorizontal: space.page },
-  block: { borderRadius: radius.card, backgroundColor: colors.border },
+  row: { flexDirection: 'row', gap: space.md },
+  block: { flex: 1, borderRadius: radius.card, backgroundColor: colors.border },
 }));

@@ -90,7 +90,7 @@ export const catalogue = {
     notKnown: 'غير معروف',
     noEquipment: 'لم تُدرج تجهيزات لهذه الفئة.',
     reference: 'هذه أرقام مرجعية. تأكد منها لدى البائع.',
-    dashNote: 'الشرطة تعني أن القيمة غير معروفة.',
+    dashNote: 'تعني العلامة (–) أن القيمة غير معروفة.',
     fromCatalogue: 'من الدليل',
     allSpecs: 'كل المواصفات والتجهيزات',
     figures: {

@@ -27,7 +27,10 @@ export function CatalogueScreen() {
   return (
     <Screen header={header} footer={<CompareTray list="trims" />}>
       <NameSearchField text={text} onChange={setText} />
-      <Loaded query={query} skeleton={<Skeleton inset heights={[124, 124, 124, 124]} />}>
+      <Loaded
+        query={query}
+        skeleton={<Skeleton inset columnCount={3} heights={[124, 124, 124, 124]} />}
+      >
         {({ items }) =>
           sought ? (
             <Matches makes={items} text={sought} onText={setText} />

@@ -14,9 +14,11 @@ function MakeTile({ make }: { make: Make }) {
   const { t, format } = useWords();
   const stack = useStack();
   const styles = useStyles();
+  const modelCountText = t('catalogue.models', { count: make.models.length });
   return (
     <Tap
       label={format.name(make)}
+      accessibilityHint={modelCountText}
       onPress={() => stack.navigate('Make', { make: make.name })}
       style={styles.tile}
     >
@@ -25,7 +27,7 @@ function MakeTile({ make }: { make: Make }) {
         {format.name(make)}
       </Text>
       <Text variant="caption" color="muted" align="center">
-        {t('catalogue.models', { count: make.models.length })}
+        {modelCountText}
       </Text>
     </Tap>
   );

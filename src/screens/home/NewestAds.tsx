@@ -50,6 +50,7 @@ export function NewestAds({ search, onShowAll, children }: Props) {
     <PagedList
       query={{ ...query, currentData: lines }}
       rowHeight={190}
+      cardsPerRow={search.kind === 'car' ? 2 : 1}
       renderItem={renderLine}
       getItemType={line => line.first.kind}
       ListHeaderComponent={children}
