@@ -37,12 +37,12 @@ async function createActiveUser() {
   await uploadPhoto(user);
 
   await partner.call(followEndpoints.add, { sellerId: user.id });
-  const ad = await publishCar(user, { trimName: 'Zephyr', description: 'Quixotic upholstery' });
+  const ad = await publishCar(user, { trimName: 'zephyr', description: 'A quixotic car' });
   await partner.call(adEndpoints.get, ad);
   await partner.call(favouriteEndpoints.add, { adId: ad.id });
   await partner.call(translationEndpoints.ad, { id: ad.id, language: 'ru' });
   await user.call(adEndpoints.update, { id: ad.id, priceAed: 70_000 });
-  await importSheet(user, 'Make,Model,Description\nToyota,Camry,Quixotic draft');
+  await importSheet(user, 'Make,Model,Description\nToyota,Camry,A quixotic draft');
 
   await user.call(favouriteEndpoints.add, { adId: partnerAd.id });
   await user.call(followEndpoints.add, { sellerId: partner.id });
@@ -62,7 +62,8 @@ async function createActiveUser() {
   await partner.call(chatEndpoints.block, { userId: user.id });
   await server.chores.runAll();
 
-  const content = ['Wadha', 'wadha-phone', '509998877', '25.123456', 'Zephyr', 'Quixotic'];
+  // The ad's words are in lower case, as the text index stores them.
+  const content = ['Wadha', 'wadha-phone', '509998877', '25.123456', 'zephyr', 'quixotic'];
   return { user, traces: [user.email, user.id, ...content] };
 }
 
