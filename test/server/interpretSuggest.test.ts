@@ -31,6 +31,7 @@ test.each([
   ['car', 'camry in shar', ['Camry,Toyota,sharjah: 1']],
   ['car', 'under 50k camr', ['50000,Camry,Toyota: 1']],
   ['car', 'sunroof', ['sunroof: 1']],
+  ['car', 'camry lady driven', ['Camry,Toyota: 2']],
   ['car', 'corol', []],
   ['plate', 'dub', ['dubai: 2']],
   ['plate', 'دبي ثلا', ['3,dubai: 1']],

@@ -1,5 +1,6 @@
 import type { AdKind } from '@sikka/contract/adFields';
 import type { CarFilters, PlateFilters, Search } from '@sikka/contract/filters';
+import { withoutFilters } from '@sikka/contract/searchEdits';
 import type { Catalogue, Model } from '../catalogue/catalogue';
 import { carChoices, readCarSearch } from './cars';
 import { severities } from './cars/accidents';
@@ -84,6 +85,10 @@ export function completionsOf(catalogue: Catalogue, tab: AdKind, text: string) {
   );
   const { kind, filters } = (asTyped.filters.text && finished[0]) || asTyped;
   const next = kind === 'car' ? withEachModel(catalogue, filters) : withLongerNumbers(filters);
-  const all = [asTyped, ...finished, ...next].filter(one => Object.keys(one.filters).length > 0);
+  // Keywords that match no description would otherwise leave nothing to suggest.
+  const withoutKeywords = finished.length > 0 ? [] : [withoutFilters(asTyped, ['text'])];
+  const all = [asTyped, ...finished, ...withoutKeywords, ...next].filter(
+    one => Object.keys(one.filters).length > 0,
+  );
   return [...new Map(all.map(search => [identityOf(search), search])).values()];
 }

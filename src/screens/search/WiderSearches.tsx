@@ -6,6 +6,7 @@ import { Card, Column, ListRow } from '../../components/ui';
 import { useMakes } from '../../hooks/useMakes';
 import { useWords } from '../../i18n/format';
 import { searchApi } from '../../store/api/search';
+import { space } from '../../theme';
 import { countText } from './countText';
 
 interface Props {
@@ -54,4 +55,7 @@ export function WiderSearches({ search, onSearch }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ list: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  // Cancels the empty state's side padding, to line up with the page margins.
+  list: { alignSelf: 'stretch', marginTop: space.sm, marginHorizontal: -space.xl },
+});
