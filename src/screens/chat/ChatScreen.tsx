@@ -1,4 +1,5 @@
 import type { Conversation } from '@sikka/contract/chat';
+import { useMemo } from 'react';
 import { Header, Loaded, Screen, Skeleton } from '../../components/ui';
 import { useAppSelector, useUser } from '../../hooks/store';
 import { useUnsent } from '../../hooks/useUnsent';
@@ -16,11 +17,11 @@ import { useReadReceipt } from './useReadReceipt';
 function Chat({ conversation, history }: { conversation: Conversation; history: History }) {
   const entries = entriesOf(history.thread, useUnsent(conversation.id));
   useReadReceipt(conversation, history.thread);
+  // Neither depends on `history`, which changes twice for each page that a scroll loads.
+  const header = useMemo(() => <ChatHeader conversation={conversation} />, [conversation]);
+  const footer = useMemo(() => <ChatFooter conversation={conversation} />, [conversation]);
   return (
-    <Screen
-      header={<ChatHeader conversation={conversation} />}
-      footer={<ChatFooter conversation={conversation} />}
-    >
+    <Screen header={header} footer={footer}>
       <MessageList conversation={conversation} entries={entries} history={history} />
       <Suggestions conversation={conversation} entries={entries} />
     </Screen>
