@@ -1,7 +1,11 @@
+import { fileURLToPath } from 'node:url';
+
+const PROBE_PATH = fileURLToPath(new URL('renderProbe.js', import.meta.url));
+
 /** Opens the app with a hook that records React's renders, and waits for its first requests. */
 export async function openWithRenderProbe(browser, path, user) {
   const app = await browser.open('/api/health', { user });
-  await app.addInitScript({ path: 'test/support/renderProbe.js' });
+  await app.addInitScript({ path: PROBE_PATH });
   await app.goto(path, { waitUntil: 'networkidle' });
   return app;
 }
