@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account } from '@sikka/contract/accounts';
 
 export const accountSlice = createSlice({
@@ -21,3 +21,4 @@ export const accountSlice = createSlice({
 
 export const { signedIn, accountChanged, signedOut } = accountSlice.actions;
 export const { selectUser } = accountSlice.selectors;
+export const selectUserId = createSelector(selectUser, user => user?.id);

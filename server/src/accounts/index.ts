@@ -7,8 +7,8 @@ import { createSignInCodes } from './signInCodes';
 import { createWalTruncation } from './walTruncation';
 
 const SIGN_IN_RATE = { limit: 600, windowMs: 10 * MINUTE };
-/** A large trader's files take longer to erase than the app waits. The rest go after the reply. */
-const FILE_ERASURE_TIMEOUT = 2 * SECOND;
+/** Keeps the reply within the app's request timeout. Remaining files are erased after it. */
+const FILE_ERASURE_TIMEOUT_MS = 2 * SECOND;
 
 export function accountsFeature(context: Context): Feature {
   const { users, sessions, media } = context;
@@ -39,7 +39,10 @@ export function accountsFeature(context: Context): Feature {
       ),
       route(accountEndpoints.remove, async ({ user }) => {
         users.remove(user);
-        await Promise.race([media.sweep(), sleep(FILE_ERASURE_TIMEOUT, undefined, { ref: false })]);
+        await Promise.race([
+          media.sweep(),
+          sleep(FILE_ERASURE_TIMEOUT_MS, undefined, { ref: false }),
+        ]);
         await truncateWal();
       }),
     ],

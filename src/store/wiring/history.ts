@@ -1,12 +1,11 @@
 import { historyEndpoints, MAX_HISTORY_CHANGES } from '@sikka/contract/history';
 import { hasCode } from '../../services/requestError';
-import { selectUser } from '../account';
+import { selectUserId } from '../account';
 import { selectOnline } from '../online';
 import { historyJoined, historySynced } from '../recentSearches';
 import type { State } from '../store';
 import { watch, type Wire } from './wire';
 
-const selectUserId = (state: State) => selectUser(state)?.id;
 const selectUnsent = (state: State) => state.recentSearches.unsent;
 
 /** Sends changes to the search history in their order, and takes the account's list back. */

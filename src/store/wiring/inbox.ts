@@ -1,6 +1,6 @@
 import { notificationFrames } from '@sikka/contract/notifications';
 import { HOUR, SECOND } from '@sikka/contract/time';
-import { selectUser } from '../account';
+import { selectUser, selectUserId } from '../account';
 import { favouritesApi } from '../api/favourites';
 import { notificationsApi } from '../api/notifications';
 import type { State } from '../store';
@@ -8,7 +8,6 @@ import { watch, type Wire } from './wire';
 
 const REFETCH_HOURLY = { subscribe: false, forceRefetch: HOUR / SECOND };
 
-const selectUserId = (state: State) => selectUser(state)?.id;
 // The server words the inbox in the account's language.
 const selectInboxLanguage = (state: State) => selectUser(state)?.language;
 

@@ -29,12 +29,7 @@ interface OptionChipProps extends Option {
 
 /** Memoised, so that a tap, a keystroke or a slider re-renders only the chips that it changes. */
 const OptionChip = memo(({ name, value, countText, onToggle, ...chip }: OptionChipProps) => (
-  <Chip
-    {...chip}
-    detail={countText}
-    accessibilityHint={countText}
-    onPress={() => onToggle(name, value)}
-  />
+  <Chip {...chip} detail={countText} onPress={() => onToggle(name, value)} />
 ));
 
 interface ChipsProps extends FormProps {
