@@ -4,23 +4,17 @@ import { PAGE_SIZE } from '@sikka/contract/limits';
 import { publishCar, publishPlate } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { serverForFile } from '../support/server';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPersisted } from '../support/storage';
 
 const server = await serverForFile();
 const { open } = await browserForFile(server);
 const seller = server.member();
 
-const hasSaved = (app, text) =>
-  app.waitForFunction(
-    sought => globalThis.localStorage['sikka.offlineCopies/ads/:id']?.includes(sought),
-    text,
-  );
-
 test('results and ads already seen can be read after a restart with no network', async () => {
   const { id } = await publishCar(seller, { description: 'One careful owner.' });
   const app = await open('/');
   await app.push('2019 Toyota Camry, AED 75,000', 'link');
-  await hasSaved(app, 'One careful owner.');
+  await waitUntilPersisted(app, 'offlineCopies/ads/:id', 'One careful owner.');
 
   await app.setOffline(true);
   await app.restart('/');
@@ -33,12 +27,6 @@ test('results and ads already seen can be read after a restart with no network',
   await app.sees('Now with new tyres.');
 });
 
-const waitForStoredFavourite = (app, adId) =>
-  waitUntil(async () => {
-    const stored = await app.evaluate(() => globalThis.localStorage['sikka.offlineFavourites']);
-    expect(stored).toContain(adId);
-  });
-
 async function openFavouritesAfterOfflineRestart(app) {
   await app.setOffline(true);
   await app.restart('/');
@@ -49,7 +37,7 @@ test('a new favourite is readable offline although Favourites was never opened',
   const { id } = await publishPlate(seller, { number: '404' });
   const app = await open(`/ad/${id}`, { user: server.member() });
   await app.push('Favourite: Dubai A 404', 'checkbox');
-  await waitForStoredFavourite(app, id);
+  await waitUntilPersisted(app, 'offlineFavourites', id);
 
   await openFavouritesAfterOfflineRestart(app);
   await app.sees('1 ad');
@@ -64,7 +52,7 @@ test('every page of the favourites saved on another device is readable offline',
     await buyer.call(favouriteEndpoints.add, { adId: ads[index].id });
   }
   const app = await open('/', { user: buyer });
-  await waitForStoredFavourite(app, ads[0].id);
+  await waitUntilPersisted(app, 'offlineFavourites', ads[0].id);
 
   await openFavouritesAfterOfflineRestart(app);
   for (const ad of ads.toReversed()) {

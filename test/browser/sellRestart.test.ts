@@ -2,26 +2,17 @@ import { publishCar } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { ACCORD, onlyAd, openAtPriceStep, startAdOffline } from '../support/selling';
 import { serverForFile } from '../support/server';
+import { waitUntilPersisted } from '../support/storage';
 
 const server = await serverForFile();
 const { open } = await browserForFile(server);
-
-/** redux-persist writes asynchronously, and a test restarts faster than a user can. */
-const waitUntilPersisted = (app, text, slice = 'adEdits') =>
-  app.waitForFunction(
-    ([prefix, expected]) =>
-      Object.entries(localStorage).some(
-        ([key, json]) => key.startsWith(prefix) && json.includes(expected),
-      ),
-    [`sikka.${slice}`, text],
-  );
 
 test('input typed offline is restored after a restart, valid or not', async () => {
   const { app } = await openAtPriceStep(server, open);
   await app.setOffline(true);
   await app.field('Price').fill('call me');
   await app.field('Description').fill('New tyres.');
-  await waitUntilPersisted(app, 'New tyres.');
+  await waitUntilPersisted(app, 'adEdits', 'New tyres.');
   await app.restart();
   expect(await app.field('Price').inputValue()).toBe('call me');
   expect(await app.field('Description').inputValue()).toBe('New tyres.');
@@ -31,7 +22,7 @@ test('a draft reopened offline shows its last saved values', async () => {
   const { user, app } = await openAtPriceStep(server, open);
   await app.field('Description').fill('New tyres.');
   await onlyAd(server, user, { description: 'New tyres.' });
-  await waitUntilPersisted(app, 'New tyres.', 'offlineCopies');
+  await waitUntilPersisted(app, 'offlineCopies', 'New tyres.');
   await app.setOffline(true);
   await app.restart();
   expect(await app.field('Description').inputValue()).toBe('New tyres.');
@@ -39,7 +30,7 @@ test('a draft reopened offline shows its last saved values', async () => {
 
 test('an ad started offline is resumed from the Sell tab after a restart', async () => {
   const { app } = await startAdOffline(server, open);
-  await waitUntilPersisted(app, ACCORD);
+  await waitUntilPersisted(app, 'adEdits', ACCORD);
   await app.restart('/sell');
   await app.push('Untitled car');
   await app.sees('Step 2 of 4 · Specs');
@@ -52,7 +43,7 @@ test('an edit to a published ad is restored after a restart, but not published',
   const { id, description } = await publishCar(user);
   const app = await open(`/sell/car/${id}`, { user });
   await app.field('Description').fill('New tyres.');
-  await waitUntilPersisted(app, 'New tyres.');
+  await waitUntilPersisted(app, 'adEdits', 'New tyres.');
   await app.reload();
   await app.sees('Your unsaved changes are back. Save them to update the ad.');
   expect(await app.field('Description').inputValue()).toBe('New tyres.');
