@@ -1,5 +1,11 @@
 import { createSignInEntries, launchChromium, serveWebBuild } from '../../dev/chromium';
 
+async function closeContext(context) {
+  // A route handler that is still serving a font or an image would fail the test as it closes.
+  await context.unrouteAll({ behavior: 'ignoreErrors' });
+  await context.close();
+}
+
 /** Chromium, ready to open the app against this server on any number of phones. */
 export async function startBrowser(server) {
   const web = await serveWebBuild(server.url);
@@ -88,7 +94,7 @@ export async function startBrowser(server) {
     open,
     /** Uncaught errors and console errors, from every page. */
     errors,
-    closePages: () => Promise.all(browser.contexts().map(context => context.close())),
+    closePages: () => Promise.all(browser.contexts().map(closeContext)),
     async stop() {
       await browser.close();
       web.stop();
