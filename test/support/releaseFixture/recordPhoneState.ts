@@ -10,20 +10,20 @@ const waitUntilSaved = (app, sliceName, text) =>
 async function browseOnline(app, { ads }) {
   await app.push('Dark', 'tab');
   await waitUntilSaved(app, 'account', 'dark');
-  await waitUntilSaved(app, 'offlineCopies', '/favourites');
+  await waitUntilSaved(app, 'offlineFavourites', ads.car.id);
   for (const { id, year } of [ads.car, ads.newerCar]) {
     await app.goto('/');
     await app.push(new RegExp(`^${year} Toyota Camry`), 'link');
     await app.push('Add to compare');
     await waitUntilSaved(app, 'compare', id);
-    await waitUntilSaved(app, 'offlineCopies', `/ads/${id}`);
+    await waitUntilSaved(app, 'offlineCopies/ads/:id', id);
   }
 }
 
 /** Leaves a queued message, unsent text and a photo that is not uploaded. */
 async function writeOffline(app, { chat, draft }) {
   await app.goto(`/sell/car/${draft.id}`);
-  await waitUntilSaved(app, 'offlineCopies', draft.id);
+  await waitUntilSaved(app, 'offlineCopies/ads/:id', draft.id);
   await app.goto(`/chat/${chat.id}`);
   await waitUntilSaved(app, 'chats', 'service.txt');
 
