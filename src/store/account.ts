@@ -11,7 +11,9 @@ export const accountSlice = createSlice({
       if (state.user?.id === payload.id) state.user = payload;
     },
     /** `forced` when the server ended the sign-in rather than the user. */
-    signedOut: (_state, _action: PayloadAction<{ forced: boolean }>) => ({ user: null }),
+    signedOut: (_state, _action: PayloadAction<{ forced: boolean; userId?: string }>) => ({
+      user: null,
+    }),
   },
   selectors: {
     /** The user, once they have finished signing up. Until then the app treats them as a guest. */

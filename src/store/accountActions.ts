@@ -20,9 +20,9 @@ export const updateProfile =
   };
 
 export const forgetUser =
-  (how: { forced: boolean }): Thunk =>
-  dispatch => {
-    dispatch(signedOut(how));
+  ({ forced }: { forced: boolean }): Thunk =>
+  (dispatch, getState) => {
+    dispatch(signedOut({ forced, userId: getState().account.user?.id }));
     dispatch(api.util.resetApiState());
   };
 

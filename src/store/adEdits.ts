@@ -1,11 +1,11 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { AdChanges, AdKind } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
 import { shallowEqual } from 'react-redux';
 import type { KeptFile } from '../device/types';
 import { hasCode, type RequestError } from '../services/requestError';
 import type { UploadOutcome } from '../services/uploadQueue';
-import { signedOut } from './account';
+import { signedIn, signedOut } from './account';
 import {
   keysOf,
   needsSync,
@@ -29,11 +29,15 @@ const fileIn = (edits: AdEdits, id: string) => filesIn(edits).find(file => file.
 export const keyOfAd = (edits: AdEdits, adId: string) =>
   Object.keys(edits).find(key => edits[key]?.adId === adId);
 
-const initialState = {
-  edits: {} as AdEdits,
+interface AdEditsState {
+  edits: AdEdits;
   /** By edit key. Separate from `edits`, so that a keystroke does not notify the upload queue. */
-  pendingChanges: {} as Record<string, PendingChanges>,
-};
+  pendingChanges: Record<string, PendingChanges>;
+  /** The state at a forced sign-out. It is restored only if `userId` is the next to sign in. */
+  retained?: { userId: string; state: AdEditsState };
+}
+
+const initialState: AdEditsState = { edits: {}, pendingChanges: {} };
 
 export const adEditsSlice = createSlice({
   name: 'adEdits',
@@ -139,7 +143,13 @@ export const adEditsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(signedOut, () => initialState)
+      .addCase(signedOut, (state, { payload: { forced, userId } }) => {
+        if (!forced) return initialState;
+        return userId ? { ...initialState, retained: { userId, state: current(state) } } : state;
+      })
+      .addCase(signedIn, ({ retained }, { payload: user }) =>
+        retained?.userId === user.id ? retained.state : initialState,
+      )
       .addCase(adsApi.internalActions.onOnline, ({ edits }) => {
         for (const file of filesIn(edits)) if (hasCode(file.error, 'network')) delete file.error;
       })
@@ -151,10 +161,7 @@ export const adEditsSlice = createSlice({
   selectors: {
     /** Drafts with valid changes that exist only on this phone, newest first. */
     selectUnsyncedDrafts: createSelector(
-      [
-        (state: typeof initialState) => state.edits,
-        (state: typeof initialState) => state.pendingChanges,
-      ],
+      [(state: AdEditsState) => state.edits, (state: AdEditsState) => state.pendingChanges],
       (edits, pendingChanges) =>
         Object.entries(pendingChanges)
           .flatMap(([key, changes]) => {

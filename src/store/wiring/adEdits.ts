@@ -13,15 +13,19 @@ const selectEdits = (state: State) => state.adEdits.edits;
 
 /** Uploads picked files and syncs drafts with the server, whichever screen is open. */
 export const wireAdEdits: Wire = (store, { uploads, device, socket }) => {
-  let copies: KeptFile[] = [];
+  let trackedCopies: KeptFile[] = [];
   /** The list last sent for each draft. One that failed waits for a change or a reconnection. */
   const attempts = new Map<string, string | undefined>();
 
-  function discardSpareCopies() {
-    const needed = filesIn(selectEdits(store.getState())).flatMap(file => file.kept ?? []);
-    const spare = copies.filter(copy => !needed.some(({ keptId }) => keptId === copy.keptId));
-    copies = needed;
-    void Promise.allSettled(spare.map(device.files.discard));
+  function deleteUnreferencedCopies() {
+    const { edits, retained } = store.getState().adEdits;
+    const referencedCopies = filesIn(retained?.state.edits ?? edits).flatMap(
+      file => file.kept ?? [],
+    );
+    const referencedIds = new Set(referencedCopies.map(copy => copy.keptId));
+    const unreferencedCopies = trackedCopies.filter(copy => !referencedIds.has(copy.keptId));
+    trackedCopies = referencedCopies;
+    void Promise.allSettled(unreferencedCopies.map(device.files.discard));
   }
 
   async function saveMedia(key: string) {
@@ -51,7 +55,7 @@ export const wireAdEdits: Wire = (store, { uploads, device, socket }) => {
 
   return [
     uploads.onEnd(outcome => store.dispatch(adEdits.uploadEnded(outcome))),
-    watch(store, selectEdits, discardSpareCopies),
+    watch(store, state => state.adEdits, deleteUnreferencedCopies),
     watch(store, state => selectOnline(state) && selectEdits(state), sync),
     // Unlike the network state, a ready socket also signals the end of a server outage.
     socket.onReadyChange(isReady => {
