@@ -1,41 +1,36 @@
 import { photoFile } from '../ads';
 import { startBrowser } from '../browser';
-
-const waitUntilSaved = (app, sliceName, text) =>
-  app.waitForFunction(
-    ([key, expected]) => globalThis.localStorage.getItem(key)?.includes(expected),
-    [`sikka.${sliceName}`, text],
-  );
+import { waitUntilPersisted } from '../storage';
 
 async function browseOnline(app, { ads }) {
   await app.push('Dark', 'tab');
-  await waitUntilSaved(app, 'account', 'dark');
-  await waitUntilSaved(app, 'offlineFavourites', ads.car.id);
+  await waitUntilPersisted(app, 'account', 'dark');
+  await waitUntilPersisted(app, 'offlineFavourites', ads.car.id);
   for (const { id, year } of [ads.car, ads.newerCar]) {
     await app.goto('/');
     await app.push(new RegExp(`^${year} Toyota Camry`), 'link');
     await app.push('Add to compare');
-    await waitUntilSaved(app, 'compare', id);
-    await waitUntilSaved(app, 'offlineCopies/ads/:id', id);
+    await waitUntilPersisted(app, 'compare', id);
+    await waitUntilPersisted(app, 'offlineCopies/ads/:id', id);
   }
 }
 
 /** Leaves a queued message, unsent text and a photo that is not uploaded. */
 async function writeOffline(app, { chat, draft }) {
   await app.goto(`/sell/car/${draft.id}`);
-  await waitUntilSaved(app, 'offlineCopies/ads/:id', draft.id);
+  await waitUntilPersisted(app, 'offlineCopies/ads/:id', draft.id);
   await app.goto(`/chat/${chat.id}`);
-  await waitUntilSaved(app, 'chats', 'service.txt');
+  await waitUntilPersisted(app, 'chats', 'service.txt');
 
   await app.setOffline(true);
   await app.field('Message').fill('I can come at 5');
   await app.push('Send');
   await app.field('Message').fill('Half a thought');
-  await waitUntilSaved(app, 'composer', 'Half a thought');
+  await waitUntilPersisted(app, 'composer', 'Half a thought');
 
   await app.restart(`/sell/car/${draft.id}`);
   await app.pick('Choose photos', [await photoFile()]);
-  await waitUntilSaved(app, 'adEdits', 'keptId');
+  await waitUntilPersisted(app, 'adEdits', 'keptId');
 }
 
 /** Uses the app as the seeded buyer, and returns all that it stored, by key. */
