@@ -53,7 +53,7 @@ const screenCases = {
     text: 'Asked for a deposit',
   }),
   SignIn: () => ({ path: 'sign-in', user: null, text: t('auth.sendCode') }),
-  EditProfile: () => ({ path: 'profile/edit', text: t('account.changePhoto') }),
+  EditProfile: () => ({ path: 'profile/edit', text: t('account.addPhoto') }),
   Settings: () => ({ path: 'settings', text: t('notifications.switches.priceDrops') }),
   DeleteAccount: () => ({ path: 'settings/delete-account', text: t('leaving.action') }),
   Safety: () => ({ path: 'safety', text: 'hello@sikka.example' }),
