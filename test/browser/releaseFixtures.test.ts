@@ -42,6 +42,8 @@ describe.each(listFixtureVersions())('the saved phone state of release %s', vers
     const app = await restorePhone();
     await app.setOffline(true);
     await app.restart(path);
+    // The banner shifts the content down, which cancels a click that is in progress.
+    await app.sees("You're offline");
     return app;
   }
 
