@@ -1,3 +1,4 @@
+import { i18n } from '../../src/i18n';
 import { createTestDevice } from '../support/device';
 import {
   describeInEachLanguage,
@@ -13,6 +14,7 @@ import { listNativeDefects } from '../support/native/defects';
 setUpNativeTests();
 
 const STOCK_CSV = Buffer.from('Make,Model,Year,Price\nNissan,Patrol,2022,215000\n');
+const EXPECTED_TITLES = { en: '2022 Nissan Patrol', ar: 'نيسان باترول 2022' };
 
 const pickDocument = async () => ({
   kind: 'file',
@@ -54,7 +56,7 @@ describeInEachLanguage(() => {
 
     await pressControl(t('stock.chooseFile'));
 
-    await waitForText('2022 Nissan Patrol');
+    await waitForText(EXPECTED_TITLES[i18n.language]);
     expect(listNativeDefects()).toEqual([]);
   });
 });
