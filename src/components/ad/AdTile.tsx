@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   // Keeps the prices of neighbouring tiles level when only one title takes two lines.
   price: { marginTop: 'auto' },
   place: { width: 164 },
-  besideTick: { marginTop: 4, marginEnd: 28 },
+  besideTick: { marginTop: 4, marginEnd: 44 },
 });

@@ -93,5 +93,5 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.small,
     backgroundColor: colors.page,
   },
-  besideControls: { marginTop: 10, marginEnd: 84 },
+  besideControls: { marginTop: 10, marginEnd: 100 },
 }));

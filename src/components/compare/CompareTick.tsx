@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/format';
 import { isAd, type Comparable } from '../../store/compare';
 import { space, TOUCH_TARGET } from '../../theme';
-import { CheckMark, Tap, Text } from '../ui';
+import { CheckMark, Icon, Tap, Text } from '../ui';
 import { useCompare, useIsCompared } from './useCompare';
 
 interface Props {
   item: Comparable;
-  /** Adds the word beside the box, where there is room. */
+  /** Labels the checkbox with text instead of an icon. */
   worded?: boolean;
 }
 
@@ -25,7 +25,7 @@ export function CompareTick({ item, worded }: Props) {
       style={styles.tick}
     >
       <CheckMark checked={checked} />
-      {worded && (
+      {worded ? (
         <Text
           variant="caption"
           weight="medium"
@@ -34,6 +34,8 @@ export function CompareTick({ item, worded }: Props) {
         >
           {t('compare.tick')}
         </Text>
+      ) : (
+        <Icon name="compare-horizontal" size={16} color={checked ? 'accent' : 'muted'} />
       )}
     </Tap>
   );
