@@ -86,7 +86,6 @@ const carAd = carCard
 export type CarAd = z.output<typeof carAd>;
 
 const plateAd = plateCard.extend(details).meta({ id: 'PlateAd' });
-type PlateAd = z.output<typeof plateAd>;
 
 const ad = z.discriminatedUnion('kind', [carAd, plateAd]);
 export type Ad = z.output<typeof ad>;
