@@ -11,6 +11,9 @@ import { watch, type Wire } from './wire';
 
 const selectEdits = (state: State) => state.adEdits.edits;
 
+const selectCurrentOrRetainedEdits = (state: State) =>
+  state.adEdits.retained?.state.edits ?? selectEdits(state);
+
 /** Uploads picked files and syncs drafts with the server, whichever screen is open. */
 export const wireAdEdits: Wire = (store, { uploads, device, socket }) => {
   let trackedCopies: KeptFile[] = [];
@@ -18,10 +21,8 @@ export const wireAdEdits: Wire = (store, { uploads, device, socket }) => {
   const attempts = new Map<string, string | undefined>();
 
   function deleteUnreferencedCopies() {
-    const { edits, retained } = store.getState().adEdits;
-    const referencedCopies = filesIn(retained?.state.edits ?? edits).flatMap(
-      file => file.kept ?? [],
-    );
+    const edits = selectCurrentOrRetainedEdits(store.getState());
+    const referencedCopies = filesIn(edits).flatMap(file => file.kept ?? []);
     const referencedIds = new Set(referencedCopies.map(copy => copy.keptId));
     const unreferencedCopies = trackedCopies.filter(copy => !referencedIds.has(copy.keptId));
     trackedCopies = referencedCopies;
@@ -55,7 +56,7 @@ export const wireAdEdits: Wire = (store, { uploads, device, socket }) => {
 
   return [
     uploads.onEnd(outcome => store.dispatch(adEdits.uploadEnded(outcome))),
-    watch(store, state => state.adEdits, deleteUnreferencedCopies),
+    watch(store, selectCurrentOrRetainedEdits, deleteUnreferencedCopies),
     watch(store, state => selectOnline(state) && selectEdits(state), sync),
     // Unlike the network state, a ready socket also signals the end of a server outage.
     socket.onReadyChange(isReady => {
