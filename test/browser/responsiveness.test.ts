@@ -6,7 +6,7 @@ import { linkTo } from '../support/browsing';
 import { startChat } from '../support/chat';
 import { countRerendered, openWithRenderProbe } from '../support/renders';
 import { serverForFile } from '../support/server';
-import { waitUntil } from '../support/waitUntil';
+import { waitUntilPersisted } from '../support/storage';
 
 const server = await serverForFile();
 const browser = await browserForFile(server);
@@ -20,12 +20,9 @@ const getCards = app => app.getByRole('link', { name: /, AED / }).locator('..');
 
 const readStorage = (app, key) => app.evaluate(name => globalThis.localStorage[name], key);
 
-const waitUntilStored = (app, key, text) =>
-  waitUntil(async () => expect(await readStorage(app, key)).toContain(text));
-
 async function addFavourite(app, plate) {
   await app.push(`Favourite: Dubai A ${plate.number}`, 'checkbox');
-  await waitUntilStored(app, 'sikka.offlineFavourites', plate.id);
+  await waitUntilPersisted(app, 'offlineFavourites', plate.id);
 }
 
 /** Stops the page's timers first, so that no debounce ends between two keys on a slow machine. */
@@ -65,7 +62,7 @@ test('a heart requests only the first page of favourites', async () => {
     await buyer.call(favouriteEndpoints.add, { adId: id });
   }
   const app = await browser.open(linkTo('results', 'plate'), { user: buyer });
-  await waitUntilStored(app, 'sikka.offlineFavourites', plates.at(-1).id);
+  await waitUntilPersisted(app, 'offlineFavourites', plates.at(-1).id);
   const urls = [];
   app.on('request', request => urls.push(request.url()));
 
