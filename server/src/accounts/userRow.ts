@@ -6,5 +6,5 @@ export interface UserRow extends Omit<Account, 'avatarUrl' | 'onboarded' | 'crea
   createdAt: number;
 }
 
-export const isOnboarded = (user: UserRow) =>
+export const isOnboarded = (user: Pick<UserRow, 'displayName' | 'termsAcceptedAt'>) =>
   user.displayName !== '' && user.termsAcceptedAt !== null;

@@ -4,7 +4,7 @@ import type { UserRow } from '../accounts/userRow';
 import { notFound, Refusal } from '../core/errors';
 import type { Context } from '../feature';
 import type { Blocks } from './blocks';
-import type { Membership } from './rows';
+import type { Membership, MemberState } from './rows';
 
 export type Conversations = ReturnType<typeof createConversations>;
 
@@ -12,15 +12,20 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
   let recency = db.number('SELECT max(recency) FROM conversations');
 
   /** The one rule for who may read a conversation or write to it. */
-  function membership(id: string, userId: string) {
-    const row = db.get<Membership>(
-      'SELECT * FROM memberships WHERE id = ? AND userId = ?',
-      id,
-      userId,
-    );
-    if (!row) throw notFound('conversation');
-    return row;
+  function createMembershipLookup<Row>(columns: string) {
+    const sql = `SELECT ${columns} FROM memberships WHERE id = ? AND userId = ?`;
+    return (id: string, userId: string) => {
+      const row = db.get<Row>(sql, id, userId);
+      if (!row) throw notFound('conversation');
+      return row;
+    };
   }
+
+  const membership = createMembershipLookup<Membership>('*');
+  // This runs for every frame. Converting a whole row to an object costs more than finding it.
+  const getMemberState = createMembershipLookup<MemberState>(
+    'side, partnerId, lastSeq, readSeq, partnerReadSeq',
+  );
 
   // This runs for every message. Unlike the view, it reads nothing but the two indexes.
   const unreadTotal = (userId: string) =>
@@ -38,6 +43,7 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
 
   return {
     membership,
+    getMemberState,
     unreadTotal,
 
     start(adId: string, buyer: UserRow) {
@@ -64,7 +70,7 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
     },
 
     /** Counts one more message from this member, which the recipient has yet to read. */
-    advance({ id, side, partnerReadSeq }: Membership, recipientId: string) {
+    advance(id: string, { side, partnerReadSeq }: MemberState, recipientId: string) {
       const unread = side === 'buyer' ? 'sellerUnread' : 'buyerUnread';
       db.run(
         `UPDATE conversations SET lastSeq = lastSeq + 1, ${unread} = ${unread} + 1, recency = ?
@@ -72,12 +78,13 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
         ++recency,
         id,
       );
+      if (!live.isConnected(recipientId)) return;
       const unreadCount = db.number(`SELECT ${unread} FROM conversations WHERE id = ?`, id);
       tellUnread(recipientId, { id, readSeq: partnerReadSeq, unreadCount });
     },
 
     markRead(id: string, userId: string, upToSeq: number) {
-      const { side, partnerId, lastSeq, readSeq } = membership(id, userId);
+      const { side, partnerId, lastSeq, readSeq } = getMemberState(id, userId);
       const seq = Math.min(upToSeq, lastSeq);
       if (seq <= readSeq) return;
       const unreadCount = db.number(

@@ -2,7 +2,7 @@ import { chatFrames } from '@sikka/contract/chat';
 import type { Frame } from '@sikka/contract/live';
 import { Refusal } from '../core/errors';
 import type { Context } from '../feature';
-import { requireAccess } from '../http/access';
+import { requireAccess, type AccessFields } from '../http/access';
 import type { Connection } from '../live/frameHandler';
 import type { Blocks } from './blocks';
 import type { Conversations } from './conversations';
@@ -13,13 +13,17 @@ type Sent = Frame<typeof chatFrames.send>;
 
 /** Makes the function that stores a message and tells both members. Call it in a transaction. */
 export function createDelivery(context: Context, conversations: Conversations, blocks: Blocks) {
-  const { db, users, media, live, events, now } = context;
+  const { db, media, live, events, now } = context;
 
   function store(sent: Sent, authorId: string) {
     // A socket outlasts its sign-in's checks, and a moderator may have acted since.
-    requireAccess('member', users.find(authorId));
+    const author = db.get<AccessFields>(
+      'SELECT role, hiddenReason, displayName, termsAcceptedAt FROM users WHERE id = ?',
+      authorId,
+    );
+    requireAccess('member', author);
     const { conversationId, clientId } = sent;
-    const membership = conversations.membership(conversationId, authorId);
+    const membership = conversations.getMemberState(conversationId, authorId);
     const recipientId = membership.partnerId;
     if (!recipientId) throw new Refusal(410, 'partnerGone', 'The other account has been deleted.');
     if (db.get('SELECT 1 FROM users WHERE id = ? AND hiddenReason IS NOT NULL', recipientId)) {
@@ -58,7 +62,7 @@ export function createDelivery(context: Context, conversations: Conversations, b
       const message = presentMessage(context, row, file, readerId);
       live.send(readerId, chatFrames.message, { message });
     }
-    conversations.advance(membership, recipientId);
+    conversations.advance(conversationId, membership, recipientId);
     events.emit('messageSent', { conversationId, seq, authorId, recipientId, kind, body });
     return seq;
   }

@@ -20,6 +20,12 @@ export interface Membership extends Pick<
   createdAt: number;
 }
 
+/** The columns of a membership that sending or reading a message needs. */
+export type MemberState = Pick<
+  Membership,
+  'side' | 'partnerId' | 'lastSeq' | 'readSeq' | 'partnerReadSeq'
+>;
+
 export interface MessageRow extends Omit<Message, 'id' | 'media' | 'sentAt' | 'state' | 'caution'> {
   sentAt: number;
 }

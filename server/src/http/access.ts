@@ -2,7 +2,12 @@ import type { Access } from '@sikka/contract/endpoint';
 import { isOnboarded, type UserRow } from '../accounts/userRow';
 import { Refusal, unauthorized } from '../core/errors';
 
-export function requireAccess(access: Access, user: UserRow | undefined) {
+export type AccessFields = Pick<
+  UserRow,
+  'role' | 'hiddenReason' | 'displayName' | 'termsAcceptedAt'
+>;
+
+export function requireAccess(access: Access, user: AccessFields | undefined) {
   if (access === 'public') return;
   if (!user) throw unauthorized();
   if (access === 'account') return;

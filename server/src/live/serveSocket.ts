@@ -39,7 +39,8 @@ export function serveSocket(
       stream.cork();
       process.nextTick(() => stream.uncork());
     }
-    socket.send(JSON.stringify({ type, ...fields }));
+    // Encoded here once. Given a string, `ws` and Node would each traverse it again.
+    socket.send(Buffer.from(JSON.stringify({ type, ...fields })), { binary: false });
   };
 
   function isOverRate() {
