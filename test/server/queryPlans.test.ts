@@ -18,6 +18,7 @@ const ALLOWED_SCANS = [
   /^SCAN (catalogue_state|alert_sieve_layout)$/,
   // Emptied continually by a background job.
   /^SCAN (broadcasts|price_rating_jobs|discarded_files|sign_in_codes)$/,
+  /^SCAN (account_deletions|hiding_backlog)$/,
   // Search chooses its own plans, over rollups and ordered indexes. Its benchmark covers them.
   /^SCAN search_/,
 ];

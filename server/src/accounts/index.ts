@@ -1,19 +1,16 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
-import { MINUTE, SECOND } from '@sikka/contract/time';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE } from '@sikka/contract/time';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
+import { createAccountDeletion } from './deletion';
 import { createSignInCodes } from './signInCodes';
-import { createWalTruncation } from './walTruncation';
 
 const SIGN_IN_RATE = { limit: 600, windowMs: 10 * MINUTE };
-/** Keeps the reply within the app's request timeout. Remaining files are erased after it. */
-const FILE_ERASURE_TIMEOUT_MS = 2 * SECOND;
 
 export function accountsFeature(context: Context): Feature {
-  const { users, sessions, media } = context;
+  const { users, sessions } = context;
   const codes = createSignInCodes(context);
-  const truncateWal = createWalTruncation(context);
+  const deleteAccount = createAccountDeletion(context);
 
   return {
     routes: [
@@ -37,14 +34,7 @@ export function accountsFeature(context: Context): Feature {
       route(accountEndpoints.update, ({ user, body }) =>
         users.toAccount(users.update(user.id, body)),
       ),
-      route(accountEndpoints.remove, async ({ user }) => {
-        users.remove(user);
-        await Promise.race([
-          media.sweep(),
-          sleep(FILE_ERASURE_TIMEOUT_MS, undefined, { ref: false }),
-        ]);
-        await truncateWal();
-      }),
+      route(accountEndpoints.remove, ({ user }) => deleteAccount(user)),
     ],
   };
 }

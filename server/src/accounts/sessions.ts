@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
 import type { Core } from '../core/core';
 import { unauthorized } from '../core/errors';
+import type { Events } from '../core/events';
 import { hashToken, randomToken } from '../core/secrets';
 import type { UserRow } from './userRow';
 
@@ -55,7 +56,7 @@ export function createSessions({ db, events, chores, now }: Core) {
     db.run('UPDATE sessions SET usedGeneration = ? WHERE id = ?', generation, sessionId);
   }
 
-  const end = ({ sessionId, userId }: TokenPair) =>
+  const end = ({ sessionId, userId }: Events['sessionEnded']) =>
     db.transaction(() => {
       db.run('DELETE FROM sessions WHERE id = ?', sessionId);
       events.emit('sessionEnded', { sessionId, userId });
@@ -108,6 +109,11 @@ export function createSessions({ db, events, chores, now }: Core) {
     signOut(refreshToken: string) {
       const pair = findPair('refreshHash', refreshToken, REFRESH_LIFE);
       if (pair) end(pair);
+    },
+
+    endAll(userId: string) {
+      const sessionIds = db.column<string>('SELECT id FROM sessions WHERE userId = ?', userId);
+      for (const sessionId of sessionIds) end({ sessionId, userId });
     },
   };
 }

@@ -87,13 +87,20 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
         return after;
       }),
 
-    remove: (user: UserRow) =>
-      db.transaction(() => {
-        events.emit('accountDeleting', { user });
-        if (user.hiddenReason !== null) {
-          db.run('INSERT OR IGNORE INTO barred_addresses VALUES (?)', barHash(user.email));
-        }
-        db.run('DELETE FROM users WHERE id = ?', user.id);
-      }),
+    /** Makes the address available for a new sign-up, unless the user is hidden. */
+    releaseEmail({ id, email, hiddenReason }: UserRow) {
+      if (hiddenReason !== null) {
+        db.run('INSERT OR IGNORE INTO barred_addresses VALUES (?)', barHash(email));
+      }
+      db.run(`UPDATE users SET email = id || '@deleted.invalid' WHERE id = ?`, id);
+    },
+
+    /** The last step of an account's deletion. Call it in a transaction. */
+    remove(id: string) {
+      const user = find(id);
+      if (!user) return;
+      events.emit('accountDeleting', { user });
+      db.run('DELETE FROM users WHERE id = ?', id);
+    },
   };
 }

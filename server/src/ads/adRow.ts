@@ -19,3 +19,16 @@ export interface AdRow extends AdState, Omit<CarFields & PlateFields, 'showPhone
   updatedAt: number;
   publishedAt: number | null;
 }
+
+export const SUMMARY_COLUMNS = [
+  'num',
+  'id',
+  'kind',
+  'status',
+  'makeName',
+  'modelName',
+  'year',
+] as const;
+
+/** What the listeners of a bulk change need of each ad. */
+export type AdSummary = Pick<AdRow, (typeof SUMMARY_COLUMNS)[number]>;

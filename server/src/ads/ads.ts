@@ -7,7 +7,7 @@ import type { Catalogue } from '../catalogue/catalogue';
 import type { Core } from '../core/core';
 import { invalid, notFound, Refusal } from '../core/errors';
 import type { MediaStore } from '../media/mediaStore';
-import type { AdRow } from './adRow';
+import { SUMMARY_COLUMNS, type AdRow, type AdSummary } from './adRow';
 import { requireValid, summariseMedia } from './rules';
 
 const ADS_PER_SELLER = 20_000;
@@ -18,6 +18,8 @@ const savedColumns = [
   ...['coverKey', 'coverTint', 'photoCount'],
 ];
 const assignments = savedColumns.map(column => `${column} = :${column}`).join(', ');
+
+const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(:ids))';
 
 type NewAd = AdChanges & { kind: AdKind; clientId?: string };
 
@@ -50,6 +52,13 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       language: languageOfText(stated.description),
       updatedAt: now(),
     };
+  }
+
+  function emitWithdrawal(ids: string[]) {
+    const ads = db.all<AdSummary>(`SELECT ${SUMMARY_COLUMNS} FROM ads WHERE ${HAS_LISTED_ID}`, {
+      ids: JSON.stringify(ids),
+    });
+    events.emit('adsWithdrawing', { ads });
   }
 
   return {
@@ -113,7 +122,7 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       const publishedAt = ad.publishedAt ?? (state.status === 'active' ? now() : null);
       const after = { ...ad, ...state, hiddenReason, publishedAt, updatedAt: now() };
       return db.transaction(() => {
-        if (maySee(after) !== maySee(ad)) media.setPublic(ad.id, maySee(after));
+        if (maySee(after) !== maySee(ad)) media.setPublic([ad.id], maySee(after));
         return save(ad, after);
       });
     },
@@ -124,5 +133,31 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
         db.run('DELETE FROM ads WHERE num = ?', ad.num);
         events.emit('adChanged', { before: ad });
       }),
+
+    /** The set-based form of `act(ad, 'hide')`. Call it in a transaction. */
+    hideMany(ids: string[], hiddenReason: string) {
+      emitWithdrawal(ids);
+      media.setPublic(ids, false);
+      db.run(
+        `UPDATE ads SET status = 'hidden', statusBeforeHidden = coalesce(statusBeforeHidden, status),
+           hiddenReason = :hiddenReason, updatedAt = :now
+         WHERE ${HAS_LISTED_ID}`,
+        { ids: JSON.stringify(ids), hiddenReason, now: now() },
+      );
+    },
+
+    /**
+     * Deletes up to `limit` of a seller's ads, but not their media, and returns how many. Call it
+     * in a transaction.
+     */
+    removeBySeller(sellerId: string, limit: number) {
+      const ids = db.column<string>(
+        `SELECT id FROM ads WHERE sellerId = ? LIMIT ${limit}`,
+        sellerId,
+      );
+      if (ids.length === 0) return 0;
+      emitWithdrawal(ids);
+      return db.run(`DELETE FROM ads WHERE ${HAS_LISTED_ID}`, { ids: JSON.stringify(ids) }).changes;
+    },
   };
 }

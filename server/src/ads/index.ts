@@ -4,11 +4,10 @@ import { ownerActions } from '@sikka/contract/adStatus';
 import { parseInput } from '../core/errors';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
-import type { AdRow } from './adRow';
 import { presentAd } from './details';
 
 export function adsFeature(context: Context): Feature {
-  const { ads, cards, db, events } = context;
+  const { ads, cards, events } = context;
 
   return {
     routes: [
@@ -36,10 +35,5 @@ export function adsFeature(context: Context): Feature {
         ),
       ),
     ],
-
-    on: {
-      accountDeleting: ({ user }) =>
-        db.all<AdRow>('SELECT * FROM ads WHERE sellerId = ?', user.id).forEach(ads.remove),
-    },
   };
 }

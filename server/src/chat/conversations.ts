@@ -41,6 +41,16 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
     conversation: Pick<Membership, 'id' | 'readSeq' | 'unreadCount'>,
   ) => live.send(userId, chatFrames.unread, { total: unreadTotal(userId), conversation });
 
+  function sendChangedFrames(condition: string, params: object) {
+    const members = db.all<Pick<Membership, 'id' | 'userId'>>(
+      `SELECT id, userId FROM memberships WHERE ${condition}`,
+      params,
+    );
+    for (const { id, userId } of members) {
+      live.send(userId, chatFrames.changed, { conversationId: id });
+    }
+  }
+
   return {
     membership,
     getMemberState,
@@ -102,34 +112,17 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
     },
 
     /** Tells each member whose view matches that their conversation has changed. */
-    announceChange(match: Partial<Pick<Membership, 'adId' | 'userId' | 'partnerId'>>) {
+    announceChange(match: Partial<Pick<Membership, 'userId' | 'partnerId'>>) {
       // A unary plus keeps SQLite to the first column's index: the user's chats, not the partner's.
       const condition = Object.keys(match)
         .map(column => `${column} = :${column}`)
         .join(' AND +');
-      const members = db.all<Pick<Membership, 'id' | 'userId'>>(
-        `SELECT id, userId FROM memberships WHERE ${condition}`,
-        match,
-      );
-      for (const { id, userId } of members) {
-        live.send(userId, chatFrames.changed, { conversationId: id });
-      }
+      sendChangedFrames(condition, match);
     },
 
-    /** Leaves only the text of a user's messages, and only where someone remains to read it. */
-    forget(userId: string) {
-      // The plus signs keep SQLite from starting at everyone else's deleted partners.
-      db.run(
-        `DELETE FROM conversations
-         WHERE buyerId = :userId AND (+sellerId IS NULL OR lastSeq = 0)
-            OR sellerId = :userId AND +buyerId IS NULL`,
-        { userId },
-      );
-      db.run(
-        `UPDATE messages SET authorId = NULL, mediaKey = NULL, lat = NULL, lng = NULL
-         WHERE authorId = ?`,
-        userId,
-      );
-    },
+    announceAdChanges: (adIds: string[]) =>
+      sendChangedFrames('adId IN (SELECT value FROM json_each(:adIds))', {
+        adIds: JSON.stringify(adIds),
+      }),
   };
 }

@@ -36,16 +36,13 @@ export function chatFeature(context: Context): Feature {
 
     on: {
       adChanged({ before }) {
-        if (before?.publishedAt) conversations.announceChange({ adId: before.id });
+        if (before?.publishedAt) conversations.announceAdChanges([before.id]);
       },
+      adsWithdrawing: ({ ads }) => conversations.announceAdChanges(ads.map(ad => ad.id)),
       userChanged({ before, after }) {
         if (before.displayName !== after.displayName || before.avatarKey !== after.avatarKey) {
           conversations.announceChange({ partnerId: after.id });
         }
-      },
-      accountDeleting({ user }) {
-        conversations.announceChange({ partnerId: user.id });
-        conversations.forget(user.id);
       },
     },
 

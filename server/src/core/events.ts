@@ -1,10 +1,12 @@
 import type { UserRow } from '../accounts/userRow';
-import type { AdRow } from '../ads/adRow';
+import type { AdRow, AdSummary } from '../ads/adRow';
 
 /** What one feature tells the others, so that none needs to import its listeners. */
 export interface Events {
   /** No `before` for a new ad, and no `after` for a deleted one. */
   adChanged: { before?: AdRow; after?: AdRow };
+  /** These ads are about to be hidden or deleted by one statement, with no `adChanged`. */
+  adsWithdrawing: { ads: AdSummary[] };
   /** Someone other than its seller opened an ad. `viewer` is a user's id or a guest's address. */
   adViewed: { ad: AdRow; viewer: string };
   /** A favourite was added (`delta` 1) or removed (-1). `createdAt` is when it was added. */

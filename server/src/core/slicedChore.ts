@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Core } from './core';
+import { runBatches } from './runBatches';
 
 export interface SliceSchedule {
   sliceMs: number;
@@ -13,21 +14,20 @@ const DEFAULT_SCHEDULE: SliceSchedule = { sliceMs: 10, waitForNextSlice: nextTur
  * `work` may be cut off at any `yield`, and is then started afresh: its progress belongs in SQL.
  */
 export function slicedChore(
-  { db, chores }: Core,
+  core: Core,
   intervalMs: number,
   name: string,
   work: () => Iterator<unknown>,
   { sliceMs, waitForNextSlice } = DEFAULT_SCHEDULE,
 ) {
-  function finishesInSlice() {
+  /** Returns whether more steps remain. */
+  function runSlice() {
     const deadline = performance.now() + sliceMs;
     for (const steps = work(); !steps.next().done;) {
-      if (performance.now() > deadline) return false;
+      if (performance.now() > deadline) return true;
     }
-    return true;
+    return false;
   }
 
-  return chores.every(intervalMs, name, async () => {
-    while (!chores.isStopping() && !db.transaction(finishesInSlice)) await waitForNextSlice();
-  });
+  return core.chores.every(intervalMs, name, () => runBatches(core, runSlice, waitForNextSlice));
 }

@@ -13,6 +13,7 @@ import { prepare } from './prepare';
 
 const UNATTACHED_LIFE = DAY;
 const SWEEP_INTERVAL_MS = 5 * MINUTE;
+const SWEEP_BATCH_SIZE = 500;
 
 /** The ad, profile or conversation that uploads are attached to. */
 interface Holder {
@@ -31,18 +32,27 @@ export function createMediaStore(core: Core) {
 
   const keysBeingWritten = new Set<string>();
 
-  const sweep = chores.every(SWEEP_INTERVAL_MS, 'erase discarded files', async () => {
-    db.run('DELETE FROM media WHERE holderId IS NULL AND createdAt < ?', now() - UNATTACHED_LIFE);
-    const keys = db
-      .column<string>('SELECT key FROM discarded_files')
-      .filter(key => !keysBeingWritten.has(key));
+  /** Returns whether more files may remain. */
+  async function eraseDiscardedBatch() {
+    const keys = db.column<string>(
+      `SELECT key FROM discarded_files WHERE key NOT IN (SELECT value FROM json_each(?))
+       LIMIT ${SWEEP_BATCH_SIZE}`,
+      JSON.stringify([...keysBeingWritten]),
+    );
     // Checked after `keys` is read: a backup that starts later has none of them in its snapshot.
-    if (keys.length === 0 || isBackupRunning(settings.dataDir)) return;
+    if (keys.length === 0 || isBackupRunning(settings.dataDir)) return false;
     for (const key of keys) await eraseFiles(settings.dataDir, key);
     db.run(
       'DELETE FROM discarded_files WHERE key IN (SELECT value FROM json_each(?))',
       JSON.stringify(keys),
     );
+    return true;
+  }
+
+  const sweep = chores.every(SWEEP_INTERVAL_MS, 'erase discarded files', async () => {
+    db.run('DELETE FROM media WHERE holderId IS NULL AND createdAt < ?', now() - UNATTACHED_LIFE);
+    let hasMore = true;
+    while (hasMore && !chores.isStopping()) hasMore = await eraseDiscardedBatch();
   });
 
   function requireRoom(ownerId: string, bytes: number) {
@@ -135,8 +145,12 @@ export function createMediaStore(core: Core) {
       return [...new Set(keys)].map((key, position) => attach(holder, key, position));
     },
 
-    setPublic: (holderId: string, isPublic: boolean) =>
-      db.run('UPDATE media SET isPublic = ? WHERE holderId = ?', Number(isPublic), holderId),
+    setPublic: (holderIds: string[], isPublic: boolean) =>
+      db.run(
+        'UPDATE media SET isPublic = ? WHERE holderId IN (SELECT value FROM json_each(?))',
+        Number(isPublic),
+        JSON.stringify(holderIds),
+      ),
 
     heldBy: (holderId: string) =>
       db.all<MediaRow>('SELECT * FROM media WHERE holderId = ? ORDER BY position', holderId),

@@ -2,7 +2,7 @@ import type { Verdict } from '@sikka/contract/moderation';
 import { Refusal } from '../core/errors';
 import type { Context } from '../feature';
 import { queueCase, type CaseRow } from './cases';
-import { applyHiding } from './hiding';
+import type { Hiding } from './hiding';
 
 interface Decision {
   verdict: Verdict;
@@ -11,7 +11,7 @@ interface Decision {
 }
 
 /** Carries out a decision and records it. Repeating one changes nothing, so a retry is safe. */
-export function decide(context: Context, row: CaseRow, decision: Decision) {
+export function decide(context: Context, hiding: Hiding, row: CaseRow, decision: Decision) {
   const { db, users, events, now } = context;
   const { targetType, targetId, ownerId } = row;
   const { verdict, reason } = decision;
@@ -41,7 +41,7 @@ export function decide(context: Context, row: CaseRow, decision: Decision) {
     ]);
     if (verdict === 'dismiss') return;
 
-    applyHiding(context, decided);
+    hiding.applyCase(decided);
     if (staysHidden) return;
     events.emit('moderated', { action: verdict, targetType, targetId, ownerId, reason });
   });

@@ -1,34 +1,82 @@
-import type { AdRow } from '../ads/adRow';
+import { MINUTE } from '@sikka/contract/time';
+import { runBatches } from '../core/runBatches';
 import type { Context } from '../feature';
 import { createReviews } from '../reviews/reviews';
 import type { CaseRow } from './cases';
 
+const HIDE_BATCH_SIZE = 50;
+/** Smaller, because each restored ad is validated and indexed for search. */
+const RESTORE_BATCH_SIZE = 20;
+
+/** A condition on `ads` or `reviews`: the row's own case does not hide it. */
+const FOLLOWS_OWNER =
+  'NOT EXISTS (SELECT 1 FROM cases WHERE targetId = id AND cases.hiddenReason IS NOT NULL)';
+
+export type Hiding = ReturnType<typeof createHiding>;
+
 /**
- * Brings a target in line with its case. An ad or a review is hidden while its own case or its
- * owner's says so, and so the order of two decisions never matters.
+ * An ad or a review is hidden while its own case or its owner's says so, so the order of two
+ * decisions never matters. A decision about a user reaches their ads through `hiding_backlog`.
  */
-export function applyHiding(context: Context, decided: CaseRow) {
-  const { db, ads, users, events } = context;
+export function createHiding(context: Context) {
+  const { db, ads, users, events, chores } = context;
   const reviews = createReviews(context);
-  const { targetType, ownerId, hiddenReason } = decided;
 
-  if (targetType === 'user') {
-    const before = users.get(ownerId);
-    db.run('UPDATE users SET hiddenReason = :hiddenReason WHERE id = :ownerId', decided);
+  function setAdHidden(id: string, reason: string | null) {
+    const ad = ads.find(id);
+    if (ad) ads.act(ad, reason === null ? 'restore' : 'hide', reason);
+  }
+
+  /** Returns whether the backlog held any ads of this seller. */
+  function processBacklogBatch(sellerId: string) {
+    const reason = users.find(sellerId)?.hiddenReason ?? null;
+    const nums = db.column<number>(
+      `DELETE FROM hiding_backlog WHERE sellerId = ? RETURNING adNum
+       ORDER BY adNum DESC LIMIT ${reason === null ? RESTORE_BATCH_SIZE : HIDE_BATCH_SIZE}`,
+      sellerId,
+    );
+    if (nums.length === 0) return false;
+
+    const ids = db.column<string>(
+      `SELECT id FROM ads WHERE num IN (SELECT value FROM json_each(?)) AND ${FOLLOWS_OWNER}`,
+      JSON.stringify(nums),
+    );
+    if (reason === null) ids.forEach(id => setAdHidden(id, null));
+    else ads.hideMany(ids, reason);
+    return true;
+  }
+
+  const processBacklog = chores.every(MINUTE, 'hiding backlog', () =>
+    runBatches(context, () => {
+      const [sellerId] = db.column<string>('SELECT sellerId FROM hiding_backlog LIMIT 1');
+      return sellerId !== undefined && processBacklogBatch(sellerId);
+    }),
+  );
+
+  function setUserHidden(id: string, hiddenReason: string | null) {
+    const before = users.get(id);
+    db.run('UPDATE users SET hiddenReason = ? WHERE id = ?', hiddenReason, id);
     events.emit('userChanged', { before, after: { ...before, hiddenReason } });
+    reviews.setHidden(
+      db.column(`SELECT id FROM reviews WHERE authorId = ? AND ${FOLLOWS_OWNER}`, id),
+      hiddenReason,
+    );
+    db.run(
+      'INSERT OR IGNORE INTO hiding_backlog SELECT sellerId, num FROM ads WHERE sellerId = ?',
+      id,
+    );
+    if (processBacklogBatch(id)) db.afterCommit(processBacklog);
   }
 
-  const ownersCases = db.all<CaseRow>('SELECT * FROM cases WHERE ownerId = ?', ownerId);
-  const reasons = new Map(ownersCases.map(each => [each.targetId, each.hiddenReason]));
-  const reasonFor = (id: string) => reasons.get(id) ?? reasons.get(ownerId) ?? null;
-  const affected = (ownerColumn: string) =>
-    `WHERE ${targetType === 'user' ? ownerColumn : 'id'} = :targetId`;
+  return {
+    applyCase({ targetType, targetId, ownerId, hiddenReason }: CaseRow) {
+      const effectiveReason = hiddenReason ?? users.get(ownerId).hiddenReason;
+      if (targetType === 'user') setUserHidden(targetId, hiddenReason);
+      else if (targetType === 'ad') setAdHidden(targetId, effectiveReason);
+      else reviews.setHidden([targetId], effectiveReason);
+    },
 
-  for (const ad of db.all<AdRow>(`SELECT * FROM ads ${affected('sellerId')}`, decided)) {
-    const reason = reasonFor(ad.id);
-    ads.act(ad, reason === null ? 'restore' : 'hide', reason);
-  }
-  for (const id of db.column<string>(`SELECT id FROM reviews ${affected('authorId')}`, decided)) {
-    reviews.setHidden(id, reasonFor(id));
-  }
+    /** Resolves when the backlog holds no more ads of this seller. */
+    flushBacklog: (sellerId: string) => runBatches(context, () => processBacklogBatch(sellerId)),
+  };
 }

@@ -9,6 +9,7 @@ import { route } from '../http/route';
 import { presentCaseFile } from './caseFile';
 import { caseFor, type CaseRow } from './cases';
 import { decide } from './decide';
+import { createHiding } from './hiding';
 import { createReports } from './reports';
 import { caseSummariser } from './summaries';
 
@@ -16,10 +17,15 @@ const REPORT_RATE = { limit: 120, windowMs: HOUR };
 
 // A moderator's own cases are left out, because they name the reporters.
 const QUEUED = 'FROM cases WHERE status = :status AND ownerId != :moderatorId';
+// The unary plus makes SQLite read the moderator's cases instead of the whole queue.
+const QUEUED_COUNT = `SELECT caseCount
+    - (SELECT count(*) FROM cases WHERE ownerId = :moderatorId AND +status = :status)
+  FROM case_counts WHERE status = :status`;
 
 export function moderationFeature(context: Context): Feature {
   const { db, settings } = context;
   const reports = createReports(context);
+  const hiding = createHiding(context);
   const caseAt = (params: object, moderator: UserRow) =>
     caseFor(context, parseInput(target, params), moderator);
 
@@ -39,7 +45,7 @@ export function moderationFeature(context: Context): Feature {
       route(moderationEndpoints.queue, ({ user, query }) => {
         const queue = { status: query.status, moderatorId: user.id };
         return pageOf(query, {
-          total: db.number(`SELECT count(*) ${QUEUED}`, queue),
+          total: db.number(QUEUED_COUNT, queue),
           rows: window =>
             db.all<CaseRow>(
               `SELECT * ${QUEUED} AND place < :after ORDER BY place DESC LIMIT :limit OFFSET :offset`,
@@ -53,9 +59,13 @@ export function moderationFeature(context: Context): Feature {
         presentCaseFile(context, caseAt(params, user), user),
       ),
       ...verdicts.map(verdict =>
-        route(moderationEndpoints[verdict], ({ user, params, body }) =>
-          decide(context, caseAt(params, user), { ...body, verdict, moderatorId: user.id }),
-        ),
+        route(moderationEndpoints[verdict], async ({ user, params, body }) => {
+          const row = caseAt(params, user);
+          decide(context, hiding, row, { ...body, verdict, moderatorId: user.id });
+          // No ad may be visible after this reply. A restore can finish in the background.
+          if (verdict === 'hide' && row.targetType === 'user')
+            await hiding.flushBacklog(row.targetId);
+        }),
       ),
     ],
 

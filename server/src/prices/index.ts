@@ -14,7 +14,7 @@ import { estimatePlatePrice } from './plateValuation';
 import { listPriceHistory, recordPrice } from './priceHistory';
 import { scheduleRatingJobs } from './ratingJobs';
 import { getCarAttributes, getModelKey, getSegmentKey } from './segments';
-import { syncAskingPrice } from './syncAskingPrice';
+import { deleteAskingPrices, syncAskingPrice } from './syncAskingPrice';
 import { createEmptyValuation } from './valuation';
 
 export function pricesFeature(context: Context): Feature {
@@ -63,6 +63,7 @@ export function pricesFeature(context: Context): Feature {
         syncAskingPrice(db, change);
         if (change.after) recordPrice(context, change.after);
       },
+      adsWithdrawing: event => deleteAskingPrices(db, event.ads),
     },
   };
 }

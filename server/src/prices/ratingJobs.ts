@@ -6,7 +6,7 @@ import type { Db } from '../core/db';
 import { slicedChore, type SliceSchedule } from '../core/slicedChore';
 import { excludeSeller, loadCarCandidates } from './candidates';
 import { estimateCarPrice, getComparableYears, type CarPrice } from './carValuation';
-import { getCarSegmentKey } from './segments';
+import { getCarSegmentKey, getModelKey, type ModelYear } from './segments';
 
 /** Changes within one interval share a single pass. */
 const POLL_INTERVAL_MS = 2 * SECOND;
@@ -20,12 +20,16 @@ interface RatingJob {
   lastAdNum: number;
 }
 
-/** Queues every segment whose valuations can include a car of this model and year. */
-export function enqueueRatingJobs(db: Db, modelKey: string, year: number) {
+/** Queues every segment whose valuations can include one of `cars`. */
+export function enqueueRatingJobs(db: Db, cars: ModelYear[]) {
+  const segments = cars.flatMap(car => {
+    const modelKey = getModelKey(car);
+    return getComparableYears(car.year).map(year => [modelKey, year]);
+  });
   db.run(
-    'INSERT OR IGNORE INTO price_rating_jobs (modelKey, year) SELECT ?, value FROM json_each(?)',
-    modelKey,
-    JSON.stringify(getComparableYears(year)),
+    `INSERT OR IGNORE INTO price_rating_jobs (modelKey, year)
+     SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
+    JSON.stringify(segments),
   );
 }
 

@@ -3,6 +3,8 @@ import { foldName } from '@sikka/contract/text';
 
 type CarSubject = Extract<PriceSubject, { kind: 'car' }>;
 
+export type ModelYear = Pick<CarSubject, 'makeName' | 'modelName' | 'year'>;
+
 /** What distinguishes cars of one model. */
 export interface CarAttributes extends Pick<CarSubject, 'year' | 'mileageKm' | 'regionalSpecs'> {
   trimKey: string | null;
@@ -15,7 +17,7 @@ export const getCarAttributes = (car: CarSubject): CarAttributes => ({
   trimKey: car.trimName ? foldName(car.trimName) : null,
 });
 
-export const getModelKey = ({ makeName, modelName }: CarSubject) =>
+export const getModelKey = ({ makeName, modelName }: ModelYear) =>
   `${foldName(makeName)}/${foldName(modelName)}`;
 
 export const getCarSegmentKey = (modelKey: string, year: number) => `car/${modelKey}/${year}`;

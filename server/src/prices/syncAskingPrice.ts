@@ -1,10 +1,10 @@
 import { priceSubject } from '@sikka/contract/prices';
 import { isDeepStrictEqual } from 'node:util';
-import type { AdRow } from '../ads/adRow';
+import type { AdRow, AdSummary } from '../ads/adRow';
 import type { Db } from '../core/db';
 import type { Events } from '../core/events';
 import { enqueueRatingJobs } from './ratingJobs';
-import { getCarAttributes, getModelKey, getSegmentKey } from './segments';
+import { getCarAttributes, getSegmentKey, type ModelYear } from './segments';
 
 const NO_CAR_ATTRIBUTES = { year: null, mileageKm: null, regionalSpecs: null, trimKey: null };
 
@@ -31,10 +31,15 @@ function insertListing(db: Db, { subject, ...askingPrice }: Listing) {
   );
 }
 
-function deleteListing(db: Db, { adNum }: Listing) {
-  db.run('DELETE FROM asking_prices WHERE adNum = ?', adNum);
+function deleteListings(db: Db, adNums: number[]) {
+  const params = { adNums: JSON.stringify(adNums) };
+  const inAdNums = 'IN (SELECT value FROM json_each(:adNums))';
+  db.run(`DELETE FROM asking_prices WHERE adNum ${inAdNums}`, params);
   // Until the rating job runs, no tag is better than the tag of the previous price.
-  db.run('UPDATE ads SET priceRating = NULL WHERE num = ? AND priceRating IS NOT NULL', adNum);
+  db.run(
+    `UPDATE ads SET priceRating = NULL WHERE num ${inAdNums} AND priceRating IS NOT NULL`,
+    params,
+  );
 }
 
 /** Mirrors an ad's change in `asking_prices`, and queues the ratings that it may invalidate. */
@@ -43,9 +48,19 @@ export function syncAskingPrice(db: Db, { before, after }: Events['adChanged']) 
   const current = getActiveListing(after);
   if (isDeepStrictEqual(previous, current)) return;
 
-  if (previous) deleteListing(db, previous);
+  if (previous) deleteListings(db, [previous.adNum]);
   if (current) insertListing(db, current);
-  for (const subject of [current?.subject, previous?.subject]) {
-    if (subject?.kind === 'car') enqueueRatingJobs(db, getModelKey(subject), subject.year);
-  }
+  const cars = [current?.subject, previous?.subject].filter(subject => subject?.kind === 'car');
+  enqueueRatingJobs(db, cars);
+}
+
+/** Publishing requires a make, a model and a year. */
+const isActiveCar = (ad: AdSummary): ad is AdSummary & ModelYear =>
+  ad.kind === 'car' && ad.status === 'active';
+
+/** The set-based form of `syncAskingPrice`, for ads that are hidden or deleted. */
+export function deleteAskingPrices(db: Db, ads: AdSummary[]) {
+  const adNums = ads.map(ad => ad.num);
+  deleteListings(db, adNums);
+  enqueueRatingJobs(db, ads.filter(isActiveCar));
 }

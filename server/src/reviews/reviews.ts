@@ -96,13 +96,12 @@ export function createReviews({ db, now }: Core) {
     removeAllBy: (authorId: string) =>
       change('DELETE FROM reviews WHERE authorId = :authorId', { authorId }),
 
-    /** Hides a review for this reason, or with null shows it again. */
-    setHidden(id: string, hiddenReason: string | null) {
-      if (hiddenReason === null) db.run('DELETE FROM reviews WHERE id = ? AND withdrawn', id);
-      change('UPDATE reviews SET hiddenReason = :hiddenReason WHERE id = :id', {
-        id,
-        hiddenReason,
-      });
+    /** Hides the reviews, or restores them if `hiddenReason` is null. */
+    setHidden(ids: string[], hiddenReason: string | null) {
+      const params = { ids: JSON.stringify(ids), hiddenReason };
+      const byIds = 'WHERE id IN (SELECT value FROM json_each(:ids))';
+      if (hiddenReason === null) db.run(`DELETE FROM reviews ${byIds} AND withdrawn`, params);
+      change(`UPDATE reviews SET hiddenReason = :hiddenReason ${byIds}`, params);
     },
   };
 }

@@ -1,8 +1,8 @@
 import { adKinds } from '@sikka/contract/adFields';
 import { MINUTE } from '@sikka/contract/time';
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { AdRow } from '../ads/adRow';
+import type { AdSummary } from '../ads/adRow';
 import type { Listeners } from '../core/events';
+import { runBatches } from '../core/runBatches';
 import type { Context } from '../feature';
 import type { ListedAd } from './market';
 import { forEachMarket } from './markets';
@@ -24,7 +24,7 @@ export function keepSearchInStep(context: Context): Listeners {
   /** Returns whether the backlog may hold more ads. */
   function processBacklogBatch() {
     const nums = db.column<number>(
-      `DELETE FROM search_backlog RETURNING ad ORDER BY ad LIMIT ${BATCH_SIZE}`,
+      `DELETE FROM search_backlog RETURNING ad ORDER BY ad DESC LIMIT ${BATCH_SIZE}`,
     );
     for (const num of nums) {
       const ad = db.get<ListedAd>(`${ACTIVE_ADS} AND num = ?`, num);
@@ -34,33 +34,38 @@ export function keepSearchInStep(context: Context): Listeners {
     return nums.length === BATCH_SIZE;
   }
 
-  const processBacklog = chores.every(MINUTE, 'search backlog', async () => {
-    while (!chores.isStopping() && db.transaction(processBacklogBatch)) await nextTurn();
-  });
+  const processBacklog = chores.every(MINUTE, 'search backlog', () =>
+    runBatches(context, processBacklogBatch),
+  );
   chores.every(MINUTE, 'unused search names and terms', () => {
     forgetUnusedNames(context);
     for (const kind of adKinds) tables[kind].deleteUnusedCommonTerms();
   });
 
-  /** Erasing the ad's terms is slow and affects no result, so it always goes to the backlog. */
-  function unlistAd({ kind, num }: AdRow) {
-    db.run('INSERT OR IGNORE INTO search_backlog VALUES (?)', num);
+  /** Erasing an ad's terms is slow and affects no result, so it always goes to the backlog. */
+  function unlistAds(ads: AdSummary[]) {
+    db.run(
+      'INSERT OR IGNORE INTO search_backlog SELECT value FROM json_each(?)',
+      JSON.stringify(ads.map(ad => ad.num)),
+    );
     db.afterCommit(processBacklog);
     const isBacklogLong = db.get(
       `SELECT 1 FROM search_backlog LIMIT 1 OFFSET ${MAX_IMMEDIATE_UNLISTINGS}`,
     );
-    if (!isBacklogLong) tables[kind].unlist(num);
+    if (!isBacklogLong) for (const { kind, num } of ads) tables[kind].unlist(num);
   }
 
   return {
-    // The ads feature listens first, so the account's ads are already unlisted or in the backlog.
+    // The account's ads are already unlisted or in the backlog.
     accountDeleting: () => forgetUnusedNames(context),
 
     adChanged({ before, after }) {
       if (after?.status === 'active') {
         tables[after.kind].list({ ...after, sellerType: users.get(after.sellerId).sellerType });
-      } else if (before?.status === 'active') unlistAd(before);
+      } else if (before?.status === 'active') unlistAds([before]);
     },
+
+    adsWithdrawing: ({ ads }) => unlistAds(ads.filter(ad => ad.status === 'active')),
 
     // Thousands of ads at once would hold up every other request, so they take turns.
     userChanged({ before, after }) {
