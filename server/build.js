@@ -21,6 +21,8 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
+  // Node keeps a source map in memory, and stack traces need only its positions.
+  sourcesContent: false,
   outdir: 'dist',
   logLevel: 'info',
 });

@@ -14,7 +14,7 @@ import { startServerProcess } from '../support/process';
 import { scratchFolder, serverForFile, startTestServer } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
 
-const { mainPath, runAdminCommand } = buildServerForFile();
+const { startScriptPath, runAdminCommand } = buildServerForFile();
 const server = await serverForFile();
 const backupsDirectory = scratchFolder();
 const getBackupDir = name => join(backupsDirectory, name);
@@ -28,7 +28,7 @@ describe('a backup taken while ads are published and deleted', () => {
   let acknowledgedBefore;
 
   beforeAll(async () => {
-    source = await startServerProcess({ prepare: prepareMixedLoad, nodeArgs: [mainPath] });
+    source = await startServerProcess({ prepare: prepareMixedLoad, command: [startScriptPath] });
     const { acknowledged, runDuring } = createMixedLoad(source);
     await runDuring(async () => {
       await waitUntil(() => expect(acknowledged.deletedAdIds.length).toBeGreaterThan(20), 90_000);

@@ -10,9 +10,12 @@ import { startServerProcess } from '../support/process';
 import { openSocket } from '../support/socket';
 import { workbookOf } from '../support/workbook';
 
-const { mainPath, runAdminCommand } = buildServerForFile();
+const { startScriptPath, runAdminCommand } = buildServerForFile();
 const mailbox = await startMailbox();
-const server = await startServerProcess({ env: { SMTP_URL: mailbox.url }, nodeArgs: [mainPath] });
+const server = await startServerProcess({
+  env: { SMTP_URL: mailbox.url },
+  command: [startScriptPath],
+});
 const guest = server.as();
 
 afterAll(async () => {

@@ -22,10 +22,10 @@ async function prepareSubscribers(server) {
   return prepared;
 }
 
-const { mainPath } = buildServerForFile();
+const { startScriptPath } = buildServerForFile();
 const serverProcess = await startServerProcess({
   prepare: prepareSubscribers,
-  nodeArgs: [mainPath],
+  command: [startScriptPath],
 });
 const { acknowledged, runDuring } = createMixedLoad(serverProcess);
 let recovered;

@@ -25,7 +25,7 @@ export function buildServerForFile() {
   execFileSync(process.execPath, ['build.js'], { cwd: serverDirectory, stdio: 'pipe' });
 
   return {
-    mainPath: join(serverDirectory, 'dist/main.js'),
+    startScriptPath: join(serverDirectory, 'start.sh'),
     runAdminCommand: (dataDir, ...args) =>
       promisify(execFile)(process.execPath, [join(serverDirectory, 'dist/admin.js'), ...args], {
         env: { DATA_DIR: dataDir },

@@ -14,7 +14,7 @@ import { scratchFolder, startTestServer, testEnvironment } from './server';
 export async function startServerProcess({
   env = {},
   prepare,
-  nodeArgs = ['--import', 'tsx', 'server/src/main.ts'],
+  command = [process.execPath, '--import', 'tsx', 'server/src/main.ts'],
   stdout = 'ignore',
 } = {}) {
   const dataDir = scratchFolder();
@@ -29,8 +29,8 @@ export async function startServerProcess({
   let exited;
 
   async function start() {
-    child = spawn(process.execPath, nodeArgs, {
-      env: settings,
+    child = spawn(command[0], command.slice(1), {
+      env: { PATH: process.env.PATH, ...settings },
       stdio: ['ignore', stdout, 'inherit'],
     });
     exited = once(child, 'exit');

@@ -11,6 +11,8 @@ const CARD_LONG_EDGE = 720;
 
 // Each upload is read once, so libvips' cache would only hold memory and deleted files.
 sharp.cache(false);
+// With MALLOC_ARENA_MAX set, sharp defaults to a thread and its buffers per core for each photo.
+sharp.concurrency(1);
 
 function rejectUnreadable(): never {
   throw new Refusal(415, 'unreadableMedia', 'The photo is damaged.');

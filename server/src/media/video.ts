@@ -95,7 +95,9 @@ async function remuxVideo(input: Input, outputPath: string, maxSeconds: number):
 
 /** Copies a video's tracks, without its location metadata, into a new file in the directory of `path`. */
 export async function prepareVideo(path: string, maxSeconds: number) {
-  const input = new Input({ source: new FilePathSource(path), formats: [MP4, QTFF, WEBM] });
+  // Cached buffers reach V8's old generation, which frees them late.
+  const source = new FilePathSource(path, { maxCacheSize: MB });
+  const input = new Input({ source, formats: [MP4, QTFF, WEBM] });
   try {
     return await queueBufferedJob(remuxVideo, input, `${path}.remuxed`, maxSeconds);
   } catch (error) {
