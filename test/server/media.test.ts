@@ -3,6 +3,7 @@ import { limits } from '@sikka/contract/limits';
 import { mediaEndpoints } from '@sikka/contract/media';
 import { DAY, HOUR } from '@sikka/contract/time';
 import { readFileSync } from 'node:fs';
+import { readdir, readlink } from 'node:fs/promises';
 import sharp from 'sharp';
 import { createVideo } from '../../bench/suites/routes/mediaFiles';
 import { draftCar, photoFile, uploadPhoto } from '../support/ads';
@@ -19,6 +20,14 @@ async function photoOfSize(size) {
   const { name, bytes } = await photoFile();
   return { name, bytes: Buffer.concat([bytes], size) };
 }
+
+async function listOpenFiles() {
+  const descriptors = await readdir('/proc/self/fd');
+  // The descriptor that listed the directory is closed by now.
+  return Promise.all(descriptors.map(fd => readlink(`/proc/self/fd/${fd}`).catch(() => '')));
+}
+
+const testOnLinux = process.platform === 'linux' ? test : test.skip;
 
 test('a sideways photo with a location is served upright with none', async () => {
   const bytes = await sharp((await photoFile({ width: 3000, height: 1500 })).bytes)
@@ -75,6 +84,11 @@ test.each([
   const before = server.storedFiles();
   expect(await seller.refusal(upload, { file: await makeFile() })).toMatchObject({ code });
   expect(server.storedFiles()).toEqual(before);
+});
+
+testOnLinux('a video refused for its codec leaves no output file open', async () => {
+  await seller.refusal(upload, { file: fixture('unsupported-codec.mp4') });
+  expect((await listOpenFiles()).filter(path => path.includes('.remuxed'))).toEqual([]);
 });
 
 test('an upload serves only its owner, its purpose and one ad', async () => {

@@ -76,6 +76,8 @@ async function remuxVideo(input: Input, outputPath: string, maxSeconds: number):
   if (
     conversion.discardedTracks.some(({ track }) => track === videoTrack || track === audioTrack)
   ) {
+    // Closes the target's file. A conversion does that itself only once it executes.
+    await output.cancel();
     throw new Refusal(
       415,
       'unsupportedMedia',
