@@ -1,10 +1,18 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { closeCodes } from '@sikka/contract/live';
+import { mediaEndpoints } from '@sikka/contract/media';
 import { notificationEndpoints } from '@sikka/contract/notifications';
+import { reportEndpoints } from '@sikka/contract/reports';
+import { reviewEndpoints } from '@sikka/contract/reviews';
+import { shareEndpoints } from '@sikka/contract/share';
+import { stockEndpoints } from '@sikka/contract/stock';
 import { randomUUID } from 'node:crypto';
 import { readSettings } from '../../server/src/settings';
+import { photoFile, publishPlate } from '../support/ads';
+import { startChat } from '../support/chat';
 import { serverForFile, testEnvironment } from '../support/server';
 import { openSocket } from '../support/socket';
+import { targetOf } from '../support/trust';
 
 // The default limits multiplied by RATE_LIMIT_FACTOR.
 const RATE_LIMIT_FACTOR = '0.005';
@@ -73,6 +81,39 @@ test('signed-in users behind one address are limited separately', async () => {
     const markRead = () => user.send(notificationEndpoints.markRead);
     expect(await countAccepted(WRITE_LIMIT + 1, markRead)).toBe(WRITE_LIMIT);
   }
+});
+
+describe('routes with their own rate', () => {
+  const publishAd = () => publishPlate(strictServer.member());
+  const stockFile = { name: 'stock.csv', bytes: 'Make,Model,Year\nToyota,Camry,2020' };
+
+  const sendUpload = async user => user.send(mediaEndpoints.upload, { file: await photoFile() });
+  const sendReport = async user =>
+    user.send(reportEndpoints.create, { ...targetOf(await publishAd()), reason: 'scam' });
+  const requestPreviewImage = async user =>
+    user.send(shareEndpoints.previewImage, { id: (await publishAd()).id });
+  const previewStock = user => user.send(stockEndpoints.preview, { file: stockFile });
+  const exportStock = user => user.send(stockEndpoints.export);
+
+  async function sendReview(user) {
+    const ad = await publishAd();
+    await startChat(strictServer, user, ad);
+    return user.send(reviewEndpoints.create, { id: ad.sellerId, stars: 5 });
+  }
+
+  // Each limit is the default multiplied by RATE_LIMIT_FACTOR, rounded up.
+  test.each([
+    ['uploads', 5, sendUpload],
+    ['reviews', 1, sendReview],
+    ['reports', 1, sendReport],
+    ['link preview images', 3, requestPreviewImage],
+    ['stock previews', 2, previewStock],
+    ['stock exports', 1, exportStock],
+  ])('a user’s %s get 429 after the first %i', async (_, limit, sendRequest) => {
+    const user = strictServer.member({ sellerType: 'trader' });
+    expect(await countAccepted(limit, () => sendRequest(user))).toBe(limit);
+    expect((await sendRequest(user)).status).toBe(429);
+  });
 });
 
 test('a socket that sends too many protocol pings is closed', async () => {
