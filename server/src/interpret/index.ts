@@ -2,6 +2,7 @@ import { interpretEndpoints, MAX_SUGGESTIONS, type Suggestion } from '@sikka/con
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { createSearch } from '../search/search';
+import { nameBooksOf } from './cars/nameBooks';
 import { completionsOf } from './completions';
 import { interpret } from './interpret';
 
@@ -10,6 +11,8 @@ const MOST_COUNTS_PER_KEYSTROKE = 24;
 export function interpretFeature(context: Context): Feature {
   const { catalogue } = context;
   const ads = createSearch(context);
+  // Compiled at start, because it would block the event loop during the first request.
+  nameBooksOf(catalogue.makes());
 
   return {
     routes: [

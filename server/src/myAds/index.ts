@@ -29,29 +29,36 @@ export function myAdsFeature(context: Context): Feature {
       : { ...cards.ofPlate(row), ...ownerFields };
   }
 
-  function listAds({ user, query }: Call<typeof myAdsEndpoints.list>) {
-    const filter = buildSearchFilter(context, user.id, query.q);
-    const params = { ...filter.params, sellerId: user.id, status: query.status };
-
-    const statusCounts: StatusCounts = { draft: 0, active: 0, paused: 0, sold: 0, hidden: 0 };
-    const countRows = db.all<{ status: AdStatus; adCount: number }>(
-      `SELECT status, count(*) AS adCount FROM ads INDEXED BY ads_for_owner_search
+  /** The numbers of the matching ads in each status, newest first, from one scan of the index. */
+  function findMatchesByStatus(sellerId: string, searchText: string) {
+    const filter = buildSearchFilter(context, sellerId, searchText);
+    const groups = db.all<{ status: AdStatus; numsJson: string }>(
+      `SELECT status, json_group_array(num) AS numsJson FROM ads INDEXED BY ads_for_owner_search
        WHERE sellerId = :sellerId AND ${filter.sql} GROUP BY status`,
-      params,
+      { ...filter.params, sellerId },
     );
-    for (const { status, adCount } of countRows) statusCounts[status] = adCount;
+    const parseNums = (json: string) => (JSON.parse(json) as number[]).sort((a, b) => b - a);
+    return new Map(groups.map(({ status, numsJson }) => [status, parseNums(numsJson)]));
+  }
 
+  const loadRows = (nums: number[]) =>
+    db.all<MyAdRow>(
+      `SELECT ads.*, ifnull(views, 0) AS views, ifnull(favourites, 0) AS favourites,
+         ifnull(chats, 0) AS chats
+       FROM json_each(?) CROSS JOIN ads ON num = value LEFT JOIN ad_total_stats ON adNum = num`,
+      JSON.stringify(nums),
+    );
+
+  function listAds({ user, query }: Call<typeof myAdsEndpoints.list>) {
+    const matchesByStatus = findMatchesByStatus(user.id, query.q);
+    const statusCounts: StatusCounts = { draft: 0, active: 0, paused: 0, sold: 0, hidden: 0 };
+    for (const [status, nums] of matchesByStatus) statusCounts[status] = nums.length;
+
+    const matches = matchesByStatus.get(query.status) ?? [];
     const page = pageOf(query, {
-      total: statusCounts[query.status],
-      rows: window =>
-        db.all<MyAdRow>(
-          `SELECT ads.*, ifnull(views, 0) AS views, ifnull(favourites, 0) AS favourites,
-             ifnull(chats, 0) AS chats
-           FROM ads INDEXED BY ads_for_owner_search LEFT JOIN ad_total_stats ON adNum = num
-           WHERE sellerId = :sellerId AND status = :status AND ${filter.sql}
-           AND num < :after ORDER BY num DESC LIMIT :limit OFFSET :offset`,
-          { ...params, ...window },
-        ),
+      total: matches.length,
+      rows: ({ after, offset, limit }) =>
+        loadRows(matches.filter(num => num < after).slice(offset, offset + limit)),
       keyOf: row => row.num,
       present: rows => rows.map(presentMyAd),
     });

@@ -15,56 +15,65 @@ interface Term {
   isLast: boolean;
 }
 
-/** The spellings by which a user may search for each stored value of a column. */
-type SpellingsByValue = Map<string, string[]>;
+/** The keywords by which a user may search for each stored value of a column. */
+type ColumnKeywords = { value: string; keywords: string[] }[];
 
 const splitWords = (text: string): string[] => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
-/** Maps "CR-V" to `['crv', 'cr', 'v']`. Cached, because every keystroke compares the same names. */
+/**
+ * Maps "CR-V" to `['crv', 'cr', 'v']`, for each line of its key. Cached, because every keystroke
+ * compares the same names.
+ */
 const keywordCache = new LRUCache<string, string[]>({
   max: 20_000,
-  memoMethod(spelling) {
-    const words = splitWords(spelling);
-    return [words.join(''), ...words];
-  },
+  memoMethod: spellings =>
+    spellings
+      .split('\n')
+      .map(splitWords)
+      .flatMap(words => [words.join(''), ...words]),
 });
+
+const listKeywords = (spellings: string[]) => keywordCache.memo(spellings.join('\n'));
 
 function matchesKeyword({ text, isLast }: Term, keyword: string) {
   if (text.length >= MIN_SUBSTRING_LENGTH) return keyword.includes(text);
   return isLast ? keyword.startsWith(text) : keyword === text;
 }
 
-function findMatchingValues(spellingsByValue: SpellingsByValue, term: Term) {
-  const matchesSpelling = (spelling: string) =>
-    keywordCache.memo(spelling).some(keyword => matchesKeyword(term, keyword));
-  return [...spellingsByValue]
-    .filter(([, spellings]) => spellings.some(matchesSpelling))
-    .map(([value]) => value);
-}
+const findMatchingValues = (columnKeywords: ColumnKeywords, term: Term) =>
+  columnKeywords
+    .filter(({ keywords }) => keywords.some(keyword => matchesKeyword(term, keyword)))
+    .map(({ value }) => value);
 
 const listSpellings = (name: string, entry: Named | undefined) =>
   entry ? [name, entry.nameAr ?? name, ...entry.aliases] : [name];
 
 /** The names in this seller's ads, with their Arabic forms and aliases from the catalogue. */
-function readSpellingsByColumn({ db, catalogue }: Context, sellerId: string) {
+function readKeywordsByColumn({ db, catalogue }: Context, sellerId: string) {
   const names = db.one<Record<'makes' | 'models' | 'trims', string>>(
     `SELECT json_group_array(DISTINCT makeName) AS makes,
        json_group_array(DISTINCT modelName) AS models, json_group_array(DISTINCT trimName) AS trims
      FROM ads INDEXED BY ads_for_owner_search WHERE sellerId = ?`,
     sellerId,
   );
-  const mapToSpellings = (namesJson: string, entries: Named[]): SpellingsByValue => {
+  const mapToKeywords = (namesJson: string, entries: Named[]): ColumnKeywords => {
     const entriesByName = new Map(entries.map(entry => [entry.name, entry]));
     const values = (JSON.parse(namesJson) as (string | null)[]).filter(name => name !== null);
-    return new Map(values.map(name => [name, listSpellings(name, entriesByName.get(name))]));
+    return values.map(value => ({
+      value,
+      keywords: listKeywords(listSpellings(value, entriesByName.get(value))),
+    }));
   };
   const makes = catalogue.makes();
   const models = makes.flatMap(make => make.models);
   return {
-    makeName: mapToSpellings(names.makes, makes),
-    modelName: mapToSpellings(names.models, models),
-    trimName: mapToSpellings(names.trims, []),
-    emirate: new Map(choicesOf('emirate').map(key => [key, spellingsOf('emirate', key)])),
+    makeName: mapToKeywords(names.makes, makes),
+    modelName: mapToKeywords(names.models, models),
+    trimName: mapToKeywords(names.trims, []),
+    emirate: choicesOf('emirate').map(value => ({
+      value,
+      keywords: listKeywords(spellingsOf('emirate', value)),
+    })),
   };
 }
 
@@ -88,13 +97,13 @@ export function buildSearchFilter(context: Context, sellerId: string, query: str
       ? `instr(vin, ${bindParam(text.toUpperCase())})`
       : 'FALSE';
 
-  const spellingsByColumn = Object.entries(readSpellingsByColumn(context, sellerId));
+  const keywordsByColumn = Object.entries(readKeywordsByColumn(context, sellerId));
 
   function buildTermCondition(term: Term) {
     const text = bindParam(term.text.toUpperCase());
     const alternatives = [
-      ...spellingsByColumn.map(([column, spellings]) => {
-        const values = findMatchingValues(spellings, term);
+      ...keywordsByColumn.map(([column, keywords]) => {
+        const values = findMatchingValues(keywords, term);
         if (values.length === 0) return 'FALSE';
         return `${column} IN (SELECT value FROM json_each(${bindParam(JSON.stringify(values))}))`;
       }),

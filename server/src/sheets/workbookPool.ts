@@ -1,4 +1,4 @@
-import { MINUTE } from '@sikka/contract/time';
+import { SECOND } from '@sikka/contract/time';
 import { Piscina } from 'piscina';
 
 interface ParsedTab {
@@ -17,7 +17,9 @@ const pool = new Piscina({
   filename: new URL('workbook.worker.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: 2,
-  idleTimeout: MINUTE,
+  // A thread keeps its heap until it exits.
+  idleTimeout: SECOND,
+  resourceLimits: { maxYoungGenerationSizeMb: 6 },
 });
 
 export const parseWorkbook = (bytes: Uint8Array): Promise<ParsedTab[]> =>

@@ -1,5 +1,6 @@
 import { MB } from '@sikka/contract/limits';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import { setImmediate } from 'node:timers/promises';
 import { sheetLimits, sheetTooLarge } from './sheetLimits';
 import type { Table } from './table';
 import { parseWorkbook } from './workbookPool';
@@ -11,7 +12,7 @@ const SHEET_DATA_TAG = /<(?:[^\s<>]*:)?sheetData/;
 const ADDRESS = /(?:\s|(?<!xmlns):)r\s*=\s*["']([^\d"']*)([^"']*)(["'](?: \w+="\w*")* ?\/>)?/g;
 
 /** The workbook's XML files. The sizes that a zip declares can be false, so bytes are counted. */
-function unpack(bytes: Buffer) {
+async function unpack(bytes: Buffer) {
   const files: Record<string, Buffer> = {};
   let unpacked = 0;
   const zip = new Unzip(file => {
@@ -28,6 +29,7 @@ function unpack(bytes: Buffer) {
   zip.register(UnzipInflate);
 
   for (let at = 0; at < bytes.length; at += STEP_BYTES) {
+    await setImmediate();
     zip.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
     if (unpacked > sheetLimits.unpackedBytes) {
       throw sheetTooLarge(
@@ -58,7 +60,7 @@ function textOf(cell: unknown) {
 
 /** A table for each tab. */
 export async function xlsxTables(bytes: Buffer): Promise<Table[]> {
-  const files = unpack(bytes);
+  const files = await unpack(bytes);
   const cells = Object.values(files)
     .map(String)
     .filter(xml => SHEET_DATA_TAG.test(xml))

@@ -15,7 +15,9 @@ const EXPORT_FIELDS = [...stockFields, 'adId'] as const;
 const DEFAULT_COLUMN_WIDTH = 17;
 const COLUMN_WIDTHS: Record<string, number> = { vin: 22, description: 60, adId: 38 };
 
-function formatCell(ad: AdRow, field: StockField, language: Language) {
+type StockRow = Pick<AdRow, StockField | 'id'>;
+
+function formatCell(ad: StockRow, field: StockField, language: Language) {
   if (!isChoiceField(field)) return ad[field];
   const choice = ad[field];
   return choice && labelOf(field, choice, language);
@@ -29,8 +31,8 @@ export async function exportStock(db: Db, sellerId: string, language: Language) 
   );
   const rows = await mapInChunks(adNums, ROWS_PER_CHUNK, chunk =>
     db
-      .all<AdRow>(
-        'SELECT ads.* FROM json_each(?) CROSS JOIN ads ON num = value',
+      .all<StockRow>(
+        `SELECT ${stockFields}, ads.id FROM json_each(?) CROSS JOIN ads ON num = value`,
         JSON.stringify(chunk),
       )
       .map(ad => [...stockFields.map(field => formatCell(ad, field, language)), ad.id]),

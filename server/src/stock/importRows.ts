@@ -4,7 +4,7 @@ import type { Context } from '../feature';
 import { mapInChunks } from './mapInChunks';
 import { isSold, loadOwnCars } from './ownCars';
 
-const ROWS_PER_TRANSACTION = 20;
+const ROWS_PER_TRANSACTION = 50;
 
 /** Reads the row's ad again: it may have been sold since the preview, or created by a retry. */
 function saveRow({ db, ads }: Context, sellerId: string, row: ImportRow): ImportResult {

@@ -13,12 +13,13 @@ export interface CarKeys {
   clientId?: string;
 }
 
-const SELECT_BY_KEYS = ['vin', 'id', 'clientId']
+const NUMS_BY_KEYS = ['vin', 'id', 'clientId']
   .map(
-    column => `SELECT ads.* FROM json_each(:keys) AS lookup
-      CROSS JOIN ads ON ads.${column} = lookup.value AND sellerId = :sellerId AND kind = 'car'`,
+    column => `SELECT num FROM json_each(:keys) AS lookup
+      CROSS JOIN ads ON ads.${column} = lookup.value AND sellerId = :sellerId`,
   )
-  .join(' UNION ');
+  .join(' UNION ALL ');
+const SELECT_BY_KEYS = `SELECT * FROM ads WHERE num IN (${NUMS_BY_KEYS}) AND kind = 'car'`;
 
 /** Loads, in one query, the seller's cars that any of `keyList` identifies, and indexes them. */
 export function loadOwnCars(db: Db, sellerId: string, keyList: CarKeys[]) {

@@ -71,9 +71,10 @@ function listDraftWarnings(catalogue: Catalogue, ad: StockAd, specs: VinSpecs) {
 
 async function planDraft(
   { catalogue, vinDecoder }: Context,
-  { keys, ...row }: KeyedRow,
+  row: KeyedRow,
   wasSoldBefore: boolean,
 ): Promise<PreviewRow> {
+  const { line, cells, errors, keys } = row;
   const { vin, makeName, modelName } = row.ad;
   if (!vin && !(makeName && modelName)) return skipRow(row, createRowIssue('carUnidentified'));
 
@@ -83,7 +84,9 @@ async function planDraft(
   const warnings = listDraftWarnings(catalogue, ad, specs);
   if (wasSoldBefore) warnings.push(createRowIssue('vinSoldBefore'));
   return {
-    ...row,
+    line,
+    cells,
+    errors,
     action: 'create',
     ad,
     title: buildTitle(catalogue, ad),
