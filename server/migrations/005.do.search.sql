@@ -1,28 +1,24 @@
--- The narrow tables of active ads, their indexes and their rollups are derived data. The server
--- builds them from the filters' descriptions, and again whenever the SQL kept here is out of date.
-CREATE TABLE search_layouts (
-  kind TEXT PRIMARY KEY,
-  layout TEXT NOT NULL,
-  -- The number of active ads at the last build.
-  adCount INTEGER NOT NULL
-) STRICT;
+-- The search index is derived from the active ads. Besides these tables, the server creates
+-- search_car and search_plate, which hold the numbers that each kind of ad is sorted or bounded by.
 
--- A small number for each make and model that an ad has named. A make's own row has no modelKey.
-CREATE TABLE search_names (
-  num INTEGER PRIMARY KEY,
-  makeKey TEXT NOT NULL,
-  modelKey TEXT,
-  name TEXT NOT NULL,
-  UNIQUE (modelKey, makeKey)
-) STRICT;
+-- One row: the description of the filters at the last build. A different one causes a rebuild.
+CREATE TABLE search_layouts (layout TEXT NOT NULL) STRICT;
 
--- The most frequent terms at the last build. The rank is the term's bit in the narrow table's masks.
-CREATE TABLE search_common_terms (
+-- The ads that have a key such as 'city:dubai' or 'term:sunroof', as a Roaring bitmap of ads.num.
+CREATE TABLE search_bitmaps (
+  id INTEGER PRIMARY KEY,
   kind TEXT NOT NULL,
-  term TEXT NOT NULL,
-  rank INTEGER NOT NULL,
-  PRIMARY KEY (kind, term)
-) STRICT, WITHOUT ROWID;
+  key TEXT NOT NULL,
+  -- Each row covers one range of ads.num, so the size of a write is bounded.
+  chunk INTEGER NOT NULL,
+  -- The option's name in the counts, or NULL for a key that is not an option.
+  label TEXT,
+  bitmap BLOB NOT NULL,
+  UNIQUE (kind, key, chunk)
+) STRICT;
 
--- Ads that wait for background work: a new seller type to apply, or terms to delete.
+-- The rows of search_bitmaps that contain an ad, as a Roaring bitmap of their ids.
+CREATE TABLE search_ad_bitmaps (ad INTEGER PRIMARY KEY, bitmapIds BLOB NOT NULL) STRICT;
+
+-- Ads that wait to be indexed again after a change of their seller's type.
 CREATE TABLE search_backlog (ad INTEGER PRIMARY KEY) STRICT;

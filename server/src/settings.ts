@@ -37,7 +37,6 @@ const serving = z
     USER_STORAGE_MB: z.coerce.number().positive().default(10_240),
     RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
     IDLE_TIMEOUT_SECONDS: z.coerce.number().positive().max(3600).default(120),
-    SEARCH_WORKER_THRESHOLD: z.coerce.number().int().min(0).default(120_000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform(env => ({
@@ -52,7 +51,6 @@ const serving = z
     userStorageMb: env.USER_STORAGE_MB,
     rateLimitFactor: env.RATE_LIMIT_FACTOR,
     idleTimeoutMs: env.IDLE_TIMEOUT_SECONDS * SECOND,
-    searchWorkerThreshold: env.SEARCH_WORKER_THRESHOLD,
     logLevel: env.LOG_LEVEL,
   }));
 

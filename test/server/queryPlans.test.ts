@@ -12,15 +12,13 @@ import { scratchFolder, serverForFile, startTestServer } from '../support/server
 const AD_COUNT = 1000;
 
 const ALLOWED_SCANS = [
-  // Not stored tables: JSON arrays, text index lookups, and rows that an inner query has found.
+  // Not stored tables: JSON arrays, and rows that an inner query has found.
   /VIRTUAL TABLE|CONSTANT ROW|^SCAN memberships$/,
   // One row each.
   /^SCAN (catalogue_state|alert_sieve_layout)$/,
   // Emptied continually by a background job.
-  /^SCAN (broadcasts|price_rating_jobs|discarded_files|sign_in_codes)$/,
+  /^SCAN (broadcasts|price_rating_jobs|discarded_files|sign_in_codes|search_backlog)$/,
   /^SCAN (account_deletions|hiding_backlog)$/,
-  // Search chooses its own plans, over rollups and ordered indexes. Its benchmark covers them.
-  /^SCAN search_/,
 ];
 
 async function writeDataset(env) {

@@ -11,14 +11,16 @@ import { activeAds, createPlainScan } from '../../bench/suites/search/plainScan'
 import { fill } from '../../bench/support/fill';
 import { createGenerator } from '../../bench/support/generate';
 import { createRandom } from '../../bench/support/random';
+import { CHUNK_SIZE } from '../../server/src/search/indexWriter';
 import { createReverseSearch } from '../../server/src/search/reverseSearch';
 import { createSearch } from '../../server/src/search/search';
 import { publishCar, publishPlate } from '../support/ads';
 import { scratchFolder, startTestServer } from '../support/server';
 
-// Enough ads that every kind of plan gets chosen. They are indexed in bulk at the second start.
+// The ads' numbers span two chunks of the index. They are indexed in bulk at the second start.
 const env = { DATA_DIR: scratchFolder() };
 const first = await startTestServer({ env });
+first.db.run(`INSERT INTO sqlite_sequence VALUES ('ads', ?)`, CHUNK_SIZE - 5000);
 first.db.transaction(() => fill(first, { ads: 7000, plates: 3000, seed: 7 }));
 await first.stop();
 const server = await startTestServer({ env });
@@ -151,6 +153,25 @@ describe.each(['car', 'plate'])('after every kind of change, %s search', kind =>
       },
     ));
 
+  test.each(sorts[kind])('lists every match once when cursors are followed by %s', sort => {
+    const { page } = createSearch(server);
+    const search = { kind, filters: { sellerTypes: ['private'] } };
+    const ids = [];
+    let after;
+    do {
+      const { items, nextCursor } = page(search, { sort, after });
+      ids.push(...server.cards.rowsByNums(items).map(ad => ad.id));
+      after = nextCursor;
+    } while (after);
+    expect(ids).toEqual(scan.ids(search, sort));
+  });
+
+  test.each(sorts[kind])('gives the last page of a plain scan by %s', async sort => {
+    const all = scan.ids({ kind, filters: {} }, sort);
+    const lastPage = Math.ceil(all.length / 20);
+    expect(idsOf(await list({ sort, page: lastPage }))).toEqual(all.slice((lastPage - 1) * 20));
+  });
+
   test('gives the option counts and price bands of a plain scan', () =>
     holds(180, searches(kind), async search => {
       const counts = await server.guest.call(searchEndpoints[`${kind}Counts`], search);
@@ -196,7 +217,7 @@ describe.each(['car', 'plate'])('after every kind of change, %s search', kind =>
   });
 });
 
-test('a broad bound beside a step is counted exactly, although rollups round to the steps', async () => {
+test('a bound on or beside a threshold is counted exactly', async () => {
   for (const offset of [-1000, -1, 0, 1, 2, 1000]) {
     const bounds = {
       priceFrom: 15_000 + offset,

@@ -19,8 +19,8 @@ export async function openDatabase(dataDir: string, { readonly = false } = {}) {
   connection.pragma('foreign_keys = ON');
   // What a user deletes is overwritten, not left in the file's free pages.
   connection.pragma('secure_delete = ON');
-  // In kilobytes. Enough for the search indexes of 100,000 ads.
-  connection.pragma('cache_size = -64000');
+  // A nested transaction's journal would otherwise spill to a temporary file.
+  connection.pragma('temp_store = MEMORY');
   // The WAL grows while a backup holds its snapshot. This truncates it afterwards.
   connection.pragma(`journal_size_limit = ${64 * MB}`);
   if (!readonly) await migrate(connection);
@@ -56,6 +56,9 @@ export async function openDatabase(dataDir: string, { readonly = false } = {}) {
     all: <Row>(sql: string, ...params: unknown[]) => rows(sql).all(...params) as Row[],
     column: <Value>(sql: string, ...params: unknown[]) =>
       firstColumn(sql).all(...params) as Value[],
+    /** Reads only as far as the caller iterates. Nothing may write until the loop ends. */
+    iterateColumn: <Value>(sql: string, ...params: unknown[]) =>
+      firstColumn(sql).iterate(...params) as IterableIterator<Value>,
     /** The one number that a query gives, or 0 where it gives none. */
     number: (sql: string, ...params: unknown[]) => (firstColumn(sql).get(...params) ?? 0) as number,
 

@@ -1,93 +1,82 @@
 import type { AdKind } from '@sikka/contract/adFields';
-import { limits } from '@sikka/contract/limits';
 import { priceSteps } from '@sikka/contract/searchSteps';
 import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
-import type { TermMatcher } from './commonTerms';
-import type { Column, Condition, Filter, ListedAd, Value } from './market';
+import type { Column, Filter, ListedAd } from './market';
 import { wantedTerms } from './words';
 
-export function isAmong(column: string, values: number[]): Condition {
-  const params = [...new Set(values)];
-  return { sql: `${column} IN (${params.map(() => '?')})`, params, columns: [column] };
-}
+type Value = number | string;
 
-function boundOn(column: Column, operator: '<=' | '>=', bound: number): Condition {
-  const { name, ceilings = [] } = column;
-  const at = (limit: number) => ({
-    sql: `${name} ${operator} ?`,
-    params: [limit],
-    columns: [name],
-  });
-  // Rollups cannot tell apart the values from `low` to `high`.
-  const low = (ceilings.findLast(ceiling => ceiling < bound) ?? -1) + 1;
-  const high = ceilings.find(ceiling => ceiling >= bound);
-  const isUpper = operator === '<=';
-  if (high === undefined || bound === (isUpper ? high : low)) return at(bound);
-
-  const remainder = {
-    sql: `${name} >= ? AND ${name} <= ?`,
-    params: isUpper ? [low, bound] : [bound, high],
-    roughly: isAmong(name, [high]),
-  };
-  return {
-    ...at(bound),
-    columns: undefined,
-    roughly: at(isUpper ? high : low),
-    parts: [at(isUpper ? low - 1 : high + 1), remainder],
-  };
-}
-
-const bounded = (column: Column, operator: '<=' | '>='): Filter<number> => ({
+const boundBy = (column: Column, operator: '<=' | '>='): Filter<number> => ({
   column,
-  comparison: { operator, operand: bound => bound },
-  conditions: bound => [boundOn(column, operator, bound)],
+  toConditions: bound => [{ column, operator, bound }],
+  comparison: { getValue: column.getValue, operator, toOperand: bound => bound },
 });
 
-export const atLeast = (column: Column) => bounded(column, '>=');
-export const atMost = (column: Column) => bounded(column, '<=');
+export const atLeast = (column: Column) => boundBy(column, '>=');
+export const atMost = (column: Column) => boundBy(column, '<=');
 
-/** Each choice is a bit, so one `&` tests any number of them, and an ad may have several or none. */
+/** An ad passes if any of its values is chosen. Each value is an option in the counts. */
+export const anyValue = (field: string, getValues: (ad: ListedAd) => Value[]): Filter<Value[]> => ({
+  getEntries: ad => getValues(ad).map(value => ({ key: `${field}:${value}`, label: `${value}` })),
+  toConditions: chosen => [{ keys: chosen.map(value => `${field}:${value}`) }],
+  getOptionPrefixes: () => [`${field}:`],
+});
+
+/** `anyValue` for a fixed list of `choices`, which an alert can store as a bit mask. */
 export function anyChoice(
-  name: string,
+  field: string,
   choices: readonly Value[],
-  choicesOfAd: (ad: ListedAd) => (Value | null)[],
+  getValues: (ad: ListedAd) => Value[],
 ): Filter<Value[]> {
-  const bitsOf = (chosen: (Value | null)[]) =>
-    choices.reduce<number>((bits, choice, at) => bits + (chosen.includes(choice) ? 2 ** at : 0), 0);
+  const toMask = (values: Value[]) =>
+    choices.reduce<number>(
+      (mask, choice, bit) => mask + (values.includes(choice) ? 2 ** bit : 0),
+      0,
+    );
   return {
-    column: {
-      name,
+    ...anyValue(field, getValues),
+    comparison: {
+      getValue: ad => toMask(getValues(ad)),
+      operator: '&',
+      toOperand: toMask,
       choices,
-      of: ad => bitsOf(choicesOfAd(ad)),
-      options: {
-        of: bits => [...choices.keys()].filter(at => Math.floor(bits / 2 ** at) % 2),
-        labels: options => options.flatMap(at => choices[at] ?? []),
-      },
     },
-    comparison: { operator: '&', operand: bitsOf },
-    conditions: chosen => [{ sql: `${name} & ?`, params: [bitsOf(chosen)], columns: [name] }],
   };
 }
 
 export const anyOfTopic = (topic: Topic & keyof ListedAd) =>
-  anyChoice(topic, choicesOf(topic), ad => [ad[topic]]);
+  anyChoice(topic, choicesOf(topic), ad => [ad[topic]].filter(value => value !== null));
 
-export function sharedFilters(kind: AdKind, hasAnyTerm: TermMatcher) {
-  const steps = priceSteps[kind];
+const toTermKey = (term: string) => `term:${term}`;
+
+export const allWords = (getTerms: (ad: ListedAd) => string[]): Filter<string> => ({
+  getEntries: ad => getTerms(ad).map(term => ({ key: toTermKey(term) })),
+  toConditions: text => wantedTerms(text).map(terms => ({ keys: terms.map(toTermKey) })),
+});
+
+/** The filters and sorts that cars and plates have in common. */
+export function describeSharedFields(kind: AdKind) {
   const price: Column = {
     name: 'priceAed',
-    of: ad => ad.priceAed ?? 0,
-    // A price on a step stays apart, since both "from" and "up to" that step include it.
-    ceilings: [...steps.flatMap(step => [step - 1, step]), limits.priceAed.max],
-    options: {
-      of: priceAed => [steps.findLastIndex(step => step <= priceAed)],
-      labels: bands => bands,
-    },
+    getValue: ad => ad.priceAed ?? 0,
+    // "From" a step includes `step`, and "up to" it excludes `step + 1`.
+    thresholds: priceSteps[kind].flatMap(step => [step, step + 1]),
+  };
+  const publishedAt: Column = {
+    name: 'publishedAt',
+    getValue: ad => ad.publishedAt ?? 0,
+    thresholds: [],
   };
   return {
-    priceFrom: atLeast(price),
-    priceTo: atMost(price),
-    sellerTypes: anyOfTopic('sellerType'),
-    text: { conditions: (typed: string) => wantedTerms(typed).map(hasAnyTerm) },
+    filters: {
+      priceFrom: atLeast(price),
+      priceTo: atMost(price),
+      sellerTypes: anyOfTopic('sellerType'),
+    },
+    sorts: {
+      newest: { column: publishedAt, direction: 'DESC' },
+      priceAsc: { column: price, direction: 'ASC' },
+      priceDesc: { column: price, direction: 'DESC' },
+    } as const,
   };
 }

@@ -1,91 +1,73 @@
 import type { AdKind } from '@sikka/contract/adFields';
+import type { Sort } from '@sikka/contract/search';
 import type { Choice } from '@sikka/contract/vocabulary';
 import type { AdRow } from '../ads/adRow';
 
-export type Value = number | string;
-
 export type ListedAd = AdRow & { sellerType: Choice<'sellerType'> };
 
-/** A column of the narrow table, which has one row of numbers for each active ad. */
+/** Puts an ad in the bitmap of `key`. If the key is an option, `label` is its name in the counts. */
+export interface IndexEntry {
+  key: string;
+  label?: string;
+}
+
+/** An integer that ads are sorted or bounded by. */
 export interface Column {
   name: string;
-  of(ad: ListedAd): number;
-  /** For a column of bits, the choice that each bit stands for. */
-  choices?: readonly Value[];
-  /** Rollups round the value up to the next of these. */
-  ceilings?: number[];
-  /** Present where ads are counted by option. Options are numbered, with small numbers. */
-  options?: { of(stored: number): number[]; labels(options: number[]): Value[] };
+  getValue(ad: ListedAd): number;
+  /** Ascending. Each has a bitmap of the ads whose value is at least that threshold. */
+  thresholds: number[];
 }
 
-export interface Sql {
-  sql: string;
-  params: (Value | bigint)[];
+/** Ties go by `ads.num` in the same direction, so the order is total. */
+export interface SortOrder {
+  column: Column;
+  direction: 'ASC' | 'DESC';
 }
 
-/** One part of a WHERE clause on the narrow table. */
-export interface Condition extends Sql {
-  /** A rollup with these columns can test it too. Absent where only an ad's own row can. */
-  columns?: string[];
-  /** For a bound that rounding would blur: a looser one that it does not, to estimate by. */
-  roughly?: Condition;
-  /** The same bound cut at the nearest step, so that a rollup can count all but a remainder. */
-  parts?: Condition[];
-  /** The text index finds the same ads: those with any of these terms. */
-  terms?: string[];
-  /** Whether testing a row also reads the ad's terms from another table. */
-  needsLookup?: boolean;
-}
+/** The ad has any of `keys`, or its value in `column` is within `bound`. */
+export type Condition =
+  { keys: string[] } | { column: Column; operator: '>=' | '<='; bound: number };
 
-export interface Filter<Given> {
+export interface Filter<Given, Filters = unknown> {
+  /** An ad passes the filter if it meets all of these. */
+  toConditions(given: Given): Condition[];
+  getEntries?(ad: ListedAd): IndexEntry[];
   column?: Column;
-  conditions(given: Given): Condition[];
-  /** Present where the whole filter is `column operator operand`. */
-  comparison?: { operator: string; operand(given: Given): number };
+  /** Present if ads are counted by option. The options are the keys with these prefixes. */
+  getOptionPrefixes?(filters: Filters): string[];
+  /** Present if the filter is also the SQL expression `value operator operand`, on two integers. */
+  comparison?: {
+    getValue(ad: ListedAd): number;
+    operator: string;
+    toOperand(given: Given): number;
+    /** For a bit mask, the choice that each bit stands for. */
+    choices?: readonly (number | string)[];
+  };
 }
 
-/** All that search knows about one kind of ad. Tables, queries and counts follow from it. */
+/** All that search knows about one kind of ad. The index, queries and counts follow from it. */
 export interface Market<Filters = Record<string, unknown>> {
   kind: AdKind;
-  filters: { [Name in keyof Filters]-?: Filter<NonNullable<Filters[Name]>> };
-  /** What the text index finds an ad by. */
-  terms(ad: AdRow): string[];
-  /** The leading columns of each covering index, besides those that the sorts get. */
-  indexes: string[][];
-  /** The GROUP BY columns of each rollup that serves totals and option counts. */
-  tallyRollups: string[][];
-  /** The same for rollups that serve totals only. Their rows are small, so their keys can be long. */
-  countRollups: string[][];
+  filters: { [Name in keyof Filters]-?: Filter<NonNullable<Filters[Name]>, Filters> };
+  sorts: Record<'newest' | 'priceAsc' | 'priceDesc', SortOrder> & Partial<Record<Sort, SortOrder>>;
 }
 
-const publishedAt: Column = { name: 'publishedAt', of: ad => ad.publishedAt ?? 0 };
+export function listColumns({ filters, sorts }: Market) {
+  const columns = [...Object.values(filters), ...Object.values(sorts)].map(each => each.column);
+  return [...new Set(columns)].filter(column => column !== undefined);
+}
 
-export const filteredColumns = ({ filters }: Market) => [
-  ...new Set(Object.values(filters).flatMap(filter => filter.column ?? [])),
-];
+export const listEntries = ({ filters }: Market, ad: ListedAd) =>
+  Object.values(filters).flatMap(filter => filter.getEntries?.(ad) ?? []);
 
-export const allColumns = (market: Market) => [...filteredColumns(market), publishedAt];
+export const ALL_ADS_KEY = 'all';
+export const toThresholdKey = ({ name }: Column, threshold: number) => `${name}>=${threshold}`;
 
 /** An empty list is no filter. */
 export const isGiven = (value: unknown): value is {} =>
   Array.isArray(value) ? value.length > 0 : value !== undefined;
 
-export const conditionsOf = ({ filters }: Market, given: Record<string, unknown>) =>
-  Object.entries(filters).flatMap(([name, filter]) => {
-    const value = given[name];
-    return isGiven(value) ? filter.conditions(value) : [];
-  });
-
-export const allOf = (conditions: Condition[]): Sql => ({
-  sql: conditions.map(condition => condition.sql).join(' AND ') || 'TRUE',
-  params: conditions.flatMap(condition => condition.params),
-});
-
-// better-sqlite3 binds a number as a float, which SQLite would convert again for each row.
-const toInteger = (param: Value | bigint) => (typeof param === 'number' ? BigInt(param) : param);
-
-/** What follows FROM, to the end of the WHERE clause. */
-export function rowsOf(source: string, conditions: Condition[], ...sourceParams: Value[]): Sql {
-  const { sql, params } = allOf(conditions);
-  return { sql: `${source} WHERE ${sql}`, params: [...sourceParams, ...params.map(toInteger)] };
-}
+/** The conditions of the filter called `name`, when its value is `given`. */
+export const toConditions = ({ filters }: Market, name: string, given: unknown) =>
+  (isGiven(given) && filters[name]?.toConditions(given)) || [];

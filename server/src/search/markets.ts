@@ -1,14 +1,14 @@
 import type { AdKind } from '@sikka/contract/adFields';
 import type { Context } from '../feature';
-import { carMarket } from './cars';
+import { describeCarMarket } from './cars';
 import type { Market } from './market';
-import { createPlateMarket } from './plates';
+import { plateMarket } from './plates';
 
 /** Builds one of something for cars and one for plates. */
 export const forEachMarket = <Built>(
-  context: Pick<Context, 'db' | 'catalogue'>,
+  { catalogue }: Pick<Context, 'catalogue'>,
   build: (market: Market) => Built,
 ): Record<AdKind, Built> => ({
-  car: build(carMarket(context)),
-  plate: build(createPlateMarket(context)),
+  car: build(describeCarMarket(catalogue)),
+  plate: build(plateMarket),
 });

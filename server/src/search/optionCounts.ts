@@ -1,48 +1,50 @@
 import { limits } from '@sikka/contract/limits';
 import type { Counts } from '@sikka/contract/search';
 import { priceSteps } from '@sikka/contract/searchSteps';
-import type { Counter } from './counting';
-import { conditionsOf, isGiven, type Market } from './market';
-import { numberOptions } from './optionNumbers';
+import { Bitmap } from './bitmap';
+import type { IndexReader } from './indexReader';
+import { toConditions, toThresholdKey, type Market } from './market';
 
-/** Counts every option beside the other filters: a column's own filters are lifted for it. */
-export function createOptionCounts(market: Market) {
-  const numbers = numberOptions(market);
-  const filters = Object.entries(market.filters).map(([name, { column }]) => ({
+const PRICE_FILTER_NAMES = ['priceFrom', 'priceTo'];
+
+/** Counts each filter's options among the ads that pass all the other filters. */
+export function countOptions(
+  reader: IndexReader,
+  market: Market,
+  filters: Record<string, unknown>,
+): Counts {
+  const allAds = reader.findMatches([]);
+  const adsByFilter = Object.entries(filters).map(([name, given]) => ({
     name,
-    counted: column?.options && column.name,
+    ads: reader.findMatches(toConditions(market, name, given)),
   }));
+  const intersect = (applied: typeof adsByFilter) =>
+    applied.reduce((matches, { ads }) => Bitmap.and(matches, ads), allAds);
+  const matches = intersect(adsByFilter);
 
-  return (counter: Counter, given: Record<string, unknown>): Counts => {
-    const inUse = filters
-      .filter(({ name }) => isGiven(given[name]))
-      .map(({ name, counted }) => ({
-        counted,
-        conditions: conditionsOf(market, { [name]: given[name] }),
-      }));
-    const sumOptions = (applied: typeof inUse) =>
-      counter.sumOptions(applied.flatMap(filter => filter.conditions));
-    const ofMatches = sumOptions(inUse);
+  function findMatchesWithout(filterNames: string[]) {
+    const applied = adsByFilter.filter(({ name }) => !filterNames.includes(name));
+    return applied.length === adsByFilter.length ? matches : intersect(applied);
+  }
 
-    function countColumn(column: string) {
-      const otherFilters = inUse.filter(filter => filter.counted !== column);
-      const isFiltered = otherFilters.length < inUse.length;
-      return numbers.read(isFiltered ? sumOptions(otherFilters) : ofMatches, column);
-    }
-
-    const options: Counts['options'] = {};
-    for (const { name, counted } of filters) {
-      // There are too many models to send before a make is chosen.
-      if (name === 'models' && !isGiven(given.makes)) continue;
-      if (counted && counted !== 'priceAed') options[name] = countColumn(counted);
-    }
-    const bands = countColumn('priceAed');
-    const prices = priceSteps[market.kind].map((from, band, steps) => ({
+  function countPriceBands(candidates: Bitmap) {
+    const steps = priceSteps[market.kind];
+    const countsFromStep = steps.map(step =>
+      reader.countByKey(toThresholdKey(market.sorts.priceAsc.column, step), candidates),
+    );
+    return steps.map((from, index) => ({
       from,
-      to: steps[band + 1] ?? limits.priceAed.max,
-      count: bands[band] ?? 0,
+      to: steps[index + 1] ?? limits.priceAed.max,
+      count: (countsFromStep[index] ?? 0) - (countsFromStep[index + 1] ?? 0),
     }));
-    const matchesByBand = Object.values(numbers.read(ofMatches, 'priceAed'));
-    return { total: matchesByBand.reduce((sum, ads) => sum + ads, 0), options, prices };
-  };
+  }
+
+  const options: Counts['options'] = {};
+  for (const [name, filter] of Object.entries(market.filters)) {
+    const prefixes = filter.getOptionPrefixes?.(filters) ?? [];
+    if (prefixes.length > 0)
+      options[name] = reader.countByLabel(prefixes, findMatchesWithout([name]));
+  }
+  const prices = countPriceBands(findMatchesWithout(PRICE_FILTER_NAMES));
+  return { total: matches.size, options, prices };
 }

@@ -1,64 +1,67 @@
 import type { PlateFilters } from '@sikka/contract/filters';
 import { patternsOf } from '@sikka/contract/plates';
 import { choicesOf } from '@sikka/contract/vocabulary';
-import type { Context } from '../feature';
-import { createTermMatcher } from './commonTerms';
-import { anyChoice, anyOfTopic, isAmong, sharedFilters } from './filterKinds';
-import type { Market } from './market';
-import { asTerm, findShapes, numberTerms, placedDigits, shapeOf } from './plateNumbers';
+import { allWords, anyChoice, anyOfTopic, anyValue, describeSharedFields } from './filterKinds';
+import type { Column, Filter, ListedAd, Market } from './market';
+import { findShapes, listSubstrings, shapeOf } from './plateNumbers';
 import { termsOf } from './words';
 
-// A code is read as a number in base 36. The leading 1 keeps "", "0" and "00" apart.
-const packCode = (code: string) => parseInt(`1${code}`, 36);
-const unpackCode = (packed: number) => packed.toString(36).slice(1).toUpperCase();
+const DIGIT_COUNTS = [1, 2, 3, 4, 5];
 
-export function createPlateMarket({ db }: Pick<Context, 'db'>): Market<PlateFilters> {
-  const hasAnyTerm = createTermMatcher(db, 'plate');
-  const hasFragment = (fragment: string) => hasAnyTerm([asTerm(fragment)]);
+const getNumber = (ad: ListedAd) => ad.number ?? '';
 
-  return {
-    kind: 'plate',
+const digitCount: Column = {
+  name: 'digitCount',
+  getValue: ad => getNumber(ad).length,
+  thresholds: DIGIT_COUNTS,
+};
 
-    filters: {
-      ...sharedFilters('plate', hasAnyTerm),
-      emirates: anyOfTopic('emirate'),
-      digitCounts: anyChoice('digitCount', [1, 2, 3, 4, 5], ad => [ad.number?.length ?? null]),
-      patterns: anyChoice('pattern', choicesOf('platePattern'), ad => patternsOf(ad.number ?? '')),
-      codes: {
-        column: {
-          name: 'code',
-          of: ad => packCode(ad.code ?? ''),
-          options: { of: packed => [packed], labels: codes => codes.map(unpackCode) },
-        },
-        conditions: codes => [isAmong('code', codes.map(packCode))],
-      },
-      number: {
-        column: { name: 'shape', of: ad => shapeOf(ad.number ?? '') },
-        conditions: pattern => [
-          isAmong('shape', findShapes(pattern)),
-          ...placedDigits(pattern).map(hasFragment),
-        ],
-      },
-      contains: { conditions: digits => [hasFragment(digits)] },
-      startsWith: { conditions: digits => [hasFragment(`^${digits}`)] },
-      endsWith: { conditions: digits => [hasFragment(`${digits}$`)] },
-    },
+/** A key for each digit, with its index: `1?3` gives `digitAt:0:1` and `digitAt:2:3`. */
+const toDigitKeys = (text: string, firstIndex = 0) =>
+  [...text.matchAll(/\d/g)].map(match => `digitAt:${firstIndex + match.index}:${match[0]}`);
 
-    indexes: [
-      ['code', 'emirate', 'priceAed'],
-      ['shape', 'emirate', 'priceAed'],
-      ['pattern', 'digitCount', 'emirate', 'priceAed'],
-    ],
-    countRollups: [],
-    tallyRollups: [
-      ['emirate', 'digitCount', 'sellerType'],
-      ['emirate', 'digitCount', 'priceAed'],
-      ['shape', 'digitCount', 'pattern', 'emirate'],
-    ],
+/** As in `Array.at`, the last digit has index -1. */
+const toDigitKeysFromEnd = (text: string) => toDigitKeys(text, -text.length);
 
-    terms: ({ code, number, description }) => [
-      ...numberTerms(number ?? ''),
-      ...termsOf(`${code}-${number} ${description}`),
-    ],
-  };
-}
+/** An ad passes if its number has all the keys of the given digits. */
+const allDigits = (toKeys: (digits: string) => string[]): Filter<string> => ({
+  getEntries: ad => toKeys(getNumber(ad)).map(key => ({ key })),
+  toConditions: digits => toKeys(digits).map(key => ({ keys: [key] })),
+});
+
+const startsWith = allDigits(toDigitKeys);
+
+const contains: Filter<string> = {
+  getEntries: ad => listSubstrings(getNumber(ad)).map(digits => ({ key: `contains:${digits}` })),
+  toConditions: digits => [{ keys: [`contains:${digits}`] }],
+};
+
+/** The shape settles a pattern's length and letters, and `startsWith` its digits. */
+const wholeNumber: Filter<string> = {
+  getEntries: ad => [{ key: `shape:${shapeOf(getNumber(ad))}` }],
+  toConditions: pattern => [
+    { keys: findShapes(pattern).map(shape => `shape:${shape}`) },
+    ...startsWith.toConditions(pattern),
+  ],
+};
+
+const shared = describeSharedFields('plate');
+
+export const plateMarket: Market<PlateFilters> = {
+  kind: 'plate',
+
+  filters: {
+    ...shared.filters,
+    text: allWords(({ code, number, description }) => termsOf(`${code}-${number} ${description}`)),
+    emirates: anyOfTopic('emirate'),
+    codes: anyValue('code', ad => [ad.code ?? '']),
+    digitCounts: anyChoice('digitCount', DIGIT_COUNTS, ad => [digitCount.getValue(ad)]),
+    patterns: anyChoice('pattern', choicesOf('platePattern'), ad => patternsOf(getNumber(ad))),
+    number: wholeNumber,
+    contains,
+    startsWith,
+    endsWith: allDigits(toDigitKeysFromEnd),
+  },
+
+  sorts: { ...shared.sorts, digitsAsc: { column: digitCount, direction: 'ASC' } },
+};

@@ -1,61 +1,51 @@
 import type { Search } from '@sikka/contract/filters';
+import type { Sort } from '@sikka/contract/search';
 import type { Context } from '../feature';
-import { createCounter } from './counting';
-import { createEstimates } from './estimates';
-import { layoutOf } from './layout';
-import { conditionsOf } from './market';
+import { createIndexReader } from './indexReader';
+import { toConditions } from './market';
 import { forEachMarket } from './markets';
-import { createOptionCounts } from './optionCounts';
+import { countOptions } from './optionCounts';
 import { readPage, type Paging } from './page';
-import { plansFor, type Planner } from './planner';
+import { createSorter } from './sorting';
 
 /** Answers questions about the active ads. It keeps no ads or results, so any feature may make one. */
 export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
   const { db } = context;
-  const markets = forEachMarket(context, market => {
-    const layout = layoutOf(market);
-    return {
-      market,
-      layout,
-      newEstimates: createEstimates(db, layout),
-      countOptions: createOptionCounts(market),
-    };
-  });
+  const markets = forEachMarket(context, market => market);
+  const readers = forEachMarket(context, ({ kind }) => createIndexReader(db, kind));
 
-  function begin({ kind, filters }: Search) {
-    const { market, layout, newEstimates } = markets[kind];
-    const estimates = newEstimates();
-    const planner: Planner = conditions => plansFor(layout, estimates, conditions);
-    return {
-      counter: createCounter(db, planner),
-      plan: () => planner(conditionsOf(market, filters)),
-    };
+  const findMatches = ({ kind, filters }: Search) =>
+    readers[kind].findMatches(
+      Object.entries(filters).flatMap(([name, given]) => toConditions(markets[kind], name, given)),
+    );
+
+  function getSorter({ kind }: Search, sort: Sort) {
+    const order = markets[kind].sorts[sort];
+    if (!order) throw new Error(`Sort "${sort}" is not defined for kind "${kind}".`);
+    return createSorter(db, kind, readers[kind], order);
   }
 
   return {
-    page(search: Search, paging: Paging) {
-      const { counter, plan } = begin(search);
-      return readPage(db, plan(), counter, paging);
-    },
+    page: (search: Search, paging: Paging) =>
+      readPage(getSorter(search, paging.sort), findMatches(search), paging),
 
-    count(search: Search) {
-      const { counter, plan } = begin(search);
-      return counter.countAds(plan());
-    },
+    count: (search: Search) => findMatches(search).size,
 
-    counts: (search: Search) =>
-      markets[search.kind].countOptions(begin(search).counter, search.filters),
-
-    /** The number of active ads, up to a few seconds old. */
-    estimateAdCount: (kind: Search['kind']) => markets[kind].newEstimates().adCount,
+    counts: ({ kind, filters }: Search) => countOptions(readers[kind], markets[kind], filters),
 
     /** How many ads match, and their lowest and highest price. */
     priceRange(search: Search) {
-      const { sql, params } = begin(search).plan().toAds.rows();
-      return db.one<{ count: number; fromAed: number | null; toAed: number | null }>(
-        `SELECT count(*) AS count, min(priceAed) AS fromAed, max(priceAed) AS toAed FROM ${sql}`,
-        params,
-      );
+      const matches = findMatches(search);
+      function findFirstPrice(sort: Sort) {
+        const sorter = getSorter(search, sort);
+        const [num] = sorter.readSlice(matches, { offset: 0, limit: 1 });
+        return num ? sorter.getValue(num) : null;
+      }
+      return {
+        count: matches.size,
+        fromAed: findFirstPrice('priceAsc'),
+        toAed: findFirstPrice('priceDesc'),
+      };
     },
   };
 }

@@ -1,0 +1,34 @@
+import roaring, { type RoaringBitmap32 } from 'roaring';
+
+/** A compressed set of integers. */
+export type Bitmap = RoaringBitmap32;
+export const Bitmap = roaring.RoaringBitmap32;
+
+/** The same on every platform and in every Roaring library. */
+const BLOB_FORMAT = 'portable';
+
+function toBlob(bitmap: Bitmap) {
+  // A buffer that the library allocates is freed only between turns of the event loop.
+  const blob = Buffer.allocUnsafe(bitmap.getSerializationSizeInBytes(BLOB_FORMAT));
+  bitmap.serialize(blob, BLOB_FORMAT);
+  return blob;
+}
+
+export const EMPTY_BLOB = toBlob(new Bitmap());
+
+// A bitmap is a native object, which is slow to garbage-collect. One request calls the functions
+// below hundreds of times, so they share a single bitmap, and never return it.
+const sharedBitmap = new Bitmap();
+const loadShared = (blob: Buffer) => sharedBitmap.deserialize(blob, BLOB_FORMAT);
+
+export const addToBlob = (blob: Buffer, values: number[]) =>
+  toBlob(loadShared(blob).addMany(new Uint32Array(values)));
+
+export const removeFromBlob = (blob: Buffer, values: Bitmap) =>
+  toBlob(loadShared(blob).andNotInPlace(values));
+
+export const countIntersection = (blob: Buffer, values: Bitmap) =>
+  loadShared(blob).andCardinality(values);
+
+export const uniteBlobs = (blobs: Buffer[]) =>
+  blobs.reduce((union, blob) => union.orInPlace(loadShared(blob)), new Bitmap());

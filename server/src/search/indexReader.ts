@@ -1,0 +1,70 @@
+import type { AdKind } from '@sikka/contract/adFields';
+import { sum } from 'd3-array';
+import type { Db } from '../core/db';
+import { Bitmap, countIntersection, uniteBlobs } from './bitmap';
+import { ALL_ADS_KEY, toThresholdKey, type Column, type Condition } from './market';
+
+export type IndexReader = ReturnType<typeof createIndexReader>;
+
+/** Reads sets of active ads from the index. The caller owns each bitmap and may change it. */
+export function createIndexReader(db: Db, kind: AdKind) {
+  const readChunks = (key: string) =>
+    db.column<Buffer>('SELECT bitmap FROM search_bitmaps WHERE kind = ? AND key = ?', kind, key);
+
+  const readOptionChunks = (prefix: string) =>
+    db.all<{ label: string; bitmap: Buffer }>(
+      `SELECT label, bitmap FROM search_bitmaps
+       WHERE kind = :kind AND key BETWEEN :prefix AND :prefix || char(0x10FFFF)`,
+      { kind, prefix },
+    );
+
+  const findByAnyKey = (keys: string[]) => uniteBlobs([...new Set(keys)].flatMap(readChunks));
+  const findAll = () => findByAnyKey([ALL_ADS_KEY]);
+
+  function findInRange({ name }: Column, min: number, exclusiveMax: number) {
+    const [nums = '[]'] = db.column<string>(
+      `SELECT json_group_array(num) FROM search_${kind} WHERE ${name} >= ? AND ${name} < ?`,
+      [min, exclusiveMax],
+    );
+    // Sorted values are inserted faster.
+    return new Bitmap(new Uint32Array(JSON.parse(nums) as number[]).sort());
+  }
+
+  /** The next threshold's bitmap has most of the ads, and the column's index has the remainder. */
+  function findAtLeast(column: Column, min: number) {
+    const threshold = column.thresholds.find(each => each >= min) ?? Infinity;
+    const ads = findByAnyKey([toThresholdKey(column, threshold)]);
+    return threshold === min ? ads : ads.orInPlace(findInRange(column, min, threshold));
+  }
+
+  function findByCondition(condition: Condition) {
+    if ('keys' in condition) return findByAnyKey(condition.keys);
+    const { column, operator, bound } = condition;
+    if (operator === '>=') return findAtLeast(column, bound);
+    return findAll().andNotInPlace(findAtLeast(column, bound + 1));
+  }
+
+  return {
+    findAtLeast,
+
+    findMatches([first, ...others]: Condition[]) {
+      const matches = first ? findByCondition(first) : findAll();
+      for (const condition of others) matches.andInPlace(findByCondition(condition));
+      return matches;
+    },
+
+    /** How many of `candidates` have `key`. */
+    countByKey: (key: string, candidates: Bitmap) =>
+      sum(readChunks(key), blob => countIntersection(blob, candidates)),
+
+    /** The same for every key with one of `prefixes`, added up by label. Zeros are left out. */
+    countByLabel(prefixes: string[], candidates: Bitmap) {
+      const counts = new Map<string, number>();
+      for (const { label, bitmap } of [...new Set(prefixes)].flatMap(readOptionChunks)) {
+        const count = countIntersection(bitmap, candidates);
+        if (count > 0) counts.set(label, (counts.get(label) ?? 0) + count);
+      }
+      return Object.fromEntries(counts);
+    },
+  };
+}
