@@ -11,6 +11,7 @@ import { createSorter } from './sorting';
 /** Answers questions about the active ads. It keeps no ads or results, so any feature may make one. */
 export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
   const { db } = context;
+  const { connection } = db;
   const markets = forEachMarket(context, market => market);
   const readers = forEachMarket(context, ({ kind }) => createIndexReader(db, kind));
 
@@ -25,16 +26,20 @@ export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
     return createSorter(db, kind, readers[kind], order);
   }
 
+  // One transaction takes one lock for all of a query's statements, and gives them one snapshot.
   return {
-    page: (search: Search, paging: Paging) =>
+    page: connection.transaction((search: Search, paging: Paging) =>
       readPage(getSorter(search, paging.sort), findMatches(search), paging),
+    ),
 
-    count: (search: Search) => findMatches(search).size,
+    count: connection.transaction((search: Search) => findMatches(search).size),
 
-    counts: ({ kind, filters }: Search) => countOptions(readers[kind], markets[kind], filters),
+    counts: connection.transaction(({ kind, filters }: Search) =>
+      countOptions(readers[kind], markets[kind], filters),
+    ),
 
     /** How many ads match, and their lowest and highest price. */
-    priceRange(search: Search) {
+    priceRange: connection.transaction((search: Search) => {
       const matches = findMatches(search);
       function findFirstPrice(sort: Sort) {
         const sorter = getSorter(search, sort);
@@ -46,6 +51,6 @@ export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
         fromAed: findFirstPrice('priceAsc'),
         toAed: findFirstPrice('priceDesc'),
       };
-    },
+    }),
   };
 }
