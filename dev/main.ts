@@ -1,8 +1,8 @@
 import getPort from 'get-port';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { createServer as createViteServer, type Plugin } from 'vite';
+import { createHttpServer } from '../server/src/http/httpServer';
 import { startMailbox } from './mailbox';
 import { startDevServer } from './server';
 
@@ -11,9 +11,9 @@ const port = await getPort({ host, port: 47100 });
 const serverUrl = `http://${host}:${port}`;
 
 const mailbox = await startMailbox();
-const http = createServer();
-await once(http.listen(port, host), 'listening');
-const server = await startDevServer(http, serverUrl, mailbox.url);
+const httpServer = createHttpServer();
+await once(httpServer.http.listen(port, host), 'listening');
+const server = await startDevServer(httpServer, serverUrl, mailbox.url);
 
 const mailboxRoute: Plugin = {
   name: 'mailbox',

@@ -1,9 +1,9 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import type { Server as HttpServer } from 'node:http';
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { smtpMailer } from '../server/src/core/mailer';
 import { randomToken } from '../server/src/core/secrets';
+import type { HttpServer } from '../server/src/http/httpServer';
 import { startServer } from '../server/src/server';
 import { readSettings } from '../server/src/settings';
 import { callAs } from './samples/callAs';
@@ -16,7 +16,7 @@ const DATA_DIR = join(import.meta.dirname, '../.data/server');
 const SECRET_FILE = join(DATA_DIR, 'secret');
 
 /** The real server on its own data folder, which gets the samples on the first run. */
-export async function startDevServer(http: HttpServer, url: string, smtpUrl: string) {
+export async function startDevServer(httpServer: HttpServer, url: string, smtpUrl: string) {
   const isFirstRun = !existsSync(SECRET_FILE);
   if (isFirstRun) rmSync(DATA_DIR, { recursive: true, force: true });
 
@@ -37,7 +37,7 @@ export async function startDevServer(http: HttpServer, url: string, smtpUrl: str
       mailer: smtpMailer(settings),
       translator: devTranslator(settings),
     },
-    http,
+    httpServer,
   );
 
   if (isFirstRun) {

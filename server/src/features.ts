@@ -25,10 +25,9 @@ import { vinFeature } from './vin';
 
 /** Routes are matched, and events heard, in this order. */
 export const allFeatures: ((context: Context) => Feature)[] = [
+  searchFeature,
   mediaFeature,
   adsFeature,
-  // Before any feature that searches when an ad changes.
-  searchFeature,
   catalogueFeature,
   accountsFeature,
   chatFeature,

@@ -10,7 +10,7 @@ import { openDatabase } from './core/db';
 import { createEventBus } from './core/events';
 import type { Context, Parts } from './feature';
 import { allFeatures } from './features';
-import { createHttpApp } from './http/app';
+import { configureApp } from './http/app';
 import { createHttpServer } from './http/httpServer';
 import { createLive } from './live/live';
 import { acceptSockets } from './live/sockets';
@@ -38,14 +38,15 @@ async function createContext(parts: Parts): Promise<Context> {
 }
 
 /** Puts the server together from its parts, and listens unless `http` already does. */
-export async function startServer(parts: Parts, http = createHttpServer(parts.settings)) {
+export async function startServer(parts: Parts, { app, http } = createHttpServer()) {
   const context = await createContext(parts);
   const features = allFeatures.map(feature => feature(context));
   const routes = features.flatMap(feature => feature.routes ?? []);
   const frames = features.flatMap(feature => feature.frames ?? []);
   features.forEach(feature => context.events.listen(feature.on ?? {}));
 
-  http.on('request', createHttpApp(context, routes));
+  configureApp(app, context, routes);
+  http.setTimeout(parts.settings.idleTimeoutMs);
   const sockets = acceptSockets(context, http, frames);
   if (!http.listening)
     await once(http.listen(parts.settings.port, parts.settings.host), 'listening');

@@ -24,11 +24,10 @@ export const testEnvironment = (url, dataDir) => ({
  */
 export async function startTestServer({ env = {}, ...parts } = {}) {
   const dataDir = env.DATA_DIR ?? scratchFolder();
-  const getSettings = url => readSettings({ ...testEnvironment(url, dataDir), ...env });
-  const http = createHttpServer(getSettings('http://127.0.0.1')).listen(0, '127.0.0.1');
-  await once(http, 'listening');
+  const { app, http } = createHttpServer();
+  await once(http.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${http.address().port}`;
-  const settings = getSettings(url);
+  const settings = readSettings({ ...testEnvironment(url, dataDir), ...env });
   const mails = [];
   const people = [];
   let clockAhead = 0;
@@ -41,7 +40,7 @@ export async function startTestServer({ env = {}, ...parts } = {}) {
       mailer: { send: async mail => mails.push(mail) },
       ...parts,
     },
-    http,
+    { app, http },
   );
 
   /** One more device for the user at this address. */

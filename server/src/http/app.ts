@@ -1,6 +1,6 @@
 import type { Endpoint } from '@sikka/contract/endpoint';
 import { MINUTE } from '@sikka/contract/time';
-import express, { type RequestHandler } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { SignIn } from '../accounts/sessions';
 import { notFound, parseInput } from '../core/errors';
@@ -82,9 +82,8 @@ function handlersOf(context: Context, route: Route) {
 const parseQuery = (query: string | null) =>
   Object.fromEntries([...new URLSearchParams(query ?? '')].filter(([, value]) => value));
 
-export function createHttpApp(context: Context, routes: Route[]) {
+export function configureApp(app: Express, context: Context, routes: Route[]) {
   const { settings, log, db } = context;
-  const app = express();
   app.set('trust proxy', settings.trustProxy).set('query parser', parseQuery).disable('etag');
   app.use(logRequests(context), helmet(), rateLimiter(settings, RATE_PER_ADDRESS));
 
@@ -103,5 +102,5 @@ export function createHttpApp(context: Context, routes: Route[]) {
   });
 
   app.use((_request, _response, next) => next(notFound('route')));
-  return app.use(errorHandler(log));
+  app.use(errorHandler(log));
 }
