@@ -1,3 +1,4 @@
+import { accountEndpoints } from '@sikka/contract/accounts';
 import { adEndpoints } from '@sikka/contract/ads';
 import { moderationEndpoints } from '@sikka/contract/moderation';
 import { reportEndpoints } from '@sikka/contract/reports';
@@ -34,6 +35,26 @@ test('the queue groups reports by target, with the longest waiting first', async
 
   await report(reporter, ads[0]);
   expect((await queue()).items.at(-1)).toMatchObject({ id: ads[0].id, reportCount: 1 });
+});
+
+test("each queue's total follows reports, decisions and account deletions", async () => {
+  const readTotals = () =>
+    Promise.all(
+      ['open', 'actioned', 'dismissed'].map(async status => (await queue({ status })).total),
+    );
+  const [openCount, actionedCount, dismissedCount] = await readTotals();
+  const [hiddenUser, clearedUser, deletedUser] = [
+    server.member(),
+    server.member(),
+    server.member(),
+  ];
+  for (const user of [hiddenUser, clearedUser, deletedUser]) await report(reporter, user);
+
+  await moderator.hide(hiddenUser);
+  await moderator.dismiss(clearedUser);
+  await deletedUser.call(accountEndpoints.remove);
+
+  expect(await readTotals()).toEqual([openCount, actionedCount + 1, dismissedCount + 1]);
 });
 
 test('a person has one open report on a target, and no number of reports hides it', async () => {

@@ -69,6 +69,10 @@ test.each([
   ['UTF-16 with tabs', () => Buffer.from(`\uFEFF${toCsv(arabic, '\t')}`, 'utf16le')],
   ['Windows-1256 in Arabic', () => encodeWindows1256(toCsv(arabic))],
   ['Windows-1256 in English', () => encodeWindows1256(toCsv(english))],
+  [
+    'Windows-1256 after 300 kB of ASCII',
+    () => encodeWindows1256(`${'x'.repeat(300_000)}\n${toCsv(english)}`),
+  ],
   ['a title above the header', () => toCsv(addTitle(english), ';')],
   ['empty rows', () => toCsv(addEmptyRows(english))],
   ['XLSX with a title and empty rows', () => toXlsx(addTitle(addEmptyRows(english)))],

@@ -6,18 +6,26 @@ import type { Context } from '../feature';
 import type { UserRow } from './userRow';
 import { createWalTruncation } from './walTruncation';
 
-const ADS_PER_BATCH = 50;
+const ADS_PER_BATCH = 200;
 const ROWS_PER_BATCH = 500;
-/** Counted from the start of the deletion. Files that remain are erased after the reply. */
+/** Keeps the reply within the app's request timeout. Remaining files are erased after it. */
 const FILE_ERASURE_TIMEOUT_MS = 2 * SECOND;
 
-/** The cascades from `users` that can reach too many rows for one transaction. */
-const LARGE_CASCADES = [
+/** Rows that other users could see. They are erased before the reply. */
+const VISIBLE_ROW_STATEMENTS = [
+  'DELETE FROM reviews WHERE sellerId = ?',
+  'DELETE FROM blocks WHERE blockedId = ?',
+  'DELETE FROM notifications WHERE senderId = ?',
+  'DELETE FROM cases WHERE ownerId = ?',
+  `UPDATE reports SET reporterId = NULL, note = '' WHERE reporterId = ?`,
+  'UPDATE decisions SET moderatorId = NULL WHERE moderatorId = ?',
+];
+
+/** Rows that can be too many to wait for. No route shows them as the user's in the meantime. */
+const DEFERRED_ROW_STATEMENTS = [
+  'UPDATE messages SET authorId = NULL, mediaKey = NULL, lat = NULL, lng = NULL WHERE authorId = ?',
   'DELETE FROM media WHERE ownerId = ?',
   'DELETE FROM follows WHERE sellerId = ?',
-  'DELETE FROM reviews WHERE sellerId = ?',
-  'DELETE FROM cases WHERE ownerId = ?',
-  'DELETE FROM notifications WHERE senderId = ?',
 ];
 
 /** Returns a function that deletes an account in short transactions, which a restart resumes. */
@@ -25,35 +33,51 @@ export function createAccountDeletion(context: Context) {
   const { db, chores, users, sessions, ads, media } = context;
   const truncateWal = createWalTruncation(context);
 
-  /** Returns whether more remains. The user's row goes last, once no other step finds a row. */
-  function eraseBatch(userId: string) {
-    const hasErasedRows =
+  /** Stops at the first statement that fills a batch, and returns whether one did. */
+  const runStatements = (statements: string[], userId: string) =>
+    statements.some(
+      sql => db.run(`${sql} LIMIT ${ROWS_PER_BATCH}`, userId).changes === ROWS_PER_BATCH,
+    );
+
+  /** Returns whether more remains. The last batch anonymises the user's row. */
+  function eraseVisibleBatch(userId: string) {
+    const hasMore =
       ads.removeBySeller(userId, ADS_PER_BATCH) > 0 ||
       eraseChatBatch(context, userId, ROWS_PER_BATCH) ||
-      LARGE_CASCADES.some(sql => db.run(`${sql} LIMIT ${ROWS_PER_BATCH}`, userId).changes > 0);
-    if (!hasErasedRows) users.remove(userId);
-    return hasErasedRows;
+      runStatements(VISIBLE_ROW_STATEMENTS, userId);
+    if (!hasMore) users.anonymise(userId);
+    return hasMore;
   }
 
-  async function eraseAccount(userId: string) {
-    const timeout = sleep(FILE_ERASURE_TIMEOUT_MS, undefined, { ref: false });
-    await runBatches(context, () => eraseBatch(userId));
-    await Promise.race([media.sweep(), timeout]);
-    await truncateWal();
+  /** Returns whether more remains. The last batch deletes the user's row and all that cascades. */
+  function eraseNextBatch(userId: string) {
+    const hasMore = eraseVisibleBatch(userId) || runStatements(DEFERRED_ROW_STATEMENTS, userId);
+    if (!hasMore) db.run('DELETE FROM users WHERE id = ?', userId);
+    return hasMore;
   }
 
-  chores.every(MINUTE, 'resume account deletions', async () => {
+  const finishDeletions = chores.every(MINUTE, 'finish account deletions', async () => {
     for (const userId of db.column<string>('SELECT userId FROM account_deletions')) {
-      await eraseAccount(userId);
+      await runBatches(context, () => eraseNextBatch(userId));
+      await truncateWal();
+      void media.sweep();
     }
   });
 
-  return function deleteAccount(user: UserRow) {
+  return async function deleteAccount(user: UserRow) {
     db.transaction(() => {
-      db.run('INSERT INTO account_deletions VALUES (?)', user.id);
+      db.run('INSERT OR IGNORE INTO account_deletions VALUES (?)', user.id);
       sessions.endAll(user.id);
       users.releaseEmail(user);
     });
-    return eraseAccount(user.id);
+    await runBatches(context, () => eraseVisibleBatch(user.id));
+
+    const hasMore = db.transaction(() => eraseNextBatch(user.id));
+    if (hasMore) {
+      void finishDeletions();
+      return;
+    }
+    await Promise.race([media.sweep(), sleep(FILE_ERASURE_TIMEOUT_MS, undefined, { ref: false })]);
+    await truncateWal();
   };
 }

@@ -95,12 +95,16 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
       db.run(`UPDATE users SET email = id || '@deleted.invalid' WHERE id = ?`, id);
     },
 
-    /** The last step of an account's deletion. Call it in a transaction. */
-    remove(id: string) {
+    /** Empties and hides a deleted user's row, which other rows still reference. Idempotent. */
+    anonymise(id: string) {
       const user = find(id);
       if (!user) return;
       events.emit('accountDeleting', { user });
-      db.run('DELETE FROM users WHERE id = ?', id);
+      db.run(
+        `UPDATE users SET displayName = '', avatarKey = NULL, phone = NULL, hiddenReason = 'Deleted'
+         WHERE id = ?`,
+        id,
+      );
     },
   };
 }

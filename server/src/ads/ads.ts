@@ -98,7 +98,7 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
           if (started.kind !== fields.kind) throw invalid({ clientId: 'usedForOtherKind' });
           return save(started, edited(started, fields));
         }
-        if (db.number('SELECT count(*) FROM ads WHERE sellerId = ?', sellerId) >= ADS_PER_SELLER) {
+        if (db.number('SELECT adCount FROM users WHERE id = ?', sellerId) >= ADS_PER_SELLER) {
           throw new Refusal(409, 'tooManyAds', `An account holds up to ${ADS_PER_SELLER} ads.`);
         }
         const blank = db.one<AdRow>(

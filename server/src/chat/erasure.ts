@@ -3,9 +3,6 @@ import type { Context } from '../feature';
 
 const IS_MEMBER = '(buyerId = :userId OR sellerId = :userId)';
 
-const ANONYMISE_MESSAGES = `UPDATE messages
-  SET authorId = NULL, mediaKey = NULL, lat = NULL, lng = NULL WHERE authorId = :userId`;
-
 const LEAVE_CONVERSATIONS = `UPDATE conversations
   SET buyerId = nullif(buyerId, :userId), sellerId = nullif(sellerId, :userId)
   WHERE ${IS_MEMBER} AND buyerId IS NOT NULL AND sellerId IS NOT NULL
@@ -18,8 +15,8 @@ const DELETE_MESSAGES = `DELETE FROM messages
 const DELETE_CONVERSATIONS = `DELETE FROM conversations WHERE ${IS_MEMBER}`;
 
 /**
- * Changes up to `limit` rows of a deleted user's chats, and returns whether it found any. In the
- * end only the text of their messages remains, and only where the other member can read it.
+ * Removes a user from their conversations, and deletes those that no other member can read.
+ * Changes up to `limit` rows, and returns whether it found any.
  */
 export function eraseChatBatch({ db, live }: Context, userId: string, limit: number) {
   const changeRows = (sql: string) => db.run(`${sql} LIMIT ${limit}`, { userId }).changes > 0;
@@ -35,10 +32,5 @@ export function eraseChatBatch({ db, live }: Context, userId: string, limit: num
     return rows.length > 0;
   }
 
-  return (
-    changeRows(ANONYMISE_MESSAGES) ||
-    leaveConversations() ||
-    changeRows(DELETE_MESSAGES) ||
-    changeRows(DELETE_CONVERSATIONS)
-  );
+  return leaveConversations() || changeRows(DELETE_MESSAGES) || changeRows(DELETE_CONVERSATIONS);
 }

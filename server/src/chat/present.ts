@@ -28,7 +28,15 @@ export const presentMessage = (
   caution: row.authorId === readerId ? null : cautionFor(row.body ?? file?.fileName ?? ''),
 });
 
-export function presentMessages(context: Context, rows: MessageRow[], readerId: string) {
+/** Shows the messages of a deleted account as they will be once its erasure has reached them. */
+function anonymiseDeletedAuthors({ db }: Context, rows: MessageRow[]) {
+  const deletedIds = db.column<string | null>('SELECT userId FROM account_deletions');
+  const erasedFields = { authorId: null, mediaKey: null, lat: null, lng: null };
+  return rows.map(row => (deletedIds.includes(row.authorId) ? { ...row, ...erasedFields } : row));
+}
+
+export function presentMessages(context: Context, storedRows: MessageRow[], readerId: string) {
+  const rows = anonymiseDeletedAuthors(context, storedRows);
   const files = context.db.all<MediaRow>(
     'SELECT * FROM media WHERE key IN (SELECT value FROM json_each(?))',
     JSON.stringify(rows.flatMap(row => row.mediaKey ?? [])),

@@ -12,7 +12,7 @@ export interface Events {
   /** A favourite was added (`delta` 1) or removed (-1). `createdAt` is when it was added. */
   favouriteChanged: { adId: string; createdAt: number; delta: 1 | -1 };
   userChanged: { before: UserRow; after: UserRow };
-  /** The user's row is about to go, and with it every row that cascades from it. */
+  /** Emitted at least once before the user's row, and all that cascades from it, is deleted. */
   accountDeleting: { user: UserRow };
   sessionEnded: { sessionId: string; userId: string };
   messageSent: {

@@ -28,7 +28,8 @@ export type MediaStore = ReturnType<typeof createMediaStore>;
 export function createMediaStore(core: Core) {
   const { db, chores, now, settings } = core;
   const addresses = createAddresses(core);
-  const find = (key: string) => db.get<MediaRow>('SELECT * FROM media WHERE key = ?', key);
+  const find = (key: string) =>
+    db.get<MediaRow>('SELECT * FROM media WHERE key = ? AND ownerId NOT IN account_deletions', key);
 
   const keysBeingWritten = new Set<string>();
 

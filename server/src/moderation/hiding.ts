@@ -4,9 +4,9 @@ import type { Context } from '../feature';
 import { createReviews } from '../reviews/reviews';
 import type { CaseRow } from './cases';
 
-const HIDE_BATCH_SIZE = 50;
+const HIDE_BATCH_SIZE = 200;
 /** Smaller, because each restored ad is validated and indexed for search. */
-const RESTORE_BATCH_SIZE = 20;
+const RESTORE_BATCH_SIZE = 50;
 
 /** A condition on `ads` or `reviews`: the row's own case does not hide it. */
 const FOLLOWS_OWNER =
@@ -65,7 +65,6 @@ export function createHiding(context: Context) {
       'INSERT OR IGNORE INTO hiding_backlog SELECT sellerId, num FROM ads WHERE sellerId = ?',
       id,
     );
-    if (processBacklogBatch(id)) db.afterCommit(processBacklog);
   }
 
   return {
@@ -76,7 +75,11 @@ export function createHiding(context: Context) {
       else reviews.setHidden([targetId], effectiveReason);
     },
 
-    /** Resolves when the backlog holds no more ads of this seller. */
-    flushBacklog: (sellerId: string) => runBatches(context, () => processBacklogBatch(sellerId)),
+    /** Resolves once a hidden seller has no visible ad. A restore continues in the background. */
+    async updateAdsOf(sellerId: string) {
+      const runBatch = () => processBacklogBatch(sellerId);
+      if (users.get(sellerId).hiddenReason !== null) await runBatches(context, runBatch);
+      else if (db.transaction(runBatch)) void processBacklog();
+    },
   };
 }

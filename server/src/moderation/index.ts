@@ -62,9 +62,7 @@ export function moderationFeature(context: Context): Feature {
         route(moderationEndpoints[verdict], async ({ user, params, body }) => {
           const row = caseAt(params, user);
           decide(context, hiding, row, { ...body, verdict, moderatorId: user.id });
-          // No ad may be visible after this reply. A restore can finish in the background.
-          if (verdict === 'hide' && row.targetType === 'user')
-            await hiding.flushBacklog(row.targetId);
+          if (row.targetType === 'user') await hiding.updateAdsOf(row.targetId);
         }),
       ),
     ],
@@ -73,7 +71,6 @@ export function moderationFeature(context: Context): Feature {
       adChanged({ after }) {
         if (after?.status === 'active') reports.flagDuplicate(after);
       },
-      accountDeleting: ({ user }) => reports.forgetReporter(user.id),
     },
   };
 }

@@ -95,8 +95,5 @@ export function createReports(context: Context) {
       );
       if (!isKnown) file({ targetType: 'ad', targetId: ad.id, reason: 'duplicate', twinId });
     },
-
-    /** Their reports stand, but without their name or their words. */
-    forgetReporter: (id: string) => db.run(`UPDATE reports SET note = '' WHERE reporterId = ?`, id),
   };
 }
