@@ -2,6 +2,7 @@ import { adEndpoints } from '@sikka/contract/ads';
 import { alertEndpoints, ALERTS_PER_USER } from '@sikka/contract/alerts';
 import { followEndpoints } from '@sikka/contract/follows';
 import { DAY, HOUR, MINUTE } from '@sikka/contract/time';
+import { importTrims } from '../../server/src/catalogue/importTrims';
 import { publishCar, publishPlate } from '../support/ads';
 import { inboxOf } from '../support/inbox';
 import { serverForFile } from '../support/server';
@@ -86,6 +87,31 @@ test('an alert that is off or deleted is silent, and saving it again switches it
   await user.call(alertEndpoints.remove, { id: alert.id });
   await publishCar(seller);
   expect(await toldOf()).toEqual([id]);
+});
+
+test('an alert for a generation follows an import that extends its years', async () => {
+  const importGeneration = yearTo =>
+    importTrims(
+      server.db,
+      Buffer.from(`Make,Model,Generation,Year from,Year to,Trim\nSahra,Dune,D1,2020,${yearTo},SE`),
+    );
+  await importGeneration(2022);
+  const generations = server.db.column(`SELECT id FROM generations WHERE makeName = 'Sahra'`);
+  const { toldOf } = await watcher({ kind: 'car', filters: { generations } });
+
+  await importGeneration(2024);
+  await server.chores.runAll();
+  const { id } = await publishCar(seller, { makeName: 'Sahra', modelName: 'Dune', year: 2024 });
+  expect(await toldOf()).toEqual([id]);
+});
+
+test('alerts on both sides of the first query’s range of 10,000 are matched', async () => {
+  // The first alert creates the table's row in sqlite_sequence.
+  await watcher();
+  server.db.run(`UPDATE sqlite_sequence SET seq = 9999 WHERE name = 'alerts'`);
+  const [lastInRange, firstInNextRange] = [await watcher(), await watcher()];
+  const { id } = await publishCar(seller);
+  expect([await lastInRange.toldOf(), await firstInNextRange.toldOf()]).toEqual([[id], [id]]);
 });
 
 test("the eleventh match waits for the next morning's summary, which drops what has gone", async () => {

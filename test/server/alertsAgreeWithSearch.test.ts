@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { createQueries } from '../../bench/suites/search/queries';
 import { createGenerator } from '../../bench/support/generate';
 import { createRandom } from '../../bench/support/random';
-import { createSieve } from '../../server/src/alerts/sieve';
+import { createAlertIndex } from '../../server/src/alerts/alertIndex';
 import { publishCar, publishPlate } from '../support/ads';
 import { inboxOf } from '../support/inbox';
 import { serverForFile } from '../support/server';
@@ -59,8 +59,8 @@ test('an alert tells of exactly the ads that its search shows', async () => {
     const buyer = server.member();
     const alert = await buyer.call(alertEndpoints.create, search);
     if (afterUpgrade) {
-      db.run('DELETE FROM alert_sieve_layout');
-      createSieve(server).bringUpToDate();
+      db.run('DELETE FROM alert_index_state');
+      createAlertIndex(server).rebuildIfOutdated();
     }
     relistAll();
     const told = await inboxOf(server, buyer);

@@ -1,5 +1,6 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
 import { adEndpoints } from '@sikka/contract/ads';
+import { alertEndpoints } from '@sikka/contract/alerts';
 import { carChoiceFilters } from '@sikka/contract/filters';
 import { searchEndpoints, sorts } from '@sikka/contract/search';
 import { mileageSteps, priceSteps } from '@sikka/contract/searchSteps';
@@ -11,8 +12,8 @@ import { activeAds, createPlainScan } from '../../bench/suites/search/plainScan'
 import { fill } from '../../bench/support/fill';
 import { createGenerator } from '../../bench/support/generate';
 import { createRandom } from '../../bench/support/random';
+import { createAlertIndex } from '../../server/src/alerts/alertIndex';
 import { CHUNK_SIZE } from '../../server/src/search/indexWriter';
-import { createReverseSearch } from '../../server/src/search/reverseSearch';
 import { createSearch } from '../../server/src/search/search';
 import { publishCar, publishPlate } from '../support/ads';
 import { scratchFolder, startTestServer } from '../support/server';
@@ -191,28 +192,17 @@ describe.each(['car', 'plate'])('after every kind of change, %s search', kind =>
     });
   });
 
-  test('in reverse, matches an ad exactly when it would show it', () => {
-    const reverse = createReverseSearch(server, [
-      'priceFrom',
-      'priceTo',
-      'yearTo',
-      'cities',
-      'patterns',
-    ]);
-    const probes = idsInOrder
-      .slice(0, 90)
-      .flatMap(id => server.ads.find(id) ?? [])
-      .map(ad => ({ id: ad.id, matches: reverse.matcherFor(ad), params: reverse.paramsOf(ad) }));
+  test('shows an ad exactly when an alert of the same filters matches it', () => {
+    const alertIndex = createAlertIndex(server);
+    const buyer = server.member();
+    const ads = idsInOrder.slice(0, 90).flatMap(id => server.ads.find(id) ?? []);
 
     return holds(100, searches(kind), async search => {
-      const shown = new Set(scan.ids(search, 'newest'));
-      const stored = reverse.columnsOf(search);
-      const row = Object.keys(stored).map(name => `:${name} AS ${name}`);
-      const sieve = `SELECT 1 FROM (SELECT ${row}) WHERE ${reverse.sql}`;
-      for (const { id, matches, params } of probes) {
-        assert.equal(matches(search), shown.has(id));
-        if (shown.has(id)) assert.ok(server.db.get(sieve, { ...stored, ...params }));
-      }
+      const shownIds = new Set(scan.ids(search, 'newest'));
+      const alert = await buyer.call(alertEndpoints.create, search);
+      const matchedAds = ads.filter(ad => [...alertIndex.findMatches(ad)].length > 0);
+      await buyer.call(alertEndpoints.remove, { id: alert.id });
+      expect(matchedAds).toEqual(ads.filter(ad => shownIds.has(ad.id)));
     });
   });
 });

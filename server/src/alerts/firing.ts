@@ -2,8 +2,8 @@ import { dubaiDay, HOUR, startOfDubaiDay } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
 import type { Context } from '../feature';
 import type { Notify } from '../notifications/notice';
+import { createAlertIndex } from './alertIndex';
 import { searchOf, type AlertRow } from './alertRow';
-import { createSieve } from './sieve';
 
 const DAILY_CAP = 10;
 const SUMMARY_TIME = 9 * HOUR;
@@ -11,7 +11,7 @@ const SUMMARY_TIME = 9 * HOUR;
 /** Turns matches into notifications. Both jobs pause after each alert, so they can be cut short. */
 export function createFiring(context: Context, notify: Notify) {
   const { db, now } = context;
-  const sieve = createSieve(context);
+  const alertIndex = createAlertIndex(context);
   const alertNumbered = (num: number) =>
     db.one<AlertRow>('SELECT * FROM alerts WHERE num = ?', num);
 
@@ -52,7 +52,7 @@ export function createFiring(context: Context, notify: Notify) {
   return {
     /** Fires the alerts numbered above `after` for an ad that became active at `activeAt`. */
     *alertsFor(ad: AdRow, activeAt: number, after: number) {
-      for (const num of sieve.matching(ad, after)) {
+      for (const num of alertIndex.findMatches(ad, after)) {
         const alert = alertNumbered(num);
         if (alert.userId !== ad.sellerId && alert.createdAt <= activeAt) fire(alert, ad);
         yield num;

@@ -6,8 +6,8 @@ import { randomUUID } from 'node:crypto';
 import { notFound, Refusal } from '../core/errors';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
+import { createAlertIndex } from './alertIndex';
 import { searchOf, type AlertRow } from './alertRow';
-import { createSieve } from './sieve';
 
 const present = (alert: AlertRow): Alert => ({
   ...searchOf(alert),
@@ -20,10 +20,10 @@ const present = (alert: AlertRow): Alert => ({
 
 export function alertsFeature(context: Context): Feature {
   const { db, chores, now } = context;
-  const sieve = createSieve(context);
-  sieve.bringUpToDate();
-  // An operator's import can teach the catalogue a new spelling of a make at any time.
-  chores.every(MINUTE, 'keep the alert sieve up to date', sieve.bringUpToDate);
+  const alertIndex = createAlertIndex(context);
+  alertIndex.rebuildIfOutdated();
+  // An operator's import can change the catalogue's names and generations at any time.
+  chores.every(MINUTE, 'reindex alerts', alertIndex.reindexIfOutdated);
 
   function save(userId: string, search: Search) {
     const alert = db.one<AlertRow>(
@@ -34,7 +34,7 @@ export function alertsFeature(context: Context): Feature {
     if (db.number('SELECT count(*) FROM alerts WHERE userId = ?', userId) > ALERTS_PER_USER) {
       throw new Refusal(409, 'tooManyAlerts', `You can keep ${ALERTS_PER_USER} alerts.`);
     }
-    sieve.track(alert);
+    alertIndex.updateAlert(alert);
     return present(alert);
   }
 
@@ -45,7 +45,7 @@ export function alertsFeature(context: Context): Feature {
     );
     if (!alert) throw notFound('alert');
     if (!active) db.run('DELETE FROM held_matches WHERE alertNum = ?', alert.num);
-    sieve.track(alert);
+    alertIndex.updateAlert(alert);
     return present(alert);
   }
 

@@ -1,0 +1,95 @@
+import { latestModelYear } from '@sikka/contract/limits';
+import { hash } from 'node:crypto';
+import type { AdRow } from '../ads/adRow';
+import { inBatches } from '../core/inBatches';
+import { runBatches } from '../core/runBatches';
+import type { Context } from '../feature';
+import { ACTIVE_ADS } from '../search/indexWriter';
+import type { ListedAd } from '../search/market';
+import { forEachMarket } from '../search/markets';
+import { searchOf, type AlertRow } from './alertRow';
+import { createIndexTable } from './indexTable';
+
+/** How many alert numbers one query covers. A caller that stops early wastes at most one query. */
+const MATCH_RANGE_SIZE = 10_000;
+const REINDEX_BATCH_SIZE = 200;
+
+const ACTIVE_ALERTS = 'SELECT num, kind, filters FROM alerts WHERE active AND num > :after';
+
+type ActiveAlert = Pick<AlertRow, 'num' | 'kind' | 'filters'>;
+
+/** Finds the alerts that match an ad without reading them all. */
+export function createAlertIndex(context: Context) {
+  const { db } = context;
+  const tables = forEachMarket(context, market => createIndexTable(db, market));
+  const recreateSql = Object.values(tables)
+    .map(table => table.recreateSql)
+    .join(';');
+
+  const insertAlert = (alert: ActiveAlert) =>
+    tables[alert.kind].insertAlert(alert.num, searchOf(alert).filters);
+  const deleteAlert = (alert: ActiveAlert) => tables[alert.kind].deleteAlert(alert.num);
+
+  /** Covers all that an alert's rows depend on. A current generation has a key for each year to date. */
+  function computeFingerprint() {
+    const searchLayouts = db.column('SELECT layout FROM search_layouts');
+    const catalogueRevision = db.number('SELECT revision FROM catalogue_state');
+    const inputs = [recreateSql, searchLayouts, catalogueRevision, latestModelYear()];
+    return hash('sha256', JSON.stringify(inputs));
+  }
+
+  const isBuiltFor = (fingerprint: string) =>
+    !!db.get('SELECT 1 FROM alert_index_state WHERE fingerprint = ?', fingerprint);
+  const saveFingerprint = (fingerprint: string) =>
+    db.run('REPLACE INTO alert_index_state (rowid, fingerprint) VALUES (1, ?)', fingerprint);
+
+  return {
+    /** For the server's start, when the tables' columns may have changed. */
+    rebuildIfOutdated() {
+      const fingerprint = computeFingerprint();
+      if (isBuiltFor(fingerprint)) return;
+      db.transaction(() => {
+        db.connection.exec(recreateSql);
+        for (const alert of inBatches<ActiveAlert>(db, ACTIVE_ALERTS, { after: 0 })) {
+          insertAlert(alert);
+        }
+        saveFingerprint(fingerprint);
+      });
+    },
+
+    /** For a running server, where only the keys can change. Each alert stays indexed throughout. */
+    async reindexIfOutdated() {
+      const fingerprint = computeFingerprint();
+      if (isBuiltFor(fingerprint)) return;
+      const batchSql = `${ACTIVE_ALERTS} ORDER BY num LIMIT ${REINDEX_BATCH_SIZE}`;
+      let after = 0;
+      await runBatches(context, () => {
+        const alerts = db.all<ActiveAlert>(batchSql, { after });
+        for (const alert of alerts) {
+          deleteAlert(alert);
+          insertAlert(alert);
+          after = alert.num;
+        }
+        if (alerts.length === 0) saveFingerprint(fingerprint);
+        return alerts.length > 0;
+      });
+    },
+
+    /** Call after an alert is created, or switched on or off. */
+    updateAlert(alert: AlertRow) {
+      deleteAlert(alert);
+      if (alert.active) insertAlert(alert);
+    },
+
+    /** Yields, in order, each `num` above `after` of an active alert whose search shows `ad`. */
+    *findMatches(ad: AdRow, after = 0) {
+      const listedAd = db.get<ListedAd>(`${ACTIVE_ADS} AND num = ?`, ad.num);
+      if (!listedAd) return;
+      const listMatches = tables[ad.kind].createMatcher(listedAd);
+      const maxNum = db.number('SELECT max(num) FROM alerts');
+      for (let firstNum = after + 1; firstNum <= maxNum; firstNum += MATCH_RANGE_SIZE) {
+        yield* listMatches(firstNum, firstNum + MATCH_RANGE_SIZE - 1);
+      }
+    },
+  };
+}
