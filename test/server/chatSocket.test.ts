@@ -46,6 +46,15 @@ describe('delivery', () => {
     });
   });
 
+  test('only the recipient’s frame of a suspect message has a caution', async () => {
+    const { buyer, seller, chat } = await newChat(server);
+    const [sender, reader] = [await openSocket(server, buyer), await openSocket(server, seller)];
+    sender.send(textFrame(chat, 'suspect', 'Can I pay by cheque?'));
+
+    expect((await reader.next('message.new')).message.caution).toBe('cheque');
+    expect((await sender.next('message.new')).message.caution).toBeNull();
+  });
+
   test('a resend is acknowledged and stored once, even after a block', async () => {
     const { buyer, seller, chat } = await newChat(server);
     await say(server, buyer, chat, textFrame(chat, 'once'));

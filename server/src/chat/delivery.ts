@@ -1,4 +1,4 @@
-import { chatFrames } from '@sikka/contract/chat';
+import { chatFrames, type Message } from '@sikka/contract/chat';
 import type { Frame } from '@sikka/contract/live';
 import { Refusal } from '../core/errors';
 import type { Context } from '../feature';
@@ -14,6 +14,16 @@ type Sent = Frame<typeof chatFrames.send>;
 /** Makes the function that stores a message and tells both members. Call it in a transaction. */
 export function createDelivery(context: Context, conversations: Conversations, blocks: Blocks) {
   const { db, media, live, events, now } = context;
+
+  /** Both members get the same frame, unless it has a caution, which only the recipient sees. */
+  function sendToMembers(message: Message, authorId: string, recipientId: string) {
+    if (message.caution) {
+      live.send(authorId, chatFrames.message, { message: { ...message, caution: null } });
+      live.send(recipientId, chatFrames.message, { message });
+    } else {
+      live.sendToAll([authorId, recipientId], chatFrames.message, { message });
+    }
+  }
 
   function store(sent: Sent, authorId: string) {
     // A socket outlasts its sign-in's checks, and a moderator may have acted since.
@@ -58,10 +68,7 @@ export function createDelivery(context: Context, conversations: Conversations, b
       [conversationId, seq, authorId, clientId, kind, sentAt, mediaKey, lat, lng, body],
     );
 
-    for (const readerId of [authorId, recipientId]) {
-      const message = presentMessage(context, row, file, readerId);
-      live.send(readerId, chatFrames.message, { message });
-    }
+    sendToMembers(presentMessage(context, row, file, recipientId), authorId, recipientId);
     conversations.advance(conversationId, membership, recipientId);
     events.emit('messageSent', { conversationId, seq, authorId, recipientId, kind, body });
     return seq;

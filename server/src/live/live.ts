@@ -1,5 +1,6 @@
 import { closeCodes, type FrameFields, type FrameKind } from '@sikka/contract/live';
 import type { Core } from '../core/core';
+import { encodeFrame } from './encodeFrame';
 import type { Connection } from './frameHandler';
 
 const SOCKETS_PER_USER = 32;
@@ -20,6 +21,23 @@ export function createLive({ db, events }: Core) {
       signOut(connectionsOf(userId).filter(each => each.sessionId === sessionId)),
     accountDeleting: ({ user }) => signOut(connectionsOf(user.id)),
   });
+
+  /** Sends to each device of each user, once the current transaction has committed. */
+  function sendToAll<Kind extends FrameKind>(
+    userIds: string[],
+    kind: Kind,
+    fields: FrameFields<Kind>,
+  ) {
+    db.afterCommit(() => {
+      let frame: Buffer | undefined;
+      for (const userId of userIds) {
+        for (const connection of connectionsOf(userId)) {
+          frame ??= encodeFrame(kind, fields);
+          connection.sendEncoded(frame);
+        }
+      }
+    });
+  }
 
   return {
     join(connection: Connection) {
@@ -44,9 +62,8 @@ export function createLive({ db, events }: Core) {
 
     isConnected: (userId: string) => byUser.has(userId),
 
-    /** Sends to each of a user's devices, once the transaction under way has committed. */
-    send<Kind extends FrameKind>(userId: string, kind: Kind, fields: FrameFields<Kind>) {
-      db.afterCommit(() => byUser.get(userId)?.forEach(each => each.send(kind, fields)));
-    },
+    sendToAll,
+    send: <Kind extends FrameKind>(userId: string, kind: Kind, fields: FrameFields<Kind>) =>
+      sendToAll([userId], kind, fields),
   };
 }

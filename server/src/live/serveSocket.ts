@@ -5,6 +5,7 @@ import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import { asRefusal, parseInput, Refusal } from '../core/errors';
 import type { Context } from '../feature';
+import { encodeFrame } from './encodeFrame';
 import type { Connection, FrameHandler } from './frameHandler';
 
 const TIME_TO_AUTHENTICATE = 5 * SECOND;
@@ -31,7 +32,7 @@ export function serveSocket(
   const close = (code: number) => socket.close(code);
   const deadline = setTimeout(close, TIME_TO_AUTHENTICATE, closeCodes.unauthorized);
 
-  const send: Connection['send'] = ({ type }, fields) => {
+  function sendEncoded(frame: Buffer) {
     // A client that has stopped reading catches up when it reconnects.
     if (socket.bufferedAmount > MAX_UNREAD_BYTES) return socket.terminate();
     // The frames of one commit leave in one write.
@@ -39,9 +40,10 @@ export function serveSocket(
       stream.cork();
       process.nextTick(() => stream.uncork());
     }
-    // Encoded here once. Given a string, `ws` and Node would each traverse it again.
-    socket.send(Buffer.from(JSON.stringify({ type, ...fields })), { binary: false });
-  };
+    socket.send(frame, { binary: false });
+  }
+
+  const send: Connection['send'] = (kind, fields) => sendEncoded(encodeFrame(kind, fields));
 
   function isOverRate() {
     const time = performance.now();
@@ -53,7 +55,7 @@ export function serveSocket(
     try {
       const { accessToken } = liveFrames.auth.schema.parse(frame);
       const { user, sessionId } = sessions.authenticate(accessToken);
-      connection = { userId: user.id, sessionId, send, close };
+      connection = { userId: user.id, sessionId, send, sendEncoded, close };
     } catch {
       return close(closeCodes.unauthorized);
     }

@@ -1,11 +1,14 @@
 import { SECOND } from '@sikka/contract/time';
+import { setImmediate } from 'node:timers/promises';
 import type { Listeners } from '../core/events';
-import { slicedChore } from '../core/slicedChore';
+import { slicedChore, type SliceSchedule } from '../core/slicedChore';
 import type { Context } from '../feature';
 import type { Inbox } from './inbox';
 import type { Notify } from './notice';
 
 const TIME_TO_READ = 2 * SECOND;
+/** This job is busiest when chat is, and each of its slices delays a batch of live messages. */
+const SHORT_SLICE_SCHEDULE: SliceSchedule = { sliceMs: 2, waitForNextSlice: setImmediate };
 
 interface Untold {
   conversationId: string;
@@ -43,13 +46,15 @@ export function announceChats(context: Context, inbox: Inbox, notify: Notify): L
       now(),
     );
 
-  slicedChore(context, SECOND, 'tell people of messages', function* () {
+  function* notifyRecipients() {
     for (let untold = nextUntold(); untold; untold = nextUntold()) {
       const { conversationId, userId, senderId, seq } = untold;
       if (senderId) notify(userId, { kind: 'chat', conversationId, senderId, seq });
       yield settle(conversationId, userId);
     }
-  });
+  }
+
+  slicedChore(context, SECOND, 'notify chat recipients', notifyRecipients, SHORT_SLICE_SCHEDULE);
 
   return {
     messageSent: ({ conversationId, recipientId, seq }) =>
