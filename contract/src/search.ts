@@ -20,6 +20,10 @@ const counts = z
   .meta({ id: 'Counts' });
 export type Counts = z.output<typeof counts>;
 
+// The cost of a numbered page grows with its depth. A cursor has no such limit.
+const MAX_PAGE = 500;
+const paging = { ...pageQuery.shape, page: pageQuery.shape.page.unwrap().max(MAX_PAGE).optional() };
+
 const byCarFilters = z.object({ filters: jsonParam(carFilters).optional() });
 const byPlateFilters = z.object({ filters: jsonParam(plateFilters).optional() });
 
@@ -29,7 +33,7 @@ export const searchEndpoints = {
     path: '/cars',
     summary: 'Search the active car ads',
     access: 'public',
-    query: byCarFilters.extend({ ...pageQuery.shape, sort: z.enum(sorts.car).default('newest') }),
+    query: byCarFilters.extend({ ...paging, sort: z.enum(sorts.car).default('newest') }),
     reply: listOf(carCard),
   }),
   carCounts: endpoint({
@@ -54,7 +58,7 @@ export const searchEndpoints = {
     summary: 'Search the active plate ads',
     access: 'public',
     query: byPlateFilters.extend({
-      ...pageQuery.shape,
+      ...paging,
       sort: z.enum(sorts.plate).default('newest'),
     }),
     reply: listOf(plateCard),

@@ -198,3 +198,8 @@ test.each([
   const { status, fields } = await guest.refusal(searchEndpoints.cars, { filters });
   expect([status, Object.keys(fields)]).toEqual([400, [field]]);
 });
+
+test('a page number above 500 is refused', async () => {
+  const { status, fields } = await guest.refusal(searchEndpoints.cars, { page: 501 });
+  expect([status, fields]).toEqual([400, { page: expect.stringContaining('500') }]);
+});

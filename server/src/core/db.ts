@@ -56,9 +56,6 @@ export async function openDatabase(dataDir: string, { readonly = false } = {}) {
     all: <Row>(sql: string, ...params: unknown[]) => rows(sql).all(...params) as Row[],
     column: <Value>(sql: string, ...params: unknown[]) =>
       firstColumn(sql).all(...params) as Value[],
-    /** Reads only as far as the caller iterates. Nothing may write until the loop ends. */
-    iterateColumn: <Value>(sql: string, ...params: unknown[]) =>
-      firstColumn(sql).iterate(...params) as IterableIterator<Value>,
     /** The one number that a query gives, or 0 where it gives none. */
     number: (sql: string, ...params: unknown[]) => (firstColumn(sql).get(...params) ?? 0) as number,
 

@@ -1,5 +1,5 @@
 import type { AdKind } from '@sikka/contract/adFields';
-import { sum } from 'd3-array';
+import { least, sum } from 'd3-array';
 import type { Db } from '../core/db';
 import { Bitmap, countIntersection, uniteBlobs } from './bitmap';
 import { ALL_ADS_KEY, toThresholdKey, type Column, type Condition } from './market';
@@ -21,20 +21,28 @@ export function createIndexReader(db: Db, kind: AdKind) {
   const findByAnyKey = (keys: string[]) => uniteBlobs([...new Set(keys)].flatMap(readChunks));
   const findAll = () => findByAnyKey([ALL_ADS_KEY]);
 
-  function findInRange({ name }: Column, min: number, exclusiveMax: number) {
-    const [nums = '[]'] = db.column<string>(
-      `SELECT json_group_array(num) FROM search_${kind} WHERE ${name} >= ? AND ${name} < ?`,
-      [min, exclusiveMax],
+  /** Thousands of numbers reach JavaScript sooner as one JSON text than row by row. */
+  function selectNums(sql: string, ...params: unknown[]) {
+    const [json = '[]'] = db.column<string>(
+      `SELECT json_group_array(num) FROM (${sql})`,
+      ...params,
     );
-    // Sorted values are inserted faster.
-    return new Bitmap(new Uint32Array(JSON.parse(nums) as number[]).sort());
+    return JSON.parse(json) as number[];
   }
 
-  /** The next threshold's bitmap has most of the ads, and the column's index has the remainder. */
+  function findInRange({ name }: Column, min: number, exclusiveMax: number) {
+    const sql = `SELECT num FROM search_${kind} WHERE ${name} >= ? AND ${name} < ?`;
+    // Sorted values are inserted faster.
+    return new Bitmap(new Uint32Array(selectNums(sql, min, exclusiveMax)).sort());
+  }
+
+  /** The nearest threshold's bitmap, corrected by the ads between that threshold and `min`. */
   function findAtLeast(column: Column, min: number) {
-    const threshold = column.thresholds.find(each => each >= min) ?? Infinity;
+    const threshold = least(column.thresholds, each => Math.abs(each - min)) ?? Infinity;
     const ads = findByAnyKey([toThresholdKey(column, threshold)]);
-    return threshold === min ? ads : ads.orInPlace(findInRange(column, min, threshold));
+    if (min < threshold) return ads.orInPlace(findInRange(column, min, threshold));
+    if (min > threshold) return ads.andNotInPlace(findInRange(column, threshold, min));
+    return ads;
   }
 
   function findByCondition(condition: Condition) {
@@ -45,6 +53,8 @@ export function createIndexReader(db: Db, kind: AdKind) {
   }
 
   return {
+    selectNums,
+    findAll,
     findAtLeast,
 
     findMatches([first, ...others]: Condition[]) {

@@ -9,7 +9,7 @@ export type Paging = PageQuery & { sort: Sort };
 
 /** A cursor is a position in one order, so it holds even when its ad has gone. */
 function parseCursor(cursor: string, sort: Sort): Position {
-  const [, value, num] = cursor.match(`^${sort}_(\\d{1,15})_(\\d{1,15})$`) ?? [];
+  const [, value, num] = cursor.match(`^${sort}_(\\d{1,15})_(\\d{1,9})$`) ?? [];
   if (!value) throw invalid({ after: 'badCursor' });
   return [Number(value), Number(num)];
 }
@@ -17,9 +17,7 @@ function parseCursor(cursor: string, sort: Sort): Position {
 /** The numbers of the ads on one page of `matches`. */
 export function readPage(sorter: Sorter, matches: Bitmap, paging: Paging): List<number> {
   const { sort, page = 1, after } = paging;
-  const start = after
-    ? { after: parseCursor(after, sort), offset: 0 }
-    : { offset: (page - 1) * PAGE_SIZE };
+  const start = after ? { after: parseCursor(after, sort) } : { offset: (page - 1) * PAGE_SIZE };
   // One more than a page tells whether another follows.
   const nums = sorter.readSlice(matches, { ...start, limit: PAGE_SIZE + 1 });
   const last = nums.length > PAGE_SIZE && nums[PAGE_SIZE - 1];

@@ -13,7 +13,8 @@ const getNumber = (ad: ListedAd) => ad.number ?? '';
 const digitCount: Column = {
   name: 'digitCount',
   getValue: ad => getNumber(ad).length,
-  thresholds: DIGIT_COUNTS,
+  // The 6 bounds the last partition, so that each partition holds a single value.
+  thresholds: [...DIGIT_COUNTS, 6],
 };
 
 /** A key for each digit, with its index: `1?3` gives `digitAt:0:1` and `digitAt:2:3`. */

@@ -43,7 +43,7 @@ export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
       const matches = findMatches(search);
       function findFirstPrice(sort: Sort) {
         const sorter = getSorter(search, sort);
-        const [num] = sorter.readSlice(matches, { offset: 0, limit: 1 });
+        const [num] = sorter.readSlice(matches, { limit: 1 });
         return num ? sorter.getValue(num) : null;
       }
       return {

@@ -1,28 +1,28 @@
 import type { AdKind } from '@sikka/contract/adFields';
+import { range } from 'd3-array';
 import type { Db } from '../core/db';
-import { Bitmap } from './bitmap';
+import type { Bitmap } from './bitmap';
 import type { IndexReader } from './indexReader';
 import type { SortOrder } from './market';
+import { partitionInOrder, type Partition } from './partitions';
 
-/** SQLite sorts this many ads in about the time of one more split. */
-const MAX_UNSPLIT_SIZE = 100;
+/** Looking up and sorting one ad takes as long as scanning this many rows of an index. */
+const SORT_COST_IN_ROWS = 3;
+/** The first scan reads this many times the rows that evenly spread matches would need. */
+const SCAN_MARGIN = 1.5;
+const MAX_AD_NUM = 2 ** 32 - 1;
 
 /** An ad's position in a sort order. */
 export type Position = [value: number, num: number];
 
-/** A part of a sort order: `limit` ads, after skipping `offset` of those that follow `after`. */
+/** `limit` ads of a sort order, which follow either the position `after` or `offset` other ads. */
 interface Slice {
   after?: Position;
-  offset: number;
+  offset?: number;
   limit: number;
 }
 
-/** The matches whose value in the sort column is from `min` to `max`, inclusive. */
-interface Partition {
-  ads: Bitmap;
-  min: number;
-  max: number;
-}
+export type Sorter = ReturnType<typeof createSorter>;
 
 /** Reads a slice of a set of ads in one sort order, without sorting the whole set. */
 export function createSorter(db: Db, kind: AdKind, reader: IndexReader, order: SortOrder) {
@@ -30,56 +30,69 @@ export function createSorter(db: Db, kind: AdKind, reader: IndexReader, order: S
   const isAscending = direction === 'ASC';
   const orderedAfter = `(${column.name}, num) ${isAscending ? '>' : '<'} (?, ?)
     ORDER BY ${column.name} ${direction}, num ${direction}`;
+  // Without the unary plus, SQLite prepares the statement again for each value of LIMIT.
   const scanSql = `SELECT num FROM search_${kind} WHERE ${orderedAfter} LIMIT +?`;
   const sortSql = `SELECT num FROM json_each(?) CROSS JOIN search_${kind} ON num = value
     WHERE ${orderedAfter} LIMIT +?`;
-  const valueSql = `SELECT ${column.name} FROM search_${kind} WHERE num = ?`;
 
-  /** Bisects at the column's thresholds, only as far as the caller iterates. */
-  function* splitInOrder({ ads, min, max }: Partition): Generator<Partition> {
-    const thresholds = column.thresholds.filter(each => each > min && each <= max);
-    const pivot = thresholds[Math.floor(thresholds.length / 2)];
-    if (pivot === undefined || ads.size <= MAX_UNSPLIT_SIZE) return yield { ads, min, max };
-
-    const upper = { ads: reader.findAtLeast(column, pivot).andInPlace(ads), min: pivot, max };
-    const lower = { ads: Bitmap.andNot(ads, upper.ads), min, max: pivot - 1 };
-    for (const half of isAscending ? [lower, upper] : [upper, lower]) yield* splitInOrder(half);
+  /** For ads with equal values, since a bitmap is ordered by `num`. */
+  function readInNumOrder(matches: Bitmap, [, afterNum]: Position, count: number) {
+    const firstRank = isAscending
+      ? matches.rank(afterNum)
+      : matches.rangeCardinality(0, afterNum) - 1;
+    const ranks = range(count).map(index => (isAscending ? firstRank + index : firstRank - index));
+    return ranks.filter(rank => rank >= 0).flatMap(rank => matches.select(rank) ?? []);
   }
 
-  /** Scans the column's index, and falls back to sorting `ads` once the scan has cost as much. */
-  function readFirstAds(ads: Bitmap, after: Position, count: number) {
-    const nums: number[] = [];
-    const maxScannedRows = ads.size > MAX_UNSPLIT_SIZE ? ads.size : 0;
-    for (const num of db.iterateColumn<number>(scanSql, after, maxScannedRows)) {
-      if (ads.has(num)) nums.push(num);
-      if (nums.length === count) return nums;
+  function sortMatches(matches: Bitmap, after: Position, count: number) {
+    // Newest first is then nearly sorted already, which makes SQLite's sort cheaper.
+    const nums = isAscending ? matches.toArray() : matches.toArray().reverse();
+    return db.column<number>(sortSql, JSON.stringify(nums), after, count);
+  }
+
+  /** Scans the column's index for as long as that is cheaper than sorting all the matches. */
+  function readPartition(
+    { min, max, matches, adCount }: Partition,
+    after: Position,
+    count: number,
+  ) {
+    if (min === max) return readInNumOrder(matches, after, count);
+    const firstRowLimit = Math.ceil((SCAN_MARGIN * count * adCount) / matches.size);
+    for (let rowLimit = firstRowLimit; rowLimit < matches.size * SORT_COST_IN_ROWS; rowLimit *= 3) {
+      const nums = reader.selectNums(scanSql, after, rowLimit).filter(num => matches.has(num));
+      if (nums.length >= count) return nums.slice(0, count);
     }
-    return db.column<number>(sortSql, JSON.stringify(ads.toArray()), after, count);
+    return sortMatches(matches, after, count);
+  }
+
+  /** Where to start reading a partition, or undefined if it ends before `after`. */
+  function findStart({ min, max }: Partition, after: Position | undefined): Position | undefined {
+    if (isAscending) {
+      if (!after || after[0] < min) return [min, 0];
+      return after[0] <= max ? after : undefined;
+    }
+    if (!after || after[0] > max) return [max, MAX_AD_NUM];
+    return after[0] >= min ? after : undefined;
   }
 
   return {
-    getValue: (num: number) => db.number(valueSql, num),
+    getValue: (num: number) =>
+      db.number(`SELECT ${column.name} FROM search_${kind} WHERE num = ?`, num),
 
-    readSlice(matches: Bitmap, { after, offset, limit }: Slice) {
+    readSlice(matches: Bitmap, { after, offset = 0, limit }: Slice) {
       const nums: number[] = [];
       let remainingOffset = offset;
-      const all = { ads: matches, min: 0, max: Number.MAX_SAFE_INTEGER };
-      for (const { ads, min, max } of splitInOrder(all)) {
-        if (after && (isAscending ? max < after[0] : min > after[0])) continue;
-        if (remainingOffset >= ads.size) {
-          remainingOffset -= ads.size;
-          continue;
+      for (const partition of partitionInOrder(reader, order, matches)) {
+        const start = findStart(partition, after);
+        const matchCount = partition.matches.size;
+        if (start && remainingOffset < matchCount) {
+          const count = Math.min(matchCount, remainingOffset + limit - nums.length);
+          nums.push(...readPartition(partition, start, count).slice(remainingOffset));
+          if (nums.length === limit) break;
         }
-        const partitionStart: Position = isAscending ? [min, 0] : [max, Number.MAX_SAFE_INTEGER];
-        const start = after && after[0] >= min && after[0] <= max ? after : partitionStart;
-        const count = Math.min(ads.size, remainingOffset + limit - nums.length);
-        nums.push(...readFirstAds(ads, start, count).slice(remainingOffset));
-        if (nums.length === limit) break;
-        remainingOffset = 0;
+        remainingOffset = Math.max(0, remainingOffset - matchCount);
       }
       return nums;
     },
   };
 }
-
-export type Sorter = ReturnType<typeof createSorter>;
