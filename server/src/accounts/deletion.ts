@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@sikka/contract/time';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { eraseChatBatch } from '../chat/erasure';
+import { leaveConversations } from '../chat/leaveConversations';
 import { runBatches } from '../core/runBatches';
 import type { Context } from '../feature';
 import type { UserRow } from './userRow';
@@ -13,19 +13,24 @@ const FILE_ERASURE_TIMEOUT_MS = 2 * SECOND;
 
 /** Rows that other users could see. They are erased before the reply. */
 const VISIBLE_ROW_STATEMENTS = [
-  'DELETE FROM reviews WHERE sellerId = ?',
-  'DELETE FROM blocks WHERE blockedId = ?',
-  'DELETE FROM notifications WHERE senderId = ?',
-  'DELETE FROM cases WHERE ownerId = ?',
-  `UPDATE reports SET reporterId = NULL, note = '' WHERE reporterId = ?`,
-  'UPDATE decisions SET moderatorId = NULL WHERE moderatorId = ?',
+  'DELETE FROM reviews WHERE sellerId = :userId',
+  'DELETE FROM blocks WHERE blockedId = :userId',
+  'DELETE FROM notifications WHERE senderId = :userId',
+  'DELETE FROM cases WHERE ownerId = :userId',
+  `UPDATE reports SET reporterId = NULL, note = '' WHERE reporterId = :userId`,
+  'UPDATE decisions SET moderatorId = NULL WHERE moderatorId = :userId',
 ];
 
 /** Rows that can be too many to wait for. No route shows them as the user's in the meantime. */
 const DEFERRED_ROW_STATEMENTS = [
-  'UPDATE messages SET authorId = NULL, mediaKey = NULL, lat = NULL, lng = NULL WHERE authorId = ?',
-  'DELETE FROM media WHERE ownerId = ?',
-  'DELETE FROM follows WHERE sellerId = ?',
+  // The conversations that the user has not left have no other reader.
+  `DELETE FROM messages
+   WHERE conversationId IN (SELECT id FROM memberships WHERE userId = :userId)`,
+  'DELETE FROM conversations WHERE buyerId = :userId OR sellerId = :userId',
+  `UPDATE messages SET authorId = NULL, mediaKey = NULL, lat = NULL, lng = NULL
+   WHERE authorId = :userId`,
+  'DELETE FROM media WHERE ownerId = :userId',
+  'DELETE FROM follows WHERE sellerId = :userId',
 ];
 
 /** Returns a function that deletes an account in short transactions, which a restart resumes. */
@@ -36,14 +41,14 @@ export function createAccountDeletion(context: Context) {
   /** Stops at the first statement that fills a batch, and returns whether one did. */
   const runStatements = (statements: string[], userId: string) =>
     statements.some(
-      sql => db.run(`${sql} LIMIT ${ROWS_PER_BATCH}`, userId).changes === ROWS_PER_BATCH,
+      sql => db.run(`${sql} LIMIT ${ROWS_PER_BATCH}`, { userId }).changes === ROWS_PER_BATCH,
     );
 
   /** Returns whether more remains. The last batch anonymises the user's row. */
   function eraseVisibleBatch(userId: string) {
     const hasMore =
       ads.removeBySeller(userId, ADS_PER_BATCH) > 0 ||
-      eraseChatBatch(context, userId, ROWS_PER_BATCH) ||
+      leaveConversations(context, userId, ROWS_PER_BATCH) > 0 ||
       runStatements(VISIBLE_ROW_STATEMENTS, userId);
     if (!hasMore) users.anonymise(userId);
     return hasMore;

@@ -5,6 +5,7 @@ import type { Core } from '../core/core';
 import { unauthorized } from '../core/errors';
 import type { Events } from '../core/events';
 import { hashToken, randomToken } from '../core/secrets';
+import { slicedChore } from '../core/slicedChore';
 import type { UserRow } from './userRow';
 
 const ACCESS_LIFE = 15 * MINUTE;
@@ -28,7 +29,8 @@ export type Sessions = ReturnType<typeof createSessions>;
  * Each refresh issues the next generation of tokens. The old refresh token stays good until a newer
  * token is used, so a lost reply signs nobody out. After that only a thief would still send it.
  */
-export function createSessions({ db, events, chores, now }: Core) {
+export function createSessions(core: Core) {
+  const { db, events, now } = core;
   const findPair = (column: 'accessHash' | 'refreshHash', token: string, life: number) =>
     db.get<TokenPair>(
       `SELECT sessionId, userId, generation, usedGeneration
@@ -62,9 +64,11 @@ export function createSessions({ db, events, chores, now }: Core) {
       events.emit('sessionEnded', { sessionId, userId });
     });
 
-  chores.every(HOUR, 'forget idle sessions', () =>
-    db.run('DELETE FROM sessions WHERE refreshedAt < ?', now() - REFRESH_LIFE),
-  );
+  // One session per step, because each can have thousands of token pairs.
+  slicedChore(core, HOUR, 'delete expired sessions', function* () {
+    const sql = 'DELETE FROM sessions WHERE refreshedAt < ? LIMIT 1';
+    while (db.run(sql, now() - REFRESH_LIFE).changes > 0) yield;
+  });
 
   return {
     start: (userId: string) =>

@@ -25,7 +25,7 @@ type NewAd = AdChanges & { kind: AdKind; clientId?: string };
 
 export type Ads = ReturnType<typeof createAds>;
 
-/** Every change to an ad goes through here, so that its rules hold and `adChanged` is told. */
+/** Every change to an ad goes through here, so that it is validated and its event is emitted. */
 export function createAds({ db, events, now }: Core, catalogue: Catalogue, media: MediaStore) {
   const find = (id: string) => db.get<AdRow>('SELECT * FROM ads WHERE id = ?', id);
 

@@ -8,10 +8,13 @@ import {
 } from '@sikka/contract/myAds';
 import { isoTime } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
+import { mapInChunks } from '../core/mapInChunks';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route, type Call } from '../http/route';
 import { buildSearchFilter } from './searchFilter';
+
+const ADS_PER_TRANSACTION = 50;
 
 type MyAdRow = AdRow & MetricCounts;
 
@@ -65,23 +68,25 @@ export function myAdsFeature(context: Context): Feature {
     return { ...page, statusCounts };
   }
 
-  /** Skips an ad that was hidden or deleted after it was selected, and still changes the rest. */
+  /** Returns the ids that it skipped, such as that of an ad hidden after it was selected. */
   function changeStatuses(sellerId: string, ids: string[], action: BulkAction) {
     const skippedIds: string[] = [];
-    for (const id of new Set(ids)) {
+    for (const id of ids) {
       const ad = ads.find(id);
       if (ad?.sellerId === sellerId && stateAfter(ad, action)) ads.act(ad, action);
       else skippedIds.push(id);
     }
-    return { skippedIds };
+    return skippedIds;
   }
 
   return {
     routes: [
       route(myAdsEndpoints.list, listAds),
-      route(myAdsEndpoints.changeStatus, ({ user, body }) =>
-        db.transaction(() => changeStatuses(user.id, body.ids, body.action)),
-      ),
+      route(myAdsEndpoints.changeStatus, async ({ user, body }) => ({
+        skippedIds: await mapInChunks([...new Set(body.ids)], ADS_PER_TRANSACTION, ids =>
+          db.transaction(() => changeStatuses(user.id, ids, body.action)),
+        ),
+      })),
     ],
   };
 }

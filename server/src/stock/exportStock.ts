@@ -2,9 +2,9 @@ import { isChoiceField, stockFields, type StockField } from '@sikka/contract/sto
 import { labelOf, type Language, type Localised } from '@sikka/contract/vocabulary';
 import type { AdRow } from '../ads/adRow';
 import type { Db } from '../core/db';
+import { mapInChunks } from '../core/mapInChunks';
 import { serializeWorkbook } from '../sheets/workbookPool';
 import { getExportHeading } from './headings';
-import { mapInChunks } from './mapInChunks';
 import { IS_UNSOLD_CAR } from './ownCars';
 
 const ROWS_PER_CHUNK = 250;

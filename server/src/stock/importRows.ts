@@ -1,7 +1,7 @@
 import type { ImportResult, ImportRow } from '@sikka/contract/stock';
 import { Refusal } from '../core/errors';
+import { mapInChunks } from '../core/mapInChunks';
 import type { Context } from '../feature';
-import { mapInChunks } from './mapInChunks';
 import { isSold, loadOwnCars } from './ownCars';
 
 const ROWS_PER_TRANSACTION = 50;

@@ -1,11 +1,11 @@
 import type { ColumnOverrides, StockPreview } from '@sikka/contract/stock';
 import { hash } from 'node:crypto';
+import { mapInChunks } from '../core/mapInChunks';
 import type { Context } from '../feature';
 import type { TableRow } from '../sheets/findTable';
 import { mapColumns } from './columns';
 import { skipDuplicateRows } from './duplicates';
 import { createRowIssue } from './issues';
-import { mapInChunks } from './mapInChunks';
 import { loadOwnCars } from './ownCars';
 import { parseRow, type ParsedRow } from './parseRow';
 import { planRow, type KeyedRow } from './planRow';
