@@ -80,13 +80,13 @@ export const privacy: Article = {
       icon: 'account-remove-outline',
       en: [
         'Deleting your account',
-        'Delete account, in Settings, at once removes your identity, ads, uploads, favourites, alerts, follows, searches, notifications and reviews, and signs out every phone. Backups made earlier hold them until those backups are discarded.',
+        'Delete account, in Settings, at once removes your identity, ads, uploads, favourites, alerts, follows, searches, notifications and reviews, and signs out every phone. Erasing a large account’s data from the server can take a few minutes more. Backups made earlier hold your data until those backups are discarded.',
         'The other side of a chat keeps its text under “Deleted user”, without your attachments or pins. Reports that you made stay, without your name or note.',
         'A keyed hash of your address, which cannot be read back, stays for about an hour after you ask for a sign-in code. If your account is suspended when you delete it, such a hash is kept for good, to refuse a new sign-up.',
       ],
       ar: [
         'حذف حسابك',
-        'يزيل «حذف الحساب» في الإعدادات فورًا هويتك وإعلاناتك وملفاتك ومفضلتك وتنبيهاتك ومتابعاتك وعمليات بحثك وإشعاراتك وتقييماتك، ويسجّل خروجك من كل الهواتف. وتبقى في النسخ الاحتياطية السابقة إلى أن تُتلف تلك النسخ.',
+        'يزيل «حذف الحساب» في الإعدادات فورًا هويتك وإعلاناتك وملفاتك ومفضلتك وتنبيهاتك ومتابعاتك وعمليات بحثك وإشعاراتك وتقييماتك، ويسجّل خروجك من كل الهواتف. وقد يستغرق محو بيانات الحساب الكبير من الخادم بضع دقائق أخرى. وتبقى بياناتك في النسخ الاحتياطية السابقة إلى أن تُتلف تلك النسخ.',
         'يحتفظ الطرف الآخر بنص المحادثة باسم «مستخدم محذوف» دون مرفقاتك ومواقعك. وتبقى بلاغاتك دون اسمك وملاحظاتك.',
         'تبقى بصمة مشفّرة لبريدك، لا يمكن استرجاعه منها، نحو ساعة بعد طلب رمز الدخول. وإن كان حسابك موقوفًا عند حذفه فنحتفظ ببصمة مماثلة دائمًا لمنع التسجيل به مجددًا.',
       ],
