@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { palettes, type Palette } from './palettes';
 
 interface Theme {
@@ -25,4 +25,15 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   return function useStyles() {
     return useTheme().dark ? dark : light;
   };
+}
+
+/** Creates one style for each entry of `values`, so that a prop selects a style and builds none. */
+export function createStyleVariants<Name extends string, Value, Style extends TextStyle>(
+  values: Record<Name, Value>,
+  createStyle: (value: Value) => Style,
+) {
+  const entries = Object.entries<Value>(values).map(
+    ([name, value]) => [name, createStyle(value)] as const,
+  );
+  return StyleSheet.create(Object.fromEntries(entries)) as Record<Name, Style>;
 }

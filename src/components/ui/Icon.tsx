@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, tones, useTheme, type Color, type Tone } from '../../theme';
 import { HIDDEN_TEXT_PROPS } from './nativeText';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Decoration only: the control around an icon carries the label. */
-export function Icon({ name, size = 20, color = 'text' }: Props) {
+export const Icon = memo(({ name, size = 20, color = 'text' }: Props) => {
   const { colors, rtl } = useTheme();
   const mirrored = rtl && POINTS_ALONG_THE_LINE.test(name);
   return (
@@ -27,7 +27,7 @@ export function Icon({ name, size = 20, color = 'text' }: Props) {
       style={mirrored && styles.mirrored}
     />
   );
-}
+});
 
 /** An icon on a tinted circle. */
 export function IconDisc({

@@ -1,6 +1,7 @@
 import { languageOfText } from '@sikka/contract/textLanguage';
-import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
-import { fonts, typeScale, useTheme, type Color } from '../../theme';
+import { memo } from 'react';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
+import { createStyleVariants, fonts, palettes, typeScale, useTheme, type Color } from '../../theme';
 import { addDirectionMarks, HIDDEN_TEXT_PROPS } from './nativeText';
 
 interface Props extends TextProps {
@@ -29,40 +30,56 @@ function isTruncatedTextRtl(text: string, defaultRtl: boolean) {
   return ARABIC_ONLY.test(text) || defaultRtl;
 }
 
-export function Text({
-  variant = 'body',
-  color = 'text',
-  weight,
-  align,
-  written,
-  style,
-  children,
-  ...props
-}: Props) {
-  const { colors, rtl } = useTheme();
-  const textRtl = written ? languageOfText(String(children)) === 'ar' : rtl;
-  const paragraphRtl = props.numberOfLines
-    ? isTruncatedTextRtl(String(children), textRtl)
-    : textRtl;
-  const look: TextStyle = {
-    ...typeScale[variant],
-    ...(weight && { fontFamily: fonts[weight] }),
-    color: colors[color],
-    textAlign: textAlignOf(align, textRtl, rtl),
-    writingDirection: paragraphRtl ? 'rtl' : 'ltr',
-    flexShrink: 1,
-  };
-  const isLiveRegion = props['aria-live'] === 'polite' || props.role === 'status';
-  const needsDirectionMarks = Platform.OS === 'android' && typeof children === 'string';
-  return (
-    <NativeText
-      maxFontSizeMultiplier={1.6}
-      accessibilityLiveRegion={isLiveRegion ? 'polite' : undefined}
-      style={[look, style]}
-      {...(props['aria-hidden'] && HIDDEN_TEXT_PROPS)}
-      {...props}
-    >
-      {needsDirectionMarks ? addDirectionMarks(children, paragraphRtl) : children}
-    </NativeText>
-  );
-}
+/** Memoised, because most text is unchanged when its screen or its recycled row re-renders. */
+export const Text = memo(
+  ({
+    variant = 'body',
+    color = 'text',
+    weight,
+    align,
+    written,
+    style,
+    children,
+    ...props
+  }: Props) => {
+    const { dark, rtl } = useTheme();
+    const textRtl = written ? languageOfText(String(children)) === 'ar' : rtl;
+    const paragraphRtl = props.numberOfLines
+      ? isTruncatedTextRtl(String(children), textRtl)
+      : textRtl;
+    const textStyles = [
+      variantStyles[variant],
+      weight && weightStyles[weight],
+      (dark ? darkColorStyles : lightColorStyles)[color],
+      styles[textAlignOf(align, textRtl, rtl)],
+      paragraphRtl ? styles.rtl : styles.ltr,
+      style,
+    ];
+    const isLiveRegion = props['aria-live'] === 'polite' || props.role === 'status';
+    const needsDirectionMarks = Platform.OS === 'android' && typeof children === 'string';
+    return (
+      <NativeText
+        maxFontSizeMultiplier={1.6}
+        accessibilityLiveRegion={isLiveRegion ? 'polite' : undefined}
+        style={textStyles}
+        {...(props['aria-hidden'] && HIDDEN_TEXT_PROPS)}
+        {...props}
+      >
+        {needsDirectionMarks ? addDirectionMarks(children, paragraphRtl) : children}
+      </NativeText>
+    );
+  },
+);
+
+const variantStyles = createStyleVariants(typeScale, font => ({ ...font, flexShrink: 1 }));
+const weightStyles = createStyleVariants(fonts, fontFamily => ({ fontFamily }));
+const lightColorStyles = createStyleVariants(palettes.light, color => ({ color }));
+const darkColorStyles = createStyleVariants(palettes.dark, color => ({ color }));
+
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+});

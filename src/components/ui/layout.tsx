@@ -1,28 +1,36 @@
-import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { radius, space, themedStyles, type Space } from '../../theme';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { createStyleVariants, radius, space, themedStyles, type Space } from '../../theme';
 
 interface Props extends ViewProps {
   gap?: Space;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
 }
 
-export function Column({ gap, align, justify, grow, style, ...props }: Props) {
-  const layout = { gap: gap && space[gap], alignItems: align, justifyContent: justify };
-  return <View style={[layout, grow && styles.grow, style]} {...props} />;
-}
+const toViewProps = ({ gap, align, justify, grow, style, ...props }: Props): ViewProps => ({
+  ...props,
+  style: [
+    gap && gapStyles[gap],
+    align && alignStyles[align],
+    justify && justifyStyles[justify],
+    grow && styles.grow,
+    style,
+  ],
+});
+
+export const Column = (props: Props) => <View {...toViewProps(props)} />;
 
 export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }) {
-  return (
-    <Column gap="sm" align="center" style={[styles.row, wrap && styles.wrap, style]} {...props} />
-  );
+  const rowStyle = [styles.row, wrap && styles.wrap, style];
+  return <View {...toViewProps({ gap: 'sm', align: 'center', style: rowStyle, ...props })} />;
 }
 
 /** `flush` leaves out the padding, for a photo or rows that reach the edges. */
 export function Card({ flush, style, ...props }: Props & { flush?: boolean }) {
-  return <Column style={[useStyles().card, !flush && styles.padded, style]} {...props} />;
+  const cardStyle = [useStyles().card, !flush && styles.padded, style];
+  return <View {...toViewProps({ style: cardStyle, ...props })} />;
 }
 
 export const Divider = () => <View style={useStyles().divider} />;
@@ -33,6 +41,22 @@ export function Directed({ rtl = false, style, ...props }: ViewProps & { rtl?: b
   if (Platform.OS === 'web') return <View {...{ dir: direction }} style={style} {...props} />;
   return <View style={[{ direction }, style]} {...props} />;
 }
+
+const gapStyles = createStyleVariants(space, gap => ({ gap }));
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
