@@ -2,6 +2,7 @@ import type { AdCard } from '@sikka/contract/ads';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted, useWords } from '../../i18n/format';
+import { space } from '../../theme';
 import { CompareTick } from '../compare/CompareTick';
 import { PriceTag } from '../price/PriceTag';
 import { Strip, Text } from '../ui';
@@ -14,27 +15,24 @@ const LONG_PRICE_AED = 1_000_000;
 export const AdTile = memo(({ ad }: { ad: AdCard }) => {
   const { format } = useWords();
   return (
-    <CardFrame
-      ad={ad}
-      pictureRatio={3 / 2}
-      pictureTag={ad.kind === 'car' && ad.priceRating && <PriceTag rating={ad.priceRating} />}
-      bottomControls={<CompareTick item={ad} />}
-    >
+    <CardFrame ad={ad} pictureRatio={3 / 2} bottomControls={<CompareTick item={ad} />}>
       <Text variant="label" numberOfLines={2}>
         {format.title(ad)}
       </Text>
-      <Text variant="caption" color="muted" numberOfLines={1}>
+      <Text variant="caption" color="muted" numberOfLines={1} style={styles.subtitle}>
         {ad.kind === 'car'
           ? dotted(format.km(ad.mileageKm), format.label('regionalSpecs', ad.regionalSpecs))
           : format.ago(ad.publishedAt)}
       </Text>
+      {ad.kind === 'car' && ad.priceRating && (
+        <PriceTag rating={ad.priceRating} style={styles.priceTag} />
+      )}
       <Text
         variant={(ad.priceAed ?? 0) < LONG_PRICE_AED ? 'body' : 'small'}
         weight="bold"
         color="accent"
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.price}
       >
         {format.aed(ad.priceAed)}
       </Text>
@@ -58,7 +56,8 @@ export const AdShelf = ({ ads }: { ads: AdCard[] }) => (
 
 const styles = StyleSheet.create({
   // Keeps the prices of neighbouring tiles level when only one title takes two lines.
-  price: { marginTop: 'auto' },
+  subtitle: { marginBottom: 'auto' },
+  priceTag: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.sm, marginBottom: 2 },
   place: { width: 164 },
   besideTick: { marginTop: 4, marginEnd: 44 },
 });

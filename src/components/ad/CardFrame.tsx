@@ -13,7 +13,6 @@ interface Props {
   ad: AdCard;
   pictureRatio: number;
   pictureNote?: string;
-  pictureTag?: ReactNode;
   /** For a picture that the heart would cover too much of. */
   heartBelow?: boolean;
   bottomControls?: ReactNode;
@@ -39,7 +38,6 @@ export function CardFrame({
   ad,
   pictureRatio,
   pictureNote,
-  pictureTag,
   heartBelow,
   bottomControls,
   children,
@@ -60,15 +58,10 @@ export function CardFrame({
         <AdPicture ad={ad} style={{ aspectRatio: pictureRatio }}>
           {ad.status !== 'active' && <StatusBadge ad={ad} style={styles.status} />}
           {!!pictureNote && <Badge tone="onPhoto" label={pictureNote} style={styles.note} />}
-          {!!pictureTag && <Row style={styles.tag}>{pictureTag}</Row>}
         </AdPicture>
         <Column style={styles.body}>{children}</Column>
       </Tap>
-      {!heartBelow && (
-        <Row style={styles.top}>
-          <Heart small look="onPhoto" ad={ad} />
-        </Row>
-      )}
+      {!heartBelow && <Heart small look="onPhoto" ad={ad} style={styles.top} />}
       <Row gap="none" style={styles.bottom}>
         {bottomControls}
         {heartBelow && <Heart ad={ad} />}
@@ -82,7 +75,6 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, padding: space.md },
   status: { position: 'absolute', top: space.sm, start: space.sm },
   note: { position: 'absolute', bottom: space.sm, end: space.sm },
-  tag: { position: 'absolute', bottom: space.sm, start: space.sm },
   top: { position: 'absolute', top: space.xs, end: space.xs },
   bottom: { position: 'absolute', bottom: 0, end: space.xs },
 });

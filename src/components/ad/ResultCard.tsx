@@ -1,5 +1,6 @@
 import type { AdCard, CarCard, PlateCard } from '@sikka/contract/ads';
 import { memo } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { dotted, useWords } from '../../i18n/format';
 import { radius, space, themedStyles } from '../../theme';
 import { CompareTick } from '../compare/CompareTick';
@@ -8,14 +9,20 @@ import { Column, Icon, Row, Text, type IconName } from '../ui';
 import { CardFrame } from './CardFrame';
 import { PatternTags } from './PatternTags';
 
-const Detail = ({ icon, text }: { icon: IconName; text: string }) => (
-  <Row gap="xs" style={useStyles().detail}>
+interface DetailProps {
+  icon: IconName;
+  text: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const Detail = memo(({ icon, text, style }: DetailProps) => (
+  <Row gap="xs" style={[useStyles().detail, style]}>
     <Icon name={icon} size={16} color="muted" />
     <Text variant="caption" color="muted" numberOfLines={1}>
       {text}
     </Text>
   </Row>
-);
+));
 
 function CarResult({ ad }: { ad: CarCard }) {
   const { t, format } = useWords();
@@ -51,12 +58,11 @@ function CarResult({ ad }: { ad: CarCard }) {
         <Detail icon="gas-station-outline" text={format.label('fuel', ad.fuel)} />
         <Detail icon="car-shift-pattern" text={format.label('transmission', ad.transmission)} />
       </Row>
-      <Row style={styles.besideControls}>
-        <Detail
-          icon="map-marker-outline"
-          text={dotted(format.label('city', ad.city), format.ago(ad.publishedAt))}
-        />
-      </Row>
+      <Detail
+        icon="map-marker-outline"
+        text={dotted(format.label('city', ad.city), format.ago(ad.publishedAt))}
+        style={styles.besideControls}
+      />
     </CardFrame>
   );
 }

@@ -1,4 +1,5 @@
 import type { PriceRating } from '@sikka/contract/ads';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useWords } from '../../i18n/format';
 import type { Tone } from '../../theme';
 import { Badge } from '../ui';
@@ -10,13 +11,14 @@ const RATING_TONES: Record<PriceRating, Tone> = {
   tooLow: 'danger',
 };
 
-export function PriceTag({ rating }: { rating: PriceRating }) {
+export function PriceTag({ rating, style }: { rating: PriceRating; style?: StyleProp<ViewStyle> }) {
   const { t } = useWords();
   return (
     <Badge
       label={t(`price.ratings.${rating}`)}
       tone={RATING_TONES[rating]}
       icon={rating === 'tooLow' ? 'alert-outline' : undefined}
+      style={style}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { maySee } from '@sikka/contract/adStatus';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useWords } from '../../i18n/format';
 import { radius, themedStyles, TOUCH_TARGET } from '../../theme';
 import { Icon, Tap } from '../ui';
@@ -12,11 +12,12 @@ interface Props {
   look?: 'onPhoto' | 'quiet';
   /** A smaller disc in the corner of the same touch target, for a card. */
   small?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 const outlineColors = { onPhoto: 'onFill', quiet: 'text' } as const;
 
-export function Heart({ ad, look, small }: Props) {
+export function Heart({ ad, look, small, style }: Props) {
   const { t, format } = useWords();
   const styles = useStyles();
   const [on, set] = useMark('favourites', ad.id);
@@ -30,7 +31,7 @@ export function Heart({ ad, look, small }: Props) {
       aria-checked={on}
       label={t('saved.favouriteNamed', { name: format.title(ad) })}
       onPress={() => set(!on)}
-      style={styles.circle}
+      style={[styles.circle, style]}
     >
       <View style={[styles.circle, small && styles.small, look && discStyles[look]]}>
         <Icon
