@@ -45,6 +45,15 @@ body {
   field-sizing: content;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. React Navigation's web view sets `display: none`,
+ * under which a list measures every row as zero. An inactive tab must also leave the tab order.
+ */
+#phone [aria-hidden='true']:is([style*='display: none'], [role='tabpanel']) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #desk {
   display: none;
 }

@@ -54,8 +54,8 @@ export function Navigator() {
       theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={framed}>
-        {Object.entries(screens).map(([name, { component }]) => (
-          <Stack.Screen key={name} name={name} component={component as ComponentType} />
+        {Object.entries(screens).map(([name, { getComponent }]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent as () => ComponentType} />
         ))}
       </Stack.Navigator>
       <NotificationLinks navigator={navigator} />

@@ -1,5 +1,5 @@
-import { memo, useState, type ComponentType } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useMemo, useState, type ComponentType } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
 import { BottomBar } from './BottomBar';
@@ -8,34 +8,47 @@ import { tabs } from './tabs';
 
 const TabContent = memo(({ Content }: { Content: ComponentType }) => <Content />);
 
-/** A tab is built on its first visit and then kept, so that it holds its place. */
+/** A tab mounts on its first visit and stays mounted, so that it keeps its scroll offset. */
 export function TabsScreen({ route, navigation }: ScreenProps<'Tabs'>) {
-  const insets = useSafeAreaInsets();
+  const screenInsets = useSafeAreaInsets();
+  // The bottom bar applies the bottom inset.
+  const tabInsets = useMemo(() => ({ ...screenInsets, bottom: 0 }), [screenInsets]);
   const current = tabs.find(({ tab }) => tab === route.params?.tab)?.tab ?? 'home';
   const [visited, setVisited] = useState([current]);
   if (!visited.includes(current)) setVisited([...visited, current]);
 
-  const show = (tab: Tab) => navigation.setParams({ tab });
-  useBackButton(current === 'home' ? undefined : () => show('home'));
+  function showTab(tab: Tab) {
+    Keyboard.dismiss();
+    navigation.setParams({ tab });
+  }
+  useBackButton(current === 'home' ? undefined : () => showTab('home'));
 
   return (
     <>
-      {/* The bar already clears the bottom of the phone. */}
-      <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
-        {tabs
-          .filter(({ tab }) => visited.includes(tab))
-          .map(({ tab, Content }) => (
-            <View key={tab} style={tab === current ? styles.shown : styles.hidden}>
-              <TabContent Content={Content} />
-            </View>
-          ))}
-      </SafeAreaInsetsContext>
-      <BottomBar current={current} onSelect={show} />
+      <View style={styles.panels}>
+        <SafeAreaInsetsContext value={tabInsets}>
+          {tabs
+            .filter(({ tab }) => visited.includes(tab))
+            .map(({ tab, getComponent }) => (
+              <View
+                key={tab}
+                role="tabpanel"
+                aria-hidden={tab !== current}
+                collapsable={false}
+                style={[StyleSheet.absoluteFill, tab !== current && styles.hidden]}
+              >
+                <TabContent Content={getComponent()} />
+              </View>
+            ))}
+        </SafeAreaInsetsContext>
+      </View>
+      <BottomBar current={current} onSelect={showTab} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
+  panels: { flex: 1 },
+  // Under `display: 'none'` every row measures zero, so a list would mount all of its rows.
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -5,7 +5,8 @@ import type { Routes, ScreenProps } from './routes';
 /** An area's screens. `link` is the path that opens one, after `sikka://`. */
 export type ScreenList = {
   [Name in keyof Routes]?: {
-    component: ComponentType<ScreenProps<Name>>;
+    /** Metro inlines imports, so the screen's modules are evaluated on the first call. */
+    getComponent(): ComponentType<ScreenProps<Name>>;
     link: PathConfigMap<Routes>[Name];
   };
 };

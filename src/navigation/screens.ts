@@ -17,7 +17,7 @@ import type { ScreenList } from './screenList';
 import { TabsScreen } from './TabsScreen';
 
 export const screens: ScreenList = {
-  Tabs: { component: TabsScreen, link: ':tab?' },
+  Tabs: { getComponent: () => TabsScreen, link: ':tab?' },
   ...accountScreens,
   ...adScreens,
   ...authScreens,

@@ -91,14 +91,14 @@ test('every screen has a case', () => {
 
 describeInEachLanguage(() => {
   test.each(Object.keys(screens))('the %s screen renders', name =>
-    expectToRender(screens[name].component, screenCases[name]()),
+    expectToRender(screens[name].getComponent(), screenCases[name]()),
   );
 
   test.each(Object.keys(plateCases))('the %s screen renders for plates', name =>
-    expectToRender(screens[name].component, plateCases[name]()),
+    expectToRender(screens[name].getComponent(), plateCases[name]()),
   );
 
-  test.each(tabs)('the $tab tab renders', ({ tab, Content }) =>
-    expectToRender(Content, { path: tab, ...tabCases[tab]() }),
+  test.each(tabs)('the $tab tab renders', ({ tab, getComponent }) =>
+    expectToRender(getComponent(), { path: tab, ...tabCases[tab]() }),
   );
 });

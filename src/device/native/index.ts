@@ -1,5 +1,6 @@
 // Installs the complete URL class, without which expo-file-system cannot join paths.
 import 'expo';
+import { createElement } from 'react';
 import { createPortableParts } from '../portable';
 import type { Device } from '../types';
 import { BarcodeScanner } from './BarcodeScanner';
@@ -26,6 +27,7 @@ export const createNativeDevice = (apiUrl: string): Device => ({
   haptic,
   share,
   BarcodeScanner,
-  PinMap,
-  VideoPlayer,
+  // Metro inlines imports, so these wrappers keep the map and video libraries out of start-up.
+  PinMap: props => createElement(PinMap, props),
+  VideoPlayer: props => createElement(VideoPlayer, props),
 });

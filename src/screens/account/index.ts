@@ -4,7 +4,7 @@ import { EditProfileScreen } from './EditProfileScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const accountScreens = {
-  EditProfile: { component: EditProfileScreen, link: 'profile/edit' },
-  Settings: { component: SettingsScreen, link: 'settings' },
-  DeleteAccount: { component: DeleteAccountScreen, link: 'settings/delete-account' },
+  EditProfile: { getComponent: () => EditProfileScreen, link: 'profile/edit' },
+  Settings: { getComponent: () => SettingsScreen, link: 'settings' },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen, link: 'settings/delete-account' },
 } satisfies ScreenList;

@@ -3,5 +3,5 @@ import type { ScreenList } from '../../navigation/screenList';
 import { AdScreen } from './AdScreen';
 
 export const adScreens = {
-  Ad: { component: AdScreen, link: { path: 'ad/:id', alias: [shareEndpoints.page.path] } },
+  Ad: { getComponent: () => AdScreen, link: { path: 'ad/:id', alias: [shareEndpoints.page.path] } },
 } satisfies ScreenList;

@@ -2,5 +2,5 @@ import type { ScreenList } from '../../navigation/screenList';
 import { SignInScreen } from './SignInScreen';
 
 export const authScreens = {
-  SignIn: { component: SignInScreen, link: 'sign-in' },
+  SignIn: { getComponent: () => SignInScreen, link: 'sign-in' },
 } satisfies ScreenList;

@@ -4,7 +4,7 @@ import { ModelScreen } from './ModelScreen';
 import { TrimScreen } from './TrimScreen';
 
 export const catalogueScreens = {
-  Make: { component: MakeScreen, link: 'catalogue/:make' },
-  Model: { component: ModelScreen, link: 'catalogue/:make/:model' },
-  Trim: { component: TrimScreen, link: 'trim/:id' },
+  Make: { getComponent: () => MakeScreen, link: 'catalogue/:make' },
+  Model: { getComponent: () => ModelScreen, link: 'catalogue/:make/:model' },
+  Trim: { getComponent: () => TrimScreen, link: 'trim/:id' },
 } satisfies ScreenList;

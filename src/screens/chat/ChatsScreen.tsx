@@ -11,12 +11,10 @@ import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { chatApi } from '../../store/api/chat';
 import { activeAt } from '../../store/chatMerging';
-import { selectConversations, selectUnreadTotal } from '../../store/chats';
+import { selectConversations } from '../../store/chats';
 import { space } from '../../theme';
 import { ChatInvitation } from './ChatInvitation';
 import { ConversationRow } from './ConversationRow';
-
-export const useUnreadChats = () => useAppSelector(selectUnreadTotal);
 
 const filterPredicates: Record<
   ConversationFilter,

@@ -3,6 +3,6 @@ import { BlockedScreen } from './BlockedScreen';
 import { ChatScreen } from './ChatScreen';
 
 export const chatScreens = {
-  Chat: { component: ChatScreen, link: 'chat/:id' },
-  Blocked: { component: BlockedScreen, link: 'settings/blocked' },
+  Chat: { getComponent: () => ChatScreen, link: 'chat/:id' },
+  Blocked: { getComponent: () => BlockedScreen, link: 'settings/blocked' },
 } satisfies ScreenList;

@@ -3,6 +3,6 @@ import { CompareAdsScreen } from './CompareAdsScreen';
 import { CompareModelsScreen } from './CompareModelsScreen';
 
 export const compareScreens = {
-  Compare: { component: CompareAdsScreen, link: 'compare' },
-  CompareModels: { component: CompareModelsScreen, link: 'compare/models' },
+  Compare: { getComponent: () => CompareAdsScreen, link: 'compare' },
+  CompareModels: { getComponent: () => CompareModelsScreen, link: 'compare/models' },
 } satisfies ScreenList;

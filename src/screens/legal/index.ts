@@ -2,7 +2,7 @@ import type { ScreenList } from '../../navigation/screenList';
 import { ArticleScreen } from './ArticleScreen';
 
 export const legalScreens = {
-  Safety: { component: ArticleScreen, link: 'safety' },
-  Terms: { component: ArticleScreen, link: 'terms' },
-  Privacy: { component: ArticleScreen, link: 'privacy' },
+  Safety: { getComponent: () => ArticleScreen, link: 'safety' },
+  Terms: { getComponent: () => ArticleScreen, link: 'terms' },
+  Privacy: { getComponent: () => ArticleScreen, link: 'privacy' },
 } satisfies ScreenList;

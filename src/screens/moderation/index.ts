@@ -3,6 +3,6 @@ import { CaseScreen } from './CaseScreen';
 import { QueueScreen } from './QueueScreen';
 
 export const moderationScreens = {
-  Moderation: { component: QueueScreen, link: 'moderation' },
-  Case: { component: CaseScreen, link: 'moderation/:targetType/:targetId' },
+  Moderation: { getComponent: () => QueueScreen, link: 'moderation' },
+  Case: { getComponent: () => CaseScreen, link: 'moderation/:targetType/:targetId' },
 } satisfies ScreenList;

@@ -2,5 +2,5 @@ import type { ScreenList } from '../../navigation/screenList';
 import { NotificationsScreen } from './NotificationsScreen';
 
 export const notificationScreens = {
-  Notifications: { component: NotificationsScreen, link: 'notifications' },
+  Notifications: { getComponent: () => NotificationsScreen, link: 'notifications' },
 } satisfies ScreenList;

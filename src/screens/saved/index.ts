@@ -3,6 +3,6 @@ import { AlertsScreen } from './AlertsScreen';
 import { FavouritesScreen } from './FavouritesScreen';
 
 export const savedScreens = {
-  Favourites: { component: FavouritesScreen, link: 'favourites' },
-  Alerts: { component: AlertsScreen, link: 'alerts' },
+  Favourites: { getComponent: () => FavouritesScreen, link: 'favourites' },
+  Alerts: { getComponent: () => AlertsScreen, link: 'alerts' },
 } satisfies ScreenList;

@@ -13,7 +13,7 @@ const carryingSearch = (path: string) => ({
 });
 
 export const searchScreens = {
-  Search: { component: SearchScreen, link: 'search' },
-  Filters: { component: FiltersScreen, link: carryingSearch('filters') },
-  Results: { component: ResultsScreen, link: carryingSearch('results') },
+  Search: { getComponent: () => SearchScreen, link: 'search' },
+  Filters: { getComponent: () => FiltersScreen, link: carryingSearch('filters') },
+  Results: { getComponent: () => ResultsScreen, link: carryingSearch('results') },
 } satisfies ScreenList;

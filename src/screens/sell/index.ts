@@ -2,6 +2,6 @@ import type { ScreenList } from '../../navigation/screenList';
 import { SellScreen } from './SellScreen';
 
 export const sellScreens = {
-  SellCar: { component: SellScreen, link: 'sell/car/:id?' },
-  SellPlate: { component: SellScreen, link: 'sell/plate/:id?' },
+  SellCar: { getComponent: () => SellScreen, link: 'sell/car/:id?' },
+  SellPlate: { getComponent: () => SellScreen, link: 'sell/plate/:id?' },
 } satisfies ScreenList;

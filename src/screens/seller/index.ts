@@ -3,6 +3,6 @@ import { SellerScreen } from './SellerScreen';
 import { WriteReviewScreen } from './WriteReviewScreen';
 
 export const sellerScreens = {
-  Seller: { component: SellerScreen, link: 'seller/:id' },
-  WriteReview: { component: WriteReviewScreen, link: 'seller/:id/review' },
+  Seller: { getComponent: () => SellerScreen, link: 'seller/:id' },
+  WriteReview: { getComponent: () => WriteReviewScreen, link: 'seller/:id/review' },
 } satisfies ScreenList;

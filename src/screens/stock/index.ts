@@ -3,6 +3,6 @@ import { ImportStockScreen } from './ImportStockScreen';
 import { PublishDraftsScreen } from './PublishDraftsScreen';
 
 export const stockScreens = {
-  ImportStock: { component: ImportStockScreen, link: 'stock/import' },
-  PublishDrafts: { component: PublishDraftsScreen, link: 'stock/publish/:id?' },
+  ImportStock: { getComponent: () => ImportStockScreen, link: 'stock/import' },
+  PublishDrafts: { getComponent: () => PublishDraftsScreen, link: 'stock/publish/:id?' },
 } satisfies ScreenList;
