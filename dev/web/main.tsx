@@ -1,8 +1,12 @@
+import axios from 'axios';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { localPush } from '../app/localPush';
 import { Desk } from './Desk';
 import { createBrowserDevice } from './device';
+
+// As on a phone. In a browser, axios would wait for a cookie read before every request.
+axios.defaults.withXSRFToken = false;
 
 const apiUrl = `${location.origin}/api`;
 const element = (id: string) => document.getElementById(id) as HTMLElement;

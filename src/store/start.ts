@@ -1,6 +1,7 @@
 import { persistStore } from 'redux-persist';
 import type { Services } from '../services';
 import { forgetUser } from './accountActions';
+import { searchApi } from './api/search';
 import { createStore, type Store } from './store';
 import { wireAccount } from './wiring/account';
 import { wireAdEdits } from './wiring/adEdits';
@@ -30,11 +31,22 @@ async function restoreSignIn(store: Store, { session }: Services) {
   else if (!session.isSignedIn()) store.dispatch(forgetUser({ forced: true }));
 }
 
+/** Requests Home's first page, so that the round trip overlaps the first render. */
+function prefetchNewestCars(store: Store) {
+  void store.dispatch(
+    searchApi.endpoints.results.initiate(
+      { kind: 'car', filters: {}, sort: 'newest' },
+      { subscribe: false },
+    ),
+  );
+}
+
 /** Reads back what was saved, then joins the store to the services. */
 export async function startStore(services: Services) {
   const store = createStore(services);
   await new Promise<void>(resolve => persistStore(store, null, resolve));
   await restoreSignIn(store, services);
+  prefetchNewestCars(store);
   const unsubscribes = wires.flatMap(wire => wire(store, services));
   return { store, stop: () => unsubscribes.forEach(unsubscribe => unsubscribe()) };
 }
