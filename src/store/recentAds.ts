@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { AdCard } from '@sikka/contract/ads';
 import { hasCode } from '../services/requestError';
 import { signedOut } from './account';
@@ -19,10 +20,13 @@ export const recentAdsSlice = createSlice({
     builder
       .addCase(signedOut, () => ({ cards: [] }))
       .addMatcher(adsApi.endpoints.adCards.matchFulfilled, (state, { payload, meta }) => {
-        const asked = meta.arg.originalArgs.ids;
-        state.cards = state.cards.flatMap(card =>
-          asked.includes(card.id) ? payload.items.filter(({ id }) => id === card.id) : card,
+        const { cards } = current(state);
+        const requestedIds = meta.arg.originalArgs.ids;
+        const updatedCards = cards.flatMap(card =>
+          requestedIds.includes(card.id) ? payload.items.filter(({ id }) => id === card.id) : card,
         );
+        // An unchanged card keeps its reference, so that its tile does not re-render.
+        state.cards = copyWithStructuralSharing(cards, updatedCards);
       })
       .addMatcher(adsApi.endpoints.ad.matchRejected, (state, { payload, meta }) => {
         if (!hasCode(payload, 'notFound')) return;

@@ -1,5 +1,6 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { isFinanceable } from '@sikka/contract/loan';
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Button, Column, Footer, Row, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
@@ -19,7 +20,7 @@ function EditButton({ ad }: { ad: AdCard }) {
 }
 
 /** The price and the main action, always in reach. */
-export function AdBar({ ad }: { ad: AdCard }) {
+export const AdBar = memo(({ ad }: { ad: AdCard }) => {
   const { format } = useWords();
   const isOwnAd = useIsMine(ad.sellerId);
   const { width, fontScale } = useWindowDimensions();
@@ -47,4 +48,4 @@ export function AdBar({ ad }: { ad: AdCard }) {
       </Row>
     </Footer>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { Ad } from '@sikka/contract/ads';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { CarDetails } from '../../components/ad/AdFacts';
 import { PriceGuideSection } from '../../components/price/PriceGuideSection';
 import { PriceHistory } from '../../components/price/PriceHistory';
@@ -8,11 +8,8 @@ import { SellerCard } from './SellerCard';
 import { SimilarAds } from './SimilarAds';
 import { TrimSpecs } from './TrimSpecs';
 
-/** What an ad has beyond its card. Memoised, because scrolling re-renders `AdScreen`. */
-export const AdBody = memo(({ ad }: { ad: Ad }) => (
+const OffscreenSections = memo(({ ad }: { ad: Ad }) => (
   <>
-    <Description ad={ad} />
-    <SellerCard ad={ad} />
     <PriceGuideSection ad={ad} />
     <PriceHistory ad={ad} />
     {ad.kind === 'car' && <CarDetails ad={ad} />}
@@ -20,3 +17,16 @@ export const AdBody = memo(({ ad }: { ad: Ad }) => (
     <SimilarAds ad={ad} />
   </>
 ));
+
+/** What an ad has beyond its card. Memoised, because scrolling re-renders `AdScreen`. */
+export const AdBody = memo(({ ad }: { ad: Ad }) => {
+  // Null in the first render, so that the sections below the fold mount in a background render.
+  const deferredAd = useDeferredValue<Ad | null>(ad, null);
+  return (
+    <>
+      <Description ad={ad} />
+      <SellerCard ad={ad} />
+      {deferredAd && <OffscreenSections ad={deferredAd} />}
+    </>
+  );
+});

@@ -1,5 +1,6 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { maySee } from '@sikka/contract/adStatus';
+import { memo } from 'react';
 import { ReportMenu } from '../../components/report/ReportMenu';
 import { Heart } from '../../components/saved/Heart';
 import { Column, IconButton, MenuButton, Row, Text } from '../../components/ui';
@@ -29,7 +30,7 @@ function VisitorMenu({ ad, look }: MenuProps) {
 }
 
 /** The round buttons that float over the gallery. `isOpaque` turns them into a titled header. */
-export function AdButtons({ ad, isOpaque }: { ad: AdCard; isOpaque: boolean }) {
+export const AdButtons = memo(({ ad, isOpaque }: { ad: AdCard; isOpaque: boolean }) => {
   const styles = useStyles();
   const { t, format } = useWords();
   const goBack = useGoBack();
@@ -52,7 +53,7 @@ export function AdButtons({ ad, isOpaque }: { ad: AdCard; isOpaque: boolean }) {
       </Row>
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   buttons: {

@@ -1,20 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AdFacts } from '../../components/ad/AdFacts';
-import { AdGallery } from '../../components/ad/AdGallery';
-import { AdHeading } from '../../components/ad/AdHeading';
-import { PriceSummary } from '../../components/price/PriceSummary';
+import { StyleSheet } from 'react-native';
 import { EmptyState, Header, Loaded, Page, Screen, Skeleton } from '../../components/ui';
 import { useAppSelector } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { useStack, type ScreenProps } from '../../navigation/routes';
 import { hasCode } from '../../services/requestError';
 import { adsApi } from '../../store/api/ads';
-import { space } from '../../theme';
 import { AdBar } from './AdBar';
 import { AdBody } from './AdBody';
 import { AD_BUTTONS_HEIGHT, AdButtons } from './AdButtons';
-import { OwnerNotices } from './OwnerNotices';
+import { AdOverview } from './AdOverview';
 import { useRecordOpenedAd } from './useRecordOpenedAd';
 
 function AdGone() {
@@ -52,20 +47,7 @@ export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
         }
         contentContainerStyle={styles.page}
       >
-        {card && (
-          <>
-            <View
-              style={styles.edgeToEdge}
-              onLayout={({ nativeEvent }) => setGalleryHeight(nativeEvent.layout.height)}
-            >
-              <AdGallery ad={card} media={ad?.media} />
-            </View>
-            <AdHeading ad={card} />
-            {ad && <OwnerNotices ad={ad} />}
-            <PriceSummary ad={card} />
-            <AdFacts ad={card} />
-          </>
-        )}
+        {card && <AdOverview card={card} ad={ad} onGalleryHeight={setGalleryHeight} />}
         <Loaded query={query} skeleton={<Skeleton heights={[240, 72, 160]} />}>
           {loaded => <AdBody ad={loaded} />}
         </Loaded>
@@ -75,7 +57,4 @@ export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  page: { paddingTop: 0 },
-  edgeToEdge: { marginHorizontal: -space.page },
-});
+const styles = StyleSheet.create({ page: { paddingTop: 0 } });

@@ -1,0 +1,34 @@
+import type { Ad, AdCard } from '@sikka/contract/ads';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AdFacts } from '../../components/ad/AdFacts';
+import { AdGallery } from '../../components/ad/AdGallery';
+import { AdHeading } from '../../components/ad/AdHeading';
+import { PriceSummary } from '../../components/price/PriceSummary';
+import { space } from '../../theme';
+import { OwnerNotices } from './OwnerNotices';
+
+interface Props {
+  card: AdCard;
+  /** Undefined until the request for the ad completes. */
+  ad?: Ad;
+  onGalleryHeight(height: number): void;
+}
+
+/** The top of an ad, which renders from its card. */
+export const AdOverview = memo(({ card, ad, onGalleryHeight }: Props) => (
+  <>
+    <View
+      style={styles.edgeToEdge}
+      onLayout={({ nativeEvent }) => onGalleryHeight(nativeEvent.layout.height)}
+    >
+      <AdGallery ad={card} media={ad?.media} />
+    </View>
+    <AdHeading ad={card} />
+    {ad && <OwnerNotices ad={ad} />}
+    <PriceSummary ad={card} />
+    <AdFacts ad={card} />
+  </>
+));
+
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -space.page } });
