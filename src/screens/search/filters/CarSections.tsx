@@ -34,7 +34,7 @@ function MakeAndModel({ form }: FormProps) {
   return (
     <>
       <Strip>
-        <OptionChips form={form} name="makes" options={makes.slice(0, POPULAR_MAKES)} />
+        <OptionChips {...form.getListProps('makes')} options={makes.slice(0, POPULAR_MAKES)} />
       </Strip>
       <OptionPicker form={form} name="makes" label={t('specs.makeName')} options={makes} />
       {(filters.makes || filters.models) && (
@@ -63,7 +63,11 @@ function Generations({ form }: FormProps) {
   }));
   if (!options.length) return null;
   return (
-    <ChipSection form={form} name="generations" title={t('specs.generation')} options={options} />
+    <ChipSection
+      {...form.getListProps('generations')}
+      title={t('specs.generation')}
+      options={options}
+    />
   );
 }
 
@@ -83,8 +87,7 @@ export function CarSections({ form }: FormProps) {
       {choiceNames.map(name => (
         <ChoiceSection
           key={name}
-          form={form}
-          name={name}
+          {...form.getListProps(name)}
           icons={name === 'bodyTypes' ? bodyIcons : undefined}
         />
       ))}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { CheckMark, ListRow, Row, RowGroup, Section, Text } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
 import { radius, themedStyles } from '../../../theme';
-import { ChipSection, ChoiceSection, OptionPicker } from './options';
+import { ChipSection, ChoiceSection, formatOptionCount, OptionPicker } from './options';
 import { PriceSection } from './ranges';
 import { NumberLine, TypedFilter } from './TypedFilter';
 import type { FormProps } from './useFilterForm';
@@ -74,7 +74,7 @@ function Patterns({ form }: FormProps) {
               trailing={
                 <Row gap="md">
                   <Text variant="small" color="muted">
-                    {form.countText('patterns', pattern)}
+                    {formatOptionCount(form.counts.options.patterns, pattern)}
                   </Text>
                   <CheckMark checked={checked} />
                 </Row>
@@ -95,18 +95,17 @@ export function PlateSections({ form }: FormProps) {
   }));
   return (
     <>
-      <ChoiceSection form={form} name="emirates" />
+      <ChoiceSection {...form.getListProps('emirates')} />
       <Codes form={form} />
       <ChipSection
-        form={form}
-        name="digitCounts"
+        {...form.getListProps('digitCounts')}
         title={t('specs.digitCount')}
         options={digitCounts}
       />
       <Numbers form={form} />
       <Patterns form={form} />
       <PriceSection form={form} />
-      <ChoiceSection form={form} name="sellerTypes" />
+      <ChoiceSection {...form.getListProps('sellerTypes')} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { SEARCH_TEXT_LENGTH } from '@sikka/contract/filters';
 import { formatNumber } from '@sikka/contract/format';
-import type { FilterName, ListFilter } from '@sikka/contract/searchEdits';
+import type { FilterChanges, FilterName, ListFilter } from '@sikka/contract/searchEdits';
+import { memo } from 'react';
 import {
   Column,
   Field,
@@ -20,23 +21,44 @@ interface Props extends FormProps, TextFieldProps {
   grouped?: boolean;
 }
 
-/** A filter that is typed. Leaving the field shows the text as it was understood. */
-export function TypedFilter({ form, name, grouped, ...field }: Props) {
-  const held = form.typed[name] ?? '';
-  const withSeparators = grouped && typeof held === 'number';
-  // Deleting the last digit of "120,000" must give 12000, and not the decimal 120,00.
-  const edited = (text: string) => (withSeparators ? text.replace(/,/g, '') : text).trimStart();
-  return (
-    <TextField
-      autoCorrect={false}
-      value={withSeparators ? formatNumber(held) : String(held)}
-      error={form.problemWith(name)}
-      onChangeText={text => form.type({ [name]: edited(text) })}
-      onBlur={() => form.set({ [name]: form.filters[name] ?? held })}
-      {...field}
-    />
-  );
+interface FilterFieldProps extends Omit<Props, 'form'> {
+  typedValue: FilterChanges[TypedName];
+  /** Undefined if `typedValue` is invalid. */
+  parsedValue: FilterChanges[TypedName];
+  onType(changes: FilterChanges): void;
+  onSet(changes: FilterChanges): void;
 }
+
+/** Memoised, so that a change to another filter re-renders no text input. */
+const FilterField = memo(
+  ({ name, grouped, typedValue = '', parsedValue, onType, onSet, ...field }: FilterFieldProps) => {
+    const withSeparators = grouped && typeof typedValue === 'number';
+    // Deleting the last digit of "120,000" must give 12000, and not the decimal 120,00.
+    const normalizeText = (text: string) =>
+      (withSeparators ? text.replace(/,/g, '') : text).trimStart();
+    return (
+      <TextField
+        autoCorrect={false}
+        value={withSeparators ? formatNumber(typedValue) : String(typedValue)}
+        onChangeText={text => onType({ [name]: normalizeText(text) })}
+        onBlur={() => onSet({ [name]: parsedValue ?? typedValue })}
+        {...field}
+      />
+    );
+  },
+);
+
+/** A filter that is typed. Leaving the field shows the text as it was understood. */
+export const TypedFilter = ({ form, ...field }: Props) => (
+  <FilterField
+    typedValue={form.typed[field.name]}
+    parsedValue={form.filters[field.name]}
+    error={form.problemWith(field.name)}
+    onType={form.type}
+    onSet={form.set}
+    {...field}
+  />
+);
 
 interface LineProps extends FormProps {
   label: string;

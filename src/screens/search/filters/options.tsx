@@ -1,4 +1,5 @@
-import type { FilterValue, ListFilter } from '@sikka/contract/searchEdits';
+import { formatNumber } from '@sikka/contract/format';
+import type { FilterValue } from '@sikka/contract/searchEdits';
 import { choiceFilters } from '@sikka/contract/searchWords';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import { memo, useState } from 'react';
@@ -12,7 +13,7 @@ import {
   type PickerOption,
 } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
-import type { FormProps } from './useFilterForm';
+import type { FormProps, ListFilterProps } from './useFilterForm';
 
 interface Option {
   value: FilterValue;
@@ -20,11 +21,12 @@ interface Option {
   icon?: IconName;
 }
 
-interface OptionChipProps extends Option {
-  name: ListFilter;
+export const formatOptionCount = (counts: ListFilterProps['counts'], value: FilterValue) =>
+  counts && formatNumber(counts[value] ?? 0);
+
+interface OptionChipProps extends Option, Pick<ListFilterProps, 'name' | 'onToggle'> {
   countText?: string;
   selected: boolean;
-  onToggle(name: ListFilter, value: FilterValue): void;
 }
 
 /** Memoised, so that a tap, a keystroke or a slider re-renders only the chips that it changes. */
@@ -32,14 +34,12 @@ const OptionChip = memo(({ name, value, countText, onToggle, ...chip }: OptionCh
   <Chip {...chip} detail={countText} onPress={() => onToggle(name, value)} />
 ));
 
-interface ChipsProps extends FormProps {
-  name: ListFilter;
+interface ChipsProps extends ListFilterProps {
   options: Option[];
 }
 
 /** A filter's values, each with the number of ads that it would show. */
-export function OptionChips({ form, name, options }: ChipsProps) {
-  const chosen: FilterValue[] = form.filters[name] ?? [];
+export function OptionChips({ name, options, selectedValues = [], counts, onToggle }: ChipsProps) {
   return options.map(({ value, label, icon }) => (
     <OptionChip
       key={value}
@@ -47,9 +47,9 @@ export function OptionChips({ form, name, options }: ChipsProps) {
       value={value}
       label={label}
       icon={icon}
-      countText={form.countText(name, value)}
-      selected={chosen.includes(value)}
-      onToggle={form.toggle}
+      countText={formatOptionCount(counts, value)}
+      selected={selectedValues.includes(value)}
+      onToggle={onToggle}
     />
   ));
 }
@@ -62,21 +62,20 @@ export const ChipSection = ({ title, ...chips }: ChipsProps & { title: string })
   </Section>
 );
 
-interface ChoiceProps extends FormProps {
-  name: keyof typeof choiceFilters;
+interface ChoiceProps extends ListFilterProps<keyof typeof choiceFilters> {
   icons?: Record<string, IconName>;
 }
 
-export function ChoiceSection({ form, name, icons }: ChoiceProps) {
+export const ChoiceSection = memo(({ icons, ...filter }: ChoiceProps) => {
   const { t, format } = useWords();
-  const topic = choiceFilters[name];
+  const topic = choiceFilters[filter.name];
   const options = choicesOf(topic).map(value => ({
     value,
     label: format.label(topic, value),
     icon: icons?.[value],
   }));
-  return <ChipSection title={t(`specs.${topic}`)} {...{ form, name, options }} />;
-}
+  return <ChipSection title={t(`specs.${topic}`)} options={options} {...filter} />;
+});
 
 interface PickerProps extends FormProps {
   name: 'makes' | 'models' | 'codes';
@@ -89,15 +88,16 @@ interface PickerProps extends FormProps {
 export function OptionPicker({ form, name, label, hint, options }: PickerProps) {
   const { t } = useWords();
   const [open, setOpen] = useState(false);
+  const counts = form.counts.options[name];
   const chosen = [form.typed[name] ?? []].flat().map(String);
 
   // Sellers may type names and codes that no list has.
   const listed = new Set(options.map(option => option.value));
-  const unlisted = [...new Set([...chosen, ...Object.keys(form.counts.options[name] ?? {})])]
+  const unlisted = [...new Set([...chosen, ...Object.keys(counts ?? {})])]
     .filter(value => !listed.has(value))
     .sort();
   const all = [...options, ...unlisted.map(value => ({ value, label: value }))];
-  const isEmpty = ({ value }: PickerOption) => Number(!form.counts.options[name]?.[value]);
+  const isEmpty = ({ value }: PickerOption) => Number(!counts?.[value]);
 
   return (
     <>
@@ -118,7 +118,7 @@ export function OptionPicker({ form, name, label, hint, options }: PickerProps) 
           multiple
           title={label}
           options={all
-            .map(option => ({ ...option, detail: form.countText(name, option.value) }))
+            .map(option => ({ ...option, detail: formatOptionCount(counts, option.value) }))
             .sort((a, b) => isEmpty(a) - isEmpty(b))}
           selected={chosen}
           onPick={value => form.toggle(name, value)}

@@ -1,5 +1,4 @@
 import type { Search } from '@sikka/contract/filters';
-import { formatNumber } from '@sikka/contract/format';
 import {
   toggled,
   withFilters,
@@ -22,6 +21,15 @@ export interface FormProps {
   form: ReturnType<typeof useFilterForm>;
 }
 
+/** One list filter's part of the form, so that a memoised section ignores the other filters. */
+export interface ListFilterProps<Name extends ListFilter = ListFilter> {
+  name: Name;
+  selectedValues?: FilterValue[];
+  /** The number of ads for each value. Undefined until the first reply. */
+  counts?: Record<string, number>;
+  onToggle(name: ListFilter, value: FilterValue): void;
+}
+
 /** The filters being edited. A tap is counted at once; typing is counted and checked at a pause. */
 export function useFilterForm(initial: Search) {
   const catalogue = useMakes();
@@ -34,6 +42,14 @@ export function useFilterForm(initial: Search) {
     (change: (search: Search) => Search, byTyping = false) =>
       setState(state => ({ draft: change(state.draft), typing: byTyping })),
     [],
+  );
+  const setFilters = useCallback(
+    (changes: FilterChanges) => edit(search => withFilters(search, changes)),
+    [edit],
+  );
+  const typeFilters = useCallback(
+    (changes: FilterChanges) => edit(search => withFilters(search, changes), true),
+    [edit],
   );
   const toggleOption = useCallback(
     (name: ListFilter, value: FilterValue) =>
@@ -60,15 +76,16 @@ export function useFilterForm(initial: Search) {
       const problem = settled.problems[name];
       return problem && problemText(problem);
     },
-    /** How many ads a value would show, once that is known. */
-    countText(name: ListFilter, value: FilterValue) {
-      const options = counts.options[name];
-      return options && formatNumber(options[value] ?? 0);
-    },
+    getListProps: <Name extends ListFilter>(name: Name): ListFilterProps<Name> => ({
+      name,
+      selectedValues: filters[name],
+      counts: counts.options[name],
+      onToggle: toggleOption,
+    }),
 
-    set: (changes: FilterChanges) => edit(search => withFilters(search, changes)),
+    set: setFilters,
     /** For changes that come in a stream, from a keyboard or a slider. */
-    type: (changes: FilterChanges) => edit(search => withFilters(search, changes), true),
+    type: typeFilters,
     toggle: toggleOption,
     reset: () => edit(({ kind }) => ({ kind, filters: {} })),
   };
