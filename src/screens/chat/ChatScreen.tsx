@@ -15,7 +15,8 @@ import { useHistory, type History } from './useHistory';
 import { useReadReceipt } from './useReadReceipt';
 
 function Chat({ conversation, history }: { conversation: Conversation; history: History }) {
-  const entries = entriesOf(history.thread, useUnsent(conversation.id));
+  const unsent = useUnsent(conversation.id);
+  const entries = useMemo(() => entriesOf(history.thread, unsent), [history.thread, unsent]);
   useReadReceipt(conversation, history.thread);
   // Neither depends on `history`, which changes twice for each page that a scroll loads.
   const header = useMemo(() => <ChatHeader conversation={conversation} />, [conversation]);

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../components/ui';
 import { space } from '../../theme';
@@ -12,7 +11,7 @@ interface Props {
 }
 
 /** The date above the first message of a day. */
-export const DayLabel = memo(({ entry, previousEntry }: Props) => {
+export function DayLabel({ entry, previousEntry }: Props) {
   const { day } = useChatWords();
   if (previousEntry && dayjs(timeOf(previousEntry)).isSame(timeOf(entry), 'day')) return null;
   return (
@@ -20,6 +19,6 @@ export const DayLabel = memo(({ entry, previousEntry }: Props) => {
       {day(timeOf(entry))}
     </Text>
   );
-});
+}
 
 const styles = StyleSheet.create({ label: { paddingTop: space.md, paddingBottom: space.xs } });

@@ -1,8 +1,9 @@
 import type { Conversation } from '@sikka/contract/chat';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { Button, EmptyState, ErrorState, IconButton, Page, Skeleton } from '../../components/ui';
 import { space } from '../../theme';
+import type { BubbleProps } from './Bubble';
 import { DayLabel } from './DayLabel';
 import { isPending, markOf, type Entry } from './entries';
 import { MessageRow } from './MessageRow';
@@ -44,6 +45,16 @@ function NoEntries({ history: { hasOlder, error, loadMore } }: Pick<Props, 'hist
   );
 }
 
+/** Memoised, because FlatList calls `renderItem` for every mounted cell whenever it renders. */
+const MessageCell = memo(
+  ({ previousEntry, ...bubble }: BubbleProps & { previousEntry?: Entry }) => (
+    <View>
+      <DayLabel entry={bubble.entry} previousEntry={previousEntry} />
+      <MessageRow {...bubble} />
+    </View>
+  ),
+);
+
 export function MessageList({ conversation, entries, history }: Props) {
   const { t } = useChatWords();
   const list = useRef<FlatList<Entry>>(null);
@@ -56,14 +67,13 @@ export function MessageList({ conversation, entries, history }: Props) {
     if (justWritten) showLatest();
   }, [justWritten]);
 
-  function renderEntry({ item, index }: ListRenderItemInfo<Entry>) {
-    return (
-      <View>
-        <DayLabel entry={item} previousEntry={entries[index + 1]} />
-        <MessageRow entry={item} mark={markOf(item, conversation)} />
-      </View>
-    );
-  }
+  const renderEntry = ({ item, index }: ListRenderItemInfo<Entry>) => (
+    <MessageCell
+      entry={item}
+      previousEntry={entries[index + 1]}
+      mark={markOf(item, conversation)}
+    />
+  );
 
   if (!latest) {
     return (
@@ -74,6 +84,7 @@ export function MessageList({ conversation, entries, history }: Props) {
   }
   return (
     <View style={styles.frame}>
+      {/* Not FlashList: unless inverted it jumps as a page is prepended, and rows hold state. */}
       <FlatList
         ref={list}
         inverted

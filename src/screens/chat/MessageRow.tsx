@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Notice } from '../../components/ui';
 import type { Coordinates } from '../../device/types';
@@ -54,7 +54,7 @@ function Content(bubble: BubbleProps) {
 }
 
 /** A bubble on its author's side, and whatever goes under it. */
-export const MessageRow = memo(({ entry, mark }: BubbleProps) => {
+export function MessageRow({ entry, mark }: BubbleProps) {
   const { t } = useWords();
   return (
     <Column gap="xs" align={mark ? 'flex-end' : 'flex-start'} style={styles.row}>
@@ -71,7 +71,7 @@ export const MessageRow = memo(({ entry, mark }: BubbleProps) => {
       )}
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.xs },
