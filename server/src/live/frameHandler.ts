@@ -6,8 +6,6 @@ export interface Connection {
   userId: string;
   sessionId: string;
   send<Kind extends FrameKind>(kind: Kind, fields: FrameFields<Kind>): void;
-  /** Takes the result of `encodeFrame`. */
-  sendEncoded(frame: Buffer): void;
   close(code: number): void;
 }
 

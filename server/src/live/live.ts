@@ -5,11 +5,16 @@ import type { Connection } from './frameHandler';
 
 const SOCKETS_PER_USER = 32;
 
+export interface LiveConnection extends Connection {
+  /** Takes the result of `encodeFrame`. */
+  sendEncoded(frame: Buffer): void;
+}
+
 export type Live = ReturnType<typeof createLive>;
 
 /** Who is connected right now, on each of their devices. */
 export function createLive({ db, events }: Core) {
-  const byUser = new Map<string, Set<Connection>>();
+  const byUser = new Map<string, Set<LiveConnection>>();
   const greeters: ((connection: Connection) => void)[] = [];
   const connectionsOf = (userId: string) => [...(byUser.get(userId) ?? [])];
 
@@ -40,7 +45,7 @@ export function createLive({ db, events }: Core) {
   }
 
   return {
-    join(connection: Connection) {
+    join(connection: LiveConnection) {
       const devices = byUser.get(connection.userId) ?? new Set();
       byUser.set(connection.userId, devices.add(connection));
       // The oldest go, because they are the likeliest to be dead already.
@@ -54,7 +59,7 @@ export function createLive({ db, events }: Core) {
     /** Hears of each socket as soon as it is ready. */
     onJoin: (greet: (connection: Connection) => void) => greeters.push(greet),
 
-    leave(connection: Connection) {
+    leave(connection: LiveConnection) {
       const devices = byUser.get(connection.userId);
       devices?.delete(connection);
       if (devices?.size === 0) byUser.delete(connection.userId);

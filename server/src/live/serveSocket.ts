@@ -7,6 +7,7 @@ import { asRefusal, parseInput, Refusal } from '../core/errors';
 import type { Context } from '../feature';
 import { encodeFrame } from './encodeFrame';
 import type { Connection, FrameHandler } from './frameHandler';
+import type { LiveConnection } from './live';
 
 const TIME_TO_AUTHENTICATE = 5 * SECOND;
 const FRAME_RATE = { limit: 1500, windowMs: 10 * SECOND };
@@ -27,7 +28,7 @@ export function serveSocket(
   stream: Duplex,
   handlers: Map<unknown, FrameHandler>,
 ) {
-  let connection: Connection | undefined;
+  let connection: LiveConnection | undefined;
   let window = { endsAt: 0, frames: 0 };
   const close = (code: number) => socket.close(code);
   const deadline = setTimeout(close, TIME_TO_AUTHENTICATE, closeCodes.unauthorized);
