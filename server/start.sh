@@ -5,4 +5,4 @@
 export MALLOC_ARENA_MAX="${MALLOC_ARENA_MAX:-1}"
 
 # With a lower heap limit, V8 lets less garbage accumulate between collections.
-exec node --enable-source-maps --max-old-space-size=1024 "$@" "$(dirname "$0")/dist/main.js"
+exec node --max-old-space-size=1024 "$@" "$(dirname "$0")/dist/main.js"
