@@ -22,7 +22,8 @@ export function csvTables(bytes: Buffer): Table[] {
   const declared = /^"?sep=(.)/i.exec(text)?.slice(1);
 
   return (declared ?? SEPARATORS).map(delimiter => {
-    const parse = (preview: number) => Papa.parse<string[]>(text, { delimiter, preview });
+    const parse = (preview: number) =>
+      Papa.parse<string[]>(text, { delimiter, newline: '\n', preview });
     return {
       top: parse(sheetLimits.headerLine).data,
       all() {
