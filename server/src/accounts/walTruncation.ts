@@ -4,7 +4,7 @@ import type { Core } from '../core/core';
 /**
  * `secure_delete` overwrites a deleted row, but the WAL still holds older copies of its page.
  * Returns a function that truncates the WAL. The truncation is repeated every minute while a reader
- * such as a backup prevents it.
+ * such as a backup prevents it, or while the search backlog still has words to erase.
  */
 export function createWalTruncation({ db, chores }: Core) {
   const { connection } = db;
@@ -17,7 +17,8 @@ export function createWalTruncation({ db, chores }: Core) {
     connection.pragma('busy_timeout = 0');
     try {
       // The result is 1 if a reader blocked the checkpoint.
-      isPending = connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
+      const isBlocked = connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 1;
+      isPending = isBlocked || db.get('SELECT 1 FROM search_backlog') !== undefined;
     } finally {
       connection.pragma(`busy_timeout = ${busyTimeoutMs}`);
     }

@@ -57,9 +57,10 @@ export function createIndexReader(db: Db, kind: AdKind) {
     findAll,
     findAtLeast,
 
-    findMatches([first, ...others]: Condition[]) {
-      const matches = first ? findByCondition(first) : findAll();
-      for (const condition of others) matches.andInPlace(findByCondition(condition));
+    /** Starts from all listed ads, because the other bitmaps can still hold an unlisted one. */
+    findMatches(conditions: Condition[]) {
+      const matches = findAll();
+      for (const condition of conditions) matches.andInPlace(findByCondition(condition));
       return matches;
     },
 

@@ -70,10 +70,15 @@ export function createIndexWriter(context: Pick<Context, 'db' | 'catalogue'>) {
   }
 
   function removeFromBitmap(id: number, ads: Bitmap) {
-    const row = db.one<{ bitmap: Buffer }>('SELECT bitmap FROM search_bitmaps WHERE id = ?', id);
+    const row = db.one<{ key: string; bitmap: Buffer }>(
+      'SELECT key, bitmap FROM search_bitmaps WHERE id = ?',
+      id,
+    );
     const bitmap = removeFromBlob(row.bitmap, ads);
-    // A key can be a user's word, so it must not outlive its last ad.
-    if (bitmap.equals(EMPTY_BLOB)) db.run('DELETE FROM search_bitmaps WHERE id = ?', id);
+    // A key can be a user's word, so it must not outlive its last ad. The row of all ads stays,
+    // because unlisted ads still hold its id.
+    const isUnused = bitmap.equals(EMPTY_BLOB) && row.key !== ALL_ADS_KEY;
+    if (isUnused) db.run('DELETE FROM search_bitmaps WHERE id = ?', id);
     else db.run('UPDATE search_bitmaps SET bitmap = ? WHERE id = ?', bitmap, id);
   }
 
@@ -105,6 +110,16 @@ export function createIndexWriter(context: Pick<Context, 'db' | 'catalogue'>) {
   }
 
   return {
+    /** Removes these ads from every result and count. Their other keys stay until `reindexAds`. */
+    unlistAds(nums: number[]) {
+      const ids = db.column<number>(
+        `SELECT id FROM search_bitmaps WHERE kind IN ${JSON_VALUES} AND key = ?`,
+        [JSON.stringify(adKinds), ALL_ADS_KEY],
+      );
+      const ads = new Bitmap(nums);
+      for (const id of ids) removeFromBitmap(id, ads);
+    },
+
     /** Indexes these ads as they are now stored, and removes those that are inactive or deleted. */
     reindexAds(nums: number[]) {
       removeAds(nums);

@@ -1,12 +1,14 @@
 import { MINUTE } from '@sikka/contract/time';
-import type { AdSummary } from '../ads/adRow';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Listeners } from '../core/events';
 import { runBatches } from '../core/runBatches';
 import type { Context } from '../feature';
 import { createIndexWriter } from './indexWriter';
 import { rebuildIndexIfOutdated } from './rebuild';
 
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
+/** Leaves most of the time to requests, including the one that is filling the backlog. */
+const BATCH_PAUSE_MS = 100;
 
 /** Prepares the index, and returns the listeners that keep it consistent with the ads. */
 export function keepSearchInStep(context: Context): Listeners {
@@ -22,9 +24,8 @@ export function keepSearchInStep(context: Context): Listeners {
     changedNums.clear();
   }
 
-  function reindexAtCommit(ad: AdSummary | undefined) {
-    if (ad?.status !== 'active') return;
-    changedNums.add(ad.num);
+  function reindexAtCommit(num: number) {
+    changedNums.add(num);
     db.beforeCommit(reindexChangedAds);
   }
 
@@ -38,12 +39,26 @@ export function keepSearchInStep(context: Context): Listeners {
   }
 
   const processBacklog = chores.every(MINUTE, 'search backlog', () =>
-    runBatches(context, reindexBacklogBatch),
+    runBatches(context, reindexBacklogBatch, () => sleep(BATCH_PAUSE_MS)),
   );
 
+  /** Erasing the ads' keys rewrites many bitmaps and affects no result, so it is deferred. */
+  function unlistAds(nums: number[]) {
+    writer.unlistAds(nums);
+    db.run(
+      'INSERT OR IGNORE INTO search_backlog SELECT value FROM json_each(?)',
+      JSON.stringify(nums),
+    );
+    db.afterCommit(processBacklog);
+  }
+
   return {
-    adChanged: ({ before, after }) => [before, after].forEach(reindexAtCommit),
-    adsWithdrawing: ({ ads }) => ads.forEach(reindexAtCommit),
+    adChanged({ before, after }) {
+      if (after?.status === 'active') reindexAtCommit(after.num);
+      else if (before?.status === 'active') unlistAds([before.num]);
+    },
+
+    adsWithdrawing: ({ ads }) => unlistAds(ads.map(ad => ad.num)),
 
     // Indexing thousands of ads at once would block other requests, so it continues in the background.
     userChanged({ before, after }) {
