@@ -31,6 +31,26 @@ async function typeWithoutPause(field, text) {
   await field.pressSequentially(text);
 }
 
+/** Returns the last plate's card. */
+async function scrollToLastPlate(app) {
+  await getCards(app).first().hover();
+  const lastCard = app.control(`Dubai A ${plates.at(-1).number}, AED 9,000`, 'link');
+  while (!(await lastCard.isVisible())) await app.mouse.wheel(0, 3000);
+  return lastCard;
+}
+
+/** Includes the cards of hidden screens. */
+const countMountedCards = app => app.locator('[role="link"][aria-label*=", AED "]').count();
+
+test('start-up requests the newest cars once', async () => {
+  const app = await browser.open('/api/health');
+  const urls = [];
+  app.on('request', request => urls.push(request.url()));
+  await app.goto('/', { waitUntil: 'networkidle' });
+  await getCards(app).first().waitFor();
+  expect(urls.filter(url => url.includes('/cars?'))).toHaveLength(1);
+});
+
 test("an ad shows its card's data before the server answers", async () => {
   const app = await browser.open('/results');
   await app.route(`**/api/ads/${car.id}`, () => {});
@@ -38,6 +58,17 @@ test("an ad shows its card's data before the server answers", async () => {
   await app.control('2019 Toyota Camry', 'heading').waitFor();
   await app.sees('AED 75,000');
   await app.sees('60,000 km');
+});
+
+test('scrolling an ad re-renders none of its facts', async () => {
+  const app = await openWithRenderProbe(browser, `/ad/${car.id}`);
+  const mileage = app.getByText('Mileage', { exact: true }).locator('../..');
+  await mileage.hover();
+  async function scrollPastGallery() {
+    await app.mouse.wheel(0, 600);
+    await app.control('Back').locator('..').getByText('2019 Toyota Camry').waitFor();
+  }
+  expect(await countRerendered(mileage, scrollPastGallery)).toBe(0);
 });
 
 test("a card shows its photo's tint while the photo loads", async () => {
@@ -105,11 +136,48 @@ test('typing a filter re-renders no chip', async () => {
   expect(await countRerendered(app.getByRole('checkbox'), typeText)).toBe(0);
 });
 
+test('a filter tap re-renders one group of chips', async () => {
+  const app = await openWithRenderProbe(browser, '/filters');
+  await app.control('Show results (1)').waitFor();
+  await app.route('**/counts?*', () => {});
+  const selectColor = () => app.push('Red', 'checkbox');
+  expect(await countRerendered(app.getByRole('group'), selectColor)).toBe(1);
+});
+
+test('new filter counts re-render no text field', async () => {
+  const app = await openWithRenderProbe(browser, '/filters');
+  await app.control('Show results (1)').waitFor();
+  async function selectColor() {
+    await app.push('Red', 'checkbox');
+    await app.control('Show results (0)').waitFor();
+  }
+  expect(await countRerendered(app.getByRole('textbox').locator('..'), selectColor)).toBe(0);
+});
+
+test('a list under another screen mounts fewer rows than two pages', async () => {
+  const app = await browser.open(linkTo('results', 'plate'));
+  const lastCard = await scrollToLastPlate(app);
+  await lastCard.click();
+  await app.control('Follow').waitFor();
+  await app.push('Back');
+  await lastCard.waitFor();
+  expect(await countMountedCards(app)).toBeLessThan(2 * PAGE_SIZE);
+});
+
+test('a list on an inactive tab mounts fewer rows than two pages', async () => {
+  const app = await browser.open('/');
+  await app.push('Plates', 'tab');
+  const lastCard = await scrollToLastPlate(app);
+  await app.push('Catalogue', 'tab');
+  await app.sees('Toyota');
+  await app.push('Home', 'tab');
+  await lastCard.waitFor();
+  expect(await countMountedCards(app)).toBeLessThan(2 * PAGE_SIZE);
+});
+
 test('scrolling stores only the first five pages of results', async () => {
   const app = await browser.open(linkTo('results', 'plate'));
-  await getCards(app).first().hover();
-  const lastCard = app.control(`Dubai A ${plates.at(-1).number}, AED 9,000`, 'link');
-  while (!(await lastCard.isVisible())) await app.mouse.wheel(0, 3000);
+  await scrollToLastPlate(app);
 
   const stored = await readStorage(app, 'sikka.offlineCopies/plates');
   const storedPlates = plates.filter(({ id }) => stored.includes(id));
