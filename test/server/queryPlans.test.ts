@@ -13,7 +13,7 @@ const AD_COUNT = 1000;
 
 const ALLOWED_SCANS = [
   // Not stored tables: JSON arrays, and rows that an inner query has found.
-  /VIRTUAL TABLE|CONSTANT ROW|^SCAN memberships$/,
+  /VIRTUAL TABLE|CONSTANT ROW|^SCAN (memberships|\(subquery-\d+\))$/,
   // One row each.
   /^SCAN (catalogue_state|search_layouts|alert_index_state)$/,
   // Emptied continually by a background job.
