@@ -55,10 +55,16 @@ export function keepSearchInStep(context: Context): Listeners {
   return {
     adChanged({ before, after }) {
       if (after?.status === 'active') reindexAtCommit(after.num);
+      // A deleted ad's words are erased before the reply.
+      else if (before && !after) reindexAtCommit(before.num);
       else if (before?.status === 'active') unlistAds([before.num]);
     },
 
-    adsWithdrawing: ({ ads }) => unlistAds(ads.map(ad => ad.num)),
+    adsWithdrawing({ ads }) {
+      const nums = ads.map(ad => ad.num);
+      if (nums.length <= BATCH_SIZE) nums.forEach(reindexAtCommit);
+      else unlistAds(nums);
+    },
 
     // Indexing thousands of ads at once would block other requests, so it continues in the background.
     userChanged({ before, after }) {
