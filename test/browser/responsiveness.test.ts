@@ -39,6 +39,14 @@ async function scrollToLastPlate(app) {
   return lastCard;
 }
 
+/** Waits for the first counts and for the makes. */
+async function openFilters() {
+  const app = await openWithRenderProbe(browser, '/filters');
+  await app.control('Show results (1)').waitFor();
+  await app.control('Toyota', 'checkbox').waitFor();
+  return app;
+}
+
 /** Includes the cards of hidden screens. */
 const countMountedCards = app => app.locator('[role="link"][aria-label*=", AED "]').count();
 
@@ -130,23 +138,20 @@ test('typing in My ads re-renders no card', async () => {
 });
 
 test('typing a filter re-renders no chip', async () => {
-  const app = await openWithRenderProbe(browser, '/filters');
-  await app.control('Show results (1)').waitFor();
+  const app = await openFilters();
   const typeText = () => typeWithoutPause(app.field('Keywords'), 'sunroof');
   expect(await countRerendered(app.getByRole('checkbox'), typeText)).toBe(0);
 });
 
 test('a filter tap re-renders one group of chips', async () => {
-  const app = await openWithRenderProbe(browser, '/filters');
-  await app.control('Show results (1)').waitFor();
+  const app = await openFilters();
   await app.route('**/counts?*', () => {});
   const selectColor = () => app.push('Red', 'checkbox');
   expect(await countRerendered(app.getByRole('group'), selectColor)).toBe(1);
 });
 
 test('new filter counts re-render no text field', async () => {
-  const app = await openWithRenderProbe(browser, '/filters');
-  await app.control('Show results (1)').waitFor();
+  const app = await openFilters();
   async function selectColor() {
     await app.push('Red', 'checkbox');
     await app.control('Show results (0)').waitFor();
