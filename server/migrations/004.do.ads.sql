@@ -49,7 +49,8 @@ CREATE TABLE ads (
   description TEXT NOT NULL DEFAULT ''
 ) STRICT;
 
-CREATE INDEX ads_by_seller ON ads (sellerId, status);
+-- Covers the counts of a seller's profile and stock, so neither reads the wide rows of `ads`.
+CREATE INDEX ads_by_seller ON ads (sellerId, status, kind, num, statusBeforeHidden);
 CREATE UNIQUE INDEX ads_by_client_id ON ads (clientId, sellerId) WHERE clientId IS NOT NULL;
 CREATE INDEX active_ads_by_vin ON ads (vin) WHERE status = 'active' AND vin IS NOT NULL;
 CREATE INDEX active_ads_by_plate ON ads (number, emirate, code)

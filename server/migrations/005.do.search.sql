@@ -20,5 +20,5 @@ CREATE TABLE search_bitmaps (
 -- The rows of search_bitmaps that contain an ad, as a Roaring bitmap of their ids.
 CREATE TABLE search_ad_bitmaps (ad INTEGER PRIMARY KEY, bitmapIds BLOB NOT NULL) STRICT;
 
--- Ads that wait to be indexed again after a change of their seller's type.
+-- Ads that wait for background work: a new seller type to apply, or keys to erase.
 CREATE TABLE search_backlog (ad INTEGER PRIMARY KEY) STRICT;

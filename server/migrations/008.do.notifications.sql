@@ -14,8 +14,9 @@ CREATE TABLE alerts (
   UNIQUE (userId, searchKey)
 ) STRICT;
 
--- The server derives alert_sieve from the alerts, and again whenever this is out of date.
-CREATE TABLE alert_sieve_layout (fingerprint TEXT NOT NULL) STRICT;
+-- The server derives alert_index_car and alert_index_plate from the alerts, and again whenever this
+-- fingerprint is out of date.
+CREATE TABLE alert_index_state (fingerprint TEXT NOT NULL) STRICT;
 
 -- An alert fires once for an ad. Alert numbers are never reused, so they need no foreign key.
 CREATE TABLE fired_alerts (

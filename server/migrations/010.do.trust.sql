@@ -1,5 +1,3 @@
-CREATE INDEX active_ads_by_seller ON ads (sellerId, kind, status) WHERE status = 'active';
-
 CREATE TABLE reviews (
   num INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,

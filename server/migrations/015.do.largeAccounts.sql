@@ -10,16 +10,9 @@ CREATE TABLE hiding_backlog (
   PRIMARY KEY (sellerId, adNum)
 ) STRICT, WITHOUT ROWID;
 
--- Covers the counts of a seller's profile and stock, so neither reads the wide rows of `ads`.
-DROP INDEX active_ads_by_seller;
-DROP INDEX ads_by_seller;
-CREATE INDEX ads_by_seller ON ads (sellerId, status, kind, num, statusBeforeHidden);
-
 -- The length of each moderation queue.
 CREATE TABLE case_counts (status TEXT PRIMARY KEY, caseCount INTEGER NOT NULL) STRICT, WITHOUT ROWID;
-INSERT INTO case_counts
-  SELECT value, (SELECT count(*) FROM cases WHERE status = value)
-  FROM json_each('["open", "actioned", "dismissed"]');
+INSERT INTO case_counts VALUES ('open', 0), ('actioned', 0), ('dismissed', 0);
 
 CREATE TRIGGER count_inserted_case AFTER INSERT ON cases BEGIN
   UPDATE case_counts SET caseCount = caseCount + 1 WHERE status = new.status;
@@ -30,4 +23,14 @@ CREATE TRIGGER count_updated_case AFTER UPDATE OF status ON cases BEGIN
 END;
 CREATE TRIGGER count_deleted_case AFTER DELETE ON cases BEGIN
   UPDATE case_counts SET caseCount = caseCount - 1 WHERE status = old.status;
+END;
+
+-- Checked against the limit whenever an ad is created.
+ALTER TABLE users ADD COLUMN adCount INTEGER NOT NULL DEFAULT 0;
+
+CREATE TRIGGER count_inserted_ad AFTER INSERT ON ads BEGIN
+  UPDATE users SET adCount = adCount + 1 WHERE id = new.sellerId;
+END;
+CREATE TRIGGER count_deleted_ad AFTER DELETE ON ads BEGIN
+  UPDATE users SET adCount = adCount - 1 WHERE id = old.sellerId;
 END;
