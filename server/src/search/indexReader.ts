@@ -4,6 +4,12 @@ import type { Db } from '../core/db';
 import { Bitmap, countIntersection, uniteBlobs } from './bitmap';
 import { ALL_ADS_KEY, toThresholdKey, type Column, type Condition } from './market';
 
+/** The ads that match a search, out of `adCount` listed ads. */
+export interface MatchSet {
+  matches: Bitmap;
+  adCount: number;
+}
+
 export type IndexReader = ReturnType<typeof createIndexReader>;
 
 /** Reads sets of active ads from the index. The caller owns each bitmap and may change it. */
@@ -19,7 +25,6 @@ export function createIndexReader(db: Db, kind: AdKind) {
     );
 
   const findByAnyKey = (keys: string[]) => uniteBlobs([...new Set(keys)].flatMap(readChunks));
-  const findAll = () => findByAnyKey([ALL_ADS_KEY]);
 
   /** Thousands of numbers reach JavaScript sooner as one JSON text than row by row. */
   function selectNums(sql: string, ...params: unknown[]) {
@@ -45,23 +50,22 @@ export function createIndexReader(db: Db, kind: AdKind) {
     return ads;
   }
 
-  function findByCondition(condition: Condition) {
-    if ('keys' in condition) return findByAnyKey(condition.keys);
+  function applyCondition(ads: Bitmap, condition: Condition) {
+    if ('keys' in condition) return ads.andInPlace(findByAnyKey(condition.keys));
     const { column, operator, bound } = condition;
-    if (operator === '>=') return findAtLeast(column, bound);
-    return findAll().andNotInPlace(findAtLeast(column, bound + 1));
+    if (operator === '>=') return ads.andInPlace(findAtLeast(column, bound));
+    return ads.andNotInPlace(findAtLeast(column, bound + 1));
   }
 
   return {
     selectNums,
-    findAll,
     findAtLeast,
 
     /** Starts from all listed ads, because the other bitmaps can still hold an unlisted one. */
-    findMatches(conditions: Condition[]) {
-      const matches = findAll();
-      for (const condition of conditions) matches.andInPlace(findByCondition(condition));
-      return matches;
+    findMatches(conditions: Condition[]): MatchSet {
+      const ads = findByAnyKey([ALL_ADS_KEY]);
+      const adCount = ads.size;
+      return { matches: conditions.reduce(applyCondition, ads), adCount };
     },
 
     /** How many of `candidates` have `key`. */

@@ -13,10 +13,10 @@ export function countOptions(
   market: Market,
   filters: Record<string, unknown>,
 ): Counts {
-  const allAds = reader.findMatches([]);
+  const allAds = reader.findMatches([]).matches;
   const adsByFilter = Object.entries(filters).map(([name, given]) => ({
     name,
-    ads: reader.findMatches(toConditions(market, name, given)),
+    ads: reader.findMatches(toConditions(market, name, given)).matches,
   }));
   const intersect = (applied: typeof adsByFilter) =>
     applied.reduce((matches, { ads }) => Bitmap.and(matches, ads), allAds);

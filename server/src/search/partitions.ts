@@ -1,22 +1,18 @@
 import { Bitmap } from './bitmap';
-import type { IndexReader } from './indexReader';
+import type { IndexReader, MatchSet } from './indexReader';
 import type { SortOrder } from './market';
 
 /** SQLite sorts this many ads in about the time of one more split. */
 const MAX_UNSPLIT_SIZE = 150;
 
 /** The ads whose value in the sort column is from `min` to `max`, inclusive. */
-export interface Partition {
+export interface Partition extends MatchSet {
   min: number;
   max: number;
-  /** Those that match the search. */
-  matches: Bitmap;
-  /** How many there are, matching or not. */
-  adCount: number;
 }
 
 /** Bisects the matches at the sort column's thresholds, only as far as the caller iterates. */
-export function partitionInOrder(reader: IndexReader, order: SortOrder, allMatches: Bitmap) {
+export function partitionInOrder(reader: IndexReader, order: SortOrder, matchSet: MatchSet) {
   const { column, direction } = order;
 
   /** `higherAdCount` is the number of ads with a value above `partition.max`. */
@@ -47,6 +43,5 @@ export function partitionInOrder(reader: IndexReader, order: SortOrder, allMatch
     for (const half of direction === 'ASC' ? halves : halves.reverse()) yield* half;
   }
 
-  const adCount = reader.findAll().size;
-  return bisect({ min: 0, max: Number.MAX_SAFE_INTEGER, matches: allMatches, adCount }, 0);
+  return bisect({ ...matchSet, min: 0, max: Number.MAX_SAFE_INTEGER }, 0);
 }

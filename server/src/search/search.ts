@@ -32,7 +32,7 @@ export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
       readPage(getSorter(search, paging.sort), findMatches(search), paging),
     ),
 
-    count: connection.transaction((search: Search) => findMatches(search).size),
+    count: connection.transaction((search: Search) => findMatches(search).matches.size),
 
     counts: connection.transaction(({ kind, filters }: Search) =>
       countOptions(readers[kind], markets[kind], filters),
@@ -40,14 +40,14 @@ export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
 
     /** How many ads match, and their lowest and highest price. */
     priceRange: connection.transaction((search: Search) => {
-      const matches = findMatches(search);
+      const matchSet = findMatches(search);
       function findFirstPrice(sort: Sort) {
         const sorter = getSorter(search, sort);
-        const [num] = sorter.readSlice(matches, { limit: 1 });
+        const [num] = sorter.readSlice(matchSet, { limit: 1 });
         return num ? sorter.getValue(num) : null;
       }
       return {
-        count: matches.size,
+        count: matchSet.matches.size,
         fromAed: findFirstPrice('priceAsc'),
         toAed: findFirstPrice('priceDesc'),
       };

@@ -2,7 +2,7 @@ import type { AdKind } from '@sikka/contract/adFields';
 import { range } from 'd3-array';
 import type { Db } from '../core/db';
 import type { Bitmap } from './bitmap';
-import type { IndexReader } from './indexReader';
+import type { IndexReader, MatchSet } from './indexReader';
 import type { SortOrder } from './market';
 import { partitionInOrder, type Partition } from './partitions';
 
@@ -79,10 +79,10 @@ export function createSorter(db: Db, kind: AdKind, reader: IndexReader, order: S
     getValue: (num: number) =>
       db.number(`SELECT ${column.name} FROM search_${kind} WHERE num = ?`, num),
 
-    readSlice(matches: Bitmap, { after, offset = 0, limit }: Slice) {
+    readSlice(matchSet: MatchSet, { after, offset = 0, limit }: Slice) {
       const nums: number[] = [];
       let remainingOffset = offset;
-      for (const partition of partitionInOrder(reader, order, matches)) {
+      for (const partition of partitionInOrder(reader, order, matchSet)) {
         const start = findStart(partition, after);
         const matchCount = partition.matches.size;
         if (start && remainingOffset < matchCount) {
