@@ -5,7 +5,10 @@ import type { SortOrder } from './market';
 /** SQLite sorts this many ads in about the time of one more split. */
 const MAX_UNSPLIT_SIZE = 150;
 
-/** The ads whose value in the sort column is from `min` to `max`, inclusive. */
+/**
+ * The ads whose value in the sort column is from `min` to `max`, inclusive. `adCount` is an
+ * estimate, because a threshold's bitmap can still hold unlisted ads.
+ */
 export interface Partition extends MatchSet {
   min: number;
   max: number;

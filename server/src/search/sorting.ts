@@ -57,7 +57,9 @@ export function createSorter(db: Db, kind: AdKind, reader: IndexReader, order: S
     count: number,
   ) {
     if (min === max) return readInNumOrder(matches, after, count);
-    const firstRowLimit = Math.ceil((SCAN_MARGIN * count * adCount) / matches.size);
+    // Unlisted ads can make `adCount` zero or negative, and `rowLimit` must be positive to grow.
+    const rowsPerMatch = Math.max(1, adCount / matches.size);
+    const firstRowLimit = Math.ceil(SCAN_MARGIN * count * rowsPerMatch);
     for (let rowLimit = firstRowLimit; rowLimit < matches.size * SORT_COST_IN_ROWS; rowLimit *= 3) {
       const nums = reader.selectNums(scanSql, after, rowLimit).filter(num => matches.has(num));
       if (nums.length >= count) return nums.slice(0, count);

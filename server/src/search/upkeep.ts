@@ -42,14 +42,18 @@ export function keepSearchInStep(context: Context): Listeners {
     runBatches(context, reindexBacklogBatch, () => sleep(BATCH_PAUSE_MS)),
   );
 
-  /** Erasing the ads' keys rewrites many bitmaps and affects no result, so it is deferred. */
-  function unlistAds(nums: number[]) {
-    writer.unlistAds(nums);
+  function addToBacklog(nums: number[]) {
     db.run(
       'INSERT OR IGNORE INTO search_backlog SELECT value FROM json_each(?)',
       JSON.stringify(nums),
     );
     db.afterCommit(processBacklog);
+  }
+
+  /** Erasing the ads' keys rewrites many bitmaps and affects no result, so it is deferred. */
+  function unlistAds(nums: number[]) {
+    writer.unlistAds(nums);
+    addToBacklog(nums);
   }
 
   return {
@@ -69,12 +73,12 @@ export function keepSearchInStep(context: Context): Listeners {
     // Indexing thousands of ads at once would block other requests, so it continues in the background.
     userChanged({ before, after }) {
       if (before.sellerType === after.sellerType) return;
-      db.run(
-        `INSERT OR IGNORE INTO search_backlog
-         SELECT num FROM ads WHERE sellerId = ? AND status = 'active'`,
+      const nums = db.column<number>(
+        `SELECT num FROM ads WHERE sellerId = ? AND status = 'active'`,
         after.id,
       );
-      if (reindexBacklogBatch()) db.afterCommit(processBacklog);
+      nums.slice(0, BATCH_SIZE).forEach(reindexAtCommit);
+      addToBacklog(nums.slice(BATCH_SIZE));
     },
   };
 }
