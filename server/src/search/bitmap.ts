@@ -27,6 +27,8 @@ export const addToBlob = (blob: Buffer, values: number[]) =>
 export const removeFromBlob = (blob: Buffer, values: Bitmap) =>
   toBlob(loadShared(blob).andNotInPlace(values));
 
+export const getMinimum = (blob: Buffer) => loadShared(blob).minimum();
+
 export const countIntersection = (blob: Buffer, values: Bitmap) =>
   loadShared(blob).andCardinality(values);
 

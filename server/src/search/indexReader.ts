@@ -18,9 +18,9 @@ export function createIndexReader(db: Db, kind: AdKind) {
     db.column<Buffer>('SELECT bitmap FROM search_bitmaps WHERE kind = ? AND key = ?', kind, key);
 
   const readOptionChunks = (prefix: string) =>
-    db.all<{ label: string; bitmap: Buffer }>(
-      `SELECT label, bitmap FROM search_bitmaps
-       WHERE kind = :kind AND key BETWEEN :prefix AND :prefix || char(0x10FFFF)`,
+    db.all<{ key: string; label: string; bitmap: Buffer }>(
+      `SELECT key, label, bitmap FROM search_bitmaps
+       WHERE kind = :kind AND key BETWEEN :prefix AND :prefix || char(0x10FFFF) ORDER BY key, chunk`,
       { kind, prefix },
     );
 
@@ -75,8 +75,12 @@ export function createIndexReader(db: Db, kind: AdKind) {
     /** The same for every key with one of `prefixes`, added up by label. Zeros are left out. */
     countByLabel(prefixes: string[], candidates: Bitmap) {
       const counts = new Map<string, number>();
-      for (const { label, bitmap } of [...new Set(prefixes)].flatMap(readOptionChunks)) {
-        const count = countIntersection(bitmap, candidates);
+      const labelsByKey = new Map<string, string>();
+      for (const chunk of [...new Set(prefixes)].flatMap(readOptionChunks)) {
+        // The chunks of one key can differ in spelling, so the first one labels them all.
+        const label = labelsByKey.get(chunk.key) ?? chunk.label;
+        labelsByKey.set(chunk.key, label);
+        const count = countIntersection(chunk.bitmap, candidates);
         if (count > 0) counts.set(label, (counts.get(label) ?? 0) + count);
       }
       return Object.fromEntries(counts);

@@ -1,7 +1,7 @@
 import { adKinds, type AdKind } from '@sikka/contract/adFields';
 import { flatGroup } from 'd3-array';
 import type { Context } from '../feature';
-import { addToBlob, Bitmap, EMPTY_BLOB, removeFromBlob, uniteBlobs } from './bitmap';
+import { addToBlob, Bitmap, EMPTY_BLOB, getMinimum, removeFromBlob, uniteBlobs } from './bitmap';
 import {
   ALL_ADS_KEY,
   listColumns,
@@ -20,6 +20,13 @@ export const ACTIVE_ADS = `SELECT ads.*, sellerType FROM ads CROSS JOIN users ON
   WHERE status = 'active'`;
 
 const JSON_VALUES = '(SELECT value FROM json_each(?))';
+
+interface BitmapRow {
+  id: number;
+  key: string;
+  label: string | null;
+  bitmap: Buffer;
+}
 
 /** A key, with the ads that have it. */
 type PostingList = IndexEntry & { nums: number[] };
@@ -51,15 +58,28 @@ export function createIndexWriter(context: Pick<Context, 'db' | 'catalogue'>) {
   const { db } = context;
   const markets = forEachMarket(context, market => market);
 
+  /** Undefined for an inactive ad, whose removal from the bitmap is still to come. */
+  function findLabel(key: string, num: number) {
+    const ad = db.get<ListedAd>(`${ACTIVE_ADS} AND num = ?`, num);
+    return ad && listEntries(markets[ad.kind], ad).find(entry => entry.key === key)?.label;
+  }
+
+  /** A label can be a seller's own spelling, so it follows the first ad that is in the bitmap. */
+  function updateBitmap(row: BitmapRow, bitmap: Buffer) {
+    const isLabelStale = row.label !== null && getMinimum(bitmap) !== getMinimum(row.bitmap);
+    const label = isLabelStale ? (findLabel(row.key, getMinimum(bitmap)) ?? row.label) : row.label;
+    db.run('UPDATE search_bitmaps SET label = ?, bitmap = ? WHERE id = ?', label, bitmap, row.id);
+  }
+
   /** Returns the id of the bitmap's row. */
   function addToBitmap(kind: AdKind, chunk: number, { key, label, nums }: PostingList) {
-    const row = db.get<{ id: number; bitmap: Buffer }>(
-      'SELECT id, bitmap FROM search_bitmaps WHERE kind = ? AND key = ? AND chunk = ?',
+    const row = db.get<BitmapRow>(
+      'SELECT id, key, label, bitmap FROM search_bitmaps WHERE kind = ? AND key = ? AND chunk = ?',
       [kind, key, chunk],
     );
     const bitmap = addToBlob(row?.bitmap ?? EMPTY_BLOB, nums);
     if (row) {
-      db.run('UPDATE search_bitmaps SET bitmap = ? WHERE id = ?', bitmap, row.id);
+      updateBitmap(row, bitmap);
       return row.id;
     }
     const { lastInsertRowid } = db.run(
@@ -70,8 +90,8 @@ export function createIndexWriter(context: Pick<Context, 'db' | 'catalogue'>) {
   }
 
   function removeFromBitmap(id: number, ads: Bitmap) {
-    const row = db.one<{ key: string; bitmap: Buffer }>(
-      'SELECT key, bitmap FROM search_bitmaps WHERE id = ?',
+    const row = db.one<BitmapRow>(
+      'SELECT id, key, label, bitmap FROM search_bitmaps WHERE id = ?',
       id,
     );
     const bitmap = removeFromBlob(row.bitmap, ads);
@@ -79,7 +99,7 @@ export function createIndexWriter(context: Pick<Context, 'db' | 'catalogue'>) {
     // because unlisted ads still hold its id.
     const isUnused = bitmap.equals(EMPTY_BLOB) && row.key !== ALL_ADS_KEY;
     if (isUnused) db.run('DELETE FROM search_bitmaps WHERE id = ?', id);
-    else db.run('UPDATE search_bitmaps SET bitmap = ? WHERE id = ?', bitmap, id);
+    else updateBitmap(row, bitmap);
   }
 
   function addAds(kind: AdKind, chunk: number, ads: ListedAd[]) {
