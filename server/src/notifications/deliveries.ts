@@ -79,7 +79,8 @@ export function createDeliveries(context: Context, inbox: Inbox) {
   });
 
   const wakeMail = openChannel('mail', async ({ userId, email, language, notification }) => {
-    if (!switchesOf(db, userId).email) return;
+    const isDeleted = db.get('SELECT 1 FROM account_deletions WHERE userId = ?', userId);
+    if (isDeleted || !switchesOf(db, userId).email) return;
     const { title, body, link, ad } = notification;
     // Mail apps open only web links, and only a public ad has a page.
     const address = ad?.status === 'active' ? `${settings.publicUrl}/a/${ad.id}` : link;
