@@ -41,7 +41,7 @@ const logRequests =
   };
 
 /** A stale token is refused on public routes too, so that the app refreshes it. */
-const admit =
+const createAccessCheck =
   ({ sessions }: Context, { access }: Endpoint): RequestHandler =>
   ({ headers }, { locals }, next) => {
     const token = headers.authorization?.replace(/^Bearer /i, '');
@@ -69,11 +69,14 @@ const answer =
 function handlersOf(context: Context, route: Route) {
   const { method, path, body, upload } = route.endpoint;
   const rate = route.rate ?? (method === 'GET' ? undefined : RATE_PER_WRITE_ROUTE);
+  // The routes under /auth/ issue tokens, so they ignore an expired one.
+  const checkAccess = !path.startsWith('/auth/') && createAccessCheck(context, route.endpoint);
   return [
-    // These routes hand out tokens, so a stale one must not bar the way.
-    !path.startsWith('/auth/') && admit(context, route.endpoint),
+    checkAccess,
     rate && rateLimiter(context.settings, rate),
     body && readJson,
+    // The account may have been hidden or deleted while the body was arriving.
+    body && checkAccess,
     upload ? limitConcurrency(MAX_CONCURRENT_UPLOADS, answer(route)) : answer(route),
   ].filter(handler => !!handler);
 }
