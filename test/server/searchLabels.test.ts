@@ -35,3 +35,13 @@ test("a deleted ad's spelling is replaced by that of an older draft published af
   await seller.call(adEndpoints.remove, { id: newerCar.id });
   expect(await countMakes('trabant')).toEqual({ Trabant: 1 });
 });
+
+test.each(['constructor', 'all', 'A:B%_', '???', '比亚迪汽车'])(
+  'the make and model %s are found and counted',
+  async name => {
+    await publishCar(seller, { makeName: name, modelName: name });
+    const filters = { makes: [name], models: [name] };
+    const { total, options } = await server.guest.call(searchEndpoints.carCounts, { filters });
+    expect([total, Object.entries(options.models)]).toEqual([1, [[name, 1]]]);
+  },
+);
