@@ -21,7 +21,7 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
     };
   }
 
-  const membership = createMembershipLookup<Membership>('*');
+  const getMembership = createMembershipLookup<Membership>('*');
   // This runs for every frame. Converting a whole row to an object costs more than finding it.
   const getMemberState = createMembershipLookup<MemberState>(
     'side, partnerId, lastSeq, readSeq, partnerReadSeq',
@@ -52,7 +52,7 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
   }
 
   return {
-    membership,
+    getMembership,
     getMemberState,
     unreadTotal,
 
@@ -63,7 +63,7 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
         adId,
         buyer.id,
       );
-      if (known) return membership(known, buyer.id);
+      if (known) return getMembership(known, buyer.id);
 
       if (ad.sellerId === buyer.id) throw new Refusal(400, 'chatWithSelf', 'This is your own ad.');
       if (ad.status !== 'active') {
@@ -76,7 +76,7 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
          VALUES (?, ?, ?, ?, ?, ?, ?)`,
         [id, adId, ad.kind, buyer.id, ad.sellerId, ++recency, now()],
       );
-      return membership(id, buyer.id);
+      return getMembership(id, buyer.id);
     },
 
     /** Counts one more message from this member, which the recipient has yet to read. */

@@ -25,7 +25,7 @@ export function chatRoutes(context: Context, conversations: Conversations, block
       presentOne(conversations.start(body.adId, user), user),
     ),
     route(chatEndpoints.get, ({ user, params }) =>
-      presentOne(conversations.membership(params.id, user.id), user),
+      presentOne(conversations.getMembership(params.id, user.id), user),
     ),
 
     route(chatEndpoints.list, ({ user, query }) =>
@@ -46,7 +46,7 @@ export function chatRoutes(context: Context, conversations: Conversations, block
     ),
 
     route(chatEndpoints.messages, ({ user, params, query }) => {
-      const { id, lastSeq } = conversations.membership(params.id, user.id);
+      const { id, lastSeq } = conversations.getMembership(params.id, user.id);
       return pageOf(query, {
         total: lastSeq,
         // With no gaps in seq, a far page is found by subtraction rather than by skipping rows.
@@ -64,7 +64,7 @@ export function chatRoutes(context: Context, conversations: Conversations, block
       const rows = db.all<MessageRow>(
         `SELECT * FROM messages
          WHERE conversationId = ? AND seq IN (SELECT value FROM json_each(?)) ORDER BY seq`,
-        conversations.membership(params.id, user.id).id,
+        conversations.getMembership(params.id, user.id).id,
         JSON.stringify(query.seqs),
       );
       return { items: presentMessages(context, rows, user.id) };

@@ -4,7 +4,13 @@ import { foldName } from '@sikka/contract/text';
 import { range } from 'd3-array';
 import type { Catalogue } from '../catalogue/catalogue';
 import { describeNameFilters } from './carNames';
-import { allWords, anyOfTopic, atLeast, atMost, describeSharedFields } from './filterKinds';
+import {
+  createTextFilter,
+  createTopicFilter,
+  createMinFilter,
+  createMaxFilter,
+  describeSharedFields,
+} from './filterKinds';
 import type { Column, ListedAd, Market } from './market';
 import { termsOf } from './words';
 
@@ -38,19 +44,19 @@ export function describeCarMarket(catalogue: Catalogue): Market<CarFilters> {
     filters: {
       ...shared.filters,
       ...describeNameFilters(catalogue),
-      text: allWords(getTerms),
-      yearFrom: atLeast(year),
-      yearTo: atMost(year),
-      mileageMax: atMost(mileage),
-      bodyTypes: anyOfTopic('bodyType'),
-      cities: anyOfTopic('city'),
-      regionalSpecs: anyOfTopic('regionalSpecs'),
-      fuels: anyOfTopic('fuel'),
-      transmissions: anyOfTopic('transmission'),
-      colors: anyOfTopic('color'),
-      accidentHistories: anyOfTopic('accidentHistory'),
-      serviceHistories: anyOfTopic('serviceHistory'),
-      warranties: anyOfTopic('warranty'),
+      text: createTextFilter(getTerms),
+      yearFrom: createMinFilter(year),
+      yearTo: createMaxFilter(year),
+      mileageMax: createMaxFilter(mileage),
+      bodyTypes: createTopicFilter('bodyType'),
+      cities: createTopicFilter('city'),
+      regionalSpecs: createTopicFilter('regionalSpecs'),
+      fuels: createTopicFilter('fuel'),
+      transmissions: createTopicFilter('transmission'),
+      colors: createTopicFilter('color'),
+      accidentHistories: createTopicFilter('accidentHistory'),
+      serviceHistories: createTopicFilter('serviceHistory'),
+      warranties: createTopicFilter('warranty'),
     },
 
     sorts: {

@@ -2,28 +2,31 @@ import type { AdKind } from '@sikka/contract/adFields';
 import { priceSteps } from '@sikka/contract/searchSteps';
 import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
 import type { Column, Filter, ListedAd } from './market';
-import { wantedTerms } from './words';
+import { parseQueryTerms } from './words';
 
 type Value = number | string;
 
-const boundBy = (column: Column, operator: '<=' | '>='): Filter<number> => ({
+const createBoundFilter = (column: Column, operator: '<=' | '>='): Filter<number> => ({
   column,
   toConditions: bound => [{ column, operator, bound }],
   comparison: { getValue: column.getValue, operator, toOperand: bound => bound },
 });
 
-export const atLeast = (column: Column) => boundBy(column, '>=');
-export const atMost = (column: Column) => boundBy(column, '<=');
+export const createMinFilter = (column: Column) => createBoundFilter(column, '>=');
+export const createMaxFilter = (column: Column) => createBoundFilter(column, '<=');
 
 /** An ad passes if any of its values is chosen. Each value is an option in the counts. */
-export const anyValue = (field: string, getValues: (ad: ListedAd) => Value[]): Filter<Value[]> => ({
+export const createValueFilter = (
+  field: string,
+  getValues: (ad: ListedAd) => Value[],
+): Filter<Value[]> => ({
   getEntries: ad => getValues(ad).map(value => ({ key: `${field}:${value}`, label: `${value}` })),
   toConditions: chosen => [{ keys: chosen.map(value => `${field}:${value}`) }],
   getOptionPrefixes: () => [`${field}:`],
 });
 
-/** `anyValue` for a fixed list of `choices`, which an alert can store as a bit mask. */
-export function anyChoice(
+/** `createValueFilter` for a fixed list of `choices`, which an alert can store as a bit mask. */
+export function createChoiceFilter(
   field: string,
   choices: readonly Value[],
   getValues: (ad: ListedAd) => Value[],
@@ -34,7 +37,7 @@ export function anyChoice(
       0,
     );
   return {
-    ...anyValue(field, getValues),
+    ...createValueFilter(field, getValues),
     comparison: {
       getValue: ad => toMask(getValues(ad)),
       operator: '&',
@@ -44,14 +47,14 @@ export function anyChoice(
   };
 }
 
-export const anyOfTopic = (topic: Topic & keyof ListedAd) =>
-  anyChoice(topic, choicesOf(topic), ad => [ad[topic]].filter(value => value !== null));
+export const createTopicFilter = (topic: Topic & keyof ListedAd) =>
+  createChoiceFilter(topic, choicesOf(topic), ad => [ad[topic]].filter(value => value !== null));
 
 const toTermKey = (term: string) => `term:${term}`;
 
-export const allWords = (getTerms: (ad: ListedAd) => string[]): Filter<string> => ({
+export const createTextFilter = (getTerms: (ad: ListedAd) => string[]): Filter<string> => ({
   getEntries: ad => getTerms(ad).map(term => ({ key: toTermKey(term) })),
-  toConditions: text => wantedTerms(text).map(terms => ({ keys: terms.map(toTermKey) })),
+  toConditions: text => parseQueryTerms(text).map(terms => ({ keys: terms.map(toTermKey) })),
 });
 
 /** The filters and sorts that cars and plates have in common. */
@@ -69,9 +72,9 @@ export function describeSharedFields(kind: AdKind) {
   };
   return {
     filters: {
-      priceFrom: atLeast(price),
-      priceTo: atMost(price),
-      sellerTypes: anyOfTopic('sellerType'),
+      priceFrom: createMinFilter(price),
+      priceTo: createMaxFilter(price),
+      sellerTypes: createTopicFilter('sellerType'),
     },
     sorts: {
       newest: { column: publishedAt, direction: 'DESC' },

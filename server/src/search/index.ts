@@ -4,7 +4,7 @@ import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import type { Paging } from './page';
 import { createSearch } from './search';
-import { keepSearchInStep } from './upkeep';
+import { maintainIndex } from './upkeep';
 
 export function searchFeature(context: Context): Feature {
   const { cards } = context;
@@ -16,7 +16,7 @@ export function searchFeature(context: Context): Feature {
   }
 
   return {
-    on: keepSearchInStep(context),
+    on: maintainIndex(context),
 
     routes: [
       route(searchEndpoints.cars, ({ query: { filters = {}, ...paging } }) => {

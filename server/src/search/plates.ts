@@ -1,7 +1,13 @@
 import type { PlateFilters } from '@sikka/contract/filters';
 import { patternsOf } from '@sikka/contract/plates';
 import { choicesOf } from '@sikka/contract/vocabulary';
-import { allWords, anyChoice, anyOfTopic, anyValue, describeSharedFields } from './filterKinds';
+import {
+  createTextFilter,
+  createChoiceFilter,
+  createTopicFilter,
+  createValueFilter,
+  describeSharedFields,
+} from './filterKinds';
 import type { Column, Filter, ListedAd, Market } from './market';
 import { findShapes, listSubstrings, shapeOf } from './plateNumbers';
 import { termsOf } from './words';
@@ -25,12 +31,12 @@ const toDigitKeys = (text: string, firstIndex = 0) =>
 const toDigitKeysFromEnd = (text: string) => toDigitKeys(text, -text.length);
 
 /** An ad passes if its number has all the keys of the given digits. */
-const allDigits = (toKeys: (digits: string) => string[]): Filter<string> => ({
+const createDigitFilter = (toKeys: (digits: string) => string[]): Filter<string> => ({
   getEntries: ad => toKeys(getNumber(ad)).map(key => ({ key })),
   toConditions: digits => toKeys(digits).map(key => ({ keys: [key] })),
 });
 
-const startsWith = allDigits(toDigitKeys);
+const startsWith = createDigitFilter(toDigitKeys);
 
 const contains: Filter<string> = {
   getEntries: ad => listSubstrings(getNumber(ad)).map(digits => ({ key: `contains:${digits}` })),
@@ -53,15 +59,19 @@ export const plateMarket: Market<PlateFilters> = {
 
   filters: {
     ...shared.filters,
-    text: allWords(({ code, number, description }) => termsOf(`${code}-${number} ${description}`)),
-    emirates: anyOfTopic('emirate'),
-    codes: anyValue('code', ad => [ad.code ?? '']),
-    digitCounts: anyChoice('digitCount', DIGIT_COUNTS, ad => [digitCount.getValue(ad)]),
-    patterns: anyChoice('pattern', choicesOf('platePattern'), ad => patternsOf(getNumber(ad))),
+    text: createTextFilter(({ code, number, description }) =>
+      termsOf(`${code}-${number} ${description}`),
+    ),
+    emirates: createTopicFilter('emirate'),
+    codes: createValueFilter('code', ad => [ad.code ?? '']),
+    digitCounts: createChoiceFilter('digitCount', DIGIT_COUNTS, ad => [digitCount.getValue(ad)]),
+    patterns: createChoiceFilter('pattern', choicesOf('platePattern'), ad =>
+      patternsOf(getNumber(ad)),
+    ),
     number: wholeNumber,
     contains,
     startsWith,
-    endsWith: allDigits(toDigitKeysFromEnd),
+    endsWith: createDigitFilter(toDigitKeysFromEnd),
   },
 
   sorts: { ...shared.sorts, digitsAsc: { column: digitCount, direction: 'ASC' } },

@@ -11,7 +11,7 @@ const BATCH_SIZE = 50;
 const BATCH_PAUSE_MS = 100;
 
 /** Prepares the index, and returns the listeners that keep it consistent with the ads. */
-export function keepSearchInStep(context: Context): Listeners {
+export function maintainIndex(context: Context): Listeners {
   const { db, chores } = context;
   rebuildIndexIfOutdated(context);
   const writer = createIndexWriter(context);

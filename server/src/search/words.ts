@@ -23,7 +23,7 @@ export const termsOf = (text: string) =>
   ]);
 
 /** An ad must have a term from each list. They hold only letters and digits, so any text is safe. */
-export function wantedTerms(typed: string) {
+export function parseQueryTerms(typed: string) {
   const lists = compoundsOf(typed).flatMap(words =>
     words.map(word => [...new Set([words.join(''), ...formsOf(word)])]),
   );
