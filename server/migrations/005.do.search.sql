@@ -22,3 +22,7 @@ CREATE TABLE search_ad_bitmaps (ad INTEGER PRIMARY KEY, bitmapIds BLOB NOT NULL)
 
 -- Ads that wait for background work: a new seller type to apply, or keys to erase.
 CREATE TABLE search_backlog (ad INTEGER PRIMARY KEY) STRICT;
+
+-- One row, which changes whenever search_bitmaps does.
+CREATE TABLE search_revision (revision TEXT NOT NULL) STRICT;
+INSERT INTO search_revision VALUES ('');

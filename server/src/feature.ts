@@ -10,6 +10,7 @@ import type { FrameHandler } from './live/frameHandler';
 import type { Live } from './live/live';
 import type { MediaStore } from './media/mediaStore';
 import type { PushSender } from './notifications/pushSender';
+import type { SearchService } from './search/search';
 import type { Translator } from './translation/translator';
 import type { VinDecoder } from './vin/decoder';
 
@@ -29,6 +30,7 @@ export interface Context extends Parts, Core {
   sessions: Sessions;
   ads: Ads;
   cards: Cards;
+  search: SearchService;
   live: Live;
   vinDecoder: VinDecoder;
 }

@@ -15,6 +15,7 @@ import { createHttpServer } from './http/httpServer';
 import { createLive } from './live/live';
 import { acceptSockets } from './live/sockets';
 import { createMediaStore } from './media/mediaStore';
+import { createSearch } from './search/search';
 import { createVinDecoder } from './vin/decoder';
 
 const SHUTDOWN_GRACE = 10 * SECOND;
@@ -32,6 +33,7 @@ async function createContext(parts: Parts): Promise<Context> {
     sessions: createSessions(core),
     ads: createAds(core, catalogue, media),
     cards: createCards(core, catalogue, media),
+    search: createSearch({ db, catalogue }),
     live: createLive(core),
     vinDecoder: createVinDecoder(core, catalogue),
   };

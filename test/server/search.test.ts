@@ -1,7 +1,6 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
 import { adEndpoints } from '@sikka/contract/ads';
 import { searchEndpoints } from '@sikka/contract/search';
-import { createSearch } from '../../server/src/search/search';
 import { publishCar, publishPlate } from '../support/ads';
 import { serverForFile } from '../support/server';
 
@@ -110,7 +109,7 @@ test("a deleted ad's words leave the database file", async () => {
 
 test('ads hidden in one transaction leave the results at its commit', () => {
   const query = { kind: 'plate', filters: { priceFrom: 654_321, priceTo: 654_321 } };
-  const search = createSearch(server);
+  const { search } = server;
   const { id } = server.users.findOrCreate('trader@example.com');
   const fields = { kind: 'plate', emirate: 'dubai', code: 'B', priceAed: 654_321 };
   const ads = server.db.transaction(() =>

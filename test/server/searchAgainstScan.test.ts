@@ -14,7 +14,6 @@ import { createGenerator } from '../../bench/support/generate';
 import { createRandom } from '../../bench/support/random';
 import { createAlertIndex } from '../../server/src/alerts/alertIndex';
 import { CHUNK_SIZE } from '../../server/src/search/indexWriter';
-import { createSearch } from '../../server/src/search/search';
 import { publishCar, publishPlate } from '../support/ads';
 import { scratchFolder, startTestServer } from '../support/server';
 
@@ -155,7 +154,7 @@ describe.each(['car', 'plate'])('after every kind of change, %s search', kind =>
     ));
 
   test.each(sorts[kind])('lists every match once when cursors are followed by %s', sort => {
-    const { page } = createSearch(server);
+    const { page } = server.search;
     const search = { kind, filters: { sellerTypes: ['private'] } };
     const ids = [];
     let after;
@@ -180,7 +179,7 @@ describe.each(['car', 'plate'])('after every kind of change, %s search', kind =>
     }));
 
   test('gives the price range of a plain scan', () => {
-    const { priceRange } = createSearch(server);
+    const { priceRange } = server.search;
     const priceOf = id => (id ? server.ads.find(id).priceAed : null);
     return holds(40, searches(kind), async search => {
       const ids = scan.ids(search, 'priceAsc');

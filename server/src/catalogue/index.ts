@@ -2,13 +2,11 @@ import { adsOf, catalogueEndpoints } from '@sikka/contract/catalogue';
 import { notFound } from '../core/errors';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
-import { createSearch } from '../search/search';
 import { createTrims } from './trims';
 
 export function catalogueFeature(context: Context): Feature {
-  const { catalogue } = context;
+  const { catalogue, search } = context;
   const trims = createTrims(context);
-  const search = createSearch(context);
 
   return {
     routes: [

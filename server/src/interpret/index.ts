@@ -1,7 +1,6 @@
 import { interpretEndpoints, MAX_SUGGESTIONS, type Suggestion } from '@sikka/contract/interpret';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
-import { createSearch } from '../search/search';
 import { nameBooksOf } from './cars/nameBooks';
 import { completionsOf } from './completions';
 import { interpret } from './interpret';
@@ -10,7 +9,6 @@ const MOST_COUNTS_PER_KEYSTROKE = 24;
 
 export function interpretFeature(context: Context): Feature {
   const { catalogue } = context;
-  const ads = createSearch(context);
   // Compiled at start, because it would block the event loop during the first request.
   nameBooksOf(catalogue.makes());
 
@@ -21,7 +19,7 @@ export function interpretFeature(context: Context): Feature {
         const completions = completionsOf(catalogue, query.kind, query.q);
         const items: Suggestion[] = [];
         for (const search of completions.slice(0, MOST_COUNTS_PER_KEYSTROKE)) {
-          const count = ads.count(search);
+          const count = context.search.count(search);
           if (count > 0) items.push({ search, count });
           if (items.length === MAX_SUGGESTIONS) break;
         }

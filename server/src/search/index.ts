@@ -3,12 +3,10 @@ import { searchEndpoints } from '@sikka/contract/search';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import type { Paging } from './page';
-import { createSearch } from './search';
 import { maintainIndex } from './upkeep';
 
 export function searchFeature(context: Context): Feature {
-  const { cards } = context;
-  const search = createSearch(context);
+  const { cards, search } = context;
 
   function findAds(query: Search & Paging) {
     const page = search.page(query, query);

@@ -2,7 +2,10 @@ import type { AdKind } from '@sikka/contract/adFields';
 import { least, sum } from 'd3-array';
 import type { Db } from '../core/db';
 import { Bitmap, countIntersection, uniteBlobs } from './bitmap';
+import type { ChunkCache } from './chunkCache';
 import { ALL_ADS_KEY, toThresholdKey, type Column, type Condition } from './market';
+
+const LAST_CODE_POINT = '\u{10FFFF}';
 
 /** The ads that match a search, out of `adCount` listed ads. */
 export interface MatchSet {
@@ -13,18 +16,12 @@ export interface MatchSet {
 export type IndexReader = ReturnType<typeof createIndexReader>;
 
 /** Reads sets of active ads from the index. The caller owns each bitmap and may change it. */
-export function createIndexReader(db: Db, kind: AdKind) {
-  const readChunks = (key: string) =>
-    db.column<Buffer>('SELECT bitmap FROM search_bitmaps WHERE kind = ? AND key = ?', kind, key);
-
+export function createIndexReader(db: Db, chunkCache: ChunkCache, kind: AdKind) {
+  const readBlobs = (key: string) => chunkCache.readChunks(kind, key).map(chunk => chunk.bitmap);
   const readOptionChunks = (prefix: string) =>
-    db.all<{ key: string; label: string; bitmap: Buffer }>(
-      `SELECT key, label, bitmap FROM search_bitmaps
-       WHERE kind = :kind AND key BETWEEN :prefix AND :prefix || char(0x10FFFF) ORDER BY key, chunk`,
-      { kind, prefix },
-    );
+    chunkCache.readChunks(kind, prefix, prefix + LAST_CODE_POINT);
 
-  const findByAnyKey = (keys: string[]) => uniteBlobs([...new Set(keys)].flatMap(readChunks));
+  const findByAnyKey = (keys: string[]) => uniteBlobs([...new Set(keys)].flatMap(readBlobs));
 
   /** Thousands of numbers reach JavaScript sooner as one JSON text than row by row. */
   function selectNums(sql: string, ...params: unknown[]) {
@@ -70,7 +67,7 @@ export function createIndexReader(db: Db, kind: AdKind) {
 
     /** How many of `candidates` have `key`. */
     countByKey: (key: string, candidates: Bitmap) =>
-      sum(readChunks(key), blob => countIntersection(blob, candidates)),
+      sum(readBlobs(key), blob => countIntersection(blob, candidates)),
 
     /** The same for every key with one of `prefixes`, added up by label. Zeros are left out. */
     countByLabel(prefixes: string[], candidates: Bitmap) {

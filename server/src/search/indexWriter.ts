@@ -2,6 +2,7 @@ import { adKinds, type AdKind } from '@sikka/contract/adFields';
 import { flatGroup } from 'd3-array';
 import type { Context } from '../feature';
 import { addToBlob, Bitmap, EMPTY_BLOB, getMinimum, removeFromBlob, uniteBlobs } from './bitmap';
+import { invalidateChunkCache } from './chunkCache';
 import {
   ALL_ADS_KEY,
   listColumns,
@@ -132,6 +133,7 @@ export function createIndexWriter(context: Pick<Context, 'db' | 'catalogue'>) {
   return {
     /** Removes these ads from every result and count. Their other keys stay until `reindexAds`. */
     unlistAds(nums: number[]) {
+      invalidateChunkCache(db);
       const ids = db.column<number>(
         `SELECT id FROM search_bitmaps WHERE kind IN ${JSON_VALUES} AND key = ?`,
         [JSON.stringify(adKinds), ALL_ADS_KEY],
@@ -142,6 +144,7 @@ export function createIndexWriter(context: Pick<Context, 'db' | 'catalogue'>) {
 
     /** Indexes these ads as they are now stored, and removes those that are inactive or deleted. */
     reindexAds(nums: number[]) {
+      invalidateChunkCache(db);
       removeAds(nums);
       const ads = db.all<ListedAd>(`${ACTIVE_ADS} AND num IN ${JSON_VALUES}`, JSON.stringify(nums));
       const getKind = (ad: ListedAd) => ad.kind;

@@ -1,6 +1,7 @@
 import type { Search } from '@sikka/contract/filters';
 import type { Sort } from '@sikka/contract/search';
 import type { Context } from '../feature';
+import { createChunkCache } from './chunkCache';
 import { createIndexReader } from './indexReader';
 import { toConditions } from './market';
 import { forEachMarket } from './markets';
@@ -8,12 +9,14 @@ import { countOptions } from './optionCounts';
 import { readPage, type Paging } from './page';
 import { createSorter } from './sorting';
 
-/** Answers questions about the active ads. It keeps no ads or results, so any feature may make one. */
+export type SearchService = ReturnType<typeof createSearch>;
+
+/** Queries the index of active ads. */
 export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
   const { db } = context;
-  const { connection } = db;
+  const chunkCache = createChunkCache(db);
   const markets = forEachMarket(context, market => market);
-  const readers = forEachMarket(context, ({ kind }) => createIndexReader(db, kind));
+  const readers = forEachMarket(context, ({ kind }) => createIndexReader(db, chunkCache, kind));
 
   const findMatches = ({ kind, filters }: Search) =>
     readers[kind].findMatches(
@@ -26,20 +29,26 @@ export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
     return createSorter(db, kind, readers[kind], order);
   }
 
-  // One transaction takes one lock for all of a query's statements, and gives them one snapshot.
+  /** Runs `query` in a transaction, so that its statements and the cache share one snapshot. */
+  const defineQuery = <Args extends unknown[], Result>(query: (...args: Args) => Result) =>
+    db.connection.transaction((...args: Args) => {
+      chunkCache.clearIfOutdated();
+      return query(...args);
+    });
+
   return {
-    page: connection.transaction((search: Search, paging: Paging) =>
+    page: defineQuery((search: Search, paging: Paging) =>
       readPage(getSorter(search, paging.sort), findMatches(search), paging),
     ),
 
-    count: connection.transaction((search: Search) => findMatches(search).matches.size),
+    count: defineQuery((search: Search) => findMatches(search).matches.size),
 
-    counts: connection.transaction(({ kind, filters }: Search) =>
+    counts: defineQuery(({ kind, filters }: Search) =>
       countOptions(readers[kind], markets[kind], filters),
     ),
 
     /** How many ads match, and their lowest and highest price. */
-    priceRange: connection.transaction((search: Search) => {
+    priceRange: defineQuery((search: Search) => {
       const matchSet = findMatches(search);
       function findFirstPrice(sort: Sort) {
         const sorter = getSorter(search, sort);

@@ -5,15 +5,13 @@ import { MAX_SIMILAR_ADS, similarAdEndpoints } from '@sikka/contract/similarAds'
 import type { AdRow } from '../ads/adRow';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
-import { createSearch } from '../search/search';
 import { listSimilarityTiers } from './tiers';
 
 /** A similar ad costs from half to double the price. */
 const MAX_PRICE_RATIO = 2;
 
 export function similarAdsFeature(context: Context): Feature {
-  const { ads, cards } = context;
-  const search = createSearch(context);
+  const { ads, cards, search } = context;
 
   const searchPriceRange = (tier: Search, priceFrom: number, priceTo: number, sort: Sort) =>
     search.page({ ...tier, filters: { ...tier.filters, priceFrom, priceTo } }, { sort }).items;
