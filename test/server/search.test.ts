@@ -123,6 +123,18 @@ test('ads hidden in one transaction leave the results at its commit', () => {
   expect(search.count(query)).toBe(0);
 });
 
+test('a search inside a transaction that rolls back leaves no stale bitmap in the cache', async () => {
+  const { id } = await publishCar(seller, { description: 'Harpsichord' });
+  const countMatches = () => server.search.count({ kind: 'car', filters: { text: 'harpsichord' } });
+  function pauseAndRollBack() {
+    server.ads.act(server.ads.find(id), 'pause');
+    throw new Error(`Rolled back with ${countMatches()} matches`);
+  }
+
+  expect(() => server.db.transaction(pauseAndRollBack)).toThrow('Rolled back with 0 matches');
+  expect(countMatches()).toBe(1);
+});
+
 test('the longest search that the contract allows is answered', async () => {
   const fifty = sql => server.db.column(`${sql} LIMIT 50`);
   const filters = {
