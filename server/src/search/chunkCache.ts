@@ -10,7 +10,7 @@ const MAX_CACHED_BYTES = 24 * MB;
 const ENTRY_OVERHEAD_BYTES = 1000;
 
 /** A row of `search_bitmaps`. */
-export interface Chunk {
+interface Chunk {
   key: string;
   label: string;
   bitmap: Buffer;
