@@ -60,13 +60,14 @@ test('queued messages and files outlive a restart and an expired token, and go i
 
 test('a message fails after 3 retries, lets the next one by, and can be retried', async () => {
   const { buyer, chat, phone } = await queued(text('Unlucky'), text('Next'));
-  let attempts = 0;
+  let refusalCount = 0;
+  phone.socket.on(chatFrames.refused, () => refusalCount++);
   onStore = ({ body }) => {
-    if (body === 'Unlucky') throw new Error(`Fault ${++attempts}`);
+    if (body === 'Unlucky') throw new Error('Storing the message failed');
   };
   phone.socket.open();
   await waitUntil(() => expect(phone.outbox.items()).toMatchObject([{ failure: 'serverError' }]));
-  expect(attempts).toBe(4);
+  expect(refusalCount).toBe(4);
 
   onStore = undefined;
   await phone.outbox.retry(phone.outbox.items()[0]);
@@ -76,15 +77,16 @@ test('a message fails after 3 retries, lets the next one by, and can be retried'
 
 test('attempts that a dropped connection ends do not count as retries', async () => {
   const { buyer, chat, phone } = await queued(text('Hello'));
-  let attempts = 0;
+  let connectionCount = 0;
+  server.live.onJoin(() => connectionCount++);
   onStore = () => {
-    if (++attempts > 5) return;
+    if (connectionCount > 5) return;
     wires.forEach(wire => wire.terminate());
     throw new Error('Lost on the way');
   };
   phone.socket.open();
   await emptied(phone);
-  expect([attempts, await stored(buyer, chat)]).toMatchObject([6, [{ body: 'Hello' }]]);
+  expect([connectionCount, await stored(buyer, chat)]).toMatchObject([6, [{ body: 'Hello' }]]);
 });
 
 test('a refusal is not retried', async () => {
