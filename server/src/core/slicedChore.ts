@@ -1,13 +1,12 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Core } from './core';
 import { runBatches } from './runBatches';
 
 export interface SliceSchedule {
   sliceMs: number;
-  waitForNextSlice(): Promise<unknown>;
+  waitForNextSlice?(): Promise<unknown>;
 }
 
-const DEFAULT_SCHEDULE: SliceSchedule = { sliceMs: 10, waitForNextSlice: nextTurn };
+const DEFAULT_SCHEDULE: SliceSchedule = { sliceMs: 10 };
 
 /**
  * A chore for work of any size. It runs in short transactions, with requests served in between.
