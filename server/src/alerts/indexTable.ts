@@ -75,7 +75,7 @@ export function createIndexTable(db: Db, market: Market) {
     /** Returns a function that lists, in order, the alerts in a range of `num` that match `ad`. */
     createMatcher(ad: ListedAd) {
       const entryKeys = listEntries(market, ad).map(entry => entry.key);
-      const adKeys = JSON.stringify([ALL_ADS_KEY, ...new Set(entryKeys)]);
+      const adKeys = JSON.stringify([...new Set(entryKeys)]);
       const values = comparisons.map(({ getValue }) => getValue(ad));
       return (firstNum: number, lastNum: number) =>
         db.column<number>(matchSql, values, { adKeys, firstNum, lastNum });

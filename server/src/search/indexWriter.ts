@@ -47,11 +47,7 @@ function buildPostingLists(market: Market, ads: ListedAd[]): PostingList[] {
       nums: ads.filter(ad => column.getValue(ad) >= threshold).map(ad => ad.num),
     })),
   );
-  return [
-    { key: ALL_ADS_KEY, nums: ads.map(ad => ad.num) },
-    ...thresholdLists.filter(list => list.nums.length > 0),
-    ...listsByKey.values(),
-  ];
+  return [...thresholdLists.filter(list => list.nums.length > 0), ...listsByKey.values()];
 }
 
 /** Writes the index. The ads of one call share each bitmap's update. */
@@ -144,6 +140,7 @@ export function createIndexWriter(context: Pick<Context, 'db' | 'catalogue'>) {
 
     /** Indexes these ads as they are now stored, and removes those that are inactive or deleted. */
     reindexAds(nums: number[]) {
+      if (nums.length === 0) return;
       invalidateChunkCache(db);
       removeAds(nums);
       const ads = db.all<ListedAd>(`${ACTIVE_ADS} AND num IN ${JSON_VALUES}`, JSON.stringify(nums));

@@ -58,10 +58,13 @@ export function listColumns({ filters, sorts }: Market) {
   return [...new Set(columns)].filter(column => column !== undefined);
 }
 
-export const listEntries = ({ filters }: Market, ad: ListedAd) =>
-  Object.values(filters).flatMap(filter => filter.getEntries?.(ad) ?? []);
-
 export const ALL_ADS_KEY = 'all';
+
+export const listEntries = ({ filters }: Market, ad: ListedAd): IndexEntry[] => [
+  { key: ALL_ADS_KEY },
+  ...Object.values(filters).flatMap(filter => filter.getEntries?.(ad) ?? []),
+];
+
 export const toThresholdKey = ({ name }: Column, threshold: number) => `${name}>=${threshold}`;
 
 /** An empty list is no filter. */
