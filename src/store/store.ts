@@ -28,7 +28,7 @@ export function createStore(services: Services) {
     account: saved(accountSlice),
     adEdits: saved(adEditsSlice),
     api: api.reducer,
-    chats: saved(chatsSlice, recentChatsOnly),
+    chats: saved(chatsSlice, { transforms: recentChatsOnly }),
     compare: saved(compareSlice),
     composer: saved(composerSlice),
     marks: saved(marksSlice),
