@@ -53,10 +53,20 @@ const trim = z
     bodyType: choice('bodyType').nullable(),
     fuel: choice('fuel').nullable(),
     transmission: choice('transmission').nullable(),
+    drive: choice('drive').nullable(),
+    seats: z.int().nullable(),
     engineL: z.number().nullable(),
     cylinders: z.int().nullable(),
     powerHp: z.int().nullable(),
+    torqueNm: z.int().nullable(),
+    /** As the maker publishes it. */
     accel0to100s: z.number().nullable(),
+    /** Computed from power, weight and drive. Null when `accel0to100s` is known. */
+    accel0to100sEstimate: z.number().nullable(),
+    batteryKwh: z.number().nullable(),
+    /** On the battery alone. */
+    rangeKm: z.int().nullable(),
+    kerbWeightKg: z.int().nullable(),
     lengthMm: z.int().nullable(),
     widthMm: z.int().nullable(),
     heightMm: z.int().nullable(),

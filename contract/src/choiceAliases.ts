@@ -38,6 +38,11 @@ const aliases: { [T in Topic]: Partial<Record<Choice<T>, string[]>> } = {
     automatic: commaList('auto, AT, CVT, DCT', 'اتوماتيك, توماتيك, تماتيك, اوتوماتيكي, اوتو'),
     manual: commaList('MT, stick shift', 'عادي, قير عادي, جير عادي, مانيوال'),
   },
+  drive: {
+    front: commaList('FWD', 'امامي'),
+    rear: commaList('RWD', 'خلفي'),
+    all: commaList('AWD, 4WD, 4x4, 4×4, all wheel drive, four wheel drive', 'رباعي, دفع كلي, دبل'),
+  },
   color: {
     white: commaList('pearl white', 'بيضاء, بيضا, لؤلؤي'),
     black: commaList('سوداء, سودا'),

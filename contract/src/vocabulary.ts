@@ -36,6 +36,11 @@ export const vocabulary = {
     automatic: { en: 'Automatic', ar: 'أوتوماتيك' },
     manual: { en: 'Manual', ar: 'يدوي' },
   },
+  drive: {
+    front: { en: 'Front-wheel drive', ar: 'دفع أمامي' },
+    rear: { en: 'Rear-wheel drive', ar: 'دفع خلفي' },
+    all: { en: '4WD / AWD', ar: 'دفع رباعي' },
+  },
   color: {
     white: { en: 'White', ar: 'أبيض' },
     black: { en: 'Black', ar: 'أسود' },

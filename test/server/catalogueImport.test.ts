@@ -77,7 +77,12 @@ test('a correction changes only its columns, and ads keep their links', async ()
   expect(
     await importLines('make;model;generation;trim;0-100;height', 'نيسان;patrol;y62;xe 4.0;9,5;'),
   ).toMatchObject({ added: 0, updated: 1 });
-  expect(await patrolXe()).toEqual({ ...before, accel0to100s: 9.5, heightMm: null });
+  expect(await patrolXe()).toEqual({
+    ...before,
+    accel0to100s: 9.5,
+    accel0to100sEstimate: null,
+    heightMm: null,
+  });
   expect(await seller.call(adEndpoints.update, { id, priceAed: 1 })).toMatchObject({
     trimId: before.id,
   });

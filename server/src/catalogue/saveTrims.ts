@@ -4,6 +4,7 @@ import type { Db } from '../core/db';
 
 export const specColumns = [
   ...['bodyType', 'fuel', 'transmission', 'engineL', 'cylinders', 'powerHp', 'accel0to100s'],
+  ...['seats', 'drive', 'torqueNm', 'kerbWeightKg', 'batteryKwh', 'rangeKm'],
   ...['lengthMm', 'widthMm', 'heightMm', 'wheelbaseMm', 'equipment'],
 ];
 

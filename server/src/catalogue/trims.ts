@@ -3,10 +3,12 @@ import { equipmentKeys } from '@sikka/contract/equipment';
 import type { z } from 'zod';
 import type { Context } from '../feature';
 import { pageOf } from '../http/paging';
+import { estimateAcceleration } from './estimateAcceleration';
 import { specColumns } from './saveTrims';
 
 type TrimQuery = z.output<typeof catalogueEndpoints.trims.query>;
-type TrimRow = Omit<Trim, 'generation' | 'equipment' | `${'make' | 'model'}Name${'' | 'Ar'}`> & {
+type DerivedField = 'generation' | 'accel0to100sEstimate' | `${'make' | 'model'}Name${'' | 'Ar'}`;
+type TrimRow = Omit<Trim, DerivedField | 'equipment'> & {
   num: number;
   generationId: string;
   equipment: string | null;
@@ -24,6 +26,7 @@ export function createTrims({ db, catalogue }: Context) {
     return [
       {
         ...specs,
+        accel0to100sEstimate: specs.accel0to100s ? null : estimateAcceleration(specs),
         makeName,
         modelName,
         makeNameAr: catalogue.findMake(makeName)?.nameAr ?? null,
