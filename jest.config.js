@@ -30,6 +30,7 @@ const createNativeProject = platform => ({
 });
 
 module.exports = {
+  globalSetup: '<rootDir>/test/support/buildVpic.cjs',
   testTimeout: 120_000,
   maxWorkers: '50%',
   workerIdleMemoryLimit: '1GB',

@@ -1,6 +1,7 @@
 import { build } from 'esbuild';
 import { readdirSync, readFileSync } from 'node:fs';
 import { parse } from 'node:path';
+import './vpic/build.js';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 const workers = readdirSync('src', { recursive: true }).filter(file =>

@@ -35,7 +35,7 @@ async function createContext(parts: Parts): Promise<Context> {
     cards: createCards(core, catalogue, media),
     search: createSearch({ db, catalogue }),
     live: createLive(core),
-    vinDecoder: createVinDecoder(core, catalogue),
+    vinDecoder: createVinDecoder(catalogue),
   };
 }
 

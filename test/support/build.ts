@@ -14,8 +14,6 @@ export function buildServerForFile() {
   afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
   mkdirSync(serverDirectory);
-  // The VIN cache is stored here, and is slow to derive again.
-  mkdirSync('server/node_modules', { recursive: true });
   for (const name of ['assets', 'node_modules']) {
     symlinkSync(resolve(name), join(rootDirectory, name));
   }

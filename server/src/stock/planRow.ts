@@ -69,16 +69,16 @@ function listDraftWarnings(catalogue: Catalogue, ad: StockAd, specs: VinSpecs) {
   return warnings;
 }
 
-async function planDraft(
+function planDraft(
   { catalogue, vinDecoder }: Context,
   row: KeyedRow,
   wasSoldBefore: boolean,
-): Promise<PreviewRow> {
+): PreviewRow {
   const { line, cells, errors, keys } = row;
   const { vin, makeName, modelName } = row.ad;
   if (!vin && !(makeName && modelName)) return skipRow(row, createRowIssue('carUnidentified'));
 
-  const specs = vin ? await vinDecoder.decodeVin(vin) : {};
+  const specs = vin ? vinDecoder.decodeVin(vin) : {};
   const compatibleSpecs = selectCompatibleSpecs(normalizeNames(catalogue, row.ad), specs);
   const ad = normalizeNames(catalogue, { ...compatibleSpecs, ...row.ad });
   const warnings = listDraftWarnings(catalogue, ad, specs);
@@ -121,7 +121,7 @@ function findReferencedAd(ownCars: OwnCars, keys: CarKeys) {
 }
 
 /** Decides whether a row creates a draft, updates one of `ownCars`, or is skipped. */
-export async function planRow(context: Context, ownCars: OwnCars, row: KeyedRow) {
+export function planRow(context: Context, ownCars: OwnCars, row: KeyedRow) {
   if (row.errors.some(error => error.code !== 'notAChoice')) return skipRow(row);
   const { vin, priceAed } = row.ad;
 

@@ -53,7 +53,7 @@ export async function previewSheet(
     const keyedRows = chunk.map(parseKeyedRow);
     const keyList = keyedRows.map(row => row.keys);
     const ownCars = loadOwnCars(context.db, sellerId, keyList);
-    return Promise.all(keyedRows.map(row => planRow(context, ownCars, row)));
+    return keyedRows.map(row => planRow(context, ownCars, row));
   });
   return { tabName: table.tabName, columns, rows: skipDuplicateRows(rows) };
 }

@@ -1,4 +1,8 @@
 import Sqlite from 'better-sqlite3';
+import { existsSync } from 'node:fs';
+import { shippedPath } from '../shippedPath';
+
+export const VPIC_PATH = shippedPath('generated/vpic.db');
 
 /** One thing that a maker has told NHTSA about VINs of some shape. */
 export interface Fact {
@@ -20,8 +24,11 @@ const prefixOf = (vin: string) => vin.slice(0, 3) + (vin[2] === '9' ? vin.slice(
 
 export type Vpic = ReturnType<typeof openVpic>;
 
-export function openVpic(path: string) {
-  const db = new Sqlite(path, { readonly: true });
+export function openVpic() {
+  if (!existsSync(VPIC_PATH)) {
+    throw new Error(`${VPIC_PATH} does not exist. Run "npm run build -w server" to create it.`);
+  }
+  const db = new Sqlite(VPIC_PATH, { readonly: true });
   const makes = db.prepare<[string], string>('SELECT makeName FROM makes WHERE prefix = ?').pluck();
   const facts = db.prepare<[string, number, string], Fact>(
     `SELECT field, value, makeName FROM schemes JOIN patterns ON schemeId = schemes.id
