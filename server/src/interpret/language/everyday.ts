@@ -32,11 +32,14 @@ export const adTalk = phraseList(
   'one, air, seat, superb, super, smart key, express, expert, export, master, partner, carry, shine',
   'rich, seal, dawn, symbol, traffic, legend, century, passport, insight, journey, liberty, neon',
   'unit, fit, note, volt, cube, element, freed, escort, gravity, preface, leaf springs, shark fin',
+  'man, force, free, daily, ultra, mega, dream, passion, seven, across, view, matrix, mighty, county',
+  'cobalt, azure, ocean, alpine, corniche, corona, sel, sec, tc, ds, zx, fh, cj',
   'all terrain, auto pilot, spark plugs, fuel tank, full tank, double tank, city driven, city car',
   'wireless charger, fast charger, home charger, super charger, turbo charger, charge, charged',
   'electric seats, electric windows, showroom condition, low mileage, long range, range',
   'cc, gt, gl, ex, sl, vx, txl, xe, yes, none, clean, owner, sport, sports, cooler, center, centre',
   'ون, اير, باور, نيو, داون, ويل, سيل, جاك, ماستر, ترافيك, باسبورت, كروز كنترول, رقم واحد, رقم 1',
+  'مان, وي, ساب, فري, الترا, سفن, دريم, كورنيش, كورونا',
   'نعم, لا يوجد, كامل, جزئي, عادي, مالك, ماكينة, مكينة, ملكية, وكالة, سوبر, سبورت, فايبر',
 );
 
