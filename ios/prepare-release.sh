@@ -3,8 +3,8 @@
 set -e
 [ "$CONFIGURATION" = Release ] || exit 0
 
-if [ -z "$GOOGLE_MAPS_KEY" ]; then
-  echo "error: A release needs GOOGLE_MAPS_KEY. See docs/phones.md." >&2
+if [ -z "$API_HOST" ] || [ -z "$GOOGLE_MAPS_KEY" ]; then
+  echo "error: A release needs API_HOST and GOOGLE_MAPS_KEY. See docs/phones.md." >&2
   exit 1
 fi
 

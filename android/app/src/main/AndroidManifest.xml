@@ -41,7 +41,8 @@
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        android:enableOnBackInvokedCallback="false">
+        android:enableOnBackInvokedCallback="false"
+        tools:replace="android:allowBackup">
 
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsKey}" />
 
@@ -68,6 +69,13 @@
                 <category android:name="android.intent.category.DEFAULT" />
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="sikka" />
+            </intent-filter>
+            <!-- Shared ads. Android verifies the host against the server's assetlinks.json. -->
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" android:host="${apiHost}" android:pathPrefix="${apiPath}/a/" />
             </intent-filter>
         </activity>
     </application>
