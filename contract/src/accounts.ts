@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { choice, clearable, id, text, timestamp } from './fields';
 import { limits } from './limits';
+import { withFallback } from './reply';
 import { plainDigits } from './text';
 import { languages } from './vocabulary';
 
@@ -39,7 +40,7 @@ export const publicUser = z
     id,
     displayName: z.string(),
     avatarUrl: z.string().nullable(),
-    sellerType: choice('sellerType'),
+    sellerType: withFallback(choice('sellerType'), () => null),
     ratingAvg: z.number().nullable(),
     ratingCount: z.int(),
     createdAt: timestamp,
@@ -51,9 +52,9 @@ const account = publicUser
   .extend({
     email: z.string(),
     phone: z.string().nullable(),
-    role: z.enum(['user', 'moderator']),
-    language: z.enum(languages),
-    theme: z.enum(themes),
+    role: withFallback(z.enum(['user', 'moderator']), () => 'user'),
+    language: withFallback(z.enum(languages), () => 'en'),
+    theme: withFallback(z.enum(themes), () => 'system'),
     /** Whether the user has given a name and accepted the terms. */
     onboarded: z.boolean(),
     hiddenReason: z.string().nullable(),

@@ -5,13 +5,15 @@ import { adStatuses, type OwnerAction } from './adStatus';
 import { endpoint, jsonParam } from './endpoint';
 import { choice, id, timestamp } from './fields';
 import { media } from './media';
+import { withFallback } from './reply';
 
 export const priceRating = z.enum(['good', 'fair', 'high', 'tooLow']);
 export type PriceRating = z.output<typeof priceRating>;
 
 const anyCard = z.object({
   id,
-  status: z.enum(adStatuses),
+  // Buyers see a paused ad as "Unavailable", which is safe to say of any unknown status.
+  status: withFallback(z.enum(adStatuses), () => 'paused'),
   sellerId: id,
   priceAed: z.int().nullable(),
   publishedAt: timestamp.nullable(),

@@ -7,6 +7,7 @@ import { id, text, timestamp } from './fields';
 import { limits } from './limits';
 import { frame } from './live';
 import { media } from './media';
+import { parseReply, withFallback } from './reply';
 
 /** How many attachments one request renews the addresses of. */
 export const ATTACHMENTS_AT_ONCE = 60;
@@ -29,27 +30,53 @@ const pin = z.object({
 /** What a sender says. */
 export type MessageContent = z.output<typeof words | typeof attachment | typeof pin>;
 
-const message = z
-  .object({
-    id,
-    conversationId: id,
-    /** Its place in the conversation, from 1 with no gaps. */
-    seq: z.int(),
-    clientId: id,
-    /** Null once the author's account is deleted, which also empties an attachment or a pin. */
-    authorId: id.nullable(),
-    kind: z.enum(['text', ...attachmentKinds, 'location']),
-    body: z.string().nullable(),
-    mediaKey: id.nullable(),
-    media: media.nullable(),
-    lat: z.number().nullable(),
-    lng: z.number().nullable(),
-    sentAt: timestamp,
-    state: z.literal('sent'),
-    /** The scam that the message resembles. Only its recipient is told. */
-    caution: caution.nullable(),
-  })
+/** Every kind has every content field. Those that a kind does not use are null. */
+export const NO_CONTENT = { body: null, mediaKey: null, media: null, lat: null, lng: null };
+
+const messageHeader = z.object({
+  id,
+  conversationId: id,
+  /** Its place in the conversation, from 1 with no gaps. */
+  seq: z.int(),
+  clientId: id,
+  /** Null once the author's account is deleted, which also empties an attachment or a pin. */
+  authorId: id.nullable(),
+  sentAt: timestamp,
+  state: withFallback(z.literal('sent'), () => 'sent'),
+  /** The scam that the message resembles. Only its recipient is told. */
+  caution: caution.nullable(),
+});
+
+const emptyMessage = messageHeader.extend({
+  body: z.null(),
+  mediaKey: z.null(),
+  media: z.null(),
+  lat: z.null(),
+  lng: z.null(),
+});
+
+const knownMessage = z
+  .discriminatedUnion('kind', [
+    emptyMessage.extend({ kind: z.literal('text'), body: z.string() }).meta({ id: 'TextMessage' }),
+    emptyMessage
+      .extend({ kind: z.enum(attachmentKinds), mediaKey: id.nullable(), media: media.nullable() })
+      .meta({ id: 'AttachmentMessage' }),
+    emptyMessage
+      .extend({
+        kind: z.literal('location'),
+        lat: z.number().nullable(),
+        lng: z.number().nullable(),
+      })
+      .meta({ id: 'LocationMessage' }),
+  ])
   .meta({ id: 'Message' });
+
+// An unknown message is kept as a placeholder, because omitting it would leave a gap in `seq`.
+const message = withFallback(knownMessage, value => ({
+  ...parseReply(messageHeader, value),
+  ...NO_CONTENT,
+  kind: 'unsupported' as const,
+}));
 export type Message = z.output<typeof message>;
 
 const conversation = z
@@ -125,7 +152,10 @@ export const chatEndpoints = {
     path: '/conversations',
     summary: 'Conversations, the last written to first',
     access: 'account',
-    query: pageQuery.extend({ filter: z.enum(conversationFilters).default('all') }),
+    query: pageQuery.extend({
+      filter: z.enum(conversationFilters).default('all'),
+      adId: id.describe('Only the conversations about this ad.').optional(),
+    }),
     reply: listOf(conversation),
   }),
   get: endpoint({

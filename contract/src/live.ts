@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { appVersion } from './appVersion';
 
 export const SOCKET_PATH = '/ws';
 
@@ -17,7 +18,7 @@ type WithoutType<Each> = Each extends unknown ? Omit<Each, 'type'> : never;
 export type FrameFields<Kind extends FrameKind> = WithoutType<Frame<Kind>>;
 
 export const liveFrames = {
-  auth: frame('auth', { accessToken: z.string().max(200) }),
+  auth: frame('auth', { accessToken: z.string().max(200), appVersion: appVersion.optional() }),
   ready: frame('ready', {}),
   /** A phone cannot see protocol pings, so it tests a quiet socket with these. */
   ping: frame('ping', {}),
@@ -29,5 +30,6 @@ export const closeCodes = {
   goingAway: 1001,
   unauthorized: 4401,
   tooManySockets: 4409,
+  updateRequired: 4426,
   tooManyFrames: 4429,
 } as const;

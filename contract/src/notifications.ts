@@ -5,6 +5,7 @@ import { endpoint, listOf, pageQuery } from './endpoint';
 import { id, timestamp } from './fields';
 import type { Search } from './filters';
 import { frame } from './live';
+import { withFallback } from './reply';
 
 const LINK_PREFIX = 'sikka://';
 
@@ -20,10 +21,12 @@ export const appLinks = {
 
 export const pathOfLink = (link: string) => link.replace(LINK_PREFIX, '/');
 
+const notificationKind = z.enum(['alert', 'summary', 'follow', 'priceDrop', 'chat', 'moderation']);
+
 const notification = z
   .object({
     id,
-    kind: z.enum(['alert', 'summary', 'follow', 'priceDrop', 'chat', 'moderation']),
+    kind: withFallback(notificationKind, () => 'unsupported'),
     title: z.string(),
     body: z.string(),
     link: z.string(),

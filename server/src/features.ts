@@ -2,6 +2,7 @@ import { accountsFeature } from './accounts';
 import { adsFeature } from './ads';
 import { adStatsFeature } from './adStats';
 import { alertsFeature } from './alerts';
+import { appVersionFeature } from './appVersion';
 import { catalogueFeature } from './catalogue';
 import { chatFeature } from './chat';
 import { favouritesFeature } from './favourites';
@@ -48,4 +49,5 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   stockFeature,
   interpretFeature,
   historyFeature,
+  appVersionFeature,
 ];

@@ -1,3 +1,4 @@
+import { appVersion } from '@sikka/contract/appVersion';
 import { SECOND } from '@sikka/contract/time';
 import { join, resolve } from 'node:path';
 import { z } from 'zod';
@@ -24,6 +25,8 @@ const proxyList = z
   .transform(list => list.split(',').map(entry => entry.trim()))
   .pipe(z.array(proxyAddress));
 
+const storeUrl = z.url({ protocol: /^https$/, error: 'must be an https address' });
+
 const serving = z
   .object({
     PORT: z.coerce.number().int().min(0).max(65535).default(8080),
@@ -37,6 +40,9 @@ const serving = z
     USER_STORAGE_MB: z.coerce.number().positive().default(10_240),
     RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
     IDLE_TIMEOUT_SECONDS: z.coerce.number().positive().max(3600).default(120),
+    MIN_APP_VERSION: appVersion.default('0.0.0'),
+    APP_STORE_URL: storeUrl.optional(),
+    PLAY_STORE_URL: storeUrl.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform(env => ({
@@ -51,6 +57,9 @@ const serving = z
     userStorageMb: env.USER_STORAGE_MB,
     rateLimitFactor: env.RATE_LIMIT_FACTOR,
     idleTimeoutMs: env.IDLE_TIMEOUT_SECONDS * SECOND,
+    minAppVersion: env.MIN_APP_VERSION,
+    appStoreUrl: env.APP_STORE_URL,
+    playStoreUrl: env.PLAY_STORE_URL,
     logLevel: env.LOG_LEVEL,
   }));
 

@@ -6,7 +6,9 @@ import {
   type FrameFields,
   type FrameKind,
 } from '@sikka/contract/live';
+import { parseReply } from '@sikka/contract/reply';
 import { SECOND } from '@sikka/contract/time';
+import { APP_VERSION } from './appVersion';
 import { firstOf } from './firstOf';
 import type { Session } from './session';
 import { createSignal } from './signal';
@@ -19,6 +21,15 @@ const TIME_TO_ANSWER = 10 * SECOND;
 /** Jitter keeps a restarted server from being met by every phone at once. */
 const retryDelay = (failures: number) =>
   Math.min(LONGEST_RETRY, FIRST_RETRY * 2 ** failures) * (0.5 + Math.random() / 2);
+
+/** Returns undefined for a frame that this version cannot parse. */
+function parseFrame<Kind extends FrameKind>({ schema }: Kind, frame: unknown) {
+  try {
+    return parseReply(schema, frame) as Frame<Kind>;
+  } catch {
+    return undefined;
+  }
+}
 
 export type Socket = ReturnType<typeof createSocket>;
 
@@ -78,7 +89,8 @@ export function createSocket(apiUrl: string, session: Session) {
     if (!credential) return;
     wire = new WebSocket(apiUrl.replace(/^http/, 'ws') + SOCKET_PATH);
     after(TIME_TO_ANSWER, reconnect);
-    wire.onopen = () => write(liveFrames.auth, { accessToken: credential.accessToken });
+    wire.onopen = () =>
+      write(liveFrames.auth, { accessToken: credential.accessToken, appVersion: APP_VERSION });
     wire.onmessage = ({ data }) => receive(JSON.parse(String(data)) as { type: string });
     // A close follows every error, and a renewal that fails is tried again after the next one.
     wire.onerror = () => {};
@@ -116,8 +128,8 @@ export function createSocket(apiUrl: string, session: Session) {
 
     on: <Kind extends FrameKind>(kind: Kind, listener: (frame: Frame<Kind>) => void) =>
       frames.listen(frame => {
-        const parsed = frame.type === kind.type && kind.schema.safeParse(frame).data;
-        if (parsed) listener(parsed as Frame<Kind>);
+        const parsed = frame.type === kind.type && parseFrame(kind, frame);
+        if (parsed) listener(parsed);
       }),
   };
 }

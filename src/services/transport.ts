@@ -1,6 +1,9 @@
+import { APP_VERSION_HEADER } from '@sikka/contract/appVersion';
 import { describeRequest, type Endpoint, type Input, type Reply } from '@sikka/contract/endpoint';
+import { parseReply } from '@sikka/contract/reply';
 import { SECOND } from '@sikka/contract/time';
 import axios, { type AxiosRequestConfig } from 'axios';
+import { APP_VERSION } from './appVersion';
 import { toRequestError } from './requestError';
 
 const TIMEOUT = 10 * SECOND;
@@ -9,6 +12,7 @@ const TIMEOUT = 10 * SECOND;
 export function createTransport(apiUrl: string) {
   const client = axios.create({
     baseURL: apiUrl,
+    headers: { [APP_VERSION_HEADER]: APP_VERSION },
     timeout: TIMEOUT,
     transitional: { clarifyTimeoutError: true },
   });
@@ -26,7 +30,7 @@ export function createTransport(apiUrl: string) {
         data: body,
         ...config,
       });
-      return endpoint.reply?.parse(data) as Reply<E>;
+      return (endpoint.reply && parseReply(endpoint.reply, data)) as Reply<E>;
     } catch (error) {
       throw toRequestError(error);
     }

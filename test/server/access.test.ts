@@ -54,6 +54,7 @@ const routeTable = [
   [[200, 200, 200, 200, 200], 'GET /health'],
   [[200, 200, 200, 200, 200], 'GET /openapi.json'],
   [[200, 200, 200, 200, 200], 'GET /contact'],
+  [[200, 200, 200, 200, 200], 'GET /app-version'],
 
   [[204, 204, 204, 204, 204], 'POST /auth/code', requestCode],
   [[200, 200, 200, 200, 200], 'POST /auth/login', requestCode],

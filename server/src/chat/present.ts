@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@sikka/contract/chat';
+import { NO_CONTENT, type Conversation, type Message } from '@sikka/contract/chat';
 import { isoTime } from '@sikka/contract/time';
 import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
@@ -6,8 +6,22 @@ import type { MediaRow } from '../media/mediaRow';
 import { cautionFor } from './cautions';
 import type { Membership, MessageRow } from './rows';
 
+function presentContent({ media }: Context, row: MessageRow, file: MediaRow | undefined) {
+  const { kind, body, mediaKey, lat, lng } = row;
+  switch (kind) {
+    case 'text':
+      return { ...NO_CONTENT, kind, body: body ?? '' };
+    case 'location':
+      return { ...NO_CONTENT, kind, lat, lng };
+    case 'photo':
+    case 'video':
+    case 'file':
+      return { ...NO_CONTENT, kind, mediaKey, media: file ? media.present(file) : null };
+  }
+}
+
 export const presentMessage = (
-  { media }: Context,
+  context: Context,
   row: MessageRow,
   file: MediaRow | undefined,
   readerId: string,
@@ -17,12 +31,7 @@ export const presentMessage = (
   seq: row.seq,
   clientId: row.clientId,
   authorId: row.authorId,
-  kind: row.kind,
-  body: row.body,
-  mediaKey: row.mediaKey,
-  media: file ? media.present(file) : null,
-  lat: row.lat,
-  lng: row.lng,
+  ...presentContent(context, row, file),
   sentAt: isoTime(row.sentAt),
   state: 'sent',
   caution: row.authorId === readerId ? null : cautionFor(row.body ?? file?.fileName ?? ''),

@@ -28,22 +28,23 @@ export function chatRoutes(context: Context, conversations: Conversations, block
       presentOne(conversations.getMembership(params.id, user.id), user),
     ),
 
-    route(chatEndpoints.list, ({ user, query }) =>
-      pageOf(query, {
-        total: db.number(
-          `SELECT count(*) FROM memberships WHERE userId = ? AND ${filterConditions[query.filter]}`,
-          user.id,
-        ),
+    route(chatEndpoints.list, ({ user, query }) => {
+      const adCondition = query.adId ? 'adId = :adId' : 'TRUE';
+      const source = `memberships
+        WHERE userId = :userId AND ${filterConditions[query.filter]} AND ${adCondition}`;
+      const params = { userId: user.id, adId: query.adId };
+      return pageOf(query, {
+        total: db.number(`SELECT count(*) FROM ${source}`, params),
         rows: window =>
           db.all<Membership>(
-            `SELECT * FROM memberships WHERE userId = :userId AND ${filterConditions[query.filter]}
-               AND recency < :after ORDER BY recency DESC LIMIT :limit OFFSET :offset`,
-            { userId: user.id, ...window },
+            `SELECT * FROM ${source} AND recency < :after
+             ORDER BY recency DESC LIMIT :limit OFFSET :offset`,
+            { ...params, ...window },
           ),
         keyOf: row => row.recency,
         present: rows => rows.map(conversationPresenter(context, rows, user)),
-      }),
-    ),
+      });
+    }),
 
     route(chatEndpoints.messages, ({ user, params, query }) => {
       const { id, lastSeq } = conversations.getMembership(params.id, user.id);

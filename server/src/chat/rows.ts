@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@sikka/contract/chat';
+import type { Conversation, Message, MessageContent } from '@sikka/contract/chat';
 
 /** A conversation as one of its members sees it. */
 export interface Membership extends Pick<
@@ -27,5 +27,6 @@ export type MemberState = Pick<
 >;
 
 export interface MessageRow extends Omit<Message, 'id' | 'media' | 'sentAt' | 'state' | 'caution'> {
+  kind: MessageContent['kind'];
   sentAt: number;
 }

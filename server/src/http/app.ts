@@ -1,8 +1,10 @@
+import { appVersionEndpoints } from '@sikka/contract/appVersion';
 import type { Endpoint } from '@sikka/contract/endpoint';
 import { MINUTE } from '@sikka/contract/time';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { SignIn } from '../accounts/sessions';
+import { createVersionCheck } from '../appVersion/versionCheck';
 import { notFound, parseInput } from '../core/errors';
 import type { Context } from '../feature';
 import { requireAccess } from './access';
@@ -69,8 +71,9 @@ const answer =
 function handlersOf(context: Context, route: Route) {
   const { method, path, body, upload } = route.endpoint;
   const rate = route.rate ?? (method === 'GET' ? undefined : RATE_PER_WRITE_ROUTE);
-  // The routes under /auth/ issue tokens, so they ignore an expired one.
-  const checkAccess = !path.startsWith('/auth/') && createAccessCheck(context, route.endpoint);
+  // The routes under /auth/ issue tokens, and an outdated app cannot refresh an expired one.
+  const ignoresToken = path.startsWith('/auth/') || path === appVersionEndpoints.get.path;
+  const checkAccess = !ignoresToken && createAccessCheck(context, route.endpoint);
   return [
     checkAccess,
     rate && rateLimiter(context.settings, rate),
@@ -89,6 +92,7 @@ export function configureApp(app: Express, context: Context, routes: Route[]) {
   const { settings, log, db } = context;
   app.set('trust proxy', settings.trustProxy).set('query parser', parseQuery).disable('etag');
   app.use(logRequests(context), helmet(), rateLimiter(settings, RATE_PER_ADDRESS));
+  app.use(createVersionCheck(settings));
 
   for (const route of routes) {
     const method = route.endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;

@@ -3,6 +3,7 @@ import { closeCodes, liveFrames } from '@sikka/contract/live';
 import { SECOND } from '@sikka/contract/time';
 import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
+import { isAppOutdated } from '../appVersion/versionCheck';
 import { asRefusal, parseInput, Refusal } from '../core/errors';
 import type { Context } from '../feature';
 import { encodeFrame } from './encodeFrame';
@@ -54,7 +55,8 @@ export function serveSocket(
 
   function authenticate(frame: unknown) {
     try {
-      const { accessToken } = liveFrames.auth.schema.parse(frame);
+      const { accessToken, appVersion } = liveFrames.auth.schema.parse(frame);
+      if (isAppOutdated(settings, appVersion)) return close(closeCodes.updateRequired);
       const { user, sessionId } = sessions.authenticate(accessToken);
       connection = { userId: user.id, sessionId, send, sendEncoded, close };
     } catch {

@@ -57,7 +57,7 @@ export function renderAdPage(ad: Ad, language: Language, publicUrl: string) {
     plateSvg: ad.kind === 'plate' ? renderPlateSvg(ad) : null,
     photos: ad.media.filter(file => file.kind === 'photo'),
     descriptionLabel: labels.description,
-    sellerType: labelOf('sellerType', ad.seller.sellerType, language),
+    sellerType: ad.seller.sellerType && labelOf('sellerType', ad.seller.sellerType, language),
     appLink: appLinks.ad(ad.id),
   });
 }

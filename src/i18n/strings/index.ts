@@ -20,3 +20,4 @@ export { seller } from './seller';
 export { specs } from './specs';
 export { stock } from './stock';
 export { translator } from './translator';
+export { update } from './update';

@@ -23,7 +23,7 @@ function ProfileForm({ user }: { user: Account }) {
     resolver: zodResolver(editable),
     defaultValues: {
       displayName: user.displayName,
-      sellerType: user.sellerType,
+      sellerType: user.sellerType ?? undefined,
       phone: user.phone ?? '',
     },
   });

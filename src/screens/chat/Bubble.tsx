@@ -68,7 +68,7 @@ export function TileBubble({
   detail,
   busy,
   ...bubble
-}: BubbleProps & Action & { icon: IconName; detail: string; busy?: boolean }) {
+}: BubbleProps & Action & { icon: IconName; detail?: string; busy?: boolean }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { entry, mark, label } = bubble;

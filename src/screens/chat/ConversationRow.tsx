@@ -29,8 +29,10 @@ function usePreview(conversation: Conversation) {
   if (draft && unreadCount === 0) return { text: draft, isDraft: true };
   const entry = (unreadCount === 0 && unsent) || lastMessage;
   if (!entry) return { text: t('chat.noMessages') };
-  const text = ('body' in entry && entry.body) || t(`chat.kinds.${entry.kind}`);
-  return { text, mark: markOf(entry, conversation) };
+  const mark = markOf(entry, conversation);
+  if (entry.kind === 'text') return { text: entry.body, mark };
+  if (entry.kind === 'unsupported') return { text: t('update.unsupportedMessage'), mark };
+  return { text: t(`chat.kinds.${entry.kind}`), mark };
 }
 
 export function ConversationRow({ conversation }: { conversation: Conversation }) {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import type { MessageContent } from '@sikka/contract/chat';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Notice } from '../../components/ui';
 import type { Coordinates } from '../../device/types';
@@ -10,6 +11,7 @@ import { isPending } from './entries';
 import { MapSheet } from './MapSheet';
 import { ReceivedText } from './ReceivedText';
 import { SendingStatus } from './SendingStatus';
+import { UnsupportedBubble } from './UnsupportedBubble';
 
 function PlaceBubble({ place, ...bubble }: BubbleProps & { place: Coordinates }) {
   const { t } = useWords();
@@ -29,28 +31,39 @@ function PlaceBubble({ place, ...bubble }: BubbleProps & { place: Coordinates })
   );
 }
 
-function Content(bubble: BubbleProps) {
+/** An attachment or a pin that was erased with its author's account. */
+function ErasedBubble({ kind, ...bubble }: BubbleProps & { kind: MessageContent['kind'] }) {
   const { t } = useWords();
-  const { entry } = bubble;
-  if (!bubble.mark && !isPending(entry) && entry.body) {
-    return <ReceivedText entry={entry} body={entry.body} />;
-  }
-  if ('body' in entry && entry.body) return <TextBubble {...bubble} body={entry.body} />;
-  if ('lat' in entry && entry.lat !== null && entry.lng !== null) {
-    return <PlaceBubble {...bubble} place={{ lat: entry.lat, lng: entry.lng }} />;
-  }
-  if ('file' in entry) return <UnsentAttachment {...bubble} file={entry.file} />;
-  if ('media' in entry && entry.media) {
-    return <SentAttachment {...bubble} entry={entry} media={entry.media} />;
-  }
   return (
     <TileBubble
       {...bubble}
       icon="cancel"
-      label={t(`chat.kinds.${entry.kind}`)}
+      label={t(`chat.kinds.${kind}`)}
       detail={t('chat.removed')}
     />
   );
+}
+
+/** The return type makes a missing case a compile error. */
+function Content(bubble: BubbleProps): ReactElement {
+  const { entry, mark } = bubble;
+  switch (entry.kind) {
+    case 'text':
+      if (mark || isPending(entry)) return <TextBubble {...bubble} body={entry.body} />;
+      return <ReceivedText entry={entry} body={entry.body} />;
+    case 'location':
+      if (entry.lat === null || entry.lng === null)
+        return <ErasedBubble {...bubble} kind="location" />;
+      return <PlaceBubble {...bubble} place={{ lat: entry.lat, lng: entry.lng }} />;
+    case 'photo':
+    case 'video':
+    case 'file':
+      if (isPending(entry)) return <UnsentAttachment {...bubble} file={entry.file} />;
+      if (!entry.media) return <ErasedBubble {...bubble} kind={entry.kind} />;
+      return <SentAttachment {...bubble} entry={entry} media={entry.media} />;
+    case 'unsupported':
+      return <UnsupportedBubble {...bubble} />;
+  }
 }
 
 /** A bubble on its author's side, and whatever goes under it. */

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AdThumbnail } from '../../components/ad/AdPicture';
 import { Avatar, Card, Column, Icon, IconDisc, Row, Tap, Text } from '../../components/ui';
 import { useOpenAd } from '../../hooks/useOpenAd';
+import { useOpenStorePage } from '../../hooks/useOpenStorePage';
 import { dotted, useWords } from '../../i18n/format';
 import { notificationsApi } from '../../store/api/notifications';
 import { radius, space, themedStyles } from '../../theme';
@@ -21,18 +22,19 @@ function Picture({ ad, sender, kind }: Notification) {
   );
 }
 
-export const NotificationCard = memo(({ notification }: { notification: Notification }) => {
+interface Props {
+  notification: Notification;
+}
+
+function NotificationRow({ notification, onOpen }: Props & { onOpen?(): void }) {
   const { t, format } = useWords();
   const styles = useStyles();
-  const linkTo = useLinkTo();
-  const openAd = useOpenAd();
   const [markRead] = notificationsApi.useReadInboxMutation();
-  const { id, kind, title, body, link, ad, sender, read, createdAt } = notification;
+  const { id, kind, title, body, sender, read, createdAt } = notification;
 
   function open() {
     if (!read) void markRead({ id });
-    if (ad) openAd(ad);
-    else linkTo(pathOfLink(link));
+    onOpen?.();
   }
 
   return (
@@ -70,7 +72,30 @@ export const NotificationCard = memo(({ notification }: { notification: Notifica
       </Card>
     </Tap>
   );
-});
+}
+
+function SupportedNotification({ notification }: Props) {
+  const linkTo = useLinkTo();
+  const openAd = useOpenAd();
+  const { ad, link } = notification;
+  const openTarget = () => (ad ? openAd(ad) : linkTo(pathOfLink(link)));
+  return <NotificationRow notification={notification} onOpen={openTarget} />;
+}
+
+/** Its link may name a screen that this version lacks, so it opens the app store instead. */
+function UnsupportedNotification({ notification }: Props) {
+  const { t } = useWords();
+  const body = t('update.unsupportedNotification');
+  return <NotificationRow notification={{ ...notification, body }} onOpen={useOpenStorePage()} />;
+}
+
+export const NotificationCard = memo(({ notification }: Props) =>
+  notification.kind === 'unsupported' ? (
+    <UnsupportedNotification notification={notification} />
+  ) : (
+    <SupportedNotification notification={notification} />
+  ),
+);
 
 const useStyles = themedStyles(colors => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: space.md },

@@ -8,4 +8,5 @@ export const kindIcons: Record<Notification['kind'], IconName> = {
   priceDrop: 'trending-down',
   chat: 'chat-outline',
   moderation: 'shield-outline',
+  unsupported: 'cellphone-arrow-down',
 };

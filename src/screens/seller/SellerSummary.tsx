@@ -45,11 +45,13 @@ export function SellerSummary({ seller, onReview }: Props) {
           <Text variant="heading" role="heading">
             {seller.displayName}
           </Text>
-          <Badge
-            icon={isTrader ? 'storefront-outline' : 'account-outline'}
-            tone={isTrader ? 'accent' : 'neutral'}
-            label={format.label('sellerType', seller.sellerType)}
-          />
+          {seller.sellerType && (
+            <Badge
+              icon={isTrader ? 'storefront-outline' : 'account-outline'}
+              tone={isTrader ? 'accent' : 'neutral'}
+              label={format.label('sellerType', seller.sellerType)}
+            />
+          )}
           <Text variant="caption" color="muted">
             {t('account.memberSince', { month: format.month(seller.createdAt) })}
           </Text>
