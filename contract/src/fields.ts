@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { latestModelYear, limits } from './limits';
 import { readNumber } from './numbers';
+import { parseAed, parseKm } from './units';
 import { choicesOf, type Topic } from './vocabulary';
 
 // The building blocks of every form. A rule's message is a code, which the app words.
@@ -9,24 +10,35 @@ export const choice = <T extends Topic>(topic: T) => z.enum(choicesOf(topic), 'n
 
 export const text = (maxLength: number) => z.string().trim().max(maxLength, 'tooLong');
 
-const isBlank = (value: unknown) => typeof value === 'string' && value.trim() === '';
+// The listed code points are fillers that Unicode classes as letters or symbols, but have no glyph.
+const VISIBLE_CHARACTER = /[^\p{Z}\p{Cc}\p{Cf}\p{M}\u2800\u3164\uFFA0\u1160\u115F]/u;
 
-/** A field that may be cleared: null and empty text both become null. */
+/** Whether `value` is text with no visible character. */
+export const isBlank = (value: unknown) =>
+  typeof value === 'string' && !VISIBLE_CHARACTER.test(value);
+
+/** A field that may be cleared: null and blank text both become null. */
 export const clearable = <S extends z.ZodType>(schema: S) =>
   z.preprocess((value: z.input<S> | null) => (isBlank(value) ? null : value), schema.nullable());
 
 /** Takes a number, or the text that someone typed for it. */
-export const typedNumber = (schema: z.ZodNumber) =>
+export const typedNumber = (schema: z.ZodNumber, parseText = readNumber) =>
   z.preprocess(
-    (value: number | string) => (typeof value === 'string' ? (readNumber(value) ?? value) : value),
+    (value: number | string) => (typeof value === 'string' ? (parseText(value) ?? value) : value),
     schema,
   );
 
 const within = ({ min, max }: { min: number; max: number }, code: string) =>
   z.number('notANumber').min(min, code).max(max, code);
 
-export const priceAed = typedNumber(within(limits.priceAed, 'priceRange').int('notWhole'));
-export const mileageKm = typedNumber(within(limits.mileageKm, 'mileageRange').int('notWhole'));
+export const priceAed = typedNumber(
+  within(limits.priceAed, 'priceRange').int('notWhole'),
+  parseAed,
+);
+export const mileageKm = typedNumber(
+  within(limits.mileageKm, 'mileageRange').int('notWhole'),
+  parseKm,
+);
 export const engineL = typedNumber(within(limits.engineL, 'engineRange'));
 export const modelYear = typedNumber(
   z

@@ -2,12 +2,15 @@ import { z } from 'zod';
 import { choice, id, text, typedNumber } from './fields';
 import { limits } from './limits';
 import { cleanPlateText, plateCode } from './plates';
+import { parseAed, parseKm } from './units';
 
 // One description of a search serves results, counts, history and alerts.
 // Values within a filter are alternatives, an empty list is no filter, and bounds are inclusive.
 
 const anyOf = <S extends z.ZodType>(value: S) => z.array(value).max(50);
-const bound = typedNumber(z.number('notANumber').int('notWhole').min(0).max(1e9, 'tooLarge'));
+const boundValue = z.number('notANumber').int('notWhole').min(0).max(1e9, 'tooLarge');
+const bound = typedNumber(boundValue);
+const priceBound = typedNumber(boundValue, parseAed);
 const digits = z
   .string()
   .overwrite(cleanPlateText)
@@ -16,8 +19,8 @@ const digits = z
 export const SEARCH_TEXT_LENGTH = 200;
 
 const sharedFilters = {
-  priceFrom: bound,
-  priceTo: bound,
+  priceFrom: priceBound,
+  priceTo: priceBound,
   sellerTypes: anyOf(choice('sellerType')),
   text: text(SEARCH_TEXT_LENGTH),
 };
@@ -31,7 +34,7 @@ export const carFilters = z
     generations: anyOf(id),
     yearFrom: bound,
     yearTo: bound,
-    mileageMax: bound,
+    mileageMax: typedNumber(boundValue, parseKm),
     bodyTypes: anyOf(choice('bodyType')),
     fuels: anyOf(choice('fuel')),
     transmissions: anyOf(choice('transmission')),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { AdCard, CarCard } from './ads';
 import { typedNumber } from './fields';
+import { parseAed } from './units';
 
 /** A UAE car loan covers at most 80% of the price, over at most 60 months. */
 const MIN_DOWN_PAYMENT_PERCENT = 20;
@@ -43,8 +44,8 @@ export const getDefaultLoanTerms = (priceAed: number): LoanTerms => ({
 const trimNumberSuffix = (value: number | string) =>
   typeof value === 'string' ? value.replace(/[\s%٪.,٫٬]+$/, '') : value;
 
-const createNumberField = (schema: z.ZodNumber) =>
-  z.preprocess(trimNumberSuffix, typedNumber(schema));
+const createNumberField = (...args: Parameters<typeof typedNumber>) =>
+  z.preprocess(trimNumberSuffix, typedNumber(...args));
 
 export const createLoanTermsSchema = (priceAed: number) =>
   z.object({
@@ -54,6 +55,7 @@ export const createLoanTermsSchema = (priceAed: number) =>
         .int('notWhole')
         .min(getMinDownPayment(priceAed), 'downPaymentTooLow')
         .lt(priceAed, 'downPaymentTooHigh'),
+      parseAed,
     ),
     termMonths: z.coerce.number().pipe(z.literal(LOAN_TERMS_MONTHS, 'notAChoice')),
     flatRatePercent: createNumberField(

@@ -1,4 +1,6 @@
 import { profileFields } from '@sikka/contract/accounts';
+import { mileageKm, priceAed } from '@sikka/contract/fields';
+import { carFilters } from '@sikka/contract/filters';
 import { formatNumber } from '@sikka/contract/format';
 import { readNumber } from '@sikka/contract/numbers';
 import { foldName } from '@sikka/contract/text';
@@ -33,6 +35,39 @@ test.each(['', 'abc', '-5', '1e5', '7,5,0', '1.2.3', '75 000 km/h', '50-60k'])(
     expect(readNumber(typed)).toBeUndefined();
   },
 );
+
+test.each([
+  'AED 75000',
+  '75,000 aed',
+  'Dhs. 75k',
+  '75000/-',
+  '٧٥٠٠٠ درهم',
+  '٧٥ ألف درهم',
+  '75000 د.إ',
+])('parses the price %j', typed => {
+  expect(priceAed.parse(typed)).toBe(75_000);
+});
+
+test.each(['$75000', '75000 USD', '75000 km', 'AED', '75 AED 000'])(
+  'rejects the price %j',
+  typed => {
+    expect(priceAed.safeParse(typed).error.issues[0].message).toBe('notANumber');
+  },
+);
+
+test.each([
+  ['60,000 km', 60_000],
+  ['60k kms', 60_000],
+  ['٦٠ ألف كم', 60_000],
+  ['10000 miles', 16_093],
+])('parses the mileage %j as %d km', (typed, expected) => {
+  expect(mileageKm.parse(typed)).toBe(expected);
+});
+
+test('filters accept units', () => {
+  const filters = carFilters.parse({ priceTo: 'AED 75000', mileageMax: '60000 km' });
+  expect(filters).toEqual({ priceTo: 75_000, mileageMax: 60_000 });
+});
 
 test('reads back every number that the app shows', () => {
   const roundTrip = fc.property(fc.nat(50_000_000), n => readNumber(formatNumber(n)) === n);

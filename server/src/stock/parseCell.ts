@@ -1,8 +1,9 @@
 import { carFields } from '@sikka/contract/adFields';
 import { readChoice } from '@sikka/contract/choiceAliases';
-import { KM_PER_MILE, readNumber } from '@sikka/contract/numbers';
+import { readNumber } from '@sikka/contract/numbers';
 import { isChoiceField, type StockField } from '@sikka/contract/stock';
 import { foldText } from '@sikka/contract/text';
+import { DIRHAM_UNIT, KM_UNIT, MILE_UNIT, parseAed, parseKm } from '@sikka/contract/units';
 
 /** An engine size of at least this is in cubic centimetres. */
 const MIN_ENGINE_CC = 500;
@@ -16,10 +17,7 @@ const BOOLEAN_CHOICES = new Map([
 ]);
 
 // These patterns match the output of `foldText`.
-const DIRHAM_UNIT = /aed|dirhams?|dhs?\.?|درهم(?: اماراتي)?|دراهم|د\. ?ا\.?|\/[-=]$/g;
 const FOREIGN_CURRENCY = /\p{Sc}|usd|eur|gbp|sar|qar|omr|دولار|ريال|يورو/u;
-const KM_UNIT = /kilomet(?:er|re)s?|kms?\.?|كيلو ?(?:مترات|متر)?|كلم|كم/;
-const MILE_UNIT = /(?<!\p{L})(?:miles?|mi|ميل|(?:ال)?اميال)(?!\p{L})/u;
 const ENGINE_UNIT = /\bv(?:6|8|10|12)\b|lit(?:er|re)s?|ltr|turbo|cc|[lt]\b|لتر|سي ?سي/g;
 const DECIMAL_LITRES = /^\d{1,2}[.٫]\d+$/;
 
@@ -30,12 +28,6 @@ export function isUnitText(text: string) {
   const unit = foldText(text).replace(/[()[\]]/g, '');
   const patterns = [DIRHAM_UNIT, FOREIGN_CURRENCY, KM_UNIT, MILE_UNIT];
   return patterns.some(pattern => unit.replace(pattern, '') === '');
-}
-
-function parseMileage(text: string, heading: string) {
-  const distance = readNumber(text.replace(KM_UNIT, '').replace(MILE_UNIT, ''));
-  const isMiles = !KM_UNIT.test(text) && MILE_UNIT.test(`${text} ${foldText(heading)}`);
-  return distance && isMiles ? Math.round(distance * KM_PER_MILE) : distance;
 }
 
 function parseEngineSize(text: string) {
@@ -51,9 +43,9 @@ function convertText(field: StockField, text: string, heading: string) {
   if (isChoiceField(field)) return readChoice(field, BOOLEAN_CHOICES.get(foldText(text)) ?? text);
   switch (field) {
     case 'priceAed':
-      return readNumber(foldText(text).replace(DIRHAM_UNIT, ''));
+      return parseAed(text);
     case 'mileageKm':
-      return parseMileage(foldText(text), heading);
+      return parseKm(text, heading);
     case 'engineL':
       return parseEngineSize(foldText(text));
     default:

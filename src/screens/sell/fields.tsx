@@ -1,4 +1,4 @@
-import { readNumber } from '@sikka/contract/numbers';
+import { carFields } from '@sikka/contract/adFields';
 import { plainDigits } from '@sikka/contract/text';
 import type { Topic } from '@sikka/contract/vocabulary';
 import { FormChoice, TextField, useFormField, type TextFieldProps } from '../../components/ui';
@@ -25,16 +25,16 @@ export function AdNumber({ name, readBack, hint, ...props }: NumberProps) {
   const { control } = useAdForm();
   const { ref, value, error, onChange, onBlur } = useFormField({ control, name });
   const text = String(value ?? '');
-  const number = readNumber(text);
+  const number = carFields.shape[name].safeParse(text).data;
   return (
     <Anchor name={name}>
       <TextField
         {...{ ref, error, onBlur }}
         latin
         label={t(`specs.${name}`)}
-        hint={readBack && number !== undefined ? readBack(number) : hint}
+        hint={readBack && typeof number === 'number' ? readBack(number) : hint}
         inputMode="numeric"
-        maxLength={20}
+        maxLength={30}
         value={text}
         onChangeText={typed => onChange(western(typed))}
         {...props}
