@@ -3,6 +3,7 @@ import { MINUTE } from '@sikka/contract/time';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { createAccountDeletion } from './deletion';
+import { mergeProfileChanges } from './mergeProfileChanges';
 import { createSignInCodes } from './signInCodes';
 
 const SIGN_IN_RATE = { limit: 600, windowMs: 10 * MINUTE };
@@ -32,7 +33,7 @@ export function accountsFeature(context: Context): Feature {
       route(accountEndpoints.logout, ({ body }) => sessions.signOut(body.refreshToken)),
       route(accountEndpoints.me, ({ user }) => users.toAccount(user)),
       route(accountEndpoints.update, ({ user, body }) =>
-        users.toAccount(users.update(user.id, body)),
+        users.toAccount(users.update(user.id, mergeProfileChanges(user, body))),
       ),
       route(accountEndpoints.remove, ({ user }) => deleteAccount(user)),
     ],

@@ -1,10 +1,9 @@
-import { adChanges } from '@sikka/contract/adFields';
 import { adEndpoints } from '@sikka/contract/ads';
 import { ownerActions } from '@sikka/contract/adStatus';
-import { parseInput } from '../core/errors';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { presentAd } from './details';
+import { mergeAdChanges } from './mergeAdChanges';
 
 export function adsFeature(context: Context): Feature {
   const { ads, cards, events } = context;
@@ -26,7 +25,8 @@ export function adsFeature(context: Context): Feature {
       }),
       route(adEndpoints.update, ({ user, params, body }) => {
         const ad = ads.owned(params.id, user);
-        return presentAd(context, ads.update(ad, parseInput(adChanges[ad.kind], body)), user);
+        const changes = mergeAdChanges(presentAd(context, ad, user), body);
+        return presentAd(context, ads.update(ad, changes), user);
       }),
       route(adEndpoints.remove, ({ user, params }) => ads.remove(ads.owned(params.id, user))),
       ...ownerActions.map(action =>
