@@ -5,11 +5,12 @@ import {
   isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { chatFrames, Conversation, Message } from '@sikka/contract/chat';
+import { chatFrames, type Conversation, type Message } from '@sikka/contract/chat';
 import type { FrameFields } from '@sikka/contract/live';
 import { signedOut } from './account';
 import { chatApi } from './api/chat';
 import { joinConversation, joinMessages, latestFirst, orphaned } from './chatMerging';
+import type { Thunk } from './store';
 
 export interface Chats {
   unreadTotal: number;
@@ -58,6 +59,17 @@ export const chatsSlice = createSlice({
       const known = conversation && state.conversations[conversation.id];
       if (known) Object.assign(known, conversation);
     },
+    conversationRead(state, { payload: { conversationId, seq } }: Heard<'read'>) {
+      const conversation = state.conversations[conversationId];
+      if (!conversation) return;
+      const partnerId = conversation.partner?.id ?? null;
+      const thread = current(state.threads)[conversationId] ?? [];
+      const unreadCount = thread.filter(
+        message => message.seq > seq && message.authorId === partnerId,
+      ).length;
+      state.unreadTotal = Math.max(0, state.unreadTotal - conversation.unreadCount + unreadCount);
+      Object.assign(conversation, { readSeq: seq, unreadCount });
+    },
     partnerRead(state, { payload: { conversationId, seq } }: Heard<'seen'>) {
       const conversation = state.conversations[conversationId];
       if (conversation) conversation.partnerReadSeq = seq;
@@ -93,3 +105,13 @@ export const chatsSlice = createSlice({
 
 export const { messageArrived, unreadChanged, partnerRead } = chatsSlice.actions;
 export const { selectUnreadTotal, selectConversations, selectThread } = chatsSlice.selectors;
+
+/** Updates the row and the badge at once. Offline, `wireChat` sends the frame on reconnection. */
+export const markConversationRead =
+  (position: FrameFields<typeof chatFrames.read>): Thunk =>
+  (dispatch, getState, { socket }) => {
+    const conversation = getState().chats.conversations[position.conversationId];
+    if (!conversation || position.seq <= conversation.readSeq) return;
+    dispatch(chatsSlice.actions.conversationRead(position));
+    socket.send(chatFrames.read, position);
+  };
