@@ -2,13 +2,13 @@ import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import type { Mail } from '../server/src/core/mailer';
 
 const KEPT_MAILS = 50;
 
 /** An SMTP server that keeps the latest mail, newest first, and delivers none. */
-export async function startMailbox(port = 0) {
+export async function startMailbox(port = 0, options: SMTPServerOptions = {}) {
   const mails: Mail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
@@ -21,7 +21,10 @@ export async function startMailbox(port = 0) {
         done();
       }, done);
     },
+    ...options,
   });
+  // A client's failed TLS handshake or reset connection must not end the process.
+  smtp.on('error', () => {});
   const listener = smtp.listen(port, '127.0.0.1');
   await once(listener, 'listening');
 
