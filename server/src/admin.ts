@@ -4,6 +4,9 @@ import { importCatalogueCommand } from './catalogue/importCommand';
 import { grantModeratorCommand, revokeModeratorCommand } from './moderation/roleCommands';
 import { fetchModelsCommand } from './translation/models/fetchCommand';
 
+// New files and directories are accessible only to their owner.
+process.umask(0o077);
+
 program
   .name('npm run admin -w server --')
   .description('Operator commands. They require DATA_DIR.')

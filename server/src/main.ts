@@ -4,6 +4,9 @@ import { startServer } from './server';
 import { readSettings } from './settings';
 import { neuralTranslator } from './translation/neuralTranslator';
 
+// New files and directories are accessible only to their owner.
+process.umask(0o077);
+
 try {
   const settings = readSettings(process.env);
   const log = createLogger(settings);
@@ -16,12 +19,12 @@ try {
   });
   log.info({ host: settings.host, port: settings.port }, 'listening');
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      await server.stop();
-      log.info({ signal }, 'stopped');
-    });
-  }
+  // The listeners stay: under npm, a signal to the process group arrives twice.
+  const firstSignal = new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  void firstSignal.then(async signal => {
+    await server.stop();
+    log.info({ signal }, 'stopped');
+  });
 } catch (error) {
   console.error(`Sikka cannot start. ${(error as Error).message}`);
   process.exit(1);
