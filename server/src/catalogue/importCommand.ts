@@ -1,11 +1,10 @@
 import { Command } from 'commander';
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { openDatabase } from '../core/db';
+import { openExistingDatabase } from '../core/db';
 import { fromShellFolder, readStorageSettings } from '../settings';
 import { sheetLimits } from '../sheets/sheetLimits';
 import { importTrims } from './importTrims';
-import { loadShippedCatalogue } from './shipped';
 
 export const importCatalogueCommand = new Command('import-catalogue')
   .description('add or correct trims from a CSV or XLSX file, all or nothing')
@@ -15,9 +14,8 @@ export const importCatalogueCommand = new Command('import-catalogue')
     const bytes = await buffer(
       createReadStream(fromShellFolder(file), { end: sheetLimits.fileBytes }),
     );
-    const db = await openDatabase(readStorageSettings(process.env).dataDir);
+    const db = await openExistingDatabase(readStorageSettings(process.env).dataDir);
     try {
-      loadShippedCatalogue(db);
       const { added, updated, newModels, ignoredHeadings } = await importTrims(db, bytes);
       console.log(`Trims added: ${added}. Trims updated: ${updated}.`);
       if (newModels.length > 0) console.log(`New models: ${newModels.join(', ')}.`);

@@ -1,18 +1,38 @@
 import { MB } from '@sikka/contract/limits';
 import Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { migrate } from './migrate';
+import { migrate, requireCurrentSchema } from './migrate';
 
 export const databasePath = (dataDir: string) => join(dataDir, 'sikka.db');
 
-export type Db = Awaited<ReturnType<typeof openDatabase>>;
+export type Db = ReturnType<typeof createDb>;
 
-/** Opens and migrates the database. SQL is written where it is used, and prepared once. */
+export function requireDatabaseFile(dataDir: string) {
+  if (!existsSync(databasePath(dataDir))) {
+    throw new Error(`${databasePath(dataDir)} does not exist. Check DATA_DIR.`);
+  }
+}
+
+/** Creates the database if it is missing, and migrates it. */
 export async function openDatabase(dataDir: string, { readonly = false } = {}) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const connection = new Sqlite(databasePath(dataDir), { readonly });
+  const db = createDb(new Sqlite(databasePath(dataDir), { readonly }));
+  if (!readonly) await migrate(db.connection);
+  return db;
+}
+
+/** For the operator's commands, which must not change the schema under a running server. */
+export async function openExistingDatabase(dataDir: string) {
+  requireDatabaseFile(dataDir);
+  const connection = new Sqlite(databasePath(dataDir));
+  await requireCurrentSchema(connection);
+  return createDb(connection);
+}
+
+/** SQL is written where it is used, and prepared once. */
+function createDb(connection: Sqlite.Database) {
   connection.pragma('journal_mode = WAL');
   // Under WAL the default, NORMAL, can lose acknowledged writes when the power fails.
   connection.pragma('synchronous = FULL');
@@ -25,7 +45,6 @@ export async function openDatabase(dataDir: string, { readonly = false } = {}) {
   connection.pragma('wal_autocheckpoint = 4000');
   // The WAL grows while a backup holds its snapshot. This truncates it afterwards.
   connection.pragma(`journal_size_limit = ${64 * MB}`);
-  if (!readonly) await migrate(connection);
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 2000,

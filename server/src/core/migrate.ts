@@ -2,9 +2,8 @@ import type { Database } from 'better-sqlite3';
 import Postgrator from 'postgrator';
 import { shippedPath } from '../shippedPath';
 
-/** Applies the numbered SQL files that the database lacks, all of them or none. */
-export async function migrate(connection: Database) {
-  const migrations = new Postgrator({
+const createMigrator = (connection: Database) =>
+  new Postgrator({
     driver: 'sqlite3',
     migrationPattern: shippedPath('migrations/*.sql'),
     newline: 'LF',
@@ -19,14 +18,29 @@ export async function migrate(connection: Database) {
     },
   });
 
+/** Applies the numbered SQL files that the database lacks, all of them or none. */
+export async function migrate(connection: Database) {
+  const migrator = createMigrator(connection);
   connection.exec('BEGIN IMMEDIATE');
   try {
-    if ((await migrations.getDatabaseVersion()) > (await migrations.getMaxVersion())) {
+    if ((await migrator.getDatabaseVersion()) > (await migrator.getMaxVersion())) {
       throw new Error('This database was written by a newer Sikka. Upgrade the server.');
     }
-    await migrations.migrate();
+    await migrator.migrate();
     connection.exec('COMMIT');
   } finally {
     if (connection.inTransaction) connection.exec('ROLLBACK');
+  }
+}
+
+export async function requireCurrentSchema(connection: Database) {
+  const migrator = createMigrator(connection);
+  const actualVersion = await migrator.getDatabaseVersion();
+  const expectedVersion = await migrator.getMaxVersion();
+  if (actualVersion !== expectedVersion) {
+    throw new Error(
+      `${connection.name} has schema version ${actualVersion}, but this checkout expects ` +
+        `${expectedVersion}. Run the command from the checkout that the server runs from.`,
+    );
   }
 }

@@ -1,14 +1,14 @@
 import { email } from '@sikka/contract/accounts';
 import { Command } from 'commander';
 import type { UserRow } from '../accounts/userRow';
-import { openDatabase } from '../core/db';
+import { openExistingDatabase } from '../core/db';
 import { readStorageSettings } from '../settings';
 
 const roleCommand = (name: string, role: UserRow['role']) =>
   new Command(name).argument('<email>').action(async (typed: string) => {
     const address = email.safeParse(typed).data;
     if (!address) throw new Error(`"${typed}" is not an e-mail address.`);
-    const db = await openDatabase(readStorageSettings(process.env).dataDir);
+    const db = await openExistingDatabase(readStorageSettings(process.env).dataDir);
     const { changes } = db.run('UPDATE users SET role = ? WHERE email = ?', role, address);
     db.connection.close();
     if (changes === 0) throw new Error(`No account has ${address}. They must sign in once first.`);
