@@ -1,9 +1,9 @@
 import { spellingsOf } from '@sikka/contract/choiceAliases';
 import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
-import { denials, fillers, isEveryday } from './language/everyday';
-import { misspeltAt } from './language/misspellings';
-import { isWholeIn, phrasebook } from './language/phrasebook';
-import type { Word } from './language/words';
+import { denials, fillers, isEveryday } from '../language/everyday';
+import { misspeltAt } from '../language/misspellings';
+import { isWholeIn, phrasebook } from '../language/phrasebook';
+import type { Word } from '../language/words';
 
 /** Readers for the filters that pick from the vocabulary, given each filter's topic. */
 export function choiceReaders(topics: Record<string, Topic>) {

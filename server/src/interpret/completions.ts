@@ -6,9 +6,9 @@ import { carChoices, readCarSearch } from './cars';
 import { severities } from './cars/accidents';
 import { nameBooksOf } from './cars/nameBooks';
 import { interpret } from './interpret';
-import { isEveryday } from './language/everyday';
-import type { Phrasebook } from './language/phrasebook';
-import { keyOf, wordsOf, type Word } from './language/words';
+import { isEveryday } from '../language/everyday';
+import type { Phrasebook } from '../language/phrasebook';
+import { keyOf, wordsOf, type Word } from '../language/words';
 import { plateChoices } from './plates';
 import { digitCountNames } from './plates/digitCounts';
 

@@ -8,7 +8,7 @@ import {
 } from '@sikka/contract/filters';
 import type { Catalogue } from '../catalogue/catalogue';
 import { readCarSearch } from './cars';
-import { wordsOf } from './language/words';
+import { wordsOf } from '../language/words';
 import { plateWords, readPlateSearch } from './plates';
 
 /** One text, read as each kind of search. */

@@ -1,6 +1,6 @@
-import { fillers } from './language/everyday';
-import { isWholeIn } from './language/phrasebook';
-import { isAttached, textOf, type Word } from './language/words';
+import { fillers } from '../language/everyday';
+import { isWholeIn } from '../language/phrasebook';
+import { isAttached, textOf, type Word } from '../language/words';
 
 /** What the next few words mean. With no `filters`, they are kept to search descriptions. */
 export interface Reading<Filters> {

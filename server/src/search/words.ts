@@ -1,5 +1,5 @@
 import { foldText } from '@sikka/contract/text';
-import { bareFormsOf } from './arabicPrefixes';
+import { bareFormsOf } from '../language/arabicPrefixes';
 
 // Arabic letters part from the Latin letters and digits that they touch.
 const WORD =

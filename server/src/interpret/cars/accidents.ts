@@ -1,9 +1,9 @@
 import type { CarFilters } from '@sikka/contract/filters';
 import { choiceReaders } from '../choices';
-import { denials } from '../language/everyday';
-import { misspeltAt } from '../language/misspellings';
-import { phraseList } from '../language/phrasebook';
-import type { Word } from '../language/words';
+import { denials } from '../../language/everyday';
+import { misspeltAt } from '../../language/misspellings';
+import { phraseList } from '../../language/phrasebook';
+import type { Word } from '../../language/words';
 import type { Reader } from '../reader';
 
 export const severities = choiceReaders({ accidentHistories: 'accidentHistory' });

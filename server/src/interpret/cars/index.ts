@@ -1,9 +1,9 @@
 import { carChoiceFilters, type CarFilters } from '@sikka/contract/filters';
 import type { Catalogue } from '../../catalogue/catalogue';
 import { choiceReaders } from '../choices';
-import { adTalk, equipmentNames } from '../language/everyday';
-import { isWholeIn, phraseList, phraseTable } from '../language/phrasebook';
-import type { Word } from '../language/words';
+import { adTalk, equipmentNames } from '../../language/everyday';
+import { isWholeIn, phraseList, phraseTable } from '../../language/phrasebook';
+import type { Word } from '../../language/words';
 import { readAll, readFiller, type Reader } from '../reader';
 import { readAccidents } from './accidents';
 import { readCategory, readMakeCountry } from './categories';

@@ -1,10 +1,10 @@
 import type { Model } from '../../catalogue/catalogue';
-import { amountAt, leansOnNextWord } from '../language/amounts';
-import { adTalk, isEveryday } from '../language/everyday';
-import { misspeltAt } from '../language/misspellings';
-import { isWholeIn, phraseList, type Found, type Phrasebook } from '../language/phrasebook';
-import { isRounded, isYear } from '../language/quantities';
-import { isAttached, textOf, wordsOf, type Word } from '../language/words';
+import { amountAt, leansOnNextWord } from '../../language/amounts';
+import { adTalk, isEveryday } from '../../language/everyday';
+import { misspeltAt } from '../../language/misspellings';
+import { isWholeIn, phraseList, type Found, type Phrasebook } from '../../language/phrasebook';
+import { isRounded, isYear } from '../../language/quantities';
+import { isAttached, textOf, wordsOf, type Word } from '../../language/words';
 
 // When words that spell a model's name really mean that model.
 

@@ -1,6 +1,6 @@
 import type { Make, Model } from '../../catalogue/catalogue';
-import { isEveryday } from '../language/everyday';
-import { phrasebook } from '../language/phrasebook';
+import { isEveryday } from '../../language/everyday';
+import { phrasebook } from '../../language/phrasebook';
 
 const POPULAR_MAKES = 45;
 const POPULAR_MODELS = 350;

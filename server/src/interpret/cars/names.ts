@@ -1,10 +1,10 @@
 import type { CarFilters } from '@sikka/contract/filters';
 import { foldName } from '@sikka/contract/text';
 import type { Make, Model } from '../../catalogue/catalogue';
-import { denials, isEveryday } from '../language/everyday';
-import { isMisspellingOf, misspeltAt } from '../language/misspellings';
-import { isWholeIn, phraseList, type Found } from '../language/phrasebook';
-import type { Word } from '../language/words';
+import { denials, isEveryday } from '../../language/everyday';
+import { isMisspellingOf, misspeltAt } from '../../language/misspellings';
+import { isWholeIn, phraseList, type Found } from '../../language/phrasebook';
+import type { Word } from '../../language/words';
 import type { Reader, Reading } from '../reader';
 import { doubleMeanings, modelAfterMake, modelAlone } from './models';
 import type { NameBooks } from './nameBooks';

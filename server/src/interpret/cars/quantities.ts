@@ -1,9 +1,9 @@
 import type { CarFilters } from '@sikka/contract/filters';
 import { latestModelYear } from '@sikka/contract/limits';
 import { KM_PER_MILE } from '@sikka/contract/numbers';
-import { phraseList } from '../language/phrasebook';
-import { endsOf, isRounded, isYear, quantityAt, type Quantity } from '../language/quantities';
-import type { Measure } from '../language/quantityWords';
+import { phraseList } from '../../language/phrasebook';
+import { endsOf, isRounded, isYear, quantityAt, type Quantity } from '../../language/quantities';
+import type { Measure } from '../../language/quantityWords';
 import type { Reader } from '../reader';
 
 const LOWEST_UNMARKED_PRICE = 3000;

@@ -1,5 +1,5 @@
 import type { CarFilters } from '@sikka/contract/filters';
-import { phraseTable } from '../language/phrasebook';
+import { phraseTable } from '../../language/phrasebook';
 import type { Reader } from '../reader';
 
 const arabicTrimNames = phraseTable({

@@ -1,9 +1,9 @@
 import { readChoice } from '@sikka/contract/choiceAliases';
 import type { PlateFilters } from '@sikka/contract/filters';
 import { NO_CODE, plateCodeProblem } from '@sikka/contract/plates';
-import { isEveryday } from '../language/everyday';
-import { phraseList, phraseTable } from '../language/phrasebook';
-import type { Word } from '../language/words';
+import { isEveryday } from '../../language/everyday';
+import { phraseList, phraseTable } from '../../language/phrasebook';
+import type { Word } from '../../language/words';
 import type { Reader } from '../reader';
 
 /** Codes as Arabic speakers say them. */

@@ -1,7 +1,7 @@
 import type { PlateFilters } from '@sikka/contract/filters';
-import { spelledNumberAt } from '../language/amounts';
-import { phraseList, phraseTable } from '../language/phrasebook';
-import type { Word } from '../language/words';
+import { spelledNumberAt } from '../../language/amounts';
+import { phraseList, phraseTable } from '../../language/phrasebook';
+import type { Word } from '../../language/words';
 import type { Reading } from '../reader';
 
 export const digitCountNames = phraseTable({

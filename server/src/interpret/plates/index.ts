@@ -1,8 +1,8 @@
 import { spellingsOf } from '@sikka/contract/choiceAliases';
 import type { PlateFilters } from '@sikka/contract/filters';
 import { choiceReaders } from '../choices';
-import { phraseList } from '../language/phrasebook';
-import type { Word } from '../language/words';
+import { phraseList } from '../../language/phrasebook';
+import type { Word } from '../../language/words';
 import { readAll, readFiller, type Reader } from '../reader';
 import { readLoneCode, readNamedCode, readNoCode } from './codes';
 import { readDigitCount } from './digitCounts';

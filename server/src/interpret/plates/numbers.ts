@@ -1,7 +1,7 @@
 import { readChoice } from '@sikka/contract/choiceAliases';
 import type { PlateFilters } from '@sikka/contract/filters';
-import { phraseTable } from '../language/phrasebook';
-import { isAttached, keyOf, type Word } from '../language/words';
+import { phraseTable } from '../../language/phrasebook';
+import { isAttached, keyOf, type Word } from '../../language/words';
 import type { Reader } from '../reader';
 import { codeAt } from './codes';
 import { readDigitCount } from './digitCounts';

@@ -1,6 +1,6 @@
 import type { PlateFilters } from '@sikka/contract/filters';
-import { endsOf, quantityAt } from '../language/quantities';
-import { textOf, type Word } from '../language/words';
+import { endsOf, quantityAt } from '../../language/quantities';
+import { textOf, type Word } from '../../language/words';
 import type { Reading } from '../reader';
 
 const HIGHEST_PLATE_NUMBER = 99_999;

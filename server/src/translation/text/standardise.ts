@@ -4,8 +4,8 @@ import { formatNumber } from '@sikka/contract/format';
 import { readNumber } from '@sikka/contract/numbers';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
 import { languageOfSentence } from '@sikka/contract/translation';
-import { phrasebook, type Found, type Phrasebook } from '../../interpret/language/phrasebook';
-import { keyOf, wordsOf, type Word } from '../../interpret/language/words';
+import { phrasebook, type Found, type Phrasebook } from '../../language/phrasebook';
+import { keyOf, wordsOf, type Word } from '../../language/words';
 import * as glossary from './glossary';
 
 const bookOf = (table: Record<string, string>) =>

@@ -1,5 +1,5 @@
 import { commaList } from '@sikka/contract/choiceAliases';
-import { bareFormsOf } from '../../search/arabicPrefixes';
+import { bareFormsOf } from './arabicPrefixes';
 import { isAttached, keyOf, wordsOf, type Word } from './words';
 
 /** A phrase found at the start of some words. */
