@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { choice, clearable, id, text, timestamp } from './fields';
+import { choice, clearable, id, isBlank, text, timestamp } from './fields';
 import { limits } from './limits';
+import { createBaselineSchema } from './merge';
 import { withFallback } from './reply';
 import { plainDigits } from './text';
 import { languages } from './vocabulary';
@@ -63,7 +64,9 @@ const account = publicUser
 export type Account = z.output<typeof account>;
 
 export const profileFields = z.strictObject({
-  displayName: text(limits.nameLength).min(1, 'required'),
+  displayName: text(limits.nameLength)
+    .min(1, 'required')
+    .refine(name => !isBlank(name), 'required'),
   sellerType: choice('sellerType'),
   acceptTerms: z.boolean().refine(Boolean, 'acceptTerms'),
   avatarKey: id.nullable(),
@@ -121,7 +124,11 @@ export const accountEndpoints = {
     path: '/me',
     summary: 'Change the profile or preferences',
     access: 'account',
-    body: profileFields.partial(),
+    body: profileFields.partial().extend({
+      baseline: createBaselineSchema(['displayName', 'sellerType', 'phone'])
+        .describe('The values that the edit was made from, to merge it with changes since then.')
+        .optional(),
+    }),
     reply: account,
   }),
   remove: endpoint({

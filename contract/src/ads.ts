@@ -2,9 +2,11 @@ import { z } from 'zod';
 import { publicUser } from './accounts';
 import { adChanges, adKinds } from './adFields';
 import { adStatuses, type OwnerAction } from './adStatus';
+import { adFieldNames } from './adValues';
 import { endpoint, jsonParam } from './endpoint';
 import { choice, id, timestamp } from './fields';
 import { media } from './media';
+import { createBaselineSchema } from './merge';
 import { withFallback } from './reply';
 
 export const priceRating = z.enum(['good', 'fair', 'high', 'tooLow']);
@@ -99,6 +101,11 @@ const clientId = id
   .describe('Sending the same one again edits the ad that it started, so a retry makes no second.')
   .optional();
 
+const baseline = createBaselineSchema([...adFieldNames.car, ...adFieldNames.plate])
+  .extend({ mediaKeys: adChanges.car.shape.mediaKeys, status: z.enum(adStatuses).optional() })
+  .describe('The values that the edit was made from, to merge it with changes since then.')
+  .optional();
+
 export const adEndpoints = {
   create: endpoint({
     method: 'POST',
@@ -134,6 +141,7 @@ export const adEndpoints = {
     body: adChanges.car.extend({
       ...adChanges.plate.omit({ mediaKeys: true }).shape,
       kind: z.enum(adKinds).optional(),
+      baseline,
     }),
     reply: ad,
   }),

@@ -112,3 +112,12 @@ test.each([
 ])('tells the language of %j', (text, language) => {
   expect(languageOfText(text)).toBe(language);
 });
+
+test.each(['\u200B\u200B', '\u200F \u2066', '\u3164', '\u2800', '\u00AD\uFE0F'])(
+  'rejects the invisible name %j',
+  name => {
+    expect(profileFields.shape.displayName.safeParse(name).error.issues[0].message).toBe(
+      'required',
+    );
+  },
+);

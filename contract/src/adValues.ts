@@ -1,0 +1,36 @@
+import type { z } from 'zod';
+import { adChanges, carFields, plateFields, type AdKind } from './adFields';
+import { problemsByField } from './fields';
+import { filterFields } from './merge';
+import { plateCodeProblem } from './plates';
+
+/** One kind's fields as the seller has typed them, so a number may still be text. */
+export type AdValues = Partial<z.input<typeof carFields> & z.input<typeof plateFields>>;
+export type AdFieldName = keyof AdValues;
+
+export const adFieldNames = {
+  car: Object.keys(carFields.shape) as AdFieldName[],
+  plate: Object.keys(plateFields.shape) as AdFieldName[],
+};
+
+const NEW_AD_VALUES: AdValues = { description: '', showPhone: false };
+
+/** Every editable field of `ad`, or of a new ad. */
+export const getAdValues = (kind: AdKind, ad = NEW_AD_VALUES): AdValues =>
+  Object.fromEntries(adFieldNames[kind].map(name => [name, ad[name] ?? null]));
+
+/** Splits `values` into the parsed fields that can be saved, and a problem code for each other. */
+export function parseAdValues(kind: AdKind, values: AdValues) {
+  const { error } = adChanges[kind].safeParse(values);
+  const code = values.emirate && values.code && plateCodeProblem(values.emirate, values.code);
+  const errors: Partial<Record<AdFieldName, string>> = {
+    ...(error && problemsByField(error)),
+    ...(code && { code }),
+  };
+  const fields: AdValues = adChanges[kind].parse({
+    ...filterFields(values, name => !(name in errors)),
+    // If omitted, the saved code could be one that the new emirate rejects.
+    ...(code && { code: null }),
+  });
+  return { fields, errors };
+}
