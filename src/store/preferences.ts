@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ThemeChoice } from '@sikka/contract/accounts';
 import type { Language } from '@sikka/contract/vocabulary';
-import { signedIn } from './account';
 
 interface Preferences {
   /** Null follows the phone's language. */
@@ -20,10 +19,6 @@ export const preferencesSlice = createSlice({
       ...payload,
     }),
   },
-  extraReducers: builder =>
-    builder.addCase(signedIn, (state, { payload }) => {
-      if (state.theme === 'system') state.theme = payload.theme;
-    }),
 });
 
 export const { preferencesChanged } = preferencesSlice.actions;

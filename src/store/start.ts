@@ -1,4 +1,4 @@
-import { persistStore } from 'redux-persist';
+import { persistStore, type Persistor } from 'redux-persist';
 import type { Services } from '../services';
 import { forgetUser } from './accountActions';
 import { searchApi } from './api/search';
@@ -44,9 +44,11 @@ function prefetchNewestCars(store: Store) {
 /** Reads back what was saved, then joins the store to the services. */
 export async function startStore(services: Services) {
   const store = createStore(services);
-  await new Promise<void>(resolve => persistStore(store, null, resolve));
+  const persistor = await new Promise<Persistor>(resolve => {
+    const rehydrating = persistStore(store, null, () => resolve(rehydrating));
+  });
   await restoreSignIn(store, services);
   prefetchNewestCars(store);
   const unsubscribes = wires.flatMap(wire => wire(store, services));
-  return { store, stop: () => unsubscribes.forEach(unsubscribe => unsubscribe()) };
+  return { store, persistor, stop: () => unsubscribes.forEach(unsubscribe => unsubscribe()) };
 }

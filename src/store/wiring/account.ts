@@ -1,40 +1,75 @@
-import { accountEndpoints } from '@sikka/contract/accounts';
+import { accountEndpoints, type Account } from '@sikka/contract/accounts';
+import { filterFields } from '@sikka/contract/merge';
+import pLimit from 'p-limit';
 import { i18n } from '../../i18n';
 import { accountChanged } from '../account';
 import { forgetUser } from '../accountActions';
 import { selectOnline } from '../online';
+import { preferencesChanged } from '../preferences';
 import type { State } from '../store';
 import { watch, type Wire } from './wire';
 
-/** Applies the language, and keeps this phone's preferences and the account in step. */
-export const wireAccount: Wire = (store, { device, session, http }) => {
-  const selectLanguage = (state: State) =>
-    state.preferences.language ?? device.locale.preferredLanguage();
+const selectAccount = (state: State) => state.account.user;
 
-  const selectReasonToSync = (state: State) =>
-    selectOnline(state) &&
-    state.account.user &&
-    [state.account.user.id, selectLanguage(state), state.preferences.theme].join();
+/**
+ * Applies the language, and syncs the preferences with the account. The stored account is the
+ * baseline, so a preference that differs from it is a pending change.
+ */
+export const wireAccount: Wire = (store, { device, session, socket, http }) => {
+  const deviceLanguage = device.locale.preferredLanguage();
+  const selectLanguage = (state: State) => state.preferences.language ?? deviceLanguage;
+  const enqueue = pLimit(1);
+  let baseline = selectAccount(store.getState());
+  /** The preferences of a request that has no reply yet. The server may have either value. */
+  let unconfirmed = {};
 
-  /** The server words notifications in the account's language. Its reply refreshes the account. */
-  function sync() {
+  function getPendingChanges() {
     const state = store.getState();
-    http
-      .call(accountEndpoints.update, {
-        language: selectLanguage(state),
-        theme: state.preferences.theme,
-      })
-      .then(account => store.dispatch(accountChanged(account)))
-      // The next start or reconnection sends them again.
-      .catch(() => {});
+    const preferences = { language: selectLanguage(state), theme: state.preferences.theme };
+    return filterFields(
+      preferences,
+      name => !!baseline && (name in unconfirmed || preferences[name] !== baseline[name]),
+    );
   }
+
+  function followAccount(account: Account | null) {
+    const pendingChanges = getPendingChanges();
+    if (account?.id !== baseline?.id) unconfirmed = {};
+    baseline = account;
+    // A new account has only defaults, so it takes this phone's preferences instead.
+    if (!account?.onboarded) return;
+    const { language, theme } = { ...account, ...pendingChanges };
+    const isNewLanguage = language !== selectLanguage(store.getState());
+    store.dispatch(preferencesChanged(isNewLanguage ? { language, theme } : { theme }));
+  }
+
+  async function syncAccount() {
+    if (!baseline) return;
+    const changes = getPendingChanges();
+    unconfirmed = changes;
+    const account =
+      Object.keys(changes).length > 0
+        ? await http.call(accountEndpoints.update, changes)
+        : await http.call(accountEndpoints.me, {});
+    store.dispatch(accountChanged(account));
+    unconfirmed = {};
+  }
+
+  // After a failure the changes stay pending until the next start or reconnection.
+  const requestSync = () => enqueue(syncAccount).catch(() => {});
+
+  const selectSyncKey = (state: State) =>
+    selectOnline(state) &&
+    [selectAccount(state)?.id, selectLanguage(state), state.preferences.theme].join();
 
   return [
     session.onRefused(() => store.dispatch(forgetUser({ forced: true }))),
+    watch(store, selectAccount, followAccount),
     watch(store, selectLanguage, language => {
       device.locale.applyDirection(language);
       void i18n.changeLanguage(language);
     }),
-    watch(store, selectReasonToSync, reason => reason && sync()),
+    watch(store, selectSyncKey, syncKey => syncKey && requestSync()),
+    socket.onReadyChange(isReady => isReady && requestSync()),
   ];
 };

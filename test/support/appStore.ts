@@ -1,0 +1,117 @@
+import { accountEndpoints } from '@sikka/contract/accounts';
+import { randomUUID } from 'node:crypto';
+import { WebSocket } from 'ws';
+import { createSignal } from '../../src/services/signal';
+import { startFaultProxy } from './faultProxy';
+
+const appStateChanged = createSignal();
+
+globalThis.WebSocket ??= WebSocket;
+import.meta.jest.unstable_mockModule('react-native', () => ({
+  AppState: {
+    currentState: 'active',
+    addEventListener: (_event, listener) => ({ remove: appStateChanged.listen(listener) }),
+  },
+  Platform: { OS: 'android' },
+}));
+
+// Imported after the mock, which a static import would precede.
+const { createServices } = await import('../../src/services');
+const { signIn } = await import('../../src/store/accountActions');
+const { api } = await import('../../src/store/api/api');
+const { startStore } = await import('../../src/store/start');
+
+const runningApps = new Set();
+afterEach(() => runningApps.forEach(app => app.stop()));
+
+/** A picked file carries its bytes in `contents`. */
+const createDevice = (disk, network, language) => ({
+  network,
+  storage: {
+    getItem: async key => disk.get(key) ?? null,
+    setItem: async (key, value) => disk.set(key, value),
+    removeItem: async key => disk.delete(key),
+  },
+  keychain: {
+    read: async () => disk.get('keychain'),
+    write: async secret => disk.set('keychain', secret),
+    clear: async () => disk.delete('keychain'),
+  },
+  locale: { preferredLanguage: () => language, applyDirection: () => 'applied' },
+  tray: { show: async () => {}, clear: async () => {}, requestPermission: async () => true },
+  files: {
+    async keep({ contents, ...file }) {
+      const keptId = randomUUID();
+      disk.set(keptId, contents);
+      return { ...file, keptId };
+    },
+    reopen: async file => ({ ...file, contents: disk.get(file.keptId) }),
+    discard: async file => disk.delete(file.keptId),
+    shrink: async file => file,
+    async toForm({ contents, name }) {
+      const form = new FormData();
+      form.append('file', new Blob([contents]), name);
+      return form;
+    },
+  },
+});
+
+/** The app's whole store and services with no screens, in Node. It stops when the test ends. */
+export async function startApp(server, { disk = new Map(), online = true, language = 'en' } = {}) {
+  const proxy = await startFaultProxy(server.url);
+  if (!online) proxy.setFault('dropRequest');
+  const networkChanged = createSignal();
+  const network = {
+    watch(listener) {
+      listener(online);
+      return networkChanged.listen(listener);
+    },
+  };
+  const device = createDevice(disk, network, language);
+  const services = createServices({ device, apiUrl: proxy.url });
+  const { store, persistor, stop } = await startStore(services);
+
+  const app = {
+    ...services,
+    disk,
+    dispatch: store.dispatch,
+    getState: store.getState,
+    setFault: proxy.setFault,
+    setAppState: appStateChanged.emit,
+
+    setOnline(isOnline) {
+      online = isOnline;
+      proxy.setFault(isOnline ? undefined : 'dropRequest');
+      networkChanged.emit(isOnline);
+    },
+
+    async signIn({ email }) {
+      await server.guest.call(accountEndpoints.requestCode, { email });
+      const [code] = server.mails.findLast(mail => mail.to === email).text.match(/\d{6}/);
+      await store.dispatch(signIn({ email, code }));
+    },
+
+    /** Returns a new app that starts from what this one has stored. */
+    async restart() {
+      await persistor.flush();
+      const snapshot = new Map(disk);
+      app.stop();
+      return startApp(server, { disk: snapshot, online, language });
+    },
+
+    stop() {
+      runningApps.delete(app);
+      stop();
+      store.dispatch(api.util.resetApiState());
+      proxy.stop();
+    },
+  };
+  runningApps.add(app);
+  return app;
+}
+
+export async function startSignedInApp(server, user, options) {
+  const app = await startApp(server, options);
+  await app.signIn(user);
+  return app;
+}
