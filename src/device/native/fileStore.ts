@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { Directory, File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
-import type { Files, KeptFile } from '../types';
+import type { Files, KeptFile, LocalFile } from '../types';
 
 function folder(parent: Directory, name: string) {
   const directory = new Directory(parent, name);
@@ -10,10 +10,20 @@ function folder(parent: Directory, name: string) {
 }
 
 // iOS moves the app's folders at each update, so a saved id must not be a full path.
-const copyOf = ({ keptId }: KeptFile) => new File(folder(Paths.document, 'kept'), keptId);
+const copyOf = ({ keptId }: Pick<KeptFile, 'keptId'>) =>
+  new File(folder(Paths.document, 'kept'), keptId);
 
 /** The sender chose the name, so it may hold a path, or signs that a file address cannot. */
 const safeFileName = (name: string) => name.replace(/^\.|[\\/:*?"<>|^[\]]/g, '_');
+
+/** Deletes a picker's temporary copy. A kept file stays until it is discarded. */
+export function deleteUnlessKept({ uri }: LocalFile) {
+  const file = new File(uri);
+  const isKept = copyOf({ keptId: file.name }).exists;
+  if (file.exists && !isKept) {
+    file.delete();
+  }
+}
 
 export const fileStore = {
   async toForm({ uri, name, mimeType }) {
@@ -25,7 +35,8 @@ export const fileStore = {
   async keep({ uri, ...details }) {
     const original = new File(uri);
     const kept = { ...details, keptId: nanoid() + original.extension };
-    original.copy(copyOf(kept));
+    // `copy` is synchronous, so a large video would block the JavaScript thread.
+    original.move(copyOf(kept));
     return kept;
   },
 

@@ -1,3 +1,4 @@
+import { limits } from '@sikka/contract/limits';
 import {
   type Asset,
   type ImagePickerResponse,
@@ -8,6 +9,12 @@ import type { Files, LocalFile } from '../types';
 import { mayUseCamera } from './cameraPermission';
 
 type Kind = 'photo' | 'video';
+
+const PICKER_OPTIONS = {
+  photo: { mediaType: 'photo', maxWidth: limits.photoLongEdge, maxHeight: limits.photoLongEdge },
+  // By default iOS transcodes HEVC before it returns, for minutes and with no progress.
+  video: { mediaType: 'video', assetRepresentationMode: 'current' },
+} as const;
 
 function describe(kind: Kind, asset: Asset): LocalFile {
   if (!asset.uri || !asset.fileSize) {
@@ -33,7 +40,7 @@ function filesIn({ errorCode, errorMessage, assets = [] }: ImagePickerResponse, 
 }
 
 async function pickFromLibrary(kind: Kind, limit: number) {
-  const response = await launchImageLibrary({ mediaType: kind, selectionLimit: limit });
+  const response = await launchImageLibrary({ ...PICKER_OPTIONS[kind], selectionLimit: limit });
   // Pickers before Android 13 ignore the limit.
   return filesIn(response, kind).slice(0, limit);
 }
@@ -48,6 +55,6 @@ export const mediaPickers = {
     if (!(await mayUseCamera())) {
       return 'refused';
     }
-    return filesIn(await launchCamera({ mediaType: 'photo' }), 'photo')[0];
+    return filesIn(await launchCamera(PICKER_OPTIONS.photo), 'photo')[0];
   },
 } satisfies Partial<Files>;
