@@ -21,9 +21,12 @@ const asPlainText = (text: string) =>
 
 export function createTray(): NotificationTray {
   const listeners = new Set<(link: string) => void>();
+  // A tap that starts the app can arrive before the navigator has subscribed.
+  let pendingTap: Notification | undefined;
 
   function open(notification?: Notification) {
     const link = notification?.data?.link;
+    pendingTap = listeners.size === 0 ? notification : undefined;
     if (typeof link === 'string') {
       listeners.forEach(listener => listener(link));
     }
@@ -58,7 +61,10 @@ export function createTray(): NotificationTray {
 
     onOpen(listener) {
       listeners.add(listener);
-      void notifee.getInitialNotification().then(launch => open(launch?.notification));
+      // With the scene life cycle, iOS reports that tap only as an event.
+      void notifee
+        .getInitialNotification()
+        .then(launch => open(launch?.notification ?? pendingTap));
       return () => listeners.delete(listener);
     },
   };
