@@ -48,7 +48,7 @@ function ThemedApp() {
 export function App(parts: AppParts) {
   const [services] = useState(() => createServices(parts));
   const [store, setStore] = useState<Store>();
-  const { GestureRoot } = services.device;
+  const { GestureRoot, KeyboardProvider } = services.device;
 
   useEffect(() => {
     const starting = startStore(services);
@@ -64,9 +64,11 @@ export function App(parts: AppParts) {
       <Provider store={store}>
         <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
-            <LanguageProvider>
-              <ThemedApp />
-            </LanguageProvider>
+            <KeyboardProvider>
+              <LanguageProvider>
+                <ThemedApp />
+              </LanguageProvider>
+            </KeyboardProvider>
           </SafeAreaProvider>
         </GestureRoot>
       </Provider>

@@ -50,10 +50,14 @@ export interface Files {
   takePhoto(): Promise<LocalFile | 'refused' | undefined>;
   pickVideo(): Promise<LocalFile | undefined>;
   pickDocument(): Promise<LocalFile | undefined>;
-  /** A photo as an upright JPEG within the long-edge limit, or a compressed video. */
+  /**
+   * A photo as an upright JPEG within the long-edge limit, or a video as an H.264 MP4.
+   * The input is deleted, unless it is a kept file.
+   */
   shrink(file: LocalFile, onProgress?: (fraction: number) => void): Promise<LocalFile>;
   /** A multipart form with the file as its part named `file`. */
   toForm(file: LocalFile): Promise<FormData>;
+  /** Moves the file, so `file.uri` is no longer valid. */
   keep(file: LocalFile): Promise<KeptFile>;
   reopen(file: KeptFile): Promise<LocalFile>;
   discard(file: KeptFile): Promise<void>;
@@ -132,6 +136,15 @@ export interface SortableListProps<Item> {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
+/** Tracks a horizontal drag on its child view. A scroll view around it does not scroll meanwhile. */
+export interface HorizontalPanProps {
+  onStart(windowX: number): void;
+  onMove(windowX: number): void;
+  /** Also called when the system cancels the drag. */
+  onEnd(): void;
+  children: ReactElement;
+}
+
 /** All that the app needs from the thing it runs on. An entry point builds one and hands it in. */
 export interface Device {
   keychain: Keychain;
@@ -146,6 +159,11 @@ export interface Device {
   share(content: { title: string; url: string }): Promise<void>;
   /** Wraps the app, so that gestures reach the gallery and the sortable list. */
   GestureRoot: ComponentType<PropsWithChildren>;
+  HorizontalPan: ComponentType<HorizontalPanProps>;
+  /** Wraps the app, and tracks the keyboard for every `KeyboardFrame`. */
+  KeyboardProvider: ComponentType<Required<PropsWithChildren>>;
+  /** Fits its children above the keyboard, which also covers the bottom safe-area inset. */
+  KeyboardFrame: ComponentType<PropsWithChildren>;
   BarcodeScanner: ComponentType<BarcodeScannerProps>;
   PinMap: ComponentType<PinMapProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;

@@ -17,6 +17,12 @@ import { screens } from './screens';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // On iOS 26 a drag anywhere would swipe back, even on a slider or a chart.
+  fullScreenGestureEnabled: false,
+};
+
 /** Share links start with `apiUrl`, because the API server also serves the share pages. */
 const createLinkingOptions = (apiUrl: string): LinkingOptions<Routes> => ({
   prefixes: ['sikka://', apiUrl],
@@ -53,7 +59,7 @@ export function Navigator() {
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={framed}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={framed}>
         {Object.entries(screens).map(([name, { getComponent }]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent as () => ComponentType} />
         ))}

@@ -8,8 +8,8 @@ import {
   OverlayProvider,
   Screen,
 } from '../components/ui';
+import { useDevice } from '../hooks/useServices';
 import { useWords } from '../i18n/format';
-import { KeyboardFrame } from './KeyboardFrame';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useWords();
@@ -26,6 +26,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
 
 /** What every screen stands in: clear of the keyboard, with its own layer for sheets. */
 export function ScreenFrame({ children }: PropsWithChildren) {
+  const { KeyboardFrame } = useDevice();
   return (
     <KeyboardFrame>
       <ErrorBoundary FallbackComponent={Crashed}>

@@ -1,7 +1,9 @@
+import { Fragment } from 'react';
 import { createPortableParts } from '../../../src/device/portable';
 import type { Device } from '../../../src/device/types';
 import { BarcodeScanner } from './BarcodeScanner';
 import { fileStore } from './fileStore';
+import { KeyboardFrame } from './KeyboardFrame';
 import { keychain } from './keychain';
 import { locale } from './locale';
 import { locate } from './locate';
@@ -24,6 +26,8 @@ export const createBrowserDevice = (apiUrl: string): Device => ({
   // A computer has nothing to vibrate.
   haptic: () => {},
   share,
+  KeyboardProvider: Fragment,
+  KeyboardFrame,
   BarcodeScanner,
   PinMap,
   VideoPlayer,

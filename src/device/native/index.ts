@@ -1,11 +1,13 @@
 // Installs the complete URL class, without which expo-file-system cannot join paths.
 import 'expo';
 import { createElement } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { createPortableParts } from '../portable';
 import type { Device } from '../types';
 import { BarcodeScanner } from './BarcodeScanner';
 import { fileStore } from './fileStore';
 import { haptic } from './haptic';
+import { KeyboardFrame } from './KeyboardFrame';
 import { keychain } from './keychain';
 import { locale } from './locale';
 import { locate } from './locate';
@@ -26,6 +28,8 @@ export const createNativeDevice = (apiUrl: string): Device => ({
   locate,
   haptic,
   share,
+  KeyboardProvider,
+  KeyboardFrame,
   BarcodeScanner,
   // Metro inlines imports, so these wrappers keep the map and video libraries out of start-up.
   PinMap: props => createElement(PinMap, props),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Device } from '../types';
+import { HorizontalPan } from './HorizontalPan';
 import { createNetwork } from './network';
 import { SortableList } from './SortableList';
 import { ZoomGallery } from './ZoomGallery';
@@ -11,6 +12,7 @@ export const createPortableParts = (apiUrl: string) =>
     storage: AsyncStorage,
     network: createNetwork(apiUrl),
     GestureRoot: GestureHandlerRootView,
+    HorizontalPan,
     ZoomGallery,
     SortableList,
   }) satisfies Partial<Device>;

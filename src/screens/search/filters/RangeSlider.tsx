@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
+import { useDevice } from '../../../hooks/useServices';
 import { useWidth } from '../../../hooks/useWidth';
 import { useWords } from '../../../i18n/format';
 import { radius, themedStyles, TOUCH_TARGET, useTheme } from '../../../theme';
@@ -32,9 +33,10 @@ function placeOf(value: number, stops: number[]) {
 export function RangeSlider({ stops, range, labels, onSlide, onRelease }: Props) {
   const { t } = useWords();
   const { rtl } = useTheme();
+  const { HorizontalPan } = useDevice();
   const styles = useStyles();
   const [width, onLayout] = useWidth(KNOB);
-  const grip = useRef({ pageX: 0, place: 0, other: 0 });
+  const dragStart = useRef({ windowX: 0, place: 0, other: 0 });
 
   const last = stops.length - 1;
   const step = (width - KNOB) / last;
@@ -52,36 +54,38 @@ export function RangeSlider({ stops, range, labels, onSlide, onRelease }: Props)
     });
   }
 
+  function dragKnob(windowX: number) {
+    const start = dragStart.current;
+    const stopsMoved = ((windowX - start.windowX) / step) * (rtl ? -1 : 1);
+    slide(start.place + stopsMoved, start.other);
+  }
+
   const knob = (end: keyof Range, other: number) =>
     !!labels[end] && (
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={labels[end]}
-        aria-valuemin={0}
-        aria-valuemax={last}
-        aria-valuenow={Math.round(places[end])}
-        aria-valuetext={String(range[end] ?? t('search.noLimit'))}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          slide(places[end] + (nativeEvent.actionName === 'increment' ? 1 : -1), other)
-        }
-        onStartShouldSetResponder={() => true}
-        onResponderTerminationRequest={() => false}
-        onResponderGrant={({ nativeEvent: { pageX } }) => {
-          grip.current = { pageX, place: places[end], other };
-          // Keeps Android's scroll view from taking the drag over.
-          return true;
+      <HorizontalPan
+        onStart={windowX => {
+          dragStart.current = { windowX, place: places[end], other };
         }}
-        onResponderMove={({ nativeEvent: { pageX } }) => {
-          const moved = ((pageX - grip.current.pageX) / step) * (rtl ? -1 : 1);
-          slide(grip.current.place + moved, grip.current.other);
-        }}
-        onResponderRelease={onRelease}
-        style={[styles.grip, { start: places[end] * step }]}
+        onMove={dragKnob}
+        onEnd={onRelease}
       >
-        <View style={styles.knob} />
-      </View>
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={labels[end]}
+          aria-valuemin={0}
+          aria-valuemax={last}
+          aria-valuenow={Math.round(places[end])}
+          aria-valuetext={String(range[end] ?? t('search.noLimit'))}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            slide(places[end] + (nativeEvent.actionName === 'increment' ? 1 : -1), other)
+          }
+          style={[styles.grip, { start: places[end] * step }]}
+        >
+          <View style={styles.knob} />
+        </View>
+      </HorizontalPan>
     );
 
   const chosen = { marginStart: places.from * step, marginEnd: (last - places.to) * step };
@@ -97,7 +101,7 @@ export function RangeSlider({ stops, range, labels, onSlide, onRelease }: Props)
 }
 
 const useStyles = themedStyles(colors => ({
-  slider: { height: TOUCH_TARGET, justifyContent: 'center', userSelect: 'none' },
+  slider: { height: TOUCH_TARGET, justifyContent: 'center' },
   track: { marginHorizontal: KNOB / 2, borderRadius: radius.full, backgroundColor: colors.border },
   chosen: { height: 4, borderRadius: radius.full, backgroundColor: colors.accent },
   grip: {

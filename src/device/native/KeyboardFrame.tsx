@@ -1,18 +1,15 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-
-const IS_IOS = Platform.OS === 'ios';
-const SHOW_EVENT = IS_IOS ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT = IS_IOS ? 'keyboardWillHide' : 'keyboardDidHide';
 
 function useIsKeyboardVisible() {
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
-      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
+      KeyboardEvents.addListener('keyboardWillShow', () => setIsVisible(true)),
+      KeyboardEvents.addListener('keyboardWillHide', () => setIsVisible(false)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
@@ -20,7 +17,7 @@ function useIsKeyboardVisible() {
   return isVisible;
 }
 
-/** Fits `children` above the keyboard, which also covers the bottom safe-area inset. */
+/** React Native's own `KeyboardAvoidingView` misses a change of height on Android 11 and later. */
 export function KeyboardFrame({ children }: PropsWithChildren) {
   const isKeyboardVisible = useIsKeyboardVisible();
   const windowInsets = useSafeAreaInsets();
@@ -30,12 +27,7 @@ export function KeyboardFrame({ children }: PropsWithChildren) {
   );
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // In edge-to-edge mode, Android's hide event leaves a padding as tall as both system bars.
-      enabled={IS_IOS || isKeyboardVisible}
-      style={styles.fill}
-    >
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       {/* An absolutely positioned overlay ignores its parent's padding. */}
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
