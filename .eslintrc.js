@@ -1,8 +1,31 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 // Outermost first: a layer may import only those after it.
 const appLayers = [['screens'], ['components', 'hooks'], ['store'], ['services'], ['device']];
 const inSrc = folders => folders.map(folder => `./src/${folder}`);
 
+// The server directories that others import, outermost first: each may import only those after it.
+// A directory that is not listed may import all of these, and only the entry points import it.
+const sharedServerDirectories = [
+  ...['reviews', 'alerts', 'interpret', 'search', 'ads', 'accounts', 'catalogue'],
+  ...['media', 'sheets', 'live', 'http', 'core'],
+];
+
+const serverZones = readdirSync(join(__dirname, 'server/src'), { withFileTypes: true })
+  .filter(entry => entry.isDirectory())
+  .map(entry => entry.name)
+  .map((directory, _index, directories) => {
+    const allowed = sharedServerDirectories.slice(sharedServerDirectories.indexOf(directory) + 1);
+    const forbidden = directories.filter(other => other !== directory && !allowed.includes(other));
+    return {
+      target: `./server/src/${directory}`,
+      from: forbidden.map(other => `./server/src/${other}`),
+    };
+  });
+
 const zones = [
+  ...serverZones,
   ...appLayers.slice(1).map((layer, index) => ({
     target: inSrc(layer),
     from: inSrc(appLayers.slice(0, index + 1).flat()),

@@ -45,7 +45,7 @@ export async function startDevServer(httpServer: HttpServer, url: string, smtpUr
     const backdate = (ms: number) => (clockBehind = Math.round(ms));
     await loadSamples({ ...server, backdate, call: callAs(server, url) });
     backdate(0);
-    await server.chores.runAll();
+    await server.jobs.runAll();
     writeFileSync(SECRET_FILE, settings.secret);
   }
   return server;

@@ -9,7 +9,7 @@ const FAVOURITE_PROBABILITY = 0.12;
 
 /** Gives the test logins' ads views and favourites. Their chats come from the chat samples. */
 export async function loadAdStats(server: SampleServer, market: Market) {
-  const { ads, backdate, call, chores, events } = server;
+  const { ads, backdate, call, jobs, events } = server;
   const random = seeded('ad statistics');
   const loadedAt = server.now();
   const loginIds = Object.values(market.logins).map(user => user.id);
@@ -42,5 +42,5 @@ export async function loadAdStats(server: SampleServer, market: Market) {
     await addFavourites(ad, ad.publishedAt, listedUntil);
   }
   backdate(0);
-  await chores.runAll();
+  await jobs.runAll();
 }

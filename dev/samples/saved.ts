@@ -17,7 +17,7 @@ const ALERTS: Search[] = [
 
 /** Gives the buyer favourites, alerts and followed sellers, then makes news for each to bring. */
 export async function loadSaved(server: SampleServer, market: Market) {
-  const { ads, chores, call, backdate } = server;
+  const { ads, jobs, call, backdate } = server;
   const { buyer, seller, trader } = market.logins;
   const onSale = market.ads
     .flatMap(({ id }) => ads.find(id) ?? [])
@@ -33,7 +33,7 @@ export async function loadSaved(server: SampleServer, market: Market) {
   async function minutesAgo(minutes: number, happen: () => unknown) {
     backdate(minutes * MINUTE);
     happen();
-    await chores.runAll();
+    await jobs.runAll();
   }
 
   const plate = {

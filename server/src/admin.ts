@@ -1,7 +1,7 @@
 import { program } from 'commander';
 import { backupCommand } from './backup/command';
 import { importCatalogueCommand } from './catalogue/importCommand';
-import { grantModeratorCommand, revokeModeratorCommand } from './moderation/roleCommands';
+import { grantModeratorCommand, revokeModeratorCommand } from './accounts/roleCommands';
 import { fetchModelsCommand } from './translation/models/fetchCommand';
 
 // New files and directories are accessible only to their owner.

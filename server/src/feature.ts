@@ -1,10 +1,12 @@
-import type { Sessions } from './accounts/sessions';
+import type { AccountDeletion } from './accounts/deletion';
+import type { Sessions, SignIn } from './accounts/sessions';
 import type { Users } from './accounts/users';
 import type { Ads } from './ads/ads';
 import type { Cards } from './ads/cards';
 import type { Catalogue } from './catalogue/catalogue';
 import type { Core } from './core/core';
-import type { Listeners } from './core/events';
+import type { AccountErasure } from './core/erasure';
+import type { Listener } from './core/events';
 import type { Route } from './http/route';
 import type { FrameHandler } from './live/frameHandler';
 import type { Live } from './live/live';
@@ -13,6 +15,8 @@ import type { PushSender } from './notifications/pushSender';
 import type { SearchService } from './search/search';
 import type { Translator } from './translation/translator';
 import type { VinDecoder } from './vin/decoder';
+
+export type { SignIn };
 
 /** What an entry point hands to the server. */
 export interface Parts extends Pick<Core, 'settings' | 'log' | 'now' | 'mailer'> {
@@ -28,6 +32,7 @@ export interface Context extends Parts, Core {
   media: MediaStore;
   users: Users;
   sessions: Sessions;
+  accountDeletion: AccountDeletion;
   ads: Ads;
   cards: Cards;
   search: SearchService;
@@ -39,7 +44,8 @@ export interface Context extends Parts, Core {
 export interface Feature {
   routes?: Route[];
   frames?: FrameHandler[];
-  on?: Listeners;
+  listeners?: Listener[];
+  erasure?: AccountErasure;
   /** Runs at shutdown, after the last request and before the database closes. */
   stop?(): unknown;
 }

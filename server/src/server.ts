@@ -1,13 +1,14 @@
 import { SECOND } from '@sikka/contract/time';
 import { once } from 'node:events';
+import { createAccountDeletion } from './accounts/deletion';
 import { createSessions } from './accounts/sessions';
 import { createUsers } from './accounts/users';
 import { createAds } from './ads/ads';
 import { createCards } from './ads/cards';
 import { createCatalogue } from './catalogue/catalogue';
-import { createChores } from './core/chores';
 import { openDatabase } from './core/db';
 import { createEventBus } from './core/events';
+import { createJobs } from './core/jobs';
 import type { Context, Parts } from './feature';
 import { allFeatures } from './features';
 import { configureApp } from './http/app';
@@ -22,15 +23,18 @@ const SHUTDOWN_GRACE = 10 * SECOND;
 
 async function createContext(parts: Parts): Promise<Context> {
   const db = await openDatabase(parts.settings.dataDir);
-  const core = { ...parts, db, events: createEventBus(), chores: createChores(parts.log) };
+  const core = { ...parts, db, events: createEventBus(), jobs: createJobs(db, parts.log) };
   const catalogue = createCatalogue(core);
   const media = createMediaStore(core);
+  const users = createUsers(core, media);
+  const sessions = createSessions(core);
   return {
     ...core,
     catalogue,
     media,
-    users: createUsers(core, media),
-    sessions: createSessions(core),
+    users,
+    sessions,
+    accountDeletion: createAccountDeletion({ ...core, media, users, sessions }),
     ads: createAds(core, catalogue, media),
     cards: createCards(core, catalogue, media),
     search: createSearch({ db, catalogue }),
@@ -45,7 +49,8 @@ export async function startServer(parts: Parts, { app, http } = createHttpServer
   const features = allFeatures.map(feature => feature(context));
   const routes = features.flatMap(feature => feature.routes ?? []);
   const frames = features.flatMap(feature => feature.frames ?? []);
-  features.forEach(feature => context.events.listen(feature.on ?? {}));
+  features.flatMap(feature => feature.listeners ?? []).forEach(context.events.listen);
+  features.flatMap(feature => feature.erasure ?? []).forEach(context.accountDeletion.addErasure);
 
   configureApp(app, context, routes);
   http.setTimeout(parts.settings.idleTimeoutMs);
@@ -53,7 +58,7 @@ export async function startServer(parts: Parts, { app, http } = createHttpServer
   if (!http.listening)
     await once(http.listen(parts.settings.port, parts.settings.host), 'listening');
   // Picks up the work that the last run left unfinished.
-  void context.chores.runAll();
+  void context.jobs.runAll();
 
   async function stop() {
     const closed = once(http.close(), 'close');
@@ -61,7 +66,7 @@ export async function startServer(parts: Parts, { app, http } = createHttpServer
     const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE);
     await closed;
     clearTimeout(impatience);
-    await context.chores.stop();
+    await context.jobs.stop();
     await Promise.all(features.map(feature => feature.stop?.()));
     context.db.connection.close();
   }

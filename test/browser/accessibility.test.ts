@@ -43,7 +43,7 @@ await leaveReview(server, blockedUser, car, 4, 'Honest seller');
 await report(blockedUser, car, { note: 'Asked for a deposit' });
 await startChat(server, blockedUser, ownCar);
 await user.call(chatEndpoints.block, { userId: blockedUser.id });
-await server.chores.runAll();
+await server.jobs.runAll();
 
 const STOCK_SHEET = {
   name: 'stock.csv',

@@ -153,7 +153,7 @@ test("the inbox fills live, and a day's summary opens the alert's results", asyn
   await buyer.call(alertEndpoints.create, { kind: 'plate', filters: { emirates: ['ajman'] } });
   // Twice the cap and one more, so that some wait even if midnight falls in between.
   for (let made = 0; made < 21; made++) await publishPlate(seller, { emirate: 'ajman' });
-  await server.chores.runAll();
+  await server.jobs.runAll();
   await buyer.call(notificationEndpoints.markRead);
   server.travel(2 * DAY);
   const [summary] = await inboxOf(server, buyer);

@@ -65,7 +65,7 @@ test('an ad’s chart shows today’s count of the chosen metric', async () => {
   const buyer = server.member();
   for (const viewer of [buyer, server.guest]) await viewer.call(adEndpoints.get, { id: ad.id });
   await buyer.call(favouriteEndpoints.add, { adId: ad.id });
-  await server.chores.runAll();
+  await server.jobs.runAll();
   const app = await open('/my-ads', { user });
   const getChartValue = name => app.control(name, 'slider').getAttribute('aria-valuetext');
   await app.push('Statistics: 2019 Toyota Camry');

@@ -95,7 +95,7 @@ test.each([
 ])('a card in %s shows the tag', async (_screen, path) => {
   const { addCar, model } = await createCarMarket(server);
   await addCar({ priceAed: 120_000 });
-  await server.chores.runAll();
+  await server.jobs.runAll();
   const app = await open(path);
   const card = app.control(`2019 Falcon ${model.modelName}, AED 120,000`, 'link');
   expect(await card.textContent()).toContain('High price');
@@ -119,7 +119,7 @@ test("a price drop notification opens the ad's price history", async () => {
   const { id } = await addCar({}, seller);
   await buyer.call(favouriteEndpoints.add, { adId: id });
   await seller.call(adEndpoints.update, { id, priceAed: 96_000 });
-  await server.chores.runAll();
+  await server.jobs.runAll();
   const app = await open('/notifications', { user: buyer });
   await app.getByText('Price dropped by AED 4,000').click();
   await app.sees('Price history');

@@ -60,7 +60,7 @@ async function createActiveUser() {
   await report(partner, user, { conversationId: chat.id });
   await user.call(chatEndpoints.block, { userId: partner.id });
   await partner.call(chatEndpoints.block, { userId: user.id });
-  await server.chores.runAll();
+  await server.jobs.runAll();
 
   // The ad's words are in lower case, as the text index stores them.
   const content = ['Wadha', 'wadha-phone', '509998877', '25.123456', 'zephyr', 'quixotic'];
@@ -101,7 +101,7 @@ test("an open read transaction delays the erasure from the database's files", as
   expect(findInDatabaseFiles([user.email])).toEqual([user.email]);
 
   reader.close();
-  await server.chores.runAll();
+  await server.jobs.runAll();
 
   expect(findInDatabaseFiles([user.email])).toEqual([]);
 });

@@ -52,12 +52,12 @@ const addFavourite = buyer => buyer.call(favouriteEndpoints.add, { adId: ad.id }
 const removeFavourite = buyer => buyer.call(favouriteEndpoints.remove, { adId: ad.id });
 
 async function getStats(endpoint = adStatsEndpoints.ad) {
-  await server.chores.runAll();
+  await server.jobs.runAll();
   return seller.call(endpoint, { id: ad.id });
 }
 
 async function getLifetimeTotals() {
-  await server.chores.runAll();
+  await server.jobs.runAll();
   return (await seller.call(myAdsEndpoints.list, { status: ad.status })).items[0].totals;
 }
 
@@ -66,7 +66,7 @@ describe('views', () => {
     for (const viewer of [server.member(), server.member(), server.guest]) {
       await viewAd(viewer);
       await viewAd(viewer);
-      await server.chores.runAll();
+      await server.jobs.runAll();
       await viewAd(viewer);
     }
     expect((await getLifetimeTotals()).views).toBe(3);
@@ -111,10 +111,10 @@ describe('views', () => {
     const countHashes = () =>
       server.db.number('SELECT count(*) FROM ad_viewers WHERE adNum = ?', num);
     await viewAd(server.guest);
-    await server.chores.runAll();
+    await server.jobs.runAll();
     expect(countHashes()).toBe(1);
     advanceClock(1);
-    await server.chores.runAll();
+    await server.jobs.runAll();
     expect(countHashes()).toBe(0);
   });
 
@@ -134,7 +134,7 @@ describe('views', () => {
 
   test('a viewer is not counted again after a restart', async () => {
     await viewAd(server.guest);
-    await server.chores.runAll();
+    await server.jobs.runAll();
     await restartServer();
     await viewAd(server.guest);
     expect((await getLifetimeTotals()).views).toBe(1);
@@ -196,14 +196,14 @@ describe('daily statistics', () => {
     [30, 0],
   ])('a view from %i days ago adds %i to the period’s total', async (age, expectedViews) => {
     await viewAd(server.guest);
-    await server.chores.runAll();
+    await server.jobs.runAll();
     advanceClock(age * DAY);
     expect((await getStats()).totals.views).toBe(expectedViews);
   });
 
   test('the lifetime total keeps a view whose day has expired', async () => {
     await viewAd(server.guest);
-    await server.chores.runAll();
+    await server.jobs.runAll();
     advanceClock(30 * DAY);
     expect((await getLifetimeTotals()).views).toBe(1);
   });

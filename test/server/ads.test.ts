@@ -82,7 +82,7 @@ describe('writing an ad', () => {
     expect(await seller.refusal(update, { id, mediaKeys: [] })).toMatchObject({
       code: 'photoRequired',
     });
-    await server.chores.runAll();
+    await server.jobs.runAll();
     expect((await fetch(media[0].url)).status).toBe(200);
   });
 
@@ -127,7 +127,7 @@ describe('an ad’s states', () => {
   test('deleting an ad erases its files', async () => {
     const { id, media } = await publishCar(seller);
     await seller.call(remove, { id });
-    await server.chores.runAll();
+    await server.jobs.runAll();
     expect(await seller.refusal(get, { id })).toMatchObject({ status: 404 });
     expect(server.storedFiles().join()).not.toContain(media[0].mediaKey);
   });

@@ -100,7 +100,7 @@ test('an alert for a generation follows an import that extends its years', async
   const { toldOf } = await watcher({ kind: 'car', filters: { generations } });
 
   await importGeneration(2024);
-  await server.chores.runAll();
+  await server.jobs.runAll();
   const { id } = await publishCar(seller, { makeName: 'Sahra', modelName: 'Dune', year: 2024 });
   expect(await toldOf()).toEqual([id]);
 });

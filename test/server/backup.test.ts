@@ -3,7 +3,7 @@ import { searchEndpoints } from '@sikka/contract/search';
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { withBackupLock } from '../../server/src/backup/lock';
+import { withBackupLock } from '../../server/src/core/backupLock';
 import { databasePath } from '../../server/src/core/db';
 import { getMediaPath } from '../../server/src/media/files';
 import { publishCar, uploadPhoto } from '../support/ads';

@@ -2,6 +2,7 @@ import { accountEndpoints } from '@sikka/contract/accounts';
 import { chatEndpoints } from '@sikka/contract/chat';
 import { HOUR } from '@sikka/contract/time';
 import { pino } from 'pino';
+import { onEvent } from '../../server/src/core/events';
 import { newChat, say, trySending } from '../support/chat';
 import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
@@ -69,17 +70,20 @@ describe('delivery', () => {
   test('a message that fails undoes only itself, and nobody hears of it', async () => {
     const { buyer, seller, chat } = await newChat(server);
     const [sender, reader] = [await openSocket(server, buyer), await openSocket(server, seller)];
-    server.events.listen({
-      messageSent({ body }) {
+    const handledBodies = [];
+    server.events.listen(
+      onEvent('messageSent', ({ body }) => {
+        handledBodies.push(body);
         if (body === 'faulty') throw new Error('A listener failed');
-      },
-    });
+      }),
+    );
     ['first', 'faulty', 'last'].forEach(body => sender.send(textFrame(chat, body)));
 
     expect(await sender.next('message.refused')).toMatchObject({ clientId: 'faulty' });
     expect((await reader.next('message.new')).message).toMatchObject({ body: 'first', seq: 1 });
     expect((await reader.next('message.new')).message).toMatchObject({ body: 'last', seq: 2 });
     expect(bodiesIn(chat)).toEqual(['first', 'last']);
+    expect(handledBodies).toEqual(['first', 'faulty', 'last']);
   });
 
   test('on a full disk, exactly the acknowledged messages are stored', async () => {

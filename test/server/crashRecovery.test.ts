@@ -44,7 +44,7 @@ beforeAll(async () => {
     if (round < KILL_COUNT) await serverProcess.start();
   }
   recovered = await startTestServer({ env: { DATA_DIR: serverProcess.dataDir } });
-  await recovered.chores.runAll();
+  await recovered.jobs.runAll();
 }, 600_000);
 
 afterAll(async () => {

@@ -21,7 +21,7 @@ test('a write past SQLite’s page limit is refused until the limit is raised', 
   const { connection } = inProcessServer.db;
   const seller = inProcessServer.member();
   const largeDraft = aPlate({ description: 'س'.repeat(4000) });
-  await inProcessServer.chores.runAll();
+  await inProcessServer.jobs.runAll();
   // Removes the free pages. SQLite raises a lower `max_page_count` to the current page count.
   connection.exec('VACUUM');
   connection.pragma('max_page_count = 1');

@@ -175,7 +175,7 @@ const sendRequest = (method, { user, url, body }) =>
 
 /** Includes the errors of background jobs, which run on what the requests stored. */
 async function takeLoggedErrors() {
-  await server.chores.runAll();
+  await server.jobs.runAll();
   return [...new Set(loggedErrors.splice(0))];
 }
 

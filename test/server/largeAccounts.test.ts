@@ -64,7 +64,7 @@ test('a restore returns each ad to its previous status', async () => {
 
   await moderator.hide(seller);
   await moderator.restore(seller);
-  await server.chores.runAll();
+  await server.jobs.runAll();
 
   const { statusCounts } = await seller.call(myAdsEndpoints.list);
   expect(statusCounts).toEqual({
@@ -82,7 +82,7 @@ test('a hide that follows a restore gives every ad the new reason', async () => 
   await moderator.restore(seller);
 
   await moderator.hide(seller, 'Second reason');
-  await server.chores.runAll();
+  await server.jobs.runAll();
 
   const states = server.db.all(
     'SELECT DISTINCT status, statusBeforeHidden, hiddenReason FROM ads WHERE sellerId = ?',

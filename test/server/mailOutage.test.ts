@@ -53,12 +53,12 @@ test('a notification queued during an outage is mailed once afterwards', async (
   await follower.call(followEndpoints.add, { sellerId: seller.id });
   await follower.call(notificationEndpoints.setSwitches, { email: true });
   await publishPlate(seller);
-  await server.chores.runAll();
+  await server.jobs.runAll();
 
   const mails = await collectMails(async () => {
     for (let hour = 0; hour < 2; hour++) {
       server.travel(HOUR);
-      await server.chores.runAll();
+      await server.jobs.runAll();
     }
   });
   expect(mails).toMatchObject([{ to: follower.email }]);

@@ -112,7 +112,7 @@ test('an upload that is never attached expires, and an attached one stays', asyn
   const loose = await uploadPhoto(seller);
   const [attached] = (await draftCar(seller)).media;
   server.travel(DAY + HOUR);
-  await server.chores.runAll();
+  await server.jobs.runAll();
   expect(server.storedFiles().join()).not.toContain(loose.mediaKey);
   expect(server.storedFiles().join()).toContain(attached.mediaKey);
 });

@@ -6,6 +6,7 @@ import { sellerEndpoints } from '@sikka/contract/sellers';
 import fc from 'fast-check';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
+import { onEvent } from '../../server/src/core/events';
 import { aPlate, publishPlate } from '../support/ads';
 import { startChat, trySending } from '../support/chat';
 import { serverForFile } from '../support/server';
@@ -15,7 +16,7 @@ const server = await serverForFile();
 const { guest } = server;
 const moderator = newModerator(server);
 const told = [];
-server.events.listen({ moderated: event => told.push(event) });
+server.events.listen(onEvent('moderated', event => told.push(event)));
 
 const isInSearch = async ({ number }) =>
   (await guest.call(searchEndpoints.plates, { filters: { number } })).total > 0;

@@ -32,8 +32,8 @@ const server = await serverForFile({ push, mailer, now: () => time });
 async function after(ms) {
   time += ms;
   // Once to make the notifications, and again to send them.
-  await server.chores.runAll();
-  await server.chores.runAll();
+  await server.jobs.runAll();
+  await server.jobs.runAll();
 }
 
 async function follower(token) {
@@ -135,13 +135,13 @@ test('a failure halfway through the followers neither loses nor doubles a notifi
 
   ads.act(ads.create(seller.id, aPlate()), 'publish');
   expect(told(first).sent).toBe(0);
-  await first.chores.runAll();
+  await first.jobs.runAll();
   expect(told(first).sent).toBeGreaterThan(0);
   expect(told(first).sent).toBeLessThan(2500);
   await first.stop();
 
   const second = await startTestServer(options);
-  await second.chores.runAll();
+  await second.jobs.runAll();
   const outcome = told(second);
   await second.stop();
   rmSync(options.env.DATA_DIR, { recursive: true });

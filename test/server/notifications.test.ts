@@ -46,7 +46,7 @@ test('a follower hears live of a new ad, and opening the ad reads the notificati
 test('a follower is notified once of an ad that was paused before its broadcast ran', async () => {
   const { fan, seller } = await following();
   const { id } = ads.act(ads.act(ads.create(seller.id, aPlate()), 'publish'), 'pause');
-  await server.chores.runAll();
+  await server.jobs.runAll();
   await seller.call(adEndpoints.resume, { id });
   expect(await inbox(fan)).toMatchObject([{ kind: 'follow', adId: id }]);
 });

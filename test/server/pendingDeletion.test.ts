@@ -23,7 +23,7 @@ test('no e-mail is sent for a partly deleted account', async () => {
   await startDeletion(deletedFollower);
 
   await publishPlate(seller);
-  await server.chores.runAll();
+  await server.jobs.runAll();
 
   expect(server.mails.map(mail => mail.to)).toEqual([follower.email]);
 });

@@ -14,7 +14,7 @@ const getHistory = async ({ id }) =>
   (await server.guest.call(priceEndpoints.history, { id })).items;
 
 async function listNotifications(user) {
-  await server.chores.runAll();
+  await server.jobs.runAll();
   return (await user.call(notificationEndpoints.list)).items;
 }
 
@@ -114,7 +114,7 @@ describe('the price drop notification', () => {
 
 test('a price drop into the range of a saved alert does not trigger the alert', async () => {
   const { setPrices } = await publishFavourite();
-  await server.chores.runAll();
+  await server.jobs.runAll();
   const subscriber = server.member();
   await subscriber.call(alertEndpoints.create, { kind: 'plate', filters: { priceTo: 9000 } });
   await setPrices(8000);

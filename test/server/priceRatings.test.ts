@@ -14,7 +14,7 @@ const server = await serverForFile();
 const { guest } = server;
 
 async function getCardRating({ id }) {
-  await server.chores.runAll();
+  await server.jobs.runAll();
   const { items } = await guest.call(adEndpoints.cards, { ids: [id] });
   return items[0].priceRating;
 }

@@ -46,7 +46,7 @@ async function createScenario(fields) {
 
   /** The reply of every read route to `reader`, with each of the scenario's ids in its path. */
   async function readAllRoutes(reader) {
-    await server.chores.runAll();
+    await server.jobs.runAll();
     const replies = [];
     for (const endpoint of readEndpoints) {
       const paramNames = [...endpoint.path.matchAll(PATH_PARAM)].map(([, name]) => name);

@@ -17,8 +17,8 @@ const ALLOWED_SCANS = [
   // One row each.
   /^SCAN (catalogue_state|search_revision|search_layouts|alert_index_state)$/,
   // Emptied continually by a background job.
-  /^SCAN (broadcasts|price_rating_jobs|discarded_files|sign_in_codes|search_backlog)$/,
-  /^SCAN (account_deletions|hiding_backlog)$/,
+  /^SCAN (broadcasts|price_rating_jobs|discarded_files|sign_in_codes)$/,
+  /^SCAN (search_backlog|hiding_backlog)$/,
 ];
 
 async function writeDataset(env) {
@@ -79,7 +79,7 @@ test('the routes benchmark has a case for every route', () => {
 test('no route or background job scans a table that grows with use', async () => {
   const statements = await recordStatements(async () => {
     for (const routeCase of cases) await timeRequest(server.url, routeCase, 0);
-    await server.chores.runAll();
+    await server.jobs.runAll();
   });
 
   expect(statements.size).toBeGreaterThan(cases.length);

@@ -133,7 +133,7 @@ test('copies are erased 90 days after a report closes, and never while it is ope
 
   async function copiesAfter(days) {
     server.travel(days * DAY);
-    await server.chores.runAll();
+    await server.jobs.runAll();
     const [{ copy, messages }] = (await moderator.caseOf(suspect)).reports;
     return [copy?.title, ...messages];
   }

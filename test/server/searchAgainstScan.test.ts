@@ -62,7 +62,7 @@ await publishPlate(seller, { code: '', number: '7777', priceAed: 50_000_000 });
 await seller.call(adEndpoints.create, generate.plate());
 await switcher.call(accountEndpoints.update, { sellerType: 'private' });
 await leaver.call(accountEndpoints.remove);
-await server.chores.runAll();
+await server.jobs.runAll();
 await publishCar(seller, { makeName: 'Yugo', modelName: 'Koral' });
 const scan = createPlainScan(server);
 

@@ -11,10 +11,10 @@ const PLATE_COUNT = 100;
 
 let server, seller;
 
-// With the chores stopped, unlisted ads stay in the backlog.
+// With the jobs stopped, unlisted ads stay in the backlog.
 beforeEach(async () => {
   server = await startTestServer();
-  await server.chores.stop();
+  await server.jobs.stop();
   seller = server.member();
 });
 afterEach(() => server.stop());

@@ -24,7 +24,7 @@ test("a hidden ad's spelling stops naming the option", async () => {
   const offensiveCar = await publishCar(seller, { makeName: 'Yugo 💩' });
   await publishCar(seller, { makeName: 'Yugo' });
   await newModerator(server).hide(offensiveCar);
-  await server.chores.runAll();
+  await server.jobs.runAll();
   expect(await countMakes('yugo')).toEqual({ Yugo: 1 });
 });
 

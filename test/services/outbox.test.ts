@@ -2,6 +2,7 @@ import { chatEndpoints, chatFrames } from '@sikka/contract/chat';
 import { HOUR } from '@sikka/contract/time';
 import fc from 'fast-check';
 import { pino } from 'pino';
+import { onEvent } from '../../server/src/core/events';
 import { joinMessages } from '../../src/store/chatMerging';
 import { newChat, say } from '../support/chat';
 import { waitUntil } from '../support/waitUntil';
@@ -11,7 +12,7 @@ import { serverForFile } from '../support/server';
 const server = await serverForFile({ log: pino({ level: 'silent' }) });
 const phones = [];
 let onStore;
-server.events.listen({ messageSent: event => onStore?.(event) });
+server.events.listen(onEvent('messageSent', event => onStore?.(event)));
 
 afterEach(() => {
   onStore = undefined;

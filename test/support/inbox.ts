@@ -2,7 +2,7 @@ import { notificationEndpoints } from '@sikka/contract/notifications';
 
 /** A user's whole inbox, once the server has finished its background work. */
 export async function inboxOf(server, user) {
-  await server.chores.runAll();
+  await server.jobs.runAll();
   const items = [];
   let after;
   do {

@@ -2,16 +2,14 @@ import { accountEndpoints } from '@sikka/contract/accounts';
 import { MINUTE } from '@sikka/contract/time';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
-import { createAccountDeletion } from './deletion';
 import { mergeProfileChanges } from './mergeProfileChanges';
 import { createSignInCodes } from './signInCodes';
 
 const SIGN_IN_RATE = { limit: 600, windowMs: 10 * MINUTE };
 
 export function accountsFeature(context: Context): Feature {
-  const { users, sessions } = context;
+  const { accountDeletion, users, sessions } = context;
   const codes = createSignInCodes(context);
-  const deleteAccount = createAccountDeletion(context);
 
   return {
     routes: [
@@ -35,7 +33,7 @@ export function accountsFeature(context: Context): Feature {
       route(accountEndpoints.update, ({ user, body }) =>
         users.toAccount(users.update(user.id, mergeProfileChanges(user, body))),
       ),
-      route(accountEndpoints.remove, ({ user }) => deleteAccount(user)),
+      route(accountEndpoints.remove, ({ user }) => accountDeletion.deleteAccount(user)),
     ],
   };
 }

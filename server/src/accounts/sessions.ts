@@ -1,11 +1,12 @@
 import type { Tokens } from '@sikka/contract/accounts';
+import type { Access } from '@sikka/contract/endpoint';
 import { DAY, HOUR, MINUTE } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
 import type { Core } from '../core/core';
 import { unauthorized } from '../core/errors';
-import type { Events } from '../core/events';
 import { hashToken, randomToken } from '../core/secrets';
-import { slicedChore } from '../core/slicedChore';
+import type { Events } from '../events';
+import { requireAccess } from './access';
 import type { UserRow } from './userRow';
 
 const ACCESS_LIFE = 15 * MINUTE;
@@ -29,8 +30,7 @@ export type Sessions = ReturnType<typeof createSessions>;
  * Each refresh issues the next generation of tokens. The old refresh token stays good until a newer
  * token is used, so a lost reply signs nobody out. After that only a thief would still send it.
  */
-export function createSessions(core: Core) {
-  const { db, events, now } = core;
+export function createSessions({ db, events, jobs, now }: Core) {
   const findPair = (column: 'accessHash' | 'refreshHash', token: string, life: number) =>
     db.get<TokenPair>(
       `SELECT sessionId, userId, generation, usedGeneration
@@ -64,10 +64,22 @@ export function createSessions(core: Core) {
       events.emit('sessionEnded', { sessionId, userId });
     });
 
-  // One session per step, because each can have thousands of token pairs.
-  slicedChore(core, HOUR, 'delete expired sessions', function* () {
-    const sql = 'DELETE FROM sessions WHERE refreshedAt < ? LIMIT 1';
-    while (db.run(sql, now() - REFRESH_LIFE).changes > 0) yield;
+  function authenticate(accessToken: string): SignIn {
+    const pair = findPair('accessHash', accessToken, ACCESS_LIFE);
+    if (!pair) throw unauthorized();
+    markUsed(pair);
+    const user = db.one<UserRow>('SELECT * FROM users WHERE id = ?', pair.userId);
+    return { sessionId: pair.sessionId, user };
+  }
+
+  // One at a time, because a session can have thousands of token pairs.
+  const deleteExpiredSession = () =>
+    db.run('DELETE FROM sessions WHERE refreshedAt < ? LIMIT 1', now() - REFRESH_LIFE).changes > 0;
+
+  jobs.schedule({
+    name: 'delete expired sessions',
+    intervalMs: HOUR,
+    runBatch: batch => batch.runSteps(deleteExpiredSession),
   });
 
   return {
@@ -83,12 +95,13 @@ export function createSessions(core: Core) {
         return issue(id, 0);
       }),
 
-    authenticate(accessToken: string): SignIn {
-      const pair = findPair('accessHash', accessToken, ACCESS_LIFE);
-      if (!pair) throw unauthorized();
-      markUsed(pair);
-      const user = db.one<UserRow>('SELECT * FROM users WHERE id = ?', pair.userId);
-      return { sessionId: pair.sessionId, user };
+    authenticate,
+
+    /** Authenticates `accessToken`, if there is one, and requires that it grants `access`. */
+    authorize(access: Access, accessToken: string | undefined) {
+      const signIn = accessToken ? authenticate(accessToken) : undefined;
+      requireAccess(access, signIn?.user);
+      return signIn;
     },
 
     refresh(refreshToken: string) {

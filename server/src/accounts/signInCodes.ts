@@ -28,14 +28,17 @@ interface CodeRow {
   createdAt: number;
 }
 
-export function createSignInCodes({ db, chores, mailer, log, now, settings }: Core) {
+export function createSignInCodes({ db, jobs, mailer, log, now, settings }: Core) {
   const hashAddress = (email: string) => keyedHash(settings.secret, 'address', email);
   const hashCode = (email: string, code: string) =>
     keyedHash(settings.secret, 'code', `${email} ${code}`);
 
-  chores.every(10 * MINUTE, 'forget old sign-in codes', () =>
-    db.run('DELETE FROM sign_in_codes WHERE createdAt < ?', now() - HOUR),
-  );
+  jobs.schedule({
+    name: 'delete old sign-in codes',
+    intervalMs: 10 * MINUTE,
+    runBatch: () =>
+      db.run('DELETE FROM sign_in_codes WHERE createdAt < ? LIMIT 1000', now() - HOUR).changes > 0,
+  });
 
   return {
     async send(email: string, language: Language = 'en') {

@@ -8,5 +8,7 @@ export interface UserRow extends Omit<Account, 'avatarUrl' | 'onboarded' | 'crea
   createdAt: number;
 }
 
+export type Rating = Pick<UserRow, 'ratingAvg' | 'ratingCount'>;
+
 export const isOnboarded = (user: Pick<UserRow, 'displayName' | 'termsAcceptedAt'>) =>
   user.displayName !== '' && user.termsAcceptedAt !== null;

@@ -5,13 +5,13 @@ import type { Core } from '../core/core';
 import { notFound, Refusal } from '../core/errors';
 import { keyedHash } from '../core/secrets';
 import type { MediaStore } from '../media/mediaStore';
-import { isOnboarded, type UserRow } from './userRow';
+import { isOnboarded, type Rating, type UserRow } from './userRow';
 
 export type Users = ReturnType<typeof createUsers>;
 
 export function createUsers({ db, events, now, settings }: Core, media: MediaStore) {
   const barHash = (email: string) => keyedHash(settings.secret, 'barred', email);
-  const find = (id: string) => db.get<UserRow>('SELECT * FROM users WHERE id = ?', id);
+  const find = (id: string) => db.get<UserRow>('SELECT * FROM existing_users WHERE id = ?', id);
 
   const toPublic = (user: UserRow): PublicUser => ({
     id: user.id,
@@ -36,7 +36,7 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
     /** The public faces of many users, from one query. */
     publicByIds(ids: string[]) {
       const rows = db.all<UserRow>(
-        'SELECT * FROM users WHERE id IN (SELECT value FROM json_each(?))',
+        'SELECT * FROM existing_users WHERE id IN (SELECT value FROM json_each(?))',
         JSON.stringify(ids),
       );
       return new Map(rows.map(user => [user.id, toPublic(user)]));
@@ -87,24 +87,32 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
         return after;
       }),
 
-    /** Makes the address available for a new sign-up, unless the user is hidden. */
-    releaseEmail({ id, email, hiddenReason }: UserRow) {
-      if (hiddenReason !== null) {
-        db.run('INSERT OR IGNORE INTO barred_addresses VALUES (?)', barHash(email));
-      }
-      db.run(`UPDATE users SET email = id || '@deleted.invalid' WHERE id = ?`, id);
+    /** Hides the user, or restores them if `hiddenReason` is null. */
+    setHidden(before: UserRow, hiddenReason: string | null) {
+      db.run('UPDATE users SET hiddenReason = ? WHERE id = ?', hiddenReason, before.id);
+      events.emit('userChanged', { before, after: { ...before, hiddenReason } });
     },
 
-    /** Empties and hides a deleted user's row, which other rows still reference. Idempotent. */
-    anonymise(id: string) {
-      const user = find(id);
-      if (!user) return;
-      events.emit('accountDeleting', { user });
+    setRating: (id: string, { ratingAvg, ratingCount }: Rating) =>
       db.run(
-        `UPDATE users SET displayName = '', avatarKey = NULL, phone = NULL, hiddenReason = 'Deleted'
-         WHERE id = ?`,
+        'UPDATE users SET ratingAvg = ?, ratingCount = ? WHERE id = ?',
+        ratingAvg,
+        ratingCount,
         id,
+      ),
+
+    /** Makes the address available for a new sign-up, unless the user is hidden. */
+    markDeleted(user: UserRow) {
+      if (user.hiddenReason !== null) {
+        db.run('INSERT OR IGNORE INTO barred_addresses VALUES (?)', barHash(user.email));
+      }
+      db.run(
+        `UPDATE users SET deletedAt = ?, email = id || '@deleted.invalid', displayName = '',
+           avatarKey = NULL, phone = NULL
+         WHERE id = ?`,
+        [now(), user.id],
       );
+      events.emit('accountDeleted', { user });
     },
   };
 }

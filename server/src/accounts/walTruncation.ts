@@ -6,7 +6,7 @@ import type { Core } from '../core/core';
  * Returns a function that truncates the WAL. The truncation is repeated every minute while a reader
  * such as a backup prevents it, or while the search backlog still has words to erase.
  */
-export function createWalTruncation({ db, chores }: Core) {
+export function createWalTruncation({ db, jobs }: Core) {
   const { connection } = db;
   // The previous run may have ended with a truncation pending.
   let isPending = true;
@@ -24,12 +24,17 @@ export function createWalTruncation({ db, chores }: Core) {
     }
   }
 
-  const runChore = chores.every(MINUTE, 'truncate the WAL', () => {
-    if (isPending) tryTruncateWal();
+  const triggerJob = jobs.schedule({
+    name: 'truncate the WAL',
+    intervalMs: MINUTE,
+    runBatch() {
+      if (isPending) tryTruncateWal();
+      return false;
+    },
   });
 
   return function truncateWal() {
     isPending = true;
-    return runChore();
+    return triggerJob();
   };
 }

@@ -8,7 +8,7 @@ import { dubaiDay } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
 import type { Core } from '../core/core';
 
-/** Rows deleted from a table per run, so that midnight does not block requests. */
+/** Rows deleted from a table per batch, so that midnight does not block requests. */
 const EXPIRY_BATCH_SIZE = 2000;
 
 const AD_DAILY = { table: 'ad_daily_stats', keyColumn: 'adNum' } as const;
@@ -43,9 +43,8 @@ export function createCounters({ db, now }: Pick<Core, 'db' | 'now'>) {
     };
   }
 
-  function deleteDaysBefore(table: string, day: number) {
-    db.run(`DELETE FROM ${table} WHERE day < ? LIMIT ${EXPIRY_BATCH_SIZE}`, day);
-  }
+  const deleteDaysBefore = (table: string, day: number) =>
+    db.run(`DELETE FROM ${table} WHERE day < ? LIMIT ${EXPIRY_BATCH_SIZE}`, day).changes > 0;
 
   return {
     /** Adds `delta` to the ad's total and, unless `day` has expired, to that day's counts. */
@@ -70,10 +69,10 @@ export function createCounters({ db, now }: Pick<Core, 'db' | 'now'>) {
 
     readSellerStats: (sellerId: string) => readDailyStats(SELLER_DAILY, sellerId),
 
-    deleteExpiredRows() {
-      deleteDaysBefore(AD_DAILY.table, getFirstDay());
-      deleteDaysBefore(SELLER_DAILY.table, getFirstDay());
-      deleteDaysBefore('ad_viewers', dubaiDay(now()));
-    },
+    /** Returns whether more may remain. */
+    deleteExpiredRows: () =>
+      deleteDaysBefore(AD_DAILY.table, getFirstDay()) ||
+      deleteDaysBefore(SELLER_DAILY.table, getFirstDay()) ||
+      deleteDaysBefore('ad_viewers', dubaiDay(now())),
   };
 }

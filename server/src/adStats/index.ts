@@ -1,6 +1,7 @@
 import { adStatsEndpoints } from '@sikka/contract/adStats';
 import { maySee } from '@sikka/contract/adStatus';
 import { dubaiDay, SECOND } from '@sikka/contract/time';
+import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { createCounters, type CountedAd } from './counters';
@@ -11,14 +12,18 @@ const FLUSH_INTERVAL_MS = 5 * SECOND;
 const FLUSH_THRESHOLD = 250;
 
 export function adStatsFeature(context: Context): Feature {
-  const { db, ads, chores, now } = context;
+  const { db, ads, jobs, now } = context;
   const counters = createCounters(context);
   const viewBuffer = createViewBuffer(context, counters);
 
-  const scheduleFlush = chores.every(FLUSH_INTERVAL_MS, 'ad statistics', () => {
-    // In this order: views buffered before midnight are deduplicated against yesterday's rows.
-    viewBuffer.flushViews();
-    counters.deleteExpiredRows();
+  const scheduleFlush = jobs.schedule({
+    name: 'save ad statistics',
+    intervalMs: FLUSH_INTERVAL_MS,
+    runBatch() {
+      // In this order: views buffered before midnight are deduplicated against yesterday's rows.
+      viewBuffer.flushViews();
+      return counters.deleteExpiredRows();
+    },
   });
 
   return {
@@ -29,28 +34,28 @@ export function adStatsFeature(context: Context): Feature {
       route(adStatsEndpoints.seller, ({ user }) => counters.readSellerStats(user.id)),
     ],
 
-    on: {
-      adViewed({ ad, viewer }) {
+    listeners: [
+      onEvent('adViewed', ({ ad, viewer }) => {
         // Only a moderator can open another user's draft or hidden ad.
         if (!maySee(ad)) return;
         viewBuffer.addView(ad.num, viewer);
         if (viewBuffer.getSize() >= FLUSH_THRESHOLD) void scheduleFlush();
-      },
+      }),
 
-      favouriteChanged({ adId, createdAt, delta }) {
+      onEvent('favouriteChanged', ({ adId, createdAt, delta }) => {
         const ad = ads.find(adId);
         if (ad) counters.addCount(ad, 'favourites', dubaiDay(createdAt), delta);
-      },
+      }),
 
-      messageSent({ conversationId, seq }) {
+      onEvent('messageSent', ({ conversationId, seq }) => {
         if (seq !== 1) return;
         const ad = db.get<CountedAd>(
           'SELECT num, sellerId FROM ads WHERE id = (SELECT adId FROM conversations WHERE id = ?)',
           conversationId,
         );
         if (ad) counters.addCount(ad, 'chats', dubaiDay(now()), 1);
-      },
-    },
+      }),
+    ],
 
     stop: viewBuffer.flushViews,
   };

@@ -20,15 +20,8 @@ export interface AdRow extends AdState, Omit<CarFields & PlateFields, 'showPhone
   publishedAt: number | null;
 }
 
-export const SUMMARY_COLUMNS = [
-  'num',
-  'id',
-  'kind',
-  'status',
-  'makeName',
-  'modelName',
-  'year',
-] as const;
-
-/** What the listeners of a bulk change need of each ad. */
-export type AdSummary = Pick<AdRow, (typeof SUMMARY_COLUMNS)[number]>;
+/** No `before` for a new ad, and no `after` for a deleted one. */
+export interface AdChange {
+  before?: AdRow;
+  after?: AdRow;
+}

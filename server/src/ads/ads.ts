@@ -7,7 +7,7 @@ import type { Catalogue } from '../catalogue/catalogue';
 import type { Core } from '../core/core';
 import { invalid, notFound, Refusal } from '../core/errors';
 import type { MediaStore } from '../media/mediaStore';
-import { SUMMARY_COLUMNS, type AdRow, type AdSummary } from './adRow';
+import type { AdRow } from './adRow';
 import { requireValid, summariseMedia } from './rules';
 
 const ADS_PER_SELLER = 20_000;
@@ -32,7 +32,7 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
   function save(before: AdRow | undefined, after: AdRow) {
     requireValid(after);
     db.run(`UPDATE ads SET ${assignments} WHERE num = :num`, after);
-    events.emit('adChanged', { before, after });
+    events.emit('adsChanged', { changes: [{ before, after }] });
     // Reloaded because listeners update derived columns, such as `priceRating`.
     return db.one<AdRow>('SELECT * FROM ads WHERE num = ?', after.num);
   }
@@ -54,12 +54,10 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
     };
   }
 
-  function emitWithdrawal(ids: string[]) {
-    const ads = db.all<AdSummary>(`SELECT ${SUMMARY_COLUMNS} FROM ads WHERE ${HAS_LISTED_ID}`, {
+  const findByIds = (ids: string[]) =>
+    db.all<AdRow>(`SELECT * FROM ads WHERE ${HAS_LISTED_ID} ORDER BY id`, {
       ids: JSON.stringify(ids),
     });
-    events.emit('adsWithdrawing', { ads });
-  }
 
   return {
     find,
@@ -131,12 +129,12 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       db.transaction(() => {
         media.discardAll(ad.id);
         db.run('DELETE FROM ads WHERE num = ?', ad.num);
-        events.emit('adChanged', { before: ad });
+        events.emit('adsChanged', { changes: [{ before: ad }] });
       }),
 
     /** The set-based form of `act(ad, 'hide')`. Call it in a transaction. */
     hideMany(ids: string[], hiddenReason: string) {
-      emitWithdrawal(ids);
+      const visibleAds = findByIds(ids);
       media.setPublic(ids, false);
       db.run(
         `UPDATE ads SET status = 'hidden', statusBeforeHidden = coalesce(statusBeforeHidden, status),
@@ -144,6 +142,8 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
          WHERE ${HAS_LISTED_ID}`,
         { ids: JSON.stringify(ids), hiddenReason, now: now() },
       );
+      const changes = findByIds(ids).map((after, index) => ({ before: visibleAds[index], after }));
+      events.emit('adsChanged', { changes });
     },
 
     /**
@@ -151,13 +151,18 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
      * in a transaction.
      */
     removeBySeller(sellerId: string, limit: number) {
-      const ids = db.column<string>(
-        `SELECT id FROM ads WHERE sellerId = ? LIMIT ${limit}`,
-        sellerId,
-      );
-      if (ids.length === 0) return 0;
-      emitWithdrawal(ids);
-      return db.run(`DELETE FROM ads WHERE ${HAS_LISTED_ID}`, { ids: JSON.stringify(ids) }).changes;
+      const changes = db
+        .all<AdRow>(`DELETE FROM ads WHERE sellerId = ? RETURNING * LIMIT ${limit}`, sellerId)
+        .map(before => ({ before }));
+      if (changes.length > 0) events.emit('adsChanged', { changes });
+      return changes.length;
     },
+
+    /** The rating is derived from other ads, so this is no edit and emits no `adsChanged`. */
+    setPriceRating: (num: number, priceRating: AdRow['priceRating']) =>
+      db.run(
+        'UPDATE ads SET priceRating = :priceRating WHERE num = :num AND priceRating IS NOT :priceRating',
+        { num, priceRating },
+      ),
   };
 }

@@ -5,6 +5,8 @@ import { route } from '../http/route';
 import { presentAd } from './details';
 import { mergeAdChanges } from './mergeAdChanges';
 
+const ADS_PER_ERASURE_BATCH = 200;
+
 export function adsFeature(context: Context): Feature {
   const { ads, cards, events } = context;
 
@@ -35,5 +37,7 @@ export function adsFeature(context: Context): Feature {
         ),
       ),
     ],
+
+    erasure: { eraseVisibleRows: userId => ads.removeBySeller(userId, ADS_PER_ERASURE_BATCH) > 0 },
   };
 }

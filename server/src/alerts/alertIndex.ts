@@ -1,8 +1,7 @@
 import { latestModelYear } from '@sikka/contract/limits';
 import { hash } from 'node:crypto';
 import type { AdRow } from '../ads/adRow';
-import { inBatches } from '../core/inBatches';
-import { runBatches } from '../core/runBatches';
+import type { Batch } from '../core/jobs';
 import type { Context } from '../feature';
 import { ACTIVE_ADS } from '../search/indexWriter';
 import type { ListedAd } from '../search/market';
@@ -14,7 +13,7 @@ import { createIndexTable } from './indexTable';
 const MATCH_RANGE_SIZE = 10_000;
 const REINDEX_BATCH_SIZE = 200;
 
-const ACTIVE_ALERTS = 'SELECT num, kind, filters FROM alerts WHERE active AND num > :after';
+const ACTIVE_ALERTS = 'SELECT num, kind, filters FROM alerts WHERE active AND num > ?';
 
 type ActiveAlert = Pick<AlertRow, 'num' | 'kind' | 'filters'>;
 
@@ -38,41 +37,47 @@ export function createAlertIndex(context: Context) {
     return hash('sha256', JSON.stringify(inputs));
   }
 
-  const isBuiltFor = (fingerprint: string) =>
-    !!db.get('SELECT 1 FROM alert_index_state WHERE fingerprint = ?', fingerprint);
-  const saveFingerprint = (fingerprint: string) =>
-    db.run('REPLACE INTO alert_index_state (rowid, fingerprint) VALUES (1, ?)', fingerprint);
+  /** Rewinds the reindexing if the fingerprint has changed, and returns whether it has. */
+  function rewindIfOutdated() {
+    const fingerprint = computeFingerprint();
+    if (db.get('SELECT 1 FROM alert_index_state WHERE fingerprint = ?', fingerprint)) return false;
+    db.run(
+      'REPLACE INTO alert_index_state (rowid, fingerprint, lastAlertNum) VALUES (1, ?, 0)',
+      fingerprint,
+    );
+    return true;
+  }
+
+  /** Returns whether more may remain. */
+  function reindexNextAlerts() {
+    const [lastAlertNum] = db.column<number | null>('SELECT lastAlertNum FROM alert_index_state');
+    if (lastAlertNum === null) return false;
+    const alerts = db.all<ActiveAlert>(
+      `${ACTIVE_ALERTS} ORDER BY num LIMIT ${REINDEX_BATCH_SIZE}`,
+      lastAlertNum,
+    );
+    for (const alert of alerts) {
+      deleteAlert(alert);
+      insertAlert(alert);
+    }
+    db.run('UPDATE alert_index_state SET lastAlertNum = ?', alerts.at(-1)?.num ?? null);
+    return alerts.length > 0;
+  }
 
   return {
     /** For the server's start, when the tables' columns may have changed. */
-    rebuildIfOutdated() {
-      const fingerprint = computeFingerprint();
-      if (isBuiltFor(fingerprint)) return;
+    rebuildIfOutdated: () =>
       db.transaction(() => {
+        if (!rewindIfOutdated()) return;
         db.connection.exec(recreateSql);
-        for (const alert of inBatches<ActiveAlert>(db, ACTIVE_ALERTS, { after: 0 })) {
-          insertAlert(alert);
-        }
-        saveFingerprint(fingerprint);
-      });
-    },
+        let hasMore = true;
+        while (hasMore) hasMore = reindexNextAlerts();
+      }),
 
     /** For a running server, where only the keys can change. Each alert stays indexed throughout. */
-    async reindexIfOutdated() {
-      const fingerprint = computeFingerprint();
-      if (isBuiltFor(fingerprint)) return;
-      const batchSql = `${ACTIVE_ALERTS} ORDER BY num LIMIT ${REINDEX_BATCH_SIZE}`;
-      let after = 0;
-      await runBatches(context, () => {
-        const alerts = db.all<ActiveAlert>(batchSql, { after });
-        for (const alert of alerts) {
-          deleteAlert(alert);
-          insertAlert(alert);
-          after = alert.num;
-        }
-        if (alerts.length === 0) saveFingerprint(fingerprint);
-        return alerts.length > 0;
-      });
+    reindexBatch(batch: Batch) {
+      rewindIfOutdated();
+      return batch.runSteps(reindexNextAlerts);
     },
 
     /** Call after an alert is created, or switched on or off. */

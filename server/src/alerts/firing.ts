@@ -1,15 +1,22 @@
+import type { Search } from '@sikka/contract/filters';
 import { dubaiDay, HOUR, startOfDubaiDay } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
 import type { Context } from '../feature';
-import type { Notify } from '../notifications/notice';
 import { createAlertIndex } from './alertIndex';
 import { searchOf, type AlertRow } from './alertRow';
 
 const DAILY_CAP = 10;
 const SUMMARY_TIME = 9 * HOUR;
 
-/** Turns matches into notifications. Both jobs pause after each alert, so they can be cut short. */
-export function createFiring(context: Context, notify: Notify) {
+export type AlertNotice =
+  | { kind: 'alert'; adId: string; search: Search }
+  | { kind: 'summary'; adNums: number[]; search: Search };
+
+/** Turns matches into notifications. `notify` returns false if the user has turned alerts off. */
+export function createFiring(
+  context: Context,
+  notify: (userId: string, notice: AlertNotice) => boolean,
+) {
   const { db, now } = context;
   const alertIndex = createAlertIndex(context);
   const alertNumbered = (num: number) =>
@@ -46,9 +53,6 @@ export function createFiring(context: Context, notify: Notify) {
     if (adNums.length) notify(alert.userId, { kind: 'summary', adNums, search: searchOf(alert) });
   }
 
-  const nextDue = () =>
-    db.number('SELECT alertNum FROM held_matches WHERE dueAt <= ? LIMIT 1', now());
-
   return {
     /** Fires the alerts numbered above `after` for an ad that became active at `activeAt`. */
     *alertsFor(ad: AdRow, activeAt: number, after: number) {
@@ -59,8 +63,11 @@ export function createFiring(context: Context, notify: Notify) {
       }
     },
 
-    *summaries() {
-      for (let num = nextDue(); num; num = nextDue()) yield summarise(alertNumbered(num));
+    /** Returns false if no summary was due. */
+    sendNextSummary() {
+      const num = db.number('SELECT alertNum FROM held_matches WHERE dueAt <= ? LIMIT 1', now());
+      if (num > 0) summarise(alertNumbered(num));
+      return num > 0;
     },
   };
 }

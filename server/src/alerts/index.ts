@@ -19,11 +19,11 @@ const present = (alert: AlertRow): Alert => ({
 });
 
 export function alertsFeature(context: Context): Feature {
-  const { db, chores, now } = context;
+  const { db, jobs, now } = context;
   const alertIndex = createAlertIndex(context);
   alertIndex.rebuildIfOutdated();
   // An operator's import can change the catalogue's names and generations at any time.
-  chores.every(MINUTE, 'reindex alerts', alertIndex.reindexIfOutdated);
+  jobs.schedule({ name: 'reindex alerts', intervalMs: MINUTE, runBatch: alertIndex.reindexBatch });
 
   function save(userId: string, search: Search) {
     const alert = db.one<AlertRow>(

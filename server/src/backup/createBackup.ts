@@ -7,7 +7,7 @@ import { databasePath } from '../core/db';
 import { copyFileDurably, syncPath } from '../core/durableFiles';
 import { getMediaPath, mediaFolder } from '../media/files';
 import type { MediaRow, Size } from '../media/mediaRow';
-import { withBackupLock } from './lock';
+import { withBackupLock } from '../core/backupLock';
 
 const COPY_CONCURRENCY = 16;
 

@@ -1,9 +1,9 @@
 import type { PageQuery } from '@sikka/contract/endpoint';
 import type { UserRow } from '../accounts/userRow';
+import { visibleSeller } from '../accounts/visibleSeller';
 import { Refusal } from '../core/errors';
 import type { Context } from '../feature';
 import { pageOf } from '../http/paging';
-import { visibleSeller } from '../sellers/visibleSeller';
 
 export type Blocks = ReturnType<typeof createBlocks>;
 
@@ -44,7 +44,7 @@ export function createBlocks(context: Context) {
         total: db.number('SELECT count(*) FROM blocks WHERE blockerId = ?', blockerId),
         rows: window =>
           db.all<UserRow & { num: number }>(
-            `SELECT num, users.* FROM blocks JOIN users ON users.id = blockedId
+            `SELECT num, users.* FROM blocks JOIN existing_users AS users ON users.id = blockedId
              WHERE blockerId = :blockerId
                AND num < :after ORDER BY num DESC LIMIT :limit OFFSET :offset`,
             { blockerId, ...window },

@@ -1,8 +1,8 @@
 import { chatFrames, type Message } from '@sikka/contract/chat';
 import type { Frame } from '@sikka/contract/live';
+import { requireAccess, type AccessFields } from '../accounts/access';
 import { Refusal } from '../core/errors';
 import type { Context } from '../feature';
-import { requireAccess, type AccessFields } from '../http/access';
 import type { Connection } from '../live/frameHandler';
 import type { Blocks } from './blocks';
 import type { Conversations } from './conversations';
@@ -28,7 +28,7 @@ export function createDelivery(context: Context, conversations: Conversations, b
   function store(sent: Sent, authorId: string) {
     // A socket outlasts its sign-in's checks, and a moderator may have acted since.
     const author = db.get<AccessFields>(
-      'SELECT role, hiddenReason, displayName, termsAcceptedAt FROM users WHERE id = ?',
+      'SELECT role, hiddenReason, displayName, termsAcceptedAt FROM existing_users WHERE id = ?',
       authorId,
     );
     requireAccess('member', author);

@@ -8,8 +8,7 @@ interface Job {
 
 /**
  * Gathers the work of one turn of the event loop into one transaction, so that the disk is waited
- * for once. Jobs run in the order given, and one that throws undoes only itself. A job can run
- * twice, so it must pass any effect outside the database to `db.afterCommit`.
+ * for once. Jobs run in the order given, and one that throws undoes only itself.
  */
 export function createGroupCommit(db: Db) {
   const waiting: Job[] = [];
@@ -24,20 +23,11 @@ export function createGroupCommit(db: Db) {
     }
   }
 
-  /** A savepoint copies each page that it changes, so jobs get one only after a failure. */
-  function commitJobs(jobs: Job[]) {
-    try {
-      db.transaction(() => jobs.forEach(job => job.work()));
-    } catch {
-      db.transaction(() => jobs.forEach(runInSavepoint));
-    }
-  }
-
   function flush() {
     const jobs = waiting.splice(0);
     if (jobs.length === 0) return;
     try {
-      commitJobs(jobs);
+      db.transaction(() => jobs.forEach(runInSavepoint));
       jobs.forEach(job => job.resolve());
     } catch (error) {
       jobs.forEach(job => job.reject(error));

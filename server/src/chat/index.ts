@@ -1,10 +1,12 @@
 import { chatFrames } from '@sikka/contract/chat';
 import { id } from '@sikka/contract/fields';
+import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { onFrame } from '../live/frameHandler';
 import { createBlocks } from './blocks';
 import { createConversations } from './conversations';
 import { createDelivery } from './delivery';
+import { createChatErasure } from './erasure';
 import { createGroupCommit } from './groupCommit';
 import { chatRoutes } from './routes';
 
@@ -34,18 +36,20 @@ export function chatFeature(context: Context): Feature {
       ),
     ],
 
-    on: {
-      adChanged({ before }) {
-        if (before?.publishedAt) conversations.announceAdChanges([before.id]);
-      },
-      adsWithdrawing: ({ ads }) => conversations.announceAdChanges(ads.map(ad => ad.id)),
-      userChanged({ before, after }) {
+    listeners: [
+      onEvent('adsChanged', ({ changes }) =>
+        conversations.announceAdChanges(
+          changes.flatMap(({ before }) => (before?.publishedAt ? before.id : [])),
+        ),
+      ),
+      onEvent('userChanged', ({ before, after }) => {
         if (before.displayName !== after.displayName || before.avatarKey !== after.avatarKey) {
           conversations.announceChange({ partnerId: after.id });
         }
-      },
-    },
+      }),
+    ],
 
+    erasure: createChatErasure(context),
     stop: commits.flush,
   };
 }

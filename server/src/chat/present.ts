@@ -39,9 +39,12 @@ export const presentMessage = (
 
 /** Shows the messages of a deleted account as they will be once its erasure has reached them. */
 function anonymiseDeletedAuthors({ db }: Context, rows: MessageRow[]) {
-  const deletedIds = db.column<string | null>('SELECT userId FROM account_deletions');
+  const authorIds = db.column<string | null>(
+    'SELECT id FROM existing_users WHERE id IN (SELECT value FROM json_each(?))',
+    JSON.stringify(rows.map(row => row.authorId)),
+  );
   const erasedFields = { authorId: null, mediaKey: null, lat: null, lng: null };
-  return rows.map(row => (deletedIds.includes(row.authorId) ? { ...row, ...erasedFields } : row));
+  return rows.map(row => (authorIds.includes(row.authorId) ? row : { ...row, ...erasedFields }));
 }
 
 export function presentMessages(context: Context, storedRows: MessageRow[], readerId: string) {

@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
-import type { Chores } from './chores';
 import type { Db } from './db';
 import type { EventBus } from './events';
+import type { Jobs } from './jobs';
 import type { Mailer } from './mailer';
 
 /** What every part of the server stands on. */
@@ -14,5 +14,5 @@ export interface Core {
   mailer: Mailer;
   db: Db;
   events: EventBus;
-  chores: Chores;
+  jobs: Jobs;
 }

@@ -1,5 +1,6 @@
 import { FAVOURITES_PER_USER, favouriteEndpoints } from '@sikka/contract/favourites';
 import { IS_PUBLIC_AD } from '../ads/isPublicAd';
+import { ERASURE_BATCH_SIZE } from '../core/erasure';
 import { Refusal } from '../core/errors';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
@@ -58,11 +59,15 @@ export function favouritesFeature({ db, ads, cards, events, now }: Context): Fea
       ),
     ],
 
-    on: {
+    erasure: {
       // The foreign key's cascade would delete these rows without emitting `favouriteChanged`.
-      accountDeleting({ user }) {
-        const adIds = db.column<string>('SELECT adId FROM favourites WHERE userId = ?', user.id);
-        for (const adId of adIds) removeFavourite(user.id, adId);
+      eraseVisibleRows(userId) {
+        const adIds = db.column<string>(
+          `SELECT adId FROM favourites WHERE userId = ? LIMIT ${ERASURE_BATCH_SIZE}`,
+          userId,
+        );
+        for (const adId of adIds) removeFavourite(userId, adId);
+        return adIds.length === ERASURE_BATCH_SIZE;
       },
     },
   };

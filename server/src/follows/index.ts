@@ -1,5 +1,6 @@
 import { followEndpoints, FOLLOWS_PER_USER } from '@sikka/contract/follows';
 import type { UserRow } from '../accounts/userRow';
+import { createEraser } from '../core/erasure';
 import { notFound, Refusal } from '../core/errors';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
@@ -9,7 +10,7 @@ const ADS_SHOWN_PER_SELLER = 6;
 
 type FollowRow = UserRow & { num: number };
 
-const FOLLOWED = `follows CROSS JOIN users ON users.id = sellerId
+const FOLLOWED = `follows CROSS JOIN existing_users AS users ON users.id = sellerId
   WHERE followerId = :userId AND hiddenReason IS NULL`;
 
 export function followsFeature({ db, users, cards, now }: Context): Feature {
@@ -71,5 +72,9 @@ export function followsFeature({ db, users, cards, now }: Context): Feature {
         ]);
       }),
     ],
+
+    erasure: {
+      eraseDeferredRows: createEraser(db, ['DELETE FROM follows WHERE sellerId = :userId']),
+    },
   };
 }

@@ -3,11 +3,9 @@ import type { Endpoint } from '@sikka/contract/endpoint';
 import { MINUTE } from '@sikka/contract/time';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
-import type { SignIn } from '../accounts/sessions';
-import { createVersionCheck } from '../appVersion/versionCheck';
+import { createVersionCheck } from './versionCheck';
 import { notFound, parseInput } from '../core/errors';
-import type { Context } from '../feature';
-import { requireAccess } from './access';
+import type { Context, SignIn } from '../feature';
 import { errorHandler } from './errorHandler';
 import { openApiDocument } from './openApi';
 import { limitConcurrency, rateLimiter } from './rateLimiter';
@@ -46,9 +44,7 @@ const logRequests =
 const createAccessCheck =
   ({ sessions }: Context, { access }: Endpoint): RequestHandler =>
   ({ headers }, { locals }, next) => {
-    const token = headers.authorization?.replace(/^Bearer /i, '');
-    if (token) locals.signIn = sessions.authenticate(token);
-    requireAccess(access, locals.signIn?.user);
+    locals.signIn = sessions.authorize(access, headers.authorization?.replace(/^Bearer /i, ''));
     next();
   };
 

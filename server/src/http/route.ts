@@ -1,7 +1,7 @@
 import type { Endpoint, PathParams, Reply } from '@sikka/contract/endpoint';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
-import type { UserRow } from '../accounts/userRow';
+import type { SignIn } from '../feature';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 type IfSignedIn<E extends Endpoint, T> = 'public' extends E['access'] ? T | undefined : T;
@@ -11,7 +11,7 @@ export interface Call<E extends Endpoint> {
   params: PathParams<E>;
   query: Parsed<E['query']>;
   body: Parsed<E['body']>;
-  user: IfSignedIn<E, UserRow>;
+  user: IfSignedIn<E, SignIn['user']>;
   sessionId: IfSignedIn<E, string>;
   request: Request;
   response: Response;

@@ -1,5 +1,6 @@
 import { closeCodes, type FrameFields, type FrameKind } from '@sikka/contract/live';
 import type { Core } from '../core/core';
+import { onEvent } from '../core/events';
 import { encodeFrame } from './encodeFrame';
 import type { Connection } from './frameHandler';
 
@@ -21,11 +22,12 @@ export function createLive({ db, events }: Core) {
   const signOut = (connections: Connection[]) =>
     db.afterCommit(() => connections.forEach(each => each.close(closeCodes.unauthorized)));
 
-  events.listen({
-    sessionEnded: ({ userId, sessionId }) =>
+  events.listen(
+    onEvent('sessionEnded', ({ userId, sessionId }) =>
       signOut(connectionsOf(userId).filter(each => each.sessionId === sessionId)),
-    accountDeleting: ({ user }) => signOut(connectionsOf(user.id)),
-  });
+    ),
+  );
+  events.listen(onEvent('accountDeleted', ({ user }) => signOut(connectionsOf(user.id))));
 
   /** Sends to each device of each user, once the current transaction has committed. */
   function sendToAll<Kind extends FrameKind>(

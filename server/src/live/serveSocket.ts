@@ -3,7 +3,7 @@ import { closeCodes, liveFrames } from '@sikka/contract/live';
 import { SECOND } from '@sikka/contract/time';
 import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
-import { isAppOutdated } from '../appVersion/versionCheck';
+import { isAppOutdated } from '../http/versionCheck';
 import { asRefusal, parseInput, Refusal } from '../core/errors';
 import type { Context } from '../feature';
 import { encodeFrame } from './encodeFrame';

@@ -1,6 +1,7 @@
 import { mediaEndpoints, uploadLimits } from '@sikka/contract/media';
 import { MINUTE } from '@sikka/contract/time';
 import { rmSync } from 'node:fs';
+import { createEraser } from '../core/erasure';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { uploadsFolder, withUpload } from '../http/upload';
@@ -8,7 +9,7 @@ import { mediaFile, mediaFolder } from './files';
 
 const UPLOAD_RATE = { limit: 1000, windowMs: 10 * MINUTE };
 
-export function mediaFeature({ media, settings }: Context): Feature {
+export function mediaFeature({ db, media, settings }: Context): Feature {
   // Whatever was arriving when the last run ended.
   rmSync(uploadsFolder(settings), { recursive: true, force: true });
 
@@ -41,5 +42,7 @@ export function mediaFeature({ media, settings }: Context): Feature {
         });
       }),
     ],
+
+    erasure: { eraseDeferredRows: createEraser(db, ['DELETE FROM media WHERE ownerId = :userId']) },
   };
 }

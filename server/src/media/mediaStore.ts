@@ -2,7 +2,7 @@ import { MB } from '@sikka/contract/limits';
 import type { Media, MediaPurpose } from '@sikka/contract/media';
 import { DAY, MINUTE } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
-import { isBackupRunning } from '../backup/lock';
+import { isBackupRunning } from '../core/backupLock';
 import type { Core } from '../core/core';
 import { notFound, Refusal, unauthorized } from '../core/errors';
 import type { UploadedFile } from '../http/upload';
@@ -26,10 +26,13 @@ interface Holder {
 export type MediaStore = ReturnType<typeof createMediaStore>;
 
 export function createMediaStore(core: Core) {
-  const { db, chores, now, settings } = core;
+  const { db, jobs, now, settings } = core;
   const addresses = createAddresses(core);
   const find = (key: string) =>
-    db.get<MediaRow>('SELECT * FROM media WHERE key = ? AND ownerId NOT IN account_deletions', key);
+    db.get<MediaRow>(
+      'SELECT media.* FROM media JOIN existing_users ON id = ownerId WHERE key = ?',
+      key,
+    );
 
   const keysBeingWritten = new Set<string>();
 
@@ -50,15 +53,21 @@ export function createMediaStore(core: Core) {
     return true;
   }
 
-  const sweep = chores.every(SWEEP_INTERVAL_MS, 'erase discarded files', async () => {
-    db.run('DELETE FROM media WHERE holderId IS NULL AND createdAt < ?', now() - UNATTACHED_LIFE);
-    let hasMore = true;
-    while (hasMore && !chores.isStopping()) hasMore = await eraseDiscardedBatch();
+  const sweep = jobs.schedule({
+    name: 'erase discarded files',
+    intervalMs: SWEEP_INTERVAL_MS,
+    runBatch() {
+      db.run(
+        `DELETE FROM media WHERE holderId IS NULL AND createdAt < ? LIMIT ${SWEEP_BATCH_SIZE}`,
+        now() - UNATTACHED_LIFE,
+      );
+      return eraseDiscardedBatch();
+    },
   });
 
   function requireRoom(ownerId: string, bytes: number) {
     // The account may have been deleted while its upload was arriving.
-    if (!db.get('SELECT 1 FROM users WHERE id = ?', ownerId)) throw unauthorized();
+    if (!db.get('SELECT 1 FROM existing_users WHERE id = ?', ownerId)) throw unauthorized();
     const used = db.number('SELECT sum(bytes) FROM media WHERE ownerId = ?', ownerId);
     if (used + bytes > settings.userStorageMb * MB) {
       throw new Refusal(413, 'storageFull', `An account stores ${settings.userStorageMb} MB.`);

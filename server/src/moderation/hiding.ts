@@ -1,5 +1,4 @@
 import { MINUTE } from '@sikka/contract/time';
-import { runBatches } from '../core/runBatches';
 import type { Context } from '../feature';
 import { createReviews } from '../reviews/reviews';
 import type { CaseRow } from './cases';
@@ -19,7 +18,7 @@ export type Hiding = ReturnType<typeof createHiding>;
  * decisions never matters. A decision about a user reaches their ads through `hiding_backlog`.
  */
 export function createHiding(context: Context) {
-  const { db, ads, users, events, chores } = context;
+  const { db, ads, users, jobs } = context;
   const reviews = createReviews(context);
 
   function setAdHidden(id: string, reason: string | null) {
@@ -29,13 +28,16 @@ export function createHiding(context: Context) {
 
   /** Returns whether the backlog held any ads of this seller. */
   function processBacklogBatch(sellerId: string) {
-    const reason = users.find(sellerId)?.hiddenReason ?? null;
+    const seller = users.find(sellerId);
+    const reason = seller?.hiddenReason ?? null;
     const nums = db.column<number>(
       `DELETE FROM hiding_backlog WHERE sellerId = ? RETURNING adNum
        ORDER BY adNum DESC LIMIT ${reason === null ? RESTORE_BATCH_SIZE : HIDE_BATCH_SIZE}`,
       sellerId,
     );
     if (nums.length === 0) return false;
+    // A deleted seller's ads are about to be erased.
+    if (!seller) return true;
 
     const ids = db.column<string>(
       `SELECT id FROM ads WHERE num IN (SELECT value FROM json_each(?)) AND ${FOLLOWS_OWNER}`,
@@ -46,17 +48,17 @@ export function createHiding(context: Context) {
     return true;
   }
 
-  const processBacklog = chores.every(MINUTE, 'hiding backlog', () =>
-    runBatches(context, () => {
+  const processBacklog = jobs.schedule({
+    name: 'process the hiding backlog',
+    intervalMs: MINUTE,
+    runBatch() {
       const [sellerId] = db.column<string>('SELECT sellerId FROM hiding_backlog LIMIT 1');
-      return sellerId !== undefined && processBacklogBatch(sellerId);
-    }),
-  );
+      return sellerId !== undefined && db.transaction(() => processBacklogBatch(sellerId));
+    },
+  });
 
   function setUserHidden(id: string, hiddenReason: string | null) {
-    const before = users.get(id);
-    db.run('UPDATE users SET hiddenReason = ? WHERE id = ?', hiddenReason, id);
-    events.emit('userChanged', { before, after: { ...before, hiddenReason } });
+    users.setHidden(users.get(id), hiddenReason);
     reviews.setHidden(
       db.column(`SELECT id FROM reviews WHERE authorId = ? AND ${FOLLOWS_OWNER}`, id),
       hiddenReason,
@@ -77,9 +79,9 @@ export function createHiding(context: Context) {
 
     /** Resolves once a hidden seller has no visible ad. A restore continues in the background. */
     async updateAdsOf(sellerId: string) {
-      const runBatch = () => processBacklogBatch(sellerId);
-      if (users.get(sellerId).hiddenReason !== null) await runBatches(context, runBatch);
-      else if (db.transaction(runBatch)) void processBacklog();
+      const runBatch = () => db.transaction(() => processBacklogBatch(sellerId));
+      if (users.get(sellerId).hiddenReason !== null) await jobs.run({ name: 'hide ads', runBatch });
+      else if (runBatch()) void processBacklog();
     },
   };
 }

@@ -2,7 +2,9 @@ import { moderationEndpoints, verdicts } from '@sikka/contract/moderation';
 import { reportEndpoints, target } from '@sikka/contract/reports';
 import { HOUR } from '@sikka/contract/time';
 import type { UserRow } from '../accounts/userRow';
+import { createEraser } from '../core/erasure';
 import { parseInput } from '../core/errors';
+import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route } from '../http/route';
@@ -67,10 +69,20 @@ export function moderationFeature(context: Context): Feature {
       ),
     ],
 
-    on: {
-      adChanged({ after }) {
-        if (after?.status === 'active') reports.flagDuplicate(after);
-      },
+    listeners: [
+      onEvent('adsChanged', ({ changes }) => {
+        for (const { after } of changes) {
+          if (after?.status === 'active') reports.flagDuplicate(after);
+        }
+      }),
+    ],
+
+    erasure: {
+      eraseVisibleRows: createEraser(db, [
+        'DELETE FROM cases WHERE ownerId = :userId',
+        `UPDATE reports SET reporterId = NULL, note = '' WHERE reporterId = :userId`,
+        'UPDATE decisions SET moderatorId = NULL WHERE moderatorId = :userId',
+      ]),
     },
   };
 }

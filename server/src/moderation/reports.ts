@@ -20,14 +20,18 @@ interface Filing extends Target, Pick<NewReport, 'note' | 'conversationId'> {
 }
 
 export function createReports(context: Context) {
-  const { db, ads, chores, now } = context;
+  const { db, ads, jobs, now } = context;
 
-  chores.every(HOUR, 'erase the copies in old reports', () =>
-    db.run(
-      'UPDATE reports SET copy = NULL, messages = NULL WHERE copy IS NOT NULL AND closedAt <= ?',
-      now() - COPY_LIFE_DAYS * DAY,
-    ),
-  );
+  jobs.schedule({
+    name: 'erase the copies in old reports',
+    intervalMs: HOUR,
+    runBatch: () =>
+      db.run(
+        `UPDATE reports SET copy = NULL, messages = NULL
+         WHERE copy IS NOT NULL AND closedAt <= ? LIMIT 200`,
+        now() - COPY_LIFE_DAYS * DAY,
+      ).changes > 0,
+  });
 
   /** What the reported user last wrote to the reporter, oldest first. */
   function copyMessages({ conversationId, reporterId, targetId }: Filing) {

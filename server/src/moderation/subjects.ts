@@ -45,17 +45,12 @@ const loaders: Record<Target['targetType'], (context: Context, ids: string) => S
       })),
 
   user: ({ db }, ids) =>
-    db
-      .all<UserRow>(
-        `SELECT * FROM users WHERE id ${AMONG_IDS} AND id NOT IN account_deletions`,
-        ids,
-      )
-      .map(user => ({
-        id: user.id,
-        ownerId: user.id,
-        isPublic: isOnboarded(user) && user.hiddenReason === null,
-        content: { title: user.displayName },
-      })),
+    db.all<UserRow>(`SELECT * FROM existing_users WHERE id ${AMONG_IDS}`, ids).map(user => ({
+      id: user.id,
+      ownerId: user.id,
+      isPublic: isOnboarded(user) && user.hiddenReason === null,
+      content: { title: user.displayName },
+    })),
 };
 
 /** Those targets that still exist, by id, from one query for each type. */

@@ -8,18 +8,15 @@ import {
 } from '@sikka/contract/myAds';
 import { isoTime } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
-import { mapInChunks } from '../core/mapInChunks';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route, type Call } from '../http/route';
 import { buildSearchFilter } from './searchFilter';
 
-const ADS_PER_TRANSACTION = 50;
-
 type MyAdRow = AdRow & MetricCounts;
 
 export function myAdsFeature(context: Context): Feature {
-  const { db, ads, cards } = context;
+  const { db, ads, cards, jobs } = context;
 
   function presentMyAd(row: MyAdRow): MyAd {
     const ownerFields = {
@@ -69,13 +66,23 @@ export function myAdsFeature(context: Context): Feature {
   }
 
   /** Returns the ids that it skipped, such as that of an ad hidden after it was selected. */
-  function changeStatuses(sellerId: string, ids: string[], action: BulkAction) {
+  async function changeStatuses(sellerId: string, ids: string[], action: BulkAction) {
+    const pendingIds = [...new Set(ids)];
     const skippedIds: string[] = [];
-    for (const id of ids) {
+
+    function changeNextStatus() {
+      const id = pendingIds.shift();
+      if (id === undefined) return false;
       const ad = ads.find(id);
       if (ad?.sellerId === sellerId && stateAfter(ad, action)) ads.act(ad, action);
       else skippedIds.push(id);
+      return true;
     }
+
+    await jobs.run({
+      name: 'change statuses',
+      runBatch: batch => batch.runSteps(changeNextStatus),
+    });
     return skippedIds;
   }
 
@@ -83,9 +90,7 @@ export function myAdsFeature(context: Context): Feature {
     routes: [
       route(myAdsEndpoints.list, listAds),
       route(myAdsEndpoints.changeStatus, async ({ user, body }) => ({
-        skippedIds: await mapInChunks([...new Set(body.ids)], ADS_PER_TRANSACTION, ids =>
-          db.transaction(() => changeStatuses(user.id, ids, body.action)),
-        ),
+        skippedIds: await changeStatuses(user.id, body.ids, body.action),
       })),
     ],
   };

@@ -1,9 +1,8 @@
 import { MINUTE } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
 import { createFiring } from '../alerts/firing';
-import type { Listeners } from '../core/events';
-import { inBatches } from '../core/inBatches';
-import { slicedChore } from '../core/slicedChore';
+import { onEvent, type Listener } from '../core/events';
+import type { Batch } from '../core/jobs';
 import type { Context } from '../feature';
 import type { Notice, Notify } from './notice';
 
@@ -24,17 +23,19 @@ const FOLLOWERS = 'SELECT num, followerId AS userId FROM follows WHERE sellerId 
 const SAVERS = 'SELECT num, userId FROM favourites WHERE adId = :adId';
 
 /** News of an ad is one row in the seller's transaction, however many are to hear of it later. */
-export function broadcastAds(context: Context, notify: Notify): Listeners {
-  const { db, ads, now } = context;
+export function broadcastAds(context: Context, notify: Notify): Listener[] {
+  const { db, ads, jobs, now } = context;
   const firing = createFiring(context, notify);
 
   function* tellEach(people: string, ad: AdRow, broadcast: Broadcast, notice: Notice) {
-    const { reached: after, createdAt } = broadcast;
-    const params = { adId: ad.id, sellerId: ad.sellerId, after, createdAt };
-    const sql = `${people} AND createdAt <= :createdAt AND num > :after`;
-    for (const { num, userId } of inBatches<{ userId: string }>(db, sql, params)) {
-      if (userId !== ad.sellerId) notify(userId, notice);
-      yield num;
+    const findNext = (after: number) =>
+      db.get<{ num: number; userId: string }>(
+        `${people} AND createdAt <= :createdAt AND num > :after ORDER BY num LIMIT 1`,
+        { adId: ad.id, sellerId: ad.sellerId, createdAt: broadcast.createdAt, after },
+      );
+    for (let row = findNext(broadcast.reached); row; row = findNext(row.num)) {
+      if (row.userId !== ad.sellerId) notify(row.userId, notice);
+      yield row.num;
     }
   }
 
@@ -55,32 +56,46 @@ export function broadcastAds(context: Context, notify: Notify): Listeners {
     return tellings[broadcast.audience](ad, broadcast);
   }
 
-  const oldest = () => db.get<Broadcast>('SELECT * FROM broadcasts ORDER BY num LIMIT 1');
-
-  const wake = slicedChore(context, MINUTE, 'tell people of ads', function* () {
-    for (let news = oldest(); news; news = oldest()) {
-      for (const reached of notifyAudience(news)) {
-        yield db.run('UPDATE broadcasts SET reached = ? WHERE num = ?', reached, news.num);
-      }
-      yield db.run('DELETE FROM broadcasts WHERE num = ?', news.num);
+  /** Returns false if no broadcast is queued. */
+  function advanceOldestBroadcast(batch: Batch) {
+    const broadcast = db.get<Broadcast>('SELECT * FROM broadcasts ORDER BY num LIMIT 1');
+    if (!broadcast) return false;
+    for (const reached of notifyAudience(broadcast)) {
+      if (batch.hasTime()) continue;
+      db.run('UPDATE broadcasts SET reached = ? WHERE num = ?', reached, broadcast.num);
+      return true;
     }
+    db.run('DELETE FROM broadcasts WHERE num = ?', broadcast.num);
+    return true;
+  }
+
+  const triggerBroadcasts = jobs.schedule({
+    name: 'broadcast ads',
+    intervalMs: MINUTE,
+    runBatch: batch => batch.runSteps(() => advanceOldestBroadcast(batch)),
   });
-  slicedChore(context, MINUTE, "send alerts' summaries", firing.summaries);
+  jobs.schedule({
+    name: 'send alert summaries',
+    intervalMs: MINUTE,
+    runBatch: batch => batch.runSteps(firing.sendNextSummary),
+  });
 
   function record(audience: Broadcast['audience'], ad: AdRow, fromAed = ad.priceAed) {
     db.run(
       'INSERT INTO broadcasts (audience, adId, fromAed, toAed, createdAt) VALUES (?, ?, ?, ?, ?)',
       [audience, ad.id, fromAed, ad.priceAed, now()],
     );
-    void wake();
+    void triggerBroadcasts();
   }
 
-  return {
-    adChanged({ before, after }) {
-      if (after?.status !== 'active' || before?.status === 'active') return;
-      record('alerts', after);
-      if (!before?.publishedAt) record('followers', after);
-    },
-    priceDropped: ({ ad, fromAed }) => record('savers', ad, fromAed),
-  };
+  return [
+    onEvent('adsChanged', ({ changes }) => {
+      for (const { before, after } of changes) {
+        if (after?.status !== 'active' || before?.status === 'active') continue;
+        record('alerts', after);
+        if (!before?.publishedAt) record('followers', after);
+      }
+    }),
+    onEvent('priceDropped', ({ ad, fromAed }) => record('savers', ad, fromAed)),
+  ];
 }

@@ -1,14 +1,10 @@
 import { SECOND } from '@sikka/contract/time';
-import { setImmediate } from 'node:timers/promises';
-import type { Listeners } from '../core/events';
-import { slicedChore, type SliceSchedule } from '../core/slicedChore';
+import { onEvent, type Listener } from '../core/events';
 import type { Context } from '../feature';
 import type { Inbox } from './inbox';
 import type { Notify } from './notice';
 
 const TIME_TO_READ = 2 * SECOND;
-/** This job is busiest when chat is, and each of its slices delays a batch of live messages. */
-const SHORT_SLICE_SCHEDULE: SliceSchedule = { sliceMs: 2, waitForNextSlice: setImmediate };
 
 interface Untold {
   conversationId: string;
@@ -22,8 +18,8 @@ interface Untold {
  * A message costs one small write. Most are read within moments and never become a notification,
  * and a burst of the others becomes one.
  */
-export function announceChats(context: Context, inbox: Inbox, notify: Notify): Listeners {
-  const { db, now } = context;
+export function announceChats(context: Context, inbox: Inbox, notify: Notify): Listener[] {
+  const { db, jobs, now } = context;
 
   const settle = (conversationId: string, userId: string) =>
     db.run('DELETE FROM untold_messages WHERE conversationId = ? AND userId = ?', [
@@ -46,30 +42,38 @@ export function announceChats(context: Context, inbox: Inbox, notify: Notify): L
       now(),
     );
 
-  function* notifyRecipients() {
-    for (let untold = nextUntold(); untold; untold = nextUntold()) {
-      const { conversationId, userId, senderId, seq } = untold;
-      if (senderId) notify(userId, { kind: 'chat', conversationId, senderId, seq });
-      yield settle(conversationId, userId);
-    }
+  /** Returns false if no recipient was due. */
+  function notifyNextRecipient() {
+    const untold = nextUntold();
+    if (!untold) return false;
+    const { conversationId, userId, senderId, seq } = untold;
+    if (senderId) notify(userId, { kind: 'chat', conversationId, senderId, seq });
+    settle(conversationId, userId);
+    return true;
   }
 
-  slicedChore(context, SECOND, 'notify chat recipients', notifyRecipients, SHORT_SLICE_SCHEDULE);
+  jobs.schedule({
+    name: 'notify chat recipients',
+    intervalMs: SECOND,
+    // This job is busiest when chat is, and each of its batches delays live messages.
+    timeBudgetMs: 2,
+    pauseMs: 1,
+    runBatch: batch => batch.runSteps(notifyNextRecipient),
+  });
 
-  return {
-    messageSent: ({ conversationId, recipientId, seq }) =>
+  return [
+    onEvent('messageSent', ({ conversationId, recipientId, seq }) =>
       db.run(
         'INSERT INTO untold_messages VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE SET seq = excluded.seq',
         [conversationId, recipientId, seq, now() + TIME_TO_READ],
       ),
+    ),
 
-    conversationRead({ conversationId, userId }) {
+    onEvent('conversationRead', ({ conversationId, userId }) => {
       // A newer message may have crossed the receipt on its way.
       if (unreadCount(conversationId, userId) > 0) return;
       settle(conversationId, userId);
       inbox.dropChat(userId, conversationId);
-    },
-
-    accountDeleting: ({ user }) => db.run('DELETE FROM untold_messages WHERE userId = ?', user.id),
-  };
+    }),
+  ];
 }

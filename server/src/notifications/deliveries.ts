@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@sikka/contract/time';
-import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Context } from '../feature';
 import type { Inbox } from './inbox';
 import type { Notice } from './notice';
@@ -28,9 +28,9 @@ type Send = (entry: Entry, delivery: Delivery) => Promise<void>;
 const isStillNews = ({ notification: { read, kind, ad } }: Entry) =>
   !read && (kind === 'moderation' || !ad || ad.status === 'active');
 
-/** Sends pushes and mails from a queue in SQL. Each has its own chore, so neither holds up the other. */
+/** Sends pushes and mails from a queue in SQL. Each has its own job, so neither holds up the other. */
 export function createDeliveries(context: Context, inbox: Inbox) {
-  const { db, chores, log, mailer, push, settings, now } = context;
+  const { db, jobs, log, mailer, push, settings, now } = context;
 
   function settle({ num, failures }: Delivery, failed: boolean) {
     if (failed && failures < RETRIES) {
@@ -65,11 +65,14 @@ export function createDeliveries(context: Context, inbox: Inbox) {
       db.transaction(() => batch.forEach(delivery => settle(delivery, unsent.has(delivery))));
     }
 
-    return chores.every(MINUTE / 2, `send notifications by ${channel}`, async () => {
-      for (let batch = due(); batch.length > 0 && !chores.isStopping(); batch = due()) {
-        await sendAll(batch);
-        await nextTurn();
-      }
+    return jobs.schedule({
+      name: `send notifications by ${channel}`,
+      intervalMs: MINUTE / 2,
+      async runBatch() {
+        const deliveries = due();
+        if (deliveries.length > 0) await sendAll(deliveries);
+        return deliveries.length > 0;
+      },
     });
   }
 
@@ -79,8 +82,7 @@ export function createDeliveries(context: Context, inbox: Inbox) {
   });
 
   const wakeMail = openChannel('mail', async ({ userId, email, language, notification }) => {
-    const isDeleted = db.get('SELECT 1 FROM account_deletions WHERE userId = ?', userId);
-    if (isDeleted || !switchesOf(db, userId).email) return;
+    if (!switchesOf(db, userId).email) return;
     const { title, body, link, ad } = notification;
     // Mail apps open only web links, and only a public ad has a page.
     const address = ad?.status === 'active' ? `${settings.publicUrl}/a/${ad.id}` : link;

@@ -23,7 +23,7 @@ const ROWS = `SELECT n.num, n.id, userId, notice, isRead, n.createdAt, email, us
     ads.num AS adNum, coalesce(senderId, sellerId) AS personId,
     messages.kind AS messageKind, messages.body AS messageBody,
     (SELECT count(*) FROM ${SUMMARISED_ADS}) AS adsLeft
-  FROM ${shown(`CROSS JOIN users ON users.id = userId
+  FROM ${shown(`CROSS JOIN existing_users AS users ON users.id = userId
     LEFT JOIN messages ON messages.conversationId = n.conversationId AND seq = notice ->> 'seq'`)}`;
 
 export type Inbox = ReturnType<typeof createInbox>;

@@ -1,4 +1,6 @@
 import { notificationEndpoints as endpoints } from '@sikka/contract/notifications';
+import { createEraser } from '../core/erasure';
+import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { broadcastAds } from './broadcasts';
@@ -41,14 +43,21 @@ export function notificationsFeature(context: Context): Feature {
       }),
     ],
 
-    on: {
+    listeners: [
       ...broadcastAds(context, notify),
       ...announceChats(context, inbox, notify),
-      adViewed: ({ ad, viewer }) => inbox.markRead(viewer, { adId: ad.id }),
-      moderated({ ownerId, targetId, targetType, action, reason }) {
+      onEvent('adViewed', ({ ad, viewer }) => inbox.markRead(viewer, { adId: ad.id })),
+      onEvent('moderated', ({ ownerId, targetId, targetType, action, reason }) => {
         const adId = targetType === 'ad' ? targetId : undefined;
         notify(ownerId, { kind: 'moderation', adId, targetType, action, reason });
-      },
+      }),
+    ],
+
+    erasure: {
+      eraseVisibleRows: createEraser(db, [
+        'DELETE FROM notifications WHERE senderId = :userId',
+        'DELETE FROM untold_messages WHERE userId = :userId',
+      ]),
     },
   };
 }

@@ -1,13 +1,12 @@
-import type { Search } from '@sikka/contract/filters';
 import type { Language } from '@sikka/contract/vocabulary';
-import type { Events } from '../core/events';
+import type { AlertNotice } from '../alerts/firing';
+import type { Events } from '../events';
 
 type Verdict = Pick<Events['moderated'], 'action' | 'targetType' | 'reason'>;
 
 /** What a notification tells, as it is stored. */
 export type Notice =
-  | { kind: 'alert'; adId: string; search: Search }
-  | { kind: 'summary'; adNums: number[]; search: Search }
+  | AlertNotice
   | { kind: 'follow'; adId: string }
   | { kind: 'priceDrop'; adId: string; fromAed: number; toAed: number }
   | { kind: 'chat'; conversationId: string; senderId: string; seq: number }

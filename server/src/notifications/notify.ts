@@ -1,7 +1,6 @@
 import { notificationFrames } from '@sikka/contract/notifications';
 import { DAY, HOUR } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
-import { slicedChore } from '../core/slicedChore';
 import type { Context } from '../feature';
 import { createDeliveries } from './deliveries';
 import type { Inbox } from './inbox';
@@ -13,7 +12,7 @@ const KEPT_FOR = 60 * DAY;
 
 /** Makes the function that puts a notice in an inbox, and sends it on by socket, push and mail. */
 export function createNotify(context: Context, inbox: Inbox): Notify {
-  const { db, live, now } = context;
+  const { db, jobs, live, now } = context;
   const deliveries = createDeliveries(context, inbox);
 
   const forgetSomeOld = () =>
@@ -23,8 +22,10 @@ export function createNotify(context: Context, inbox: Inbox): Notify {
       now() - KEPT_FOR,
     );
 
-  slicedChore(context, HOUR, 'forget old notifications', function* () {
-    while (forgetSomeOld().changes) yield;
+  jobs.schedule({
+    name: 'delete old notifications',
+    intervalMs: HOUR,
+    runBatch: batch => batch.runSteps(() => forgetSomeOld().changes > 0),
   });
 
   /** A chat has one entry, which each new message brings back to the top. */

@@ -6,6 +6,7 @@ import {
   type PriceSubject,
 } from '@sikka/contract/prices';
 import type { AdRow } from '../ads/adRow';
+import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { excludeSeller, loadCarCandidates, loadSegmentSample } from './candidates';
@@ -14,7 +15,7 @@ import { estimatePlatePrice } from './plateValuation';
 import { listPriceHistory, recordPrice } from './priceHistory';
 import { scheduleRatingJobs } from './ratingJobs';
 import { getCarAttributes, getModelKey, getSegmentKey } from './segments';
-import { deleteAskingPrices, syncAskingPrice } from './syncAskingPrice';
+import { syncAskingPrices } from './syncAskingPrice';
 import { createEmptyValuation } from './valuation';
 
 export function pricesFeature(context: Context): Feature {
@@ -58,12 +59,13 @@ export function pricesFeature(context: Context): Feature {
       })),
     ],
 
-    on: {
-      adChanged(change) {
-        syncAskingPrice(db, change);
-        if (change.after) recordPrice(context, change.after);
-      },
-      adsWithdrawing: event => deleteAskingPrices(db, event.ads),
-    },
+    listeners: [
+      onEvent('adsChanged', ({ changes }) => {
+        syncAskingPrices(context, changes);
+        for (const { after } of changes) {
+          if (after) recordPrice(context, after);
+        }
+      }),
+    ],
   };
 }

@@ -1,17 +1,14 @@
 import { ratePrice } from '@sikka/contract/prices';
 import { SECOND } from '@sikka/contract/time';
-import { setTimeout as sleep } from 'node:timers/promises';
-import type { Core } from '../core/core';
 import type { Db } from '../core/db';
-import { slicedChore, type SliceSchedule } from '../core/slicedChore';
+import type { Batch } from '../core/jobs';
+import type { Context } from '../feature';
 import { excludeSeller, loadCarCandidates } from './candidates';
 import { estimateCarPrice, getComparableYears, type CarPrice } from './carValuation';
 import { getCarSegmentKey, getModelKey, type ModelYear } from './segments';
 
 /** Changes within one interval share a single pass. */
 const POLL_INTERVAL_MS = 2 * SECOND;
-/** The pause leaves the event loop idle for most requests while a backlog is processed. */
-const LOW_PRIORITY_SCHEDULE: SliceSchedule = { sliceMs: 5, waitForNextSlice: () => sleep(15) };
 
 interface RatingJob {
   num: number;
@@ -33,8 +30,11 @@ export function enqueueRatingJobs(db: Db, cars: ModelYear[]) {
   );
 }
 
-/** Rates one ad per step. The cursor commits with the rating, so a restart resumes from it. */
-function* runRatingJob(db: Db, { num, modelKey, year, lastAdNum }: RatingJob) {
+/** Returns false if no job is queued. The cursor commits with the ratings, so a restart resumes. */
+function advanceOldestRatingJob({ db, ads }: Context, batch: Batch) {
+  const job = db.get<RatingJob>('SELECT * FROM price_rating_jobs ORDER BY num LIMIT 1');
+  if (!job) return false;
+  const { num, modelKey, year, lastAdNum } = job;
   const findNextCar = (afterAdNum: number) =>
     db.get<CarPrice>(
       'SELECT * FROM asking_prices WHERE segmentKey = ? AND adNum > ? ORDER BY adNum LIMIT 1',
@@ -46,26 +46,22 @@ function* runRatingJob(db: Db, { num, modelKey, year, lastAdNum }: RatingJob) {
   for (let car = findNextCar(lastAdNum); car; car = findNextCar(car.adNum)) {
     candidates ??= loadCarCandidates(db, modelKey, year);
     const { range } = estimateCarPrice(car, excludeSeller(candidates, car.sellerId)).estimate;
-    db.run(
-      'UPDATE ads SET priceRating = :rating WHERE num = :adNum AND priceRating IS NOT :rating',
-      {
-        adNum: car.adNum,
-        rating: range && ratePrice(car.priceAed, range),
-      },
-    );
-    yield db.run('UPDATE price_rating_jobs SET lastAdNum = ? WHERE num = ?', car.adNum, num);
+    ads.setPriceRating(car.adNum, range && ratePrice(car.priceAed, range));
+    if (batch.hasTime()) continue;
+    db.run('UPDATE price_rating_jobs SET lastAdNum = ? WHERE num = ?', car.adNum, num);
+    return true;
   }
-  yield db.run('DELETE FROM price_rating_jobs WHERE num = ?', num);
+  db.run('DELETE FROM price_rating_jobs WHERE num = ?', num);
+  return true;
 }
 
 /** Starts the background job that keeps `ads.priceRating` equal to each ad's price guide. */
-export function scheduleRatingJobs(core: Core) {
-  const findNextJob = () =>
-    core.db.get<RatingJob>('SELECT * FROM price_rating_jobs ORDER BY num LIMIT 1');
-
-  function* runQueuedJobs() {
-    for (let job = findNextJob(); job; job = findNextJob()) yield* runRatingJob(core.db, job);
-  }
-
-  slicedChore(core, POLL_INTERVAL_MS, 'update price ratings', runQueuedJobs, LOW_PRIORITY_SCHEDULE);
+export function scheduleRatingJobs(context: Context) {
+  context.jobs.schedule({
+    name: 'update price ratings',
+    intervalMs: POLL_INTERVAL_MS,
+    timeBudgetMs: 5,
+    pauseMs: 15,
+    runBatch: batch => batch.runSteps(() => advanceOldestRatingJob(context, batch)),
+  });
 }

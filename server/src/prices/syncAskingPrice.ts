@@ -1,10 +1,10 @@
 import { priceSubject } from '@sikka/contract/prices';
 import { isDeepStrictEqual } from 'node:util';
-import type { AdRow, AdSummary } from '../ads/adRow';
+import type { AdChange, AdRow } from '../ads/adRow';
 import type { Db } from '../core/db';
-import type { Events } from '../core/events';
+import type { Context } from '../feature';
 import { enqueueRatingJobs } from './ratingJobs';
-import { getCarAttributes, getSegmentKey, type ModelYear } from './segments';
+import { getCarAttributes, getSegmentKey } from './segments';
 
 const NO_CAR_ATTRIBUTES = { year: null, mileageKm: null, regionalSpecs: null, trimKey: null };
 
@@ -31,36 +31,25 @@ function insertListing(db: Db, { subject, ...askingPrice }: Listing) {
   );
 }
 
-function deleteListings(db: Db, adNums: number[]) {
-  const params = { adNums: JSON.stringify(adNums) };
-  const inAdNums = 'IN (SELECT value FROM json_each(:adNums))';
-  db.run(`DELETE FROM asking_prices WHERE adNum ${inAdNums}`, params);
-  // Until the rating job runs, no tag is better than the tag of the previous price.
-  db.run(
-    `UPDATE ads SET priceRating = NULL WHERE num ${inAdNums} AND priceRating IS NOT NULL`,
-    params,
-  );
-}
+/** Mirrors `changes` in `asking_prices`, and queues the ratings that they may invalidate. */
+export function syncAskingPrices({ db, ads }: Context, changes: AdChange[]) {
+  const changedListings = changes
+    .map(change => ({
+      previous: getActiveListing(change.before),
+      current: getActiveListing(change.after),
+    }))
+    .filter(({ previous, current }) => !isDeepStrictEqual(previous, current));
 
-/** Mirrors an ad's change in `asking_prices`, and queues the ratings that it may invalidate. */
-export function syncAskingPrice(db: Db, { before, after }: Events['adChanged']) {
-  const previous = getActiveListing(before);
-  const current = getActiveListing(after);
-  if (isDeepStrictEqual(previous, current)) return;
-
-  if (previous) deleteListings(db, [previous.adNum]);
-  if (current) insertListing(db, current);
-  const cars = [current?.subject, previous?.subject].filter(subject => subject?.kind === 'car');
-  enqueueRatingJobs(db, cars);
-}
-
-/** Publishing requires a make, a model and a year. */
-const isActiveCar = (ad: AdSummary): ad is AdSummary & ModelYear =>
-  ad.kind === 'car' && ad.status === 'active';
-
-/** The set-based form of `syncAskingPrice`, for ads that are hidden or deleted. */
-export function deleteAskingPrices(db: Db, ads: AdSummary[]) {
-  const adNums = ads.map(ad => ad.num);
-  deleteListings(db, adNums);
-  enqueueRatingJobs(db, ads.filter(isActiveCar));
+  for (const { previous, current } of changedListings) {
+    if (previous) {
+      db.run('DELETE FROM asking_prices WHERE adNum = ?', previous.adNum);
+      // Until the rating job runs, no tag is better than the tag of the previous price.
+      ads.setPriceRating(previous.adNum, null);
+    }
+    if (current) insertListing(db, current);
+  }
+  const cars = changedListings
+    .flatMap(({ previous, current }) => [current?.subject, previous?.subject])
+    .filter(subject => subject?.kind === 'car');
+  if (cars.length > 0) enqueueRatingJobs(db, cars);
 }

@@ -1,9 +1,9 @@
 import { reviewEndpoints } from '@sikka/contract/reviews';
 import { HOUR } from '@sikka/contract/time';
+import { visibleSeller } from '../accounts/visibleSeller';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route } from '../http/route';
-import { visibleSeller } from '../sellers/visibleSeller';
 import { presentReview, type Author, type ReviewRow } from './reviewRow';
 import { createReviews } from './reviews';
 
@@ -45,6 +45,6 @@ export function reviewsFeature(context: Context): Feature {
     ],
 
     // The cascade would remove them too, but would leave the ratings as they were.
-    on: { accountDeleting: ({ user }) => reviews.removeAllBy(user.id) },
+    erasure: { eraseVisibleRows: reviews.eraseBatch },
   };
 }

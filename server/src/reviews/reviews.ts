@@ -1,11 +1,13 @@
 import { starScale, type ReviewFields } from '@sikka/contract/reviews';
 import { randomUUID } from 'node:crypto';
-import type { Core } from '../core/core';
+import type { Rating } from '../accounts/userRow';
+import { ERASURE_BATCH_SIZE } from '../core/erasure';
 import { notFound, Refusal } from '../core/errors';
+import type { Context } from '../feature';
 import type { ReviewRow } from './reviewRow';
 
 /** Every change to a review goes through here, so that its seller's rating follows. */
-export function createReviews({ db, now }: Core) {
+export function createReviews({ db, users, now }: Context) {
   const written = (authorId: string, sellerId: string) =>
     db.get<ReviewRow>(
       'SELECT * FROM reviews WHERE authorId = ? AND sellerId = ? AND NOT withdrawn',
@@ -20,20 +22,21 @@ export function createReviews({ db, now }: Core) {
     );
 
   // In whole numbers, because a float holds 4.35 as a little less and would round it down.
-  const recomputeRating = (sellerId: string) =>
-    db.run(
-      `UPDATE users SET (ratingAvg, ratingCount) = (
-         SELECT (20 * sum(stars) + count(*)) / (2 * count(*)) / 10.0, count(*)
-         FROM reviews WHERE sellerId = :sellerId AND reviews.hiddenReason IS NULL)
-       WHERE id = :sellerId`,
-      { sellerId },
+  const computeRating = (sellerId: string) =>
+    db.one<Rating>(
+      `SELECT (20 * sum(stars) + count(*)) / (2 * count(*)) / 10.0 AS ratingAvg,
+         count(*) AS ratingCount
+       FROM reviews WHERE sellerId = ? AND hiddenReason IS NULL`,
+      sellerId,
     );
 
-  /** Runs a statement that writes reviews, and rates their sellers afresh. */
+  /** Runs a statement that writes reviews, and rates their sellers afresh. Returns the row count. */
   const change = (sql: string, params: object) =>
-    db.transaction(() =>
-      db.column<string>(`${sql} RETURNING sellerId`, params).forEach(recomputeRating),
-    );
+    db.transaction(() => {
+      const sellerIds = db.column<string>(`${sql} RETURNING sellerId`, params);
+      for (const sellerId of new Set(sellerIds)) users.setRating(sellerId, computeRating(sellerId));
+      return sellerIds.length;
+    });
 
   function owned(id: string, authorId: string) {
     const row = db.get<ReviewRow>('SELECT * FROM reviews WHERE id = ? AND NOT withdrawn', id);
@@ -85,16 +88,22 @@ export function createReviews({ db, now }: Core) {
       return owned(review.id, review.authorId);
     },
 
-    remove: (review: ReviewRow) =>
+    remove(review: ReviewRow) {
       change(
         review.hiddenReason === null
           ? 'DELETE FROM reviews WHERE id = :id'
           : `UPDATE reviews SET withdrawn = 1, edited = 0, text = '' WHERE id = :id`,
         review,
-      ),
+      );
+    },
 
-    removeAllBy: (authorId: string) =>
-      change('DELETE FROM reviews WHERE authorId = :authorId', { authorId }),
+    /** Deletes reviews by or of a user, and returns whether more may remain. */
+    eraseBatch: (userId: string) =>
+      change(
+        `DELETE FROM reviews WHERE num IN (SELECT num FROM reviews
+           WHERE authorId = :userId OR sellerId = :userId LIMIT ${ERASURE_BATCH_SIZE})`,
+        { userId },
+      ) === ERASURE_BATCH_SIZE,
 
     /** Hides the reviews, or restores them if `hiddenReason` is null. */
     setHidden(ids: string[], hiddenReason: string | null) {

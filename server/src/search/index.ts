@@ -14,7 +14,7 @@ export function searchFeature(context: Context): Feature {
   }
 
   return {
-    on: maintainIndex(context),
+    listeners: maintainIndex(context),
 
     routes: [
       route(searchEndpoints.cars, ({ query: { filters = {}, ...paging } }) => {

@@ -1,7 +1,6 @@
 import { MINUTE } from '@sikka/contract/time';
-import { setTimeout as sleep } from 'node:timers/promises';
-import type { Listeners } from '../core/events';
-import { runBatches } from '../core/runBatches';
+import type { AdChange } from '../ads/adRow';
+import { onEvent, type Listener } from '../core/events';
 import type { Context } from '../feature';
 import { createIndexWriter } from './indexWriter';
 import { rebuildIndexIfOutdated } from './rebuild';
@@ -11,8 +10,8 @@ const BATCH_SIZE = 50;
 const BATCH_PAUSE_MS = 100;
 
 /** Prepares the index, and returns the listeners that keep it consistent with the ads. */
-export function maintainIndex(context: Context): Listeners {
-  const { db, chores } = context;
+export function maintainIndex(context: Context): Listener[] {
+  const { db, jobs } = context;
   rebuildIndexIfOutdated(context);
   const writer = createIndexWriter(context);
 
@@ -38,9 +37,12 @@ export function maintainIndex(context: Context): Listeners {
     return nums.length === BATCH_SIZE;
   }
 
-  const processBacklog = chores.every(MINUTE, 'search backlog', () =>
-    runBatches(context, reindexBacklogBatch, () => sleep(BATCH_PAUSE_MS)),
-  );
+  const processBacklog = jobs.schedule({
+    name: 'process the search backlog',
+    intervalMs: MINUTE,
+    pauseMs: BATCH_PAUSE_MS,
+    runBatch: () => db.transaction(reindexBacklogBatch),
+  });
 
   function addToBacklog(nums: number[]) {
     db.run(
@@ -56,22 +58,23 @@ export function maintainIndex(context: Context): Listeners {
     addToBacklog(nums);
   }
 
-  return {
-    adChanged({ before, after }) {
+  function applyAdChanges(changes: AdChange[]) {
+    const withdrawnNums: number[] = [];
+    for (const { before, after } of changes) {
       if (after?.status === 'active') reindexAtCommit(after.num);
-      // A deleted ad's words are erased before the reply.
-      else if (before && !after) reindexAtCommit(before.num);
-      else if (before?.status === 'active') unlistAds([before.num]);
-    },
+      else if (!before) continue;
+      // The words of a few deleted ads are erased before the reply.
+      else if (!after && changes.length <= BATCH_SIZE) reindexAtCommit(before.num);
+      else if (before.status === 'active') withdrawnNums.push(before.num);
+    }
+    if (withdrawnNums.length > 0) unlistAds(withdrawnNums);
+  }
 
-    adsWithdrawing({ ads }) {
-      const nums = ads.map(ad => ad.num);
-      if (nums.length <= BATCH_SIZE) nums.forEach(reindexAtCommit);
-      else unlistAds(nums);
-    },
+  return [
+    onEvent('adsChanged', ({ changes }) => applyAdChanges(changes)),
 
     // Indexing thousands of ads at once would block other requests, so it continues in the background.
-    userChanged({ before, after }) {
+    onEvent('userChanged', ({ before, after }) => {
       if (before.sellerType === after.sellerType) return;
       const nums = db.column<number>(
         `SELECT num FROM ads WHERE sellerId = ? AND status = 'active'`,
@@ -79,6 +82,6 @@ export function maintainIndex(context: Context): Listeners {
       );
       nums.slice(0, BATCH_SIZE).forEach(reindexAtCommit);
       addToBacklog(nums.slice(BATCH_SIZE));
-    },
-  };
+    }),
+  ];
 }

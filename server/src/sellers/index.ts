@@ -1,12 +1,12 @@
 import type { AdKind } from '@sikka/contract/adFields';
 import { sellerEndpoints } from '@sikka/contract/sellers';
 import type { UserRow } from '../accounts/userRow';
+import { visibleSeller } from '../accounts/visibleSeller';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route } from '../http/route';
 import { presentReview } from '../reviews/reviewRow';
 import { createReviews } from '../reviews/reviews';
-import { visibleSeller } from './visibleSeller';
 
 const ON_SALE = `FROM ads WHERE sellerId = :id AND kind = :kind AND status = 'active'`;
 

@@ -1,8 +1,7 @@
 import { isChoiceField, stockFields, type StockField } from '@sikka/contract/stock';
 import { labelOf, type Language, type Localised } from '@sikka/contract/vocabulary';
 import type { AdRow } from '../ads/adRow';
-import type { Db } from '../core/db';
-import { mapInChunks } from '../core/mapInChunks';
+import type { Core } from '../core/core';
 import { serializeWorkbook } from '../sheets/workbookPool';
 import { getExportHeading } from './headings';
 import { IS_UNSOLD_CAR } from './ownCars';
@@ -24,19 +23,25 @@ function formatCell(ad: StockRow, field: StockField, language: Language) {
 }
 
 /** Returns the seller's unsold cars as an XLSX file, oldest first. */
-export async function exportStock(db: Db, sellerId: string, language: Language) {
+export async function exportStock({ db, jobs }: Core, sellerId: string, language: Language) {
   const adNums = db.column<number>(
     `SELECT num FROM ads WHERE sellerId = ? AND ${IS_UNSOLD_CAR} ORDER BY num`,
     sellerId,
   );
-  const rows = await mapInChunks(adNums, ROWS_PER_CHUNK, chunk =>
-    db
-      .all<StockRow>(
+  const rows: ReturnType<typeof formatCell>[][] = [];
+  await jobs.run({
+    name: 'export stock',
+    runBatch() {
+      const ads = db.all<StockRow>(
         `SELECT ${stockFields}, ads.id FROM json_each(?) CROSS JOIN ads ON num = value`,
-        JSON.stringify(chunk),
-      )
-      .map(ad => [...stockFields.map(field => formatCell(ad, field, language)), ad.id]),
-  );
+        JSON.stringify(adNums.splice(0, ROWS_PER_CHUNK)),
+      );
+      for (const ad of ads) {
+        rows.push([...stockFields.map(field => formatCell(ad, field, language)), ad.id]);
+      }
+      return adNums.length > 0;
+    },
+  });
   return serializeWorkbook({
     headings: EXPORT_FIELDS.map(field => getExportHeading(field, language)),
     rows,

@@ -1,10 +1,7 @@
 import type { ImportResult, ImportRow } from '@sikka/contract/stock';
 import { Refusal } from '../core/errors';
-import { mapInChunks } from '../core/mapInChunks';
 import type { Context } from '../feature';
 import { isSold, loadOwnCars } from './ownCars';
-
-const ROWS_PER_TRANSACTION = 50;
 
 /** Reads the row's ad again: it may have been sold since the preview, or created by a retry. */
 function saveRow({ db, ads }: Context, sellerId: string, row: ImportRow): ImportResult {
@@ -28,7 +25,7 @@ function saveRow({ db, ads }: Context, sellerId: string, row: ImportRow): Import
 }
 
 /** Saves each row independently: one that breaks a rule of ads is rolled back and reported. */
-export function importRows(context: Context, sellerId: string, rows: ImportRow[]) {
+export async function importRows(context: Context, sellerId: string, rows: ImportRow[]) {
   function trySaveRow(row: ImportRow): ImportResult {
     try {
       return saveRow(context, sellerId, row);
@@ -39,7 +36,14 @@ export function importRows(context: Context, sellerId: string, rows: ImportRow[]
     }
   }
 
-  return mapInChunks(rows, ROWS_PER_TRANSACTION, chunk =>
-    context.db.transaction(() => chunk.map(trySaveRow)),
-  );
+  const results: ImportResult[] = [];
+
+  function saveNextRow() {
+    const row = rows[results.length];
+    if (row) results.push(trySaveRow(row));
+    return results.length < rows.length;
+  }
+
+  await context.jobs.run({ name: 'import stock', runBatch: batch => batch.runSteps(saveNextRow) });
+  return results;
 }

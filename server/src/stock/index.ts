@@ -52,7 +52,7 @@ export function stockFeature(context: Context): Feature {
       route(
         stockEndpoints.export,
         async ({ user, query, response }) => {
-          const workbook = await exportStock(db, user.id, query.language);
+          const workbook = await exportStock(context, user.id, query.language);
           response.set('Cache-Control', 'no-store').attachment('sikka-stock.xlsx').send(workbook);
         },
         EXPORT_RATE,

@@ -1,6 +1,5 @@
 import type { ColumnOverrides, StockPreview } from '@sikka/contract/stock';
 import { hash } from 'node:crypto';
-import { mapInChunks } from '../core/mapInChunks';
 import type { Context } from '../feature';
 import type { TableRow } from '../sheets/findTable';
 import { mapColumns } from './columns';
@@ -49,11 +48,17 @@ export async function previewSheet(
     };
   }
 
-  const rows = await mapInChunks(table.rows, ROWS_PER_CHUNK, chunk => {
-    const keyedRows = chunk.map(parseKeyedRow);
-    const keyList = keyedRows.map(row => row.keys);
-    const ownCars = loadOwnCars(context.db, sellerId, keyList);
-    return keyedRows.map(row => planRow(context, ownCars, row));
+  const rows: ReturnType<typeof planRow>[] = [];
+  await context.jobs.run({
+    name: 'preview stock',
+    runBatch() {
+      const chunk = table.rows.slice(rows.length, rows.length + ROWS_PER_CHUNK);
+      const keyedRows = chunk.map(parseKeyedRow);
+      const keyList = keyedRows.map(row => row.keys);
+      const ownCars = loadOwnCars(context.db, sellerId, keyList);
+      rows.push(...keyedRows.map(row => planRow(context, ownCars, row)));
+      return rows.length < table.rows.length;
+    },
   });
   return { tabName: table.tabName, columns, rows: skipDuplicateRows(rows) };
 }

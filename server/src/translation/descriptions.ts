@@ -1,9 +1,8 @@
 import type { Named } from '@sikka/contract/catalogue';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
 import type { UserRow } from '../accounts/userRow';
-import type { AdRow } from '../ads/adRow';
+import type { AdChange, AdRow } from '../ads/adRow';
 import type { Catalogue } from '../catalogue/catalogue';
-import type { Events } from '../core/events';
 import type { Context } from '../feature';
 import type { Queue } from './queue';
 
@@ -44,7 +43,7 @@ export function createDescriptions({ db, ads, catalogue, now }: Context, queue: 
     return text;
   }
 
-  function forgetIfEdited({ before, after }: Events['adChanged']) {
+  function forgetIfEdited({ before, after }: AdChange) {
     if (before && after && !readAlike(before, after)) {
       db.run('DELETE FROM translations WHERE adId = ?', after.id);
     }

@@ -2,6 +2,7 @@ import { adTitle } from '@sikka/contract/adTitle';
 import { MINUTE } from '@sikka/contract/time';
 import { translationEndpoints } from '@sikka/contract/translation';
 import { notFound } from '../core/errors';
+import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { createDescriptions, namesOf } from './descriptions';
@@ -46,7 +47,9 @@ export function translationFeature(context: Context): Feature {
       ),
     ],
 
-    on: { adChanged: descriptions.forgetIfEdited },
+    listeners: [
+      onEvent('adsChanged', ({ changes }) => changes.forEach(descriptions.forgetIfEdited)),
+    ],
     stop: queue.stop,
   };
 }

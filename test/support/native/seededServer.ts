@@ -52,7 +52,7 @@ await say(server, seller, chat, 'Camry جاهزة للمعاينة غدًا');
 await leaveReview(server, buyer, car, 5, 'Exactly as described');
 await report(buyer, car, { note: 'Asked for a deposit' });
 await buyer.call(chatEndpoints.block, { userId: server.member({ displayName: 'Omar Nasser' }).id });
-await server.chores.runAll();
+await server.jobs.runAll();
 
 const createSignIn = ({ id: userId, accessToken, refreshToken }) => ({
   account: server.users.toAccount(server.users.get(userId)),

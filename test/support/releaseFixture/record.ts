@@ -42,7 +42,7 @@ try {
   const phoneState = await recordPhoneState(server, seed);
   // Signed URLs depend on the time, so the clock stops here, and the tests set it to this value.
   recordedAt = Date.now();
-  await server.chores.runAll();
+  await server.jobs.runAll();
 
   rmSync(outputDirectory, { recursive: true, force: true });
   await createBackup(server.settings.dataDir, join(outputDirectory, 'data'));

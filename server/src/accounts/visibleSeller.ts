@@ -1,7 +1,7 @@
 import { maySee } from '@sikka/contract/adStatus';
-import { isOnboarded, type UserRow } from '../accounts/userRow';
 import { notFound } from '../core/errors';
 import type { Context } from '../feature';
+import { isOnboarded, type UserRow } from './userRow';
 
 /** A hidden user's profile is open to the same people as their hidden ads. */
 export function visibleSeller({ users }: Context, id: string, viewer: UserRow | undefined) {

@@ -1,6 +1,6 @@
 import type { Access } from '@sikka/contract/endpoint';
-import { isOnboarded, type UserRow } from '../accounts/userRow';
 import { Refusal, unauthorized } from '../core/errors';
+import { isOnboarded, type UserRow } from './userRow';
 
 export type AccessFields = Pick<
   UserRow,

@@ -1,8 +1,8 @@
 import { email } from '@sikka/contract/accounts';
 import { Command } from 'commander';
-import type { UserRow } from '../accounts/userRow';
 import { openExistingDatabase } from '../core/db';
 import { readStorageSettings } from '../settings';
+import type { UserRow } from './userRow';
 
 const roleCommand = (name: string, role: UserRow['role']) =>
   new Command(name).argument('<email>').action(async (typed: string) => {

@@ -1,0 +1,115 @@
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+import type { Logger } from 'pino';
+import type { Db } from './db';
+import { Refusal } from './errors';
+
+const DEFAULT_TIME_BUDGET_MS = 10;
+
+export interface Batch {
+  /** False once the job's time budget is spent. */
+  hasTime(): boolean;
+  /**
+   * Calls `runStep` in one transaction until it returns false or the time budget is spent. Returns
+   * its last result.
+   */
+  runSteps(runStep: () => boolean): boolean;
+}
+
+/** Work of any size, done in batches. Requests are served between two batches. */
+export interface Job {
+  name: string;
+  timeBudgetMs?: number;
+  /** Idle time after each batch, which lowers the job's priority. */
+  pauseMs?: number;
+  /**
+   * Returns whether more remains. The server can stop after any batch, so work that must finish
+   * keeps its progress in SQL.
+   */
+  runBatch(batch: Batch): boolean | Promise<boolean>;
+}
+
+export type Jobs = ReturnType<typeof createJobs>;
+
+export function createJobs(db: Db, log: Logger) {
+  const schedules: { trigger(): Promise<void>; timer: NodeJS.Timeout }[] = [];
+  let lastTurn = Promise.resolve();
+  let isStopped = false;
+
+  /** Resumes each caller in a different turn of the event loop, so their delays do not add up. */
+  function waitForOwnTurn() {
+    lastTurn = lastTurn.then(() => setImmediate());
+    return lastTurn;
+  }
+
+  function createBatch(timeBudgetMs = DEFAULT_TIME_BUDGET_MS): Batch {
+    const deadline = performance.now() + timeBudgetMs;
+    const hasTime = () => performance.now() < deadline;
+    return {
+      hasTime,
+      runSteps: runStep =>
+        db.transaction(() => {
+          let hasMore = runStep();
+          while (hasMore && hasTime()) hasMore = runStep();
+          return hasMore;
+        }),
+    };
+  }
+
+  /** Returns false if the server stopped before the job finished. */
+  async function runUntilFinished(job: Job) {
+    await waitForOwnTurn();
+    while (!isStopped) {
+      const hasMore = await job.runBatch(createBatch(job.timeBudgetMs));
+      if (!hasMore) return true;
+      if (job.pauseMs) await sleep(job.pauseMs);
+      await waitForOwnTurn();
+    }
+    return false;
+  }
+
+  /** Runs every scheduled job to its end, in the order of scheduling. */
+  async function runAll() {
+    for (const { trigger } of schedules) await trigger();
+  }
+
+  return {
+    runAll,
+
+    /** Runs `job` once, for a request that awaits its result or its error. */
+    async run(job: Job) {
+      if (await runUntilFinished(job)) return;
+      throw new Refusal(503, 'serverError', `The server stopped during the job "${job.name}".`);
+    },
+
+    /**
+     * Runs `job` at start and every `intervalMs`. Runs never overlap, and an error is logged.
+     * Returns a function that triggers a run and resolves when that run ends.
+     */
+    schedule(job: Job & { intervalMs: number }) {
+      let latestRun = Promise.resolve();
+      let isQueued = false;
+
+      async function runQueuedJob() {
+        await setImmediate();
+        isQueued = false;
+        await runUntilFinished(job).catch(err => log.error({ err, job: job.name }, 'job failed'));
+      }
+
+      function trigger() {
+        if (!isQueued) latestRun = latestRun.then(runQueuedJob);
+        isQueued = true;
+        return latestRun;
+      }
+
+      schedules.push({ trigger, timer: setInterval(trigger, job.intervalMs).unref() });
+      return trigger;
+    },
+
+    /** Waits for the running batches, and starts no more. */
+    async stop() {
+      isStopped = true;
+      schedules.forEach(({ timer }) => clearInterval(timer));
+      await runAll();
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type { UserRow } from './accounts/userRow';
+import type { AdChange, AdRow } from './ads/adRow';
+
+/** What one feature tells the others, so that none needs to import its listeners. */
+export interface Events {
+  /** Emitted for every change to an ad. A bulk change has up to a few hundred `changes`. */
+  adsChanged: { changes: AdChange[] };
+  /** Someone other than its seller opened an ad. `viewer` is a user's id or a guest's address. */
+  adViewed: { ad: AdRow; viewer: string };
+  /** A favourite was added (`delta` 1) or removed (-1). `createdAt` is when it was added. */
+  favouriteChanged: { adId: string; createdAt: number; delta: 1 | -1 };
+  userChanged: { before: UserRow; after: UserRow };
+  /** `user` is the row as it was. The erasure of their data follows, and can take a while. */
+  accountDeleted: { user: UserRow };
+  sessionEnded: { sessionId: string; userId: string };
+  messageSent: {
+    conversationId: string;
+    seq: number;
+    authorId: string;
+    recipientId: string;
+    kind: 'text' | 'photo' | 'video' | 'file' | 'location';
+    body: string | null;
+  };
+  conversationRead: { conversationId: string; userId: string };
+  /** A moderator acted on something of `ownerId`'s, who is to be told. */
+  moderated: {
+    action: 'hide' | 'restore';
+    targetType: 'ad' | 'review' | 'user';
+    targetId: string;
+    ownerId: string;
+    reason: string;
+  };
+  /** An active ad fell below every price that it has had. */
+  priceDropped: { ad: AdRow; fromAed: number };
+}

@@ -1,0 +1,55 @@
+import { HOUR } from '@sikka/contract/time';
+import { createJobs } from '../../server/src/core/jobs';
+import { serverForFile } from '../support/server';
+
+const { db } = await serverForFile();
+db.run('CREATE TABLE steps (num INTEGER PRIMARY KEY)');
+const countSteps = () => db.number('SELECT count(*) FROM steps');
+const insertStep = () => db.run('INSERT INTO steps DEFAULT VALUES');
+
+let jobs, loggedErrors;
+
+beforeEach(() => {
+  db.run('DELETE FROM steps');
+  loggedErrors = [];
+  jobs = createJobs(db, { error: fields => loggedErrors.push(fields) });
+});
+afterEach(() => jobs.stop());
+
+test('a batch ends when its time budget is spent', async () => {
+  const stepCountsAtBatchStart = [];
+  await jobs.run({
+    name: 'insert steps',
+    timeBudgetMs: 0,
+    runBatch(batch) {
+      stepCountsAtBatchStart.push(countSteps());
+      return batch.runSteps(() => insertStep() && countSteps() < 3);
+    },
+  });
+  expect(stepCountsAtBatchStart).toEqual([0, 1, 2]);
+});
+
+test('a failed step rolls back its batch', async () => {
+  function runStep() {
+    insertStep();
+    if (countSteps() === 2) throw new Error('Step failed');
+    return true;
+  }
+  const job = { name: 'fail', timeBudgetMs: HOUR, runBatch: batch => batch.runSteps(runStep) };
+  await expect(jobs.run(job)).rejects.toThrow('Step failed');
+  expect(countSteps()).toBe(0);
+});
+
+test('a scheduled job that fails is logged by name, and runs again', async () => {
+  const runBatch = () => Promise.reject(new Error('Batch failed'));
+  const trigger = jobs.schedule({ name: 'fail', intervalMs: HOUR, runBatch });
+  await trigger();
+  await trigger();
+  expect(loggedErrors).toMatchObject([{ job: 'fail' }, { job: 'fail' }]);
+});
+
+test('a request whose job is cut short by a stop fails instead of giving a partial result', async () => {
+  const result = jobs.run({ name: 'endless', runBatch: () => true });
+  void jobs.stop();
+  await expect(result).rejects.toMatchObject({ status: 503 });
+});
