@@ -40,6 +40,19 @@ body {
   scrollbar-width: none;
 }
 
+/* A phone draws no focus ring. The box around the input shows the focus. */
+#phone :is(input, textarea) {
+  outline: none;
+}
+
+/* In a right-to-left layout, a phone swaps the alignment of text, but not of inputs. */
+[dir='rtl'] #phone [style*='text-align: left']:not(input, textarea) {
+  text-align: right !important;
+}
+[dir='rtl'] #phone [style*='text-align: right']:not(input, textarea) {
+  text-align: left !important;
+}
+
 /* A phone's multiline input grows with its text. */
 #phone textarea {
   field-sizing: content;

@@ -40,7 +40,7 @@ test("a match is told in its reader's language, and opens the ad", async () => {
       adId: id,
     },
   ]);
-  expect(await arabic.inbox()).toMatchObject([{ body: 'تويوتا كامري 2019 \u200f· 75,000 درهم' }]);
+  expect(await arabic.inbox()).toMatchObject([{ body: 'تويوتا كامري 2019 · 75,000 درهم' }]);
 });
 
 test('a price change, or a pause and resume, sends nothing again', async () => {

@@ -158,3 +158,10 @@ test('an inbox keeps its newest 300, for 60 days', async () => {
   server.travel(2 * DAY);
   expect(await inbox(fan)).toEqual([]);
 });
+
+test('a chat notification keeps a phone number in order inside Arabic text', async () => {
+  const { buyer, seller, chat } = await newChat(server);
+  await say(server, buyer, chat, 'رقمي 050 123 4567');
+
+  expect(await laterInbox(seller)).toMatchObject([{ body: 'رقمي \u2066050 123 4567\u2069' }]);
+});

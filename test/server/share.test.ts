@@ -36,6 +36,12 @@ describe('the share page', () => {
     });
   });
 
+  test('keeps a phone number in order inside an Arabic description', async () => {
+    const ad = await publishPlate(seller, { description: 'رقمي 050 123 4567' });
+
+    expect(await fetchHtml(ad)).toContain('رقمي \u2066050 123 4567\u2069');
+  });
+
   test('links to the ad in the app', async () => {
     const ad = await publishPlate(seller);
 

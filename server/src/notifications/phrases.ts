@@ -1,5 +1,4 @@
 const en = {
-  dot: ' · ',
   match: (search: string) => `New match: ${search}`,
   summary: (count: string) => `${count} more ${count === '1' ? 'match' : 'matches'} for your alert`,
   newAd: (seller: string) => `New from ${seller}`,
@@ -25,8 +24,6 @@ const en = {
 };
 
 const ar: typeof en = {
-  // Without the mark, a price would join the left-to-right run of a plate such as R 4884.
-  dot: ' \u200f· ',
   match: search => `إعلان مطابق: ${search}`,
   summary: count => `إعلانات أخرى تطابق تنبيهك: ${count}`,
   newAd: seller => `إعلان جديد من ${seller}`,

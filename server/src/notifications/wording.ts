@@ -1,9 +1,11 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { adTitle } from '@sikka/contract/adTitle';
+import { addDirectionMarks, preserveRunOrder } from '@sikka/contract/bidi';
 import type { Make } from '@sikka/contract/catalogue';
 import { formatAed, formatNumber } from '@sikka/contract/format';
 import { appLinks, type Notification } from '@sikka/contract/notifications';
 import { searchLine } from '@sikka/contract/searchWords';
+import { languageOfText } from '@sikka/contract/textLanguage';
 import type { Notice, NotificationRow } from './notice';
 import { phrases } from './phrases';
 
@@ -31,13 +33,19 @@ export function wordingOf(
   const adName = ad && adTitle(ad, language);
   const offer = [adName, !!ad?.priceAed && aed(ad.priceAed)];
 
+  function formatLine(text: string) {
+    // A chat notification is a name and a message, which need not be in the reader's language.
+    const isRtl = (notice.kind === 'chat' ? languageOfText(text) : language) === 'ar';
+    return addDirectionMarks(preserveRunOrder(shortened(text), isRtl), isRtl);
+  }
+
   const saying = (
     title: string,
     details: (string | null | false)[],
     link = ad ? appLinks.ad(ad.id) : appLinks.profile,
   ) => ({
-    title: shortened(title),
-    body: shortened(details.filter(Boolean).join(say.dot)),
+    title: formatLine(title),
+    body: formatLine(details.filter(Boolean).join(' · ')),
     link,
   });
 

@@ -1,5 +1,6 @@
 import type { Ad } from '@sikka/contract/ads';
 import { adTitle } from '@sikka/contract/adTitle';
+import { addDirectionMarks, preserveRunOrder } from '@sikka/contract/bidi';
 import { formatAed } from '@sikka/contract/format';
 import { listKeySpecs } from '@sikka/contract/keySpecs';
 import { appLinks } from '@sikka/contract/notifications';
@@ -43,16 +44,20 @@ export function renderAdPage(ad: Ad, language: Language, publicUrl: string) {
     ad.status === 'sold' || ad.status === 'paused' ? strings.statusNotices[ad.status] : null;
   // A plate's specs would only repeat its title.
   const summarySpecs = ad.kind === 'car' ? specs.map(({ value }) => value) : [];
+  const isRtl = language === 'ar';
+  const formatPreviewLine = (parts: (string | null)[]) =>
+    addDirectionMarks(preserveRunOrder(joinParts(parts), isRtl), isRtl);
 
   return renderTemplate('ad', language, {
     ad,
-    title,
-    subtitle,
+    title: preserveRunOrder(title, isRtl),
+    subtitle: preserveRunOrder(subtitle, isRtl),
+    description: preserveRunOrder(ad.description, ad.language === 'ar'),
     price,
     specs,
     statusNotice,
-    documentTitle: joinParts([title, price]),
-    summary: joinParts([statusNotice, subtitle, ...summarySpecs]) || strings.tagline,
+    documentTitle: formatPreviewLine([title, price]),
+    summary: formatPreviewLine([statusNotice, subtitle, ...summarySpecs]) || strings.tagline,
     previewImage: { url: getPreviewImageUrl(publicUrl, ad.id), ...PREVIEW_SIZE },
     plateSvg: ad.kind === 'plate' ? renderPlateSvg(ad) : null,
     photos: ad.media.filter(file => file.kind === 'photo'),

@@ -1,8 +1,9 @@
+import { addDirectionMarks, preserveRunOrder } from '@sikka/contract/bidi';
 import { languageOfText } from '@sikka/contract/textLanguage';
 import { memo } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { createStyleVariants, fonts, palettes, typeScale, useTheme, type Color } from '../../theme';
-import { addDirectionMarks, HIDDEN_TEXT_PROPS } from './nativeText';
+import { HIDDEN_TEXT_PROPS } from './nativeText';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -13,21 +14,26 @@ interface Props extends TextProps {
   written?: boolean;
 }
 
-function textAlignOf(align: Props['align'], textRtl: boolean, appRtl: boolean) {
+function getTextAlign(align: Props['align'], textRtl: boolean, appRtl: boolean) {
   if (align === 'center') return 'center';
   const onRight = (align === 'end') !== textRtl;
-  // A mirrored phone swaps left and right by itself. A browser does not.
-  const swapped = appRtl && Platform.OS !== 'web';
-  return onRight === swapped ? 'left' : 'right';
+  // React Native swaps left and right in a right-to-left layout.
+  return onRight === appRtl ? 'left' : 'right';
 }
 
-const LATIN_ONLY = /^[A-Za-z][ -~]*$/;
+const LATIN_ONLY = /^(?=.*[A-Za-z])[ -~]*$/;
 const ARABIC_ONLY = /^[\u0621-\u06D3 ]+$/;
 
-/** Single-script text, such as a name, takes its own direction so that truncation cuts its end. */
-function isTruncatedTextRtl(text: string, defaultRtl: boolean) {
+/** Single-script text, such as a name, keeps its own order and is truncated at its own end. */
+function isParagraphRtl(text: string, defaultRtl: boolean) {
   if (LATIN_ONLY.test(text)) return false;
   return ARABIC_ONLY.test(text) || defaultRtl;
+}
+
+/** Android ignores `writingDirection`. */
+function addBidiControls(text: string, isRtl: boolean) {
+  const ordered = preserveRunOrder(text, isRtl);
+  return Platform.OS === 'android' ? addDirectionMarks(ordered, isRtl) : ordered;
 }
 
 /** Memoised, because most text is unchanged when its screen or its recycled row re-renders. */
@@ -44,19 +50,16 @@ export const Text = memo(
   }: Props) => {
     const { dark, rtl } = useTheme();
     const textRtl = written ? languageOfText(String(children)) === 'ar' : rtl;
-    const paragraphRtl = props.numberOfLines
-      ? isTruncatedTextRtl(String(children), textRtl)
-      : textRtl;
-    const textStyles = [
+    const paragraphRtl = typeof children === 'string' ? isParagraphRtl(children, textRtl) : textRtl;
+    const textStyles: TextProps['style'] = [
       variantStyles[variant],
       weight && weightStyles[weight],
       (dark ? darkColorStyles : lightColorStyles)[color],
-      styles[textAlignOf(align, textRtl, rtl)],
+      { textAlign: getTextAlign(align, textRtl, rtl) },
       paragraphRtl ? styles.rtl : styles.ltr,
       style,
     ];
     const isLiveRegion = props['aria-live'] === 'polite' || props.role === 'status';
-    const needsDirectionMarks = Platform.OS === 'android' && typeof children === 'string';
     return (
       <NativeText
         maxFontSizeMultiplier={1.6}
@@ -65,7 +68,7 @@ export const Text = memo(
         {...(props['aria-hidden'] && HIDDEN_TEXT_PROPS)}
         {...props}
       >
-        {needsDirectionMarks ? addDirectionMarks(children, paragraphRtl) : children}
+        {typeof children === 'string' ? addBidiControls(children, paragraphRtl) : children}
       </NativeText>
     );
   },
@@ -77,9 +80,6 @@ const lightColorStyles = createStyleVariants(palettes.light, color => ({ color }
 const darkColorStyles = createStyleVariants(palettes.dark, color => ({ color }));
 
 const styles = StyleSheet.create({
-  left: { textAlign: 'left' },
-  center: { textAlign: 'center' },
-  right: { textAlign: 'right' },
   ltr: { writingDirection: 'ltr' },
   rtl: { writingDirection: 'rtl' },
 });
