@@ -1,7 +1,7 @@
 import type { MediaKind } from '@sikka/contract/media';
 import type { Language } from '@sikka/contract/vocabulary';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, ViewProps, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -145,6 +145,10 @@ export interface HorizontalPanProps {
   children: ReactElement;
 }
 
+export interface DirectionalViewProps extends ViewProps {
+  direction: 'ltr' | 'rtl';
+}
+
 /** All that the app needs from the thing it runs on. An entry point builds one and hands it in. */
 export interface Device {
   keychain: Keychain;
@@ -157,6 +161,8 @@ export interface Device {
   locate(): Promise<Coordinates | undefined>;
   haptic(feel: 'select' | 'success' | 'warning'): void;
   share(content: { title: string; url: string }): Promise<void>;
+  /** Shows a labelled pin in the phone's own maps app. Rejects if there is none. */
+  openInMaps(place: Coordinates, label: string): Promise<void>;
   /** Wraps the app, so that gestures reach the gallery and the sortable list. */
   GestureRoot: ComponentType<PropsWithChildren>;
   HorizontalPan: ComponentType<HorizontalPanProps>;
@@ -164,6 +170,7 @@ export interface Device {
   KeyboardProvider: ComponentType<Required<PropsWithChildren>>;
   /** Fits its children above the keyboard, which also covers the bottom safe-area inset. */
   KeyboardFrame: ComponentType<PropsWithChildren>;
+  DirectionalView: ComponentType<DirectionalViewProps>;
   BarcodeScanner: ComponentType<BarcodeScannerProps>;
   PinMap: ComponentType<PinMapProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;

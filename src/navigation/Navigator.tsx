@@ -56,7 +56,6 @@ export function Navigator() {
       ref={navigator}
       linking={linking}
       direction={rtl ? 'rtl' : 'ltr'}
-      documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={framed}>

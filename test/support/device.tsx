@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Fragment } from 'react';
 import { FlatList, Image, View } from 'react-native';
+import { DirectionalView } from '../../src/device/native/DirectionalView';
+import { openInMaps } from '../../src/device/native/openInMaps';
 import type { Device, Files, KeyValueStorage, LocalFile } from '../../src/device/types';
 
 const nothing = async () => undefined;
@@ -78,6 +80,8 @@ export function createTestDevice(parts: Partial<Device> = {}): Device {
     locate: nothing,
     haptic: ignore,
     share: nothing,
+    openInMaps,
+    DirectionalView,
     GestureRoot: Fragment,
     HorizontalPan: ({ children }) => children,
     KeyboardProvider: Fragment,

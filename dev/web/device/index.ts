@@ -2,12 +2,14 @@ import { Fragment } from 'react';
 import { createPortableParts } from '../../../src/device/portable';
 import type { Device } from '../../../src/device/types';
 import { BarcodeScanner } from './BarcodeScanner';
+import { DirectionalView } from './DirectionalView';
 import { fileStore } from './fileStore';
 import { KeyboardFrame } from './KeyboardFrame';
 import { keychain } from './keychain';
 import { locale } from './locale';
 import { locate } from './locate';
 import { PinMap } from './map/PinMap';
+import { openInMaps } from './openInMaps';
 import { pickers } from './pickers';
 import { share } from './share';
 import { shrink } from './shrink';
@@ -26,6 +28,8 @@ export const createBrowserDevice = (apiUrl: string): Device => ({
   // A computer has nothing to vibrate.
   haptic: () => {},
   share,
+  openInMaps,
+  DirectionalView,
   KeyboardProvider: Fragment,
   KeyboardFrame,
   BarcodeScanner,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Animated, Platform, ScrollView, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../i18n/format';
 import { space, themedStyles, type Color } from '../../theme';
@@ -44,7 +44,7 @@ export function CompareGrid({ columns, rows, note, add }: GridProps & { add: Gri
     </Text>
   );
   const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrolled } } }], {
-    useNativeDriver: Platform.OS !== 'web',
+    useNativeDriver: true,
   });
 
   return (

@@ -87,9 +87,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     fontFamily: fonts.regular,
     fontSize: typeScale.body.fontSize,
-    // The box around the input shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   paragraph: { minHeight: 128, textAlignVertical: 'top' },
 });

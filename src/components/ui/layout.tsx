@@ -1,4 +1,5 @@
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useDevice } from '../../hooks/useServices';
 import { createStyleVariants, radius, space, themedStyles, type Space } from '../../theme';
 
 interface Props extends ViewProps {
@@ -36,10 +37,9 @@ export function Card({ flush, style, ...props }: Props & { flush?: boolean }) {
 export const Divider = () => <View style={useStyles().divider} />;
 
 /** Lays its children out in one direction, whatever lies around it. */
-export function Directed({ rtl = false, style, ...props }: ViewProps & { rtl?: boolean }) {
-  const direction = rtl ? 'rtl' : 'ltr';
-  if (Platform.OS === 'web') return <View {...{ dir: direction }} style={style} {...props} />;
-  return <View style={[{ direction }, style]} {...props} />;
+export function Directed({ rtl = false, ...props }: ViewProps & { rtl?: boolean }) {
+  const { DirectionalView } = useDevice();
+  return <DirectionalView direction={rtl ? 'rtl' : 'ltr'} {...props} />;
 }
 
 const gapStyles = createStyleVariants(space, gap => ({ gap }));

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { createPortableParts } from '../portable';
 import type { Device } from '../types';
 import { BarcodeScanner } from './BarcodeScanner';
+import { DirectionalView } from './DirectionalView';
 import { fileStore } from './fileStore';
 import { haptic } from './haptic';
 import { KeyboardFrame } from './KeyboardFrame';
@@ -12,6 +13,7 @@ import { keychain } from './keychain';
 import { locale } from './locale';
 import { locate } from './locate';
 import { mediaPickers } from './mediaPickers';
+import { openInMaps } from './openInMaps';
 import { pickDocument } from './pickDocument';
 import { PinMap } from './PinMap';
 import { share } from './share';
@@ -28,6 +30,8 @@ export const createNativeDevice = (apiUrl: string): Device => ({
   locate,
   haptic,
   share,
+  openInMaps,
+  DirectionalView,
   KeyboardProvider,
   KeyboardFrame,
   BarcodeScanner,

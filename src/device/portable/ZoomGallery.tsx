@@ -1,30 +1,23 @@
-import { useState } from 'react';
-import { Image, type LayoutRectangle, StyleSheet, View } from 'react-native';
-import Gallery, { type RenderItemInfo } from 'react-native-awesome-gallery';
+import { useState, type ComponentProps } from 'react';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import Gallery from 'react-native-awesome-gallery';
 import type { ZoomGalleryProps } from '../types';
 
-// The gallery's own photo takes its size from the load event, which carries none in a browser.
-const renderPhoto = ({ item: uri, setImageDimensions }: RenderItemInfo<string>) => (
-  <Image
-    source={{ uri }}
-    resizeMode="contain"
-    style={StyleSheet.absoluteFill}
-    onLoad={() => Image.getSize(uri, (width, height) => setImageDimensions({ width, height }))}
-    accessibilityIgnoresInvertColors
-  />
-);
+type Props = ZoomGalleryProps & Pick<ComponentProps<typeof Gallery<string>>, 'renderItem'>;
 
-export function ZoomGallery({ uris, initialIndex, onIndexChange, onClose }: ZoomGalleryProps) {
+export function ZoomGallery({ uris, onClose, ...galleryProps }: Props) {
   const [frame, setFrame] = useState<LayoutRectangle>();
 
   return (
-    <View style={styles.frame} onLayout={event => setFrame(event.nativeEvent.layout)}>
+    <View
+      accessibilityIgnoresInvertColors
+      style={styles.frame}
+      onLayout={event => setFrame(event.nativeEvent.layout)}
+    >
       {frame && (
         <Gallery
+          {...galleryProps}
           data={uris}
-          renderItem={renderPhoto}
-          initialIndex={initialIndex}
-          onIndexChange={onIndexChange}
           onSwipeToClose={onClose}
           containerDimensions={{ width: frame.width, height: frame.height }}
           numToRender={3}

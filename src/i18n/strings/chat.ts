@@ -53,6 +53,8 @@ export const chat = {
     discardTitle: 'Delete this unsent message?',
     sharedLocation: 'Shared location',
     openMap: 'Open map',
+    openInMaps: 'Open in Maps',
+    noMapsApp: 'This phone has no maps app. Install one to get directions.',
     map: 'Map',
     shareLocation: 'Share a location',
     sendLocation: 'Send this location',
@@ -89,6 +91,10 @@ export const chat = {
       partnerHidden: 'This person’s account is suspended.',
       adClosed: 'This ad is no longer open to new chats.',
       chatWithSelf: 'This is your own ad.',
+      locationNotRemovable:
+        'This file may hold your location, and Sikka cannot remove it. Send it from Photos or Video, or as a PDF.',
+      pagesNotSupported:
+        'Sikka cannot send every page of this file. Save it as a PDF and send that.',
     },
   },
   ar: {
@@ -145,6 +151,8 @@ export const chat = {
     discardTitle: 'هل تريد حذف هذه الرسالة غير المرسلة؟',
     sharedLocation: 'موقع على الخريطة',
     openMap: 'افتح الخريطة',
+    openInMaps: 'فتح في تطبيق الخرائط',
+    noMapsApp: 'لا يوجد تطبيق خرائط على هذا الهاتف. ثبّت تطبيقًا لعرض الاتجاهات.',
     map: 'الخريطة',
     shareLocation: 'مشاركة موقع',
     sendLocation: 'إرسال هذا الموقع',
@@ -185,6 +193,9 @@ export const chat = {
       partnerHidden: 'تم إيقاف حساب هذا الشخص.',
       adClosed: 'لم يعد هذا الإعلان يستقبل محادثات جديدة.',
       chatWithSelf: 'هذا إعلانك.',
+      locationNotRemovable:
+        'قد يحتوي هذا الملف على موقعك، ولا تستطيع سكة إزالته. أرسله من «صور» أو «فيديو»، أو بصيغة PDF.',
+      pagesNotSupported: 'لا تستطيع سكة إرسال كل صفحات هذا الملف. احفظه بصيغة PDF ثم أرسله.',
     },
   },
 };

@@ -1,64 +1,55 @@
-import { FlashList } from '@shopify/flash-list';
 import type { Make } from '@sikka/contract/catalogue';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { Row, Tap, Text } from '../../components/ui';
+import { FlatList, View } from 'react-native';
+import { Tap, Text } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { radius, space, themedStyles } from '../../theme';
 import { Monogram } from './Monogram';
 
-const PER_LINE = 3;
+const COLUMN_COUNT = 3;
 
-function MakeTile({ make }: { make: Make }) {
+const MakeTile = memo(({ make }: { make: Make }) => {
   const { t, format } = useWords();
   const stack = useStack();
   const styles = useStyles();
   const modelCountText = t('catalogue.models', { count: make.models.length });
   return (
-    <Tap
-      label={format.name(make)}
-      accessibilityHint={modelCountText}
-      onPress={() => stack.navigate('Make', { make: make.name })}
-      style={styles.tile}
-    >
-      <Monogram name={make.name} />
-      <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
-        {format.name(make)}
-      </Text>
-      <Text variant="caption" color="muted" align="center">
-        {modelCountText}
-      </Text>
-    </Tap>
+    <View style={styles.cell}>
+      <Tap
+        label={format.name(make)}
+        accessibilityHint={modelCountText}
+        onPress={() => stack.navigate('Make', { make: make.name })}
+        style={styles.tile}
+      >
+        <Monogram name={make.name} />
+        <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
+          {format.name(make)}
+        </Text>
+        <Text variant="caption" color="muted" align="center">
+          {modelCountText}
+        </Text>
+      </Tap>
+    </View>
   );
-}
-
-// Whole lines rather than the list's own columns, which a browser does not mirror.
-const linesOf = (makes: Make[]) =>
-  makes.flatMap((_, at) => (at % PER_LINE === 0 ? [makes.slice(at, at + PER_LINE)] : []));
-
-const renderLine = ({ item }: { item: Make[] }) => (
-  <Row gap="none" align="stretch">
-    {item.map((make, place) => (
-      <View key={place} style={{ width: `${100 / PER_LINE}%` }}>
-        <MakeTile make={make} />
-      </View>
-    ))}
-  </Row>
-);
+});
 
 export const MakeGrid = memo(({ makes }: { makes: Make[] }) => (
-  <FlashList
-    data={linesOf(makes)}
-    renderItem={renderLine}
+  <FlatList
+    data={makes}
+    numColumns={COLUMN_COUNT}
+    keyExtractor={make => make.name}
+    renderItem={({ item }) => <MakeTile make={item} />}
+    initialNumToRender={6}
+    windowSize={5}
     keyboardShouldPersistTaps="handled"
-    maintainVisibleContentPosition={{ disabled: true }}
     contentContainerStyle={useStyles().grid}
   />
 ));
 
 const useStyles = themedStyles(colors => ({
   grid: { paddingHorizontal: space.page - space.xs, paddingBottom: space.lg },
+  cell: { width: `${100 / COLUMN_COUNT}%` },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

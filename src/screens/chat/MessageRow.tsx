@@ -1,35 +1,16 @@
 import type { MessageContent } from '@sikka/contract/chat';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Notice } from '../../components/ui';
-import type { Coordinates } from '../../device/types';
 import { useWords } from '../../i18n/format';
 import { space } from '../../theme';
 import { SentAttachment, UnsentAttachment } from './Attachment';
 import { TextBubble, TileBubble, type BubbleProps } from './Bubble';
 import { isPending } from './entries';
-import { MapSheet } from './MapSheet';
+import { PlaceBubble } from './PlaceBubble';
 import { ReceivedText } from './ReceivedText';
 import { SendingStatus } from './SendingStatus';
 import { UnsupportedBubble } from './UnsupportedBubble';
-
-function PlaceBubble({ place, ...bubble }: BubbleProps & { place: Coordinates }) {
-  const { t } = useWords();
-  const [open, setOpen] = useState(false);
-  const title = t('chat.sharedLocation');
-  return (
-    <>
-      <TileBubble
-        {...bubble}
-        icon="map-marker"
-        label={title}
-        detail={t('chat.openMap')}
-        onPress={() => setOpen(true)}
-      />
-      {open && <MapSheet title={title} center={place} pin={place} onClose={() => setOpen(false)} />}
-    </>
-  );
-}
 
 /** An attachment or a pin that was erased with its author's account. */
 function ErasedBubble({ kind, ...bubble }: BubbleProps & { kind: MessageContent['kind'] }) {
