@@ -13,7 +13,7 @@ export function cleanVin(typed: string) {
   return characters.length === VIN_LENGTH + 1 ? characters.replace(/^I/, '') : characters;
 }
 
-// The check digit is not tested: most cars built for the Gulf do not carry one.
+// The check digit is not tested: some cars built for the Gulf do not carry one.
 export const vin = z
   .string()
   .overwrite(cleanVin)
@@ -30,17 +30,29 @@ const vinSpecs = z
     year: z.int(),
     bodyType: choice('bodyType'),
     fuel: choice('fuel'),
+    transmission: choice('transmission'),
     engineL: z.number(),
   })
   .partial();
 export type VinSpecs = z.output<typeof vinSpecs>;
 
+const vinCandidate = z.object({ makeName: z.string(), modelName: z.string() });
+export type VinCandidate = z.output<typeof vinCandidate>;
+
+const vinLookup = vinSpecs.extend({
+  candidates: z
+    .array(vinCandidate)
+    .describe('The models that may fit, when `modelName` is missing.')
+    .optional(),
+});
+export type VinLookup = z.output<typeof vinLookup>;
+
 export const vinEndpoints = {
   decode: endpoint({
     method: 'GET',
     path: '/vin/:vin',
-    summary: 'The specs that a VIN gives for certain',
+    summary: 'The specs that a VIN gives',
     access: 'public',
-    reply: vinSpecs,
+    reply: vinLookup,
   }),
 };

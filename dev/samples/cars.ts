@@ -1,5 +1,6 @@
 import type { CarFields } from '@sikka/contract/adFields';
 import type { Choice } from '@sikka/contract/vocabulary';
+import { checkDigitOf } from '../../server/src/vin/structure';
 import { otherModels, popularModels, type CarModel } from './carModels';
 import { ranges, type Look } from './pictures/looks';
 import { askingPrice } from './prices';
@@ -59,6 +60,12 @@ function history(age: number, vinPrefix: string, random: Random) {
   } satisfies Partial<CarFields>;
 }
 
+function generateVin(prefix: string, year: number, random: Random) {
+  const plantAndSerial = `${random.integer(1, 9)}${random.integer(100_000, 999_999)}`;
+  const vin = `${prefix}_${VIN_YEARS_FROM_2010[year - 2010]}${plantAndSerial}`;
+  return vin.replace('_', checkDigitOf(vin));
+}
+
 function sampleCar(
   model: CarModel,
   random: Random,
@@ -81,12 +88,7 @@ function sampleCar(
   ].reduce((product, factor) => product * factor);
   const look: Look = { shape, color: color ?? random.pick(ranges[shape].colors) };
   const fields = {
-    vin: [
-      vinPrefix,
-      random.integer(0, 9),
-      VIN_YEARS_FROM_2010[year - 2010],
-      random.integer(1_000_000, 9_999_999),
-    ].join(''),
+    vin: generateVin(vinPrefix, year, random),
     makeName,
     modelName,
     trimName,

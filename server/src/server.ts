@@ -39,7 +39,7 @@ async function createContext(parts: Parts): Promise<Context> {
     cards: createCards(core, catalogue, media),
     search: createSearch({ db, catalogue }),
     live: createLive(core),
-    vinDecoder: createVinDecoder(catalogue),
+    vinDecoder: createVinDecoder(core, catalogue),
   };
 }
 

@@ -7,8 +7,10 @@ SELECT Wmi, Make.Name
 FROM Wmi JOIN Wmi_Make link ON WmiId = Wmi.Id JOIN Make ON Make.Id = link.MakeId
 WHERE VehicleTypeId IN (2, 3, 5, 7, 10);
 
+-- Makers that left America, such as Peugeot, never closed their last scheme.
 CREATE TABLE schemes AS
-SELECT Wmi AS prefix, VinSchemaId AS id, YearFrom AS yearFrom, coalesce(YearTo, 9999) AS yearTo
+SELECT Wmi AS prefix, VinSchemaId AS id, YearFrom AS yearFrom,
+  coalesce(YearTo, iif(YearFrom < 1995, 2000, 9999)) AS yearTo
 FROM Wmi JOIN Wmi_VinSchema ON WmiId = Wmi.Id
 WHERE Wmi IN (SELECT prefix FROM makes);
 CREATE INDEX schemesByPrefix ON schemes (prefix, yearFrom, yearTo, id);

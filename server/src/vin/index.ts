@@ -10,7 +10,7 @@ export function vinFeature({ vinDecoder }: Context): Feature {
   return {
     routes: [
       route(vinEndpoints.decode, ({ params }) =>
-        vinDecoder.decodeVin(parseInput(vinParams, params).vin),
+        vinDecoder.lookUpVin(parseInput(vinParams, params).vin),
       ),
     ],
     stop: vinDecoder.closeDatabase,

@@ -3,17 +3,12 @@ import type { Catalogue } from '../catalogue/catalogue';
 import { hasCheckDigit, isNorthAmerican, marksSecondCycle, possibleYears } from './structure';
 import { agreed, type Vpic } from './vpic';
 
-// What can still be said of a VIN whose model vPIC does not know, as with most Gulf cars.
+// What can still be said of a VIN that neither vPIC nor the makers' tables know.
 
-/** Chery, Geely and Astra Daihatsu build other brands under these, which neither table records. */
-const SHARED_PREFIX = /^(LVV|L6T|MHK)/;
+/** Geely, Astra Daihatsu, FAW, BAIC and JAC build other brands under these. */
+const SHARED_PREFIX = /^(L6T|MHK|LFP|LNB|LJ1)/;
 /** A note about one rebadged model, or about years gone by, does not cover the whole prefix. */
 const PARTIAL_NOTE = /(made|built) by|until|through|\d-\d{4}/;
-
-const KOREAN = /^K[MN]/;
-const VOLKSWAGEN_GROUP = /^(WV[WG12]|WAU|WUA|WA1|TRU|WP[01])ZZZ/;
-/** The 924, 928, 930, 944, 959, 964 and 968, all out of production by 1996. */
-const CLASSIC_PORSCHE = /^WP0ZZZ9[2-6]/;
 
 /** The makes in a note such as "Chery Jaguar Land Rover". */
 function makesNamedIn({ findMake }: Catalogue, note: string) {
@@ -42,11 +37,8 @@ export function makeByPrefix(catalogue: Catalogue, vpic: Vpic, vin: string) {
   return doubted ? undefined : make;
 }
 
-/** The year, for the makers and countries that always put it in position 10. */
+/** The year, for the countries that always put it in position 10. */
 export function yearByPrefix(vin: string) {
-  const years = possibleYears(vin);
-  if (CLASSIC_PORSCHE.test(vin)) return years.at(-1);
-  if (KOREAN.test(vin) || VOLKSWAGEN_GROUP.test(vin)) return years[0];
   const byLaw = vin.startsWith('L') || (isNorthAmerican(vin) && marksSecondCycle(vin));
-  return byLaw && hasCheckDigit(vin) ? years[0] : undefined;
+  return byLaw && hasCheckDigit(vin) ? possibleYears(vin)[0] : undefined;
 }
