@@ -8,7 +8,7 @@ import type { Prepared } from './mediaRow';
 import { preparePhoto } from './photo';
 import { prepareVideo } from './video';
 
-const CLEANABLE = /^(image\/(jpeg|png|webp|avif|gif|tiff)|video\/(mp4|x-m4v|quicktime|webm))$/;
+const CLEANABLE = /^(image\/(jpeg|png|webp|avif|gif|tiff)|video\/(mp4|x-m4v|quicktime))$/;
 const FILE_NAME_LENGTH = 150;
 
 /** A picture that cannot be cleaned of its location is not let through as a plain file. */
@@ -42,7 +42,7 @@ export async function prepare(purpose: MediaPurpose, file: UploadedFile) {
     throw new Refusal(
       415,
       'unsupportedMedia',
-      'This kind of file is not accepted here. Photos are JPEG, PNG or WebP; videos are MP4, MOV or WebM.',
+      'This kind of file is not accepted here. Photos are JPEG, PNG or WebP; videos are MP4 or MOV.',
     );
   }
   if ((await stat(file.path)).size > maxBytes) throw fileTooLarge(maxBytes);

@@ -10,13 +10,12 @@ import {
   Mp4OutputFormat,
   Output,
   QTFF,
-  WEBM,
-  WebMOutputFormat,
 } from 'mediabunny';
 import { stat } from 'node:fs/promises';
 import { isDiskFull, Refusal } from '../core/errors';
 import type { Prepared } from './mediaRow';
 import { queueBufferedJob } from './queues';
+import { requirePlayableCodec } from './videoCodecs';
 
 // Over half an hour at 30 frames a second with sound. Each packet costs memory, however small.
 const MAX_PACKET_COUNT = 150_000;
@@ -48,6 +47,9 @@ async function checkFileSize(path: string, expectedBytes: number) {
 async function remuxVideo(input: Input, outputPath: string, maxSeconds: number): Promise<Prepared> {
   const videoTrack = await input.getPrimaryVideoTrack();
   if (!videoTrack) throw new Refusal(415, 'unreadableMedia', 'The video has no picture.');
+  const audioTrack = await input.getPrimaryAudioTrack();
+  await requirePlayableCodec(videoTrack);
+  if (audioTrack) await requirePlayableCodec(audioTrack);
   const durationS = await input.computeDuration();
   // Rounded, because a camera that stops at the limit runs a few frames past it.
   if (Math.round(durationS) > maxSeconds) {
@@ -55,9 +57,8 @@ async function remuxVideo(input: Input, outputPath: string, maxSeconds: number):
   }
   const maximumPacketCount = await countPackets(input);
 
-  const isWebm = (await input.getFormat()) === WEBM;
   // Reserving space puts the index first, for playback during download, without buffering frames.
-  const format = isWebm ? new WebMOutputFormat() : new Mp4OutputFormat({ fastStart: 'reserve' });
+  const format = new Mp4OutputFormat({ fastStart: 'reserve' });
   const target = new FilePathTarget(outputPath, { chunkSize: MB });
   let byteLength = 0;
   target.on('write', ({ end }) => (byteLength = Math.max(byteLength, end)));
@@ -65,24 +66,21 @@ async function remuxVideo(input: Input, outputPath: string, maxSeconds: number):
   const conversion = await Conversion.init({
     input,
     output,
+    // A secondary track, such as an iPhone's spatial audio, may have any codec.
+    tracks: 'primary',
     video: { maximumPacketCount },
     audio: { maximumPacketCount },
     tags: {},
     copy: { mode: 'forced' },
     showWarnings: false,
   });
-  // The conversion skips tracks that it cannot copy, which is acceptable only for secondary ones.
-  const audioTrack = await input.getPrimaryAudioTrack();
+  // The conversion silently skips a track that it cannot copy.
   if (
     conversion.discardedTracks.some(({ track }) => track === videoTrack || track === audioTrack)
   ) {
     // Closes the target's file. A conversion does that itself only once it executes.
     await output.cancel();
-    throw new Refusal(
-      415,
-      'unsupportedMedia',
-      'The video or audio codec is not supported. Use H.264 and AAC.',
-    );
+    throw new Refusal(415, 'unsupportedMedia', 'The video cannot be remuxed without transcoding.');
   }
   await conversion.execute();
   await checkFileSize(outputPath, byteLength);
@@ -99,7 +97,7 @@ async function remuxVideo(input: Input, outputPath: string, maxSeconds: number):
 export async function prepareVideo(path: string, maxSeconds: number) {
   // Cached buffers reach V8's old generation, which frees them late.
   const source = new FilePathSource(path, { maxCacheSize: MB });
-  const input = new Input({ source, formats: [MP4, QTFF, WEBM] });
+  const input = new Input({ source, formats: [MP4, QTFF] });
   try {
     return await queueBufferedJob(remuxVideo, input, `${path}.remuxed`, maxSeconds);
   } catch (error) {
