@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { describeRequest, endpoint } from './endpoint';
 
 export const shareEndpoints = {
@@ -14,6 +15,23 @@ export const shareEndpoints = {
     summary: 'The Open Graph image of an ad',
     access: 'public',
     produces: 'image/jpeg',
+  }),
+};
+
+export const appLinkEndpoints = {
+  android: endpoint({
+    method: 'GET',
+    path: '/.well-known/assetlinks.json',
+    summary: 'The Digital Asset Links statements for Android App Links',
+    access: 'public',
+    reply: z.array(z.looseObject({})),
+  }),
+  apple: endpoint({
+    method: 'GET',
+    path: '/.well-known/apple-app-site-association',
+    summary: 'The association file for iOS Universal Links',
+    access: 'public',
+    reply: z.looseObject({}),
   }),
 };
 

@@ -20,10 +20,14 @@ const proxyAddress = z.union(
   [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'must be an IP address, a CIDR range, loopback, linklocal or uniquelocal',
 );
-const proxyList = z
+const commaSeparated = z.string().transform(list => list.split(',').map(entry => entry.trim()));
+const proxyList = commaSeparated.pipe(z.array(proxyAddress));
+
+const certFingerprint = z
   .string()
-  .transform(list => list.split(',').map(entry => entry.trim()))
-  .pipe(z.array(proxyAddress));
+  .toUpperCase()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be 32 hexadecimal bytes separated by colons');
+const appleTeamId = z.string().regex(/^[\dA-Z]{10}$/, 'must be 10 capital letters or digits');
 
 const storeUrl = z.url({ protocol: /^https$/, error: 'must be an https address' });
 
@@ -43,6 +47,8 @@ const serving = z
     MIN_APP_VERSION: appVersion.default('0.0.0'),
     APP_STORE_URL: storeUrl.optional(),
     PLAY_STORE_URL: storeUrl.optional(),
+    ANDROID_CERT_SHA256: commaSeparated.pipe(z.array(certFingerprint)).optional(),
+    APPLE_TEAM_ID: appleTeamId.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform(env => ({
@@ -60,6 +66,8 @@ const serving = z
     minAppVersion: env.MIN_APP_VERSION,
     appStoreUrl: env.APP_STORE_URL,
     playStoreUrl: env.PLAY_STORE_URL,
+    androidCertFingerprints: env.ANDROID_CERT_SHA256,
+    appleTeamId: env.APPLE_TEAM_ID,
     logLevel: env.LOG_LEVEL,
   }));
 

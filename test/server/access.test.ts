@@ -55,6 +55,9 @@ const routeTable = [
   [[200, 200, 200, 200, 200], 'GET /openapi.json'],
   [[200, 200, 200, 200, 200], 'GET /contact'],
   [[200, 200, 200, 200, 200], 'GET /app-version'],
+  // This server has neither ANDROID_CERT_SHA256 nor APPLE_TEAM_ID.
+  [[404, 404, 404, 404, 404], 'GET /.well-known/assetlinks.json'],
+  [[404, 404, 404, 404, 404], 'GET /.well-known/apple-app-site-association'],
 
   [[204, 204, 204, 204, 204], 'POST /auth/code', requestCode],
   [[200, 200, 200, 200, 200], 'POST /auth/login', requestCode],

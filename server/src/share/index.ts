@@ -7,6 +7,7 @@ import type { AdRow } from '../ads/adRow';
 import { presentAd } from '../ads/details';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
+import { createAppLinkRoutes } from './appLinks';
 import { renderAdPage, renderNotFoundPage } from './pages';
 import { createPreviewRenderer } from './previewImage';
 import { stylesheetHashSource } from './stylesheet';
@@ -36,6 +37,8 @@ export function shareFeature(context: Context): Feature {
 
   return {
     routes: [
+      ...createAppLinkRoutes(settings),
+
       route(shareEndpoints.page, ({ params, request, response }) => {
         response.set({
           'Content-Security-Policy': contentSecurityPolicy,
