@@ -104,6 +104,8 @@ const conversation = z
   .meta({ id: 'Conversation' });
 export type Conversation = z.output<typeof conversation>;
 
+const readState = conversation.pick({ id: true, readSeq: true, unreadCount: true });
+
 const envelope = frame('message.send', { conversationId: id, clientId: id });
 
 export const chatFrames = {
@@ -127,7 +129,9 @@ export const chatFrames = {
   /** The reader's unread messages in all, and in the conversation where they have just changed. */
   unread: frame('unread', {
     total: z.int(),
-    conversation: conversation.pick({ id: true, readSeq: true, unreadCount: true }).optional(),
+    conversation: readState.optional(),
+    /** Sent on connecting: the latest 500 conversations that have unread messages. */
+    conversations: z.array(readState).optional(),
   }),
   /** The partner has read up to this message. */
   seen: frame('conversation.seen', { conversationId: id, seq: z.int() }),

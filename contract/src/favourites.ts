@@ -1,9 +1,13 @@
 import { z } from 'zod';
-import { adCard } from './ads';
+import { adCard, adEndpoints } from './ads';
 import { endpoint, listOf, pageQuery } from './endpoint';
 import { id } from './fields';
+import { frame } from './live';
 
 export const FAVOURITES_PER_USER = 500;
+
+/** The user saved or removed a favourite, on any device. */
+export const favouritesChangedFrame = frame('favourites.changed', {});
 
 export const favouriteEndpoints = {
   list: endpoint({
@@ -17,9 +21,17 @@ export const favouriteEndpoints = {
   ids: endpoint({
     method: 'GET',
     path: '/favourites/ids',
-    summary: 'The ids of all your favourite ads',
+    summary: 'The ids of all your favourite ads, the last saved first',
     access: 'account',
     reply: z.object({ ids: z.array(id) }),
+  }),
+  ads: endpoint({
+    method: 'GET',
+    path: '/favourites/ads',
+    summary: 'Whole ads from your favourites, by id. No view is counted',
+    access: 'account',
+    query: adEndpoints.cards.query,
+    reply: z.object({ items: z.array(adEndpoints.get.reply) }),
   }),
   add: endpoint({
     method: 'PUT',

@@ -3,6 +3,7 @@ import { publicUser } from './accounts';
 import { adCard } from './ads';
 import { endpoint, listOf, pageQuery } from './endpoint';
 import { id } from './fields';
+import { frame } from './live';
 
 export const FOLLOWS_PER_USER = 200;
 
@@ -10,6 +11,9 @@ const followedSeller = publicUser
   .extend({ newestAds: z.array(adCard) })
   .meta({ id: 'FollowedSeller' });
 export type FollowedSeller = z.output<typeof followedSeller>;
+
+/** The user followed or unfollowed a seller, on any device. */
+export const followsChangedFrame = frame('follows.changed', {});
 
 export const followEndpoints = {
   list: endpoint({

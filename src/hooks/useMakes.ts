@@ -1,5 +1,5 @@
 import type { Make } from '@sikka/contract/catalogue';
-import { HOUR, SECOND } from '@sikka/contract/time';
+import { RARELY_CHANGING } from '../store/api/api';
 import { useMakesQuery } from '../store/api/catalogue';
 
 const NONE: Make[] = [];
@@ -9,6 +9,6 @@ const NONE: Make[] = [];
  * the request. `makes` is empty until they arrive. `matchNames` searches them.
  */
 export function useMakes() {
-  const query = useMakesQuery(undefined, { refetchOnMountOrArgChange: HOUR / SECOND });
+  const query = useMakesQuery(undefined, RARELY_CHANGING);
   return { ...query, makes: query.data?.items ?? NONE };
 }

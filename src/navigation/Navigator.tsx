@@ -5,15 +5,14 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useServices } from '../hooks/useServices';
-import { useToast } from '../hooks/useToast';
-import { i18n } from '../i18n';
 import { useTheme } from '../theme';
 import { NotificationLinks } from './NotificationLinks';
 import type { Routes } from './routes';
 import { ScreenFrame } from './ScreenFrame';
 import { screens } from './screens';
+import { useSignOutReset } from './useSignOutReset';
 
 const Stack = createNativeStackNavigator();
 
@@ -36,20 +35,10 @@ const framed = ({ children }: { children: ReactElement }) => <ScreenFrame>{child
 
 export function Navigator() {
   const { colors, dark, rtl } = useTheme();
-  const { apiUrl, session } = useServices();
+  const { apiUrl } = useServices();
   const linking = useMemo(() => createLinkingOptions(apiUrl), [apiUrl]);
-  const toast = useToast();
   const navigator = useNavigationContainerRef<Routes>();
-
-  useEffect(
-    () =>
-      session.onRefused(() => {
-        toast.show(i18n.t('auth.expired'));
-        if (navigator.isReady())
-          navigator.reset({ routes: [{ name: 'Tabs' }, { name: 'SignIn' }] });
-      }),
-    [session, navigator, toast],
-  );
+  useSignOutReset(navigator);
 
   return (
     <NavigationContainer

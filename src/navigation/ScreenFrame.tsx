@@ -10,6 +10,7 @@ import {
 } from '../components/ui';
 import { useDevice } from '../hooks/useServices';
 import { useWords } from '../i18n/format';
+import { RefreshOnFocus } from './RefreshOnFocus';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useWords();
@@ -30,11 +31,13 @@ export function ScreenFrame({ children }: PropsWithChildren) {
   return (
     <KeyboardFrame>
       <ErrorBoundary FallbackComponent={Crashed}>
-        <OverlayProvider>
-          <ConfirmProvider>
-            <OverlayHost>{children}</OverlayHost>
-          </ConfirmProvider>
-        </OverlayProvider>
+        <RefreshOnFocus>
+          <OverlayProvider>
+            <ConfirmProvider>
+              <OverlayHost>{children}</OverlayHost>
+            </ConfirmProvider>
+          </OverlayProvider>
+        </RefreshOnFocus>
       </ErrorBoundary>
     </KeyboardFrame>
   );

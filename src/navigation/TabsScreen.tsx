@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks/useBackButton';
 import { BottomBar } from './BottomBar';
+import { RefreshOnFocus } from './RefreshOnFocus';
 import type { ScreenProps, Tab } from './routes';
 import { tabs } from './tabs';
 
@@ -37,7 +38,9 @@ export function TabsScreen({ route, navigation }: ScreenProps<'Tabs'>) {
                 collapsable={false}
                 style={[StyleSheet.absoluteFill, tab !== current && styles.hidden]}
               >
-                <TabContent Content={getComponent()} />
+                <RefreshOnFocus isSelected={tab === current}>
+                  <TabContent Content={getComponent()} />
+                </RefreshOnFocus>
               </View>
             ))}
         </SafeAreaInsetsContext>

@@ -18,5 +18,11 @@ export function toRequestError(error: unknown): RequestError {
   return { status: error.response.status, ...(refusal ?? { code: 'serverError', message }) };
 }
 
+/** Whether the server gave no verdict, so that the same request can succeed later. */
+export function isTransient(error: unknown) {
+  const { code, status = 0 } = error as RequestError;
+  return code === 'network' || code === 'timeout' || status === 429 || status >= 500;
+}
+
 export const hasCode = (error: unknown, code: string) =>
   (error as RequestError | undefined)?.code === code;

@@ -1,8 +1,12 @@
 import { accountEndpoints, type Tokens } from '@sikka/contract/accounts';
+import type { HistoryChange } from '@sikka/contract/history';
 import type { Keychain } from '../device/types';
+import { completeSignOut, type PendingSignOut } from './pendingSignOut';
 import { hasCode } from './requestError';
 import { createSignal } from './signal';
 import { createTransport } from './transport';
+
+type KeychainEntry = Partial<Tokens> & { pendingSignOuts?: PendingSignOut[] };
 
 export type Session = ReturnType<typeof createSession>;
 
@@ -12,17 +16,42 @@ export function createSession(apiUrl: string, keychain: Keychain) {
   const refused = createSignal();
   // One object for each sign-in, so that a late reply can tell that its user has left.
   let signIn: { tokens: Tokens; refreshing?: Promise<void> } | undefined;
+  let pendingSignOuts: PendingSignOut[] = [];
+  let signOutQueue = Promise.resolve();
+
+  function save() {
+    if (!signIn && pendingSignOuts.length === 0) return keychain.clear();
+    return keychain.write(
+      JSON.stringify({ ...signIn?.tokens, pendingSignOuts } satisfies KeychainEntry),
+    );
+  }
 
   async function forget() {
     signIn = undefined;
-    await keychain.clear();
+    await save();
+  }
+
+  async function completeSignOuts() {
+    for (const signOut of pendingSignOuts) {
+      try {
+        await completeSignOut(call, signOut);
+        pendingSignOuts = pendingSignOuts.filter(other => other !== signOut);
+      } finally {
+        await save();
+      }
+    }
+  }
+
+  /** Those that fail stay pending. */
+  function retrySignOuts() {
+    signOutQueue = signOutQueue.then(completeSignOuts).catch(() => {});
   }
 
   async function refresh(asked: NonNullable<typeof signIn>) {
     try {
       const { refreshToken } = asked.tokens;
       asked.tokens = await call(accountEndpoints.refresh, { refreshToken });
-      if (signIn === asked) await keychain.write(JSON.stringify(asked.tokens));
+      if (signIn === asked) await save();
     } catch (error) {
       // Only the server's refusal ends a sign-in. A dropped connection does not.
       if (!hasCode(error, 'unauthorized')) throw error;
@@ -36,6 +65,7 @@ export function createSession(apiUrl: string, keychain: Keychain) {
     isSignedIn: () => signIn !== undefined,
     /** Hears that the server has ended the sign-in. */
     onRefused: refused.listen,
+    retrySignOuts,
 
     /** The access token of the moment, or nothing for a guest. */
     credential() {
@@ -55,22 +85,28 @@ export function createSession(apiUrl: string, keychain: Keychain) {
     },
 
     async restore() {
-      const saved = await keychain.read();
-      if (saved) signIn = { tokens: JSON.parse(saved) as Tokens };
+      const entry = JSON.parse((await keychain.read()) ?? '{}') as KeychainEntry;
+      const { accessToken, refreshToken } = entry;
+      if (accessToken && refreshToken) signIn = { tokens: { accessToken, refreshToken } };
+      pendingSignOuts = entry.pendingSignOuts ?? [];
     },
 
     async start(attempt: { email: string; code: string }) {
       const { user, ...tokens } = await call(accountEndpoints.login, attempt);
-      await keychain.write(JSON.stringify(tokens));
       signIn = { tokens };
+      await save().catch(error => {
+        signIn = undefined;
+        throw error;
+      });
       return user;
     },
 
-    async end() {
+    /** Works offline too: the refresh token stays in the keychain until the server revokes it. */
+    async end(historyDeletions: HistoryChange[] = []) {
       const refreshToken = signIn?.tokens.refreshToken;
+      if (refreshToken) pendingSignOuts = [...pendingSignOuts, { refreshToken, historyDeletions }];
       await forget();
-      // Signing out works offline too. The server then forgets the idle sign-in by itself.
-      if (refreshToken) call(accountEndpoints.logout, { refreshToken }).catch(() => {});
+      retrySignOuts();
     },
   };
 }

@@ -1,18 +1,32 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account } from '@sikka/contract/accounts';
 
+interface AccountState {
+  user: Account | null;
+  /** Whether the deletion of the account was requested, and its outcome is unknown. */
+  isDeletionPending?: boolean;
+  lastSignOut?: 'chosen' | 'forced';
+}
+
 export const accountSlice = createSlice({
   name: 'account',
-  initialState: { user: null as Account | null },
+  initialState: { user: null } as AccountState,
   reducers: {
     signedIn: (_state, { payload }: PayloadAction<Account>) => ({ user: payload }),
     accountChanged(state, { payload }: PayloadAction<Account>) {
       // A reply can arrive after its user has signed out.
       if (state.user?.id === payload.id) state.user = payload;
     },
+    deletionPending(state, { payload }: PayloadAction<boolean>) {
+      state.isDeletionPending = payload;
+    },
     /** `forced` when the server ended the sign-in rather than the user. */
-    signedOut: (_state, _action: PayloadAction<{ forced: boolean; userId?: string }>) => ({
+    signedOut: (
+      _state,
+      { payload }: PayloadAction<{ forced: boolean; userId?: string }>,
+    ): AccountState => ({
       user: null,
+      lastSignOut: payload.forced ? 'forced' : 'chosen',
     }),
   },
   selectors: {
@@ -21,6 +35,6 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { signedIn, accountChanged, signedOut } = accountSlice.actions;
+export const { signedIn, accountChanged, deletionPending, signedOut } = accountSlice.actions;
 export const { selectUser } = accountSlice.selectors;
 export const selectUserId = createSelector(selectUser, user => user?.id);

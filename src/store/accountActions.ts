@@ -1,8 +1,12 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
 import type { Input } from '@sikka/contract/endpoint';
+import { i18n } from '../i18n';
 import { accountChanged, signedIn, signedOut } from './account';
 import { api } from './api/api';
+import { selectOnline } from './online';
+import { getUnsentDeletions } from './recentSearches';
 import type { Thunk } from './store';
+import { toasted } from './toast';
 
 export const signIn =
   (attempt: { email: string; code: string }): Thunk<Promise<void>> =>
@@ -22,13 +26,19 @@ export const updateProfile =
 export const forgetUser =
   ({ forced }: { forced: boolean }): Thunk =>
   (dispatch, getState) => {
-    dispatch(signedOut({ forced, userId: getState().account.user?.id }));
+    const { user, isDeletionPending = false } = getState().account;
+    const isOnline = selectOnline(getState());
+    const isDeleted = forced && isDeletionPending;
+    dispatch(signedOut({ forced: forced && !isDeleted, userId: user?.id }));
     dispatch(api.util.resetApiState());
+    // The reset assumes that the phone is online.
+    if (!isOnline) dispatch(api.internalActions.onOffline());
+    if (isDeleted) dispatch(toasted(i18n.t('leaving.done')));
   };
 
 export const signOut =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { session }) => {
-    await session.end();
+  async (dispatch, getState, { session }) => {
+    await session.end(getUnsentDeletions(getState().recentSearches));
     dispatch(forgetUser({ forced: false }));
   };

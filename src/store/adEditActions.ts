@@ -1,13 +1,13 @@
 import type { AdChanges } from '@sikka/contract/adFields';
 import { adEndpoints, type Ad } from '@sikka/contract/ads';
-import { describeRequest, type Input } from '@sikka/contract/endpoint';
+import type { Input } from '@sikka/contract/endpoint';
 import type { LocalFile } from '../device/types';
 import { i18n } from '../i18n';
 import type { RequestError } from '../services/requestError';
 import { unsavedKeys } from './adEdit';
 import { adEdits, selectUnsyncedDrafts } from './adEdits';
 import { api } from './api/api';
-import { replied } from './offlineCopies';
+import { receiveReply } from './api/baseQuery';
 import type { Thunk } from './store';
 import { toasted } from './toast';
 
@@ -15,12 +15,6 @@ const CLOSED: RequestError = { code: 'notFound', message: 'The ad is no longer b
 
 /** Apart from saving, or each pause in typing would reload every list behind the editor. */
 export const refreshAds = () => api.util.invalidateTags(['Ad', 'AdList']);
-
-/** An editor opened offline starts from this copy, and a stale one would revert saved changes. */
-function updateOfflineCopy(ad: Ad) {
-  const { url } = describeRequest(adEndpoints.get, { id: ad.id });
-  return replied({ path: adEndpoints.get.path, url, reply: ad });
-}
 
 let lastSave: Promise<unknown> = Promise.resolve();
 
@@ -42,7 +36,7 @@ export const saveAd =
         : await http.call(adEndpoints.create, draft);
       dispatch(adEdits.saved({ key, ad }));
       dispatch(adEdits.fieldsSaved({ key, fields }));
-      dispatch(updateOfflineCopy(ad));
+      dispatch(receiveReply({ endpoint: adEndpoints.get, input: { id: ad.id } }, ad));
       return ad;
     }
 

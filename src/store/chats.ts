@@ -7,7 +7,6 @@ import {
 } from '@reduxjs/toolkit';
 import { chatFrames, type Conversation, type Message } from '@sikka/contract/chat';
 import type { FrameFields } from '@sikka/contract/live';
-import { signedOut } from './account';
 import { chatApi } from './api/chat';
 import { joinConversation, joinMessages, latestFirst, orphaned } from './chatMerging';
 import type { Thunk } from './store';
@@ -16,15 +15,13 @@ export interface Chats {
   unreadTotal: number;
   conversations: Record<string, Conversation>;
   threads: Record<string, Message[]>;
-  /** The last user chose to sign out, so their unsent messages are not kept for them. */
-  leftByChoice: boolean;
 }
 
 type Heard<Name extends keyof typeof chatFrames> = PayloadAction<
   FrameFields<(typeof chatFrames)[Name]>
 >;
 
-const initialState: Chats = { unreadTotal: 0, conversations: {}, threads: {}, leftByChoice: false };
+const initialState: Chats = { unreadTotal: 0, conversations: {}, threads: {} };
 const NO_MESSAGES: Message[] = [];
 const { endpoints } = chatApi;
 
@@ -42,6 +39,16 @@ function keepConversation({ conversations, threads }: Chats, fetched: Conversati
   );
 }
 
+/** The server caps the list, so it is complete only if it accounts for the total. */
+function markUnlistedRead(state: Chats, unread: Pick<Conversation, 'id' | 'unreadCount'>[]) {
+  if (unread.reduce((sum, each) => sum + each.unreadCount, 0) < state.unreadTotal) return;
+  const unreadIds = new Set(unread.map(({ id }) => id));
+  for (const known of Object.values(state.conversations)) {
+    if (known.unreadCount === 0 || unreadIds.has(known.id)) continue;
+    Object.assign(known, { readSeq: known.lastSeq, unreadCount: 0 });
+  }
+}
+
 export const chatsSlice = createSlice({
   name: 'chats',
   initialState,
@@ -54,19 +61,27 @@ export const chatsSlice = createSlice({
       conversation.lastMessage = message;
       conversation.lastMessageAt = message.sentAt;
     },
-    unreadChanged(state, { payload: { total, conversation } }: Heard<'unread'>) {
+    unreadChanged(state, { payload: { total, conversation, conversations } }: Heard<'unread'>) {
       state.unreadTotal = total;
-      const known = conversation && state.conversations[conversation.id];
-      if (known) Object.assign(known, conversation);
+      if (conversations) markUnlistedRead(state, conversations);
+      for (const unread of conversations ?? (conversation ? [conversation] : [])) {
+        const known = state.conversations[unread.id];
+        if (!known) continue;
+        // A position that was read offline stays until the server has it too.
+        if (known.readSeq <= unread.readSeq || conversation) Object.assign(known, unread);
+        else state.unreadTotal += known.unreadCount - unread.unreadCount;
+      }
     },
     conversationRead(state, { payload: { conversationId, seq } }: Heard<'read'>) {
       const conversation = state.conversations[conversationId];
       if (!conversation) return;
       const partnerId = conversation.partner?.id ?? null;
       const thread = current(state.threads)[conversationId] ?? [];
-      const unreadCount = thread.filter(
-        message => message.seq > seq && message.authorId === partnerId,
+      const readCount = thread.filter(
+        each => each.seq > conversation.readSeq && each.seq <= seq && each.authorId === partnerId,
       ).length;
+      const unreadCount =
+        seq < conversation.lastSeq ? Math.max(0, conversation.unreadCount - readCount) : 0;
       state.unreadTotal = Math.max(0, state.unreadTotal - conversation.unreadCount + unreadCount);
       Object.assign(conversation, { readSeq: seq, unreadCount });
     },
@@ -77,10 +92,6 @@ export const chatsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(signedOut, (_state, { payload }) => ({
-        ...initialState,
-        leftByChoice: !payload.forced,
-      }))
       .addMatcher(endpoints.conversations.matchFulfilled, (state, { payload }) =>
         payload.pages.flatMap(page => page.items).forEach(each => keepConversation(state, each)),
       )

@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { adCard, type AdCard } from '@sikka/contract/ads';
 import type { Trim } from '@sikka/contract/catalogue';
-import { signedOut } from './account';
 
 export const COMPARE_LIMIT = 4;
 
@@ -33,7 +32,6 @@ export const compareSlice = createSlice({
       state[list] = [];
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => ({ ads: [], trims: [] })),
 });
 
 export const { addedToCompare, removedFromCompare, compareCleared } = compareSlice.actions;

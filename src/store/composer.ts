@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedOut } from './account';
 
 export const composerSlice = createSlice({
   name: 'composer',
@@ -18,7 +17,6 @@ export const composerSlice = createSlice({
       state.locatesUnasked = payload.found;
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, state => ({ ...state, drafts: {} })),
 });
 
 export const { typed, locatingEnded } = composerSlice.actions;

@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedOut } from './account';
 import { favouritesApi } from './api/favourites';
 
 /** A heart on an ad, or a follow on a seller. */
@@ -12,18 +11,18 @@ export interface Mark {
 const { favouriteIds, followedIds } = favouritesApi.endpoints;
 const noMarks: Record<Mark['list'], string[]> = { favourites: [], follows: [] };
 
-/** The ids that the server is known to hold. */
+/** The ids that the server is known to hold. The last saved favourite is first. */
 export const marksSlice = createSlice({
   name: 'marks',
   initialState: noMarks,
   reducers: {
     markStored(state, { payload: { list, id, on } }: PayloadAction<Mark>) {
-      state[list] = state[list].filter(other => other !== id).concat(on ? id : []);
+      const others = state[list].filter(other => other !== id);
+      state[list] = on ? [id, ...others] : others;
     },
   },
   extraReducers: builder =>
     builder
-      .addCase(signedOut, () => noMarks)
       .addMatcher(favouriteIds.matchFulfilled, (state, { payload }) => {
         state.favourites = payload.ids;
       })
@@ -44,7 +43,6 @@ export const wantedMarksSlice = createSlice({
       delete state[id];
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => ({})),
 });
 
 export const { markStored } = marksSlice.actions;

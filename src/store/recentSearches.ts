@@ -9,9 +9,14 @@ interface RecentSearches {
   searches: Search[];
   /** What the account has yet to hear of, oldest first. Null while the searches are a guest's. */
   unsent: HistoryChange[] | null;
+  /** By user: the deletions that an expired session left unsent, for their next sign-in. */
+  retained: Record<string, HistoryChange[]>;
 }
 
-const initialState: RecentSearches = { searches: [], unsent: null };
+const initialState: RecentSearches = { searches: [], unsent: null, retained: {} };
+
+export const getUnsentDeletions = ({ unsent }: RecentSearches) =>
+  unsent?.filter(change => change.action !== 'add') ?? [];
 
 function changed(searches: Search[], change: HistoryChange) {
   if (change.action === 'clear') return [];
@@ -29,16 +34,22 @@ export const recentSearchesSlice = createSlice({
       state.unsent?.push(payload);
     },
     /** A guest's searches join the account. What the guest removed or cleared stays in it. */
-    historyJoined(state) {
-      state.unsent ??= state.searches.map(search => ({ action: 'add' as const, search })).reverse();
+    historyJoined(state, { payload: userId }: PayloadAction<string>) {
+      const additions = state.searches.map(search => ({ action: 'add' as const, search }));
+      state.unsent ??= [...(state.retained[userId] ?? []), ...additions.reverse()];
+      delete state.retained[userId];
     },
     /** `searches` is the account's list after the first `sent` of the unsent changes. */
     historySynced(state, { payload }: PayloadAction<{ sent: number; searches: Search[] }>) {
-      const unsent = state.unsent?.slice(payload.sent) ?? [];
-      return { unsent, searches: unsent.reduce(changed, payload.searches) };
+      state.unsent = state.unsent?.slice(payload.sent) ?? [];
+      state.searches = state.unsent.reduce(changed, payload.searches);
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  extraReducers: builder =>
+    builder.addCase(signedOut, (state, { payload: { forced, userId } }) => {
+      const deletions = getUnsentDeletions(state);
+      if (forced && userId && deletions.length > 0) state.retained[userId] = deletions;
+    }),
 });
 
 export const { historyChanged, historyJoined, historySynced } = recentSearchesSlice.actions;

@@ -2,11 +2,13 @@ import { persistStore, type Persistor } from 'redux-persist';
 import type { Services } from '../services';
 import { forgetUser } from './accountActions';
 import { searchApi } from './api/search';
+import { migrateOfflineCache } from './migrateOfflineCache';
 import { createStore, type Store } from './store';
 import { wireAccount } from './wiring/account';
 import { wireAdEdits } from './wiring/adEdits';
 import { wireChat } from './wiring/chat';
 import { wireConnection } from './wiring/connection';
+import { wireFavourites } from './wiring/favourites';
 import { wireHistory } from './wiring/history';
 import { wireInbox } from './wiring/inbox';
 import { wireModeration } from './wiring/moderation';
@@ -18,6 +20,7 @@ const wires = [
   wireChat,
   wireConnection,
   wireAdEdits,
+  wireFavourites,
   wireHistory,
   wireInbox,
   wireModeration,
@@ -47,6 +50,7 @@ export async function startStore(services: Services) {
   const persistor = await new Promise<Persistor>(resolve => {
     const rehydrating = persistStore(store, null, () => resolve(rehydrating));
   });
+  await store.dispatch(migrateOfflineCache());
   await restoreSignIn(store, services);
   prefetchNewestCars(store);
   const unsubscribes = wires.flatMap(wire => wire(store, services));

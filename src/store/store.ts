@@ -1,6 +1,8 @@
 import {
-  combineReducers,
   configureStore,
+  type Reducer,
+  type ReducersMapObject,
+  type StateFromReducersMapObject,
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -11,39 +13,51 @@ import { api } from './api/api';
 import { chatsSlice } from './chats';
 import { compareSlice } from './compare';
 import { composerSlice } from './composer';
+import { mapValues } from './mapValues';
 import { marksSlice, wantedMarksSlice } from './marks';
-import { createOfflineCopiesReducer } from './offlineCopies';
-import { offlineFavouritesSlice } from './offlineFavourites';
+import { offlineCacheReducers } from './offlineCache';
 import { preferencesSlice } from './preferences';
-import { pushTokenSlice } from './pushToken';
 import { recentAdsSlice } from './recentAds';
 import { recentChatsOnly } from './recentChats';
 import { recentSearchesSlice } from './recentSearches';
-import { savedIn } from './saved';
+import { persistSlice, type SaveOptions } from './saved';
+import { withSliceRules } from './sliceRules';
 import { toastSlice } from './toast';
 
+const reducers = {
+  account: accountSlice.reducer,
+  adEdits: adEditsSlice.reducer,
+  api: api.reducer,
+  chats: chatsSlice.reducer,
+  compare: compareSlice.reducer,
+  composer: composerSlice.reducer,
+  marks: marksSlice.reducer,
+  preferences: preferencesSlice.reducer,
+  recentAds: recentAdsSlice.reducer,
+  recentSearches: recentSearchesSlice.reducer,
+  toast: toastSlice.reducer,
+  wantedMarks: wantedMarksSlice.reducer,
+  ...offlineCacheReducers,
+};
+
+/** A slice that is not listed here is saved whole. */
+const saveOptions: { [Name in keyof State]?: SaveOptions<State[Name]> | 'never' } = {
+  api: 'never',
+  chats: { transforms: recentChatsOnly },
+  toast: 'never',
+  wantedMarks: 'never',
+};
+
 export function createStore(services: Services) {
-  const saved = savedIn(services.device.storage);
-  const reducer = combineReducers({
-    account: saved(accountSlice),
-    adEdits: saved(adEditsSlice),
-    api: api.reducer,
-    chats: saved(chatsSlice, { transforms: recentChatsOnly }),
-    compare: saved(compareSlice),
-    composer: saved(composerSlice),
-    marks: saved(marksSlice),
-    offlineCopies: createOfflineCopiesReducer(saved),
-    offlineFavourites: saved(offlineFavouritesSlice),
-    preferences: saved(preferencesSlice),
-    pushToken: saved(pushTokenSlice),
-    recentAds: saved(recentAdsSlice),
-    recentSearches: saved(recentSearchesSlice),
-    toast: toastSlice.reducer,
-    wantedMarks: wantedMarksSlice.reducer,
+  const reducer = mapValues(reducers, (sliceReducer, name) => {
+    const wrapped = withSliceRules(name, sliceReducer as Reducer);
+    const options = saveOptions[name];
+    if (options === 'never') return wrapped;
+    return persistSlice(services.device.storage, name, wrapped, options as SaveOptions<object>);
   });
 
   return configureStore({
-    reducer,
+    reducer: reducer as unknown as ReducersMapObject<State>,
     middleware: defaults =>
       // The two checks walk the whole cache on every action, which makes a debug build crawl.
       defaults({
@@ -55,5 +69,5 @@ export function createStore(services: Services) {
 }
 
 export type Store = ReturnType<typeof createStore>;
-export type State = ReturnType<Store['getState']>;
+export type State = StateFromReducersMapObject<typeof reducers>;
 export type Thunk<Result = void> = ThunkAction<Result, State, Services, UnknownAction>;

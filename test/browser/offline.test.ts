@@ -14,7 +14,7 @@ test('results and ads already seen can be read after a restart with no network',
   const { id } = await publishCar(seller, { description: 'One careful owner.' });
   const app = await open('/');
   await app.push('2019 Toyota Camry, AED 75,000', 'link');
-  await waitUntilPersisted(app, 'offlineCopies/ads/:id', 'One careful owner.');
+  await waitUntilPersisted(app, 'cachedAds', 'One careful owner.');
 
   await app.setOffline(true);
   await app.restart('/');
@@ -37,7 +37,7 @@ test('a new favourite is readable offline although Favourites was never opened',
   const { id } = await publishPlate(seller, { number: '404' });
   const app = await open(`/ad/${id}`, { user: server.member() });
   await app.push('Favourite: Dubai A 404', 'checkbox');
-  await waitUntilPersisted(app, 'offlineFavourites', id);
+  await waitUntilPersisted(app, 'cachedFavourites', id);
 
   await openFavouritesAfterOfflineRestart(app);
   await app.sees('1 ad');
@@ -52,7 +52,7 @@ test('every page of the favourites saved on another device is readable offline',
     await buyer.call(favouriteEndpoints.add, { adId: ads[index].id });
   }
   const app = await open('/', { user: buyer });
-  await waitUntilPersisted(app, 'offlineFavourites', ads[0].id);
+  await waitUntilPersisted(app, 'cachedFavourites', ads[0].id);
 
   await openFavouritesAfterOfflineRestart(app);
   for (const ad of ads.toReversed()) {

@@ -22,7 +22,7 @@ const readStorage = (app, key) => app.evaluate(name => globalThis.localStorage[n
 
 async function addFavourite(app, plate) {
   await app.push(`Favourite: Dubai A ${plate.number}`, 'checkbox');
-  await waitUntilPersisted(app, 'offlineFavourites', plate.id);
+  await waitUntilPersisted(app, 'cachedFavourites', plate.id);
 }
 
 /** Stops the page's timers first, so that no debounce ends between two keys on a slow machine. */
@@ -101,7 +101,7 @@ test('a heart requests only the first page of favourites', async () => {
     await buyer.call(favouriteEndpoints.add, { adId: id });
   }
   const app = await browser.open(linkTo('results', 'plate'), { user: buyer });
-  await waitUntilPersisted(app, 'offlineFavourites', plates.at(-1).id);
+  await waitUntilPersisted(app, 'cachedFavourites', plates.at(-1).id);
   const urls = [];
   app.on('request', request => urls.push(request.url()));
 
@@ -184,7 +184,7 @@ test('scrolling stores only the first five pages of results', async () => {
   const app = await browser.open(linkTo('results', 'plate'));
   await scrollToLastPlate(app);
 
-  const stored = await readStorage(app, 'sikka.offlineCopies/plates');
+  const stored = await readStorage(app, 'sikka.cachedResults');
   const storedPlates = plates.filter(({ id }) => stored.includes(id));
   expect(storedPlates).toEqual(plates.slice(0, 5 * PAGE_SIZE));
 });

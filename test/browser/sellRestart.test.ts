@@ -22,7 +22,7 @@ test('a draft reopened offline shows its last saved values', async () => {
   const { user, app } = await openAtPriceStep(server, open);
   await app.field('Description').fill('New tyres.');
   await onlyAd(server, user, { description: 'New tyres.' });
-  await waitUntilPersisted(app, 'offlineCopies', 'New tyres.');
+  await waitUntilPersisted(app, 'cachedAds', 'New tyres.');
   await app.setOffline(true);
   await app.restart();
   expect(await app.field('Description').inputValue()).toBe('New tyres.');

@@ -6,6 +6,8 @@ import type { Context } from '../feature';
 import type { Blocks } from './blocks';
 import type { Membership, MemberState } from './rows';
 
+const MAX_UNREAD_LISTED = 500;
+
 export type Conversations = ReturnType<typeof createConversations>;
 
 export function createConversations({ db, ads, live, events, now }: Context, blocks: Blocks) {
@@ -55,6 +57,13 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
     getMembership,
     getMemberState,
     unreadTotal,
+
+    listUnread: (userId: string) =>
+      db.all<Pick<Membership, 'id' | 'readSeq' | 'unreadCount'>>(
+        `SELECT id, readSeq, unreadCount FROM memberships
+         WHERE userId = ? AND unreadCount > 0 ORDER BY recency DESC LIMIT ${MAX_UNREAD_LISTED}`,
+        userId,
+      ),
 
     start(adId: string, buyer: UserRow) {
       const ad = ads.visible(adId, buyer);

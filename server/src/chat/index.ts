@@ -18,7 +18,10 @@ export function chatFeature(context: Context): Feature {
   const commits = createGroupCommit(db);
 
   live.onJoin(({ send, userId }) =>
-    send(chatFrames.unread, { total: conversations.unreadTotal(userId) }),
+    send(chatFrames.unread, {
+      total: conversations.unreadTotal(userId),
+      conversations: conversations.listUnread(userId),
+    }),
   );
 
   return {

@@ -1,4 +1,9 @@
-import { FAVOURITES_PER_USER, favouriteEndpoints } from '@sikka/contract/favourites';
+import {
+  FAVOURITES_PER_USER,
+  favouriteEndpoints,
+  favouritesChangedFrame,
+} from '@sikka/contract/favourites';
+import { presentAd } from '../ads/details';
 import { IS_PUBLIC_AD } from '../ads/isPublicAd';
 import { ERASURE_BATCH_SIZE } from '../core/erasure';
 import { Refusal } from '../core/errors';
@@ -10,7 +15,8 @@ import { route } from '../http/route';
 const SAVED_ADS = `favourites CROSS JOIN ads ON ads.id = adId
   WHERE userId = :userId AND ${IS_PUBLIC_AD}`;
 
-export function favouritesFeature({ db, ads, cards, events, now }: Context): Feature {
+export function favouritesFeature(context: Context): Feature {
+  const { db, ads, cards, events, live, now } = context;
   const countOf = (userId: string) => db.number(`SELECT count(*) FROM ${SAVED_ADS}`, { userId });
 
   function add(userId: string, adId: string) {
@@ -22,7 +28,9 @@ export function favouritesFeature({ db, ads, cards, events, now }: Context): Fea
     if (countOf(userId) > FAVOURITES_PER_USER) {
       throw new Refusal(409, 'tooManyFavourites', `You can save ${FAVOURITES_PER_USER} ads.`);
     }
-    if (changes > 0) events.emit('favouriteChanged', { adId, createdAt, delta: 1 });
+    if (changes === 0) return;
+    events.emit('favouriteChanged', { adId, createdAt, delta: 1 });
+    live.send(userId, favouritesChangedFrame, {});
   }
 
   function removeFavourite(userId: string, adId: string) {
@@ -30,7 +38,9 @@ export function favouritesFeature({ db, ads, cards, events, now }: Context): Fea
       'DELETE FROM favourites WHERE userId = ? AND adId = ? RETURNING createdAt',
       [userId, adId],
     );
-    if (removed) events.emit('favouriteChanged', { adId, createdAt: removed.createdAt, delta: -1 });
+    if (!removed) return;
+    events.emit('favouriteChanged', { adId, createdAt: removed.createdAt, delta: -1 });
+    live.send(userId, favouritesChangedFrame, {});
   }
 
   return {
@@ -49,8 +59,17 @@ export function favouritesFeature({ db, ads, cards, events, now }: Context): Fea
         }),
       ),
       route(favouriteEndpoints.ids, ({ user }) => ({
-        ids: db.column<string>(`SELECT adId FROM ${SAVED_ADS}`, { userId: user.id }),
+        ids: db.column<string>(`SELECT adId FROM ${SAVED_ADS} ORDER BY favourites.num DESC`, {
+          userId: user.id,
+        }),
       })),
+      route(favouriteEndpoints.ads, ({ user, query }) => {
+        const ids = db.column<string>(
+          `SELECT adId FROM ${SAVED_ADS} AND adId IN (SELECT value FROM json_each(:ids))`,
+          { userId: user.id, ids: JSON.stringify(query.ids) },
+        );
+        return { items: ids.map(id => presentAd(context, ads.visible(id, user), user)) };
+      }),
       route(favouriteEndpoints.add, ({ user, params }) =>
         db.transaction(() => add(user.id, params.adId)),
       ),

@@ -1,4 +1,4 @@
-import { followEndpoints, FOLLOWS_PER_USER } from '@sikka/contract/follows';
+import { followEndpoints, FOLLOWS_PER_USER, followsChangedFrame } from '@sikka/contract/follows';
 import type { UserRow } from '../accounts/userRow';
 import { createEraser } from '../core/erasure';
 import { notFound, Refusal } from '../core/errors';
@@ -13,7 +13,7 @@ type FollowRow = UserRow & { num: number };
 const FOLLOWED = `follows CROSS JOIN existing_users AS users ON users.id = sellerId
   WHERE followerId = :userId AND hiddenReason IS NULL`;
 
-export function followsFeature({ db, users, cards, now }: Context): Feature {
+export function followsFeature({ db, users, cards, live, now }: Context): Feature {
   const countOf = (userId: string) => db.number(`SELECT count(*) FROM ${FOLLOWED}`, { userId });
 
   function add(userId: string, sellerId: string) {
@@ -27,6 +27,7 @@ export function followsFeature({ db, users, cards, now }: Context): Feature {
     if (countOf(userId) > FOLLOWS_PER_USER) {
       throw new Refusal(409, 'tooManyFollows', `You can follow ${FOLLOWS_PER_USER} sellers.`);
     }
+    live.send(userId, followsChangedFrame, {});
   }
 
   function withNewestAds(sellers: FollowRow[]) {
@@ -70,6 +71,7 @@ export function followsFeature({ db, users, cards, now }: Context): Feature {
           user.id,
           params.sellerId,
         ]);
+        live.send(user.id, followsChangedFrame, {});
       }),
     ],
 

@@ -46,10 +46,7 @@ function PriceChangeRow({ change }: { change: PriceChange }) {
 export function PriceHistory({ ad }: { ad: AdCard }) {
   const { t } = useWords();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { currentData } = usePriceHistoryQuery(
-    { id: ad.id },
-    { skip: ad.status !== 'active', refetchOnMountOrArgChange: true },
-  );
+  const { currentData } = usePriceHistoryQuery({ id: ad.id }, { skip: ad.status !== 'active' });
   const changes = currentData?.items ?? [];
   if (changes.length < 2) return null;
 

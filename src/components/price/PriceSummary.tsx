@@ -13,8 +13,7 @@ const CARD_HEIGHT = 72;
 /** The verdict under an ad's title: a car's rating, or a caution about an implausible price. */
 export function PriceSummary({ ad }: { ad: AdCard }) {
   const { t, format } = useWords();
-  // Refetched on mount, like the ad, so that their prices agree.
-  const { currentData: guide, isFetching } = usePriceGuide(ad, { refetchOnMountOrArgChange: true });
+  const { currentData: guide, isFetching } = usePriceGuide(ad);
   const isRatingExpected = ad.kind === 'car' && ad.priceRating !== null;
   if (!guide) return isFetching && isRatingExpected ? <Skeleton heights={[CARD_HEIGHT]} /> : null;
 

@@ -2,6 +2,6 @@ import type { AdCard } from '@sikka/contract/ads';
 import { usePriceGuideQuery } from '../../store/api/prices';
 
 /** The guide of an active ad. */
-export function usePriceGuide({ id, status }: AdCard, { refetchOnMountOrArgChange = false } = {}) {
-  return usePriceGuideQuery({ id }, { skip: status !== 'active', refetchOnMountOrArgChange });
+export function usePriceGuide({ id, status }: AdCard) {
+  return usePriceGuideQuery({ id }, { skip: status !== 'active' });
 }

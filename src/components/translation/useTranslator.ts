@@ -3,6 +3,7 @@ import type { TextLanguage } from '@sikka/contract/textLanguage';
 import { needsTranslating } from '@sikka/contract/translation';
 import { useState } from 'react';
 import { useWords } from '../../i18n/format';
+import { RARELY_CHANGING } from '../../store/api/api';
 import {
   useTranslatedQuery,
   useTranslationLanguagesQuery,
@@ -16,14 +17,15 @@ export function useTranslator(original: Original) {
   const { language: appLanguage } = useWords().format;
   const [picked, setPicked] = useState<TextLanguage>();
   const [isOn, setOn] = useState(false);
-  const supported = useTranslationLanguagesQuery().data?.languages ?? [];
+  const supported = useTranslationLanguagesQuery(undefined, RARELY_CHANGING).data?.languages ?? [];
 
   const language = [picked, appLanguage].find(
     each => each && needsTranslating(original.text, each),
   );
-  const query = useTranslatedQuery(isOn && language ? { ...original, language } : skipToken, {
-    refetchOnMountOrArgChange: false,
-  });
+  const query = useTranslatedQuery(
+    isOn && language ? { ...original, language } : skipToken,
+    RARELY_CHANGING,
+  );
   const translated = isOn ? query.currentData : undefined;
   const isWaiting = isOn && !translated;
   const hasFailed = isWaiting && query.isError && !query.isFetching;

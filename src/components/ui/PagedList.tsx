@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../i18n/format';
+import { getUniqueItems } from '../../store/api/api';
 import { space } from '../../theme';
 import { Button } from './Button';
 import { Skeleton } from './Skeleton';
@@ -35,7 +36,7 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>) {
   const { t } = useWords();
   const { currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } = query;
-  const items = useMemo(() => currentData?.pages.flatMap(page => page.items), [currentData]);
+  const items = useMemo(() => currentData && getUniqueItems(currentData.pages), [currentData]);
   const [pulled, setPulled] = useState(false);
   const paddingBottom = useSafeAreaInsets().bottom + space.md;
 

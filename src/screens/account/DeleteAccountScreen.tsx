@@ -16,7 +16,6 @@ import {
 import { useAppDispatch, useUser } from '../../hooks/store';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
-import type { ScreenProps } from '../../navigation/routes';
 import { deleteAccount } from '../../store/deleteAccount';
 import { GuestInvitation } from './GuestInvitation';
 
@@ -50,7 +49,7 @@ function Consequences({ fate }: { fate: keyof typeof consequences }) {
   );
 }
 
-export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
+export function DeleteAccountScreen() {
   const { t } = useWords();
   const user = useUser();
   const dispatch = useAppDispatch();
@@ -67,8 +66,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     if (!(await confirm({ ...question, destructive: true }))) return;
     setBusy(true);
     await dispatch(deleteAccount()).finally(() => setBusy(false));
-    toast.show(t('leaving.done'));
-    navigation.reset({ routes: [{ name: 'Tabs' }] });
   }
 
   return (

@@ -18,6 +18,7 @@ import {
 import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
+import { sellersApi } from '../../store/api/sellers';
 import { ModerationRow } from '../moderation/ModerationRow';
 import { MyAdsRow } from '../myAds/MyAdsRow';
 import { GuestInvitation } from './GuestInvitation';
@@ -25,6 +26,8 @@ import { GuestInvitation } from './GuestInvitation';
 function Identity({ user }: { user: Account }) {
   const { t, format } = useWords();
   const stack = useStack();
+  // The reply brings the account's rating up to date.
+  sellersApi.endpoints.seller.useQuerySubscription({ id: user.id });
   return (
     <Tap
       wide

@@ -2,13 +2,11 @@ import { ListRow, useConfirm } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useUnsent } from '../../hooks/useUnsent';
 import { useWords } from '../../i18n/format';
-import { useStack } from '../../navigation/routes';
 import { signOut } from '../../store/accountActions';
 import { filesIn, selectUnsyncedDrafts } from '../../store/adEdits';
 
 export function SignOutRow({ email }: { email: string }) {
   const { t } = useWords();
-  const stack = useStack();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const count = useUnsent().length;
@@ -28,7 +26,6 @@ export function SignOutRow({ email }: { email: string }) {
       .join(' ');
     const warning = !!text && { text, destructive: true };
     if (!(await confirm({ ...question, ...warning }))) return;
-    stack.popToTop();
     await dispatch(signOut());
   }
 

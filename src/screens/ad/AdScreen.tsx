@@ -28,7 +28,7 @@ function AdGone() {
 }
 
 export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
-  const query = adsApi.useAdQuery({ id: params.id }, { refetchOnMountOrArgChange: true });
+  const query = adsApi.useAdQuery({ id: params.id });
   const tapped = useAppSelector(state => state.recentAds.cards.find(({ id }) => id === params.id));
   const ad = query.currentData;
   const card = ad ?? tapped;

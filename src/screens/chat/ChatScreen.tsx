@@ -30,7 +30,7 @@ function Chat({ conversation, history }: { conversation: Conversation; history: 
 }
 
 function MemberView({ id }: { id: string }) {
-  const query = chatApi.useConversationQuery({ id }, { refetchOnMountOrArgChange: true });
+  const query = chatApi.useConversationQuery({ id });
   const conversation = useAppSelector(state => state.chats.conversations[id]);
   const history = useHistory(id);
   if (conversation) return <Chat conversation={conversation} history={history} />;

@@ -8,7 +8,7 @@ export type History = ReturnType<typeof useHistory>;
 export function useHistory(id: string) {
   const thread = useAppSelector(state => selectThread(state, id));
   const lastSeq = useAppSelector(state => state.chats.conversations[id]?.lastSeq ?? 0);
-  const newest = chatApi.useNewestMessagesQuery({ id }, { refetchOnMountOrArgChange: true });
+  const newest = chatApi.useNewestMessagesQuery({ id });
   const [fetchOlder, older] = chatApi.useOlderMessagesMutation();
 
   const firstSeq = thread[0]?.seq ?? lastSeq + 1;

@@ -20,10 +20,7 @@ export function CompareAdsScreen() {
   const openAd = useOpenAd();
   const rules = useAdRules();
   const saved = useAppSelector(state => state.compare.ads);
-  const latest = useComparedAdsQuery(
-    saved.map(ad => ad.id),
-    { refetchOnMountOrArgChange: true },
-  );
+  const latest = useComparedAdsQuery(saved.map(ad => ad.id));
 
   const kind = saved[0]?.kind ?? 'car';
   /** Null once the ad has gone. */

@@ -1,11 +1,11 @@
 import type { AdCard } from '@sikka/contract/ads';
-import type { List } from '@sikka/contract/endpoint';
 import type { Search } from '@sikka/contract/filters';
 import { useMemo, type ReactElement } from 'react';
 import { AdTile } from '../../components/ad/AdTile';
 import { ResultCard } from '../../components/ad/ResultCard';
 import { NoMatches } from '../../components/search/NoMatches';
 import { Column, PagedList, Row } from '../../components/ui';
+import { getUniqueItems } from '../../store/api/api';
 import { searchApi } from '../../store/api/search';
 
 /** One plate, or two cars side by side. */
@@ -15,13 +15,14 @@ interface Line {
   second?: AdCard;
 }
 
-const inLines = (page: List<AdCard>): List<Line> => ({
-  ...page,
-  items: page.items.flatMap((first, at, ads): Line[] => {
+const groupIntoLines = (ads: AdCard[]) =>
+  ads.flatMap((first, at): Line[] => {
     if (first.kind === 'plate') return [{ id: first.id, first }];
     return at % 2 ? [] : [{ id: first.id, first, second: ads[at + 1] }];
-  }),
-});
+  });
+
+/** Long enough that the first render uses the page that `startStore` prefetched. */
+const MAX_AGE_SECONDS = 10;
 
 const renderLine = ({ item: { first, second } }: { item: Line }) =>
   first.kind === 'plate' ? (
@@ -43,9 +44,15 @@ interface Props {
 }
 
 export function NewestAds({ search, onShowAll, children }: Props) {
-  const query = searchApi.useResultsInfiniteQuery({ ...search, sort: 'newest' });
+  const query = searchApi.useResultsInfiniteQuery(
+    { ...search, sort: 'newest' },
+    { refetchOnMountOrArgChange: MAX_AGE_SECONDS },
+  );
   const pages = query.currentData?.pages;
-  const lines = useMemo(() => pages && { pages: pages.map(inLines) }, [pages]);
+  const lines = useMemo(() => {
+    const items = pages && groupIntoLines(getUniqueItems(pages));
+    return items && { pages: [{ items, total: items.length, nextCursor: null }] };
+  }, [pages]);
   return (
     <PagedList
       query={{ ...query, currentData: lines }}

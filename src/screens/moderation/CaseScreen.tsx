@@ -55,10 +55,7 @@ function VerdictBar({ file }: { file: CaseFile }) {
 
 function Case({ targetType, targetId }: Target) {
   const { t } = useWords();
-  const query = moderationApi.useCaseFileQuery(
-    { targetType, targetId },
-    { refetchOnMountOrArgChange: true },
-  );
+  const query = moderationApi.useCaseFileQuery({ targetType, targetId });
   return (
     <Loaded query={query} skeleton={<Skeleton inset heights={[200, 56, 140]} />}>
       {file => (

@@ -14,10 +14,7 @@ const renderCase = ({ item }: { item: CaseSummary }) => <CaseCard summary={item}
 function Queue() {
   const { t } = useWords();
   const [status, setStatus] = useState<ReportStatus>('open');
-  const query = moderationApi.useCasesInfiniteQuery(
-    { status },
-    { refetchOnMountOrArgChange: true },
-  );
+  const query = moderationApi.useCasesInfiniteQuery({ status });
   return (
     <>
       <View style={styles.statuses}>

@@ -12,6 +12,7 @@ import {
 import { getStatusChanges } from '../../hooks/useOwnerActions';
 import { useStockActions } from '../../hooks/useStockActions';
 import { useWords } from '../../i18n/format';
+import { POLLED } from '../../store/api/api';
 import { myAdsApi } from '../../store/api/myAds';
 import { space } from '../../theme';
 import { AdSearchField } from './AdSearchField';
@@ -22,8 +23,6 @@ import { SelectionFooter, SelectionHeader } from './selectionBars';
 import { SellerStats } from './stats/SellerStats';
 import { StatusTabs, type TabStatus } from './StatusTabs';
 import { useSelection } from './useSelection';
-
-const ALWAYS_REFETCH = { refetchOnMountOrArgChange: true };
 
 interface Props {
   status: TabStatus;
@@ -36,8 +35,8 @@ export function AdManager({ status, onStatusChange }: Props) {
   const [q, setQuery] = useState('');
   // A new key empties the search field.
   const [searchFieldKey, setSearchFieldKey] = useState(0);
-  const adsQuery = myAdsApi.useMyAdsInfiniteQuery({ status, q }, ALWAYS_REFETCH);
-  const statsQuery = myAdsApi.useSellerStatsQuery(undefined, ALWAYS_REFETCH);
+  const adsQuery = myAdsApi.useMyAdsInfiniteQuery({ status, q });
+  const statsQuery = myAdsApi.useSellerStatsQuery(undefined, POLLED);
   const selection = useSelection(status);
   const { publishDrafts } = useStockActions();
 

@@ -8,10 +8,7 @@ const renderCard = ({ item }: { item: MyAd }) => <MyAdCard ad={item} />;
 
 export function HiddenAds() {
   const { t } = useWords();
-  const query = myAdsApi.useMyAdsInfiniteQuery(
-    { status: 'hidden' },
-    { refetchOnMountOrArgChange: true },
-  );
+  const query = myAdsApi.useMyAdsInfiniteQuery({ status: 'hidden' });
   return (
     <Screen header={<Header title={t('myAds.hiddenTitle')} />}>
       <PagedList

@@ -7,6 +7,7 @@ import { useDevice } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
+import { POLLED } from '../../store/api/api';
 import { notificationsApi } from '../../store/api/notifications';
 import { NotificationCard } from './NotificationCard';
 
@@ -19,9 +20,9 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const toast = useToast();
   const [markRead] = notificationsApi.useReadInboxMutation();
   // An ad that is deleted or hidden takes its notifications with it, and no frame says so.
-  const afresh = { skip: !user, refetchOnMountOrArgChange: true };
-  const query = notificationsApi.useInboxInfiniteQuery(undefined, afresh);
-  const unread = notificationsApi.useInboxUnreadQuery(undefined, afresh).currentData?.count;
+  const options = { ...POLLED, skip: !user };
+  const query = notificationsApi.useInboxInfiniteQuery(undefined, options);
+  const unread = notificationsApi.useInboxUnreadQuery(undefined, options).currentData?.count;
   const intro = { icon: 'bell-outline', text: t('notifications.intro') } as const;
   const toAlerts = {
     label: t('notifications.setUp'),

@@ -12,6 +12,7 @@ import {
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { alertsApi } from '../../store/api/alerts';
+import { POLLED } from '../../store/api/api';
 import { notificationsApi } from '../../store/api/notifications';
 import { AlertCard } from './AlertCard';
 
@@ -36,7 +37,7 @@ function NewAlertButtons() {
 
 export function AlertList() {
   const { t } = useWords();
-  const query = alertsApi.useAlertsQuery(undefined, { refetchOnMountOrArgChange: true });
+  const query = alertsApi.useAlertsQuery(undefined, POLLED);
   const switches = notificationsApi.useSwitchesQuery().currentData;
 
   return (

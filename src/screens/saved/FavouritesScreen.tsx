@@ -5,8 +5,8 @@ import { SignInPrompt } from '../../components/SignInPrompt';
 import { EmptyState, Header, PagedList, Screen } from '../../components/ui';
 import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
+import { favouritesApi } from '../../store/api/favourites';
 import { useBrowseAction } from './useBrowseAction';
-import { useFavourites } from './useFavourites';
 
 const renderCard = ({ item }: { item: AdCard }) => <ResultCard ad={item} />;
 
@@ -14,7 +14,7 @@ export function FavouritesScreen() {
   const { t } = useWords();
   const user = useUser();
   const browse = useBrowseAction();
-  const query = useFavourites();
+  const query = favouritesApi.useFavouritesInfiniteQuery(undefined, { skip: !user });
   const count = query.currentData?.pages[0]?.total;
   const subtitle = count ? t('saved.adCount', { count }) : undefined;
   const intro = { icon: 'heart-outline', text: t('saved.favouritesIntro') } as const;

@@ -71,7 +71,7 @@ export function FollowedSellers() {
   const { t } = useWords();
   return (
     <PagedList
-      query={favouritesApi.useFollowsInfiniteQuery(undefined, { refetchOnMountOrArgChange: true })}
+      query={favouritesApi.useFollowsInfiniteQuery()}
       rowHeight={260}
       renderItem={renderSeller}
       empty={

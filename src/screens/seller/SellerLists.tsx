@@ -30,7 +30,7 @@ export function SellerLists({ seller }: { seller: SellerProfile }) {
 
   const showsReviews = shelf === 'reviews';
   const ads = sellersApi.useSellerAdsInfiniteQuery(showsReviews ? skipToken : { id, kind: shelf });
-  const reviews = sellersApi.useReviewsInfiniteQuery({ id }, { refetchOnMountOrArgChange: true });
+  const reviews = sellersApi.useReviewsInfiniteQuery({ id });
 
   return (
     <PagedList<Item>

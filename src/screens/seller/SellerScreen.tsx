@@ -13,7 +13,7 @@ export function SellerScreen({ route, navigation }: ScreenProps<'Seller'>) {
   const { id } = route.params;
   const mine = useIsMine(id);
   // A message sent a moment ago earns the right to review.
-  const query = sellersApi.useSellerQuery({ id }, { refetchOnMountOrArgChange: true });
+  const query = sellersApi.useSellerQuery({ id });
   const gone = hasCode(query.error, 'notFound');
   const name = query.currentData?.displayName;
 

@@ -1,5 +1,6 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import type { Endpoint, Input, List, Reply } from '@sikka/contract/endpoint';
+import { HOUR, SECOND } from '@sikka/contract/time';
 import { baseQuery, type Request } from './baseQuery';
 
 /** The cache of the server's data. Each area adds its endpoints from a file of its own. */
@@ -7,10 +8,17 @@ export const api = createApi({
   baseQuery,
   // `Ad` is one ad, by id. `AdList` is any list or count of ads.
   tagTypes: ['Ad', 'AdList'],
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
   refetchOnReconnect: true,
-  refetchOnMountOrArgChange: 30,
   endpoints: () => ({}),
 });
+
+/** Hook options for a reply that seldom changes, and is large or used by every row of a list. */
+export const RARELY_CHANGING = { refetchOnMountOrArgChange: HOUR / SECOND, refetchOnFocus: false };
+
+/** Hook options for a count that changes with no frame to announce it. */
+export const POLLED = { pollingInterval: 15 * SECOND, skipPollingIfUnfocused: true };
 
 type Argument<Fields> = keyof Fields extends never ? void : Fields;
 
@@ -35,3 +43,8 @@ export const pagesThrough = <E extends Endpoint>(endpoint: E) => ({
     getNextPageParam: (last: Reply<E>) => (last as List<unknown>).nextCursor,
   },
 });
+
+/** An item whose sort key changed between two requests can be on both pages. */
+export function getUniqueItems<Item extends { id: string }>(pages: List<Item>[]) {
+  return [...new Map(pages.flatMap(page => page.items).map(item => [item.id, item])).values()];
+}

@@ -1,41 +1,87 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
-import { describeRequest, type Endpoint, type PageQuery } from '@sikka/contract/endpoint';
+import { adEndpoints, type Ad, type AdCard } from '@sikka/contract/ads';
+import { describeRequest, type Endpoint } from '@sikka/contract/endpoint';
+import { parseReply } from '@sikka/contract/reply';
 import type { Services } from '../../services';
-import { hasCode, type RequestError } from '../../services/requestError';
-import { isKeptOffline, replied, selectCopy } from '../offlineCopies';
+import { hasCode, isTransient, type RequestError } from '../../services/requestError';
+import { getPartition, replyCached, selectCachedReply } from '../offlineCache';
+import { adsRemoved, mergeRecords, recordsReceived } from '../records';
+import type { State, Thunk } from '../store';
 
 export interface Request {
   endpoint: Endpoint;
   input: object;
 }
 
-/** Asks the server. With no network, it answers from the copy of an earlier reply if it has one. */
-export const baseQuery: BaseQueryFn<Request, unknown, RequestError> = async (
-  { endpoint, input },
-  { extra, signal, dispatch, getState },
-) => {
-  const address = { path: endpoint.path, url: describeRequest(endpoint, input).url };
-  const cursor = (input as PageQuery).after;
-  const isKept = endpoint.method === 'GET' && isKeptOffline(endpoint.path);
+function findRemovedAdIds({ endpoint, input }: Request, reply: unknown) {
+  if (endpoint === adEndpoints.remove) return [(input as Ad).id];
+  if (endpoint !== adEndpoints.cards) return [];
+  const { items } = reply as { items: AdCard[] };
+  return (input as { ids: string[] }).ids.filter(id => !items.some(card => card.id === id));
+}
 
-  function keep(reply: unknown) {
-    // Signing out aborts the requests under way, whose replies are not the next user's to see.
-    if (isKept && !signal.aborted) dispatch(replied({ ...address, reply, cursor }));
-  }
+/** Applies a reply from the server to every screen and to the offline cache. */
+export const receiveReply =
+  (request: Request, reply: unknown): Thunk =>
+  dispatch => {
+    dispatch(recordsReceived(reply));
+    const removedAdIds = findRemovedAdIds(request, reply);
+    if (removedAdIds.length > 0) dispatch(adsRemoved(removedAdIds));
 
-  /** Checked like a fresh reply, so that a copy from an older version is never misread. */
-  const readCopy = () =>
-    endpoint.reply?.safeParse(selectCopy(getState() as Parameters<typeof selectCopy>[0], address))
-      .data;
+    // The reply to saving an ad is what reading it would return.
+    const { endpoint, input } =
+      request.endpoint.reply === adEndpoints.get.reply
+        ? { endpoint: adEndpoints.get, input: { id: (reply as Ad).id } }
+        : request;
+    const partition = getPartition(endpoint);
+    if (!partition) return;
+    const { url } = describeRequest(endpoint, input);
+    dispatch(replyCached({ partition, url, reply, cursor: (input as { after?: string }).after }));
+  };
 
+/** Parsed like a fresh reply, so that one cached by an older version is never misread. */
+function readCachedReply(state: State, { endpoint, input }: Request) {
+  const cached = selectCachedReply(state, describeRequest(endpoint, input).url);
   try {
-    const reply: unknown = await (extra as Services).http.call(endpoint, input, { signal });
-    keep(reply);
-    // RTK Query takes an undefined reply for a mistake.
+    return endpoint.method === 'GET' && endpoint.reply && parseReply(endpoint.reply, cached);
+  } catch {
+    return undefined;
+  }
+}
+
+const selectMutationRepliesSince = (state: State, time: number) =>
+  Object.values(state.api.mutations)
+    .filter(mutation => (mutation?.fulfilledTimeStamp ?? 0) > time)
+    .map(mutation => mutation?.data);
+
+/** A background refresh keeps what is on screen, which can hold a change that the cache lacks. */
+const BACKGROUND_START_REASONS = ['invalidation', 'poll', 'focus', 'reconnect'];
+
+/** Calls the server, and falls back to the offline cache if the failure is transient. */
+export const baseQuery: BaseQueryFn<Request, unknown, RequestError> = async (
+  request,
+  { extra, signal, dispatch, getState, type, startReason = 'initial' },
+) => {
+  const { endpoint, input } = request;
+  const startedAt = Date.now();
+  const getUserId = () => (getState() as State).account.user?.id;
+  const userId = getUserId();
+  try {
+    let reply: unknown = await (extra as Services).http.call(endpoint, input, { signal });
+    // A slow read must not undo a change that the user saved in the meantime.
+    if (type === 'query') {
+      reply = mergeRecords(reply, selectMutationRepliesSince(getState() as State, startedAt));
+    }
+    // A reply that arrives after a sign-out is not the next user's to see.
+    if (getUserId() === userId) dispatch(receiveReply(request, reply));
+    // RTK Query rejects undefined data.
     return { data: reply ?? null };
   } catch (error) {
-    if (hasCode(error, 'notFound')) keep(undefined);
-    const data = isKept && hasCode(error, 'network') && readCopy();
+    if (endpoint === adEndpoints.get && hasCode(error, 'notFound')) {
+      dispatch(adsRemoved([(input as Ad).id]));
+    }
+    const mayUseCache = isTransient(error) && !BACKGROUND_START_REASONS.includes(startReason);
+    const data = mayUseCache && readCachedReply(getState() as State, request);
     return data ? { data } : { error: error as RequestError };
   }
 };

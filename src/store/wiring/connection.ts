@@ -1,20 +1,28 @@
 import { AppState } from 'react-native';
-import { selectUser } from '../account';
+import { deletionPending, selectUser } from '../account';
 import { api } from '../api/api';
 import { selectOnline } from '../online';
 import type { State } from '../store';
 import { watch, type Wire } from './wire';
 
-const { onOnline, onOffline } = api.internalActions;
+const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
 
 const selectConnectedUserId = (state: State) => selectOnline(state) && selectUser(state)?.id;
 
-/** Tracks the network, and keeps the socket open while a user is signed in and online. */
-export const wireConnection: Wire = (store, { device, socket }) => {
-  // A phone drops sockets in the background, and a returning user should not wait out the back-off.
+/**
+ * Reports reconnections and returns to the foreground to RTK Query, which refetches on both, and
+ * keeps the socket open while a user is signed in and online.
+ */
+export const wireConnection: Wire = (store, { device, session, socket }) => {
+  let wasSocketDropped = false;
+
   const appState = AppState.addEventListener('change', status => {
-    const wanted = status === 'active' && selectConnectedUserId(store.getState());
-    if (wanted && !socket.isReady()) socket.open();
+    if (status === 'background') store.dispatch(onFocusLost());
+    if (status !== 'active') return;
+    if (!store.getState().api.config.focused) store.dispatch(onFocus());
+    session.retrySignOuts();
+    // A phone drops sockets in the background, and a returning user should not wait out the back-off.
+    if (selectConnectedUserId(store.getState()) && !socket.isReady()) socket.open();
   });
 
   return [
@@ -23,6 +31,14 @@ export const wireConnection: Wire = (store, { device, socket }) => {
       if (online !== selectOnline(store.getState()))
         store.dispatch(online ? onOnline() : onOffline());
     }),
+    // The network stays up during a server outage, so only the socket reports its end.
+    socket.onReadyChange(isReady => {
+      if (isReady && wasSocketDropped) store.dispatch(onOnline());
+      wasSocketDropped = !isReady && !!selectConnectedUserId(store.getState());
+    }),
+    // An accepted socket proves that the account still exists.
+    socket.onReadyChange(isReady => isReady && store.dispatch(deletionPending(false))),
+    watch(store, selectOnline, online => online && session.retrySignOuts()),
     watch(store, selectConnectedUserId, userId => (userId ? socket.open() : socket.close())),
     socket.close,
   ];

@@ -34,7 +34,7 @@ export const wireHistory: Wire = (store, { http }) => {
   }
 
   return [
-    watch(store, selectUserId, userId => userId && store.dispatch(historyJoined())),
+    watch(store, selectUserId, userId => userId && store.dispatch(historyJoined(userId))),
     watch(store, selectUnsent, () => sync({ evenIfUnchanged: false })),
     watch(
       store,

@@ -5,20 +5,20 @@ import { waitUntilPersisted } from '../storage';
 async function browseOnline(app, { ads }) {
   await app.push('Dark', 'tab');
   await waitUntilPersisted(app, 'account', 'dark');
-  await waitUntilPersisted(app, 'offlineFavourites', ads.car.id);
+  await waitUntilPersisted(app, 'cachedFavourites', ads.car.id);
   for (const { id, year } of [ads.car, ads.newerCar]) {
     await app.goto('/');
     await app.push(new RegExp(`^${year} Toyota Camry`), 'link');
     await app.push('Add to compare');
     await waitUntilPersisted(app, 'compare', id);
-    await waitUntilPersisted(app, 'offlineCopies/ads/:id', id);
+    await waitUntilPersisted(app, 'cachedAds', id);
   }
 }
 
 /** Leaves a queued message, unsent text and a photo that is not uploaded. */
 async function writeOffline(app, { chat, draft }) {
   await app.goto(`/sell/car/${draft.id}`);
-  await waitUntilPersisted(app, 'offlineCopies/ads/:id', draft.id);
+  await waitUntilPersisted(app, 'cachedAds', draft.id);
   await app.goto(`/chat/${chat.id}`);
   await waitUntilPersisted(app, 'chats', 'service.txt');
 

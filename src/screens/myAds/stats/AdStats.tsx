@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Tap, Text } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
+import { POLLED } from '../../../store/api/api';
 import { myAdsApi } from '../../../store/api/myAds';
 import { space, TOUCH_TARGET } from '../../../theme';
 import { metricIcons } from './metricIcons';
@@ -11,7 +12,7 @@ import { StatsSheet } from './StatsSheet';
 
 function AdStatsSheet({ ad, onClose }: { ad: MyAd; onClose(): void }) {
   const { format } = useWords();
-  const query = myAdsApi.useAdStatsQuery({ id: ad.id }, { refetchOnMountOrArgChange: true });
+  const query = myAdsApi.useAdStatsQuery({ id: ad.id }, POLLED);
   return <StatsSheet title={format.title(ad)} query={query} onClose={onClose} />;
 }
 

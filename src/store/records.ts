@@ -1,0 +1,57 @@
+import { createAction, weakMapMemoize } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { shallowEqual } from 'react-redux';
+import { mapValues } from './mapValues';
+
+/** An ad or a user in any of its forms: a card, a whole ad, a seller, a profile, the account. */
+type SharedRecord = { id: string } & Record<string, unknown>;
+
+/** Overwrites every occurrence in the state of each record that the payload contains. */
+export const recordsReceived = createAction<unknown>('records/received');
+
+/** Removes the ads with these ids from every list. */
+export const adsRemoved = createAction<string[]>('records/adsRemoved');
+
+const isObject = (value: unknown) => typeof value === 'object' && value !== null;
+
+const isRecord = (value: object): value is SharedRecord =>
+  'id' in value && ('publishedAt' in value || 'ratingCount' in value);
+
+/** Memoised, so that the unchanged parts of the state are traversed once. */
+const findRecords: (value: object) => SharedRecord[] = weakMapMemoize((value: object) => {
+  const nested = Object.values(value)
+    .filter(isObject)
+    .flatMap(child => findRecords(child));
+  return isRecord(value) ? [value, ...nested] : nested;
+});
+
+/** Applies `update` to each object on a path to one of `ids`. All else keeps its reference. */
+function updatePaths<Value>(
+  value: Value,
+  ids: { has(id: string): boolean },
+  update: (node: object) => object,
+): Value {
+  if (!isObject(value) || !findRecords(value).some(({ id }) => ids.has(id))) return value;
+  const visit = (child: unknown) => updatePaths(child, ids, update);
+  const updated = update(Array.isArray(value) ? value.map(visit) : mapValues(value, visit));
+  return shallowEqual(updated, value) ? value : (updated as Value);
+}
+
+/** Each occurrence in `target` takes only the fields that it has, so a card stays a card. */
+export function mergeRecords<Target>(target: Target, source: unknown) {
+  const latestById = new Map(findRecords([source]).map(record => [record.id, record]));
+  if (latestById.size === 0) return target;
+  return updatePaths(target, latestById, node => {
+    const latest = isRecord(node) && latestById.get(node.id);
+    if (!latest) return node;
+    const merged = mapValues(node, (value, field) => (field in latest ? latest[field] : value));
+    return copyWithStructuralSharing(node, merged);
+  });
+}
+
+export function removeRecords<Target>(target: Target, ids: string[]) {
+  const isKept = (item: unknown) => !(isObject(item) && isRecord(item) && ids.includes(item.id));
+  return updatePaths(target, new Set(ids), node =>
+    Array.isArray(node) ? node.filter(isKept) : node,
+  );
+}

@@ -1,0 +1,106 @@
+import { adCard, adEndpoints, type Ad, type AdCard } from '@sikka/contract/ads';
+import { describeRequest, type List } from '@sikka/contract/endpoint';
+import { favouriteEndpoints, favouritesChangedFrame } from '@sikka/contract/favourites';
+import { followsChangedFrame } from '@sikka/contract/follows';
+import { PAGE_SIZE } from '@sikka/contract/limits';
+import { shallowEqual } from 'react-redux';
+import { selectUserId } from '../account';
+import { favouritesApi } from '../api/favourites';
+import { partitionReplaced, replyCached } from '../offlineCache';
+import type { State } from '../store';
+import { watch, type Wire } from './wire';
+
+/** Older favourites are cached as cards, because a whole ad is up to 20 times the size. */
+const MAX_WHOLE_ADS = 50;
+
+/** The list is cached as one page, because each heart would change every page's cursor. */
+export const favouriteListCached = (items: AdCard[]) =>
+  replyCached({
+    partition: 'cachedFavourites',
+    url: describeRequest(favouriteEndpoints.list).url,
+    reply: { items, total: items.length, nextCursor: null },
+  });
+
+const favouriteAdsCached = (ads: Ad[]) =>
+  partitionReplaced({
+    partition: 'cachedFavouriteAds',
+    replies: ads.map(ad => ({ url: describeRequest(adEndpoints.get, ad).url, reply: ad })),
+  });
+
+const selectCards = ({ cachedFavourites }: State) =>
+  (cachedFavourites.entries[0]?.reply as List<AdCard> | undefined)?.items;
+
+const selectWholeAds = ({ cachedFavouriteAds }: State) =>
+  cachedFavouriteAds.entries.map(({ reply }) => reply as Ad);
+
+function pickByIds<Item extends AdCard>(items: Item[], ids: string[]) {
+  const itemsById = new Map(items.map(item => [item.id, item]));
+  return ids.flatMap(id => itemsById.get(id) ?? []);
+}
+
+async function downloadMissing<Item>(
+  ids: string[],
+  known: AdCard[],
+  download: (ids: string[]) => Promise<{ items: Item[] }>,
+) {
+  const knownIds = new Set(known.map(({ id }) => id));
+  const missingIds = ids.filter(id => !knownIds.has(id));
+  const items: Item[] = [];
+  while (missingIds.length > 0)
+    items.push(...(await download(missingIds.splice(0, PAGE_SIZE))).items);
+  return items;
+}
+
+/** Keeps the hearts and Follow buttons true to the account, and its favourites in the offline cache. */
+export const wireFavourites: Wire = (store, { http, socket }) => {
+  const { dispatch, getState } = store;
+  const { endpoints, util } = favouritesApi;
+  let queue = Promise.resolve();
+
+  /** Matches the cache to the hearts, with any ads that were just downloaded. */
+  function updateCache(newAds: Ad[] = [], newCards: AdCard[] = []) {
+    const ids = getState().marks.favourites;
+    const [oldAds, oldCards] = [selectWholeAds(getState()), selectCards(getState())];
+    const ads = pickByIds([...oldAds, ...newAds], ids.slice(0, MAX_WHOLE_ADS));
+    const cards = pickByIds([...(oldCards ?? []), ...newCards], ids);
+    if (!shallowEqual(ads, oldAds)) dispatch(favouriteAdsCached(ads));
+    if (!shallowEqual(cards, oldCards)) dispatch(favouriteListCached(cards));
+  }
+
+  async function downloadFavourites() {
+    const ids = getState().marks.favourites;
+    const ads = await downloadMissing(
+      ids.slice(0, MAX_WHOLE_ADS),
+      selectWholeAds(getState()),
+      batch => http.call(favouriteEndpoints.ads, { ids: batch }),
+    );
+    const cards = await downloadMissing(ids, [...(selectCards(getState()) ?? []), ...ads], batch =>
+      http.call(adEndpoints.cards, { ids: batch }),
+    );
+    if (selectUserId(getState())) updateCache(ads, [...cards, ...ads.map(ad => adCard.parse(ad))]);
+  }
+
+  return [
+    watch(store, selectUserId, userId => {
+      if (!userId) return;
+      // These subscriptions last until a sign-out resets them.
+      void dispatch(endpoints.favouriteIds.initiate());
+      void dispatch(endpoints.followedIds.initiate());
+    }),
+    watch(
+      store,
+      state => state.marks.favourites,
+      () => {
+        if (!selectUserId(getState())) return;
+        updateCache();
+        // A failed download is retried when the ids are next fetched.
+        queue = queue.then(downloadFavourites).catch(() => {});
+      },
+    ),
+    socket.on(favouritesChangedFrame, () => dispatch(util.invalidateTags(['Favourites']))),
+    socket.on(followsChangedFrame, () => dispatch(util.invalidateTags(['Follows']))),
+    socket.onReadyChange(
+      isReady => isReady && dispatch(util.invalidateTags(['Favourites', 'Follows'])),
+    ),
+  ];
+};
