@@ -1,3 +1,3 @@
-import { version } from '../../package.json';
+import packageJson from '../../package.json';
 
-export const APP_VERSION = version;
+export const APP_VERSION = packageJson.version;
