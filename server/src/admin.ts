@@ -1,5 +1,5 @@
 import { program } from 'commander';
-import { backupCommand } from './backup/command';
+import { backupCommand, restoreCommand } from './backup/command';
 import { importCatalogueCommand } from './catalogue/importCommand';
 import { grantModeratorCommand, revokeModeratorCommand } from './accounts/roleCommands';
 import { fetchModelsCommand } from './translation/models/fetchCommand';
@@ -14,6 +14,7 @@ program
   .addCommand(revokeModeratorCommand)
   .addCommand(importCatalogueCommand)
   .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .addCommand(fetchModelsCommand);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

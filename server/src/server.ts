@@ -1,4 +1,3 @@
-import { SECOND } from '@sikka/contract/time';
 import { once } from 'node:events';
 import { createAccountDeletion } from './accounts/deletion';
 import { createSessions } from './accounts/sessions';
@@ -6,20 +5,20 @@ import { createUsers } from './accounts/users';
 import { createAds } from './ads/ads';
 import { createCards } from './ads/cards';
 import { createCatalogue } from './catalogue/catalogue';
+import { acquireDataDirectory } from './core/dataDirectory';
 import { openDatabase } from './core/db';
 import { createEventBus } from './core/events';
 import { createJobs } from './core/jobs';
 import type { Context, Parts } from './feature';
 import { allFeatures } from './features';
 import { configureApp } from './http/app';
+import { createDrain } from './http/drain';
 import { createHttpServer } from './http/httpServer';
 import { createLive } from './live/live';
 import { acceptSockets } from './live/sockets';
 import { createMediaStore } from './media/mediaStore';
 import { createSearch } from './search/search';
 import { createVinDecoder } from './vin/decoder';
-
-const SHUTDOWN_GRACE = 10 * SECOND;
 
 async function createContext(parts: Parts): Promise<Context> {
   const db = await openDatabase(parts.settings.dataDir);
@@ -45,30 +44,31 @@ async function createContext(parts: Parts): Promise<Context> {
 
 /** Puts the server together from its parts, and listens unless `http` already does. */
 export async function startServer(parts: Parts, { app, http } = createHttpServer()) {
+  const releaseDataDirectory = acquireDataDirectory(parts.settings.dataDir);
   const context = await createContext(parts);
   const features = allFeatures.map(feature => feature(context));
   const routes = features.flatMap(feature => feature.routes ?? []);
   const frames = features.flatMap(feature => feature.frames ?? []);
   features.flatMap(feature => feature.listeners ?? []).forEach(context.events.listen);
   features.flatMap(feature => feature.erasure ?? []).forEach(context.accountDeletion.addErasure);
+  await context.accountDeletion.deleteRevivedAccounts();
 
   configureApp(app, context, routes);
   http.setTimeout(parts.settings.idleTimeoutMs);
   const sockets = acceptSockets(context, http, frames);
+  const drainConnections = createDrain(http);
   if (!http.listening)
     await once(http.listen(parts.settings.port, parts.settings.host), 'listening');
   // Picks up the work that the last run left unfinished.
   void context.jobs.runAll();
 
   async function stop() {
-    const closed = once(http.close(), 'close');
     sockets.close();
-    const impatience = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE);
-    await closed;
-    clearTimeout(impatience);
+    await drainConnections();
     await context.jobs.stop();
     await Promise.all(features.map(feature => feature.stop?.()));
     context.db.connection.close();
+    releaseDataDirectory();
   }
 
   return { ...context, routes, frames, stop };

@@ -31,6 +31,16 @@ test('a write past SQLite’s page limit is refused until the limit is raised', 
   expect(await seller.call(adEndpoints.create, largeDraft)).toMatchObject({ status: 'draft' });
 });
 
+test('/health answers 503 only while free space is under MIN_FREE_DISK_MB', async () => {
+  const statuses = [];
+  for (const minFreeDiskMb of [Infinity, 0]) {
+    Object.assign(inProcessServer.settings, { minFreeDiskMb });
+    await inProcessServer.jobs.runAll();
+    statuses.push((await fetch(`${inProcessServer.url}/health`)).status);
+  }
+  expect(statuses).toEqual([503, 200]);
+});
+
 test('a write with RETURNING throws when its commit fails', () => {
   const { db } = inProcessServer;
   db.run('CREATE TABLE deferred (userId TEXT REFERENCES users DEFERRABLE INITIALLY DEFERRED)');
@@ -64,6 +74,9 @@ describeOnLinux('while a file-size limit of 0 fails every write, including the l
     await server.stop();
     rmSync(logDirectory, { recursive: true });
   });
+
+  test('/health answers 503', () =>
+    waitUntil(async () => expect((await fetch(`${server.url}/health`)).status).toBe(503)));
 
   test('search works', async () => {
     expect((await buyer.call(searchEndpoints.plates)).total).toBe(1);

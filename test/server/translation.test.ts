@@ -1,11 +1,13 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { translationEndpoints } from '@sikka/contract/translation';
+import { rmSync } from 'node:fs';
 import { pino } from 'pino';
+import { createBackup } from '../../server/src/backup/createBackup';
 import { draftCar, publishCar, publishPlate } from '../support/ads';
 import { newChat, say } from '../support/chat';
 import { waitUntil } from '../support/waitUntil';
 import { clean, fixedPrice, testModels } from '../support/models';
-import { startTestServer } from '../support/server';
+import { scratchFolder, startTestServer } from '../support/server';
 
 const UNAVAILABLE = { status: 503, code: 'translationUnavailable' };
 const log = pino({ level: 'silent' });
@@ -56,7 +58,9 @@ test('readers share one translation, which outlives a restart and a change of pr
   expect(models.batches).toHaveLength(1);
 
   await seller.call(adEndpoints.update, { id: ad.id, priceAed: 70_000, year: 2020 });
-  const bare = await startTestServer({ env: { DATA_DIR: server.settings.dataDir }, log });
+  const copyDir = scratchFolder();
+  await createBackup(server.settings.dataDir, copyDir);
+  const bare = await startTestServer({ env: { DATA_DIR: copyDir }, log });
   expect(await bare.guest.call(translationEndpoints.languages)).toEqual({ languages: [] });
   expect(await translate(ad, 'en', bare.guest)).toEqual({
     titleText: '2020 Toyota Camry',
@@ -64,6 +68,7 @@ test('readers share one translation, which outlives a restart and a change of pr
   });
   expect(await refusal(ad, 'ru', bare.guest)).toMatchObject(UNAVAILABLE);
   await bare.stop();
+  rmSync(copyDir, { recursive: true });
 });
 
 test('a translation goes with an edit, and with its ad', async () => {

@@ -41,7 +41,10 @@ export async function startTestServer({ env = {}, ...parts } = {}) {
       ...parts,
     },
     { app, http },
-  );
+  ).catch(error => {
+    http.close();
+    throw error;
+  });
 
   /** One more device for the user at this address. */
   function signIn(email) {

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Core } from '../core/core';
 import type { AccountErasure } from '../core/erasure';
 import type { Context } from '../feature';
+import { addTombstone, applyPendingTombstones } from './tombstones';
 import type { UserRow } from './userRow';
 import { createWalTruncation } from './walTruncation';
 
@@ -43,25 +44,25 @@ export function createAccountDeletion(core: Core & Pick<Context, 'users' | 'sess
   });
   const truncateWal = createWalTruncation(core);
 
+  async function deleteAccount(user: UserRow) {
+    db.transaction(() => {
+      sessions.endAll(user.id);
+      users.markDeleted(user);
+      addTombstone(db, user);
+    });
+    await jobs.run({ name: 'erase visible rows', runBatch: () => eraseVisibleBatch(user.id) });
+
+    if (eraseNextBatch(user.id)) {
+      void triggerErasure();
+      return;
+    }
+    await Promise.race([media.sweep(), sleep(FILE_ERASURE_TIMEOUT_MS, undefined, { ref: false })]);
+    await truncateWal();
+  }
+
   return {
     addErasure: (erasure: AccountErasure) => erasures.push(erasure),
-
-    async deleteAccount(user: UserRow) {
-      db.transaction(() => {
-        sessions.endAll(user.id);
-        users.markDeleted(user);
-      });
-      await jobs.run({ name: 'erase visible rows', runBatch: () => eraseVisibleBatch(user.id) });
-
-      if (eraseNextBatch(user.id)) {
-        void triggerErasure();
-        return;
-      }
-      await Promise.race([
-        media.sweep(),
-        sleep(FILE_ERASURE_TIMEOUT_MS, undefined, { ref: false }),
-      ]);
-      await truncateWal();
-    },
+    deleteAccount,
+    deleteRevivedAccounts: () => applyPendingTombstones(db, deleteAccount),
   };
 }

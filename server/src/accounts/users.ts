@@ -3,14 +3,14 @@ import { isoTime } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
 import type { Core } from '../core/core';
 import { notFound, Refusal } from '../core/errors';
-import { keyedHash } from '../core/secrets';
 import type { MediaStore } from '../media/mediaStore';
+import { createBarredAddresses } from './barredAddresses';
 import { isOnboarded, type Rating, type UserRow } from './userRow';
 
 export type Users = ReturnType<typeof createUsers>;
 
 export function createUsers({ db, events, now, settings }: Core, media: MediaStore) {
-  const barHash = (email: string) => keyedHash(settings.secret, 'barred', email);
+  const barredAddresses = createBarredAddresses({ db, settings });
   const find = (id: string) => db.get<UserRow>('SELECT * FROM existing_users WHERE id = ?', id);
 
   const toPublic = (user: UserRow): PublicUser => ({
@@ -56,7 +56,7 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
     findOrCreate(email: string) {
       const known = db.get<UserRow>('SELECT * FROM users WHERE email = ?', email);
       if (known) return known;
-      if (db.get('SELECT 1 FROM barred_addresses WHERE emailHash = ?', barHash(email))) {
+      if (barredAddresses.has(email)) {
         throw new Refusal(403, 'addressBarred', 'This address can no longer be used on Sikka.');
       }
       return db.one<UserRow>(
@@ -103,9 +103,7 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
 
     /** Makes the address available for a new sign-up, unless the user is hidden. */
     markDeleted(user: UserRow) {
-      if (user.hiddenReason !== null) {
-        db.run('INSERT OR IGNORE INTO barred_addresses VALUES (?)', barHash(user.email));
-      }
+      if (user.hiddenReason !== null) barredAddresses.add(user.email);
       db.run(
         `UPDATE users SET deletedAt = ?, email = id || '@deleted.invalid', displayName = '',
            avatarKey = NULL, phone = NULL

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { chmod, mkdir, readdir, rename } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { Readable } from 'node:stream';
-import { databasePath } from '../core/db';
+import { databasePath, requireDatabaseFile } from '../core/db';
 import { copyFileDurably, syncPath } from '../core/durableFiles';
 import { getMediaPath, mediaFolder } from '../media/files';
 import type { MediaRow, Size } from '../media/mediaRow';
@@ -59,28 +59,28 @@ async function copyMedia(entries: MediaEntry[], dataDir: string, backupDir: stri
   return missingPaths;
 }
 
-/** Copies one snapshot of the database, and the media that it references, into `backupDir`. */
+/** Copies one snapshot of the database, and the media that it references, into `targetDir`. */
+export async function copyDataDirectory(sourceDir: string, targetDir: string) {
+  await createEmptyDirectory(targetDir);
+  // Renamed last, so that only a complete copy contains a database.
+  const snapshotPath = `${databasePath(targetDir)}.partial`;
+  // SQLite's incremental backup API restarts at each write, and never ends on a busy server.
+  readDatabase(databasePath(sourceDir), source =>
+    source.prepare('VACUUM INTO ?').run(snapshotPath),
+  );
+  await syncPath(snapshotPath);
+
+  const entries = readDatabase(snapshotPath, snapshot =>
+    snapshot.prepare<[], MediaEntry>('SELECT key, kind FROM media').all(),
+  );
+  const missingPaths = await copyMedia(entries, sourceDir, targetDir);
+
+  await rename(snapshotPath, databasePath(targetDir));
+  await syncPath(targetDir);
+  return { mediaCount: entries.length, missingPaths };
+}
+
 export async function createBackup(dataDir: string, backupDir: string) {
-  if (!existsSync(databasePath(dataDir))) {
-    throw new Error(`${databasePath(dataDir)} does not exist. Check DATA_DIR.`);
-  }
-  return withBackupLock(dataDir, async () => {
-    await createEmptyDirectory(backupDir);
-    // Renamed last, so that only a complete backup contains a database.
-    const snapshotPath = `${databasePath(backupDir)}.partial`;
-    // SQLite's incremental backup API restarts at each write, and never ends on a busy server.
-    readDatabase(databasePath(dataDir), source =>
-      source.prepare('VACUUM INTO ?').run(snapshotPath),
-    );
-    await syncPath(snapshotPath);
-
-    const entries = readDatabase(snapshotPath, snapshot =>
-      snapshot.prepare<[], MediaEntry>('SELECT key, kind FROM media').all(),
-    );
-    const missingPaths = await copyMedia(entries, dataDir, backupDir);
-
-    await rename(snapshotPath, databasePath(backupDir));
-    await syncPath(backupDir);
-    return { mediaCount: entries.length, missingPaths };
-  });
+  requireDatabaseFile(dataDir);
+  return withBackupLock(dataDir, () => copyDataDirectory(dataDir, backupDir));
 }

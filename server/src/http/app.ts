@@ -7,6 +7,7 @@ import { createVersionCheck } from './versionCheck';
 import { notFound, parseInput } from '../core/errors';
 import type { Context, SignIn } from '../feature';
 import { errorHandler } from './errorHandler';
+import { createHealthHandler } from './health';
 import { openApiDocument } from './openApi';
 import { limitConcurrency, rateLimiter } from './rateLimiter';
 import type { Route } from './route';
@@ -85,7 +86,7 @@ const parseQuery = (query: string | null) =>
   Object.fromEntries([...new URLSearchParams(query ?? '')].filter(([, value]) => value));
 
 export function configureApp(app: Express, context: Context, routes: Route[]) {
-  const { settings, log, db } = context;
+  const { settings, log } = context;
   app.set('trust proxy', settings.trustProxy).set('query parser', parseQuery).disable('etag');
   app.use(logRequests(context), helmet(), rateLimiter(settings, RATE_PER_ADDRESS));
   app.use(createVersionCheck(settings));
@@ -99,10 +100,7 @@ export function configureApp(app: Express, context: Context, routes: Route[]) {
   app.get('/openapi.json', (_request, response) => {
     response.json((document ??= openApiDocument(settings.publicUrl, routes)));
   });
-  app.get('/health', (_request, response) => {
-    db.get('SELECT 1 FROM users LIMIT 1');
-    response.set('Cache-Control', 'no-store').json({ status: 'ok' });
-  });
+  app.get('/health', createHealthHandler(context));
 
   app.use((_request, _response, next) => next(notFound('route')));
   app.use(errorHandler(log));

@@ -1,0 +1,44 @@
+import type { Core } from '../core/core';
+import { keyedHash, readPermanentSecret } from '../core/secrets';
+
+type Dependencies = Pick<Core, 'db' | 'settings'>;
+
+/**
+ * Version 0.1.0 keyed its hashes with APP_SECRET, and they cannot be rekeyed without the addresses.
+ * Returns that secret if the database has such hashes, and throws if the settings no longer have it.
+ */
+function findOriginalSecret({ db, settings }: Dependencies) {
+  const stored = db.get<{ fingerprint: string | null }>('SELECT * FROM original_secret');
+  if (!stored) return undefined;
+  const fingerprint = keyedHash(settings.originalSecret, 'fingerprint', '');
+  if (stored.fingerprint === null) {
+    db.run('UPDATE original_secret SET fingerprint = ?', fingerprint);
+  } else if (stored.fingerprint !== fingerprint) {
+    throw new Error(
+      'APP_SECRET has changed, and the addresses that version 0.1.0 barred are hashed with its ' +
+        'original value. Set ORIGINAL_APP_SECRET to that value.',
+    );
+  }
+  return settings.originalSecret;
+}
+
+/** The addresses of users who deleted their account while hidden, stored as keyed hashes. */
+export function createBarredAddresses({ db, settings }: Dependencies) {
+  const permanentSecret = readPermanentSecret(db);
+  const originalSecret = findOriginalSecret({ db, settings });
+  const secrets = originalSecret ? [permanentSecret, originalSecret] : [permanentSecret];
+  const hashEmail = (secret: string, email: string) => keyedHash(secret, 'barred', email);
+
+  return {
+    add: (email: string) =>
+      db.run(
+        'INSERT OR IGNORE INTO barred_addresses VALUES (?)',
+        hashEmail(permanentSecret, email),
+      ),
+
+    has: (email: string) =>
+      secrets.some(secret =>
+        db.get('SELECT 1 FROM barred_addresses WHERE emailHash = ?', hashEmail(secret, email)),
+      ),
+  };
+}
