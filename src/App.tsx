@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import {
   initialWindowMetrics,
@@ -9,10 +9,11 @@ import { Provider } from 'react-redux';
 import { Toast } from './components/Toast';
 import { Directed } from './components/ui';
 import { useAppSelector } from './hooks/store';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext, useServices } from './hooks/useServices';
 import { useWords } from './i18n/format';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { Navigator } from './navigation/Navigator';
+import { UpdateScreen } from './screens/update/UpdateScreen';
 import { createServices, type AppParts } from './services';
 import { startStore } from './store/start';
 import type { Store } from './store/store';
@@ -25,6 +26,8 @@ const NO_INSETS: Metrics = {
 };
 
 function ThemedApp() {
+  const { appUpdate } = useServices();
+  const isUpdateRequired = useSyncExternalStore(appUpdate.onChange, appUpdate.isRequired);
   const systemScheme = useColorScheme();
   const choice = useAppSelector(state => state.preferences.theme);
   const dark = (choice === 'system' ? systemScheme : choice) === 'dark';
@@ -38,7 +41,7 @@ function ThemedApp() {
     <ThemeContext value={theme}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <Directed rtl={rtl} style={[styles.root, { backgroundColor: theme.colors.page }]}>
-        <Navigator />
+        {isUpdateRequired ? <UpdateScreen /> : <Navigator />}
         <Toast />
       </Directed>
     </ThemeContext>

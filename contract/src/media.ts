@@ -40,7 +40,12 @@ export const mediaEndpoints = {
     path: '/media',
     summary: 'Upload a photo, a video or a chat file',
     access: 'member',
-    query: z.object({ purpose: mediaPurpose.default('ad') }),
+    query: z.object({
+      purpose: mediaPurpose.default('ad'),
+      kind: mediaKind
+        .describe('In a chat, `file` keeps an image in its own format and size, not as a photo.')
+        .optional(),
+    }),
     upload: true,
     reply: media,
   }),

@@ -3,6 +3,7 @@ import { SECOND } from '@sikka/contract/time';
 import { isAxiosError, type AxiosProgressEvent } from 'axios';
 import type { RequestError } from './requestError';
 import type { Session } from './session';
+import { createSignal } from './signal';
 import { createTransport } from './transport';
 
 declare module 'axios' {
@@ -25,6 +26,7 @@ export type Http = ReturnType<typeof createHttp>;
 /** Requests as the signed-in user. A 401 renews the token and tries once more. */
 export function createHttp(apiUrl: string, session: Session) {
   const { client, call } = createTransport(apiUrl);
+  const updateRequired = createSignal();
 
   client.interceptors.request.use(config => {
     const credential = config.renewToken === undefined && session.credential();
@@ -34,6 +36,7 @@ export function createHttp(apiUrl: string, session: Session) {
   });
 
   client.interceptors.response.use(undefined, async (error: unknown) => {
+    if (isAxiosError(error) && error.status === 426) updateRequired.emit();
     const config = isAxiosError(error) && error.status === 401 ? error.config : undefined;
     const accessToken = config?.renewToken && (await config.renewToken());
     if (!accessToken) throw error;
@@ -76,5 +79,5 @@ export function createHttp(apiUrl: string, session: Session) {
     }
   }
 
-  return { call, upload };
+  return { call, upload, onUpdateRequired: updateRequired.listen };
 }

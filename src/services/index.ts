@@ -1,4 +1,5 @@
 import type { Device, PushService } from '../device/types';
+import { createAppUpdate } from './appUpdate';
 import { createBanners } from './banners';
 import { createHttp } from './http';
 import { createOutbox } from './outbox';
@@ -32,6 +33,7 @@ export function createServices({ device, apiUrl, push }: AppParts) {
     outbox,
     uploads,
     banners,
+    appUpdate: createAppUpdate(http, socket),
     push: push?.({ device: { ...device, tray: banners.tray }, socket }),
   };
 }

@@ -1,17 +1,14 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../device/types';
-import { deliver, type CourierParts, type Parcel, type Unsent } from './courier';
+import { deliver, type CourierParts, type Unsent } from './courier';
 import { createSignal } from './signal';
-
-const STORAGE_KEY = 'sikka.outbox';
-
-/** A message that the server has not acknowledged. `failure` is the code of why it was given up. */
-export type Pending = Parcel & { queuedAt: number; failure?: string };
-
-interface Contents {
-  ownerId: string | null;
-  items: Pending[];
-}
+import {
+  EMPTY_OUTBOX,
+  loadOutbox,
+  saveOutbox,
+  type OutboxContents,
+  type Pending,
+} from './storedOutbox';
 
 /**
  * Stores each message, then sends it. A conversation's messages go one at a time, which keeps their
@@ -20,17 +17,17 @@ interface Contents {
 export function createOutbox(storage: KeyValueStorage, parts: CourierParts) {
   const changes = createSignal();
   const trips = new Map<string, { stop: AbortController; progress?: number }>();
-  let contents: Contents = { ownerId: null, items: [] };
+  let contents = EMPTY_OUTBOX;
 
-  const restored = storage.getItem(STORAGE_KEY).then(saved => {
-    if (saved) contents = JSON.parse(saved) as Contents;
+  const restored = loadOutbox(storage).then(stored => {
+    contents = stored;
   });
 
-  async function update(changed: Partial<Contents>) {
+  async function update(changed: Partial<OutboxContents>) {
     contents = { ...contents, ...changed };
     changes.emit();
     // A phone too full to store a message can still send it.
-    await storage.setItem(STORAGE_KEY, JSON.stringify(contents)).catch(() => {});
+    await saveOutbox(storage, contents).catch(() => {});
     sendNext();
   }
 
@@ -61,7 +58,7 @@ export function createOutbox(storage: KeyValueStorage, parts: CourierParts) {
     await (failure ? setFailure(item, failure) : remove(item));
   }
 
-  const setFailure = ({ clientId }: Pending, failure: string | undefined) =>
+  const setFailure = ({ clientId }: Pending, failure: string) =>
     update({
       items: contents.items.map(item => (item.clientId === clientId ? { ...item, failure } : item)),
     });
@@ -83,8 +80,13 @@ export function createOutbox(storage: KeyValueStorage, parts: CourierParts) {
     items: () => contents.items,
     /** How much of a message's file has gone, while it is uploading. */
     progressOf: ({ clientId }: Pending) => trips.get(clientId)?.progress,
-    retry: (item: Pending) => setFailure(item, undefined),
     remove,
+
+    /** Queues a failed message again as the newest, which is where the server will put it. */
+    retry(item: Pending) {
+      const others = contents.items.filter(({ clientId }) => clientId !== item.clientId);
+      return update({ items: [...others, { ...item, failure: undefined, queuedAt: Date.now() }] });
+    },
 
     async add(conversationId: string, unsent: Unsent) {
       await restored;

@@ -37,6 +37,7 @@ export type Socket = ReturnType<typeof createSocket>;
 export function createSocket(apiUrl: string, session: Session) {
   const frames = createSignal<{ type: string }>();
   const readiness = createSignal<boolean>();
+  const updateRequired = createSignal();
   let wire: WebSocket | undefined;
   let ready = false;
   let failures = 0;
@@ -95,6 +96,7 @@ export function createSocket(apiUrl: string, session: Session) {
     // A close follows every error, and a renewal that fails is tried again after the next one.
     wire.onerror = () => {};
     wire.onclose = ({ code }) => {
+      if (code === closeCodes.updateRequired) updateRequired.emit();
       if (code === closeCodes.unauthorized) credential.renew().catch(() => {});
       reconnect();
     };
@@ -104,6 +106,7 @@ export function createSocket(apiUrl: string, session: Session) {
     close,
     isReady: () => ready,
     onReadyChange: readiness.listen,
+    onUpdateRequired: updateRequired.listen,
 
     open() {
       close();

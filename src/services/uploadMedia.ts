@@ -23,4 +23,10 @@ export const uploadMedia = async (
   file: LocalFile,
   purpose: MediaPurpose,
   options?: Parameters<Http['upload']>[3],
-) => http.upload(mediaEndpoints.upload, { purpose }, await files.toForm(file), options);
+) =>
+  http.upload(
+    mediaEndpoints.upload,
+    { purpose, kind: file.kind },
+    await files.toForm(file),
+    options,
+  );

@@ -18,10 +18,10 @@ export function mediaFeature({ db, media, settings }: Context): Feature {
       route(
         mediaEndpoints.upload,
         call => {
-          const { purpose } = call.query;
+          const { purpose, kind } = call.query;
           const maxBytes = Math.max(...Object.values(uploadLimits[purpose]));
           return withUpload(settings, call, maxBytes, async file =>
-            media.present(await media.store(call.user.id, purpose, file)),
+            media.present(await media.store(call.user.id, purpose, file, kind)),
           );
         },
         UPLOAD_RATE,

@@ -1,5 +1,5 @@
 import { MB } from '@sikka/contract/limits';
-import type { Media, MediaPurpose } from '@sikka/contract/media';
+import type { Media, MediaKind, MediaPurpose } from '@sikka/contract/media';
 import { DAY, MINUTE } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
 import { isBackupRunning } from '../core/backupLock';
@@ -146,8 +146,12 @@ export function createMediaStore(core: Core) {
     publicCardUrl: (key: string) => addresses.open(key, 'card'),
     signedCardUrl: (key: string) => addresses.signed(key, 'card'),
 
-    store: async (ownerId: string, purpose: MediaPurpose, file: UploadedFile) =>
-      keep(ownerId, purpose, await prepare(purpose, file)),
+    store: async (
+      ownerId: string,
+      purpose: MediaPurpose,
+      file: UploadedFile,
+      requestedKind?: MediaKind,
+    ) => keep(ownerId, purpose, await prepare(purpose, file, requestedKind)),
 
     /** Makes these uploads, in this order, all that the holder has. */
     replace(holder: Holder, keys: string[]) {

@@ -4,8 +4,8 @@ import { Refusal } from '../core/errors';
 import type { Prepared } from './mediaRow';
 import { queueBufferedJob, queueStreamingJob } from './queues';
 
-const MAX_STREAMED_MEGAPIXELS = 110;
-const MAX_BUFFERED_MEGAPIXELS = 25;
+export const MAX_STREAMED_MEGAPIXELS = 110;
+export const MAX_BUFFERED_MEGAPIXELS = 25;
 const MAX_EDGE_PIXELS = 32_000;
 const CARD_LONG_EDGE = 720;
 
@@ -14,16 +14,14 @@ sharp.cache(false);
 // With MALLOC_ARENA_MAX set, sharp defaults to a thread and its buffers per core for each photo.
 sharp.concurrency(1);
 
-function rejectUnreadable(): never {
+export function rejectUnreadable(): never {
   throw new Refusal(415, 'unreadableMedia', 'The photo is damaged.');
 }
 
 const canStream = ({ format, isProgressive }: Metadata) =>
   (format === 'jpeg' || format === 'png') && !isProgressive;
 
-function checkDimensions(metadata: Metadata) {
-  const { width, height } = metadata;
-  const maxMegapixels = canStream(metadata) ? MAX_STREAMED_MEGAPIXELS : MAX_BUFFERED_MEGAPIXELS;
+export function checkPixelCount({ width, height }: Metadata, maxMegapixels: number) {
   if (width * height > maxMegapixels * 1e6 || Math.max(width, height) > MAX_EDGE_PIXELS) {
     throw new Refusal(
       413,
@@ -56,12 +54,16 @@ async function reencodePhoto(path: string): Promise<Prepared> {
   return { contentType: 'image/jpeg', full, card, width: info.width, height: info.height, tint };
 }
 
+/** Reads the header only, so an oversized image is refused before any pixel is decoded. */
+export const readMetadata = (path: string) =>
+  sharp(path, { limitInputPixels: false, failOn: 'truncated' }).metadata().catch(rejectUnreadable);
+
 export async function preparePhoto(path: string) {
-  // Reads the header only, so an oversized photo is refused before any pixel is decoded.
-  const metadata = await sharp(path, { limitInputPixels: false, failOn: 'truncated' })
-    .metadata()
-    .catch(rejectUnreadable);
-  checkDimensions(metadata);
+  const metadata = await readMetadata(path);
+  checkPixelCount(
+    metadata,
+    canStream(metadata) ? MAX_STREAMED_MEGAPIXELS : MAX_BUFFERED_MEGAPIXELS,
+  );
   const queueJob = canStream(metadata) ? queueStreamingJob : queueBufferedJob;
   return queueJob(reencodePhoto, path);
 }

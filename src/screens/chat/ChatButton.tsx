@@ -1,6 +1,6 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { Button } from '../../components/ui';
-import { useAppSelector } from '../../hooks/store';
+import { useAppSelector, useUser } from '../../hooks/store';
 import { useToast } from '../../hooks/useToast';
 import { useWithAccount } from '../../hooks/useWithAccount';
 import { useWords } from '../../i18n/format';
@@ -15,6 +15,9 @@ export function ChatButton({ ad }: { ad: AdCard }) {
   const toast = useToast();
   const withAccount = useWithAccount();
   const [start, { isLoading }] = chatApi.useStartConversationMutation();
+  const user = useUser();
+  // The store holds only recent conversations, and this reply adds the one about this ad.
+  chatApi.useConversationsInfiniteQuery({ adId: ad.id }, { skip: !user || ad.status === 'active' });
   const knownId = useAppSelector(
     state => selectConversations(state).find(({ adId }) => adId === ad.id)?.id,
   );

@@ -8,7 +8,7 @@ import { useStack } from '../../navigation/routes';
 import { activeAt } from '../../store/chatMerging';
 import { space, type Color } from '../../theme';
 import { ChatAdPicture } from './ChatAdPicture';
-import { markOf, type Mark } from './entries';
+import { entriesOf, markOf, type Mark } from './entries';
 import { MarkIcon } from './MarkIcon';
 import { useChatWords } from './useChatWords';
 
@@ -24,10 +24,10 @@ function usePreview(conversation: Conversation) {
   const { t } = useChatWords();
   const { id, lastMessage, unreadCount } = conversation;
   const draft = useAppSelector(state => state.composer.drafts[id]);
-  const unsent = useUnsent(id).at(-1);
+  const unsent = useUnsent(id);
 
   if (draft && unreadCount === 0) return { text: draft, isDraft: true };
-  const entry = (unreadCount === 0 && unsent) || lastMessage;
+  const [entry] = entriesOf(lastMessage ? [lastMessage] : [], unreadCount === 0 ? unsent : []);
   if (!entry) return { text: t('chat.noMessages') };
   const mark = markOf(entry, conversation);
   if (entry.kind === 'text') return { text: entry.body, mark };

@@ -1,7 +1,15 @@
 import type { Conversation } from '@sikka/contract/chat';
 import { memo, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
-import { Button, EmptyState, ErrorState, IconButton, Page, Skeleton } from '../../components/ui';
+import {
+  Button,
+  CountBadge,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Page,
+  Skeleton,
+} from '../../components/ui';
 import { space } from '../../theme';
 import type { BubbleProps } from './Bubble';
 import { DayLabel } from './DayLabel';
@@ -9,6 +17,7 @@ import { isPending, markOf, type Entry } from './entries';
 import { MessageRow } from './MessageRow';
 import { useChatWords } from './useChatWords';
 import type { History } from './useHistory';
+import { useReadReceipt } from './useReadReceipt';
 
 /** Further than this from the latest message, the reader is reading back and is not to be moved. */
 const READING_BACK = 240;
@@ -59,6 +68,7 @@ export function MessageList({ conversation, entries, history }: Props) {
   const { t } = useChatWords();
   const list = useRef<FlatList<Entry>>(null);
   const [readingBack, setReadingBack] = useState(false);
+  const viewabilityProps = useReadReceipt(conversation);
   const [latest] = entries;
   const justWritten = latest && isPending(latest) && latest.clientId;
   const showLatest = () => list.current?.scrollToOffset({ offset: 0 });
@@ -84,10 +94,11 @@ export function MessageList({ conversation, entries, history }: Props) {
   }
   return (
     <View style={styles.frame}>
-      {/* Not FlashList: unless inverted it jumps as a page is prepended, and rows hold state. */}
+      {/* Inverted, so the keyboard and older pages move nothing. docs/chat.md says why not FlashList. */}
       <FlatList
         ref={list}
         inverted
+        {...viewabilityProps}
         data={entries}
         // The user's own message keeps its key on leaving the outbox, so its bubble stays put.
         keyExtractor={entry =>
@@ -113,13 +124,17 @@ export function MessageList({ conversation, entries, history }: Props) {
         contentContainerStyle={styles.content}
       />
       {readingBack && (
-        <IconButton
-          look="onPhoto"
-          icon="chevron-down"
-          label={t('chat.toLatest')}
-          onPress={showLatest}
-          style={styles.toLatest}
-        />
+        <View style={styles.toLatest}>
+          <IconButton
+            look="onPhoto"
+            icon="chevron-down"
+            label={t('chat.toLatest')}
+            onPress={showLatest}
+          />
+          <View style={styles.unreadCount}>
+            <CountBadge count={conversation.unreadCount} />
+          </View>
+        </View>
       )}
     </View>
   );
@@ -136,4 +151,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   toLatest: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
+  unreadCount: { position: 'absolute', top: 0, end: 0, pointerEvents: 'none' },
 });

@@ -12,7 +12,7 @@ import {
 import { useServices } from '../../hooks/useServices';
 import { dotted, useWords } from '../../i18n/format';
 import { errorText } from '../../i18n/wording';
-import type { Pending } from '../../services/outbox';
+import type { Pending } from '../../services/storedOutbox';
 
 interface Props {
   pending: Pending;

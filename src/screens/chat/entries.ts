@@ -1,5 +1,5 @@
 import type { Conversation, Message } from '@sikka/contract/chat';
-import type { Pending } from '../../services/outbox';
+import type { Pending } from '../../services/storedOutbox';
 
 /** What a bubble shows: a message that the server has, or one still in the outbox. */
 export type Entry = Message | Pending;
@@ -18,8 +18,15 @@ export function markOf(entry: Entry, { partner, partnerReadSeq }: Conversation):
   return entry.seq <= partnerReadSeq ? 'read' : 'sent';
 }
 
-/** Newest first. A message comes back from the server just before it leaves the outbox. */
+/** Newest first. Queued messages are the newest, and a failed one stays where it was written. */
 export function entriesOf(thread: Message[], unsent: Pending[]): Entry[] {
+  const entries: Entry[] = [...thread];
+  for (const failed of unsent.filter(item => item.failure)) {
+    const index = entries.findIndex(entry => timeOf(entry) > failed.queuedAt);
+    entries.splice(index < 0 ? entries.length : index, 0, failed);
+  }
+  // A message comes back from the server just before it leaves the outbox.
   const hasArrived = ({ clientId }: Pending) => thread.some(each => each.clientId === clientId);
-  return [...thread, ...unsent.filter(item => item.failure || !hasArrived(item))].reverse();
+  const queued = unsent.filter(item => !item.failure && !hasArrived(item));
+  return [...entries, ...queued].reverse();
 }

@@ -1,24 +1,41 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { Conversation, Message } from '@sikka/contract/chat';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import type { Conversation } from '@sikka/contract/chat';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState, type ViewToken } from 'react-native';
 import { useAppDispatch } from '../../hooks/store';
 import { markConversationRead } from '../../store/chats';
+import { isPending, type Entry } from './entries';
+
+/** A message counts once all of it shows or, if it is tall, once it covers a tenth of the list. */
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
 
 function onAppStateChange(listener: () => void) {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }
 
-/** Tells the server how far the user has read, while the chat is really before their eyes. */
-export function useReadReceipt({ id, readSeq, unreadCount }: Conversation, thread: Message[]) {
+/**
+ * Marks a conversation as read up to the newest message that has been on screen, while the chat is
+ * in the foreground. Returns the props with which the message list reports what is on screen.
+ */
+export function useReadReceipt({ id, readSeq, unreadCount }: Conversation) {
   const dispatch = useAppDispatch();
-  const inFront = useIsFocused();
-  const active = useSyncExternalStore(onAppStateChange, () => AppState.currentState === 'active');
-  const seq = thread.at(-1)?.seq ?? 0;
-  const due = inFront && active && unreadCount > 0 && seq > readSeq;
+  const isFocused = useIsFocused();
+  const isActive = useSyncExternalStore(onAppStateChange, () => AppState.currentState === 'active');
+  const [viewedSeq, setViewedSeq] = useState(0);
+  const isDue = isFocused && isActive && unreadCount > 0 && viewedSeq > readSeq;
 
   useEffect(() => {
-    if (due) dispatch(markConversationRead({ conversationId: id, seq }));
-  }, [due, id, seq, dispatch]);
+    if (isDue) dispatch(markConversationRead({ conversationId: id, seq: viewedSeq }));
+  }, [isDue, id, viewedSeq, dispatch]);
+
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Entry>[] }) => {
+      const seqs = viewableItems.flatMap(({ item }) => (isPending(item) ? [] : item.seq));
+      setViewedSeq(previousSeq => Math.max(previousSeq, ...seqs));
+    },
+    [],
+  );
+
+  return { onViewableItemsChanged, viewabilityConfig: VIEWABILITY_CONFIG };
 }
