@@ -12,12 +12,10 @@ import { entriesOf } from './entries';
 import { MessageList } from './MessageList';
 import { Suggestions } from './Suggestions';
 import { useHistory, type History } from './useHistory';
-import { useReadReceipt } from './useReadReceipt';
 
 function Chat({ conversation, history }: { conversation: Conversation; history: History }) {
   const unsent = useUnsent(conversation.id);
   const entries = useMemo(() => entriesOf(history.thread, unsent), [history.thread, unsent]);
-  useReadReceipt(conversation, history.thread);
   // Neither depends on `history`, which changes twice for each page that a scroll loads.
   const header = useMemo(() => <ChatHeader conversation={conversation} />, [conversation]);
   const footer = useMemo(() => <ChatFooter conversation={conversation} />, [conversation]);
