@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { adStatuses } from './adStatus';
 import { endpoint } from './endpoint';
-import { choice } from './fields';
+import { choice, id } from './fields';
 import { plainDigits } from './text';
 
 export const VIN_LENGTH = 17;
@@ -54,5 +55,12 @@ export const vinEndpoints = {
     summary: 'The specs that a VIN gives',
     access: 'public',
     reply: vinLookup,
+  }),
+  ownAds: endpoint({
+    method: 'GET',
+    path: '/vin/:vin/my-ads',
+    summary: 'Your first 20 unsold ads with this VIN, drafts last',
+    access: 'account',
+    reply: z.object({ items: z.array(z.object({ id, status: z.enum(adStatuses) })) }),
   }),
 };

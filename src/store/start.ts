@@ -6,6 +6,7 @@ import { migrateOfflineCache } from './migrateOfflineCache';
 import { createStore, type Store } from './store';
 import { wireAccount } from './wiring/account';
 import { wireAdEdits } from './wiring/adEdits';
+import { wireCatalogue } from './wiring/catalogue';
 import { wireChat } from './wiring/chat';
 import { wireConnection } from './wiring/connection';
 import { wireFavourites } from './wiring/favourites';
@@ -20,6 +21,7 @@ const wires = [
   wireChat,
   wireConnection,
   wireAdEdits,
+  wireCatalogue,
   wireFavourites,
   wireHistory,
   wireInbox,

@@ -129,6 +129,7 @@ const routeTable = [
   [[401, 200, 200, 200, 200], 'GET /search/history'],
   [[401, 200, 200, 200, 200], 'PATCH /search/history', { changes: [{ action: 'clear' }] }],
   [[200, 200, 200, 200, 200], 'GET /vin/:vin', { vin: VIN }],
+  [[401, 200, 200, 200, 200], 'GET /vin/:vin/my-ads', { vin: VIN }],
   [[200, 200, 200, 200, 200], 'GET /catalogue/makes'],
   [[200, 200, 200, 200, 200], 'GET /catalogue/trims'],
   [[200, 200, 200, 200, 200], 'GET /catalogue/trims/:id', trim],

@@ -2,7 +2,7 @@ import { catalogueEndpoints, type Trim } from '@sikka/contract/catalogue';
 import type { List } from '@sikka/contract/endpoint';
 import { api, calls } from './api';
 
-const catalogueApi = api.injectEndpoints({
+export const catalogueApi = api.injectEndpoints({
   endpoints: build => ({
     makes: build.query({ ...calls(catalogueEndpoints.makes), keepUnusedDataFor: Infinity }),
     trim: build.query(calls(catalogueEndpoints.trim)),
