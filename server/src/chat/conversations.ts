@@ -106,14 +106,16 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
       const { side, partnerId, lastSeq, readSeq } = getMemberState(id, userId);
       const seq = Math.min(upToSeq, lastSeq);
       if (seq <= readSeq) return;
-      const unreadCount = db.number(
-        'SELECT count(*) FROM messages WHERE conversationId = ? AND seq > ? AND authorId IS NOT ?',
-        [id, seq, userId],
+      // Counting the rest instead would cost each receipt as much as the whole conversation.
+      const newlyReadCount = db.number(
+        `SELECT count(*) FROM messages
+         WHERE conversationId = ? AND seq > ? AND seq <= ? AND authorId IS NOT ?`,
+        [id, readSeq, seq, userId],
       );
-      db.run(
-        `UPDATE conversations SET ${side}ReadSeq = :seq, ${side}Unread = :unreadCount
-         WHERE id = :id`,
-        { id, seq, unreadCount },
+      const unreadCount = db.number(
+        `UPDATE conversations SET ${side}ReadSeq = :seq, ${side}Unread = ${side}Unread - :newlyReadCount
+         WHERE id = :id RETURNING ${side}Unread`,
+        { id, seq, newlyReadCount },
       );
       tellUnread(userId, { id, readSeq: seq, unreadCount });
       if (partnerId) live.send(partnerId, chatFrames.seen, { conversationId: id, seq });

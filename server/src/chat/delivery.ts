@@ -1,7 +1,10 @@
 import { chatFrames, type Message } from '@sikka/contract/chat';
+import { MB } from '@sikka/contract/limits';
 import type { Frame } from '@sikka/contract/live';
+import { DAY } from '@sikka/contract/time';
 import { requireAccess, type AccessFields } from '../accounts/access';
 import { Refusal } from '../core/errors';
+import { createQuota } from '../core/quota';
 import type { Context } from '../feature';
 import type { Connection } from '../live/frameHandler';
 import type { Blocks } from './blocks';
@@ -9,11 +12,23 @@ import type { Conversations } from './conversations';
 import { presentMessage, presentMessages } from './present';
 import type { MessageRow } from './rows';
 
+const STORAGE_RATE = { limit: 5 * MB, windowMs: DAY };
+/** A message's row and index entries, without its text. */
+const MESSAGE_OVERHEAD_BYTES = 250;
+
 type Sent = Frame<typeof chatFrames.send>;
 
 /** Makes the function that stores a message and tells both members. Call it in a transaction. */
 export function createDelivery(context: Context, conversations: Conversations, blocks: Blocks) {
   const { db, media, live, events, now } = context;
+  const storageQuota = createQuota(context, STORAGE_RATE);
+
+  function requireStorageQuota(sent: Sent, authorId: string) {
+    const bytes = MESSAGE_OVERHEAD_BYTES + ('body' in sent ? Buffer.byteLength(sent.body) : 0);
+    if (storageQuota.tryConsume(authorId, bytes)) return;
+    const message = `An account sends up to ${STORAGE_RATE.limit / MB} MB of messages a day.`;
+    throw new Refusal(429, 'tooManyMessages', message);
+  }
 
   /** Both members get the same frame, unless it has a caution, which only the recipient sees. */
   function sendToMembers(message: Message, authorId: string, recipientId: string) {
@@ -40,6 +55,7 @@ export function createDelivery(context: Context, conversations: Conversations, b
       throw new Refusal(403, 'partnerHidden', 'A moderator has hidden the other account.');
     }
     blocks.requireNone(authorId, recipientId);
+    requireStorageQuota(sent, authorId);
 
     const file =
       'mediaKey' in sent

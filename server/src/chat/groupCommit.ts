@@ -1,5 +1,8 @@
 import type { Db } from '../core/db';
 
+/** Work that does not fit waits for the next turn, so that a burst cannot stall other requests. */
+const TIME_BUDGET_MS = 40;
+
 interface Job {
   work(): void;
   resolve(): void;
@@ -23,22 +26,33 @@ export function createGroupCommit(db: Db) {
     }
   }
 
-  function flush() {
-    const jobs = waiting.splice(0);
-    if (jobs.length === 0) return;
+  function commitNextGroup() {
+    if (waiting.length === 0) return;
+    const deadline = performance.now() + TIME_BUDGET_MS;
+    let startedCount = 0;
     try {
-      db.transaction(() => jobs.forEach(runInSavepoint));
-      jobs.forEach(job => job.resolve());
+      db.transaction(() => {
+        for (const job of waiting) {
+          startedCount++;
+          runInSavepoint(job);
+          if (performance.now() > deadline) break;
+        }
+      });
+      waiting.splice(0, startedCount).forEach(job => job.resolve());
     } catch (error) {
-      jobs.forEach(job => job.reject(error));
+      // Later jobs fail too, or a sender's messages could be stored out of order.
+      waiting.splice(0).forEach(job => job.reject(error));
     }
+    if (waiting.length > 0) setImmediate(commitNextGroup);
   }
 
   return {
-    flush,
+    flush() {
+      while (waiting.length > 0) commitNextGroup();
+    },
     run: (work: () => void) =>
       new Promise<void>((resolve, reject) => {
-        if (waiting.push({ work, resolve, reject }) === 1) setImmediate(flush);
+        if (waiting.push({ work, resolve, reject }) === 1) setImmediate(commitNextGroup);
       }),
   };
 }

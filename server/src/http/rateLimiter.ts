@@ -1,8 +1,8 @@
 import type { Request, RequestHandler, Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { Refusal } from '../core/errors';
+import type { Rate } from '../core/quota';
 import type { Settings } from '../settings';
-import type { Rate } from './route';
 
 const getClientKey = (request: Request, response: Response) =>
   response.locals.signIn?.user.id ?? ipKeyGenerator(request.ip ?? '');

@@ -1,6 +1,7 @@
 import type { Endpoint, PathParams, Reply } from '@sikka/contract/endpoint';
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
+import type { Rate } from '../core/quota';
 import type { SignIn } from '../feature';
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
@@ -17,14 +18,9 @@ export interface Call<E extends Endpoint> {
   response: Response;
 }
 
-/** Counted for each user, and for guests by address. */
-export interface Rate {
-  limit: number;
-  windowMs: number;
-}
-
 export interface Route {
   endpoint: Endpoint;
+  /** Counted for each user, and for guests by address. */
   rate?: Rate;
   handle(call: Record<keyof Call<Endpoint>, unknown>): unknown;
 }

@@ -1,17 +1,18 @@
 import { MB } from '@sikka/contract/limits';
 import { closeCodes, liveFrames } from '@sikka/contract/live';
 import { SECOND } from '@sikka/contract/time';
+import { randomUUID } from 'node:crypto';
 import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
-import { isAppOutdated } from '../http/versionCheck';
 import { asRefusal, parseInput, Refusal } from '../core/errors';
+import type { Quota } from '../core/quota';
 import type { Context } from '../feature';
+import { isAppOutdated } from '../http/versionCheck';
 import { encodeFrame } from './encodeFrame';
 import type { Connection, FrameHandler } from './frameHandler';
 import type { LiveConnection } from './live';
 
 const TIME_TO_AUTHENTICATE = 5 * SECOND;
-const FRAME_RATE = { limit: 1500, windowMs: 10 * SECOND };
 const MAX_UNREAD_BYTES = 4 * MB;
 
 function readFrame(text: string): Record<string, unknown> {
@@ -28,9 +29,10 @@ export function serveSocket(
   socket: WebSocket,
   stream: Duplex,
   handlers: Map<unknown, FrameHandler>,
+  frameQuota: Quota,
 ) {
   let connection: LiveConnection | undefined;
-  let window = { endsAt: 0, frames: 0 };
+  const socketId = randomUUID();
   const close = (code: number) => socket.close(code);
   const deadline = setTimeout(close, TIME_TO_AUTHENTICATE, closeCodes.unauthorized);
 
@@ -47,11 +49,7 @@ export function serveSocket(
 
   const send: Connection['send'] = (kind, fields) => sendEncoded(encodeFrame(kind, fields));
 
-  function isOverRate() {
-    const time = performance.now();
-    if (time > window.endsAt) window = { endsAt: time + FRAME_RATE.windowMs, frames: 0 };
-    return ++window.frames > FRAME_RATE.limit * settings.rateLimitFactor;
-  }
+  const isOverRate = () => !frameQuota.tryConsume(connection?.userId ?? socketId);
 
   function authenticate(frame: unknown) {
     try {

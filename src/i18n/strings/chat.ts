@@ -87,6 +87,7 @@ export const chat = {
     errors: {
       blocked: 'This person is not taking messages from you.',
       blockedByYou: 'You blocked this person. Unblock them to write.',
+      tooManyMessages: 'You have reached today’s limit for messages. Try again tomorrow.',
       partnerGone: 'This person has deleted their account.',
       partnerHidden: 'This person’s account is suspended.',
       adClosed: 'This ad is no longer open to new chats.',
@@ -189,6 +190,7 @@ export const chat = {
     errors: {
       blocked: 'هذا الشخص لا يستقبل رسائلك.',
       blockedByYou: 'لقد حظرت هذا الشخص. ألغِ الحظر لتراسله.',
+      tooManyMessages: 'وصلت إلى الحد اليومي للرسائل. حاول مرة أخرى غداً.',
       partnerGone: 'حذف هذا الشخص حسابه.',
       partnerHidden: 'تم إيقاف حساب هذا الشخص.',
       adClosed: 'لم يعد هذا الإعلان يستقبل محادثات جديدة.',
