@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import {
   initialWindowMetrics,
@@ -13,8 +13,10 @@ import { ServicesContext, useServices } from './hooks/useServices';
 import { useWords } from './i18n/format';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { Navigator } from './navigation/Navigator';
+import { KeychainErrorScreen } from './screens/auth/KeychainErrorScreen';
 import { UpdateScreen } from './screens/update/UpdateScreen';
 import { createServices, type AppParts } from './services';
+import type { KeychainChoice } from './store/restoreSignIn';
 import { startStore } from './store/start';
 import type { Store } from './store/store';
 import { palettes, ThemeContext } from './theme';
@@ -25,9 +27,19 @@ const NO_INSETS: Metrics = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
-function ThemedApp() {
+interface Startup {
+  store: Store;
+  /** Set while start-up waits for the user's choice after a keychain error. */
+  onKeychainChoice?(choice: KeychainChoice): void;
+}
+
+function StartedApp() {
   const { appUpdate } = useServices();
   const isUpdateRequired = useSyncExternalStore(appUpdate.onChange, appUpdate.isRequired);
+  return isUpdateRequired ? <UpdateScreen /> : <Navigator />;
+}
+
+function ThemedApp({ children }: PropsWithChildren) {
   const systemScheme = useColorScheme();
   const choice = useAppSelector(state => state.preferences.theme);
   const dark = (choice === 'system' ? systemScheme : choice) === 'dark';
@@ -41,7 +53,7 @@ function ThemedApp() {
     <ThemeContext value={theme}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <Directed rtl={rtl} style={[styles.root, { backgroundColor: theme.colors.page }]}>
-        {isUpdateRequired ? <UpdateScreen /> : <Navigator />}
+        {children}
         <Toast />
       </Directed>
     </ThemeContext>
@@ -50,26 +62,36 @@ function ThemedApp() {
 
 export function App(parts: AppParts) {
   const [services] = useState(() => createServices(parts));
-  const [store, setStore] = useState<Store>();
+  const [startup, setStartup] = useState<Startup>();
   const { GestureRoot, KeyboardProvider } = services.device;
 
   useEffect(() => {
-    const starting = startStore(services);
-    void starting.then(started => setStore(started.store));
+    const starting = startStore(
+      services,
+      store => new Promise(resolve => setStartup({ store, onKeychainChoice: resolve })),
+    );
+    void starting.then(({ store }) => setStartup({ store }));
     return () => {
       void starting.then(started => started.stop());
     };
   }, [services]);
 
-  if (!store) return null;
+  if (!startup) return null;
+  const { onKeychainChoice } = startup;
   return (
     <ServicesContext value={services}>
-      <Provider store={store}>
+      <Provider store={startup.store}>
         <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
             <KeyboardProvider>
               <LanguageProvider>
-                <ThemedApp />
+                <ThemedApp>
+                  {onKeychainChoice ? (
+                    <KeychainErrorScreen onChoose={onKeychainChoice} />
+                  ) : (
+                    <StartedApp />
+                  )}
+                </ThemedApp>
               </LanguageProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -1,8 +1,8 @@
 import { persistStore, type Persistor } from 'redux-persist';
 import type { Services } from '../services';
-import { forgetUser } from './accountActions';
 import { searchApi } from './api/search';
 import { migrateOfflineCache } from './migrateOfflineCache';
+import { restoreSignIn, type KeychainPrompt } from './restoreSignIn';
 import { createStore, type Store } from './store';
 import { wireAccount } from './wiring/account';
 import { wireAdEdits } from './wiring/adEdits';
@@ -29,13 +29,6 @@ const wires = [
   wirePush,
 ];
 
-/** A reinstall keeps the keychain and loses the saved state. A restored backup does the reverse. */
-async function restoreSignIn(store: Store, { session }: Services) {
-  await session.restore();
-  if (!store.getState().account.user) await session.end();
-  else if (!session.isSignedIn()) store.dispatch(forgetUser({ forced: true }));
-}
-
 /** Requests Home's first page, so that the round trip overlaps the first render. */
 function prefetchNewestCars(store: Store) {
   void store.dispatch(
@@ -47,13 +40,13 @@ function prefetchNewestCars(store: Store) {
 }
 
 /** Reads back what was saved, then joins the store to the services. */
-export async function startStore(services: Services) {
+export async function startStore(services: Services, onKeychainError: KeychainPrompt) {
   const store = createStore(services);
   const persistor = await new Promise<Persistor>(resolve => {
     const rehydrating = persistStore(store, null, () => resolve(rehydrating));
   });
   await store.dispatch(migrateOfflineCache());
-  await restoreSignIn(store, services);
+  await restoreSignIn(store, services, onKeychainError);
   prefetchNewestCars(store);
   const unsubscribes = wires.flatMap(wire => wire(store, services));
   return { store, persistor, stop: () => unsubscribes.forEach(unsubscribe => unsubscribe()) };

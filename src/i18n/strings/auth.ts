@@ -18,6 +18,10 @@ export const auth = {
     name: 'Your name',
     acceptTerms: 'I accept the terms and the privacy notice',
     finish: 'Create account',
+    keychainError: 'Could not open your account',
+    keychainErrorHint:
+      'Your phone did not let Sikka read your sign-in. Try again, or restart the phone. Your draft ads and queued messages are safe.',
+    signOutAndContinue: 'Sign out and continue',
     expired: 'You were signed out. Sign in again to continue.',
     errors: {
       codeWrong: 'That is not the code we sent. Check it and try again.',
@@ -50,6 +54,10 @@ export const auth = {
     name: 'اسمك',
     acceptTerms: 'أوافق على الشروط وإشعار الخصوصية',
     finish: 'إنشاء الحساب',
+    keychainError: 'تعذّر فتح حسابك',
+    keychainErrorHint:
+      'لم يسمح هاتفك لتطبيق سكة بقراءة بيانات دخولك. أعد المحاولة أو أعد تشغيل الهاتف. مسودات إعلاناتك ورسائلك التي تنتظر الإرسال محفوظة.',
+    signOutAndContinue: 'تسجيل الخروج والمتابعة',
     expired: 'تم تسجيل خروجك. سجّل الدخول مجددًا للمتابعة.',
     errors: {
       codeWrong: 'هذا ليس الرمز الذي أرسلناه. تحقق منه وحاول مجددًا.',
