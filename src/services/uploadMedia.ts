@@ -6,13 +6,22 @@ import type { RequestError } from './requestError';
 
 const refusal = (code: string, file: LocalFile): RequestError => ({ code, message: file.name });
 
+export const isTooLongForAd = ({ durationS = 0 }: LocalFile) =>
+  Math.round(durationS) > limits.videoSeconds;
+
 /** Shrinks a picked file and holds it to the server's limits, before any byte is sent. */
-export async function fitForUpload(files: Files, picked: LocalFile, purpose: MediaPurpose) {
-  if (purpose === 'ad' && Math.round(picked.durationS ?? 0) > limits.videoSeconds) {
+export async function fitForUpload(
+  files: Files,
+  picked: LocalFile,
+  purpose: MediaPurpose,
+  onProgress?: (fraction: number) => void,
+) {
+  if (purpose === 'ad' && isTooLongForAd(picked)) {
     throw refusal('videoTooLong', picked);
   }
-  const file = await files.shrink(picked).catch(() => {
-    throw refusal('unreadableMedia', picked);
+  const file = await files.shrink(picked, onProgress).catch(() => {
+    // An intact video can fail too, as when the app enters the background.
+    throw refusal(picked.kind === 'video' ? 'compressionFailed' : 'unreadableMedia', picked);
   });
   if (file.bytes > (uploadLimits[purpose][file.kind] ?? 0)) throw refusal('fileTooLarge', file);
   return file;

@@ -5,7 +5,7 @@ import type { RequestError } from './requestError';
 import { createSignal } from './signal';
 import { fitForUpload, uploadMedia } from './uploadMedia';
 
-// Enough to shrink one photo while others travel. Each decoded photo takes some 50 MB of memory.
+// Enough to shrink one photo while others travel.
 const AT_ONCE = 3;
 
 export interface UploadOutcome {
@@ -14,10 +14,11 @@ export interface UploadOutcome {
   error?: RequestError;
 }
 
+type Stage = 'compressing' | 'uploading';
+
 interface Job {
   stop: AbortController;
-  /** Unset while the file is being shrunk. */
-  sent?: number;
+  progress?: { stage: Stage; fraction: number };
 }
 
 /** Shrinks and uploads ads' photos and videos, a few at a time. */
@@ -30,12 +31,14 @@ export function createUploadQueue(parts: { http: Http; files: Files }) {
   async function send(kept: KeptFile, job: Job) {
     const refuse = (code: string) => Promise.reject({ code, message: kept.name });
     const picked = await parts.files.reopen(kept).catch(() => refuse('unreadableMedia'));
-    const media = await uploadMedia(parts, await fitForUpload(parts.files, picked, 'ad'), 'ad', {
+    const trackStage = (stage: Stage) => (fraction: number) => {
+      job.progress = { stage, fraction };
+      progressed.emit();
+    };
+    const file = await fitForUpload(parts.files, picked, 'ad', trackStage('compressing'));
+    const media = await uploadMedia(parts, file, 'ad', {
       signal: job.stop.signal,
-      onProgress(fraction) {
-        job.sent = fraction;
-        progressed.emit();
-      },
+      onProgress: trackStage('uploading'),
     });
     // The server goes by content, so a photo named .mp4 would come back as one more photo.
     return media.kind === kept.kind ? media : refuse('unsupportedMedia');
@@ -71,8 +74,8 @@ export function createUploadQueue(parts: { http: Http; files: Files }) {
       }
       advance();
     },
-    /** The fraction sent, or nothing until the first bytes have left. */
-    progressOf: (keptId: string) => jobs.get(keptId)?.sent,
+    /** Undefined until a stage reports progress. */
+    progressOf: (keptId: string) => jobs.get(keptId)?.progress,
     onProgress: progressed.listen,
     onEnd: ended.listen,
   };

@@ -17,7 +17,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => state.composer.drafts[conversationId] ?? '');
-  const { sources, preparing } = useAttaching(conversationId);
+  const { sources, preparing, compressedFraction } = useAttaching(conversationId);
   const [pinning, setPinning] = useState(false);
 
   const setDraft = (text: string) => dispatch(typed({ conversationId, text }));
@@ -34,7 +34,9 @@ export function Composer({ conversationId }: { conversationId: string }) {
         <Row role="status">
           <ActivityIndicator aria-hidden color={colors.accent} />
           <Text variant="caption" color="muted">
-            {t('chat.preparing')}
+            {compressedFraction > 0
+              ? t('common.compressing', { percent: Math.round(compressedFraction * 100) })
+              : t('chat.preparing')}
           </Text>
         </Row>
       )}

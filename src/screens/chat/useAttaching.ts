@@ -19,17 +19,21 @@ export function useAttaching(conversationId: string) {
   const { files } = device;
   const toast = useToast();
   const [underWay, setUnderWay] = useState(0);
+  const [compressedFraction, setCompressedFraction] = useState(0);
   const limit = { size: size(limits.chatFileBytes) };
 
   async function enqueue(picked: LocalFile) {
     setUnderWay(count => count + 1);
     try {
-      const file = await files.keep(await fitForUpload(files, picked, 'chat'));
+      const file = await files.keep(
+        await fitForUpload(files, picked, 'chat', setCompressedFraction),
+      );
       await outbox.add(conversationId, { kind: file.kind, file });
     } catch (error) {
       if (hasCode(error, 'fileTooLarge')) toast.show(t('chat.tooLarge', limit));
       else toast.error(error);
     }
+    setCompressedFraction(0);
     setUnderWay(count => count - 1);
   }
 
@@ -48,6 +52,7 @@ export function useAttaching(conversationId: string) {
 
   return {
     preparing: underWay > 0,
+    compressedFraction,
     sources: [
       source('image-outline', t('chat.photos'), () => files.pickPhotos(PHOTOS_AT_ONCE)),
       source('camera-outline', t('chat.camera'), files.takePhoto),

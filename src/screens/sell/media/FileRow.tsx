@@ -30,17 +30,21 @@ const HOPELESS = [
   'videoTooLong',
 ];
 
+const STAGE_LABELS = { compressing: 'common.compressing', uploading: 'sell.uploading' } as const;
+
 function Progress({ id, title }: { id: string; title: string }) {
   const { t } = useWords();
   const { uploads } = useServices();
-  const sent = useSyncExternalStore(uploads.onProgress, () => uploads.progressOf(id));
+  const progress = useSyncExternalStore(uploads.onProgress, () => uploads.progressOf(id));
   const waiting = t(useOnline() ? 'sell.preparing' : 'sell.waitingForNetwork');
   return (
     <Column gap="xs">
       <Text variant="caption" color="muted" numberOfLines={1}>
-        {sent === undefined ? waiting : t('sell.uploading', { percent: Math.round(sent * 100) })}
+        {progress
+          ? t(STAGE_LABELS[progress.stage], { percent: Math.round(progress.fraction * 100) })
+          : waiting}
       </Text>
-      <ProgressBar label={title} fraction={sent ?? 0} />
+      <ProgressBar label={title} fraction={progress?.fraction ?? 0} />
     </Column>
   );
 }

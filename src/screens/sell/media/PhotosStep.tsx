@@ -1,39 +1,28 @@
 import { limits } from '@sikka/contract/limits';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Notice, Row, Text } from '../../../components/ui';
-import type { LocalFile } from '../../../device/types';
 import { useAppDispatch } from '../../../hooks/store';
 import { useDevice } from '../../../hooks/useServices';
-import { useToast } from '../../../hooks/useToast';
 import { useWords } from '../../../i18n/format';
 import { problemText } from '../../../i18n/wording';
 import { photosOf } from '../../../store/adEdit';
-import { addFiles } from '../../../store/adEditActions';
 import { adEdits } from '../../../store/adEdits';
 import { space } from '../../../theme';
 import type { StepProps } from '../editor/step';
 import { Question } from '../editor/StepPage';
 import { FileRow } from './FileRow';
 import { SourceTile } from './SourceTile';
+import { useMediaPickers } from './useMediaPickers';
 
 export function PhotosStep({ editKey: key, files, mediaProblem }: StepProps) {
   const { t } = useWords();
   const dispatch = useAppDispatch();
-  const toast = useToast();
-  const { SortableList, files: pickers } = useDevice();
+  const { SortableList } = useDevice();
+  const { pendingKind, addPhotos, takePhoto, addVideo } = useMediaPickers(key);
   const photos = photosOf(files);
   const video = files.find(file => file.kind === 'video');
   const room = limits.photosPerAd - photos.length;
   const move = (from: number, to: number) => dispatch(adEdits.photoMoved({ key, from, to }));
-
-  const add = (picking: Promise<LocalFile[] | LocalFile | 'refused' | undefined>) =>
-    picking
-      .then(picked =>
-        picked === 'refused'
-          ? toast.show(t('sell.cameraRefused'))
-          : dispatch(addFiles(key, [picked ?? []].flat())),
-      )
-      .catch(() => toast.show(t('sell.pickFailed')));
 
   const header = (
     <Column gap="lg" style={styles.header}>
@@ -44,18 +33,16 @@ export function PhotosStep({ editKey: key, files, mediaProblem }: StepProps) {
           <SourceTile
             icon="image-multiple-outline"
             label={t('sell.choosePhotos')}
-            onPress={() => add(pickers.pickPhotos(room))}
+            onPress={() => addPhotos(room)}
           />
-          <SourceTile
-            icon="camera-outline"
-            label={t('sell.takePhoto')}
-            onPress={() => add(pickers.takePhoto())}
-          />
+          <SourceTile icon="camera-outline" label={t('sell.takePhoto')} onPress={takePhoto} />
         </Row>
       )}
       <Row justify="space-between">
         <Text variant="label">
-          {t('sell.photoCount', { added: photos.length, limit: limits.photosPerAd })}
+          {pendingKind === 'photo'
+            ? t('sell.preparing')
+            : t('sell.photoCount', { added: photos.length, limit: limits.photosPerAd })}
         </Text>
         {photos.length > 1 && (
           <Text variant="caption" color="muted">
@@ -76,7 +63,8 @@ export function PhotosStep({ editKey: key, files, mediaProblem }: StepProps) {
             look="quiet"
             icon="video-plus-outline"
             label={t('sell.addVideo')}
-            onPress={() => add(pickers.pickVideo())}
+            busy={pendingKind === 'video'}
+            onPress={addVideo}
           />
           <Text variant="caption" color="muted" align="center">
             {t('sell.videoHint', { seconds: limits.videoSeconds })}
