@@ -26,9 +26,16 @@ test("View ads on a trim shows that make and model, within the generation's year
   await page.push('2008–2021', 'radio');
   await page.push('GXR 4.6');
   await page.sees(
-    'These are reference figures. Confirm them with the seller. A dash means not known.',
+    'A 0–100 time marked “est.” is our estimate from power, weight and drive. These are reference figures. Confirm them with the seller. A dash means not known.',
   );
-  for (const text of ['4,950 mm', '304 hp', 'Cool box', 'AED 60,000 – AED 190,000'])
+  for (const text of [
+    '4,950 mm',
+    '304 hp',
+    '439 Nm',
+    `${gxr.accel0to100sEstimate.toFixed(1)} s (est.)`,
+    'Cool box',
+    'AED 60,000 – AED 190,000',
+  ])
     await page.sees(text);
 
   await page.push('View ads');

@@ -20,6 +20,9 @@ test('makes come with their models, and models with their generations, newest fi
     generations: [
       { name: 'J300', yearFrom: 2022, yearTo: null },
       { name: 'J200', yearFrom: 2008, yearTo: 2021 },
+      { name: 'J100' },
+      { name: 'J80' },
+      { name: 'J60' },
     ],
   });
 });

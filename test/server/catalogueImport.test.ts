@@ -65,6 +65,16 @@ test('the command adds a make, a model and a trim, and a running server serves t
   ]);
 });
 
+test('seats, drive, torque, weight, battery and range are parsed with their units', async () => {
+  await importLines(
+    'make,model,generation,from,trim,Seats,Drivetrain,Torque,Curb weight,Battery,Range',
+    'Sahra,Dune,D1,2025,EV,٧,AWD,700 Nm,"2,450 kg",82.5 kWh,520 km',
+  );
+  expect(await trimsOf('Sahra')).toMatchObject([
+    { seats: 7, drive: 'all', torqueNm: 700, kerbWeightKg: 2450, batteryKwh: 82.5, rangeKm: 520 },
+  ]);
+});
+
 test('a correction changes only its columns, and ads keep their links', async () => {
   const before = await patrolXe();
   const seller = server.member();

@@ -1,7 +1,7 @@
 import type { Model, Trim } from '@sikka/contract/catalogue';
 import { useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
-import { dotted, useWords } from '../../i18n/format';
+import { dotted, UNKNOWN, useWords } from '../../i18n/format';
 import { useTrimsQuery } from '../../store/api/catalogue';
 import { space } from '../../theme';
 import { CompareTick } from '../compare/CompareTick';
@@ -16,18 +16,28 @@ interface Props {
 }
 
 function TrimRow({ trim, onPick }: { trim: Trim } & Pick<Props, 'onPick'>) {
-  const { format } = useWords();
+  const { t, format } = useWords();
   const words = useTrimWords();
+  const time = words.figure(trim, 'accel0to100s');
+  const detailLines = [
+    dotted(
+      words.figure(trim, 'powerHp'),
+      time !== UNKNOWN && t('catalogue.acceleration', { time }),
+    ),
+    dotted(
+      format.label('fuel', trim.fuel),
+      trim.fuel === 'electric'
+        ? words.figure(trim, 'rangeKm')
+        : format.label('transmission', trim.transmission),
+      format.label('drive', trim.drive),
+    ),
+  ];
   return (
     <Row gap="none" style={styles.line}>
       <CompareTick item={trim} />
       <ListRow
         label={words.name(trim)}
-        detail={dotted(
-          words.figure(trim, 'powerHp'),
-          format.label('fuel', trim.fuel),
-          format.label('transmission', trim.transmission),
-        )}
+        detail={detailLines.filter(Boolean).join('\n')}
         onPress={() => onPick(trim)}
         style={styles.link}
       />

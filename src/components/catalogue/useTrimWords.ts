@@ -5,6 +5,11 @@ import type { IconName } from '../ui';
 const figureIcons = {
   powerHp: 'lightning-bolt-outline',
   accel0to100s: 'timer-outline',
+  torqueNm: 'rotate-360',
+  batteryKwh: 'battery-charging-outline',
+  rangeKm: 'map-marker-distance',
+  seats: 'car-seat',
+  kerbWeightKg: 'weight-kilogram',
   engineL: 'engine-outline',
   cylinders: 'piston',
   lengthMm: 'arrow-expand-horizontal',
@@ -15,17 +20,40 @@ const figureIcons = {
 
 export type Figure = keyof typeof figureIcons;
 
+const figureUnits = {
+  powerHp: 'hp',
+  torqueNm: 'nm',
+  kerbWeightKg: 'kg',
+  lengthMm: 'mm',
+  widthMm: 'mm',
+  heightMm: 'mm',
+  wheelbaseMm: 'mm',
+} as const;
+
+/** A dash means "not known", so a figure that the trim cannot have is omitted instead. */
+function isApplicable(trim: Trim, key: Figure) {
+  const isElectric = trim.fuel === 'electric';
+  if (key === 'engineL' || key === 'cylinders') return !isElectric;
+  if (key === 'batteryKwh' || key === 'rangeKm') return isElectric || Boolean(trim[key]);
+  return true;
+}
+
 /** A trim's names and figures in the reader's language. A missing figure is a dash. */
 export function useTrimWords() {
   const { t, format } = useWords();
 
   function figure(trim: Trim, key: Figure) {
     const value = trim[key];
-    if (value === null) return UNKNOWN;
+    if (key === 'accel0to100s' && trim.accel0to100sEstimate)
+      return t('catalogue.estimatedSeconds', { value: trim.accel0to100sEstimate.toFixed(1) });
+    // Undefined in a compared trim that was saved before the figure existed.
+    if (!value) return UNKNOWN;
     if (key === 'engineL') return format.litres(value);
-    if (key === 'cylinders') return String(value);
+    if (key === 'rangeKm') return format.km(value);
+    if (key === 'batteryKwh') return t('catalogue.kwh', { value });
+    if (key === 'cylinders' || key === 'seats') return String(value);
     if (key === 'accel0to100s') return t('catalogue.seconds', { value: value.toFixed(1) });
-    return t(key === 'powerHp' ? 'catalogue.hp' : 'catalogue.mm', { value: format.number(value) });
+    return t(`catalogue.${figureUnits[key]}`, { value: format.number(value) });
   }
 
   const years = ({ yearFrom, yearTo }: Generation) =>
@@ -46,11 +74,18 @@ export function useTrimWords() {
     generation: (generation: Generation) => dotted(generationName(generation), years(generation)),
     car: (trim: Trim) => `${make(trim)} ${model(trim)}`,
     name: (trim: Trim) => leftToRight(trim.name),
+    /** The caveat under figures. It explains the estimate if any of `trims` has one. */
+    formatCaveat: (trims: Trim[]) =>
+      trims.some(trim => trim.accel0to100sEstimate)
+        ? `${t('catalogue.estimateNote')} ${t('catalogue.reference')}`
+        : t('catalogue.reference'),
     facts: (trim: Trim, keys: Figure[]) =>
-      keys.map(key => ({
-        icon: figureIcons[key],
-        label: t(`catalogue.figures.${key}`),
-        value: figure(trim, key),
-      })),
+      keys
+        .filter(key => isApplicable(trim, key))
+        .map(key => ({
+          icon: figureIcons[key],
+          label: t(`catalogue.figures.${key}`),
+          value: figure(trim, key),
+        })),
   };
 }

@@ -15,13 +15,17 @@ export function TrimSpecs({ id }: { id: string }) {
   if (hasCode(query.error, 'notFound')) return null;
   return (
     <Section title={t('catalogue.fromCatalogue')}>
-      <Loaded query={query} skeleton={<Skeleton heights={[150, 64]} />}>
+      <Loaded query={query} skeleton={<Skeleton heights={[200, 64]} />}>
         {trim => (
           <>
             <FactGrid
               facts={words.facts(trim, [
                 'powerHp',
                 'accel0to100s',
+                'batteryKwh',
+                'rangeKm',
+                'torqueNm',
+                'kerbWeightKg',
                 'lengthMm',
                 'widthMm',
                 'heightMm',
@@ -38,7 +42,7 @@ export function TrimSpecs({ id }: { id: string }) {
               />
             </RowGroup>
             <Text variant="caption" color="muted">
-              {t('catalogue.reference')}
+              {words.formatCaveat([trim])}
             </Text>
           </>
         )}

@@ -64,7 +64,16 @@ function Specs({ trim }: { trim: Trim }) {
       <Section title={t('catalogue.performance')}>
         <FactGrid
           facts={[
-            ...words.facts(trim, ['powerHp', 'accel0to100s', 'engineL', 'cylinders']),
+            ...words.facts(trim, [
+              'powerHp',
+              'accel0to100s',
+              'engineL',
+              'cylinders',
+              'batteryKwh',
+              'rangeKm',
+              'torqueNm',
+              'kerbWeightKg',
+            ]),
             {
               icon: 'gas-station-outline',
               label: t('specs.fuel'),
@@ -75,13 +84,19 @@ function Specs({ trim }: { trim: Trim }) {
               label: t('specs.transmission'),
               value: format.label('transmission', trim.transmission),
             },
+            {
+              icon: 'car-traction-control',
+              label: t('specs.drive'),
+              value: format.label('drive', trim.drive),
+            },
+            ...words.facts(trim, ['seats']),
           ]}
         />
       </Section>
       <Section title={t('catalogue.equipment')}>
         <Equipment trim={trim} />
       </Section>
-      <Notice tone="neutral" text={`${t('catalogue.reference')} ${t('catalogue.dashNote')}`} />
+      <Notice tone="neutral" text={`${words.formatCaveat([trim])} ${t('catalogue.dashNote')}`} />
     </>
   );
 }

@@ -55,7 +55,7 @@ export function CompareModelsScreen() {
         latest={latest}
         columns={trims.map(columnOf)}
         rows={rowsOf(trims, rules)}
-        note={`${t('catalogue.reference')} ${t('catalogue.dashNote')}`}
+        note={`${words.formatCaveat(trims)} ${t('catalogue.dashNote')}`}
         onAdd={() => setPicking(true)}
       />
       {picking && <TrimPicker onClose={() => setPicking(false)} />}

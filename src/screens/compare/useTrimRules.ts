@@ -19,7 +19,14 @@ export function useTrimRules() {
   const beyondAnAd: Rule[] = [
     figure('cylinders'),
     { ...figure('powerHp'), score: trim => trim.powerHp },
-    { ...figure('accel0to100s'), score: trim => lowerIsBetter(trim.accel0to100s) },
+    { ...figure('torqueNm'), score: trim => trim.torqueNm },
+    {
+      ...figure('accel0to100s'),
+      score: trim => lowerIsBetter(trim.accel0to100s ?? trim.accel0to100sEstimate),
+    },
+    { label: t('specs.drive'), text: trim => format.label('drive', trim.drive) },
+    // Range has no score, because makers state it for different test cycles.
+    ...(['batteryKwh', 'rangeKm', 'seats', 'kerbWeightKg'] as const).map(figure),
     ...(['lengthMm', 'widthMm', 'heightMm', 'wheelbaseMm'] as const).map(figure),
   ];
 
