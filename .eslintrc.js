@@ -8,7 +8,7 @@ const inSrc = folders => folders.map(folder => `./src/${folder}`);
 // The server directories that others import, outermost first: each may import only those after it.
 // A directory that is not listed may import all of these, and only the entry points import it.
 const sharedServerDirectories = [
-  ...['reviews', 'alerts', 'search', 'ads', 'accounts', 'catalogue'],
+  ...['share', 'reviews', 'alerts', 'search', 'ads', 'accounts', 'catalogue'],
   ...['language', 'media', 'sheets', 'live', 'http', 'core'],
 ];
 

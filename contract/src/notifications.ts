@@ -45,7 +45,8 @@ const switches = z.strictObject({
   follows: z.boolean(),
   priceDrops: z.boolean(),
   chats: z.boolean(),
-  email: z.boolean(),
+  importantEmail: z.boolean().describe('E-mail about your own chats and ads'),
+  email: z.boolean().describe('E-mail of the other kinds. Sent alone, it sets importantEmail too'),
 });
 export type Switches = z.output<typeof switches>;
 
@@ -88,6 +89,20 @@ export const notificationEndpoints = {
     access: 'account',
     body: switches.partial(),
     reply: z.object(switches.shape),
+  }),
+  unsubscribePage: endpoint({
+    method: 'GET',
+    path: '/unsubscribe/:token',
+    summary: "The page that confirms an e-mail's unsubscribe link",
+    access: 'public',
+    produces: 'text/html',
+  }),
+  unsubscribe: endpoint({
+    method: 'POST',
+    path: '/unsubscribe/:token',
+    summary: 'Turn off the switch that an e-mail was sent under (RFC 8058)',
+    access: 'public',
+    produces: 'text/html',
   }),
   registerDevice: endpoint({
     method: 'PUT',

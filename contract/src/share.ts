@@ -9,6 +9,14 @@ export const shareEndpoints = {
     access: 'public',
     produces: 'text/html',
   }),
+  openApp: endpoint({
+    method: 'GET',
+    path: '/open',
+    summary: 'A web page whose button opens a screen of the app',
+    access: 'public',
+    query: z.object({ path: z.string().startsWith('/') }),
+    produces: 'text/html',
+  }),
   previewImage: endpoint({
     method: 'GET',
     path: '/a/:id/preview.jpg',
@@ -37,6 +45,9 @@ export const appLinkEndpoints = {
 
 export const getShareUrl = (publicUrl: string, id: string) =>
   publicUrl + describeRequest(shareEndpoints.page, { id }).url;
+
+export const getOpenAppUrl = (publicUrl: string, path: string) =>
+  publicUrl + describeRequest(shareEndpoints.openApp, { path }).url;
 
 export const getPreviewImageUrl = (publicUrl: string, id: string) =>
   publicUrl + describeRequest(shareEndpoints.previewImage, { id }).url;

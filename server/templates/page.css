@@ -115,16 +115,20 @@ dd {
 }
 .button {
   padding: 14px 24px;
+  border: 0;
   border-radius: 16px;
   background: var(--fill);
   color: var(--onFill);
+  font: inherit;
   font-weight: 600;
   text-decoration: none;
+  cursor: pointer;
 }
 .button:active {
   opacity: 0.85;
 }
-.not-found {
+.not-found,
+.message {
   align-items: center;
   justify-content: center;
   padding-bottom: 96px;

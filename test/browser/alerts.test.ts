@@ -91,7 +91,7 @@ test('switches in Settings reach the account', async () => {
   const user = server.member();
   const app = await open('/settings', { user });
   await app.push('Price drops', 'switch');
-  await app.push('E-mail me too', 'switch');
+  await app.push('E-mail round-up', 'switch');
   await waitUntil(async () =>
     expect(await user.call(notificationEndpoints.switches)).toMatchObject({
       priceDrops: false,

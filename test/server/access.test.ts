@@ -1,5 +1,6 @@
 import { catalogueEndpoints } from '@sikka/contract/catalogue';
 import { liveFrames } from '@sikka/contract/live';
+import { createUnsubscribeToken } from '../../server/src/notifications/unsubscribe';
 import {
   chatWithSeller,
   createActiveAd,
@@ -44,6 +45,7 @@ const callerFactories = {
 const roles = Object.keys(callerFactories);
 
 const getRefreshToken = ({ refreshToken }) => ({ refreshToken });
+const getUnsubscribeToken = ({ id }) => ({ token: createUnsubscribeToken(server.db, id, 'email') });
 
 /**
  * The status for a guest, a stranger, the owner, a hidden user and a moderator; the route; and the
@@ -162,6 +164,10 @@ const routeTable = [
   [[401, 204, 204, 204, 204], 'POST /notifications/read'],
   [[401, 200, 200, 200, 200], 'GET /notifications/settings'],
   [[401, 200, 200, 200, 200], 'PATCH /notifications/settings', { chats: false }],
+  [[200, 200, 200, 200, 200], 'GET /unsubscribe/:token', getUnsubscribeToken],
+  [[200, 200, 200, 200, 200], 'POST /unsubscribe/:token', getUnsubscribeToken],
+  [[404, 404, 404, 404, 404], 'POST /unsubscribe/:token', { token: otherUserId }],
+  [[200, 200, 200, 200, 200], 'GET /open', { path: '/profile' }],
   [[401, 204, 204, 204, 204], 'PUT /push-token', { token: 'device', platform: 'ios' }],
   [[204, 204, 204, 204, 204], 'POST /push-token/forget', { token: 'device' }],
 

@@ -116,7 +116,7 @@ test('an unread chat is pushed as it goes on, and mailed once', async () => {
 
   expect(push.sent.map(each => each.body)).toEqual(['One', 'Two', 'Three', `${'x'.repeat(140)}…`]);
   expect(new Set(push.sent.map(each => each.id)).size).toBe(1);
-  expect(mailer.sent).toMatchObject([{ subject: 'Layla Haddad' }]);
+  expect(mailer.sent).toMatchObject([{ subject: 'New message from Layla Haddad' }]);
 });
 
 test('a failure halfway through the followers neither loses nor doubles a notification', async () => {

@@ -7,7 +7,8 @@ import { broadcastAds } from './broadcasts';
 import { announceChats } from './chats';
 import { createInbox } from './inbox';
 import { createNotify } from './notify';
-import { setSwitches, switchesOf } from './switches';
+import { getSwitches, setSwitches } from './switches';
+import { createUnsubscribeRoutes } from './unsubscribe';
 
 export function notificationsFeature(context: Context): Feature {
   const { db } = context;
@@ -33,8 +34,13 @@ export function notificationsFeature(context: Context): Feature {
       route(endpoints.list, ({ user, query }) => inbox.page(user.id, query)),
       route(endpoints.unread, ({ user }) => ({ count: inbox.unreadCount(user.id) })),
       route(endpoints.markRead, ({ user, body }) => inbox.markRead(user.id, body)),
-      route(endpoints.switches, ({ user }) => switchesOf(db, user.id)),
-      route(endpoints.setSwitches, ({ user, body }) => setSwitches(db, user.id, body)),
+      route(endpoints.switches, ({ user }) => getSwitches(context, user.id)),
+      route(endpoints.setSwitches, ({ user, body }) => {
+        // A request to turn e-mail on or off covers every kind, unless it says otherwise.
+        setSwitches(context, user.id, { importantEmail: body.email, ...body });
+        return getSwitches(context, user.id);
+      }),
+      ...createUnsubscribeRoutes(context),
       route(endpoints.registerDevice, ({ sessionId, body }) =>
         db.transaction(() => registerDevice({ ...body, sessionId })),
       ),

@@ -22,6 +22,7 @@ export interface NotificationRow {
   userId: string;
   notice: string;
   isRead: 0 | 1;
+  isImportant: 0 | 1;
   createdAt: number;
   email: string;
   language: Language;

@@ -2,18 +2,21 @@ import { notificationFrames } from '@sikka/contract/notifications';
 import { DAY, HOUR } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../feature';
-import { createDeliveries } from './deliveries';
+import { trimInbox } from './eviction';
 import type { Inbox } from './inbox';
+import { kindPolicies } from './kinds';
+import { createMailQueue } from './mailQueue';
 import type { Notice, Notify } from './notice';
-import { allows, switchesOf } from './switches';
+import { createPushQueue } from './pushQueue';
+import { getMailSwitchName, getSwitches } from './switches';
 
-const KEPT_PER_USER = 300;
 const KEPT_FOR = 60 * DAY;
 
 /** Makes the function that puts a notice in an inbox, and sends it on by socket, push and mail. */
 export function createNotify(context: Context, inbox: Inbox): Notify {
   const { db, jobs, live, now } = context;
-  const deliveries = createDeliveries(context, inbox);
+  const queuePushes = createPushQueue(context, inbox);
+  const queueMail = createMailQueue(context, inbox);
 
   const forgetSomeOld = () =>
     db.run(
@@ -29,30 +32,27 @@ export function createNotify(context: Context, inbox: Inbox): Notify {
   });
 
   /** A chat has one entry, which each new message brings back to the top. */
-  function store(userId: string, notice: Notice) {
+  function store(userId: string, notice: Notice, isImportant: boolean) {
     const id = randomUUID();
     const stored = db.one<{ num: number; id: string }>(
-      `INSERT INTO notifications (id, userId, notice, createdAt) VALUES (?, ?, ?, ?)
+      `INSERT INTO notifications (id, userId, notice, isImportant, createdAt) VALUES (?, ?, ?, ?, ?)
        ON CONFLICT DO UPDATE SET num = (SELECT max(num) + 1 FROM notifications),
          notice = excluded.notice, createdAt = excluded.createdAt, isRead = 0
        RETURNING num, id`,
-      [id, userId, JSON.stringify(notice), now()],
-    );
-    db.run(
-      `DELETE FROM notifications WHERE num = (SELECT num FROM notifications WHERE userId = ?
-         ORDER BY num DESC LIMIT 1 OFFSET ${KEPT_PER_USER})`,
-      userId,
+      [id, userId, JSON.stringify(notice), Number(isImportant), now()],
     );
     return { num: stored.num, isNew: stored.id === id };
   }
 
   return (userId, notice) => {
-    const switches = switchesOf(db, userId);
-    if (!allows(switches, notice)) return false;
+    const policy = kindPolicies[notice.kind];
+    const switches = getSwitches(context, userId);
+    if (policy.switchName && !switches[policy.switchName]) return false;
 
-    const { num, isNew } = store(userId, notice);
-    deliveries.queuePushes(num, notice, userId);
-    if (switches.email && isNew) deliveries.queueMail(num, notice);
+    const { num, isNew } = store(userId, notice, policy.isImportant);
+    trimInbox(db, userId);
+    queuePushes(userId, num, policy);
+    if (isNew && switches[getMailSwitchName(policy.isImportant)]) queueMail(userId, num, policy);
     for (const { notification } of live.isConnected(userId) ? inbox.byNums([num]) : []) {
       live.send(userId, notificationFrames.arrived, { notification });
     }

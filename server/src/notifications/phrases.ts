@@ -20,7 +20,6 @@ const en = {
     user: 'Your account was restored',
   },
   visibleAgain: 'It is no longer hidden.',
-  mailFooter: 'To stop these e-mails, open Sikka and go to Profile, Settings, Notifications.',
 };
 
 const ar: typeof en = {
@@ -40,7 +39,6 @@ const ar: typeof en = {
     user: 'تمت استعادة حسابك',
   },
   visibleAgain: 'لم يعد مخفيًا.',
-  mailFooter: 'لإيقاف هذه الرسائل، افتح سكة ثم حسابي، الإعدادات، الإشعارات.',
 };
 
 export const phrases = { en, ar };

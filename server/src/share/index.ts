@@ -1,13 +1,15 @@
 import { maySee } from '@sikka/contract/adStatus';
+import { appLinks } from '@sikka/contract/notifications';
 import { shareEndpoints } from '@sikka/contract/share';
 import { MINUTE } from '@sikka/contract/time';
-import { languages, type Language } from '@sikka/contract/vocabulary';
-import type { Request } from 'express';
+import { languages } from '@sikka/contract/vocabulary';
 import type { AdRow } from '../ads/adRow';
 import { presentAd } from '../ads/details';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { createAppLinkRoutes } from './appLinks';
+import { getRequestLanguage, sendMessagePage } from './messagePage';
+import { pageStrings } from './pageStrings';
 import { renderAdPage, renderNotFoundPage } from './pages';
 import { createPreviewRenderer } from './previewImage';
 import { stylesheetHashSource } from './stylesheet';
@@ -15,9 +17,6 @@ import { stylesheetHashSource } from './stylesheet';
 /** Both routes ignore the caller's token: a link gives everyone the guest's view. */
 const GUEST = undefined;
 const PREVIEW_RATE = { limit: 600, windowMs: MINUTE };
-
-const getRequestLanguage = (request: Request): Language =>
-  request.acceptsLanguages(...languages) === 'ar' ? 'ar' : 'en';
 
 /** Undefined if the description is empty, or in a language that the page does not support. */
 const getAdLanguage = (ad: AdRow) =>
@@ -51,6 +50,15 @@ export function shareFeature(context: Context): Feature {
         }
         const language = getAdLanguage(ad) ?? getRequestLanguage(request);
         response.send(renderAdPage(presentAd(context, ad, GUEST), language, settings.publicUrl));
+      }),
+
+      route(shareEndpoints.openApp, ({ query, request, response }) => {
+        const language = getRequestLanguage(request);
+        sendMessagePage(response, language, {
+          title: pageStrings[language].continueTitle,
+          text: pageStrings[language].continueText,
+          appLink: appLinks.home + query.path.slice(1),
+        });
       }),
 
       route(

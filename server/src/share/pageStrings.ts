@@ -8,6 +8,8 @@ export const pageStrings = {
     statusNotices: { sold: 'This has been sold.', paused: 'The seller has paused this ad.' },
     notFoundTitle: 'This ad is no longer available',
     notFoundText: 'It may have been sold or removed. There are more cars and plates in the app.',
+    continueTitle: 'Continue in the app',
+    continueText: 'Open this page on the phone where you use Sikka.',
     openApp: 'Browse in Sikka',
   },
   ar: {
@@ -19,6 +21,8 @@ export const pageStrings = {
     statusNotices: { sold: 'تم البيع.', paused: 'أوقف البائع هذا الإعلان مؤقتًا.' },
     notFoundTitle: 'لم يعد هذا الإعلان متاحًا',
     notFoundText: 'ربما تم البيع أو حُذف الإعلان. تجد سيارات ولوحات أخرى في التطبيق.',
+    continueTitle: 'تابع في التطبيق',
+    continueText: 'افتح هذه الصفحة على الهاتف الذي تستخدم عليه سكة.',
     openApp: 'تصفّح في سكة',
   },
 };

@@ -20,7 +20,7 @@ import { stylesheet } from './stylesheet';
 const eta = new Eta({ views: shippedPath('templates'), cache: true, rmWhitespace: true });
 const logoSvg = readFileSync(getAssetPath('icon.svg'), 'utf8');
 
-const renderTemplate = (name: string, language: Language, data: object) =>
+export const renderTemplate = (name: string, language: Language, data: object) =>
   eta.render(name, { ...data, language, strings: pageStrings[language], stylesheet, logoSvg });
 
 const joinParts = (parts: (string | null)[]) => parts.filter(Boolean).join(' · ');

@@ -10,8 +10,13 @@ const rows: [keyof Switches, IconName][] = [
   ['alerts', kindIcons.alert],
   ['follows', kindIcons.follow],
   ['priceDrops', kindIcons.priceDrop],
-  ['email', 'email-outline'],
+  ['importantEmail', 'email-outline'],
+  ['email', 'email-multiple-outline'],
 ];
+
+/** The server applies `email` to `importantEmail` too, unless the request has both. */
+const buildChanges = ({ importantEmail }: Switches, name: keyof Switches, on: boolean) =>
+  name === 'email' ? { email: on, importantEmail } : { [name]: on };
 
 export function NotificationSwitches() {
   const { t } = useWords();
@@ -19,7 +24,7 @@ export function NotificationSwitches() {
   const [change] = notificationsApi.useSetSwitchesMutation();
   return (
     <Field label={t('notifications.title')}>
-      <Loaded query={notificationsApi.useSwitchesQuery()} skeleton={<Skeleton heights={[316]} />}>
+      <Loaded query={notificationsApi.useSwitchesQuery()} skeleton={<Skeleton heights={[379]} />}>
         {switches => (
           <RowGroup>
             {rows.map(([name, icon]) => (
@@ -30,7 +35,7 @@ export function NotificationSwitches() {
                 detail={t(`notifications.switchDetails.${name}`)}
                 on={switches[name]}
                 onChange={on =>
-                  change({ [name]: on })
+                  change(buildChanges(switches, name, on))
                     .unwrap()
                     .catch(toast.error)
                 }

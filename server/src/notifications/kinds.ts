@@ -1,0 +1,24 @@
+import type { Switches } from '@sikka/contract/notifications';
+import { MINUTE } from '@sikka/contract/time';
+import type { Notice } from './notice';
+
+export interface KindPolicy {
+  /** Without one, the kind cannot be switched off. */
+  switchName?: keyof Switches;
+  /**
+   * True for what concerns the user's own chats and ads. It is evicted last, pushed first, sent
+   * even if its ad is off sale, and e-mailed by default when there is no push sender.
+   */
+  isImportant: boolean;
+  /** A notification that is read within this time is not e-mailed. */
+  mailDelayMs?: number;
+}
+
+export const kindPolicies: Record<Notice['kind'], KindPolicy> = {
+  alert: { switchName: 'alerts', isImportant: false },
+  summary: { switchName: 'alerts', isImportant: false },
+  follow: { switchName: 'follows', isImportant: false },
+  priceDrop: { switchName: 'priceDrops', isImportant: false },
+  chat: { switchName: 'chats', isImportant: true, mailDelayMs: 5 * MINUTE },
+  moderation: { isImportant: true },
+};
