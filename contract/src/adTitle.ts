@@ -1,9 +1,13 @@
 import type { CarCard, PlateCard } from './ads';
 import { labelOf, type Language } from './vocabulary';
 
-export type TitledAd =
-  | Pick<CarCard, 'kind' | 'year' | 'makeName' | 'modelName' | 'makeNameAr' | 'modelNameAr'>
-  | Pick<PlateCard, 'kind' | 'emirate' | 'code' | 'number'>;
+type TitledCar = Pick<
+  CarCard,
+  'kind' | 'year' | 'makeName' | 'modelName' | 'makeNameAr' | 'modelNameAr'
+> &
+  Partial<Pick<CarCard, 'variantName' | 'variantNameAr' | 'variantIsBadge'>>;
+
+export type TitledAd = TitledCar | Pick<PlateCard, 'kind' | 'emirate' | 'code' | 'number'>;
 
 const untitled = {
   car: { en: 'Untitled car', ar: 'سيارة بلا عنوان' },
@@ -17,15 +21,22 @@ const LATIN_ENDING = /[a-z][^\u0621-\u064A]*$/i;
 const closeLatinRun = (name: string | null) =>
   name && LATIN_ENDING.test(name) ? name + RIGHT_TO_LEFT_MARK : name;
 
+/** "Patrol Super Safari", or "G 63" for a G-Class. */
+function formatModel(car: TitledCar, language: Language) {
+  const model = (language === 'ar' && car.modelNameAr) || car.modelName;
+  const variant = (language === 'ar' && car.variantNameAr) || car.variantName;
+  return [!car.variantIsBadge && model, variant].filter(Boolean).join(' ');
+}
+
 function titleParts(ad: TitledAd, language: Language) {
   if (ad.kind === 'plate') {
     return [ad.emirate && labelOf('emirate', ad.emirate, language), ad.code, ad.number];
   }
   // People say "Range Rover Sport", without the make.
-  const omitsMake = ad.modelName?.startsWith('Range Rover');
-  if (language !== 'ar') return [ad.year, !omitsMake && ad.makeName, ad.modelName];
-  if (!ad.makeNameAr) return [ad.makeName, ad.modelName, ad.year];
-  return [!omitsMake && ad.makeNameAr, closeLatinRun(ad.modelNameAr ?? ad.modelName), ad.year];
+  const omitsMake = ad.modelName?.startsWith('Range Rover') || ad.modelName === ad.makeName;
+  if (language !== 'ar') return [ad.year, !omitsMake && ad.makeName, formatModel(ad, language)];
+  if (!ad.makeNameAr) return [ad.makeName, formatModel(ad, 'en'), ad.year];
+  return [!omitsMake && ad.makeNameAr, closeLatinRun(formatModel(ad, language)), ad.year];
 }
 
 /** "2019 Toyota Camry" or "Dubai A 777", in the reader's language. */

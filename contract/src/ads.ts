@@ -28,6 +28,11 @@ export const carCard = anyCard
     modelName: z.string().nullable(),
     makeNameAr: z.string().nullable(),
     modelNameAr: z.string().nullable(),
+    /** Derived from the model and trim. The defaults are for cards that a phone has stored. */
+    variantName: z.string().nullable().default(null),
+    variantNameAr: z.string().nullable().default(null),
+    /** Whether the variant replaces the model's name in a title, as "G 63" does. */
+    variantIsBadge: z.boolean().default(false),
     trimName: z.string().nullable(),
     year: z.int().nullable(),
     mileageKm: z.int().nullable(),

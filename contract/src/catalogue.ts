@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, listOf, pageQuery } from './endpoint';
 import { equipmentKeys } from './equipment';
 import { choice, id, modelYear, text } from './fields';
-import type { Search } from './filters';
+import { SEARCH_TEXT_LENGTH, type Search } from './filters';
 import { limits } from './limits';
 
 const generation = z
@@ -26,6 +26,25 @@ const named = z.object({
 });
 export type Named = z.output<typeof named>;
 
+/** A version of a model that buyers ask for by name. It may span several trims and generations. */
+const variant = named
+  .extend({
+    /**
+     * A `badge` (G 63) replaces the model's name in a title. A `distinctive` name (GTI) implies its
+     * model. A `grade` (Limited) means nothing without the model.
+     */
+    kind: z.enum(['badge', 'distinctive', 'grade']),
+    /** The broader variants that include this one: LE and Platinum, for LE Platinum. */
+    parents: z.array(z.string()),
+    /** The names of the generations that have it. Empty when any may. */
+    generations: z.array(z.string()),
+  })
+  .meta({ id: 'Variant' });
+export type Variant = z.output<typeof variant>;
+
+export const isVariantOf = ({ name, parents }: Variant, broaderName: string) =>
+  name === broaderName || parents.includes(broaderName);
+
 const model = named
   .extend({
     makeName: z.string(),
@@ -33,6 +52,7 @@ const model = named
     bodyType: choice('bodyType').nullable(),
     /** Newest first. */
     generations: z.array(generation),
+    variants: z.array(variant),
   })
   .meta({ id: 'Model' });
 export type Model = z.output<typeof model>;
@@ -79,10 +99,10 @@ export type Trim = z.output<typeof trim>;
 export const coversYear = ({ yearFrom, yearTo }: Generation, year: number) =>
   year >= yearFrom && year <= (yearTo ?? year);
 
-/** The search for a generation's ads: its make and model, within its years. */
-export const adsOf = ({ makeName, modelName, yearFrom, yearTo }: Generation): Search => ({
+/** The search for a generation's ads. */
+export const adsOf = ({ id: generationId, makeName, modelName }: Generation): Search => ({
   kind: 'car',
-  filters: { makes: [makeName], models: [modelName], yearFrom, ...(yearTo && { yearTo }) },
+  filters: { makes: [makeName], models: [modelName], generations: [generationId] },
 });
 
 export const catalogueEndpoints = {
@@ -92,6 +112,24 @@ export const catalogueEndpoints = {
     summary: 'Every make with its models and their generations, the most traded first',
     access: 'public',
     reply: z.object({ items: z.array(make) }),
+  }),
+  resolve: endpoint({
+    method: 'GET',
+    path: '/catalogue/resolve',
+    summary: 'The make, model, generation and variant that a text names, in either language',
+    access: 'public',
+    query: z.object({ q: text(SEARCH_TEXT_LENGTH) }),
+    reply: z.object({
+      makeName: z.string().nullable(),
+      modelName: z.string().nullable(),
+      variantName: z.string().nullable(),
+      /** The generation that the text names, or those that fit its year. Empty with neither. */
+      generations: z.array(generation),
+      /** The trims of those generations and that variant. Empty when the text gives neither. */
+      trims: z.array(trim),
+      /** The words that are part of no name. */
+      leftover: z.string(),
+    }),
   }),
   trims: endpoint({
     method: 'GET',

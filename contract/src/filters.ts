@@ -30,8 +30,10 @@ export const carFilters = z
     ...sharedFilters,
     makes: anyOf(text(limits.nameLength)),
     models: anyOf(text(limits.nameLength)),
-    /** Each stands for its model within its years. */
+    /** Each narrows only its own model. An ad of unknown generation matches by its year. */
     generations: anyOf(id),
+    /** Each narrows only the models that have it. */
+    variants: anyOf(text(limits.nameLength)),
     yearFrom: bound,
     yearTo: bound,
     mileageMax: typedNumber(boundValue, parseKm),

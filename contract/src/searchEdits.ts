@@ -44,20 +44,27 @@ export const chosenModels = (filters: AnyFilters, catalogue: Make[]) =>
 export const generationsWithin = (filters: AnyFilters, catalogue: Make[]) =>
   chosenModels(filters, catalogue).flatMap(model => model.generations);
 
-/** A model goes with its make, a generation with its model, and a code with its emirate. */
+export const listVariants = (filters: AnyFilters, catalogue: Make[]) =>
+  chosenModels(filters, catalogue).flatMap(model => model.variants);
+
+/** A model goes with its make, a generation or variant with its model, and a code with its emirate. */
 function dependantsLeft(
   changed: ListFilter,
   filters: AnyFilters,
   catalogue: Make[],
 ): FilterChanges {
-  const { makes, emirates, codes, generations } = filters;
+  const { makes, emirates, codes, generations, variants } = filters;
   if (changed === 'emirates' && emirates) {
     const isIssued = (code: string) => emirates.some(emirate => !plateCodeProblem(emirate, code));
     return { codes: codes?.filter(isIssued) };
   }
   if (changed === 'models') {
     const offered = generationsWithin(filters, catalogue);
-    return { generations: generations?.filter(id => offered.some(entry => entry.id === id)) };
+    const variantNames = listVariants(filters, catalogue).map(variant => variant.name);
+    return {
+      generations: generations?.filter(id => offered.some(entry => entry.id === id)),
+      variants: variants?.filter(name => variantNames.includes(name)),
+    };
   }
   if (changed !== 'makes') return {};
   const offered = makes ? modelsWithin(filters, catalogue) : [];

@@ -4,6 +4,7 @@ import { formatAed, formatKm, formatNumber } from './format';
 import { NO_CODE } from './plates';
 import {
   chosenModels,
+  listVariants,
   modelsWithin,
   toggled,
   withoutFilters,
@@ -122,6 +123,7 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
     each('makes', name => nameAmong(catalogue, name, language)),
     each('models', name => nameAmong(models, name, language)),
     each('generations', generation),
+    each('variants', name => nameAmong(listVariants(filters, catalogue), name, language)),
     choices('emirates'),
     each('codes', code => (code === NO_CODE ? say('noCode') : say('codes', code))),
     ...(['number', 'contains', 'startsWith', 'endsWith'] as const).map(name => single(name)),

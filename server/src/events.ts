@@ -5,6 +5,8 @@ import type { AdChange, AdRow } from './ads/adRow';
 export interface Events {
   /** Emitted for every change to an ad. A bulk change has up to a few hundred `changes`. */
   adsChanged: { changes: AdChange[] };
+  /** These ads were checked against a changed catalogue, whether or not that changed them. */
+  adsResolved: { ads: AdRow[] };
   /** Someone other than its seller opened an ad. `viewer` is a user's id or a guest's address. */
   adViewed: { ad: AdRow; viewer: string };
   /** A favourite was added (`delta` 1) or removed (-1). `createdAt` is when it was added. */

@@ -16,7 +16,7 @@ test('makes come with their models, and models with their generations, newest fi
   expect(toyota.models[0]).toMatchObject({
     name: 'Land Cruiser',
     bodyType: 'suv',
-    aliases: expect.arrayContaining(['lc300']),
+    aliases: expect.arrayContaining(['land cruser']),
     generations: [
       { name: 'J300', yearFrom: 2022, yearTo: null },
       { name: 'J200', yearFrom: 2008, yearTo: 2021 },

@@ -10,6 +10,7 @@ export interface AdRow extends AdState, Omit<CarFields & PlateFields, 'showPhone
   sellerId: string;
   hiddenReason: string | null;
   showPhone: 0 | 1;
+  variantName: string | null;
   language: TextLanguage;
   coverKey: string | null;
   coverTint: string | null;

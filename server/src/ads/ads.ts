@@ -2,6 +2,7 @@ import { carFields, plateFields, type AdChanges, type AdKind } from '@sikka/cont
 import { maySee, stateAfter, type AdAction } from '@sikka/contract/adStatus';
 import { languageOfText } from '@sikka/contract/textLanguage';
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { UserRow } from '../accounts/userRow';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Core } from '../core/core';
@@ -15,10 +16,11 @@ const ADS_PER_SELLER = 20_000;
 const savedColumns = [
   ...Object.keys({ ...carFields.shape, ...plateFields.shape }),
   ...['status', 'statusBeforeHidden', 'hiddenReason', 'language', 'updatedAt', 'publishedAt'],
-  ...['coverKey', 'coverTint', 'photoCount'],
+  ...['variantName', 'coverKey', 'coverTint', 'photoCount'],
 ];
 const assignments = savedColumns.map(column => `${column} = :${column}`).join(', ');
 
+const UPDATE_AD = `UPDATE ads SET ${assignments} WHERE num = :num`;
 const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(:ids))';
 
 type NewAd = AdChanges & { kind: AdKind; clientId?: string };
@@ -31,7 +33,7 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
 
   function save(before: AdRow | undefined, after: AdRow) {
     requireValid(after);
-    db.run(`UPDATE ads SET ${assignments} WHERE num = :num`, after);
+    db.run(UPDATE_AD, after);
     events.emit('adsChanged', { changes: [{ before, after }] });
     // Reloaded because listeners update derived columns, such as `priceRating`.
     return db.one<AdRow>('SELECT * FROM ads WHERE num = ?', after.num);
@@ -108,6 +110,20 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       }),
 
     update: (ad: AdRow, changes: AdChanges) => db.transaction(() => save(ad, edited(ad, changes))),
+
+    /** Applies the current catalogue to car ads, leaving `updatedAt`. Call it in a transaction. */
+    resolveAgain(cars: AdRow[]) {
+      const changes = cars.flatMap(before => {
+        const identity = catalogue.identify(before);
+        // A mistake in an import must not clear the trim and generation that a seller picked.
+        const generationId = before.generationId ?? identity.generationId;
+        const after = { ...before, ...identity, generationId, trimId: before.trimId };
+        return isDeepStrictEqual({ ...before }, after) ? [] : { before, after };
+      });
+      for (const { after } of changes) db.run(UPDATE_AD, after);
+      if (changes.length > 0) events.emit('adsChanged', { changes });
+      events.emit('adsResolved', { ads: cars });
+    },
 
     /** Moves an ad through its states. A moderator's `hide` gives the reason. */
     act(ad: AdRow, action: AdAction, hiddenReason: string | null = null) {

@@ -9,8 +9,8 @@ import type { AdRow } from './adRow';
 
 const CARD_COLUMNS = [
   ...(['id', 'kind', 'status', 'sellerId', 'priceAed', 'publishedAt'] as const),
-  ...(['makeName', 'modelName', 'trimName', 'year', 'mileageKm', 'bodyType', 'fuel'] as const),
-  ...(['transmission', 'regionalSpecs', 'city', 'priceRating'] as const),
+  ...(['makeName', 'modelName', 'variantName', 'trimName', 'year', 'mileageKm'] as const),
+  ...(['bodyType', 'fuel', 'transmission', 'regionalSpecs', 'city', 'priceRating'] as const),
   ...(['coverKey', 'coverTint', 'photoCount', 'emirate', 'code', 'number'] as const),
 ];
 type CardRow = Pick<AdRow, (typeof CARD_COLUMNS)[number]>;
@@ -39,10 +39,7 @@ export function createCards({ db }: Core, catalogue: Catalogue, media: MediaStor
     sellerId: ad.sellerId,
     priceAed: ad.priceAed,
     publishedAt: publishedAt(ad),
-    makeName: ad.makeName,
-    modelName: ad.modelName,
-    makeNameAr: catalogue.findMake(ad.makeName ?? '')?.nameAr ?? null,
-    modelNameAr: catalogue.findModel(ad.makeName ?? '', ad.modelName ?? '')?.nameAr ?? null,
+    ...catalogue.getTitleNames(ad),
     trimName: ad.trimName,
     year: ad.year,
     mileageKm: ad.mileageKm,

@@ -4,11 +4,13 @@ import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { presentAd } from './details';
 import { mergeAdChanges } from './mergeAdChanges';
+import { scheduleAdResolution } from './resolutionJob';
 
 const ADS_PER_ERASURE_BATCH = 200;
 
 export function adsFeature(context: Context): Feature {
   const { ads, cards, events } = context;
+  scheduleAdResolution(context);
 
   return {
     routes: [

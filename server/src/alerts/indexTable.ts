@@ -38,9 +38,9 @@ export function createIndexTable(db: Db, market: Market) {
     ORDER BY num`;
 
   const toKeyLists = (filters: Filters) =>
-    Object.entries(filters)
-      .filter(([name]) => !market.filters[name]?.comparison)
-      .flatMap(([name, given]) => toConditions(market, name, given))
+    Object.keys(filters)
+      .filter(name => !market.filters[name]?.comparison)
+      .flatMap(name => toConditions(market, name, filters))
       .map(condition => {
         if ('keys' in condition) return [...new Set(condition.keys)];
         throw new Error(`A filter that bounds ${condition.column.name} must have a comparison.`);

@@ -1,12 +1,12 @@
-import type { CarFields } from '@sikka/contract/adFields';
-import { coversYear } from '@sikka/contract/catalogue';
 import type { Core } from '../core/core';
+import { identifyCar, normalizeNames, type StatedCar, type StatedNames } from './identifyCar';
 import { readMakeTree } from './makeTree';
+import type { ResolveOptions } from './names/resolveName';
 import { loadShippedCatalogue } from './shipped';
 
-export type { Make, Model } from '@sikka/contract/catalogue';
+export type { Model } from '@sikka/contract/catalogue';
 
-type CarIdentity = Pick<CarFields, 'makeName' | 'modelName' | 'year' | 'generationId' | 'trimId'>;
+type IdentifiedNames = Record<'makeName' | 'modelName' | 'variantName', string | null>;
 
 export type Catalogue = ReturnType<typeof createCatalogue>;
 
@@ -28,30 +28,37 @@ export function createCatalogue({ db }: Pick<Core, 'db'>) {
   }
 
   return {
+    getRevision: () => tree().revision,
     /** Most traded first. The same array until the catalogue changes. */
     makes: () => tree().makes,
+    /** The make, model, generation and variant that any text names, and its other words. */
+    resolveName: (text: string, options?: ResolveOptions) => tree().resolveName(text, options),
+    /** For a parser that calls the resolver's matchers among its own. */
+    getNameIndex: () => tree().nameIndex,
+
+    // Each of these looks up one whole name, in any listed spelling.
     findMake: (typed: string) => tree().findMake(typed),
     findModel: (typedMake: string, typedModel: string) => tree().findModel(typedMake, typedModel),
-    /** Every make's model that goes by this name. */
     findModels: (typed: string) => tree().findModels(typed),
+    findVariants: (typed: string) => tree().findVariants(typed),
     findGeneration: (id: string) => tree().generations.get(id),
 
-    /**
-     * Gives a car's typed names the catalogue's spelling, where it knows them, and keeps only the
-     * links that fit its model and year. The trim decides the generation.
-     */
-    identify({ makeName, modelName, year, generationId, trimId }: CarIdentity) {
-      const { findMake, findModel } = tree();
-      const model = findModel(makeName ?? '', modelName ?? '');
-      const fitting = (id: unknown) =>
-        model?.generations.find(each => each.id === id && (!year || coversYear(each, year)))?.id;
-      const ofTrim =
-        trimId && fitting(db.column('SELECT generationId FROM trims WHERE id = ?', trimId)[0]);
+    normalizeNames: (names: StatedNames) => normalizeNames(tree(), names),
+    identify: (car: StatedCar) => identifyCar(db, tree(), car),
+
+    /** What a title needs of an identified car's names, in both languages. */
+    getTitleNames({ makeName, modelName, variantName }: IdentifiedNames) {
+      const make = tree().findMake(makeName ?? '');
+      const model = make?.models.find(({ name }) => name === modelName);
+      const variant = model?.variants.find(({ name }) => name === variantName);
       return {
-        makeName: findMake(makeName ?? '')?.name ?? makeName,
-        modelName: model?.name ?? modelName,
-        generationId: ofTrim || (fitting(generationId) ?? null),
-        trimId: ofTrim ? trimId : null,
+        makeName,
+        modelName,
+        variantName,
+        makeNameAr: make?.nameAr ?? null,
+        modelNameAr: model?.nameAr ?? null,
+        variantNameAr: variant?.nameAr ?? null,
+        variantIsBadge: variant?.kind === 'badge',
       };
     },
   };

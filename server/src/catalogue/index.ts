@@ -2,6 +2,7 @@ import { adsOf, catalogueEndpoints } from '@sikka/contract/catalogue';
 import { notFound } from '../core/errors';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
+import { describeCar } from './describeCar';
 import { createTrims } from './trims';
 
 export function catalogueFeature(context: Context): Feature {
@@ -11,6 +12,7 @@ export function catalogueFeature(context: Context): Feature {
   return {
     routes: [
       route(catalogueEndpoints.makes, () => ({ items: catalogue.makes() })),
+      route(catalogueEndpoints.resolve, ({ query }) => describeCar(catalogue, trims, query.q)),
       route(catalogueEndpoints.trims, ({ query }) => trims.list(query)),
 
       route(catalogueEndpoints.trim, ({ params }) => {

@@ -1,58 +1,101 @@
-import type { Generation, Make, Model, Named } from '@sikka/contract/catalogue';
-import { foldName } from '@sikka/contract/text';
+import type { Generation, Make, Model, Named, Variant } from '@sikka/contract/catalogue';
+import { group } from 'd3-array';
 import type { Db } from '../core/db';
+import type { Phrasebook } from '../language/phrasebook';
+import { wordsOf } from '../language/words';
+import { buildNameIndex, type CarName } from './names/nameIndex';
+import { resolveName, type ResolveOptions } from './names/resolveName';
 
-type Stored<Entry> = Omit<Entry, 'aliases' | 'generations'> & { aliases: string | null };
+/** A row stores each of `Lists` as names separated by |. */
+type Row<Entry, Lists extends keyof Entry> = Omit<Entry, Lists> & Record<Lists, string | null>;
+type ModelKey = Pick<Generation, 'makeName' | 'modelName'>;
 
-/** Finds an entry by any of its names, in any spelling. A real name wins over an alias. */
-function lookUp<Entry extends Named>(entries: Entry[]) {
-  const exact = new Map(entries.map(entry => [entry.name, entry]));
-  const folded = new Map<string, Entry>();
-  for (const entry of entries) {
-    for (const alias of [entry.nameAr, ...entry.aliases])
-      if (alias) folded.set(foldName(alias), entry);
-  }
-  for (const entry of entries) folded.set(foldName(entry.name), entry);
-  return (typed: string, key?: string) => exact.get(typed) ?? folded.get(key ?? foldName(typed));
+export type MakeTree = ReturnType<typeof readMakeTree>;
+
+const splitList = (list: string | null) => list?.split('|') ?? [];
+
+function groupByModel<Child extends ModelKey>(rows: Child[]) {
+  const groups = group(rows, row => `${row.makeName}/${row.modelName}`);
+  return (makeName: string, modelName: string) => groups.get(`${makeName}/${modelName}`) ?? [];
 }
 
-/** The makes, models and generations in memory, where every card and search asks for them. */
-export function readMakeTree(db: Db) {
+function readMakes(db: Db) {
   // Read from the leaves up, so that an import which commits in between leaves none without a parent.
-  const generations = db.all<Generation>(
-    'SELECT id, makeName, modelName, name, yearFrom, yearTo FROM generations ORDER BY yearFrom DESC',
+  const getGenerations = groupByModel(
+    db.all<Generation>(
+      'SELECT id, makeName, modelName, name, yearFrom, yearTo FROM generations ORDER BY yearFrom DESC',
+    ),
   );
-  const models = db.all<Stored<Model>>(
-    'SELECT makeName, name, nameAr, aliases, bodyType FROM models ORDER BY num',
+  const getVariantRows = groupByModel(
+    db.all<ModelKey & Row<Variant, 'aliases' | 'parents' | 'generations'>>(
+      'SELECT * FROM variants ORDER BY num',
+    ),
   );
-  const makes = db
-    .all<Stored<Named>>('SELECT name, nameAr, aliases FROM makes ORDER BY num')
-    .map((make): Make => ({ ...make, aliases: make.aliases?.split('|') ?? [], models: [] }));
-
-  const findMake = lookUp(makes);
-  for (const { aliases, ...model } of models) {
-    findMake(model.makeName)?.models.push({
+  const models = db
+    .all<Row<Omit<Model, 'generations' | 'variants'>, 'aliases'>>(
+      'SELECT makeName, name, nameAr, aliases, bodyType FROM models ORDER BY num',
+    )
+    .map((model): Model => ({
       ...model,
-      aliases: aliases?.split('|') ?? [],
-      generations: [],
-    });
-  }
+      aliases: splitList(model.aliases),
+      generations: getGenerations(model.makeName, model.name),
+      variants: getVariantRows(model.makeName, model.name).map(row => ({
+        name: row.name,
+        nameAr: row.nameAr,
+        kind: row.kind,
+        aliases: splitList(row.aliases),
+        parents: splitList(row.parents),
+        generations: splitList(row.generations),
+      })),
+    }));
+  const modelsByMake = group(models, model => model.makeName);
+  return db
+    .all<Row<Named, 'aliases'>>('SELECT name, nameAr, aliases FROM makes ORDER BY num')
+    .map((make): Make => ({
+      ...make,
+      aliases: splitList(make.aliases),
+      models: modelsByMake.get(make.name) ?? [],
+    }));
+}
 
-  const modelLookUps = new Map(makes.map(make => [make, lookUp(make.models)]));
+/** The cars that the whole of `typed` is a spelling of. */
+function findCars(names: Phrasebook<CarName> | undefined, typed: string): CarName[] {
+  const words = wordsOf(typed);
+  return names?.at(words, found => found.length === words.length)?.meanings ?? [];
+}
+
+/** The catalogue's names in memory, where every card and search asks for them. */
+export function readMakeTree(db: Db) {
+  const makes = readMakes(db);
+  const aliasRows = db.all<Record<'id' | 'aliases', string>>(
+    'SELECT id, aliases FROM generations WHERE aliases IS NOT NULL',
+  );
+  const nameIndex = buildNameIndex(
+    makes,
+    new Map(aliasRows.map(row => [row.id, splitList(row.aliases)])),
+  );
+  const generations = makes.flatMap(make => make.models).flatMap(model => model.generations);
+  const makesByName = new Map(makes.map(make => [make.name, make]));
+
+  const findMake = (typed: string) =>
+    makesByName.get(typed) ?? findCars(nameIndex.makes, typed)[0]?.make;
+
   function findModel(typedMake: string, typedModel: string) {
     const make = findMake(typedMake);
-    return make && modelLookUps.get(make)?.(typedModel);
+    const model = make?.models.find(({ name }) => name === typedModel);
+    if (!make || model) return model;
+    const cars = findCars(nameIndex.modelsByMake.get(make), typedModel);
+    return cars.length === 1 ? cars[0]?.model : undefined;
   }
-  for (const each of generations) findModel(each.makeName, each.modelName)?.generations.push(each);
 
   return {
     makes,
+    nameIndex,
+    generations: new Map(generations.map(each => [each.id, each])),
     findMake,
     findModel,
-    findModels(typed: string) {
-      const key = foldName(typed);
-      return [...modelLookUps.values()].flatMap(find => find(typed, key) ?? []);
-    },
-    generations: new Map(generations.map(each => [each.id, each])),
+    findModels: (typed: string) => findCars(nameIndex.models, typed),
+    findVariants: (typed: string) => findCars(nameIndex.variants, typed),
+    resolveName: (text: string, options?: ResolveOptions) => resolveName(nameIndex, text, options),
   };
 }

@@ -19,8 +19,9 @@ const rowsOf = <Row>(csv: string) =>
 /** Brings the tables up to the files of this release, and leaves what an operator imported. */
 export function loadShippedCatalogue(db: Db) {
   const [makes, models] = [read('makes.csv'), read('models.csv')];
+  const [variants, generationAliases] = [read('variants.csv'), read('generation-aliases.csv')];
   const trims = readdirSync(pathOf('trims')).map(file => read(`trims/${file}`));
-  const digest = hash('sha256', [makes, models, ...trims].join());
+  const digest = hash('sha256', [makes, models, variants, generationAliases, ...trims].join());
 
   db.transaction(() => {
     if (db.get('SELECT 1 FROM catalogue_state WHERE shippedDigest = ?', digest)) return;
@@ -39,9 +40,24 @@ export function loadShippedCatalogue(db: Db) {
         model,
       );
     }
+    db.run('DELETE FROM variants');
+    for (const variant of rowsOf(variants)) {
+      db.run(
+        `INSERT INTO variants (makeName, modelName, name, nameAr, kind, aliases, parents, generations)
+         VALUES (:make, :model, :variant, :nameAr, :kind, :aliases, :parents, :generations)`,
+        variant,
+      );
+    }
     db.run('DELETE FROM trims WHERE NOT imported');
     db.run('DELETE FROM generations WHERE NOT imported');
     saveTrims(db, trims.flatMap(rowsOf<TrimLine>), 'shipped');
+    for (const row of rowsOf(generationAliases)) {
+      db.run(
+        `UPDATE generations SET aliases = :aliases
+         WHERE makeName = :make AND modelName = :model AND name = :generation`,
+        row,
+      );
+    }
     db.run('UPDATE catalogue_state SET shippedDigest = ?', digest);
   });
 }

@@ -1,4 +1,9 @@
-import { coversYear, type catalogueEndpoints, type Trim } from '@sikka/contract/catalogue';
+import {
+  coversYear,
+  type catalogueEndpoints,
+  type Generation,
+  type Trim,
+} from '@sikka/contract/catalogue';
 import { equipmentKeys } from '@sikka/contract/equipment';
 import type { z } from 'zod';
 import type { Context } from '../feature';
@@ -16,6 +21,8 @@ type TrimRow = Omit<Trim, DerivedField | 'equipment'> & {
 
 const SELECT_TRIMS = `SELECT num, id, generationId, name, ${specColumns.join()} FROM trims`;
 const IN_GENERATIONS = 'generationId IN (SELECT value FROM json_each(:ids))';
+
+export type Trims = ReturnType<typeof createTrims>;
 
 export function createTrims({ db, catalogue }: Context) {
   function present({ num: _num, generationId, equipment, ...specs }: TrimRow): Trim[] {
@@ -45,6 +52,9 @@ export function createTrims({ db, catalogue }: Context) {
 
   return {
     find: (id: string) => db.all<TrimRow>(`${SELECT_TRIMS} WHERE id = ?`, id).flatMap(present)[0],
+
+    listByGeneration: ({ id }: Generation) =>
+      db.all<TrimRow>(`${SELECT_TRIMS} WHERE generationId = ? ORDER BY num`, id).flatMap(present),
 
     /** In the order of the sheets, which run from the base trim up. */
     list(query: TrimQuery) {

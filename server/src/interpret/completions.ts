@@ -1,10 +1,10 @@
 import type { AdKind } from '@sikka/contract/adFields';
 import type { CarFilters, PlateFilters, Search } from '@sikka/contract/filters';
 import { withoutFilters } from '@sikka/contract/searchEdits';
-import type { Catalogue, Model } from '../catalogue/catalogue';
+import type { Catalogue } from '../catalogue/catalogue';
+import type { CarName } from '../catalogue/names/nameIndex';
 import { carChoices, readCarSearch } from './cars';
 import { severities } from './cars/accidents';
-import { nameBooksOf } from './cars/nameBooks';
 import { interpret } from './interpret';
 import { isEveryday } from '../language/everyday';
 import type { Phrasebook } from '../language/phrasebook';
@@ -17,10 +17,17 @@ const UNFINISHED_LENGTHS = [3, 2, 1];
 const PER_SOURCE = 8;
 const MODELS_OF_A_MAKE = 16;
 
-const fullName = ({ makeName, name }: Model) => `${makeName} ${name}`;
+const formatCarName = ({ make, model, generation, variant }: CarName) =>
+  [make, model, generation, variant].flatMap(level => level?.name ?? []).join(' ');
 
-const meaningsFrom = <Meaning>(book: Phrasebook<Meaning> | undefined, start: string) =>
-  [...new Set(book?.startingWith(start).flatMap(entry => entry.meanings))].slice(0, PER_SOURCE);
+const hasDetail = (car: CarName) => !!(car.generation ?? car.variant);
+
+/** The names that begin with `start`, whole models before their generations and variants. */
+const completeNames = (book: Phrasebook<CarName> | undefined, start: string) =>
+  [...new Set(book?.startingWith(start).flatMap(entry => entry.meanings))]
+    .sort((a, b) => Number(hasDetail(a)) - Number(hasDetail(b)))
+    .slice(0, PER_SOURCE)
+    .map(formatCarName);
 
 const phrasesFrom = <Meaning>(book: Phrasebook<Meaning>, start: string) =>
   book
@@ -29,13 +36,15 @@ const phrasesFrom = <Meaning>(book: Phrasebook<Meaning>, start: string) =>
     .slice(0, PER_SOURCE);
 
 function carPhrases(catalogue: Catalogue, finished: Word[], start: string) {
-  const books = nameBooksOf(catalogue.makes());
-  const { makes, models } = readCarSearch(catalogue, finished);
-  const make = makes?.at(-1);
-  const modelBook = make ? books.modelsByMake.get(make) : books.models;
+  const index = catalogue.getNameIndex();
+  const { makes = [], models = [] } = readCarSearch(catalogue, finished);
+  const make = catalogue.findMake(makes.at(-1) ?? '');
+  const model = make?.models.find(({ name }) => models.includes(name));
+  const booksWithinMake = make && [
+    model ? index.detailsByModel.get(model) : index.modelsByMake.get(make),
+  ];
   return [
-    ...(make ? [] : meaningsFrom(books.makes, start).map(({ name }) => name)),
-    ...(models ? [] : meaningsFrom(modelBook, start).map(fullName)),
+    ...(booksWithinMake ?? [index.makes, index.models]).flatMap(book => completeNames(book, start)),
     ...phrasesFrom(carChoices.spellings, start),
     ...phrasesFrom(severities.spellings, start),
   ];

@@ -1,7 +1,6 @@
 import { interpretEndpoints, MAX_SUGGESTIONS, type Suggestion } from '@sikka/contract/interpret';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
-import { nameBooksOf } from './cars/nameBooks';
 import { completionsOf } from './completions';
 import { interpret } from './interpret';
 
@@ -9,8 +8,6 @@ const MOST_COUNTS_PER_KEYSTROKE = 24;
 
 export function interpretFeature(context: Context): Feature {
   const { catalogue } = context;
-  // Compiled at start, because it would block the event loop during the first request.
-  nameBooksOf(catalogue.makes());
 
   return {
     routes: [

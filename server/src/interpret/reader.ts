@@ -1,6 +1,6 @@
 import { fillers } from '../language/everyday';
 import { isWholeIn } from '../language/phrasebook';
-import { isAttached, textOf, type Word } from '../language/words';
+import { countUnknownWords, textOf, type Word } from '../language/words';
 
 /** What the next few words mean. With no `filters`, they are kept to search descriptions. */
 export interface Reading<Filters> {
@@ -36,11 +36,6 @@ function merged<Filters extends object>(filters: Filters, more: Filters) {
   return result as Filters;
 }
 
-/** A word that no reader knows keeps the figure attached to it, as in "W204". */
-const unknownWord = ([, next]: Word[]) => ({
-  length: isAttached(next) && /^\d{1,3}$/.test(next?.key ?? '') ? 2 : 1,
-});
-
 /** Reads from start to end. At each step the longest reading wins, then the earliest reader. */
 export function readAll<Filters extends { text?: string }>(
   words: Word[],
@@ -52,8 +47,9 @@ export function readAll<Filters extends { text?: string }>(
     const rest = words.slice(at);
     const soFar = { filters, earlier: words.slice(0, at) };
     const readings = readers.flatMap(read => read(rest, soFar) ?? []);
-    const best: Reading<Filters> =
-      readings.sort((a, b) => b.length - a.length)[0] ?? unknownWord(rest);
+    const best: Reading<Filters> = readings.sort((a, b) => b.length - a.length)[0] ?? {
+      length: countUnknownWords(rest),
+    };
     if (best.filters) filters = merged(filters, best.filters);
     else leftOver.push(...rest.slice(0, best.length));
     at += best.length;

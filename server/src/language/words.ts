@@ -12,7 +12,7 @@ export interface Word {
 const FIGURE = /\d{1,3}(?:[,٬،']\d{2,3})*[,٬،']\d{3}(?!\d)(?:\.\d+)?|\d+(?:[.٫]\d+)*/u;
 const ARABIC_LETTERS = /(?:(?=[\p{L}\p{M}])\p{scx=Arabic})+/u;
 const OTHER_LETTERS = /(?:(?!\p{scx=Arabic})[\p{L}\p{M}])+/u;
-const SIGN = /[?؟*<>+%]/u;
+const SIGN = /[?؟*<>+%²]/u;
 const WORD = new RegExp(
   `(.*?)(${[FIGURE, ARABIC_LETTERS, OTHER_LETTERS, SIGN].map(part => part.source).join('|')})`,
   'gsuy',
@@ -36,3 +36,7 @@ export const textOf = (some: Word[], all: Word[]) =>
 export const keyOf = (words: Word[]) => words.map(word => word.key).join('');
 
 export const isAttached = (word?: Word) => word?.gap === '';
+
+/** How many words to skip when the first is unknown. It keeps an attached number, as in "W204". */
+export const countUnknownWords = ([, next]: Word[]) =>
+  isAttached(next) && /^\d{1,3}$/.test(next?.key ?? '') ? 2 : 1;

@@ -1,5 +1,6 @@
 import { spellingsOf } from '@sikka/contract/choiceAliases';
-import type { Named } from '@sikka/contract/catalogue';
+import { isVariantOf, type Named } from '@sikka/contract/catalogue';
+import { latestModelYear } from '@sikka/contract/limits';
 import { foldText } from '@sikka/contract/text';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import { LRUCache } from 'lru-cache';
@@ -45,10 +46,7 @@ const findMatchingValues = (columnKeywords: ColumnKeywords, term: Term) =>
     .filter(({ keywords }) => keywords.some(keyword => matchesKeyword(term, keyword)))
     .map(({ value }) => value);
 
-const listSpellings = (name: string, entry: Named | undefined) =>
-  entry ? [name, entry.nameAr ?? name, ...entry.aliases] : [name];
-
-/** The names in this seller's ads, with their Arabic forms and aliases from the catalogue. */
+/** The names in this seller's ads, with their Arabic forms, for half-typed terms. */
 function readKeywordsByColumn({ db, catalogue }: Context, sellerId: string) {
   const names = db.one<Record<'makes' | 'models' | 'trims', string>>(
     `SELECT json_group_array(DISTINCT makeName) AS makes,
@@ -61,7 +59,7 @@ function readKeywordsByColumn({ db, catalogue }: Context, sellerId: string) {
     const values = (JSON.parse(namesJson) as (string | null)[]).filter(name => name !== null);
     return values.map(value => ({
       value,
-      keywords: listKeywords(listSpellings(value, entriesByName.get(value))),
+      keywords: listKeywords([value, entriesByName.get(value)?.nameAr ?? value]),
     }));
   };
   const makes = catalogue.makes();
@@ -79,14 +77,14 @@ function readKeywordsByColumn({ db, catalogue }: Context, sellerId: string) {
 
 /**
  * An SQL condition, with its named parameters, for the ads that match every term of `query`.
- * It names only columns of the index `ads_for_owner_search`.
+ * Only a generation or variant needs a column outside the index `ads_for_owner_search`.
  */
 export function buildSearchFilter(context: Context, sellerId: string, query: string) {
   const words = splitWords(query);
-  const params: Record<string, string> = {};
+  const params: Record<string, string | number> = {};
   if (words.length === 0) return { sql: 'TRUE', params };
 
-  function bindParam(value: string) {
+  function bindParam(value: string | number) {
     const name = `search${Object.keys(params).length}`;
     params[name] = value;
     return `:${name}`;
@@ -115,10 +113,34 @@ export function buildSearchFilter(context: Context, sellerId: string, query: str
     return `(${alternatives.join(' OR ')})`;
   }
 
-  const termConditions = words.map((text, index) =>
-    buildTermCondition({ text, isLast: index === words.length - 1 }),
-  );
+  const buildTermsCondition = (texts: string[]) =>
+    texts
+      .map((text, index) => buildTermCondition({ text, isLast: index === texts.length - 1 }))
+      .join(' AND ');
+
+  /** Matches the car that `query` names in any spelling, such as "chevy" or "فكسار 2020". */
+  function buildCarCondition() {
+    const { make, model, generation, variant, leftover } = context.catalogue.resolveName(query);
+    if (!make) return 'FALSE';
+    const conditions = [`makeName = ${bindParam(make.name)}`];
+    if (model) conditions.push(`modelName = ${bindParam(model.name)}`);
+    if (model && variant) {
+      const variants = model.variants.filter(each => isVariantOf(each, variant.name));
+      const names = bindParam(JSON.stringify(variants.map(each => each.name)));
+      conditions.push(`variantName IN (SELECT value FROM json_each(${names}))`);
+    }
+    if (generation) {
+      const { id, yearFrom, yearTo } = generation;
+      conditions.push(
+        `year BETWEEN ${bindParam(yearFrom)} AND ${bindParam(yearTo ?? latestModelYear())}`,
+        `(generationId IS NULL OR generationId = ${bindParam(id)})`,
+      );
+    }
+    return [...conditions, buildTermsCondition(splitWords(leftover))].filter(Boolean).join(' AND ');
+  }
+
   // A VIN may be typed with spaces or hyphens, which split it into terms too short to match.
   const wholeVinCondition = buildVinCondition(words.join(''));
-  return { sql: `((${termConditions.join(' AND ')}) OR ${wholeVinCondition})`, params };
+  const alternatives = [buildTermsCondition(words), buildCarCondition(), wholeVinCondition];
+  return { sql: `(${alternatives.map(sql => `(${sql})`).join(' OR ')})`, params };
 }

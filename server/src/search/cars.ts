@@ -33,7 +33,13 @@ export function describeCarMarket(catalogue: Catalogue): Market<CarFilters> {
   function getTerms(ad: ListedAd) {
     const [make, model, trim] = [ad.makeName ?? '', ad.modelName ?? '', ad.trimName ?? ''];
     const inArabic = [catalogue.findMake(make), catalogue.findModel(make, model)];
-    const titles = [make, model, `${model} ${trim}`, ...inArabic.flatMap(e => e?.nameAr ?? [])];
+    const titles = [
+      make,
+      model,
+      `${model} ${trim}`,
+      ad.variantName ?? '',
+      ...inArabic.flatMap(e => e?.nameAr ?? []),
+    ];
     // Run together too, as in "landcruiser" and "lx570".
     return [...titles.map(foldName), ...termsOf([...titles, ad.description].join(' '))];
   }

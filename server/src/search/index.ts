@@ -29,8 +29,9 @@ export function searchFeature(context: Context): Feature {
         search.counts({ kind: 'car', filters }),
       ),
       route(searchEndpoints.generationCounts, ({ query: { filters = {} } }) => {
+        // With `models`, the other chosen models would count towards each generation.
         const countCars = (id: string) =>
-          search.count({ kind: 'car', filters: { ...filters, generations: [id] } });
+          search.count({ kind: 'car', filters: { ...filters, models: [], generations: [id] } });
         return Object.fromEntries((filters.generations ?? []).map(id => [id, countCars(id)]));
       }),
       route(searchEndpoints.plateCounts, ({ query: { filters = {} } }) =>

@@ -31,7 +31,7 @@ export type Condition =
 
 export interface Filter<Given, Filters = unknown> {
   /** An ad passes the filter if it meets all of these. */
-  toConditions(given: Given): Condition[];
+  toConditions(given: Given, filters: Filters): Condition[];
   getEntries?(ad: ListedAd): IndexEntry[];
   column?: Column;
   /** Present if ads are counted by option. The options are the keys with these prefixes. */
@@ -71,6 +71,8 @@ export const toThresholdKey = ({ name }: Column, threshold: number) => `${name}>
 export const isGiven = (value: unknown): value is {} =>
   Array.isArray(value) ? value.length > 0 : value !== undefined;
 
-/** The conditions of the filter called `name`, when its value is `given`. */
-export const toConditions = ({ filters }: Market, name: string, given: unknown) =>
-  (isGiven(given) && filters[name]?.toConditions(given)) || [];
+/** The conditions of the filter called `name`, in a search for `filters`. */
+export function toConditions(market: Market, name: string, filters: Record<string, unknown>) {
+  const given = filters[name];
+  return (isGiven(given) && market.filters[name]?.toConditions(given, filters)) || [];
+}

@@ -14,9 +14,9 @@ export function countOptions(
   filters: Record<string, unknown>,
 ): Counts {
   const allAds = reader.findMatches([]).matches;
-  const adsByFilter = Object.entries(filters).map(([name, given]) => ({
+  const adsByFilter = Object.keys(filters).map(name => ({
     name,
-    ads: reader.findMatches(toConditions(market, name, given)).matches,
+    ads: reader.findMatches(toConditions(market, name, filters)).matches,
   }));
   const intersect = (applied: typeof adsByFilter) =>
     applied.reduce((matches, { ads }) => Bitmap.and(matches, ads), allAds);

@@ -48,7 +48,7 @@ const wholeNumber: Filter<string> = {
   getEntries: ad => [{ key: `shape:${shapeOf(getNumber(ad))}` }],
   toConditions: pattern => [
     { keys: findShapes(pattern).map(shape => `shape:${shape}`) },
-    ...startsWith.toConditions(pattern),
+    ...startsWith.toConditions(pattern, {}),
   ],
 };
 

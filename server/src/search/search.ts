@@ -20,7 +20,7 @@ export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
 
   const findMatches = ({ kind, filters }: Search) =>
     readers[kind].findMatches(
-      Object.entries(filters).flatMap(([name, given]) => toConditions(markets[kind], name, given)),
+      Object.keys(filters).flatMap(name => toConditions(markets[kind], name, filters)),
     );
 
   function getSorter({ kind }: Search, sort: Sort) {

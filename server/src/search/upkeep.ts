@@ -73,6 +73,11 @@ export function maintainIndex(context: Context): Listener[] {
   return [
     onEvent('adsChanged', ({ changes }) => applyAdChanges(changes)),
 
+    // An ad's keys also depend on the catalogue's Arabic names and variants.
+    onEvent('adsResolved', ({ ads }) =>
+      ads.filter(ad => ad.status === 'active').forEach(ad => reindexAtCommit(ad.num)),
+    ),
+
     // Indexing thousands of ads at once would block other requests, so it continues in the background.
     onEvent('userChanged', ({ before, after }) => {
       if (before.sellerType === after.sellerType) return;

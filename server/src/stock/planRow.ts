@@ -12,6 +12,16 @@ import { normalizeText, type ParsedRow } from './parseRow';
 /** No car sells for less, so a lower price was probably written in thousands. */
 const MIN_PLAUSIBLE_PRICE_AED = 1000;
 
+const NAME_FIELDS = ['makeName', 'modelName', 'trimName'] as const;
+const BLANK_CAR = {
+  makeName: null,
+  modelName: null,
+  trimName: null,
+  year: null,
+  generationId: null,
+  trimId: null,
+};
+
 export interface KeyedRow extends ParsedRow {
   keys: CarKeys;
 }
@@ -24,24 +34,15 @@ export function skipRow(row: Omit<ParsedRow, 'ad'>, ...newErrors: RowIssue[]): P
 
 /** Applies the catalogue's spelling, as saving would, so that "TOYOTA" is not seen as a change. */
 function normalizeNames(catalogue: Catalogue, ad: StockAd, existingAd?: AdRow): StockAd {
-  const makeName = ad.makeName ?? existingAd?.makeName ?? '';
-  const make = ad.makeName && catalogue.findMake(ad.makeName);
-  const model = ad.modelName && catalogue.findModel(makeName, ad.modelName);
-  return { ...ad, ...(make && { makeName: make.name }), ...(model && { modelName: model.name }) };
+  const stated = { ...BLANK_CAR, ...existingAd, ...ad };
+  const names = catalogue.normalizeNames(stated);
+  const changedFields = NAME_FIELDS.filter(field => names[field] !== stated[field]);
+  return { ...ad, ...Object.fromEntries(changedFields.map(field => [field, names[field]])) };
 }
 
-function buildTitle(
-  catalogue: Catalogue,
-  { year = null, makeName = null, modelName = null }: StockAd,
-) {
-  const car = {
-    kind: 'car' as const,
-    year,
-    makeName,
-    modelName,
-    makeNameAr: catalogue.findMake(makeName ?? '')?.nameAr ?? null,
-    modelNameAr: catalogue.findModel(makeName ?? '', modelName ?? '')?.nameAr ?? null,
-  };
+function buildTitle(catalogue: Catalogue, ad: StockAd) {
+  const names = catalogue.getTitleNames(catalogue.identify({ ...BLANK_CAR, ...ad }));
+  const car = { kind: 'car' as const, year: ad.year ?? null, ...names };
   return { en: adTitle(car, 'en'), ar: adTitle(car, 'ar') };
 }
 
@@ -79,8 +80,8 @@ function planDraft(
   if (!vin && !(makeName && modelName)) return skipRow(row, createRowIssue('carUnidentified'));
 
   const specs = vin ? vinDecoder.decodeVin(vin) : {};
-  const compatibleSpecs = selectCompatibleSpecs(normalizeNames(catalogue, row.ad), specs);
-  const ad = normalizeNames(catalogue, { ...compatibleSpecs, ...row.ad });
+  const stated = normalizeNames(catalogue, row.ad);
+  const ad = normalizeNames(catalogue, { ...selectCompatibleSpecs(stated, specs), ...stated });
   const warnings = listDraftWarnings(catalogue, ad, specs);
   if (wasSoldBefore) warnings.push(createRowIssue('vinSoldBefore'));
   return {
@@ -91,7 +92,7 @@ function planDraft(
     ad,
     title: buildTitle(catalogue, ad),
     warnings,
-    vinFields: stockFields.filter(field => ad[field] !== undefined && !(field in row.ad)),
+    vinFields: stockFields.filter(field => ad[field] !== undefined && !(field in stated)),
     changes: [],
     clientId: vin ? undefined : keys.clientId,
   };

@@ -7,7 +7,6 @@ import type { Word } from '../../language/words';
 import { readAll, readFiller, type Reader } from '../reader';
 import { readAccidents } from './accidents';
 import { readCategory, readMakeCountry } from './categories';
-import { nameBooksOf } from './nameBooks';
 import { nameReaders } from './names';
 import { readQuantity, readShortenedYear, readUnused } from './quantities';
 import { readArabicTrimName } from './trims';
@@ -75,11 +74,11 @@ function withoutDriveAsBody(catalogue: Catalogue, filters: CarFilters): CarFilte
 }
 
 export function readCarSearch(catalogue: Catalogue, words: Word[]) {
-  const names = nameReaders(nameBooksOf(catalogue.makes()));
+  const names = nameReaders(catalogue);
   const filters = readAll<CarFilters>(words, [
     readAccidents,
-    readArabicTrimName,
     ...names.exact,
+    readArabicTrimName,
     readMakeCountry,
     readCategory,
     readQuantity,
@@ -93,7 +92,6 @@ export function readCarSearch(catalogue: Catalogue, words: Word[]) {
     readFiller,
     carChoices.readMisspeltChoice,
     names.readMisspeltName,
-    names.readMisspeltMakeOfModel,
   ]);
   return withoutDriveAsBody(catalogue, filters);
 }

@@ -1,101 +1,87 @@
 import type { CarFilters } from '@sikka/contract/filters';
-import { foldName } from '@sikka/contract/text';
-import type { Make, Model } from '../../catalogue/catalogue';
-import { denials, isEveryday } from '../../language/everyday';
-import { isMisspellingOf, misspeltAt } from '../../language/misspellings';
-import { isWholeIn, phraseList, type Found } from '../../language/phrasebook';
+import type { Catalogue } from '../../catalogue/catalogue';
+import type { NameMatch } from '../../catalogue/names/matchDetails';
+import { matchMisspeltName } from '../../catalogue/names/matchMisspeltName';
+import { matchName, type MatchContext, type Matcher } from '../../catalogue/names/matchName';
+import { denials } from '../../language/everyday';
+import { phraseList } from '../../language/phrasebook';
 import type { Word } from '../../language/words';
-import type { Reader, Reading } from '../reader';
-import { doubleMeanings, modelAfterMake, modelAlone } from './models';
-import type { NameBooks } from './nameBooks';
+import type { Reader, SoFar } from '../reader';
 
 /** People use this model's name as a make's, for every model that begins with it. */
 const RANGE_ROVER = 'Range Rover';
 
-const alternatives = phraseList('or, and, vs', 'او, و');
+const conjunctions = phraseList('or, and, vs', 'او, و, ولا');
 
-const MIN_DISTINCT_NAME_LENGTH = 5;
+/** Arabic writes "and" as the first letter of the next word. */
+const startsAlternative = ([first]: Word[], earlier: Word[]) =>
+  !!conjunctions.at(earlier.slice(-1)) || /[,،/]|^ و/.test(`${first?.gap}${first?.key.charAt(0)}`);
 
-/** A dictionary rules out real English words of four letters. There is none for Arabic. */
-const getTolerance = ([first]: Word[]) => ({
-  unknownWord: /^[a-z]/.test(first?.key ?? '') ? 4 : 5,
-});
-
-/** Short and ambiguous names are too close to too many words to be guessed at. */
-const isDistinct = ({ key }: Found<unknown>) =>
-  key.length >= MIN_DISTINCT_NAME_LENGTH && !doubleMeanings.has(key);
-
-/** A name that several makes share means the most traded one's model. */
-function modelReading(
-  { length, meanings }: Found<Model>,
-  models: Model[] = meanings,
-): Reading<CarFilters> {
-  const [{ makeName }] = meanings;
-  const names = models.filter(model => model.makeName === makeName).map(model => model.name);
-  return { length, filters: { makes: [makeName], models: [...new Set(names)] } };
+/** The last car in the filters so far. An alternative may replace its generation and variant. */
+function buildContext(
+  catalogue: Catalogue,
+  words: Word[],
+  { filters, earlier }: SoFar<CarFilters>,
+): MatchContext {
+  const context = { isAlternative: startsAlternative(words, earlier), correctsSpelling: true };
+  const make = catalogue.findMake(filters.makes?.at(-1) ?? '');
+  if (!make) return context;
+  const model = filters.models
+    ?.map(name => make.models.find(each => each.name === name))
+    .findLast(Boolean);
+  if (context.isAlternative) return { ...context, car: { make, model } };
+  const generation = model?.generations.find(({ id }) => filters.generations?.includes(id));
+  const variant = model?.variants.find(({ name }) => filters.variants?.includes(name));
+  return { ...context, car: { make, model, generation, variant } };
 }
 
-export function nameReaders(books: NameBooks) {
-  const modelsFrom = (start: string) =>
-    books.models.startingWith(start).flatMap(entry => entry.meanings);
+export function nameReaders(catalogue: Catalogue) {
+  const index = catalogue.getNameIndex();
 
-  function modelOrFamilyReading(found: Found<Model>) {
-    const isFamily =
-      found.meanings[0].name === RANGE_ROVER && new Set(modelsFrom(found.key)).size > 1;
-    if (!isFamily) return modelReading(found);
-    const kin = modelsFrom(foldName(RANGE_ROVER));
-    return modelReading(
-      found,
-      kin.filter(({ name }) => name.startsWith(RANGE_ROVER)),
-    );
+  /** True for "Range Rover" alone, and false for "Vogue" or "Land Rover Range Rover". */
+  function namesEveryRangeRover({ length, cars: [car] }: NameMatch, words: Word[]) {
+    if (car.model?.name !== RANGE_ROVER) return false;
+    const found = index.models.at(words, candidate => candidate.length === length);
+    const longerNames = found ? index.models.startingWith(found.key) : [];
+    return longerNames.some(({ meanings }) => meanings[0].model !== car.model);
   }
 
-  function makeReading(
-    { length, meanings: [make] }: Found<Make>,
-    words: Word[],
-  ): Reading<CarFilters> {
-    const models = books.modelsByMake.get(make.name);
-    const model = models && modelAfterMake(models, words.slice(length));
-    return model
-      ? { ...modelReading(model), length: length + model.length }
-      : { length, filters: { makes: [make.name] } };
+  /** A name that several makes share means the most traded one's model. */
+  function toFilters(match: NameMatch, words: Word[]): CarFilters {
+    const [{ make, generation, variant }] = match.cars;
+    const models = namesEveryRangeRover(match, words)
+      ? make.models.filter(({ name }) => name.startsWith(RANGE_ROVER))
+      : match.cars.flatMap(car => (car.make === make && car.model) || []);
+    return {
+      makes: [make.name],
+      models: models.length > 0 ? [...new Set(models.map(({ name }) => name))] : undefined,
+      generations: generation && [generation.id],
+      variants: variant && [variant.name],
+    };
   }
 
-  /** "Toyota", "merc g63", "Peugeot 2008", "Seat Leon". */
-  const readMake: Reader<CarFilters> = (words, { filters }) => {
-    const make = books.makes.at(words, isWholeIn(words));
-    if (!make) return undefined;
-    const reading = makeReading(make, words);
-    const isJustAWord = isEveryday(make.key) || (filters.makes && doubleMeanings.has(make.key));
-    return isJustAWord && !reading.filters?.models ? undefined : reading;
-  };
+  const createReader =
+    (matcher: Matcher): Reader<CarFilters> =>
+    (words, soFar) => {
+      const context = buildContext(catalogue, words, soFar);
+      const match = matcher(index, words, context);
+      if (!match) return undefined;
+      // The filter's values are alternatives, so the Platinum of "LE 2020 Platinum" stays a keyword.
+      const knownVariant = context.car?.variant;
+      if (knownVariant && match.cars[0].variant?.parents.includes(knownVariant.name)) {
+        return { length: match.length };
+      }
+      return { length: match.length, filters: toFilters(match, words) };
+    };
 
-  /** The ES of "Lexus 2019 ES". */
-  const readModelOfNamedMake: Reader<CarFilters> = (words, { filters }) => {
-    const models = books.modelsByMake.get(filters.makes?.at(-1) ?? '');
-    const model = models && modelAlone(models, words);
-    return model && modelReading(model);
-  };
-
-  /** "Prado", "فتك", "LX 570". */
-  const readModel: Reader<CarFilters> = (words, { filters }) => {
-    const model = modelAlone(books.models, words, !!filters.makes);
-    return model && modelOrFamilyReading(model);
-  };
-
-  /** A make and a model with no space between them: "toyotacamry". */
-  const readJoinedName: Reader<CarFilters> = words => {
-    const model = books.fullNames.at(words.slice(0, 1));
-    return model && modelReading(model);
-  };
-
-  const readName: Reader<CarFilters> = (words, soFar) =>
-    readMake(words, soFar) ?? readModel(words, soFar);
+  const readName = createReader(matchName);
 
   /** No filter says "not Toyota", and those words must not find Toyotas, so they go. */
   const readDeniedName: Reader<CarFilters> = (words, soFar) => {
     const denial = denials.at(words);
-    const name = denial && readName(words.slice(denial.length), soFar);
+    if (!denial) return undefined;
+    const context = { ...buildContext(catalogue, words, soFar), isAlternative: true };
+    const name = matchName(index, words.slice(denial.length), context);
     return name && { length: denial.length + name.length, filters: {} };
   };
 
@@ -106,28 +92,8 @@ export function nameReaders(books: NameBooks) {
     return { length: 1, filters: { bodyTypes: ['suv'] } };
   };
 
-  /** "Toyoya", "land crusier", "فورتشينر". */
-  const readMisspeltName: Reader<CarFilters> = (words, { filters, earlier }) => {
-    // After a model, an unknown word is likelier its trim: an RS 6 Avant is no Hyundai Avante.
-    if (filters.models && !alternatives.at(earlier.slice(-1))) return undefined;
-    const make = misspeltAt(books.popularMakes, words, getTolerance(words));
-    if (make && isDistinct(make)) return makeReading(make, words);
-    const model = misspeltAt(books.popularModels, words, getTolerance(words));
-    return model && isDistinct(model) ? modelOrFamilyReading(model) : undefined;
-  };
-
-  /** "BWM X5", "sportage kai": the model confirms a make that is too short to guess alone. */
-  const readMisspeltMakeOfModel: Reader<CarFilters> = ([first, ...rest], { filters }) => {
-    if (!first || !/^[a-z]{3,}$/.test(first.key)) return undefined;
-    const makesOfNextModel = modelAlone(books.models, rest)?.meanings.map(model => model.makeName);
-    const candidates = makesOfNextModel ?? (filters.models && filters.makes);
-    const make = candidates?.find(name => isMisspellingOf(first.key, foldName(name)));
-    return make ? { length: 1, filters: { makes: [make] } } : undefined;
-  };
-
   return {
-    exact: [readAnyJeep, readMake, readModelOfNamedMake, readModel, readJoinedName, readDeniedName],
-    readMisspeltName,
-    readMisspeltMakeOfModel,
+    exact: [readAnyJeep, readName, readDeniedName],
+    readMisspeltName: createReader(matchMisspeltName),
   };
 }

@@ -15,7 +15,7 @@ const arabicTrimNames = phraseTable({
   Denali: ['دينالي'],
 });
 
-/** Ads store trim names in Latin letters, so "بلاتينيوم" after a model searches for "Platinum". */
+/** For a model that has no such variant, "بلاتينيوم" searches for the keyword "Platinum". */
 export const readArabicTrimName: Reader<CarFilters> = (words, { filters }) => {
   const trim = filters.models && arabicTrimNames.at(words);
   return trim && { length: trim.length, filters: { text: trim.meanings[0] } };

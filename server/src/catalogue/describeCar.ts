@@ -1,0 +1,33 @@
+import { coversYear, isVariantOf, type Trim } from '@sikka/contract/catalogue';
+import type { Catalogue } from './catalogue';
+import type { Trims } from './trims';
+
+const YEAR = /\b(19|20)\d\d\b/;
+
+/** What the catalogue holds on the car that `text` names. */
+export function describeCar(catalogue: Catalogue, trims: Trims, text: string) {
+  const { make, model, generation, variant, leftover } = catalogue.resolveName(text);
+  const year = Number(leftover.match(YEAR)?.[0]);
+  const candidates = (generation ? [generation] : (model?.generations ?? []))
+    .filter(each => !year || coversYear(each, year))
+    .filter(each => !variant?.generations.length || variant.generations.includes(each.name));
+
+  function hasVariant(trim: Trim) {
+    if (!make || !variant) return true;
+    const options = { within: { make, model }, correctsSpelling: false };
+    const trimVariant = catalogue.resolveName(trim.name, options).variant;
+    return !!trimVariant && isVariantOf(trimVariant, variant.name);
+  }
+
+  return {
+    makeName: make?.name ?? null,
+    modelName: model?.name ?? null,
+    variantName: variant?.name ?? null,
+    generations: generation || year ? candidates : [],
+    trims:
+      generation || year || variant
+        ? candidates.flatMap(trims.listByGeneration).filter(hasVariant)
+        : [],
+    leftover,
+  };
+}
