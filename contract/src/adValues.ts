@@ -13,6 +13,9 @@ export const adFieldNames = {
   plate: Object.keys(plateFields.shape) as AdFieldName[],
 };
 
+/** The fields that distinguish one car or plate from every other. */
+export const identifierFieldNames = { car: ['vin'], plate: ['emirate', 'code', 'number'] } as const;
+
 const NEW_AD_VALUES: AdValues = { description: '', showPhone: false };
 
 /** Every editable field of `ad`, or of a new ad. */

@@ -1,8 +1,15 @@
-import type { AdChanges, AdKind, carFields, plateFields } from '@sikka/contract/adFields';
+import type { AdKind } from '@sikka/contract/adFields';
+import type { Ad } from '@sikka/contract/ads';
+import {
+  getAdValues,
+  identifierFieldNames,
+  parseAdValues,
+  type AdValues,
+} from '@sikka/contract/adValues';
 import type { Media, MediaKind } from '@sikka/contract/media';
-import type { z } from 'zod';
+import { filterFields, isSameValue } from '@sikka/contract/merge';
 import type { KeptFile } from '../device/types';
-import type { RequestError } from '../services/requestError';
+import { hasCode, type RequestError } from '../services/requestError';
 
 /** A photo or a video, from the moment that it is picked. */
 export interface AdFile {
@@ -14,35 +21,26 @@ export interface AdFile {
   error?: RequestError;
 }
 
-/** What this phone knows of an ad that is being written here. */
+export type EditFields = AdValues & { mediaKeys?: string[] };
+
+/** An ad that is being edited on this phone: a baseline, and the seller's changes to it. */
 export interface AdEdit {
   kind: AdKind;
-  /** Unset until the first save. */
+  /** Undefined until the first save. */
   adId?: string;
   isDraft: boolean;
-  /** In the seller's order, however the uploads finish. */
-  files: AdFile[];
-  /** The ad's media and `updatedAt`, as last heard from the server. */
-  savedKeys: string[];
-  savedAt: string;
-}
-
-/** One kind's fields as the seller has typed them, so a number may still be text. */
-export type AdValues = Partial<z.input<typeof carFields> & z.input<typeof plateFields>>;
-
-/** Form input that the server does not have yet. */
-export interface PendingChanges {
-  /** The ad's title, for listing the draft while offline. */
-  title: string;
+  /** The ad as the server last sent it. An edit from saved state 1 has none until it is reloaded. */
+  baseline?: Ad;
   /** The raw input of each changed field, valid or not. */
-  values: AdValues;
-  /** The valid subset of `values`, parsed. */
-  fields: AdChanges;
+  changes: AdValues;
+  /** Every file, in the seller's order. */
+  files: AdFile[];
+  /** The fields that another device also changed. Nothing is saved until the seller resolves them. */
+  conflicts: (keyof EditFields)[];
+  /** The fields of a request that has no reply yet, so the server may or may not have them. */
+  unconfirmed?: EditFields;
+  error?: RequestError;
 }
-
-/** Whether saving `changes` would create the draft or change one of its fields. */
-export const needsSync = (edit: AdEdit, changes: PendingChanges) =>
-  edit.isDraft && (!edit.adId || Object.keys(changes.fields).length > 0);
 
 export const isUploading = (file: AdFile) => !file.media && !file.error;
 
@@ -50,20 +48,59 @@ export const photosOf = (files: AdFile[]) => files.filter(file => file.kind === 
 
 export const uploaded = (files: AdFile[]) => files.flatMap(file => file.media ?? []);
 
-export const keysOf = (media: Media[]) => media.map(({ mediaKey }) => mediaKey);
+const getMediaKeys = (media: Media[] = []) => media.map(({ mediaKey }) => mediaKey);
 
-/** The media that the ad should have, or nothing if it already has them. */
-export function unsavedKeys({ files, savedKeys }: AdEdit) {
-  const keys = keysOf(uploaded(files));
-  return keys.join() === savedKeys.join() ? undefined : keys;
+export const createEdit = (kind: AdKind, ad?: Ad): AdEdit => ({
+  kind,
+  adId: ad?.id,
+  isDraft: !ad || ad.status === 'draft',
+  baseline: ad,
+  changes: {},
+  files: (ad?.media ?? []).map(media => ({ id: media.mediaKey, kind: media.kind, media })),
+  conflicts: [],
+});
+
+export const getBaselineFields = ({ kind, adId, baseline }: AdEdit): EditFields =>
+  adId && !baseline
+    ? {}
+    : { ...getAdValues(kind, baseline), mediaKeys: getMediaKeys(baseline?.media) };
+
+export const getFormValues = ({ kind, baseline, changes }: AdEdit) => ({
+  ...getAdValues(kind, baseline),
+  ...changes,
+});
+
+/** The body of the next save: the valid fields that differ from the baseline. */
+export function getUnsavedFields(edit: AdEdit) {
+  const baseline = getBaselineFields(edit);
+  const local: EditFields = {
+    ...parseAdValues(edit.kind, getFormValues(edit)).fields,
+    mediaKeys: getMediaKeys(uploaded(edit.files)),
+  };
+  return filterFields(local, name => !isSameValue(local[name], baseline[name]));
 }
 
-/** The server's media, with the files that it does not hold yet back in their places. */
-export function withUnsent(media: Media[], known: AdFile[]) {
-  const held = keysOf(media);
-  const files: AdFile[] = media.map(item => ({ id: item.mediaKey, kind: item.kind, media: item }));
-  known.forEach((file, index) => {
-    if (file.kept && !held.includes(file.media?.mediaKey ?? '')) files.splice(index, 0, file);
-  });
-  return files;
+export const needsSave = (edit: AdEdit) =>
+  !!edit.unconfirmed || Object.keys(getUnsavedFields(edit)).length > 0;
+
+/** Whether a valid change or a file exists only on this phone. */
+export const isUnsynced = (edit: AdEdit) => needsSave(edit) || edit.files.some(file => file.kept);
+
+/** Unlike `isUnsynced`, this counts invalid input. */
+export const hasChanges = (edit: AdEdit) =>
+  Object.keys(edit.changes).length > 0 || isUnsynced(edit);
+
+/** What the seller must decide on before the edit can be saved. */
+export function getBlocker({ error, conflicts }: AdEdit) {
+  if (hasCode(error, 'notFound')) return 'deleted';
+  return conflicts.length > 0 ? 'conflict' : undefined;
+}
+
+/** A draft is not autosaved while its VIN or plate is partly typed. */
+export function canAutosave(edit: AdEdit) {
+  const { fields, errors } = parseAdValues(edit.kind, getFormValues(edit));
+  const isPartlyTyped = identifierFieldNames[edit.kind].some(
+    name => name in errors || (!edit.adId && fields[name] === null),
+  );
+  return edit.isDraft && needsSave(edit) && !getBlocker(edit) && !isPartlyTyped;
 }

@@ -1,74 +1,111 @@
-import type { AdChanges } from '@sikka/contract/adFields';
 import { adEndpoints, type Ad } from '@sikka/contract/ads';
-import type { Input } from '@sikka/contract/endpoint';
+import pLimit, { type Limit } from 'p-limit';
 import type { LocalFile } from '../device/types';
 import { i18n } from '../i18n';
-import type { RequestError } from '../services/requestError';
-import { unsavedKeys } from './adEdit';
-import { adEdits, selectUnsyncedDrafts } from './adEdits';
+import { hasCode, type RequestError } from '../services/requestError';
+import { getBlocker, hasChanges, isUnsynced, needsSave } from './adEdit';
+import { pushChanges, receiveAd, reloadAd } from './adEditRequests';
+import { adEdits, selectEdits } from './adEdits';
 import { api } from './api/api';
-import { receiveReply } from './api/baseQuery';
+import { myAdsApi } from './api/myAds';
 import type { Thunk } from './store';
 import { toasted } from './toast';
-
-const CLOSED: RequestError = { code: 'notFound', message: 'The ad is no longer being edited.' };
 
 /** Apart from saving, or each pause in typing would reload every list behind the editor. */
 export const refreshAds = () => api.util.invalidateTags(['Ad', 'AdList']);
 
-let lastSave: Promise<unknown> = Promise.resolve();
+const queuesByKey = new Map<string, Limit>();
 
-/**
- * Saves these fields and the finished uploads, starting the draft if need be. Saves take turns,
- * because an older list of media that arrived late would delete the newer photos.
- */
+/** An edit's requests run one at a time, so that each starts from the previous one's reply. */
+function enqueue<Result>(key: string, task: () => Promise<Result>) {
+  const queue = queuesByKey.get(key) ?? pLimit(1);
+  queuesByKey.set(key, queue);
+  return queue(task);
+}
+
+/** Returns the saved ad, or undefined if the edit now has an error or a conflict. */
 export const saveAd =
-  (key: string, fields: AdChanges = {}): Thunk<Promise<Ad>> =>
-  (dispatch, getState, { http }) => {
-    async function send() {
-      const edit = getState().adEdits.edits[key];
-      if (!edit) throw CLOSED;
-      const { adId, kind } = edit;
-      const changes = { ...fields, kind, mediaKeys: unsavedKeys(edit) };
-      const draft = { ...changes, clientId: key } as Input<typeof adEndpoints.create>;
-      const ad = adId
-        ? await http.call(adEndpoints.update, { ...changes, id: adId })
-        : await http.call(adEndpoints.create, draft);
-      dispatch(adEdits.saved({ key, ad }));
-      dispatch(adEdits.fieldsSaved({ key, fields }));
-      dispatch(receiveReply({ endpoint: adEndpoints.get, input: { id: ad.id } }, ad));
-      return ad;
-    }
+  (key: string): Thunk<Promise<Ad | undefined>> =>
+  (dispatch, getState) =>
+    enqueue(key, async () => {
+      await dispatch(pushChanges(key, { isAutosave: false })).catch((error: RequestError) =>
+        dispatch(adEdits.requestFailed({ key, error })),
+      );
+      const edit = selectEdits(getState())[key];
+      return edit && !getBlocker(edit) && !edit.unconfirmed ? edit.baseline : undefined;
+    });
 
-    const saving = lastSave.then(send);
-    lastSave = saving.catch((error: RequestError) => dispatch(adEdits.refused({ key, error })));
-    return saving;
+/** Saves the edit like `saveAd`, then publishes it. Rejects if only the publishing fails. */
+export const publishAd =
+  (key: string): Thunk<Promise<Ad | undefined>> =>
+  async (dispatch, getState, { http }) => {
+    const draft = await dispatch(saveAd(key));
+    if (!draft || draft.publishedAt) return draft;
+    return enqueue(key, async () => {
+      dispatch(adEdits.requestSent({ key, unconfirmed: {} }));
+      try {
+        dispatch(receiveAd(key, await http.call(adEndpoints.publish, { id: draft.id }), true));
+      } catch (error) {
+        // Only the reply may have been lost.
+        await dispatch(reloadAd(key));
+        if (!selectEdits(getState())[key]?.baseline?.publishedAt) throw error;
+      }
+      return selectEdits(getState())[key]?.baseline;
+    });
   };
 
-/** Ends an edit, and saves a draft's pending changes in the background. */
+/** Removes a closed edit that holds nothing worth restoring, such as part of a VIN alone. */
+const removeIfUnchanged =
+  (key: string): Thunk =>
+  (dispatch, getState) => {
+    const { edits, openKeys } = getState().adEdits;
+    const edit = edits[key];
+    if (!edit || openKeys.includes(key)) return;
+    if (!(edit.adId ? hasChanges(edit) : isUnsynced(edit))) dispatch(adEdits.removed(key));
+  };
+
+/** Saves a draft's changes, or else reloads the ad. Whatever fails stays pending. */
+export const syncEdit =
+  (key: string): Thunk<Promise<void>> =>
+  (dispatch, getState, { session }) =>
+    enqueue(key, async () => {
+      const edit = selectEdits(getState())[key];
+      if (!edit || !session.isSignedIn()) return;
+      const isSave = edit.isDraft && needsSave(edit);
+      try {
+        await dispatch(isSave ? pushChanges(key, { isAutosave: true }) : reloadAd(key));
+      } catch (error) {
+        const isDeleted = hasCode(error, 'notFound');
+        if (isSave || isDeleted)
+          dispatch(adEdits.requestFailed({ key, error: error as RequestError }));
+        if (!isDeleted) return;
+      }
+      if (getState().adEdits.openKeys.includes(key)) return;
+      dispatch(refreshAds());
+      // Offline, a draft is listed from its edit until the cached list has it.
+      const options = { subscribe: false, forceRefetch: true };
+      await dispatch(myAdsApi.endpoints.myAdsFirstPage.initiate({ status: 'draft' }, options));
+      dispatch(removeIfUnchanged(key));
+    });
+
+/** A draft is saved in the background. A published ad's unsaved changes are discarded. */
 export const closeEdit =
   (key: string): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    dispatch(adEdits.closed({ key }));
-    const draft = selectUnsyncedDrafts(getState()).find(unsynced => unsynced.key === key);
-    if (draft) {
-      try {
-        await dispatch(saveAd(key, draft.changes.fields));
-        dispatch(toasted(i18n.t('sell.status.saved')));
-      } catch {
-        dispatch(toasted(i18n.t('sell.savedLocally')));
-      }
+  async (dispatch, getState, { session }) => {
+    dispatch(adEdits.closed(key));
+    const edit = selectEdits(getState())[key];
+    if (!edit || !session.isSignedIn()) return;
+    if (!edit.isDraft) {
+      dispatch(adEdits.removed(key));
+      dispatch(refreshAds());
+      return;
     }
-    dispatch(refreshAds());
+    await dispatch(syncEdit(key));
+    if (!needsSave(edit)) return;
+    const synced = selectEdits(getState())[key];
+    const outcome = synced && needsSave(synced) ? (getBlocker(synced) ?? 'local') : 'saved';
+    dispatch(toasted(i18n.t(`sell.closed.${synced?.isDraft === false ? 'published' : outcome}`)));
   };
-
-/** Saves every draft's pending changes. Those that fail stay pending. */
-export const syncDrafts = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  const drafts = selectUnsyncedDrafts(getState());
-  if (drafts.length === 0) return;
-  await Promise.allSettled(drafts.map(({ key, changes }) => dispatch(saveAd(key, changes.fields))));
-  dispatch(refreshAds());
-};
 
 /** Copies picked files, so that a photo taken offline outlives a restart. */
 export const addFiles =

@@ -1,26 +1,35 @@
-import { createSelector, createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
-import type { AdChanges, AdKind } from '@sikka/contract/adFields';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import type { AdKind } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
-import { shallowEqual } from 'react-redux';
+import type { AdValues } from '@sikka/contract/adValues';
+import { filterFields, isSameValue } from '@sikka/contract/merge';
 import type { KeptFile } from '../device/types';
 import { hasCode, type RequestError } from '../services/requestError';
 import type { UploadOutcome } from '../services/uploadQueue';
 import { signedIn, signedOut } from './account';
 import {
-  keysOf,
-  needsSync,
+  createEdit,
+  getBaselineFields,
+  getFormValues,
+  isUnsynced,
   photosOf,
-  unsavedKeys,
-  withUnsent,
   type AdEdit,
-  type AdValues,
-  type PendingChanges,
 } from './adEdit';
+import { normalizeChanges, rebaseEdit, restoreFileOrder, resumeEdit } from './adEditRebase';
 import { adsApi } from './api/ads';
 
-/** By a key of this phone's making, because a new ad has no id until its first save. */
+/** By a key that this phone generates, because a new ad has no id until its first save. */
 type AdEdits = Record<string, AdEdit>;
-type About<Payload = unknown> = PayloadAction<{ key: string } & Payload>;
+
+interface AdEditsState {
+  edits: AdEdits;
+  /** The edits that an editor is showing. Not persisted. */
+  openKeys: string[];
+  /** Set by a forced sign-out. The edits are erased unless this user is the next to sign in. */
+  retainedForUserId?: string;
+}
+
+const initialState: AdEditsState = { edits: {}, openKeys: [] };
 
 export const filesIn = (edits: AdEdits) => Object.values(edits).flatMap(edit => edit.files);
 
@@ -29,95 +38,78 @@ const fileIn = (edits: AdEdits, id: string) => filesIn(edits).find(file => file.
 export const keyOfAd = (edits: AdEdits, adId: string) =>
   Object.keys(edits).find(key => edits[key]?.adId === adId);
 
-interface AdEditsState {
-  edits: AdEdits;
-  /** By edit key. Separate from `edits`, so that a keystroke does not notify the upload queue. */
-  pendingChanges: Record<string, PendingChanges>;
-  /** The state at a forced sign-out. It is restored only if `userId` is the next to sign in. */
-  retained?: { userId: string; state: AdEditsState };
-}
-
-const initialState: AdEditsState = { edits: {}, pendingChanges: {} };
+/** A reducer of the edit at `payload.key`. It does nothing once that edit has been removed. */
+const createEditReducer =
+  <Payload>(reduce: (edit: AdEdit, payload: Payload) => AdEdit | void) =>
+  ({ edits }: AdEditsState, { payload }: PayloadAction<Payload & { key: string }>) => {
+    const edit = edits[payload.key];
+    if (edit) edits[payload.key] = reduce(edit, payload) ?? edit;
+  };
 
 export const adEditsSlice = createSlice({
   name: 'adEdits',
   initialState,
   reducers: {
-    opened({ edits }, { payload: { key, kind, ad } }: About<{ kind: AdKind; ad?: Ad }>) {
-      const known = edits[key];
-      const { id, status = 'draft', media = [], updatedAt = '' } = ad ?? {};
-      // An upload may have joined the ad since this copy of it was read.
-      if (known && known.savedAt > updatedAt) return;
-      edits[key] = {
-        kind,
-        adId: id,
-        isDraft: status === 'draft',
-        files: withUnsent(media, known?.files ?? []),
-        savedKeys: keysOf(media),
-        savedAt: updatedAt,
-      };
+    opened(state, { payload }: PayloadAction<{ key: string; kind: AdKind; ad?: Ad }>) {
+      const { key, kind, ad } = payload;
+      state.edits[key] = resumeEdit(state.edits[key], kind, ad);
+      state.openKeys.push(key);
     },
 
-    formChanged({ pendingChanges }, { payload: { key, ...changes } }: About<PendingChanges>) {
-      if (Object.keys(changes.values).length > 0) pendingChanges[key] = changes;
-      else delete pendingChanges[key];
+    closed(state, { payload: key }: PayloadAction<string>) {
+      state.openKeys = state.openKeys.filter(openKey => openKey !== key);
     },
 
-    /** A draft keeps its unsaved input and uploads. A published ad's are discarded. */
-    closed({ edits, pendingChanges }, { payload: { key } }: About) {
-      const edit = edits[key];
-      const hasUnsavedMedia = edit && (unsavedKeys(edit) || edit.files.some(file => file.kept));
-      if (edit?.isDraft && (hasUnsavedMedia || pendingChanges[key])) return;
+    removed({ edits }, { payload: key }: PayloadAction<string>) {
       delete edits[key];
-      delete pendingChanges[key];
     },
 
-    /** A field that was edited again while the request was in flight stays pending. */
-    fieldsSaved({ pendingChanges }, { payload: { key, fields } }: About<{ fields: AdChanges }>) {
-      const changes = pendingChanges[key];
-      if (!changes) return;
-      for (const name of Object.keys(fields) as (keyof AdChanges & keyof AdValues)[]) {
-        if (changes.fields[name] !== fields[name]) continue;
-        delete changes.fields[name];
-        delete changes.values[name];
-      }
-      if (Object.keys(changes.values).length === 0) delete pendingChanges[key];
-    },
+    fieldsChanged: createEditReducer((edit, { values }: { values: AdValues }) => {
+      Object.assign(edit.changes, values);
+      const local = normalizeChanges(edit);
+      const baseline = getBaselineFields(edit);
+      // A field that is changed back must still be saved if the server may have the other value.
+      edit.changes = filterFields(
+        edit.changes,
+        name => !isSameValue(local[name], baseline[name]) || name in (edit.unconfirmed ?? {}),
+      );
+      edit.conflicts = edit.conflicts.filter(name => name === 'mediaKeys' || name in edit.changes);
+    }),
 
-    saved({ edits }, { payload: { key, ad } }: About<{ ad: Ad }>) {
-      const edit = edits[key];
-      if (!edit) return;
-      edit.adId = ad.id;
-      edit.isDraft = ad.status === 'draft';
-      edit.savedKeys = keysOf(ad.media);
-      edit.savedAt = ad.updatedAt;
-      for (const file of edit.files) {
-        // A draft's signed addresses run out, and each reply brings new ones.
-        const media = ad.media.find(({ mediaKey }) => mediaKey === file.media?.mediaKey);
-        if (media) Object.assign(file, { media, kept: undefined });
-      }
-    },
+    requestSent: createEditReducer((edit, { unconfirmed }: Pick<AdEdit, 'unconfirmed'>) => {
+      edit.unconfirmed = unconfirmed;
+    }),
 
-    refused(
-      { edits, pendingChanges },
-      { payload: { key, error } }: About<{ error: RequestError }>,
-    ) {
-      const edit = edits[key];
-      if (!edit) return;
-      if (hasCode(error, 'notFound')) {
-        Object.assign(edit, { files: [], savedKeys: [] });
-        delete pendingChanges[key];
-      }
+    adReceived: createEditReducer((edit, reply: { ad: Ad; isSaveReply: boolean }) =>
+      rebaseEdit(current(edit), reply.ad, reply.isSaveReply),
+    ),
+
+    requestFailed: createEditReducer((edit, { error }: { error: RequestError }) => {
+      edit.error = error;
       if (!hasCode(error, 'unknownUpload')) return;
       // An upload that no ad took in time has expired, and can be sent again from its copy.
       for (const file of edit.files) {
         if (file.kept && file.media) Object.assign(file, { media: undefined, error });
       }
-    },
+    }),
 
-    fileAdded({ edits }, { payload: { key, kept } }: About<{ kept: KeptFile }>) {
-      edits[key]?.files.push({ id: kept.keptId, kind: kept.kind, kept });
-    },
+    conflictsResolved: createEditReducer((edit, { winner }: { winner: 'local' | 'remote' }) => {
+      const conflicts = edit.conflicts.splice(0);
+      if (winner === 'local') return;
+      edit.changes = filterFields(edit.changes, name => !conflicts.includes(name));
+      if (conflicts.includes('mediaKeys')) edit.files = restoreFileOrder(edit);
+    }),
+
+    /** The server deletes an ad's media with it, so only the files with a local copy remain. */
+    copiedToNewDraft: createEditReducer(edit => ({
+      ...createEdit(edit.kind),
+      changes: getFormValues(edit),
+      files: edit.files.flatMap(({ id, kind, kept }) => (kept ? { id, kind, kept } : [])),
+    })),
+
+    fileAdded: createEditReducer((edit, { kept }: { kept: KeptFile }) => {
+      edit.files.push({ id: kept.keptId, kind: kept.kind, kept });
+    }),
 
     fileRemoved({ edits }, { payload: id }: PayloadAction<string>) {
       for (const edit of Object.values(edits)) {
@@ -125,13 +117,11 @@ export const adEditsSlice = createSlice({
       }
     },
 
-    photoMoved({ edits }, { payload: { key, from, to } }: About<{ from: number; to: number }>) {
-      const edit = edits[key];
-      if (!edit) return;
+    photoMoved: createEditReducer((edit, { from, to }: { from: number; to: number }) => {
       const photos = photosOf(edit.files);
       photos.splice(to, 0, ...photos.splice(from, 1));
       edit.files = [...photos, ...edit.files.filter(file => file.kind !== 'photo')];
-    },
+    }),
 
     uploadEnded({ edits }, { payload: { keptId, ...outcome } }: PayloadAction<UploadOutcome>) {
       Object.assign(fileIn(edits, keptId) ?? {}, outcome);
@@ -143,36 +133,29 @@ export const adEditsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(signedOut, (state, { payload: { forced, userId } }) => {
-        if (!forced) return initialState;
-        return userId ? { ...initialState, retained: { userId, state: current(state) } } : state;
-      })
-      .addCase(signedIn, ({ retained }, { payload: user }) =>
-        retained?.userId === user.id ? retained.state : initialState,
+      .addCase(signedOut, (state, { payload: { forced, userId } }) =>
+        forced ? { ...state, retainedForUserId: userId ?? state.retainedForUserId } : initialState,
+      )
+      .addCase(signedIn, ({ edits, retainedForUserId }, { payload: user }) =>
+        retainedForUserId === user.id ? { edits, openKeys: [] } : initialState,
       )
       .addCase(adsApi.internalActions.onOnline, ({ edits }) => {
         for (const file of filesIn(edits)) if (hasCode(file.error, 'network')) delete file.error;
       })
-      .addMatcher(adsApi.endpoints.removeAd.matchFulfilled, (state, { meta }) => {
-        const key = keyOfAd(state.edits, meta.arg.originalArgs.id) ?? '';
-        delete state.edits[key];
-        delete state.pendingChanges[key];
+      .addMatcher(adsApi.endpoints.removeAd.matchFulfilled, ({ edits }, { meta }) => {
+        delete edits[keyOfAd(edits, meta.arg.originalArgs.id) ?? ''];
       }),
   selectors: {
-    /** Drafts with valid changes that exist only on this phone, newest first. */
-    selectUnsyncedDrafts: createSelector(
-      [(state: AdEditsState) => state.edits, (state: AdEditsState) => state.pendingChanges],
-      (edits, pendingChanges) =>
-        Object.entries(pendingChanges)
-          .flatMap(([key, changes]) => {
-            const edit = edits[key];
-            return edit && needsSync(edit, changes) ? { key, edit, changes } : [];
-          })
-          .reverse(),
-      { memoizeOptions: { resultEqualityCheck: shallowEqual } },
-    ),
+    selectEdits: state => state.edits,
+    selectClosedDrafts: ({ edits, openKeys }) =>
+      Object.fromEntries(
+        Object.entries(edits).filter(
+          ([key, edit]) =>
+            !openKeys.includes(key) && edit.isDraft && (edit.adId || isUnsynced(edit)),
+        ),
+      ),
   },
 });
 
 export const adEdits = adEditsSlice.actions;
-export const { selectUnsyncedDrafts } = adEditsSlice.selectors;
+export const { selectEdits, selectClosedDrafts } = adEditsSlice.selectors;

@@ -12,7 +12,7 @@ const SAVED_STATE_VERSION = 2;
 
 export const KEY_PREFIX = 'sikka.';
 
-export interface SaveOptions<State> extends Pick<PersistConfig<State>, 'transforms'> {
+export interface SaveOptions<State> extends Pick<PersistConfig<State>, 'transforms' | 'blacklist'> {
   /** By the version that each produces, from the slice as the previous version saved it. */
   migrations?: Record<number, (previous: never) => Partial<State>>;
 }
@@ -22,14 +22,14 @@ export const persistSlice = (
   storage: KeyValueStorage,
   name: string,
   reducer: Reducer<object>,
-  { migrations = {}, transforms }: SaveOptions<object> = {},
+  { migrations = {}, ...options }: SaveOptions<object> = {},
 ) =>
   persistReducer(
     {
       key: name,
       keyPrefix: KEY_PREFIX,
       storage,
-      transforms,
+      ...options,
       version: SAVED_STATE_VERSION,
       migrate: createMigrate(migrations as unknown as MigrationManifest),
       // By default a slow read is taken for an empty one, and the saved state is overwritten.

@@ -9,6 +9,7 @@ import {
 import type { Services } from '../services';
 import { accountSlice } from './account';
 import { adEditsSlice } from './adEdits';
+import { migrateAdEditsToV2 } from './adEditsMigration';
 import { api } from './api/api';
 import { chatsSlice } from './chats';
 import { compareSlice } from './compare';
@@ -42,6 +43,7 @@ const reducers = {
 
 /** A slice that is not listed here is saved whole. */
 const saveOptions: { [Name in keyof State]?: SaveOptions<State[Name]> | 'never' } = {
+  adEdits: { blacklist: ['openKeys'], migrations: { 2: migrateAdEditsToV2 } },
   api: 'never',
   chats: { transforms: recentChatsOnly },
   toast: 'never',

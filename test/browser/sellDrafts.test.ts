@@ -67,11 +67,11 @@ test('a first save whose reply is lost is shown, and its retry makes no second d
   });
   await app.field('VIN').fill(ACCORD);
   await app.sees('Your changes are not saved');
-  await onlyAd(server, user, { makeName: 'Honda' });
+  await onlyAd(server, user, { vin: ACCORD });
   losing = false;
   await app.push('Retry');
   await app.sees('Draft saved');
-  await onlyAd(server, user, { vin: ACCORD });
+  await onlyAd(server, user, { vin: ACCORD, makeName: 'Honda' });
 });
 
 test('another seller’s ad cannot be opened for editing', async () => {

@@ -5,6 +5,7 @@ export { catalogue } from './catalogue';
 export { chat } from './chat';
 export { common } from './common';
 export { compare } from './compare';
+export { conflict } from './conflict';
 export { home } from './home';
 export { leaving } from './leaving';
 export { loan } from './loan';

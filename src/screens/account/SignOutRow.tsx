@@ -3,17 +3,16 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useUnsent } from '../../hooks/useUnsent';
 import { useWords } from '../../i18n/format';
 import { signOut } from '../../store/accountActions';
-import { filesIn, selectUnsyncedDrafts } from '../../store/adEdits';
+import { isUnsynced } from '../../store/adEdit';
+import { selectEdits } from '../../store/adEdits';
 
 export function SignOutRow({ email }: { email: string }) {
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const count = useUnsent().length;
-  const hasUnsyncedDrafts = useAppSelector(
-    state =>
-      selectUnsyncedDrafts(state).length > 0 ||
-      filesIn(state.adEdits.edits).some(file => file.kept),
+  const hasUnsyncedDrafts = useAppSelector(state =>
+    Object.values(selectEdits(state)).some(isUnsynced),
   );
 
   async function leave() {

@@ -1,67 +1,74 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { SECOND } from '@sikka/contract/time';
 import type { KeptFile } from '../../device/types';
-import { i18n } from '../../i18n';
-import { hasCode } from '../../services/requestError';
-import { isUploading, unsavedKeys } from '../adEdit';
-import { refreshAds, saveAd, syncDrafts } from '../adEditActions';
-import { adEdits, filesIn } from '../adEdits';
+import { selectUser } from '../account';
+import { canAutosave, getUnsavedFields, isUploading } from '../adEdit';
+import { syncEdit } from '../adEditActions';
+import { adEdits, filesIn, selectEdits } from '../adEdits';
 import { selectOnline } from '../online';
 import type { State } from '../store';
-import { toasted } from '../toast';
 import { watch, type Wire } from './wire';
 
-const selectEdits = (state: State) => state.adEdits.edits;
+const AUTOSAVE_DEBOUNCE_MS = SECOND;
+const AUTOSAVE_RETRY_MS = 30 * SECOND;
 
-const selectCurrentOrRetainedEdits = (state: State) =>
-  state.adEdits.retained?.state.edits ?? selectEdits(state);
+/** The edits, or undefined while nothing can be sent. */
+const selectSendableEdits = (state: State) =>
+  selectOnline(state) && selectUser(state) ? selectEdits(state) : undefined;
+
+const selectAutosaves = createSelector(selectSendableEdits, (edits = {}) =>
+  Object.entries(edits).flatMap(([key, edit]) =>
+    canAutosave(edit) ? { key, fields: getUnsavedFields(edit) } : [],
+  ),
+);
+
+/** Changes with the seller's input, but not when a save starts or fails. */
+const selectAutosavesJson = createSelector(selectAutosaves, saves => JSON.stringify(saves));
 
 /** Uploads picked files and syncs drafts with the server, whichever screen is open. */
 export const wireAdEdits: Wire = (store, { uploads, device, socket }) => {
   let trackedCopies: KeptFile[] = [];
-  /** The list last sent for each draft. One that failed waits for a change or a reconnection. */
-  const attempts = new Map<string, string | undefined>();
+  let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
 
   function deleteUnreferencedCopies() {
-    const edits = selectCurrentOrRetainedEdits(store.getState());
-    const referencedCopies = filesIn(edits).flatMap(file => file.kept ?? []);
+    const referencedCopies = filesIn(selectEdits(store.getState())).flatMap(
+      file => file.kept ?? [],
+    );
     const referencedIds = new Set(referencedCopies.map(copy => copy.keptId));
     const unreferencedCopies = trackedCopies.filter(copy => !referencedIds.has(copy.keptId));
     trackedCopies = referencedCopies;
     void Promise.allSettled(unreferencedCopies.map(device.files.discard));
   }
 
-  async function saveMedia(key: string) {
-    try {
-      await store.dispatch(saveAd(key));
-      if (!filesIn(selectEdits(store.getState())).some(isUploading)) store.dispatch(refreshAds());
-    } catch (error) {
-      if (!hasCode(error, 'notFound')) store.dispatch(toasted(i18n.t('sell.photosNotSaved')));
-    }
+  function cancelAutosave() {
+    if (autosaveTimer) clearTimeout(autosaveTimer);
   }
 
-  function sync() {
-    const state = store.getState();
-    if (!selectOnline(state)) {
-      attempts.clear();
-      return uploads.replace([]);
-    }
-    const waiting = filesIn(selectEdits(state)).filter(isUploading);
-    uploads.replace(waiting.flatMap(file => file.kept ?? []));
+  function scheduleAutosave(delayMs: number) {
+    cancelAutosave();
+    const autosaves = selectAutosaves(store.getState());
+    if (autosaves.length === 0) return;
+    autosaveTimer = setTimeout(() => {
+      scheduleAutosave(AUTOSAVE_RETRY_MS);
+      for (const { key } of autosaves) void store.dispatch(syncEdit(key));
+    }, delayMs);
+  }
 
-    for (const [key, edit] of Object.entries(selectEdits(state))) {
-      const list = unsavedKeys(edit)?.join();
-      if (edit.isDraft && list !== undefined && list !== attempts.get(key)) void saveMedia(key);
-      attempts.set(key, list);
-    }
+  function syncAllEdits() {
+    for (const key of Object.keys(selectEdits(store.getState())))
+      void store.dispatch(syncEdit(key));
   }
 
   return [
     uploads.onEnd(outcome => store.dispatch(adEdits.uploadEnded(outcome))),
-    watch(store, selectCurrentOrRetainedEdits, deleteUnreferencedCopies),
-    watch(store, state => selectOnline(state) && selectEdits(state), sync),
+    watch(store, selectEdits, deleteUnreferencedCopies),
+    watch(store, selectSendableEdits, (edits = {}) =>
+      uploads.replace(filesIn(edits).flatMap(file => (isUploading(file) && file.kept) || [])),
+    ),
+    watch(store, selectAutosavesJson, () => scheduleAutosave(AUTOSAVE_DEBOUNCE_MS)),
     // Unlike the network state, a ready socket also signals the end of a server outage.
-    socket.onReadyChange(isReady => {
-      if (isReady) void store.dispatch(syncDrafts());
-    }),
+    socket.onReadyChange(isReady => isReady && syncAllEdits()),
+    cancelAutosave,
     () => uploads.replace([]),
   ];
 };

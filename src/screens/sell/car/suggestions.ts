@@ -1,5 +1,5 @@
+import type { AdValues } from '@sikka/contract/adValues';
 import type { VinSpecs } from '@sikka/contract/vin';
-import type { AdValues } from '../../../store/adEdit';
 import type { FieldName } from '../adForm';
 
 const isSellersOwn = (value: unknown, suggested: unknown) =>

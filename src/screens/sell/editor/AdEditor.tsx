@@ -1,4 +1,5 @@
 import { FormProvider } from 'react-hook-form';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { Screen } from '../../../components/ui';
 import { LivePlate } from '../plate/LivePlate';
 import { EditorFooter } from './EditorFooter';
@@ -18,12 +19,14 @@ export function AdEditor(options: EditorOptions) {
   const { Content } = editor.step;
   return (
     <FormProvider {...editor.form}>
-      <Screen header={header} footer={<EditorFooter {...editor} />}>
-        {kind === 'plate' && <LivePlate />}
-        <FaultContext value={editor.fault}>
-          <Content {...editor.stepProps} />
-        </FaultContext>
-      </Screen>
+      <DoubleTapGuard step={editor.step.name}>
+        <Screen header={header} footer={<EditorFooter {...editor} />}>
+          {kind === 'plate' && <LivePlate />}
+          <FaultContext value={editor.fault}>
+            <Content {...editor.stepProps} />
+          </FaultContext>
+        </Screen>
+      </DoubleTapGuard>
     </FormProvider>
   );
 }

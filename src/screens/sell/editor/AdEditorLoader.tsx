@@ -3,15 +3,30 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { SignInPrompt } from '../../../components/SignInPrompt';
 import { EmptyState, ErrorState, Header, Screen, Skeleton } from '../../../components/ui';
-import { useUser } from '../../../hooks/store';
+import { useAppStore, useUser } from '../../../hooks/store';
 import { useWords } from '../../../i18n/format';
 import { useStack } from '../../../navigation/routes';
 import { hasCode } from '../../../services/requestError';
+import { getBlocker } from '../../../store/adEdit';
+import { keyOfAd, selectEdits } from '../../../store/adEdits';
 import { adsApi } from '../../../store/api/ads';
 import { AdEditor } from './AdEditor';
 import type { EditorOptions } from './useEditor';
 
-/** Reads the ad once, and never from the cache: saving an old copy would undo newer changes. */
+/** The key of the stored edit to resume, and the id of the ad to load if the editor needs one. */
+function useEditSource(id: string | undefined, editKey: string | undefined) {
+  const { getState } = useAppStore();
+  const [source] = useState(() => {
+    const edits = selectEdits(getState());
+    const storedKey = (id && keyOfAd(edits, id)) || editKey;
+    const edit = edits[storedKey ?? ''];
+    if (!edit) return { idToLoad: id };
+    return { storedKey, idToLoad: edit.baseline || getBlocker(edit) ? undefined : edit.adId };
+  });
+  return source;
+}
+
+/** Requests the ad once, so that the editor opens at the step that its current state calls for. */
 function useFreshAd(id: string | undefined) {
   const [openedAt] = useState(Date.now);
   const [ad, setAd] = useState<Ad>();
@@ -33,7 +48,8 @@ export function AdEditorLoader({ id, kind, editKey, queue }: Props) {
   const { t } = useWords();
   const stack = useStack();
   const user = useUser();
-  const { ad, error, refetch } = useFreshAd(user ? id : undefined);
+  const { storedKey, idToLoad } = useEditSource(id, editKey);
+  const { ad, error, refetch } = useFreshAd(user ? idToLoad : undefined);
   const startNewAd = () => stack.replace(kind === 'car' ? 'SellCar' : 'SellPlate');
 
   function renderFallback() {
@@ -52,12 +68,12 @@ export function AdEditorLoader({ id, kind, editKey, queue }: Props) {
       return <EmptyState icon="tag-off-outline" title={t('ad.goneTitle')} action={action} />;
     }
     if (error) return <ErrorState error={error} onRetry={refetch} />;
-    return id && !ad ? <Skeleton inset heights={[72, 52, 52, 160]} /> : undefined;
+    return idToLoad && !ad ? <Skeleton inset heights={[72, 52, 52, 160]} /> : undefined;
   }
 
   const fallback = renderFallback();
   if (!fallback)
-    return <AdEditor kind={ad?.kind ?? kind} opened={ad} editKey={editKey} queue={queue} />;
+    return <AdEditor kind={ad?.kind ?? kind} opened={ad} editKey={storedKey} queue={queue} />;
   const title = t(queue ? 'stock.queue.title' : `sell.title.${kind}`);
   return <Screen header={<Header title={title} />}>{fallback}</Screen>;
 }

@@ -1,9 +1,9 @@
 import { vin } from '@sikka/contract/vin';
-import { Button, Footer, Notice, ProgressBar, Row, Text } from '../../../components/ui';
+import { Button, Footer, ProgressBar, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/store';
 import { useWords } from '../../../i18n/format';
-import { errorText } from '../../../i18n/wording';
-import { isUploading, uploaded, type AdFile } from '../../../store/adEdit';
+import { getBlocker, isUploading, uploaded, type AdFile } from '../../../store/adEdit';
+import { SaveNotice } from './SaveNotice';
 import type { Editor } from './useEditor';
 
 function UploadProgress({ files }: { files: AdFile[] }) {
@@ -23,7 +23,7 @@ function UploadProgress({ files }: { files: AdFile[] }) {
 }
 
 export function EditorFooter(editor: Editor) {
-  const { isDraft, step, form, saving, stepProps, finishes, busy, advance } = editor;
+  const { edit, isDraft, step, form, stepProps, finishes, busy, advance } = editor;
   const { t } = useWords();
   const offline = !useOnline();
   const lacksVin = step.name === 'vin' && !vin.safeParse(form.getValues('vin')).success;
@@ -31,15 +31,7 @@ export function EditorFooter(editor: Editor) {
 
   return (
     <Footer>
-      {!!saving.error && !offline && (
-        <Notice tone="danger" title={t('sell.saveFailed')} text={errorText(saving.error)}>
-          {isDraft && (
-            <Row>
-              <Button small look="plain" label={t('common.retry')} onPress={saving.save} />
-            </Row>
-          )}
-        </Notice>
-      )}
+      <SaveNotice {...editor} />
       <UploadProgress files={stepProps.files} />
       {finishes && offline && (
         <Text variant="caption" color="warning" align="center">
@@ -48,7 +40,7 @@ export function EditorFooter(editor: Editor) {
       )}
       <Button
         label={finishes ? lastLabel : t('common.continue')}
-        disabled={lacksVin || (finishes && offline)}
+        disabled={lacksVin || (finishes && (offline || !!getBlocker(edit)))}
         busy={busy}
         onPress={advance}
       />

@@ -9,13 +9,14 @@ import {
   Strip,
   Text,
 } from '../../../components/ui';
+import { useOnline } from '../../../hooks/store';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { dotted, useWords } from '../../../i18n/format';
+import { canAutosave, getBlocker, needsSave, type AdEdit } from '../../../store/adEdit';
 import { space } from '../../../theme';
 import type { StepName } from './step';
 import type { Editor } from './useEditor';
-import type { SaveStatus } from './useSaving';
 
 const ROOM_FOR_WORDS = 375;
 
@@ -25,9 +26,17 @@ const statusIcons = {
   local: 'cloud-off-outline',
 } as const;
 
-function DraftStatus({ status }: { status: SaveStatus }) {
+function getDraftStatus(edit: AdEdit, isOnline: boolean) {
+  if (getBlocker(edit) || (needsSave(edit) && (edit.error || !isOnline))) return 'local';
+  if (canAutosave(edit)) return 'saving';
+  return edit.adId && !needsSave(edit) ? 'saved' : undefined;
+}
+
+function DraftStatus({ edit }: { edit: AdEdit }) {
   const { t } = useWords();
   const { width, fontScale } = useWindowDimensions();
+  const status = getDraftStatus(edit, useOnline());
+  if (!status) return null;
   const label = t(`sell.status.${status}`);
   const color = status === 'local' ? 'warning' : 'muted';
   return width / fontScale < ROOM_FOR_WORDS ? (
@@ -41,7 +50,7 @@ function DraftStatus({ status }: { status: SaveStatus }) {
   );
 }
 
-export function EditorHeader({ isDraft, steps, step, index, saving, stepProps, goTo }: Editor) {
+export function EditorHeader({ edit, isDraft, steps, step, index, stepProps, goTo }: Editor) {
   const { t, format } = useWords();
   const leave = useGoBack();
   const { kind, ad } = stepProps;
@@ -91,13 +100,13 @@ export function EditorHeader({ isDraft, steps, step, index, saving, stepProps, g
           subtitle={previewing ? t('sell.previewIntro') : dotted(count, labelOf(step.name))}
           back={stepBack}
         >
-          {saving.status && <DraftStatus status={saving.status} />}
+          <DraftStatus edit={edit} />
           {stepBack && <IconButton icon="close" label={t('sell.saveAndClose')} onPress={leave} />}
         </Header>
       ) : (
         <Header title={t('sell.editTitle')} subtitle={ad && format.title(ad)} />
       )}
-      <View style={styles.steps}>{stepBar()}</View>
+      {steps.length > 1 && <View style={styles.steps}>{stepBar()}</View>}
     </>
   );
 }

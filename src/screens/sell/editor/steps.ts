@@ -5,7 +5,7 @@ import { PhotosStep } from '../media/PhotosStep';
 import { PlateStep } from '../plate/PlateStep';
 import { PreviewStep } from '../PreviewStep';
 import { PriceStep } from '../PriceStep';
-import type { Step } from './step';
+import type { Step, StepName } from './step';
 
 const questions: Record<AdKind, Step[]> = {
   car: [
@@ -36,9 +36,13 @@ const questions: Record<AdKind, Step[]> = {
 
 const preview: Step = { name: 'preview', fields: [], Content: PreviewStep };
 
-/** A plate is drawn at every step, so only a car's draft ends with a preview. */
-export const stepsOf = (kind: AdKind, withPreview: boolean) =>
-  kind === 'car' && withPreview ? [...questions.car, preview] : questions[kind];
+const SOLD_AD_STEPS: StepName[] = ['photos', 'price'];
+
+export function getSteps(kind: AdKind, options: { withPreview: boolean; isSold: boolean }) {
+  if (options.isSold) return questions[kind].filter(({ name }) => SOLD_AD_STEPS.includes(name));
+  // A plate is drawn at every step, so only a car's draft ends with a preview.
+  return kind === 'car' && options.withPreview ? [...questions.car, preview] : questions[kind];
+}
 
 /** The index of the first step that is not done, or -1. */
 export const firstAtFault = (steps: Step[], problems: object, photosAtFault: boolean) =>

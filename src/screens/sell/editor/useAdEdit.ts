@@ -1,36 +1,44 @@
-import { publishProblems, type AdKind } from '@sikka/contract/adFields';
+import { nanoid } from '@reduxjs/toolkit';
+import type { AdKind } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
-import { useEffect, useLayoutEffect } from 'react';
-import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { useAppSelector, useAppStore } from '../../../hooks/store';
+import { useToast } from '../../../hooks/useToast';
+import { useWords } from '../../../i18n/format';
 import { useStack } from '../../../navigation/routes';
-import { photosOf, unsavedKeys, withUnsent } from '../../../store/adEdit';
-import { closeEdit } from '../../../store/adEditActions';
-import { adEdits } from '../../../store/adEdits';
+import { hasChanges } from '../../../store/adEdit';
+import { closeEdit, syncEdit } from '../../../store/adEditActions';
+import { resumeEdit } from '../../../store/adEditRebase';
+import { adEdits, selectEdits } from '../../../store/adEdits';
 
-/** Opens the ad's entry in the store, which holds its photos and video, while the screen is up. */
-export function useAdEdit(key: string, kind: AdKind, ad: Ad | undefined) {
-  const dispatch = useAppDispatch();
+/** Keeps an edit open in the store while the editor is mounted, and returns it with its key. */
+export function useAdEdit(kind: AdKind, ad: Ad | undefined, editKey: string | undefined) {
+  const { t } = useWords();
+  const { dispatch, getState } = useAppStore();
   const stack = useStack();
-  const edit = useAppSelector(state => state.adEdits.edits[key]);
-  const id = edit?.adId;
+  const toast = useToast();
+  const [key] = useState(() => editKey ?? nanoid());
+  const [initialEdit] = useState(() => resumeEdit(selectEdits(getState())[key], kind, ad));
+  const edit = useAppSelector(
+    state => (state.adEdits.openKeys.includes(key) && selectEdits(state)[key]) || initialEdit,
+  );
 
   useLayoutEffect(() => {
     dispatch(adEdits.opened({ key, kind, ad }));
+    if (!ad) void dispatch(syncEdit(key));
     return () => {
       void dispatch(closeEdit(key));
     };
   }, [dispatch, key, kind, ad]);
 
   useEffect(() => {
-    if (id) stack.setParams({ id });
-  }, [stack, id]);
+    if (edit.adId) stack.setParams({ id: edit.adId });
+  }, [stack, edit.adId]);
 
-  const files = edit?.files ?? withUnsent(ad?.media ?? [], []);
-  return {
-    files,
-    filesChanged: files.some(file => file.kept) || !!(edit && unsavedKeys(edit)),
-    mediaProblem: files.some(file => file.error)
-      ? 'uploadFailed'
-      : publishProblems({ kind }, photosOf(files).length).mediaKeys,
-  };
+  // A published ad is not saved automatically, so restored input could be mistaken for live values.
+  useEffect(() => {
+    if (!initialEdit.isDraft && hasChanges(initialEdit)) toast.show(t('sell.changesRestored'));
+  }, [initialEdit, toast, t]);
+
+  return { key, edit, wasOpenedAsDraft: initialEdit.isDraft };
 }

@@ -1,52 +1,32 @@
-import type { AdKind } from '@sikka/contract/adFields';
+import { publishProblems, type AdKind } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
+import { identifierFieldNames } from '@sikka/contract/adValues';
 import { useEffect, useMemo, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { useOnline } from '../../../hooks/store';
+import { useAppDispatch, useOnline } from '../../../hooks/store';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { isUploading, uploaded, type AdValues } from '../../../store/adEdit';
-import { readForm, resolverFor, startingValues, type FieldName } from '../adForm';
+import {
+  getFormValues,
+  hasChanges,
+  isUploading,
+  needsSave,
+  photosOf,
+  uploaded,
+} from '../../../store/adEdit';
+import { syncEdit } from '../../../store/adEditActions';
+import { readForm, type FieldName } from '../adForm';
 import { useVinLookup } from '../car/useVinLookup';
 import type { DraftQueue } from './draftQueue';
 import type { Step, StepProps } from './step';
-import { firstAtFault, stepsOf } from './steps';
+import { firstAtFault, getSteps } from './steps';
 import { useAdEdit } from './useAdEdit';
+import { useEditorForm } from './useEditorForm';
 import { useFinish } from './useFinish';
-import { usePersistForm } from './usePersistForm';
-import { useRestoredEdit } from './useRestoredEdit';
-import { useSaving } from './useSaving';
-
-/** The fields that say which car or plate is for sale. */
-const IDENTITY: FieldName[] = ['vin', 'emirate', 'code', 'number'];
-
-const identityOf = (values: AdValues) => IDENTITY.map(name => values[name]).join();
-
-function useEditorForm(kind: AdKind, opened: Ad | undefined, restoredValues: AdValues | undefined) {
-  const [openedFields] = useState(() => readForm(kind, startingValues(kind, opened)).fields);
-  const form = useForm({
-    resolver: resolverFor(kind),
-    defaultValues: { ...startingValues(kind, opened), ...restoredValues },
-    mode: 'onTouched',
-  });
-  const values = useWatch({ control: form.control });
-
-  // A chip never blurs, so its error would otherwise outlast the choice that mends it.
-  useEffect(
-    () =>
-      form.watch((_values, { name }) => {
-        if (name && form.getFieldState(name).invalid) void form.trigger(name);
-      }).unsubscribe,
-    [form],
-  );
-
-  return { form, values, openedFields, ...useMemo(() => readForm(kind, values), [kind, values]) };
-}
 
 export interface EditorOptions {
   kind: AdKind;
-  /** Undefined until the ad exists on the server. */
+  /** Undefined for a new ad, and for a stored edit that has its own baseline. */
   opened: Ad | undefined;
-  /** Resumes a draft that exists only on this phone. */
+  /** The key of a stored edit to resume. */
   editKey?: string;
   queue?: DraftQueue;
 }
@@ -55,41 +35,41 @@ export type Editor = ReturnType<typeof useEditor>;
 
 /** Where the seller is in an ad, and what each button does there. */
 export function useEditor({ kind, opened, editKey, queue }: EditorOptions) {
-  const isDraft = !opened || opened.status === 'draft';
-  const steps = stepsOf(kind, isDraft && !queue);
+  const dispatch = useAppDispatch();
   const online = useOnline();
-  const { key, restoredValues } = useRestoredEdit(opened, editKey);
-  const { form, values, openedFields, fields, problems, hasMistakes } = useEditorForm(
-    kind,
-    opened,
-    restoredValues,
-  );
+  const { key, edit, wasOpenedAsDraft } = useAdEdit(kind, opened, editKey);
+  const form = useEditorForm(key, edit);
   const vinLookup = useVinLookup(form);
-  const { files, filesChanged, mediaProblem } = useAdEdit(key, kind, opened);
-  const identified = !IDENTITY.some(name => name in problems);
-  const saving = useSaving(
-    key,
-    { ad: opened, fields: openedFields },
-    fields,
-    isDraft && identified,
-  );
-  const { finish, sending, finished } = useFinish(isDraft, saving.save, queue?.onPublished);
-  const uploading = files.some(isUploading);
+  const { finish, activeAction, isFinished } = useFinish(key, queue?.onPublished);
 
-  const [index, setIndex] = useState(() => {
+  const { baseline, files } = edit;
+  // The draft's layout stays until Publish has navigated away.
+  const isDraft = edit.isDraft || activeAction === 'publish';
+  const steps = getSteps(kind, {
+    withPreview: isDraft && !queue,
+    isSold: baseline?.status === 'sold',
+  });
+  const { fields, problems } = useMemo(() => readForm(kind, getFormValues(edit)), [kind, edit]);
+  const uploading = files.some(isUploading);
+  const mediaProblem = files.some(file => file.error)
+    ? 'uploadFailed'
+    : publishProblems({ kind }, photosOf(files).length).mediaKeys;
+
+  const [selectedIndex, setIndex] = useState(() => {
     const undone = firstAtFault(steps, problems, !!mediaProblem || uploading);
     return undone < 0 ? steps.length - 1 : undone;
   });
+  // There are fewer steps once a reload shows that the ad was published or sold.
+  const index = Math.min(selectedIndex, steps.length - 1);
   const step = steps[index] as Step;
   /** Set anew each time that the seller is stopped, so that the page scrolls to the field. */
   const [fault, setFault] = useState<{ field?: FieldName }>();
   const [finishAsked, setFinishAsked] = useState(false);
 
-  usePersistForm(key, { kind, values, fields, savedFields: saving.saved.fields });
-  useLeaveGuard(!isDraft && !finished && (saving.unsaved || hasMistakes || filesChanged));
+  useLeaveGuard(!isDraft && !isFinished && hasChanges(edit));
 
   function goTo(next: number) {
-    if (isDraft && saving.unsaved && online) void saving.save();
+    if (isDraft && online && needsSave(edit)) void dispatch(syncEdit(key));
     setFinishAsked(false);
     setFault(undefined);
     setIndex(next);
@@ -116,30 +96,32 @@ export function useEditor({ kind, opened, editKey, queue }: EditorOptions) {
     if (!finishAsked || (uploading && online && atFault < 0)) return;
     setFinishAsked(false);
     if (atFault >= 0) pointOut(atFault);
-    else if (online) void finish();
+    else if (online) void finish(isDraft ? 'publish' : 'save');
   }
   useEffect(() => finishOnceUploaded());
 
-  const { ad } = saving.saved;
-  const duplicate = !!ad?.duplicate && identityOf(ad) === identityOf(fields);
+  const duplicate =
+    !!baseline?.duplicate && !identifierFieldNames[kind].some(name => name in edit.changes);
   const stepProps: StepProps = {
     kind,
     editKey: key,
-    ad: ad && ({ ...ad, ...fields, duplicate, media: uploaded(files) } as Ad),
+    ad: baseline && ({ ...baseline, ...fields, duplicate, media: uploaded(files) } as Ad),
     files,
     mediaProblem: fault && mediaProblem,
     vinLookup,
   };
-  const busy = finishAsked || sending || finished;
+  const busy = finishAsked || !!activeAction;
 
   return {
+    editKey: key,
+    edit,
     isDraft,
+    wasOpenedAsDraft,
     steps,
     step,
     index,
     form,
     fault,
-    saving,
     stepProps,
     finishes,
     busy,

@@ -1,49 +1,43 @@
-import type { Ad } from '@sikka/contract/ads';
 import { useEffect, useState } from 'react';
+import { useAppDispatch } from '../../../hooks/store';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useDevice } from '../../../hooks/useServices';
 import { useToast } from '../../../hooks/useToast';
 import { useWords } from '../../../i18n/format';
 import { useStack } from '../../../navigation/routes';
-import { adsApi } from '../../../store/api/ads';
+import { publishAd, saveAd } from '../../../store/adEditActions';
 
-/** Saves, publishes a draft, then opens the ad or goes back. `onFinished` replaces the navigation. */
-export function useFinish(
-  isDraft: boolean,
-  save: () => Promise<Ad | undefined>,
-  onFinished?: () => void,
-) {
+type FinishAction = 'publish' | 'save';
+
+/** Publishes or saves an edit, then opens the ad or goes back. `onFinished` replaces the navigation. */
+export function useFinish(key: string, onFinished?: () => void) {
   const { t } = useWords();
+  const dispatch = useAppDispatch();
   const stack = useStack();
   const goBack = useGoBack();
   const toast = useToast();
   const device = useDevice();
-  const [actOnAd] = adsApi.useActOnAdMutation();
-  const [sending, setSending] = useState(false);
+  /** Set from the request until the editor unmounts, unless the request fails. */
+  const [activeAction, setActiveAction] = useState<FinishAction>();
   const [finishedId, setFinishedId] = useState<string>();
 
-  async function send() {
-    const ad = await save();
-    if (!ad) return;
-    if (isDraft) await actOnAd({ id: ad.id, action: 'publish' }).unwrap();
+  async function finish(action: FinishAction) {
+    const isPublish = action === 'publish';
+    setActiveAction(action);
+    const ad = await dispatch(isPublish ? publishAd(key) : saveAd(key)).catch(toast.error);
+    if (!ad) return setActiveAction(undefined);
     device.haptic('success');
-    toast.show(t(isDraft ? 'ad.actionDone.publish' : 'sell.changesSaved'));
+    toast.show(t(isPublish ? 'ad.actionDone.publish' : 'sell.changesSaved'));
     setFinishedId(ad.id);
   }
 
-  async function finish() {
-    setSending(true);
-    await send().catch(toast.error);
-    setSending(false);
-  }
-
-  // After a render, so that the guards against leaving have stood down.
+  // In an effect, so that the leave guard has been disabled.
   useEffect(() => {
     if (!finishedId) return;
     if (onFinished) onFinished();
-    else if (isDraft) stack.popTo('Ad', { id: finishedId });
+    else if (activeAction === 'publish') stack.popTo('Ad', { id: finishedId });
     else goBack();
-  }, [finishedId, isDraft, stack, goBack, onFinished]);
+  }, [finishedId, activeAction, stack, goBack, onFinished]);
 
-  return { finish, sending, finished: finishedId !== undefined };
+  return { finish, activeAction, isFinished: finishedId !== undefined };
 }
