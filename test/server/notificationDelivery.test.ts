@@ -127,7 +127,7 @@ test('a failure halfway through the followers neither loses nor doubles a notifi
   db.connection.exec(`
     WITH RECURSIVE fans (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM fans WHERE n < 3000)
     INSERT INTO users (id, email, createdAt) SELECT 'fan' || n, n || '@example.com', 0 FROM fans;
-    CREATE TEMP TRIGGER failure AFTER UPDATE ON broadcasts WHEN new.reached = 2500
+    CREATE TEMP TRIGGER failure AFTER INSERT ON notifications WHEN new.userId = 'fan2500'
     BEGIN SELECT raise(ABORT, 'The disk failed.'); END`);
   db.run(`INSERT INTO follows SELECT NULL, id, ?, 0 FROM users WHERE id GLOB 'fan*'`, seller.id);
   const told = running =>
