@@ -25,11 +25,14 @@ export async function serveWebBuild(serverUrl: string) {
   };
 }
 
+// The headless shell opens a page with half the CPU time of the full browser.
+const FIND_CHROMIUM_COMMAND =
+  'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser';
+
 export const launchChromium = () =>
   chromium.launch({
     executablePath:
-      process.env.CHROMIUM ??
-      execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim(),
+      process.env.CHROMIUM ?? execSync(FIND_CHROMIUM_COMMAND, { encoding: 'utf8' }).trim(),
     args: ['--disable-gpu', '--disable-quic'],
   });
 
