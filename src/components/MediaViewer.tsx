@@ -31,17 +31,21 @@ function Stage({ label, onClose, children }: PropsWithChildren<Closable & { labe
   );
 }
 
-export function PhotoViewer({
-  uris,
-  first,
-  onClose,
-}: Closable & { uris: string[]; first: number }) {
+interface PhotoViewerProps {
+  uris: string[];
+  first: number;
+  /** Receives the index of the photo that was last shown. */
+  onClose(index: number): void;
+}
+
+export function PhotoViewer({ uris, first, onClose }: PhotoViewerProps) {
   const { t } = useWords();
   const { ZoomGallery } = useDevice();
   const [index, setIndex] = useState(first);
+  const close = () => onClose(index);
   return (
-    <Stage label={t('ad.photoOf', { position: index + 1, total: uris.length })} onClose={onClose}>
-      <ZoomGallery uris={uris} initialIndex={first} onIndexChange={setIndex} onClose={onClose} />
+    <Stage label={t('ad.photoOf', { position: index + 1, total: uris.length })} onClose={close}>
+      <ZoomGallery uris={uris} initialIndex={first} onIndexChange={setIndex} onClose={close} />
     </Stage>
   );
 }

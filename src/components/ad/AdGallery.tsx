@@ -1,6 +1,6 @@
 import type { AdCard } from '@sikka/contract/ads';
 import type { Media } from '@sikka/contract/media';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Image, ScrollView, StyleSheet } from 'react-native';
 import { useWidth } from '../../hooks/useWidth';
 import { useWords } from '../../i18n/format';
@@ -14,12 +14,20 @@ function PhotoPager({ photos }: { photos: Media[] }) {
   const [width, onLayout] = useWidth();
   const [shown, setShown] = useState(0);
   const [enlarged, setEnlarged] = useState<number>();
+  const pager = useRef<ScrollView>(null);
+
+  function closeViewer(index: number) {
+    pager.current?.scrollTo({ x: index * width, animated: false });
+    setShown(index);
+    setEnlarged(undefined);
+  }
 
   return (
     <>
       {/* Left to right in Arabic too: each platform reports a mirrored scroll offset differently. */}
       <Directed onLayout={onLayout} style={StyleSheet.absoluteFill}>
         <ScrollView
+          ref={pager}
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}
@@ -46,11 +54,7 @@ function PhotoPager({ photos }: { photos: Media[] }) {
       </Directed>
       <Badge tone="onPhoto" label={`${shown + 1}/${photos.length}`} style={styles.counter} />
       {enlarged !== undefined && (
-        <PhotoViewer
-          uris={photos.map(photo => photo.url)}
-          first={enlarged}
-          onClose={() => setEnlarged(undefined)}
-        />
+        <PhotoViewer uris={photos.map(photo => photo.url)} first={enlarged} onClose={closeViewer} />
       )}
     </>
   );

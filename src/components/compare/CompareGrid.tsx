@@ -14,6 +14,7 @@ import {
 } from './gridColumns';
 import { useColumnWidths, useHeights } from './gridSizes';
 import type { GridRow } from './rows';
+import { WidestWords } from './WidestWords';
 
 export interface GridProps {
   columns: GridColumn[];
@@ -49,6 +50,12 @@ export function CompareGrid({ columns, rows, note, add }: GridProps & { add: Gri
 
   return (
     <Column grow onLayout={widths.onLayout} style={{ marginBottom }}>
+      <WidestWords
+        columns={columns}
+        rows={rows}
+        onLabelLayout={widths.onLabelLayout}
+        onValueLayout={widths.onValueLayout}
+      />
       <ScrollView horizontal bounces={false} showsHorizontalScrollIndicator={false}>
         <View role="table" aria-label={t('compare.title')}>
           <View role="row" onLayout={measure('heads')} style={styles.heads}>

@@ -6,7 +6,8 @@ import type { GridRow } from './rows';
 
 interface Props {
   row: GridRow;
-  width: number;
+  /** Unset, the cell is as wide as its text. */
+  width?: number;
 }
 
 /** The band that a row's cells lie on, tinted where they differ. */

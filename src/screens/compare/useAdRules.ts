@@ -56,7 +56,8 @@ export function useAdRules(): RowRule<KnownAd>[] {
   return [
     {
       label: t('specs.priceAed'),
-      text: ad => format.aed(ad.priceAed),
+      // With a breaking space, two prices fit side by side in large text.
+      text: ad => format.aed(ad.priceAed).replace('\u00A0', ' '),
       score: ad => lowerIsBetter(ad.priceAed),
     },
     ...through<KnownAd, KnownCar>(ad => ad.kind === 'car' && ad, car),
