@@ -7,6 +7,9 @@ export interface AdState {
   statusBeforeHidden: AdStatus | null;
 }
 
+/** A sold ad stays sold while a moderator hides it. */
+export const isSold = (ad: AdState) => (ad.statusBeforeHidden ?? ad.status) === 'sold';
+
 export const ownerActions = ['publish', 'pause', 'resume', 'sold'] as const;
 export type OwnerAction = (typeof ownerActions)[number];
 export type AdAction = OwnerAction | 'hide' | 'restore';

@@ -1,5 +1,5 @@
 import { carFields, plateFields, type AdChanges, type AdKind } from '@sikka/contract/adFields';
-import { maySee, stateAfter, type AdAction } from '@sikka/contract/adStatus';
+import { isSold, maySee, stateAfter, type AdAction } from '@sikka/contract/adStatus';
 import { languageOfText } from '@sikka/contract/textLanguage';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
@@ -9,7 +9,7 @@ import type { Core } from '../core/core';
 import { invalid, notFound, Refusal } from '../core/errors';
 import type { MediaStore } from '../media/mediaStore';
 import type { AdRow } from './adRow';
-import { requireValid, summariseMedia } from './rules';
+import { requireSameIdentity, requireValid, summariseMedia } from './rules';
 
 const ADS_PER_SELLER = 20_000;
 
@@ -39,8 +39,12 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
     return db.one<AdRow>('SELECT * FROM ads WHERE num = ?', after.num);
   }
 
+  const identifyAd = (ad: AdRow): AdRow =>
+    ad.kind === 'car' ? { ...ad, ...catalogue.identify(ad) } : ad;
+
   function edited(ad: AdRow, { mediaKeys, showPhone = !!ad.showPhone, ...fields }: AdChanges) {
-    const stated: AdRow = { ...ad, ...fields, showPhone: showPhone ? 1 : 0 };
+    const stated = identifyAd({ ...ad, ...fields, showPhone: showPhone ? 1 : 0 });
+    if (isSold(ad)) requireSameIdentity(identifyAd(ad), stated);
     const holder = {
       id: ad.id,
       ownerId: ad.sellerId,
@@ -49,7 +53,6 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
     } as const;
     return {
       ...stated,
-      ...(ad.kind === 'car' && catalogue.identify(stated)),
       ...(mediaKeys && summariseMedia(media.replace(holder, mediaKeys))),
       language: languageOfText(stated.description),
       updatedAt: now(),

@@ -30,3 +30,25 @@ export function requireValid(ad: AdRow) {
   }
   if (Object.keys(problems).length > 0) throw invalid(problems);
 }
+
+const IDENTITY_FIELDS = [
+  'vin',
+  'makeName',
+  'modelName',
+  'year',
+  'emirate',
+  'code',
+  'number',
+] as const;
+
+/** A sold ad's chats, reviews and price history belong to the car or plate that was sold. */
+export function requireSameIdentity(sold: AdRow, edited: AdRow) {
+  const changedFields = IDENTITY_FIELDS.filter(name => edited[name] !== sold[name]);
+  if (changedFields.length === 0) return;
+  throw new Refusal(
+    409,
+    'adSold',
+    `These fields of a sold ad cannot change: ${changedFields.join(', ')}.`,
+    Object.fromEntries(changedFields.map(name => [name, 'adSold'])),
+  );
+}

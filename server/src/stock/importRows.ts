@@ -1,7 +1,8 @@
+import { isSold } from '@sikka/contract/adStatus';
 import type { ImportResult, ImportRow } from '@sikka/contract/stock';
 import { Refusal } from '../core/errors';
 import type { Context } from '../feature';
-import { isSold, loadOwnCars } from './ownCars';
+import { loadOwnCars } from './ownCars';
 
 /** Reads the row's ad again: it may have been sold since the preview, or created by a retry. */
 function saveRow({ db, ads }: Context, sellerId: string, row: ImportRow): ImportResult {

@@ -1,9 +1,6 @@
 import type { AdRow } from '../ads/adRow';
 import type { Db } from '../core/db';
 
-/** A sold ad stays sold while a moderator hides it. */
-export const isSold = (ad: AdRow) => (ad.statusBeforeHidden ?? ad.status) === 'sold';
-
 export const IS_UNSOLD_CAR = `kind = 'car' AND coalesce(statusBeforeHidden, status) != 'sold'`;
 
 /** The values that can identify a row's ad. */

@@ -1,3 +1,4 @@
+import { isSold } from '@sikka/contract/adStatus';
 import { adTitle } from '@sikka/contract/adTitle';
 import { stockFields, type PreviewRow, type RowIssue, type StockAd } from '@sikka/contract/stock';
 import { foldName } from '@sikka/contract/text';
@@ -6,7 +7,7 @@ import type { AdRow } from '../ads/adRow';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Context } from '../feature';
 import { createCellIssue, createRowIssue } from './issues';
-import { isSold, type CarKeys, type OwnCars } from './ownCars';
+import type { CarKeys, OwnCars } from './ownCars';
 import { normalizeText, type ParsedRow } from './parseRow';
 
 /** No car sells for less, so a lower price was probably written in thousands. */
