@@ -1,13 +1,13 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-/** Longer than the double-tap timeouts of Android (300 ms) and iOS (about 350 ms). */
+/** Longer than Android's double-tap timeout of 300 ms. */
 const GUARD_DURATION_MS = 400;
 
-type Props = PropsWithChildren<Pick<ViewProps, 'style'> & { step: string | number }>;
+type Props = PropsWithChildren<{ step: string | number }>;
 
 /** Ignores touches just after `step` changes, so a double tap cannot also press the next step. */
-export function DoubleTapGuard({ step, style = styles.fill, children }: Props) {
+export function DoubleTapGuard({ step, children }: Props) {
   const [enabledStep, setEnabledStep] = useState(step);
 
   useEffect(() => {
@@ -18,7 +18,7 @@ export function DoubleTapGuard({ step, style = styles.fill, children }: Props) {
 
   // If the view were collapsed, each change would reparent its children and blur a focused field.
   return (
-    <View collapsable={false} style={[style, step !== enabledStep && styles.disabled]}>
+    <View collapsable={false} style={[styles.fill, step !== enabledStep && styles.disabled]}>
       {children}
     </View>
   );

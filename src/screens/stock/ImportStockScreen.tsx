@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { SignInPrompt } from '../../components/SignInPrompt';
 import { Header, Screen } from '../../components/ui';
 import { useUser } from '../../hooks/store';
@@ -14,17 +15,29 @@ function ImportSteps() {
   const { progress, startImport, resumeImport } = useBatchImport();
   const { sheet } = previewState;
 
-  if (!sheet) return <PickFileStep {...previewState} />;
-  if (!progress) {
-    const importRows = () => startImport(sheet.preview.rows);
-    return (
-      <ReviewStep key={sheet.file.uri} {...previewState} sheet={sheet} onImport={importRows} />
-    );
+  function renderStep() {
+    if (!sheet) return <PickFileStep key="pickFile" {...previewState} />;
+    if (!progress) {
+      const importRows = () => startImport(sheet.preview.rows);
+      return (
+        <ReviewStep key={sheet.file.uri} {...previewState} sheet={sheet} onImport={importRows} />
+      );
+    }
+    if (progress.pendingBatches.length > 0) {
+      return (
+        <ProgressStep
+          key="progress"
+          fileName={sheet.file.name}
+          progress={progress}
+          onRetry={resumeImport}
+        />
+      );
+    }
+    return <ResultStep key="result" sheet={sheet} results={progress.results} />;
   }
-  if (progress.pendingBatches.length > 0) {
-    return <ProgressStep fileName={sheet.file.name} progress={progress} onRetry={resumeImport} />;
-  }
-  return <ResultStep sheet={sheet} results={progress.results} />;
+
+  const step = renderStep();
+  return <DoubleTapGuard step={String(step.key)}>{step}</DoubleTapGuard>;
 }
 
 export function ImportStockScreen() {

@@ -1,4 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { SignInPrompt } from '../../components/SignInPrompt';
 import { EmptyState, ErrorState, Header, Screen, Skeleton } from '../../components/ui';
 import { useUser } from '../../hooks/store';
@@ -30,19 +31,25 @@ function DraftSequence({ initialIds }: { initialIds: string[] }) {
   const draftId = draftIds[index];
   if (draftId) {
     const queue = { position: index + 1, total: draftIds.length, onPublished, onSkip };
-    return <AdEditorLoader key={draftId} id={draftId} kind="car" queue={queue} />;
+    return (
+      <DoubleTapGuard step={index}>
+        <AdEditorLoader key={draftId} id={draftId} kind="car" queue={queue} />
+      </DoubleTapGuard>
+    );
   }
 
   const counts = { published: draftIds.length - skipCount, total: draftIds.length };
   return (
-    <QueueFrame>
-      <EmptyState
-        icon="check-all"
-        title={draftIds.length > 0 ? t('stock.queue.finished', counts) : t('stock.queue.empty')}
-        text={skipCount > 0 ? t('stock.queue.skippedHelp') : undefined}
-        action={{ label: t('common.done'), onPress: goBack }}
-      />
-    </QueueFrame>
+    <DoubleTapGuard step={index}>
+      <QueueFrame>
+        <EmptyState
+          icon="check-all"
+          title={draftIds.length > 0 ? t('stock.queue.finished', counts) : t('stock.queue.empty')}
+          text={skipCount > 0 ? t('stock.queue.skippedHelp') : undefined}
+          action={{ label: t('common.done'), onPress: goBack }}
+        />
+      </QueueFrame>
+    </DoubleTapGuard>
   );
 }
 
