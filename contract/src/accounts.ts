@@ -5,9 +5,11 @@ import { limits } from './limits';
 import { createBaselineSchema } from './merge';
 import { withFallback } from './reply';
 import { plainDigits } from './text';
+import { MINUTE } from './time';
 import { languages } from './vocabulary';
 
 export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MS = 10 * MINUTE;
 
 export const themes = ['system', 'light', 'dark'] as const;
 export type ThemeChoice = (typeof themes)[number];
@@ -76,6 +78,10 @@ export const profileFields = z.strictObject({
 });
 export type ProfileChanges = Partial<z.output<typeof profileFields>>;
 
+/** The fields that a `baseline` may hold. For the others, the last write wins. */
+export const mergedProfileFields = ['displayName', 'sellerType', 'phone'] as const;
+export type MergedProfileField = (typeof mergedProfileFields)[number];
+
 const tokens = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.output<typeof tokens>;
 
@@ -125,7 +131,7 @@ export const accountEndpoints = {
     summary: 'Change the profile or preferences',
     access: 'account',
     body: profileFields.partial().extend({
-      baseline: createBaselineSchema(['displayName', 'sellerType', 'phone'])
+      baseline: createBaselineSchema(mergedProfileFields)
         .describe('The values that the edit was made from, to merge it with changes since then.')
         .optional(),
     }),

@@ -6,7 +6,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useAppStore } from '../hooks/store';
 import { useServices } from '../hooks/useServices';
+import { getEmailAwaitingCode } from '../store/account';
 import { useTheme } from '../theme';
 import { NotificationLinks } from './NotificationLinks';
 import type { Routes } from './routes';
@@ -38,12 +40,20 @@ export function Navigator() {
   const { apiUrl } = useServices();
   const linking = useMemo(() => createLinkingOptions(apiUrl), [apiUrl]);
   const navigator = useNavigationContainerRef<Routes>();
+  const { getState } = useAppStore();
   useSignOutReset(navigator);
+
+  // The system may kill the app while the user is reading the code in their mail app.
+  function resumeSignIn() {
+    const isAtHome = navigator.getCurrentRoute()?.name === 'Tabs';
+    if (isAtHome && getEmailAwaitingCode(getState().account)) navigator.navigate('SignIn');
+  }
 
   return (
     <NavigationContainer
       ref={navigator}
       linking={linking}
+      onReady={resumeSignIn}
       direction={rtl ? 'rtl' : 'ltr'}
       theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }}
     >

@@ -1,10 +1,12 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Account } from '@sikka/contract/accounts';
+import { CODE_LIFETIME_MS, type Account } from '@sikka/contract/accounts';
 
 interface AccountState {
   user: Account | null;
   /** Whether the deletion of the account was requested, and its outcome is unknown. */
   isDeletionPending?: boolean;
+  /** The last sign-in code that a guest requested. */
+  sentCode?: { email: string; sentAt: number };
   lastSignOut?: 'chosen' | 'forced';
 }
 
@@ -16,6 +18,12 @@ export const accountSlice = createSlice({
     accountChanged(state, { payload }: PayloadAction<Account>) {
       // A reply can arrive after its user has signed out.
       if (state.user?.id === payload.id) state.user = payload;
+    },
+    codeSent(state, { payload }: PayloadAction<AccountState['sentCode']>) {
+      state.sentCode = payload;
+    },
+    codeAbandoned(state) {
+      state.sentCode = undefined;
     },
     deletionPending(state, { payload }: PayloadAction<boolean>) {
       state.isDeletionPending = payload;
@@ -35,6 +43,11 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { signedIn, accountChanged, deletionPending, signedOut } = accountSlice.actions;
+export const { signedIn, accountChanged, codeSent, codeAbandoned, deletionPending, signedOut } =
+  accountSlice.actions;
 export const { selectUser } = accountSlice.selectors;
 export const selectUserId = createSelector(selectUser, user => user?.id);
+
+/** The address to which an unused, unexpired sign-in code was sent. */
+export const getEmailAwaitingCode = ({ sentCode }: AccountState) =>
+  sentCode && Date.now() < sentCode.sentAt + CODE_LIFETIME_MS ? sentCode.email : undefined;

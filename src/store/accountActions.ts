@@ -1,6 +1,14 @@
-import { accountEndpoints } from '@sikka/contract/accounts';
+import {
+  accountEndpoints,
+  mergedProfileFields,
+  type Account,
+  type MergedProfileField,
+  type ProfileChanges,
+} from '@sikka/contract/accounts';
 import type { Input } from '@sikka/contract/endpoint';
+import { filterFields } from '@sikka/contract/merge';
 import { i18n } from '../i18n';
+import { hasCode, type RequestError } from '../services/requestError';
 import { accountChanged, signedIn, signedOut } from './account';
 import { api } from './api/api';
 import { selectOnline } from './online';
@@ -21,6 +29,29 @@ export const updateProfile =
   async (dispatch, _getState, { http }) => {
     dispatch(accountChanged(await http.call(accountEndpoints.update, changes)));
     dispatch(api.util.invalidateTags(['Ad']));
+  };
+
+export const reloadAccount =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { http }) => {
+    dispatch(accountChanged(await http.call(accountEndpoints.me, {})));
+  };
+
+/** Saves the fields that differ from `account`. If any conflict, it saves none and returns those. */
+export const saveProfile =
+  (account: Account, profile: ProfileChanges): Thunk<Promise<MergedProfileField[]>> =>
+  async dispatch => {
+    const changedFields = mergedProfileFields.filter(name => profile[name] !== account[name]);
+    const isChanged = (name: string) => changedFields.some(field => field === name);
+    const changes = { ...filterFields(profile, isChanged), avatarKey: profile.avatarKey };
+    try {
+      await dispatch(updateProfile({ ...changes, baseline: filterFields(account, isChanged) }));
+      return [];
+    } catch (error) {
+      if (!hasCode(error, 'editConflict')) throw error;
+      await dispatch(reloadAccount());
+      return changedFields.filter(name => (error as RequestError).fields?.[name]);
+    }
   };
 
 export const forgetUser =

@@ -1,4 +1,4 @@
-import { CODE_LENGTH } from '@sikka/contract/accounts';
+import { CODE_LENGTH, CODE_LIFETIME_MS } from '@sikka/contract/accounts';
 import { HOUR, MINUTE } from '@sikka/contract/time';
 import type { Language } from '@sikka/contract/vocabulary';
 import { randomInt } from 'node:crypto';
@@ -6,7 +6,6 @@ import type { Core } from '../core/core';
 import { Refusal } from '../core/errors';
 import { keyedHash, sameSecret } from '../core/secrets';
 
-const CODE_LIFE = 10 * MINUTE;
 const GUESSES = 5;
 const CODES_PER_HOUR = 5;
 
@@ -75,7 +74,7 @@ export function createSignInCodes({ db, jobs, mailer, log, now, settings }: Core
         'SELECT * FROM sign_in_codes WHERE emailHash = ? ORDER BY num DESC LIMIT 1',
         hashAddress(email),
       );
-      if (!latest?.guessesLeft || latest.createdAt <= now() - CODE_LIFE) {
+      if (!latest?.guessesLeft || latest.createdAt <= now() - CODE_LIFETIME_MS) {
         throw new Refusal(401, 'codeExpired', 'This code no longer works. Ask for a new one.');
       }
       const right = sameSecret(latest.codeHash, hashCode(email, code));

@@ -1,46 +1,54 @@
 import type { Account } from '@sikka/contract/accounts';
-import { useTransition } from 'react';
+import type { Media } from '@sikka/contract/media';
+import { useState, useTransition } from 'react';
 import { Avatar, Button, Column, Row } from '../../components/ui';
-import { useAppDispatch } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
 import { fitForUpload, uploadMedia } from '../../services/uploadMedia';
-import { updateProfile } from '../../store/accountActions';
 
-export function AvatarEditor({ user }: { user: Account }) {
-  const { t } = useWords();
+/** An unsaved change to the avatar: an upload, null to remove it, or undefined to keep it. */
+export function useAvatarChange() {
   const { http, device } = useServices();
-  const dispatch = useAppDispatch();
   const toast = useToast();
-  const [busy, whileBusy] = useTransition();
+  const [change, setChange] = useState<Media | null>();
+  const [isUploading, startUploading] = useTransition();
 
-  async function change() {
+  async function uploadPhoto() {
     const { files } = device;
     const [picked] = await files.pickPhotos(1);
     if (!picked) return;
     const photo = await fitForUpload(files, picked, 'avatar');
-    const { mediaKey } = await uploadMedia({ http, files }, photo, 'avatar');
-    await dispatch(updateProfile({ avatarKey: mediaKey }));
+    setChange(await uploadMedia({ http, files }, photo, 'avatar'));
   }
+
+  const pickPhoto = () => startUploading(() => uploadPhoto().catch(toast.error));
+  return { change, setChange, isUploading, pickPhoto };
+}
+
+type Props = ReturnType<typeof useAvatarChange> & { user: Account };
+
+export function AvatarEditor({ user, change, setChange, isUploading, pickPhoto }: Props) {
+  const { t } = useWords();
+  const avatarUrl = change === undefined ? user.avatarUrl : (change?.cardUrl ?? null);
 
   return (
     <Column gap="md" align="center">
-      <Avatar user={user} size={96} />
+      <Avatar user={{ ...user, avatarUrl }} size={96} />
       <Row wrap justify="center">
         <Button
           small
           look="tinted"
-          label={t(user.avatarUrl ? 'account.changePhoto' : 'account.addPhoto')}
-          busy={busy}
-          onPress={() => whileBusy(() => change().catch(toast.error))}
+          label={t(avatarUrl ? 'account.changePhoto' : 'account.addPhoto')}
+          busy={isUploading}
+          onPress={pickPhoto}
         />
-        {!!user.avatarUrl && (
+        {!!avatarUrl && (
           <Button
             small
             look="quiet"
             label={t('account.removePhoto')}
-            onPress={() => dispatch(updateProfile({ avatarKey: null })).catch(toast.error)}
+            onPress={() => setChange(user.avatarUrl ? null : undefined)}
           />
         )}
       </Row>

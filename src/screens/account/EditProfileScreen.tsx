@@ -1,54 +1,52 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { profileFields, type Account } from '@sikka/contract/accounts';
-import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
+import type { Account, MergedProfileField } from '@sikka/contract/accounts';
+import { ConflictSheet } from '../../components/ConflictSheet';
 import { Button, Footer, FormChoice, FormText, Header, Page, Screen } from '../../components/ui';
-import { useAppDispatch, useUser } from '../../hooks/store';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useToast } from '../../hooks/useToast';
-import { useWords } from '../../i18n/format';
-import { updateProfile } from '../../store/accountActions';
+import { useUser } from '../../hooks/store';
+import { leftToRight, useWords } from '../../i18n/format';
 import { AvatarEditor } from './AvatarEditor';
 import { GuestInvitation } from './GuestInvitation';
-
-const editable = profileFields.pick({ displayName: true, sellerType: true, phone: true });
+import { useProfileForm } from './useProfileForm';
 
 function ProfileForm({ user }: { user: Account }) {
-  const { t } = useWords();
-  const dispatch = useAppDispatch();
-  const toast = useToast();
-  const goBack = useGoBack();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(editable),
-    defaultValues: {
-      displayName: user.displayName,
-      sellerType: user.sellerType ?? undefined,
-      phone: user.phone ?? '',
-    },
+  const { t, format } = useWords();
+  const { form, avatar, conflicts, resolveConflicts, dismissConflicts, submitForm } =
+    useProfileForm(user);
+  const { control } = form;
+
+  const labels = {
+    displayName: t('auth.name'),
+    sellerType: t('specs.sellerType'),
+    phone: t('account.phone'),
+  };
+  const formatProfile = ({
+    displayName,
+    sellerType,
+    phone,
+  }: Pick<Account, MergedProfileField>) => ({
+    displayName,
+    sellerType: format.label('sellerType', sellerType),
+    phone: phone ? leftToRight(phone) : t('specs.notStated'),
   });
-  const { isDirty, isSubmitting, isSubmitSuccessful: saved } = formState;
-
-  useLeaveGuard(isDirty && !saved);
-  useEffect(() => {
-    if (saved) goBack();
-  }, [saved, goBack]);
-
-  const save = handleSubmit(async profile => {
-    await dispatch(updateProfile(profile));
-    toast.show(t('account.saved'));
+  const describeConflict = (name: MergedProfileField) => ({
+    label: labels[name],
+    values: { local: formatProfile(form.getValues())[name], remote: formatProfile(user)[name] },
   });
 
   return (
     <>
       <Page>
-        <AvatarEditor user={user} />
-        <FormText control={control} name="displayName" label={t('auth.name')} autoComplete="name" />
+        <AvatarEditor user={user} {...avatar} />
+        <FormText
+          control={control}
+          name="displayName"
+          label={labels.displayName}
+          autoComplete="name"
+        />
         <FormChoice control={control} name="sellerType" topic="sellerType" />
         <FormText
           control={control}
           name="phone"
-          label={t('account.phone')}
+          label={labels.phone}
           hint={t('account.phoneHint')}
           latin
           inputMode="tel"
@@ -58,10 +56,18 @@ function ProfileForm({ user }: { user: Account }) {
       <Footer>
         <Button
           label={t('common.save')}
-          busy={isSubmitting}
-          onPress={() => save().catch(toast.error)}
+          busy={form.formState.isSubmitting}
+          disabled={avatar.isUploading}
+          onPress={submitForm}
         />
       </Footer>
+      {conflicts.length > 0 && (
+        <ConflictSheet
+          conflicts={conflicts.map(describeConflict)}
+          onResolve={resolveConflicts}
+          onClose={dismissConflicts}
+        />
+      )}
     </>
   );
 }

@@ -1,33 +1,54 @@
 import { useEffect, useState } from 'react';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Header, Page, Screen } from '../../components/ui';
-import { useAppSelector } from '../../hooks/store';
+import { useAppSelector, useAppStore } from '../../hooks/store';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useStack } from '../../navigation/routes';
+import { codeAbandoned, getEmailAwaitingCode } from '../../store/account';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { ProfileStep } from './ProfileStep';
 
 export function SignInScreen() {
   const goBack = useGoBack();
+  const stack = useStack();
+  const { dispatch, getState } = useAppStore();
   const account = useAppSelector(state => state.account.user);
-  const [{ email, codeSent }, setAttempt] = useState({ email: '', codeSent: false });
-  const startOver = () => setAttempt({ email, codeSent: false });
+  const [{ email, codeSent }, setAttempt] = useState(() => {
+    const awaitingEmail = getEmailAwaitingCode(getState().account);
+    return { email: awaitingEmail ?? '', codeSent: !!awaitingEmail };
+  });
   const finished = account?.onboarded;
 
   useEffect(() => {
     if (finished) goBack();
   }, [finished, goBack]);
 
-  function step() {
-    if (account) return !finished && <ProfileStep onOtherAddress={startOver} />;
-    if (codeSent) return <CodeStep email={email} onOtherAddress={startOver} />;
-    return (
-      <EmailStep email={email} onSent={sentTo => setAttempt({ email: sentTo, codeSent: true })} />
-    );
+  useEffect(
+    () => stack.addListener('beforeRemove', () => dispatch(codeAbandoned())),
+    [stack, dispatch],
+  );
+
+  function startOver() {
+    dispatch(codeAbandoned());
+    setAttempt({ email, codeSent: false });
   }
+
+  const steps = {
+    email: (
+      <EmailStep email={email} onSent={sentTo => setAttempt({ email: sentTo, codeSent: true })} />
+    ),
+    code: <CodeStep email={email} onOtherAddress={startOver} />,
+    profile: !finished && <ProfileStep onOtherAddress={startOver} />,
+  };
+  const guestStep = codeSent ? 'code' : 'email';
+  const step = account ? 'profile' : guestStep;
 
   return (
     <Screen header={<Header />}>
-      <Page>{step()}</Page>
+      <DoubleTapGuard step={step}>
+        <Page>{steps[step]}</Page>
+      </DoubleTapGuard>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { forgetUser } from '../accountActions';
 import { selectOnline } from '../online';
 import { preferencesChanged } from '../preferences';
 import type { State } from '../store';
+import { toasted } from '../toast';
 import { watch, type Wire } from './wire';
 
 const selectAccount = (state: State) => state.account.user;
@@ -41,6 +42,9 @@ export const wireAccount: Wire = (store, { device, session, socket, http }) => {
     const { language, theme } = { ...account, ...pendingChanges };
     const isNewLanguage = language !== selectLanguage(store.getState());
     store.dispatch(preferencesChanged(isNewLanguage ? { language, theme } : { theme }));
+    if (isNewLanguage && device.locale.applyDirection(language) === 'needsRestart') {
+      store.dispatch(toasted(i18n.t('account.restartIntro', { lng: language })));
+    }
   }
 
   async function syncAccount() {
@@ -55,11 +59,12 @@ export const wireAccount: Wire = (store, { device, session, socket, http }) => {
     unconfirmed = {};
   }
 
-  // After a failure the changes stay pending until the next start or reconnection.
+  // After a failure the changes stay pending until the next start, focus or reconnection.
   const requestSync = () => enqueue(syncAccount).catch(() => {});
 
   const selectSyncKey = (state: State) =>
     selectOnline(state) &&
+    state.api.config.focused &&
     [selectAccount(state)?.id, selectLanguage(state), state.preferences.theme].join();
 
   return [
