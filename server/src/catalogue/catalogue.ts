@@ -4,8 +4,6 @@ import { readMakeTree } from './makeTree';
 import type { ResolveOptions } from './names/resolveName';
 import { loadShippedCatalogue } from './shipped';
 
-export type { Model } from '@sikka/contract/catalogue';
-
 type IdentifiedNames = Record<'makeName' | 'modelName' | 'variantName', string | null>;
 
 export type Catalogue = ReturnType<typeof createCatalogue>;

@@ -2,15 +2,15 @@ import type { VinSpecs } from '@sikka/contract/vin';
 import type { Catalogue } from '../catalogue/catalogue';
 import { matchVpic } from './match';
 import type { RuleMatch } from './matchRules';
-import { namesFrom } from './names';
 import { makeByPrefix, yearByPrefix } from './prefix';
 import { specsFrom } from './specs';
 import { agreed, type Vpic } from './vpic';
+import { resolveVpicNames } from './vpicNames';
 
 function decodeWithVpic(catalogue: Catalogue, vpic: Vpic, vin: string): VinSpecs | undefined {
   const match = matchVpic(vpic, vin);
   if (!match) return undefined;
-  const names = namesFrom(catalogue, match.facts);
+  const names = resolveVpicNames(catalogue, match.facts);
   const model = catalogue.findModel(names.makeName ?? '', names.modelName ?? '');
   return { ...names, year: match.year, ...specsFrom(match.facts, model) };
 }

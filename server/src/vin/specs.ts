@@ -1,7 +1,7 @@
+import type { Model } from '@sikka/contract/catalogue';
 import { engineL } from '@sikka/contract/fields';
 import type { VinSpecs } from '@sikka/contract/vin';
 import type { Choice } from '@sikka/contract/vocabulary';
-import type { Model } from '../catalogue/catalogue';
 import { agreed, valuesOf, type Fact } from './vpic';
 
 const BODY_TYPES: Record<string, Choice<'bodyType'>> = {
