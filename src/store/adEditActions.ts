@@ -6,6 +6,7 @@ import { hasCode, type RequestError } from '../services/requestError';
 import { getBlocker, hasChanges, isUnsynced, needsSave } from './adEdit';
 import { pushChanges, receiveAd, reloadAd } from './adEditRequests';
 import { adEdits, selectEdits } from './adEdits';
+import { adsApi } from './api/ads';
 import { api } from './api/api';
 import { myAdsApi } from './api/myAds';
 import type { Thunk } from './store';
@@ -106,6 +107,16 @@ export const closeEdit =
     const outcome = synced && needsSave(synced) ? (getBlocker(synced) ?? 'local') : 'saved';
     dispatch(toasted(i18n.t(`sell.closed.${synced?.isDraft === false ? 'published' : outcome}`)));
   };
+
+/** Drops an edit, and deletes its draft in the background if autosave has created one. */
+export const discardDraft =
+  (key: string): Thunk<Promise<void>> =>
+  (dispatch, getState) =>
+    enqueue(key, async () => {
+      const id = selectEdits(getState())[key]?.adId;
+      dispatch(adEdits.removed(key));
+      if (id) void dispatch(adsApi.endpoints.removeAd.initiate({ id }));
+    });
 
 /** Copies picked files, so that a photo taken offline outlives a restart. */
 export const addFiles =

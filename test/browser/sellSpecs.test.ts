@@ -2,6 +2,7 @@ import { draftCar } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { ACCORD, onlyAd } from '../support/selling';
 import { serverForFile } from '../support/server';
+import { buildVin } from '../support/vins';
 
 const server = await serverForFile();
 const { open } = await browserForFile(server);
@@ -49,13 +50,46 @@ test('a second decode keeps what the seller edited, even after a restart', async
   await onlyAd(server, user, { makeName: 'Jeep', modelName: 'Grand Cherokee', year: 2015 });
 });
 
-test('a failed decode does not block', async () => {
+test('a failed decode does not block, and is retried', async () => {
   const app = await open('/sell/car', { user: server.member() });
   await app.route(/\/vin\//, route => route.abort());
   await app.field('VIN').fill(ACCORD);
   await app.push('Continue');
-  await app.sees('Some specs could not be found');
   await app.control('Make: Choose').waitFor();
+  await app.getByText('We can’t look up this VIN right now').waitFor();
+  expect(await app.getByText('Some specs could not be found').count()).toBe(0);
+
+  await app.unroute(/\/vin\//);
+  await app.control('Model: Accord').waitFor();
+});
+
+test('another VIN clears the trim of a saved draft', async () => {
+  const user = server.member();
+  const app = await startWith(buildVin('JN8AY2NY_H9'), user);
+  await app.push('Continue');
+  await app.push('Y62', 'radio');
+  await app.push('LE Platinum 5.6', 'radio');
+  await onlyAd(server, user, { trimName: 'LE Platinum 5.6', engineL: 5.6 });
+  await app.waitForURL(/sell\/car\/./);
+  await app.reload();
+  await app.control('LE Platinum 5.6', 'radio').waitFor();
+
+  await app.push('Back');
+  await app.sees('2017 Nissan Patrol');
+  await app.field('VIN').fill(ACCORD);
+  await onlyAd(server, user, {
+    modelName: 'Accord',
+    trimName: 'EX-V6',
+    bodyType: 'coupe',
+    engineL: null,
+  });
+});
+
+test('a candidate is picked with a tap', async () => {
+  const user = server.member();
+  const app = await startWith(buildVin('LZWADAGA_PB'), user);
+  await app.push('Chevrolet Groove', 'radio');
+  await onlyAd(server, user, { modelName: 'Groove', year: 2023, bodyType: 'suv' });
 });
 
 test('a trim fills what the VIN could not', async () => {

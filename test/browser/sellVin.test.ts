@@ -1,6 +1,6 @@
 import { publishCar } from '../support/ads';
 import { browserForFile } from '../support/browser';
-import { ACCORD } from '../support/selling';
+import { ACCORD, onlyAd } from '../support/selling';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -39,6 +39,18 @@ test('a VIN on another seller’s ad warns, and does not block', async () => {
   await app.field('VIN').fill(vin);
   await app.getByText('This VIN is on another seller’s active ad').waitFor();
   expect(await app.control('Continue').isEnabled()).toBe(true);
+});
+
+test('a VIN on the seller’s own ad opens that ad, and leaves no draft', async () => {
+  const user = server.member();
+  const { id, vin } = await publishCar(user);
+  const app = await open('/sell/car', { user });
+  await app.field('VIN').fill(vin);
+  // The autosaved draft's id joins the route.
+  await app.waitForURL(/sell\/car\/./);
+  await app.push('Open that ad');
+  await app.waitForURL(`/ad/${id}`);
+  await onlyAd(server, user, { id });
 });
 
 test('the scanner passes over other codes, and takes the VIN out of a label', async () => {

@@ -82,7 +82,12 @@ export const sell = {
       pending: 'Looking up the VIN…',
       partial: 'Some specs could not be found',
       complete: 'Filled in from the VIN',
+      failed:
+        'We can’t look up this VIN right now, and will keep trying. You can carry on and enter the specs yourself.',
     },
+    candidates: { label: 'Which model is it?', hint: 'The VIN alone does not tell us.' },
+    ownAd: { text: 'You already have an ad for this car.', open: 'Open that ad' },
+    ownDraft: { text: 'You already have a draft for this car.', open: 'Open that draft' },
     generationHint: 'More than one was sold in {{year}}. Choose yours to see its trims.',
     trimHint: '{{name}}, {{years}}. Pick a trim to fill in its specs.',
 
@@ -207,7 +212,12 @@ export const sell = {
       pending: 'جارٍ البحث عن رقم الهيكل…',
       partial: 'تعذّر العثور على بعض المواصفات',
       complete: 'ملأنا البيانات من رقم الهيكل',
+      failed:
+        'تعذّر البحث عن رقم الهيكل الآن، وسنواصل المحاولة. يمكنك المتابعة وإدخال البيانات بنفسك.',
     },
+    candidates: { label: 'ما طراز سيارتك؟', hint: 'رقم الهيكل وحده لا يحدّد الطراز.' },
+    ownAd: { text: 'لديك إعلان لهذه السيارة.', open: 'افتح الإعلان' },
+    ownDraft: { text: 'لديك مسودة لهذه السيارة.', open: 'افتح المسودة' },
     generationHint: 'بيع أكثر من جيل في {{year}}. اختر جيل سيارتك لتظهر فئاته.',
     trimHint: '{{name}}، {{years}}. اختر فئة لنملأ مواصفاتها.',
 

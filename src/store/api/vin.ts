@@ -2,5 +2,8 @@ import { vinEndpoints } from '@sikka/contract/vin';
 import { api, calls } from './api';
 
 export const vinApi = api.injectEndpoints({
-  endpoints: build => ({ vinSpecs: build.query(calls(vinEndpoints.decode)) }),
+  endpoints: build => ({
+    vinLookup: build.query(calls(vinEndpoints.decode)),
+    ownAdsWithVin: build.query({ ...calls(vinEndpoints.ownAds), providesTags: ['AdList'] }),
+  }),
 });

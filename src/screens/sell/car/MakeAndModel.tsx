@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { PickerSheet, SelectField, useFormField } from '../../../components/ui';
 import { useMakes } from '../../../hooks/useMakes';
 import { useWords } from '../../../i18n/format';
-import { setFields, useAdForm } from '../adForm';
+import { useAdForm } from '../adForm';
 import { Anchor } from '../editor/StepPage';
-import { resuggest } from './suggestions';
+import { findMakeAndModel } from './autofill';
+import type { Autofill } from './useAutofill';
 
 interface Props {
   name: 'makeName' | 'modelName';
@@ -44,29 +45,24 @@ function NamePicker({ name, known, onChange }: Props) {
 }
 
 /** Picked from the catalogue, or typed where it lacks them. */
-export function MakeAndModel({ clearTrim }: { clearTrim(): void }) {
-  const form = useAdForm();
+export function MakeAndModel({ selectModel }: Autofill) {
   const { makes } = useMakes();
-  const values = form.watch();
-  const models = makes.find(({ name }) => name === values.makeName)?.models ?? [];
-  const modelNamed = (modelName?: string | null) =>
-    models.find(({ name }) => name === modelName) ?? {};
-
-  function setModel(modelName: string | null) {
-    clearTrim();
-    const [before, after] = [modelNamed(values.modelName), modelNamed(modelName)];
-    setFields(form, { modelName, ...resuggest(['bodyType'], form.getValues(), before, after) });
-  }
-
-  function setMake(makeName: string) {
-    if (values.makeName) setModel(null);
-    setFields(form, { makeName });
-  }
-
+  const values = useAdForm().watch();
   return (
     <>
-      <NamePicker name="makeName" known={makes} onChange={setMake} />
-      <NamePicker name="modelName" known={models} onChange={setModel} />
+      <NamePicker
+        name="makeName"
+        known={makes}
+        onChange={makeName =>
+          // A model that was typed before any make belongs to this one.
+          selectModel({ makeName, modelName: values.makeName ? null : values.modelName })
+        }
+      />
+      <NamePicker
+        name="modelName"
+        known={findMakeAndModel(makes, values).make?.models ?? []}
+        onChange={modelName => selectModel({ makeName: values.makeName, modelName })}
+      />
     </>
   );
 }

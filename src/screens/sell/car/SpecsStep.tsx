@@ -1,30 +1,28 @@
-import { Divider, Notice } from '../../../components/ui';
+import { Divider } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
 import { OwnerNotices } from '../../ad/OwnerNotices';
 import type { StepProps } from '../editor/step';
 import { StepPage } from '../editor/StepPage';
 import { AdChoice, AdNumber } from '../fields';
 import { ColorField } from './ColorField';
+import { LookupNotice } from './LookupNotice';
 import { MakeAndModel } from './MakeAndModel';
+import { ModelCandidates } from './ModelCandidates';
+import { OwnAdNotice } from './OwnAdNotice';
 import { TrimField } from './TrimField';
-import { useTrims } from './useTrims';
 
-const outcomeLooks = {
-  pending: { icon: 'magnify' },
-  partial: { tone: 'warning' },
-  complete: { tone: 'good', icon: 'check-circle-outline' },
-} as const;
-
-export function SpecsStep({ ad, vinLookup: { specs, outcome } }: StepProps) {
+export function SpecsStep(props: StepProps) {
+  const { ad, autofill } = props;
   const { t } = useWords();
-  const trims = useTrims(specs);
   return (
     <StepPage step="specs">
-      {outcome && <Notice {...outcomeLooks[outcome]} text={t(`sell.lookup.${outcome}`)} />}
+      {autofill.lookupStatus && <LookupNotice status={autofill.lookupStatus} />}
+      <OwnAdNotice {...props} />
       {ad && <OwnerNotices ad={ad} />}
-      <MakeAndModel clearTrim={() => trims.setTrim()} />
+      <ModelCandidates {...autofill} />
+      <MakeAndModel {...autofill} />
       <AdNumber name="year" />
-      <TrimField {...trims} />
+      <TrimField {...autofill} />
       <AdChoice name="bodyType" />
       <AdChoice name="fuel" />
       <AdChoice name="transmission" />

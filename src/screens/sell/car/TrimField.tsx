@@ -5,14 +5,14 @@ import { useTrimWords } from '../../../components/catalogue/useTrimWords';
 import { Chip, Column, Field, FormText, Row, Text } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
 import { setFields, useAdForm } from '../adForm';
-import type { Trims } from './useTrims';
+import type { Autofill } from './useAutofill';
 
 const generationsOf = (trims: Trim[]) => [
   ...new Map(trims.map(({ generation }) => [generation.id, generation])).values(),
 ];
 
 /** The catalogue's generations and trims for the make, model and year. A trim can be typed too. */
-export function TrimField({ year, trims, setTrim }: Trims) {
+export function TrimField({ year, trims, selectTrim }: Autofill) {
   const { t } = useWords();
   const words = useTrimWords();
   const form = useAdForm();
@@ -32,7 +32,7 @@ export function TrimField({ year, trims, setTrim }: Trims) {
 
   function pickGeneration({ id }: Generation) {
     if (id === generationId) return;
-    if (trimId) setTrim();
+    if (trimId) selectTrim();
     setValue('generationId', id);
   }
 
@@ -81,7 +81,7 @@ export function TrimField({ year, trims, setTrim }: Trims) {
                     role="radio"
                     label={words.name(trim)}
                     selected={trim.id === trimId}
-                    onPress={() => setTrim(trim)}
+                    onPress={() => selectTrim(trim)}
                   />
                 ))}
             </Row>

@@ -1,9 +1,8 @@
-import { cleanVin, vin as vinRule, VIN_LENGTH, type VinSpecs } from '@sikka/contract/vin';
+import { cleanVin, vin as vinRule, VIN_LENGTH } from '@sikka/contract/vin';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, Notice, TextField } from '../../../components/ui';
-import { useMakes } from '../../../hooks/useMakes';
 import { leftToRight, useWords } from '../../../i18n/format';
 import { problemText } from '../../../i18n/wording';
 import { fonts } from '../../../theme';
@@ -12,30 +11,19 @@ import { useAdForm } from '../adForm';
 import type { StepProps } from '../editor/step';
 import { StepPage } from '../editor/StepPage';
 import { findVin } from './findVin';
+import { LookupNotice } from './LookupNotice';
+import { ModelCandidates } from './ModelCandidates';
+import { OwnAdNotice } from './OwnAdNotice';
+import { useCarTitle } from './useCarTitle';
 import { VinScanner } from './VinScanner';
 
 // Latin keys with no suggestions, whatever language the phone's keyboard is in.
 const LATIN_KEYS = Platform.select({ ios: 'ascii-capable', android: 'visible-password' } as const);
 
-function DecodedCarNotice({ specs }: { specs: VinSpecs }) {
-  const { t, format } = useWords();
-  const { year = null, makeName = null, modelName = null } = specs;
-  const make = useMakes().makes.find(({ name }) => name === makeName);
-  const model = make?.models.find(({ name }) => name === modelName);
-  const arabicNames = { makeNameAr: make?.nameAr ?? null, modelNameAr: model?.nameAr ?? null };
-  if (!makeName) return null;
-  return (
-    <Notice
-      tone="good"
-      icon="check-circle-outline"
-      title={format.title({ kind: 'car', year, makeName, modelName, ...arabicNames })}
-      text={t('sell.vinFound')}
-    />
-  );
-}
-
-export function VinStep({ ad, vinLookup: { specs } }: StepProps) {
+export function VinStep(props: StepProps) {
+  const { ad, autofill } = props;
   const { t } = useWords();
+  const formatTitle = useCarTitle();
   const { field } = useController({ control: useAdForm().control, name: 'vin' });
   const [camera, setCamera] = useState<'closed' | 'open' | 'refused' | 'noCamera'>('closed');
   const vin = field.value ?? '';
@@ -67,7 +55,17 @@ export function VinStep({ ad, vinLookup: { specs } }: StepProps) {
       {(camera === 'refused' || camera === 'noCamera') && (
         <Notice tone="warning" icon="camera-off-outline" text={t(`sell.scanFailed.${camera}`)} />
       )}
-      <DecodedCarNotice specs={specs} />
+      {autofill.lookupStatus === 'failed' && <LookupNotice status="failed" />}
+      {!!autofill.lookup.makeName && (
+        <Notice
+          tone="good"
+          icon="check-circle-outline"
+          title={formatTitle(autofill.lookup)}
+          text={t('sell.vinFound')}
+        />
+      )}
+      <OwnAdNotice {...props} />
+      <ModelCandidates {...autofill} />
       {ad && <OwnerNotices ad={ad} />}
       <Button
         look="tinted"

@@ -3,7 +3,7 @@ import type { Ad } from '@sikka/contract/ads';
 import type { ComponentType } from 'react';
 import type { AdFile } from '../../../store/adEdit';
 import type { FieldName } from '../adForm';
-import type { VinLookup } from '../car/useVinLookup';
+import type { Autofill } from '../car/useAutofill';
 
 export type StepName = 'vin' | 'specs' | 'photos' | 'plate' | 'price' | 'preview';
 
@@ -15,7 +15,7 @@ export interface StepProps {
   files: AdFile[];
   /** Why the photos held up Publish, until it is put right. */
   mediaProblem: string | undefined;
-  vinLookup: VinLookup;
+  autofill: Autofill;
 }
 
 export interface Step {

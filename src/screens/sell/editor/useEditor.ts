@@ -14,7 +14,7 @@ import {
 } from '../../../store/adEdit';
 import { syncEdit } from '../../../store/adEditActions';
 import { readForm, type FieldName } from '../adForm';
-import { useVinLookup } from '../car/useVinLookup';
+import { useAutofill } from '../car/useAutofill';
 import type { DraftQueue } from './draftQueue';
 import type { Step, StepProps } from './step';
 import { firstAtFault, getSteps } from './steps';
@@ -39,7 +39,7 @@ export function useEditor({ kind, opened, editKey, queue }: EditorOptions) {
   const online = useOnline();
   const { key, edit, wasOpenedAsDraft } = useAdEdit(kind, opened, editKey);
   const form = useEditorForm(key, edit);
-  const vinLookup = useVinLookup(form);
+  const autofill = useAutofill(form);
   const { finish, activeAction, isFinished } = useFinish(key, queue?.onPublished);
 
   const { baseline, files } = edit;
@@ -108,7 +108,7 @@ export function useEditor({ kind, opened, editKey, queue }: EditorOptions) {
     ad: baseline && ({ ...baseline, ...fields, duplicate, media: uploaded(files) } as Ad),
     files,
     mediaProblem: fault && mediaProblem,
-    vinLookup,
+    autofill,
   };
   const busy = finishAsked || !!activeAction;
 
