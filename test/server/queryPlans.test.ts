@@ -4,6 +4,7 @@ import { createDataset } from '../../bench/suites/routes/dataset';
 import { createFixture } from '../../bench/suites/routes/fixture';
 import { createVideo } from '../../bench/suites/routes/mediaFiles';
 import { listUntimedRoutes, timeRequest } from '../../bench/suites/routes/routeCase';
+import { APP_LINK_SETTINGS } from '../../bench/support/appLinkSettings';
 import { fill } from '../../bench/support/fill';
 import { photoFile } from '../support/ads';
 import { scratchFolder, serverForFile, startTestServer } from '../support/server';
@@ -31,7 +32,7 @@ async function writeDataset(env) {
   return dataset;
 }
 
-const env = { DATA_DIR: scratchFolder() };
+const env = { ...APP_LINK_SETTINGS, DATA_DIR: scratchFolder() };
 const dataset = await writeDataset(env);
 const server = await serverForFile({ env });
 afterAll(() => rmSync(env.DATA_DIR, { recursive: true }));
