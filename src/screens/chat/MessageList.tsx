@@ -94,7 +94,7 @@ export function MessageList({ conversation, entries, history }: Props) {
   }
   return (
     <View style={styles.frame}>
-      {/* Inverted, so the keyboard and older pages move nothing. docs/chat.md says why not FlashList. */}
+      {/* Inverted, so it stays at the newest message as the keyboard opens and older pages load. */}
       <FlatList
         ref={list}
         inverted
