@@ -51,11 +51,15 @@ export function preserveRunOrder(text: string, isRtl: boolean) {
     : isolated.replace(SEPARATOR_AFTER_ARABIC, `$1${LEFT_TO_RIGHT_MARK}`);
 }
 
-/**
- * Android's text, a notification tray and a link preview take each paragraph's direction from its
- * first letter, which reorders "BMW X5 للبيع". This prefixes a mark where that letter would mislead.
- */
-export const addDirectionMarks = (text: string, isRtl: boolean) =>
+/** Prefixes a mark to each line whose first letter has the other direction. */
+const addDirectionMarks = (text: string, isRtl: boolean) =>
   isRtl
     ? text.replace(LATIN_FIRST_LINE_START, RIGHT_TO_LEFT_MARK)
     : text.replace(ARABIC_FIRST_LINE_START, LEFT_TO_RIGHT_MARK);
+
+/**
+ * Like `preserveRunOrder`, for Android's text, a notification or another app. They take a
+ * paragraph's direction from its first letter, which would reorder "BMW X5 للبيع".
+ */
+export const addBidiControls = (text: string, isRtl: boolean) =>
+  addDirectionMarks(preserveRunOrder(text, isRtl), isRtl);

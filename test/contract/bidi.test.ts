@@ -1,4 +1,4 @@
-import { addDirectionMarks, preserveRunOrder } from '@sikka/contract/bidi';
+import { addBidiControls, preserveRunOrder } from '@sikka/contract/bidi';
 import createBidi from 'bidi-js';
 import fc from 'fast-check';
 
@@ -85,17 +85,17 @@ test('only control characters are added', () => {
 
 test.each([
   ['BMW X5 للبيع', '\u200FBMW X5 للبيع'],
-  ['2019 BMW للبيع', '\u200F2019 BMW للبيع'],
+  ['2019 BMW للبيع', '\u200F\u20662019 BMW\u2069 للبيع'],
   ['للبيع BMW', 'للبيع BMW'],
   ['للبيع\nGCC مواصفات', 'للبيع\n\u200FGCC مواصفات'],
-  ['050 123 4567', '050 123 4567'],
+  ['050 123 4567', '\u2066050 123 4567\u2069'],
 ])('right-to-left text %j becomes %j', (text, expected) => {
-  expect(addDirectionMarks(text, true)).toBe(expected);
+  expect(addBidiControls(text, true)).toBe(expected);
 });
 
 test.each([
-  ['سعيد · 2 hours ago', '\u200Eسعيد · 2 hours ago'],
+  ['سعيد · 2 hours ago', '\u200Eسعيد \u200E· 2 hours ago'],
   ['Hello, سعيد', 'Hello, سعيد'],
 ])('left-to-right text %j becomes %j', (text, expected) => {
-  expect(addDirectionMarks(text, false)).toBe(expected);
+  expect(addBidiControls(text, false)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { adTitle } from '@sikka/contract/adTitle';
-import { addDirectionMarks, preserveRunOrder } from '@sikka/contract/bidi';
+import { addBidiControls } from '@sikka/contract/bidi';
 import type { Make } from '@sikka/contract/catalogue';
 import { formatAed, formatNumber } from '@sikka/contract/format';
 import { appLinks, type Notification } from '@sikka/contract/notifications';
@@ -36,7 +36,7 @@ export function wordingOf(
   function formatLine(text: string) {
     // A chat notification is a name and a message, which need not be in the reader's language.
     const isRtl = (notice.kind === 'chat' ? languageOfText(text) : language) === 'ar';
-    return addDirectionMarks(preserveRunOrder(shortened(text), isRtl), isRtl);
+    return addBidiControls(shortened(text), isRtl);
   }
 
   const saying = (

@@ -1,6 +1,6 @@
 import type { Ad } from '@sikka/contract/ads';
 import { adTitle } from '@sikka/contract/adTitle';
-import { addDirectionMarks, preserveRunOrder } from '@sikka/contract/bidi';
+import { addBidiControls, preserveRunOrder } from '@sikka/contract/bidi';
 import { formatAed } from '@sikka/contract/format';
 import { listKeySpecs } from '@sikka/contract/keySpecs';
 import { appLinks } from '@sikka/contract/notifications';
@@ -45,8 +45,7 @@ export function renderAdPage(ad: Ad, language: Language, publicUrl: string) {
   // A plate's specs would only repeat its title.
   const summarySpecs = ad.kind === 'car' ? specs.map(({ value }) => value) : [];
   const isRtl = language === 'ar';
-  const formatPreviewLine = (parts: (string | null)[]) =>
-    addDirectionMarks(preserveRunOrder(joinParts(parts), isRtl), isRtl);
+  const formatPreviewLine = (parts: (string | null)[]) => addBidiControls(joinParts(parts), isRtl);
 
   return renderTemplate('ad', language, {
     ad,

@@ -1,4 +1,4 @@
-import { addDirectionMarks, preserveRunOrder } from '@sikka/contract/bidi';
+import { addBidiControls, preserveRunOrder } from '@sikka/contract/bidi';
 import { languageOfText } from '@sikka/contract/textLanguage';
 import { memo } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
@@ -30,11 +30,8 @@ function isParagraphRtl(text: string, defaultRtl: boolean) {
   return ARABIC_ONLY.test(text) || defaultRtl;
 }
 
-/** Android ignores `writingDirection`. */
-function addBidiControls(text: string, isRtl: boolean) {
-  const ordered = preserveRunOrder(text, isRtl);
-  return Platform.OS === 'android' ? addDirectionMarks(ordered, isRtl) : ordered;
-}
+// Android ignores `writingDirection`.
+const prepareText = Platform.OS === 'android' ? addBidiControls : preserveRunOrder;
 
 /** Memoised, because most text is unchanged when its screen or its recycled row re-renders. */
 export const Text = memo(
@@ -68,7 +65,7 @@ export const Text = memo(
         {...(props['aria-hidden'] && HIDDEN_TEXT_PROPS)}
         {...props}
       >
-        {typeof children === 'string' ? addBidiControls(children, paragraphRtl) : children}
+        {typeof children === 'string' ? prepareText(children, paragraphRtl) : children}
       </NativeText>
     );
   },

@@ -1,3 +1,4 @@
+import { addBidiControls } from '@sikka/contract/bidi';
 import { IconButton } from '../../components/ui';
 import { useDevice } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -15,8 +16,9 @@ export function ShareButton({ adId, look }: { adId: string; look: 'onPhoto' | 'q
   // The button renders from the ad's card, possibly before the ad and its `shareUrl` have loaded.
   async function shareAd() {
     const ad = await fetchAd({ id: adId }, PREFER_CACHE).unwrap();
+    const title = dotted(format.title(ad), format.aed(ad.priceAed));
     await device.share({
-      title: dotted(format.title(ad), format.aed(ad.priceAed)),
+      title: addBidiControls(title, format.language === 'ar'),
       url: ad.shareUrl,
     });
   }

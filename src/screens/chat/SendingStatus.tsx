@@ -14,6 +14,15 @@ import { dotted, useWords } from '../../i18n/format';
 import { errorText } from '../../i18n/wording';
 import type { Pending } from '../../services/storedOutbox';
 
+/** The server refuses the same file in the same way every time. */
+const PERMANENT_FAILURES: Pending['failure'][] = [
+  'fileTooLarge',
+  'locationNotRemovable',
+  'pagesNotSupported',
+  'tooManyPixels',
+  'unsupportedMedia',
+];
+
 interface Props {
   pending: Pending;
 }
@@ -35,13 +44,15 @@ function Failure({ pending }: Props) {
       </Text>
       <Row>
         <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={discard} />
-        <Button
-          small
-          look="tinted"
-          icon="refresh"
-          label={t('common.retry')}
-          onPress={() => outbox.retry(pending)}
-        />
+        {!PERMANENT_FAILURES.includes(pending.failure) && (
+          <Button
+            small
+            look="tinted"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => outbox.retry(pending)}
+          />
+        )}
       </Row>
     </Column>
   );
