@@ -116,3 +116,45 @@ test('with permission the pin starts where the phone is, and an oversized file i
     ]),
   );
 });
+
+test('on a new phone, a sold ad opens the chat that its buyer already has', async () => {
+  const { buyer, seller, ad, chat } = await newChat(server);
+  await say(server, buyer, chat, 'I will take it');
+  await seller.call(adEndpoints.sold, { id: ad.id });
+  const app = await open(`/ad/${ad.id}`, { user: buyer });
+
+  await app.push('Chat');
+
+  await app.sees('I will take it');
+});
+
+test('a phone number inside an Arabic message runs left to right', async () => {
+  const { buyer, chat } = await newChat(server);
+  await say(server, buyer, chat, 'رقمي 050 123 4567');
+  const app = await open(`/chat/${chat.id}`, { user: buyer });
+
+  const leftEdges = await app
+    .getByText('رقمي')
+    .last()
+    .evaluate(({ firstChild: textNode }) =>
+      ['050', '123', '4567'].map(group => {
+        const range = new globalThis.Range();
+        range.setStart(textNode, textNode.data.indexOf(group) + 1);
+        return range.getBoundingClientRect().left;
+      }),
+    );
+
+  expect(leftEdges[0]).toBeLessThan(leftEdges[1]);
+  expect(leftEdges[1]).toBeLessThan(leftEdges[2]);
+});
+
+test('a photo attached as a file arrives as a file', async () => {
+  const { buyer, seller, chat } = await newChat(server);
+  const app = await open(`/chat/${chat.id}`, { user: buyer });
+
+  await attach(app, 'File', await photoFile());
+  await app.control('Sent', 'img').waitFor();
+
+  const { items } = await seller.call(chatEndpoints.messages, chat);
+  expect(items).toMatchObject([{ kind: 'file', media: { fileName: 'car.jpg' } }]);
+});

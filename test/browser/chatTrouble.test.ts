@@ -125,3 +125,24 @@ test('a deleted account leaves its text under "Deleted user", without its pin', 
   await app.sees('Come here');
   expect(await app.field('Message').count()).toBe(0);
 });
+
+test('a message that arrives off screen stays unread until the reader scrolls to it', async () => {
+  const { app, buyer, seller, chat } = await openChat();
+  const waitForUnreadCount = unreadCount =>
+    waitUntil(async () =>
+      expect(await buyer.call(chatEndpoints.get, chat)).toMatchObject({ unreadCount }),
+    );
+  await say(server, seller, chat, 'Service record\n'.repeat(80));
+  await waitForUnreadCount(0);
+  await app.mouse.move(200, 400);
+  await app.mouse.wheel(0, -900);
+  await app.control('Go to the latest message').waitFor();
+
+  await say(server, seller, chat, 'Are you coming?');
+  await app.sees('Are you coming?');
+  await app.sees('1');
+  await waitForUnreadCount(1);
+
+  await app.push('Go to the latest message');
+  await waitForUnreadCount(0);
+});

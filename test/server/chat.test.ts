@@ -214,3 +214,14 @@ test('only the recipient of a suspect message is cautioned', async () => {
   expect(await messagesOf(seller, chat)).toMatchObject([{ caution: 'cheque' }]);
   expect(await messagesOf(buyer, chat)).toMatchObject([{ caution: null }]);
 });
+
+test('`adId` lists only the caller’s conversations about that ad', async () => {
+  const { buyer, seller, ad, chat } = await newChat(server);
+  await startChat(server, buyer, await publishPlate(seller));
+  await startChat(server, server.member(), ad);
+
+  expect(await buyer.call(list, { adId: ad.id })).toMatchObject({
+    items: [{ id: chat.id }],
+    total: 1,
+  });
+});
