@@ -1,8 +1,9 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
-import { photoFile } from '../support/ads';
+import { photoFile, uploadPhoto } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
+import { waitUntilPersisted } from '../support/storage';
 
 const server = await serverForFile();
 const { open } = await browserForFile(server);
@@ -91,4 +92,29 @@ test('a sign-in that the server ends returns the user to the sign-in screen', as
   await app.setOffline(false);
   await app.sees('Sign in to Sikka');
   expect(await app.evaluate(() => globalThis.localStorage.getItem('sikka.keychain'))).toBeNull();
+});
+
+test('discarding a profile edit keeps the photo', async () => {
+  const user = server.member();
+  const { mediaKey } = await uploadPhoto(user, 'avatar');
+  await user.call(accountEndpoints.update, { avatarKey: mediaKey });
+  const app = await open('/profile', { user });
+  await app.push('Edit profile');
+  await app.push('Remove photo');
+  await app.push('Back');
+  await app.push('Discard');
+  await app.stopsSeeing('Add a photo');
+  expect((await user.call(accountEndpoints.me)).avatarUrl).toContain(mediaKey);
+});
+
+test('the code step reopens after a restart', async () => {
+  const { email } = server.member({ displayName: 'Noor Ali' });
+  const app = await open('/profile');
+  await app.push('Sign in');
+  await app.field('E-mail address').fill(email);
+  await app.push('Send code');
+  await waitUntilPersisted(app, 'account', email);
+  await app.restart('/profile');
+  await app.field('Sign-in code').fill(server.mails.at(-1).text.match(/\d{6}/)[0]);
+  await app.sees('Noor Ali');
 });

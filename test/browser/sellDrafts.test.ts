@@ -80,3 +80,22 @@ test('another seller’s ad cannot be opened for editing', async () => {
   await app.push('Start a new ad');
   expect(await app.field('VIN').inputValue()).toBe('');
 });
+
+test('a double tap on Continue stops at the preview', async () => {
+  const { user, app } = await openAtPriceStep(server, open);
+  await app.field('Price').fill('AED 42000');
+  await app.control('Continue').dblclick();
+  await app.sees('As buyers see it');
+  await app.push('Save and close');
+  await onlyAd(server, user, { status: 'draft', priceAed: 42_000 });
+});
+
+test("a conflict shows both prices, and the form takes the other device's", async () => {
+  const { user, app, id } = await openAtPriceStep(server, open);
+  await user.call(adEndpoints.update, { id, priceAed: 70_000, description: 'From the tablet.' });
+  await app.field('Price').fill('72k');
+  await app.sees('AED 70,000');
+  await app.push('Keep the other device’s');
+  expect(await app.field('Price').inputValue()).toBe('70000');
+  expect(await app.field('Description').inputValue()).toBe('From the tablet.');
+});
