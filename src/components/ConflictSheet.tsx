@@ -33,7 +33,9 @@ export function ConflictSheet({ conflicts, onResolve, onClose }: Props) {
                   <Text variant="caption" color="muted">
                     {t(`conflict.sides.${side}`)}
                   </Text>
-                  <Text weight="medium">{values[side]}</Text>
+                  <Text written weight="medium">
+                    {values[side]}
+                  </Text>
                 </Column>
               ))}
             </Row>

@@ -77,11 +77,13 @@ export const syncEdit =
         await dispatch(isSave ? pushChanges(key, { isAutosave: true }) : reloadAd(key));
       } catch (error) {
         const isDeleted = hasCode(error, 'notFound');
-        if (isSave || isDeleted)
+        if (isSave || isDeleted) {
           dispatch(adEdits.requestFailed({ key, error: error as RequestError }));
+        }
         if (!isDeleted) return;
       }
-      if (getState().adEdits.openKeys.includes(key)) return;
+      const isNewDraft = isSave && !edit.adId;
+      if (getState().adEdits.openKeys.includes(key) && !isNewDraft) return;
       dispatch(refreshAds());
       // Offline, a draft is listed from its edit until the cached list has it.
       const options = { subscribe: false, forceRefetch: true };
