@@ -91,10 +91,12 @@ test('switches in Settings reach the account', async () => {
   const user = server.member();
   const app = await open('/settings', { user });
   await app.push('Price drops', 'switch');
+  await app.push('Important e-mails', 'switch');
   await app.push('E-mail round-up', 'switch');
   await waitUntil(async () =>
     expect(await user.call(notificationEndpoints.switches)).toMatchObject({
       priceDrops: false,
+      importantEmail: false,
       email: true,
     }),
   );

@@ -2,9 +2,12 @@ import { accountEndpoints } from '@sikka/contract/accounts';
 import { followEndpoints } from '@sikka/contract/follows';
 import { notificationEndpoints as endpoints } from '@sikka/contract/notifications';
 import { HOUR, MINUTE } from '@sikka/contract/time';
+import Sqlite from 'better-sqlite3';
+import { cpSync, rmSync } from 'node:fs';
+import { databasePath } from '../../server/src/core/db';
 import { publishPlate } from '../support/ads';
 import { startChat } from '../support/chat';
-import { serverForFile } from '../support/server';
+import { scratchFolder, serverForFile, startTestServer } from '../support/server';
 import { newModerator } from '../support/trust';
 
 const server = await serverForFile();
@@ -73,6 +76,21 @@ describe('without a push sender', () => {
       expect(await collectMails(seller)).toEqual([]);
     },
   );
+});
+
+test('a user who turned e-mail off in 0.1.0 still gets none', async () => {
+  const dataDir = scratchFolder();
+  cpSync('test/fixtures/releases/0.1.0/data', dataDir, { recursive: true });
+  new Sqlite(databasePath(dataDir))
+    .exec(`REPLACE INTO notification_switches SELECT id, '{"email":false}' FROM users`)
+    .close();
+
+  const upgraded = await startTestServer({ env: { DATA_DIR: dataDir } });
+  const [email] = upgraded.db.column('SELECT email FROM users');
+  const switches = await upgraded.signIn(email).call(endpoints.switches).finally(upgraded.stop);
+  rmSync(dataDir, { recursive: true });
+
+  expect(switches).toMatchObject({ importantEmail: false, email: false });
 });
 
 test('with a push sender, all e-mail is off by default', async () => {

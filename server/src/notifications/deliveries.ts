@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@sikka/contract/time';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Core } from '../core/core';
+import type { Batch } from '../core/jobs';
 import type { Inbox } from './inbox';
 
 const SEND_TIMEOUT_MS = 30 * SECOND;
@@ -28,7 +29,7 @@ export const listDeliverable = (inbox: Inbox, notificationNums: number[]) =>
 export function scheduleDeliveries(
   { db, jobs, log, now }: Core,
   channel: 'push' | 'mail',
-  listDueDispatches: () => Dispatch[],
+  listDueDispatches: (batch: Batch) => Dispatch[],
 ) {
   function recordAttempt(dispatch: Dispatch, isSent: boolean) {
     for (const num of dispatch.deliveryNums) {
@@ -66,8 +67,8 @@ export function scheduleDeliveries(
   return jobs.schedule({
     name: `send notifications by ${channel}`,
     intervalMs: MINUTE / 2,
-    async runBatch() {
-      const dispatches = listDueDispatches();
+    async runBatch(batch) {
+      const dispatches = listDueDispatches(batch);
       if (dispatches.length === 0) return false;
       const sent = await sendAll(dispatches);
       db.transaction(() => {

@@ -9,6 +9,8 @@ const RECENT_COUNT = 50;
  * stays until that is sent.
  */
 export function trimInbox(db: Db, userId: string) {
+  const size = db.number('SELECT count(*) FROM notifications WHERE userId = ?', userId);
+  if (size <= MAX_INBOX_SIZE) return;
   db.run(
     `DELETE FROM notifications AS evicted
      WHERE num IN (

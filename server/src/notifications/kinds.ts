@@ -1,8 +1,7 @@
 import type { Switches } from '@sikka/contract/notifications';
-import { MINUTE } from '@sikka/contract/time';
 import type { Notice } from './notice';
 
-export interface KindPolicy {
+interface KindPolicy {
   /** Without one, the kind cannot be switched off. */
   switchName?: keyof Switches;
   /**
@@ -10,8 +9,6 @@ export interface KindPolicy {
    * even if its ad is off sale, and e-mailed by default when there is no push sender.
    */
   isImportant: boolean;
-  /** A notification that is read within this time is not e-mailed. */
-  mailDelayMs?: number;
 }
 
 export const kindPolicies: Record<Notice['kind'], KindPolicy> = {
@@ -19,6 +16,6 @@ export const kindPolicies: Record<Notice['kind'], KindPolicy> = {
   summary: { switchName: 'alerts', isImportant: false },
   follow: { switchName: 'follows', isImportant: false },
   priceDrop: { switchName: 'priceDrops', isImportant: false },
-  chat: { switchName: 'chats', isImportant: true, mailDelayMs: 5 * MINUTE },
+  chat: { switchName: 'chats', isImportant: true },
   moderation: { isImportant: true },
 };

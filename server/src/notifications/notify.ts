@@ -45,14 +45,14 @@ export function createNotify(context: Context, inbox: Inbox): Notify {
   }
 
   return (userId, notice) => {
-    const policy = kindPolicies[notice.kind];
+    const { switchName, isImportant } = kindPolicies[notice.kind];
     const switches = getSwitches(context, userId);
-    if (policy.switchName && !switches[policy.switchName]) return false;
+    if (switchName && !switches[switchName]) return false;
 
-    const { num, isNew } = store(userId, notice, policy.isImportant);
+    const { num, isNew } = store(userId, notice, isImportant);
     trimInbox(db, userId);
-    queuePushes(userId, num, policy);
-    if (isNew && switches[getMailSwitchName(policy.isImportant)]) queueMail(userId, num, policy);
+    queuePushes(userId, num, isImportant);
+    if (isNew && switches[getMailSwitchName(isImportant)]) queueMail(userId, num, isImportant);
     for (const { notification } of live.isConnected(userId) ? inbox.byNums([num]) : []) {
       live.send(userId, notificationFrames.arrived, { notification });
     }

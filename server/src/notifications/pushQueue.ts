@@ -2,7 +2,6 @@ import type { Context } from '../feature';
 import { listDeliverable, scheduleDeliveries, type Dispatch } from './deliveries';
 import { trimInbox } from './eviction';
 import type { Inbox } from './inbox';
-import type { KindPolicy } from './kinds';
 
 const MAX_CONCURRENT_PUSHES = 100;
 
@@ -42,13 +41,13 @@ export function createPushQueue(context: Context, inbox: Inbox) {
 
   const triggerJob = scheduleDeliveries(context, 'push', listDuePushes);
 
-  return function queuePushes(userId: string, notificationNum: number, policy: KindPolicy) {
+  return function queuePushes(userId: string, notificationNum: number, isImportant: boolean) {
     if (!push) return;
     db.run(
       `REPLACE INTO deliveries (notificationNum, channel, token, dueAt)
        SELECT ?, 'push', token, ? FROM push_tokens WHERE userId = ?`,
       // A due time of 0 sorts before any backlog.
-      [notificationNum, policy.isImportant ? 0 : now(), userId],
+      [notificationNum, isImportant ? 0 : now(), userId],
     );
     void triggerJob();
   };
