@@ -1,4 +1,5 @@
 import type { CarCard, PlateCard } from './ads';
+import { foldName } from './text';
 import { labelOf, type Language } from './vocabulary';
 
 type TitledCar = Pick<
@@ -42,3 +43,10 @@ function titleParts(ad: TitledAd, language: Language) {
 /** "2019 Toyota Camry" or "Dubai A 777", in the reader's language. */
 export const adTitle = (ad: TitledAd, language: Language) =>
   titleParts(ad, language).filter(Boolean).join(' ') || untitled[ad.kind][language];
+
+/** The trim's name for the line under a title. Null when the title already says all of it. */
+export const getSubtitleTrim = ({
+  trimName,
+  variantName,
+}: Pick<CarCard, 'trimName' | 'variantName'>) =>
+  trimName && !foldName(variantName ?? '').includes(foldName(trimName)) ? trimName : null;

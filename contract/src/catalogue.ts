@@ -125,7 +125,7 @@ export const catalogueEndpoints = {
       variantName: z.string().nullable(),
       /** The generation that the text names, or those that fit its year. Empty with neither. */
       generations: z.array(generation),
-      /** The trims of those generations and that variant. Empty when the text gives neither. */
+      /** The variant's trims, within any generation or year that the text gives. */
       trims: z.array(trim),
       /** The words that are part of no name. */
       leftover: z.string(),

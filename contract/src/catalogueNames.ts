@@ -1,4 +1,4 @@
-import type { Named } from './catalogue';
+import type { Model, Named } from './catalogue';
 import { foldName } from './text';
 
 const spellings = new WeakMap<Named, string[]>();
@@ -10,6 +10,10 @@ export function spellingsOf(entry: Named) {
   spellings.set(entry, folded);
   return folded;
 }
+
+/** A model's own spellings and those of the variants that imply it, such as G 63 for the G-Class. */
+export const listModelSpellings = (model: Model) =>
+  [model, ...model.variants.filter(variant => variant.kind !== 'grade')].flatMap(spellingsOf);
 
 /** The makes or models that hold the typed text in either script: whole names, then beginnings, then the rest. */
 export function matchNames<Entry extends Named>(entries: Entry[], typed: string): Entry[] {

@@ -1,4 +1,4 @@
-import type { Generation, Make, Named } from './catalogue';
+import type { Generation, Make, Model, Named } from './catalogue';
 import { carChoiceFilters, type Search } from './filters';
 import { formatAed, formatKm, formatNumber } from './format';
 import { NO_CODE } from './plates';
@@ -137,9 +137,20 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
   ].flat();
 }
 
-/** "BMW X5, X6": the makes and models sought. Empty where the search names none. */
+/** "Patrol Safari, Patrol Nismo" or "G 63". Just the model when none of its variants is chosen. */
+function formatModel(model: Model, variantNames: string[], language: Language) {
+  const localize = ({ name, nameAr }: Named) => (language === 'ar' && nameAr) || name;
+  const names = model.variants
+    .filter(({ name }) => variantNames.includes(name))
+    .map(variant =>
+      (variant.kind === 'badge' ? [variant] : [model, variant]).map(localize).join(' '),
+    );
+  return names.join(COMMA[language]) || localize(model);
+}
+
+/** "BMW X5, X6": the makes, models and variants sought. Empty where the search names none. */
 export function searchSubject(search: Search, language: Language, catalogue: Make[]) {
-  const { makes = [], models = [] }: AnyFilters = search.filters;
+  const { makes = [], models = [], variants = [] }: AnyFilters = search.filters;
   const makeName = (name: string) => nameAmong(catalogue, name, language);
   if (!models.length) return makes.map(makeName).join(COMMA[language]);
 
@@ -149,7 +160,8 @@ export function searchSubject(search: Search, language: Language, catalogue: Mak
   return models
     .map((name, at) => {
       const make = makeOf(name);
-      const model = nameAmong(known, name, language);
+      const entry = known.find(each => each.name === name);
+      const model = entry ? formatModel(entry, variants, language) : name;
       const isSaid = at > 0 && make === makeOf(models[at - 1]);
       return make && !isSaid ? `${makeName(make)} ${model}` : model;
     })
@@ -159,8 +171,13 @@ export function searchSubject(search: Search, language: Language, catalogue: Mak
 /** "BMW X5 · up to AED 120,000". */
 export function searchLine(search: Search, language: Language, catalogue: Make[]) {
   const byFilter = new Map<FilterName, string[]>();
+  const variantsInSubject = listVariants(search.filters, catalogue);
   for (const { filter, words } of searchParts(search, language, catalogue)) {
     if (filter === 'makes' || filter === 'models') continue;
+    const isInSubject = variantsInSubject.some(({ name, nameAr }) =>
+      [name, nameAr].includes(words),
+    );
+    if (filter === 'variants' && isInSubject) continue;
     byFilter.set(filter, [...(byFilter.get(filter) ?? []), words]);
   }
   const groups = [...byFilter.values()].map(words => words.join(COMMA[language]));

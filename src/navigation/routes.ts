@@ -30,7 +30,7 @@ export type Routes = {
   PublishDrafts: { id?: string } | undefined;
 
   Make: { make: string };
-  Model: { make: string; model: string };
+  Model: { make: string; model: string; generationId?: string };
   Trim: { id: string };
   Compare: undefined;
   CompareModels: undefined;

@@ -40,7 +40,7 @@ test("View ads on a trim shows that make and model, within the generation's year
 
   await page.push('View ads');
   await page.sees('2 cars');
-  await page.sees('2008 Toyota Land Cruiser');
+  await page.sees('2008 Toyota Land Cruiser GXR');
   await page.sees('2021 Toyota Land Cruiser');
 });
 

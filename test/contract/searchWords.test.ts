@@ -29,6 +29,13 @@ test.each([
     'Zastava · “$& a_b” · 1980 · up to 0 km',
     'Zastava · «$& a_b» · 1980 · حتى 0 كم',
   ],
+  [
+    cars({ makes: ['Mercedes-Benz'], models: ['G-Class'], variants: ['G 63'] }),
+    'Mercedes-Benz G 63',
+    'مرسيدس بنز G 63',
+  ],
+  [cars({ models: ['Patrol'], variants: ['Safari'] }), 'Patrol Safari', 'باترول سفاري'],
+  [cars({ variants: ['GTI'] }), 'GTI', 'GTI'],
   [cars({ generations: [j300.id] }), 'Land Cruiser J300 (2022+)', 'لاند كروزر J300 (2022+)'],
   [
     plates({ codes: ['', 'A'], digitCounts: [1, 3], priceFrom: 5000, priceTo: 9000 }),

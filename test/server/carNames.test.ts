@@ -111,6 +111,10 @@ describe('an ad', () => {
       ['Newcomer', 'X5', null],
       ['Newcomer', 'X5', null, null],
     ],
+    [
+      ['Mustang Motors', 'T70', null],
+      ['Mustang Motors', 'T70', null, null],
+    ],
   ])('entered as %j is stored as %j', async ([makeName, modelName, trimName], expected) => {
     const ad = await createDraft(seller, { makeName, modelName, trimName });
     expect([ad.makeName, ad.modelName, ad.trimName, ad.variantName]).toEqual(expected);

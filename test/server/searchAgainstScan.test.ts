@@ -103,6 +103,7 @@ const values = {
     makes: some(listed('makeName')),
     models: some(listed('modelName')),
     generations: some([...generationIds, 'unknown']),
+    variants: some([...listed('variantName'), 'unknown']),
     yearFrom: year,
     yearTo: year,
     mileageMax: bound(mileageSteps),

@@ -95,6 +95,6 @@ test('an alert for a variant fires only for that variant, and names it', async (
   await publishCar(seller, { makeName: 'VW', modelName: 'Golf R' });
   await publishCar(seller, { makeName: 'VW', modelName: 'Golf GTI' });
   expect(await inboxOf(server, buyer)).toMatchObject([
-    { title: 'New match: Volkswagen Golf · GTI', body: '2019 Volkswagen Golf GTI · AED 75,000' },
+    { title: 'New match: Volkswagen Golf GTI', body: '2019 Volkswagen Golf GTI · AED 75,000' },
   ]);
 });

@@ -26,11 +26,11 @@ function parseOpenGraphTags(html) {
 
 describe('the share page', () => {
   test('has Open Graph tags that describe the ad', async () => {
-    const ad = await publishCar(seller, { trimName: 'SE' });
+    const ad = await publishCar(seller, { trimName: 'SE 2.5' });
 
     expect(parseOpenGraphTags(await fetchHtml(ad))).toMatchObject({
-      title: '2019 Toyota Camry · AED 75,000',
-      description: 'SE · Dubai · 60,000 km · 2019 · Sedan · Petrol · Automatic',
+      title: '2019 Toyota Camry SE · AED 75,000',
+      description: 'SE 2.5 · Dubai · 60,000 km · 2019 · Sedan · Petrol · Automatic',
       url: `${server.url}/a/${ad.id}`,
       image: `${server.url}/a/${ad.id}/preview.jpg`,
     });

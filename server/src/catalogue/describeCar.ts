@@ -13,7 +13,7 @@ export function describeCar(catalogue: Catalogue, trims: Trims, text: string) {
     .filter(each => !variant?.generations.length || variant.generations.includes(each.name));
 
   function hasVariant(trim: Trim) {
-    if (!make || !variant) return true;
+    if (!make || !variant) return false;
     const options = { within: { make, model }, correctsSpelling: false };
     const trimVariant = catalogue.resolveName(trim.name, options).variant;
     return !!trimVariant && isVariantOf(trimVariant, variant.name);
@@ -24,10 +24,7 @@ export function describeCar(catalogue: Catalogue, trims: Trims, text: string) {
     modelName: model?.name ?? null,
     variantName: variant?.name ?? null,
     generations: generation || year ? candidates : [],
-    trims:
-      generation || year || variant
-        ? candidates.flatMap(trims.listByGeneration).filter(hasVariant)
-        : [],
+    trims: variant ? candidates.flatMap(trims.listByGeneration).filter(hasVariant) : [],
     leftover,
   };
 }

@@ -18,6 +18,12 @@ function prependToTrim(text: string, trimName: string | null) {
   return trimName ? `${text} ${trimName}` : text;
 }
 
+/** An unknown make's M5 is no BMW, but "Range Rover" and a Brabus "Mercedes G 63" state a make. */
+function statesKnownMake(tree: MakeTree, makeName: string, modelName: string) {
+  const { make, leftover } = tree.resolveName(makeName, EXACT_SPELLING);
+  return (make && !leftover) || `${makeName} ${modelName}`.split(/[\s-]/).some(tree.findMake);
+}
+
 /**
  * Gives the make and model the catalogue's spelling, and moves their other words to the trim: model
  * "Silverado 1500" with trim "LT" becomes "Silverado" with "1500 LT". Unknown names stay as typed.
@@ -29,13 +35,8 @@ export function normalizeNames(tree: MakeTree, stated: StatedNames): StatedNames
   if (!makeName || !modelName) return asTyped;
   if (tree.findModel(makeName, modelName)?.name === modelName) return asTyped;
 
-  // An unknown make's M5 is no BMW, but a Brabus "Mercedes G 63" is a Mercedes.
-  const hasKnownMake =
-    make ??
-    tree.resolveName(makeName, EXACT_SPELLING).make ??
-    modelName.split(/[\s-]/).some(tree.findMake);
   const car = tree.resolveName(`${makeName} ${modelName}`, EXACT_SPELLING);
-  if (!hasKnownMake || !car.make) return asTyped;
+  if (!car.make || !statesKnownMake(tree, makeName, modelName)) return asTyped;
 
   if (!car.model) {
     if (!make || make === car.make) return asTyped;

@@ -59,9 +59,9 @@ function readMakes(db: Db) {
 }
 
 /** The cars that the whole of `typed` is a spelling of. */
-function findCars(names: Phrasebook<CarName> | undefined, typed: string): CarName[] {
+function findCars(names: Phrasebook<CarName>, typed: string): CarName[] {
   const words = wordsOf(typed);
-  return names?.at(words, found => found.length === words.length)?.meanings ?? [];
+  return names.at(words, found => found.length === words.length)?.meanings ?? [];
 }
 
 /** The catalogue's names in memory, where every card and search asks for them. */
@@ -84,7 +84,7 @@ export function readMakeTree(db: Db) {
     const make = findMake(typedMake);
     const model = make?.models.find(({ name }) => name === typedModel);
     if (!make || model) return model;
-    const cars = findCars(nameIndex.modelsByMake.get(make), typedModel);
+    const cars = findCars(nameIndex.getModelsOfMake(make), typedModel);
     return cars.length === 1 ? cars[0]?.model : undefined;
   }
 

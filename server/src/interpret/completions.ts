@@ -41,7 +41,7 @@ function carPhrases(catalogue: Catalogue, finished: Word[], start: string) {
   const make = catalogue.findMake(makes.at(-1) ?? '');
   const model = make?.models.find(({ name }) => models.includes(name));
   const booksWithinMake = make && [
-    model ? index.detailsByModel.get(model) : index.modelsByMake.get(make),
+    model ? index.getDetailsOfModel(model) : index.getModelsOfMake(make),
   ];
   return [
     ...(booksWithinMake ?? [index.makes, index.models]).flatMap(book => completeNames(book, start)),

@@ -1,5 +1,5 @@
 import type { Ad } from '@sikka/contract/ads';
-import { adTitle } from '@sikka/contract/adTitle';
+import { adTitle, getSubtitleTrim } from '@sikka/contract/adTitle';
 import { addBidiControls, preserveRunOrder } from '@sikka/contract/bidi';
 import { formatAed } from '@sikka/contract/format';
 import { listKeySpecs } from '@sikka/contract/keySpecs';
@@ -27,7 +27,7 @@ const joinParts = (parts: (string | null)[]) => parts.filter(Boolean).join(' · 
 
 const formatSubtitle = (ad: Ad, language: Language) =>
   ad.kind === 'car'
-    ? joinParts([ad.trimName, ad.city && labelOf('city', ad.city, language)])
+    ? joinParts([getSubtitleTrim(ad), ad.city && labelOf('city', ad.city, language)])
     : joinParts(
         patternsOf(ad.number ?? '').map(pattern => labelOf('platePattern', pattern, language)),
       );

@@ -1,4 +1,5 @@
 import type { AdCard } from '@sikka/contract/ads';
+import { getSubtitleTrim } from '@sikka/contract/adTitle';
 import { dotted, useWords } from '../../i18n/format';
 import { Column, Row, Text } from '../ui';
 import { PatternTags } from './PatternTags';
@@ -17,7 +18,7 @@ export function AdHeading({ ad }: { ad: AdCard }) {
         {ad.kind === 'plate' && <PatternTags number={ad.number} />}
         <Text variant="small" color="muted">
           {ad.kind === 'car'
-            ? dotted(ad.trimName, format.label('city', ad.city), age)
+            ? dotted(getSubtitleTrim(ad), format.label('city', ad.city), age)
             : dotted(age)}
         </Text>
       </Row>

@@ -1,4 +1,5 @@
 import type { AdCard, CarCard, PlateCard } from '@sikka/contract/ads';
+import { getSubtitleTrim } from '@sikka/contract/adTitle';
 import { memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { dotted, useWords } from '../../i18n/format';
@@ -41,7 +42,7 @@ function CarResult({ ad }: { ad: CarCard }) {
           </Text>
           <Text variant="small" color="muted" numberOfLines={1}>
             {dotted(
-              ad.trimName ?? format.label('bodyType', ad.bodyType),
+              getSubtitleTrim(ad) ?? format.label('bodyType', ad.bodyType),
               format.label('regionalSpecs', ad.regionalSpecs),
             )}
           </Text>

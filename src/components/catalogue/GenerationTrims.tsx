@@ -10,6 +10,8 @@ import { useTrimWords } from './useTrimWords';
 
 interface Props {
   model: Model;
+  /** The newest generation by default. */
+  initialGenerationId?: string;
   onPick(trim: Trim): void;
   /** Shown above the trims, and given the first of them. */
   Summary?: ComponentType<{ trim: Trim }>;
@@ -46,11 +48,12 @@ function TrimRow({ trim, onPick }: { trim: Trim } & Pick<Props, 'onPick'>) {
 }
 
 /** A model's generations, and the trims of the one that is chosen. */
-export function GenerationTrims({ model, onPick, Summary }: Props) {
+export function GenerationTrims({ model, initialGenerationId, onPick, Summary }: Props) {
   const { t } = useWords();
   const words = useTrimWords();
   const query = useTrimsQuery({ make: model.makeName, model: model.name });
-  const [chosenId, setChosenId] = useState(model.generations[0]?.id);
+  const initial = model.generations.find(({ id }) => id === initialGenerationId);
+  const [chosenId, setChosenId] = useState((initial ?? model.generations[0])?.id);
   const trims = query.currentData?.filter(trim => trim.generation.id === chosenId) ?? [];
 
   return (

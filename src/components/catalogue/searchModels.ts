@@ -6,7 +6,7 @@ const MOST_SHOWN = 30;
 
 export const hasSpecs = (model: Model) => model.generations.length > 0;
 
-/** The models that a text names, with or without their make: "prado", "toyota pra", "نيسان patrol". */
+/** The models that complete a half-typed name, with or without their make: "toyota pra", "نيسان patrol". */
 export function searchModels(makes: Make[], typed: string) {
   const wanted = foldName(typed);
   const afterTheirMake = makes.flatMap(make =>

@@ -2,11 +2,12 @@ import type { Make } from '@sikka/contract/catalogue';
 import { matchNames } from '@sikka/contract/catalogueNames';
 import { memo } from 'react';
 import { ModelRow } from '../../components/catalogue/ModelRow';
-import { searchModels } from '../../components/catalogue/searchModels';
-import { EmptyState, ListRow, Page, RowGroup } from '../../components/ui';
+import { useModelSearch } from '../../components/catalogue/useModelSearch';
+import { EmptyState, ListRow, Page, RowGroup, Skeleton } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { Monogram } from './Monogram';
+import { ResolvedCarSection } from './ResolvedCarSection';
 import { useOpenModel } from './useOpenModel';
 
 const MOST_MAKES = 3;
@@ -23,11 +24,14 @@ export const Matches = memo(({ makes, text, onText }: Props) => {
   const stack = useStack();
   const open = useOpenModel();
   const foundMakes = matchNames(makes, text).slice(0, MOST_MAKES);
-  const cars = searchModels(makes, text);
+  const { resolvedCar, cars, isResolving } = useModelSearch(makes, text);
+  const isEmpty = foundMakes.length + cars.length === 0;
+  if (isEmpty && isResolving) return <Skeleton inset heights={[64, 64]} />;
 
   return (
     <Page>
-      {foundMakes.length + cars.length === 0 ? (
+      {resolvedCar && <ResolvedCarSection car={resolvedCar} />}
+      {isEmpty ? (
         <EmptyState
           icon="magnify"
           title={t('common.noMatches')}

@@ -39,7 +39,8 @@ export function ModelScreen({ route: { params }, navigation }: ScreenProps<'Mode
           {() =>
             model && hasSpecs(model) ? (
               <GenerationTrims
-                key={model.makeName + model.name}
+                key={model.makeName + model.name + params.generationId}
+                initialGenerationId={params.generationId}
                 model={model}
                 Summary={GenerationCard}
                 onPick={({ id }) => navigation.push('Trim', { id })}

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { GenerationTrims } from '../../components/catalogue/GenerationTrims';
 import { ModelRow } from '../../components/catalogue/ModelRow';
 import { NameSearchField } from '../../components/catalogue/NameSearchField';
-import { hasSpecs, searchModels } from '../../components/catalogue/searchModels';
+import { hasSpecs } from '../../components/catalogue/searchModels';
+import { useModelSearch } from '../../components/catalogue/useModelSearch';
 import { useCompare } from '../../components/compare/useCompare';
 import {
   EmptyState,
@@ -33,7 +34,8 @@ function ModelStep({ onPick }: { onPick(car: Car): void }) {
   const { t } = useWords();
   const query = useMakes();
   const [text, setText] = useState('');
-  const found = text.trim() ? searchModels(query.makes, text) : bestSellers(query.makes);
+  const matches = useModelSearch(query.makes, text.trim());
+  const found = text.trim() ? matches.cars : bestSellers(query.makes);
   const cars = found.filter(car => hasSpecs(car.model));
   return (
     <>

@@ -1,22 +1,21 @@
 import type { AdCard } from '@sikka/contract/ads';
 import type { Search } from '@sikka/contract/filters';
 import { sorts, type Sort } from '@sikka/contract/search';
-import { searchKey } from '@sikka/contract/searchEdits';
+import { searchKey, withoutFilters } from '@sikka/contract/searchEdits';
 import { searchSubject } from '@sikka/contract/searchWords';
 import { useState } from 'react';
 import { ResultCard } from '../../components/ad/ResultCard';
 import { CompareTray } from '../../components/compare/CompareTray';
 import { SaveAlertButton } from '../../components/saved/SaveAlertButton';
-import { NoMatches } from '../../components/search/NoMatches';
 import { Header, IconButton, PagedList, Screen } from '../../components/ui';
 import { useMakes } from '../../hooks/useMakes';
 import { useWords } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { searchApi } from '../../store/api/search';
 import { countText } from './countText';
+import { NoResults } from './NoResults';
 import { ResultChips } from './ResultChips';
 import { useRouteSearch } from './useRouteSearch';
-import { WiderSearches } from './WiderSearches';
 
 const CARD_HEIGHT = { car: 340, plate: 180 };
 
@@ -33,13 +32,16 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
   const query = searchApi.useResultsInfiniteQuery({ ...search, sort });
 
   const show = (next: Search) => navigation.setParams({ search: next });
-  const clear = () => show({ kind, filters: {} });
   const total = query.currentData?.pages[0]?.total;
   const waiting = query.isFetching ? t('search.searching') : undefined;
 
+  // The make would push a variant's name out of the header.
+  const hasVariant = 'variants' in search.filters && 'models' in search.filters;
+  const titledSearch = hasVariant ? withoutFilters(search, ['makes']) : search;
+
   const header = (
     <Header
-      title={searchSubject(search, format.language, makes) || t(`common.kinds.${kind}`)}
+      title={searchSubject(titledSearch, format.language, makes) || t(`common.kinds.${kind}`)}
       subtitle={total === undefined ? waiting : countText(kind, total)}
     >
       <SaveAlertButton search={search} />
@@ -66,12 +68,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
         query={query}
         rowHeight={CARD_HEIGHT[kind]}
         renderItem={renderCard}
-        empty={
-          <NoMatches search={search} onClear={clear}>
-            <SaveAlertButton worded search={search} />
-            <WiderSearches search={search} onSearch={show} />
-          </NoMatches>
-        }
+        empty={<NoResults search={search} onSearch={show} />}
       />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { api, calls } from './api';
 export const catalogueApi = api.injectEndpoints({
   endpoints: build => ({
     makes: build.query({ ...calls(catalogueEndpoints.makes), keepUnusedDataFor: Infinity }),
+    resolve: build.query(calls(catalogueEndpoints.resolve)),
     trim: build.query(calls(catalogueEndpoints.trim)),
     onSale: build.query({ ...calls(catalogueEndpoints.onSale), providesTags: ['AdList'] }),
 

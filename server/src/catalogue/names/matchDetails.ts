@@ -43,7 +43,7 @@ const startsQuantity = ({ key }: Found<CarName>, words: Word[]) =>
 
 /** A generation or variant of `car`, directly after the words that name it. */
 function matchAdjacentDetail(index: NameIndex, words: Word[], car: CarName): NameMatch | undefined {
-  const details = car.model && index.detailsByModel.get(car.model);
+  const details = car.model && index.getDetailsOfModel(car.model);
   const found = details?.at(
     words,
     candidate => endsAtPhraseBoundary(candidate, words) && !startsQuantity(candidate, words),

@@ -31,8 +31,8 @@ function findUnlistedBadge(models: Phrasebook<CarName>, [letters, number]: Word[
   return found && { ...found, length: 2 };
 }
 
-export const findStandaloneModel = (models: Phrasebook<CarName> | undefined, words: Word[]) =>
-  models?.at(words, found => endsAtPhraseBoundary(found, words) && isStandaloneName(found, words));
+export const findStandaloneModel = (models: Phrasebook<CarName>, words: Word[]) =>
+  models.at(words, found => endsAtPhraseBoundary(found, words) && isStandaloneName(found, words));
 
 /** The match for a make, including the model after it. That may be any word: "Mazda 3", "MG One". */
 export function toMakeMatch(
@@ -42,9 +42,7 @@ export function toMakeMatch(
   correctsSpelling: boolean,
 ): NameMatch {
   const makeMatch: NameMatch = { length, cars: [car], trimWords: [] };
-  const models = index.modelsByMake.get(car.make);
-  if (!models) return makeMatch;
-
+  const models = index.getModelsOfMake(car.make);
   const rest = words.slice(length);
   const found =
     models.at(rest, candidate => endsAtPhraseBoundary(candidate, rest)) ??

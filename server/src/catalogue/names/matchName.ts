@@ -34,7 +34,7 @@ const matchMake: Matcher = (index, words, { car, correctsSpelling }) => {
 
 /** The ES of "Lexus 2019 ES". */
 const matchModelOfKnownMake: Matcher = (index, words, { car }) => {
-  const found = car && findStandaloneModel(index.modelsByMake.get(car.make), words);
+  const found = car && findStandaloneModel(index.getModelsOfMake(car.make), words);
   // After a model, a word such as VXR does not bring in the model that it means alone.
   const isStrayVariant = car?.model && found?.meanings[0].variant?.kind === 'distinctive';
   return found && !isStrayVariant ? toModelMatch(index, words, found) : undefined;

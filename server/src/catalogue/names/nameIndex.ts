@@ -54,6 +54,16 @@ const sortModelsByRank = (makes: Make[]): ModelName[] =>
     .sort((a, b) => a.rank - b.rank)
     .map(({ make, model }) => ({ make, model }));
 
+/** Building a phrasebook for every make and model would delay the server's start. */
+function buildOnFirstUse<Key, Value>(build: (key: Key) => Value) {
+  const built = new Map<Key, Value>();
+  return (key: Key) => {
+    const value = built.get(key) ?? build(key);
+    built.set(key, value);
+    return value;
+  };
+}
+
 /** The catalogue's spellings, in one phrasebook for each scope. Meanings are most traded first. */
 export function buildNameIndex(makes: Make[], aliasesByGenerationId: Map<string, string[]>) {
   const listGenerationEntries = (car: ModelName) =>
@@ -87,11 +97,11 @@ export function buildNameIndex(makes: Make[], aliasesByGenerationId: Map<string,
     return phrasebook([...entries, ...fallbackEntries]);
   }
 
-  const buildDetailBook = (car: ModelName) =>
+  const buildDetailBook = (cars: ModelName[]) =>
     phrasebook([
-      ...listVariantEntries(car),
-      ...listShortBadgeEntries(car),
-      ...listGenerationEntries(car),
+      ...cars.flatMap(car => listVariantEntries(car)),
+      ...cars.flatMap(listShortBadgeEntries),
+      ...cars.flatMap(listGenerationEntries),
     ]);
 
   const buildMakeBook = (listed: Make[]) =>
@@ -103,11 +113,13 @@ export function buildNameIndex(makes: Make[], aliasesByGenerationId: Map<string,
     models: buildModelBook(cars),
     variants: phrasebook(cars.flatMap(car => listVariantEntries(car))),
     fullNames: phrasebook<CarName>(cars.map(car => [`${car.make.name} ${car.model.name}`, car])),
-    modelsByMake: new Map(
-      makes.map(make => [make, buildModelBook(make.models.map(model => ({ make, model })))]),
+    getModelsOfMake: buildOnFirstUse((make: Make) =>
+      buildModelBook(make.models.map(model => ({ make, model }))),
     ),
     /** A model's details are its generations and variants. */
-    detailsByModel: new Map(cars.map(car => [car.model, buildDetailBook(car)])),
+    getDetailsOfModel: buildOnFirstUse((model: Model) =>
+      buildDetailBook(cars.filter(car => car.model === model)),
+    ),
     // An unknown word is likelier to be just a word than a misspelling of a rare car.
     popularMakes: buildMakeBook(makes.slice(0, POPULAR_MAKE_COUNT)),
     popularModels: buildModelBook(cars.slice(0, POPULAR_MODEL_COUNT)),

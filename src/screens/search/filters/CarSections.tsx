@@ -1,6 +1,12 @@
 import type { Named } from '@sikka/contract/catalogue';
+import { listModelSpellings } from '@sikka/contract/catalogueNames';
 import { carChoiceFilters } from '@sikka/contract/filters';
-import { chosenModels, generationsWithin, modelsWithin } from '@sikka/contract/searchEdits';
+import {
+  chosenModels,
+  generationsWithin,
+  listVariants,
+  modelsWithin,
+} from '@sikka/contract/searchEdits';
 import { generationLabel } from '@sikka/contract/searchWords';
 import { bodyIcons } from '../../../components/search/bodyIcons';
 import { Loaded, Section, Skeleton, Strip } from '../../../components/ui';
@@ -43,7 +49,10 @@ function MakeAndModel({ form }: FormProps) {
           name="models"
           label={t('specs.modelName')}
           hint={leavesOutAMake ? t('search.onlyTheseModels') : undefined}
-          options={[...models.values()].map(optionOf)}
+          options={[...models.values()].map(model => ({
+            ...optionOf(model),
+            aliases: listModelSpellings(model),
+          }))}
         />
       )}
     </>
@@ -71,6 +80,20 @@ function Generations({ form }: FormProps) {
   );
 }
 
+/** A model may have twenty variants, so only those that are chosen or on sale are offered. */
+function Variants({ form }: FormProps) {
+  const { t, format } = useWords();
+  const list = form.getListProps('variants');
+  const labelsByName = new Map(
+    listVariants(form.filters, form.catalogue.makes).map(each => [each.name, format.name(each)]),
+  );
+  const options = [...new Set([...labelsByName.keys(), ...(list.selectedValues ?? [])])]
+    .filter(name => list.selectedValues?.includes(name) || list.counts?.[name])
+    .map(name => ({ value: name, label: labelsByName.get(`${name}`) ?? `${name}` }));
+  if (!options.length) return null;
+  return <ChipSection {...list} title={t('search.variant')} options={options} />;
+}
+
 export function CarSections({ form }: FormProps) {
   const { t } = useWords();
   return (
@@ -81,6 +104,7 @@ export function CarSections({ form }: FormProps) {
         </Loaded>
       </Section>
       <Generations form={form} />
+      <Variants form={form} />
       <PriceSection form={form} />
       <YearSection form={form} />
       <MileageSection form={form} />

@@ -17,9 +17,12 @@ export function useCounts(search: Search, catalogue: Make[]) {
   const generations = generationsWithin(search.filters, catalogue).map(({ id }) => id);
   const main = searchApi.useCountsQuery(search, { selectFromResult: selectReply<Counts> });
   // Beside a chosen model, every other make would count as empty.
-  const byMake = searchApi.useCountsQuery(withoutFilters(search, ['models', 'generations']), {
-    selectFromResult: selectReply<Counts>,
-  });
+  const byMake = searchApi.useCountsQuery(
+    withoutFilters(search, ['models', 'generations', 'variants']),
+    {
+      selectFromResult: selectReply<Counts>,
+    },
+  );
   const byGeneration = searchApi.useGenerationCountsQuery(
     generations.length ? { filters: { ...search.filters, generations } } : skipToken,
     { selectFromResult: selectReply<Record<string, number>> },

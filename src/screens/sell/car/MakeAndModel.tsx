@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { PickerSheet, SelectField, useFormField } from '../../../components/ui';
 import { useMakes } from '../../../hooks/useMakes';
 import { useWords } from '../../../i18n/format';
-import { useAdForm } from '../adForm';
+import { setFields, useAdForm } from '../adForm';
 import { Anchor } from '../editor/StepPage';
 import { findMakeAndModel } from './autofill';
 import type { Autofill } from './useAutofill';
+import { listVariantOptions } from './variantOptions';
 
 interface Props {
   name: 'makeName' | 'modelName';
@@ -47,7 +48,17 @@ function NamePicker({ name, known, onChange }: Props) {
 /** Picked from the catalogue, or typed where it lacks them. */
 export function MakeAndModel({ selectModel }: Autofill) {
   const { makes } = useMakes();
-  const values = useAdForm().watch();
+  const form = useAdForm();
+  const values = form.watch();
+  const models = findMakeAndModel(makes, values).make?.models ?? [];
+  const variants = listVariantOptions(models);
+
+  function selectModelOrVariant(name: string) {
+    const variant = variants.find(option => option.name === name);
+    selectModel({ makeName: values.makeName, modelName: variant?.modelName ?? name });
+    if (variant) setFields(form, { trimName: variant.trimName, trimId: null });
+  }
+
   return (
     <>
       <NamePicker
@@ -60,8 +71,8 @@ export function MakeAndModel({ selectModel }: Autofill) {
       />
       <NamePicker
         name="modelName"
-        known={findMakeAndModel(makes, values).make?.models ?? []}
-        onChange={modelName => selectModel({ makeName: values.makeName, modelName })}
+        known={[...models, ...variants]}
+        onChange={selectModelOrVariant}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { getSubtitleTrim } from '@sikka/contract/adTitle';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Header, Segmented, Text } from '../../../components/ui';
 import { dotted, leftToRight, useWords } from '../../../i18n/format';
@@ -28,7 +29,7 @@ export function QueueHeader({ editor, queue }: { editor: Editor; queue: DraftQue
         {ad?.kind === 'car' && (
           <Column>
             <Text variant="strong" numberOfLines={1}>
-              {dotted(format.title(ad), ad.trimName)}
+              {dotted(format.title(ad), getSubtitleTrim(ad))}
             </Text>
             <Text variant="caption" color="muted" numberOfLines={2}>
               {dotted(
