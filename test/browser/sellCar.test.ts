@@ -47,7 +47,7 @@ test('a guest goes from the Sell tab through sign-in to a published ad', async (
   await app.sees('+971501234567, to signed-in buyers only');
   await app.push('Continue');
 
-  await app.sees('2003 Honda Accord');
+  await app.sees('2003 Honda Accord EX');
   await app.sees('AED 75,000');
   await app.push('Publish');
   await app.waitForURL(/\/ad\//);

@@ -23,7 +23,7 @@ function findTrimName(catalogue: Catalogue, makeName: string, facts: Fact[]) {
 export function resolveVpicNames(catalogue: Catalogue, facts: Fact[]): VinSpecs {
   const makeName = agreed(facts.flatMap(fact => fact.makeName ?? []))?.trim();
   if (!makeName) return {};
-  const modelNames = valuesOf(facts, 'model').flatMap(names =>
+  const modelNames = [...new Set(valuesOf(facts, 'model'))].flatMap(names =>
     names.replace(MODEL_NOISE, '').split(/ ?[/,] ?/),
   );
 
