@@ -1,5 +1,6 @@
 import { accountEndpoints, type Tokens } from '@sikka/contract/accounts';
 import type { HistoryChange } from '@sikka/contract/history';
+import pLimit from 'p-limit';
 import type { Keychain } from '../device/types';
 import { completeSignOut, type PendingSignOut } from './pendingSignOut';
 import { hasCode } from './requestError';
@@ -17,7 +18,7 @@ export function createSession(apiUrl: string, keychain: Keychain) {
   // One object for each sign-in, so that a late reply can tell that its user has left.
   let signIn: { tokens: Tokens; refreshing?: Promise<void> } | undefined;
   let pendingSignOuts: PendingSignOut[] = [];
-  let signOutQueue = Promise.resolve();
+  const enqueue = pLimit(1);
 
   function save() {
     if (!signIn && pendingSignOuts.length === 0) return keychain.clear();
@@ -44,7 +45,7 @@ export function createSession(apiUrl: string, keychain: Keychain) {
 
   /** Those that fail stay pending. */
   function retrySignOuts() {
-    signOutQueue = signOutQueue.then(completeSignOuts).catch(() => {});
+    enqueue(completeSignOuts).catch(() => {});
   }
 
   async function refresh(asked: NonNullable<typeof signIn>) {

@@ -13,6 +13,7 @@ import { accountChanged, signedIn, signedOut } from './account';
 import { api } from './api/api';
 import { selectOnline } from './online';
 import { getUnsentDeletions } from './recentSearches';
+import { recordsReceived } from './records';
 import type { Thunk } from './store';
 import { toasted } from './toast';
 
@@ -27,7 +28,9 @@ export const signIn =
 export const updateProfile =
   (changes: Input<typeof accountEndpoints.update>): Thunk<Promise<void>> =>
   async (dispatch, _getState, { http }) => {
-    dispatch(accountChanged(await http.call(accountEndpoints.update, changes)));
+    const account = await http.call(accountEndpoints.update, changes);
+    dispatch(accountChanged(account));
+    dispatch(recordsReceived(account));
     dispatch(api.util.invalidateTags(['Ad']));
   };
 

@@ -1,4 +1,5 @@
 import { adEndpoints } from '@sikka/contract/ads';
+import { adStatsEndpoints } from '@sikka/contract/adStats';
 import { favouriteEndpoints, FAVOURITES_PER_USER } from '@sikka/contract/favourites';
 import { followEndpoints, FOLLOWS_PER_USER } from '@sikka/contract/follows';
 import { aPlate, draftCar, publishCar, publishPlate } from '../support/ads';
@@ -20,6 +21,28 @@ test('favourites are private, newest first, and saving or removing twice changes
   for (const user of [buyer, buyer]) await user.call(favouriteEndpoints.remove, { adId: plate.id });
   await other.call(favouriteEndpoints.remove, { adId: car.id });
   expect(await buyer.call(favouriteEndpoints.ids)).toEqual({ ids: [car.id] });
+});
+
+test("whole favourites exclude a hidden ad and another user's favourite", async () => {
+  const [buyer, other] = [server.member(), server.member()];
+  const [saved, hidden, unsaved] = await Promise.all([1, 2, 3].map(() => publishPlate(seller)));
+  for (const { id } of [saved, hidden]) await buyer.call(favouriteEndpoints.add, { adId: id });
+  await other.call(favouriteEndpoints.add, { adId: unsaved.id });
+  ads.act(ads.find(hidden.id), 'hide', 'Scam');
+  const { items } = await buyer.call(favouriteEndpoints.ads, {
+    ids: idsOf([saved, hidden, unsaved]),
+  });
+  expect(items).toEqual([await buyer.call(adEndpoints.get, { id: saved.id })]);
+});
+
+test('downloading a whole favourite counts no view', async () => {
+  const [buyer, visitor] = [server.member(), server.member()];
+  const { id } = await publishPlate(seller);
+  await buyer.call(favouriteEndpoints.add, { adId: id });
+  await buyer.call(favouriteEndpoints.ads, { ids: [id] });
+  await visitor.call(adEndpoints.get, { id });
+  await server.jobs.runAll();
+  expect((await seller.call(adStatsEndpoints.ad, { id })).totals.views).toBe(1);
 });
 
 test('a sold favourite stays, a hidden one waits unseen, and a deleted one goes', async () => {

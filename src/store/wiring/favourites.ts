@@ -3,6 +3,7 @@ import { describeRequest, type List } from '@sikka/contract/endpoint';
 import { favouriteEndpoints, favouritesChangedFrame } from '@sikka/contract/favourites';
 import { followsChangedFrame } from '@sikka/contract/follows';
 import { PAGE_SIZE } from '@sikka/contract/limits';
+import pLimit from 'p-limit';
 import { shallowEqual } from 'react-redux';
 import { selectUserId } from '../account';
 import { favouritesApi } from '../api/favourites';
@@ -55,7 +56,7 @@ async function downloadMissing<Item>(
 export const wireFavourites: Wire = (store, { http, socket }) => {
   const { dispatch, getState } = store;
   const { endpoints, util } = favouritesApi;
-  let queue = Promise.resolve();
+  const enqueue = pLimit(1);
 
   /** Matches the cache to the hearts, with any ads that were just downloaded. */
   function updateCache(newAds: Ad[] = [], newCards: AdCard[] = []) {
@@ -94,7 +95,7 @@ export const wireFavourites: Wire = (store, { http, socket }) => {
         if (!selectUserId(getState())) return;
         updateCache();
         // A failed download is retried when the ids are next fetched.
-        queue = queue.then(downloadFavourites).catch(() => {});
+        enqueue(downloadFavourites).catch(() => {});
       },
     ),
     socket.on(favouritesChangedFrame, () => dispatch(util.invalidateTags(['Favourites']))),
