@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { choice, clearable, engineL, id, mileageKm, modelYear, priceAed, text } from './fields';
+import { choice, clearable, id, mileageKm, modelYear, priceAed, text } from './fields';
 import { limits } from './limits';
 import { plateCode, plateNumber } from './plates';
+import { listSpecNames, pickSpecProperty } from './specs';
 import { textLanguages } from './textLanguage';
 import { vin } from './vin';
 
@@ -26,16 +27,8 @@ export const carFields = z.strictObject({
   trimId: clearable(id),
   year: clearable(modelYear),
   mileageKm: clearable(mileageKm),
-  bodyType: clearable(choice('bodyType')),
-  fuel: clearable(choice('fuel')),
-  transmission: clearable(choice('transmission')),
-  engineL: clearable(engineL),
-  color: clearable(choice('color')),
   city: clearable(choice('city')),
-  regionalSpecs: clearable(choice('regionalSpecs')),
-  accidentHistory: clearable(choice('accidentHistory')),
-  serviceHistory: clearable(choice('serviceHistory')),
-  warranty: clearable(choice('warranty')),
+  ...pickSpecProperty('inputSchema'),
 });
 export type CarFields = z.output<typeof carFields>;
 
@@ -68,10 +61,7 @@ const neededToPublish = {
     'makeName',
     'modelName',
     'year',
-    'bodyType',
-    'fuel',
-    'transmission',
-    'color',
+    ...listSpecNames(spec => spec.isRequired),
     'priceAed',
     'mileageKm',
     'city',

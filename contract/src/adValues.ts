@@ -3,6 +3,7 @@ import { adChanges, carFields, plateFields, type AdKind } from './adFields';
 import { problemsByField } from './fields';
 import { filterFields } from './merge';
 import { plateCodeProblem } from './plates';
+import { clearInapplicableSpecs, isCatalogueSpec } from './specs';
 
 /** One kind's fields as the seller has typed them, so a number may still be text. */
 export type AdValues = Partial<z.input<typeof carFields> & z.input<typeof plateFields>>;
@@ -16,14 +17,23 @@ export const adFieldNames = {
 /** The fields that distinguish one car or plate from every other. */
 export const identifierFieldNames = { car: ['vin'], plate: ['emirate', 'code', 'number'] } as const;
 
-const NEW_AD_VALUES: AdValues = { description: '', showPhone: false };
+type SavedValues = AdValues & { statedSpecs?: string[] };
 
-/** Every editable field of `ad`, or of a new ad. */
+const NEW_AD_VALUES: SavedValues = { description: '', showPhone: false };
+
+/** Whether the field follows the catalogue, because the seller has not stated it. */
+export const isDerivedField = (ad: SavedValues, name: string) =>
+  isCatalogueSpec(name) && !ad.statedSpecs?.includes(name);
+
+/** The seller's value for every editable field of `ad`, or of a new ad. A derived field is null. */
 export const getAdValues = (kind: AdKind, ad = NEW_AD_VALUES): AdValues =>
-  Object.fromEntries(adFieldNames[kind].map(name => [name, ad[name] ?? null]));
+  Object.fromEntries(
+    adFieldNames[kind].map(name => [name, isDerivedField(ad, name) ? null : (ad[name] ?? null)]),
+  );
 
-/** Splits `values` into the parsed fields that can be saved, and a problem code for each other. */
-export function parseAdValues(kind: AdKind, values: AdValues) {
+/** Splits `input` into the parsed fields that can be saved, and a problem code for each other. */
+export function parseAdValues(kind: AdKind, input: AdValues) {
+  const values = clearInapplicableSpecs(input);
   const { error } = adChanges[kind].safeParse(values);
   const code = values.emirate && values.code && plateCodeProblem(values.emirate, values.code);
   const errors: Partial<Record<AdFieldName, string>> = {

@@ -3,11 +3,13 @@ import { publicUser } from './accounts';
 import { adChanges, adKinds } from './adFields';
 import { adStatuses, type OwnerAction } from './adStatus';
 import { adFieldNames } from './adValues';
+import { accelerationShape } from './catalogueSpecs';
 import { endpoint, jsonParam } from './endpoint';
 import { choice, id, timestamp } from './fields';
 import { media } from './media';
 import { createBaselineSchema } from './merge';
 import { withFallback } from './reply';
+import { catalogueSpecNames, pickSpecProperty } from './specs';
 
 export const priceRating = z.enum(['good', 'fair', 'high', 'tooLow']);
 export type PriceRating = z.output<typeof priceRating>;
@@ -85,11 +87,11 @@ const carAd = carCard
     vin: z.string().nullable(),
     generationId: id.nullable(),
     trimId: id.nullable(),
-    engineL: z.number().nullable(),
-    color: choice('color').nullable(),
-    accidentHistory: choice('accidentHistory').nullable(),
-    serviceHistory: choice('serviceHistory').nullable(),
-    warranty: choice('warranty').nullable(),
+    ...pickSpecProperty('replySchema'),
+    ...accelerationShape,
+    statedSpecs: z
+      .array(z.enum(catalogueSpecNames))
+      .describe('Those that the seller has stated. The others follow the catalogue.'),
   })
   .meta({ id: 'CarAd' });
 export type CarAd = z.output<typeof carAd>;

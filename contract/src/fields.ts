@@ -28,7 +28,7 @@ export const typedNumber = (schema: z.ZodNumber, parseText = readNumber) =>
     schema,
   );
 
-const within = ({ min, max }: { min: number; max: number }, code: string) =>
+export const within = ({ min, max }: { min: number; max: number }, code: string) =>
   z.number('notANumber').min(min, code).max(max, code);
 
 export const priceAed = typedNumber(

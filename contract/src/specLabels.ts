@@ -1,6 +1,16 @@
+import { carSpecs, type SpecName } from './specs';
+import type { Language } from './vocabulary';
+
+const getSpecLabels = (language: Language) =>
+  Object.fromEntries(carSpecs.map(({ name, label }) => [name, label[language]])) as Record<
+    SpecName,
+    string
+  >;
+
 /** The labels of an ad's fields, for the app and the share page. */
 export const specLabels = {
   en: {
+    ...getSpecLabels('en'),
     vin: 'VIN',
     makeName: 'Make',
     modelName: 'Model',
@@ -9,17 +19,7 @@ export const specLabels = {
     year: 'Year',
     priceAed: 'Price',
     mileageKm: 'Mileage',
-    bodyType: 'Body',
-    fuel: 'Fuel',
-    transmission: 'Transmission',
-    drive: 'Drive',
-    engineL: 'Engine',
-    color: 'Colour',
     city: 'City',
-    regionalSpecs: 'Regional specs',
-    accidentHistory: 'Accident history',
-    serviceHistory: 'Service history',
-    warranty: 'Warranty',
     sellerType: 'Seller type',
     description: 'Description',
     emirate: 'Emirate',
@@ -31,6 +31,7 @@ export const specLabels = {
     noCode: 'No code',
   },
   ar: {
+    ...getSpecLabels('ar'),
     vin: 'رقم الهيكل',
     makeName: 'الماركة',
     modelName: 'الطراز',
@@ -39,17 +40,7 @@ export const specLabels = {
     year: 'سنة الصنع',
     priceAed: 'السعر',
     mileageKm: 'الممشى',
-    bodyType: 'نوع الهيكل',
-    fuel: 'الوقود',
-    transmission: 'ناقل الحركة',
-    drive: 'نظام الدفع',
-    engineL: 'المحرك',
-    color: 'اللون',
     city: 'المدينة',
-    regionalSpecs: 'المواصفات الإقليمية',
-    accidentHistory: 'سجل الحوادث',
-    serviceHistory: 'سجل الصيانة',
-    warranty: 'الضمان',
     sellerType: 'نوع البائع',
     description: 'الوصف',
     emirate: 'الإمارة',

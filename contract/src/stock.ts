@@ -3,6 +3,7 @@ import { carFields } from './adFields';
 import { endpoint, jsonParam } from './endpoint';
 import { id } from './fields';
 import { MB } from './limits';
+import { listSpecNames, type SpecName } from './specs';
 import { languages, vocabulary, type Topic } from './vocabulary';
 
 export const stockLimits = {
@@ -20,16 +21,8 @@ export const stockFields = [
   'year',
   'priceAed',
   'mileageKm',
-  'bodyType',
-  'fuel',
-  'transmission',
-  'engineL',
-  'color',
+  ...(listSpecNames(spec => spec.headings) as SpecName<{ headings: object }>[]),
   'city',
-  'regionalSpecs',
-  'accidentHistory',
-  'serviceHistory',
-  'warranty',
   'description',
 ] as const;
 export type StockField = (typeof stockFields)[number];
@@ -44,7 +37,7 @@ const stockField = z.enum(stockFields);
 const columnField = z.enum(columnFields);
 
 const stockAd = carFields
-  .omit({ showPhone: true, generationId: true, trimId: true })
+  .omit({ showPhone: true, generationId: true, trimId: true, equipment: true })
   .partial()
   .extend({ kind: z.literal('car') });
 export type StockAd = z.output<typeof stockAd>;
@@ -67,7 +60,7 @@ const previewRow = z.object({
   ad: stockAd.optional(),
   /** The ad's title after the import, by language. Absent for a skipped row. */
   title: z.record(z.enum(languages), z.string()).optional(),
-  /** Every error skips the row, except `notAChoice`, which omits only that cell. */
+  /** An error skips the row, but `notAChoice` or one in a catalogue spec omits only that cell. */
   errors: z.array(rowIssue),
   warnings: z.array(rowIssue),
   /** The start of each non-blank cell's text. */

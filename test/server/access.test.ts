@@ -134,6 +134,7 @@ const routeTable = [
   [[401, 200, 200, 200, 200], 'GET /vin/:vin/my-ads', { vin: VIN }],
   [[200, 200, 200, 200, 200], 'GET /catalogue/makes'],
   [[200, 200, 200, 200, 200], 'GET /catalogue/resolve', { q: 'patrol 2020' }],
+  [[200, 200, 200, 200, 200], 'GET /catalogue/specs', { makeName: 'Kia', modelName: 'K5' }],
   [[200, 200, 200, 200, 200], 'GET /catalogue/trims'],
   [[200, 200, 200, 200, 200], 'GET /catalogue/trims/:id', trim],
   [[200, 200, 200, 200, 200], 'GET /catalogue/generations/:id/on-sale', trim.generation],

@@ -11,7 +11,7 @@ const seller = server.member();
 
 /** Publishes a car with its names stored unresolved, as 0.1.0 stored those that it did not know. */
 async function publishUnresolvedCar(makeName, modelName, trimName = null) {
-  const { id } = await publishCar(seller);
+  const { id } = await publishCar(seller, { modelName: 'Unlisted' });
   db.run('UPDATE ads SET makeName = ?, modelName = ?, trimName = ? WHERE id = ?', [
     makeName,
     modelName,

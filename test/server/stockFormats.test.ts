@@ -10,8 +10,8 @@ const server = await serverForFile();
 const cars = generateCars(150, 'formats');
 
 const HEADINGS = {
-  en: 'VIN,Make,Model,Trim,Year,Price,Mileage,Body,Fuel,Transmission,Engine,Colour,City,Specs,Accidents,Service history,Warranty,Description',
-  ar: 'رقم الشاصي,الماركة,الطراز,الفئة,الموديل,السعر,الممشى,الشكل,الوقود,القير,المحرك,اللون,المدينة,المواصفات,الحوادث,الصيانة,الضمان,الوصف',
+  en: 'VIN,Make,Model,Trim,Year,Price,Mileage,Body,Fuel,Transmission,Engine,Colour,Cylinders,HP,Seats,Drive,Specs,Accidents,Service history,Warranty,City,Description',
+  ar: 'رقم الشاصي,الماركة,الطراز,الفئة,الموديل,السعر,الممشى,الشكل,الوقود,القير,المحرك,اللون,سلندر,القوة,المقاعد,الدفع,المواصفات,الحوادث,الصيانة,الضمان,المدينة,الوصف',
 };
 
 function buildTable({ language = 'en', formatters = {} } = {}) {
@@ -45,6 +45,9 @@ const withUnits = buildTable({
     priceAed: value => `AED ${value.toLocaleString('en')}`,
     mileageKm: value => `${value.toLocaleString('en')} km`,
     engineL: value => `${value}L`,
+    cylinders: value => `V${value}`,
+    powerHp: value => `${value} HP`,
+    seats: value => `${value}-seater`,
   },
 });
 const inArabicDigits = buildTable({

@@ -3,7 +3,7 @@ import type { PriceRating } from '@sikka/contract/ads';
 import type { AdState } from '@sikka/contract/adStatus';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
 
-export interface AdRow extends AdState, Omit<CarFields & PlateFields, 'showPhone'> {
+export interface AdRow extends AdState, Omit<CarFields & PlateFields, 'showPhone' | 'equipment'> {
   num: number;
   id: string;
   kind: AdKind;
@@ -11,6 +11,13 @@ export interface AdRow extends AdState, Omit<CarFields & PlateFields, 'showPhone
   hiddenReason: string | null;
   showPhone: 0 | 1;
   variantName: string | null;
+  /** A JSON array of equipment keys. */
+  equipment: string;
+  /** A JSON array of the catalogue specs whose columns hold the seller's own value. */
+  statedSpecs: string;
+  /** Published or estimated. */
+  accel0to100s: number | null;
+  isAccelEstimated: 0 | 1;
   language: TextLanguage;
   coverKey: string | null;
   coverTint: string | null;

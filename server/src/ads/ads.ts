@@ -10,6 +10,7 @@ import { invalid, notFound, Refusal } from '../core/errors';
 import type { MediaStore } from '../media/mediaStore';
 import type { AdRow } from './adRow';
 import { requireSameIdentity, requireValid, summariseMedia } from './rules';
+import { applySpecs } from './specs';
 
 const ADS_PER_SELLER = 20_000;
 
@@ -17,6 +18,7 @@ const savedColumns = [
   ...Object.keys({ ...carFields.shape, ...plateFields.shape }),
   ...['status', 'statusBeforeHidden', 'hiddenReason', 'language', 'updatedAt', 'publishedAt'],
   ...['variantName', 'coverKey', 'coverTint', 'photoCount'],
+  ...['statedSpecs', 'accel0to100s', 'isAccelEstimated'],
 ];
 const assignments = savedColumns.map(column => `${column} = :${column}`).join(', ');
 
@@ -43,7 +45,12 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
     ad.kind === 'car' ? { ...ad, ...catalogue.identify(ad) } : ad;
 
   function edited(ad: AdRow, { mediaKeys, showPhone = !!ad.showPhone, ...fields }: AdChanges) {
-    const stated = identifyAd({ ...ad, ...fields, showPhone: showPhone ? 1 : 0 });
+    const stated = identifyAd({
+      ...ad,
+      ...fields,
+      equipment: ad.equipment,
+      showPhone: showPhone ? 1 : 0,
+    });
     if (isSold(ad)) requireSameIdentity(identifyAd(ad), stated);
     const holder = {
       id: ad.id,
@@ -52,7 +59,7 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       isPublic: maySee(ad),
     } as const;
     return {
-      ...stated,
+      ...(ad.kind === 'car' ? applySpecs(catalogue, stated, fields) : stated),
       ...(mediaKeys && summariseMedia(media.replace(holder, mediaKeys))),
       language: languageOfText(stated.description),
       updatedAt: now(),
@@ -120,7 +127,12 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
         const identity = catalogue.identify(before);
         // A mistake in an import must not clear the trim and generation that a seller picked.
         const generationId = before.generationId ?? identity.generationId;
-        const after = { ...before, ...identity, generationId, trimId: before.trimId };
+        const after = applySpecs(catalogue, {
+          ...before,
+          ...identity,
+          generationId,
+          trimId: before.trimId,
+        });
         return isDeepStrictEqual({ ...before }, after) ? [] : { before, after };
       });
       for (const { after } of changes) db.run(UPDATE_AD, after);

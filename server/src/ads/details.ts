@@ -5,6 +5,7 @@ import { maskVin } from '@sikka/contract/vin';
 import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
 import type { AdRow } from './adRow';
+import { presentSpecs } from './specs';
 
 /** A whole ad, with as much as this viewer may know. */
 export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefined): Ad {
@@ -32,10 +33,6 @@ export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefin
     vin: ad.vin && (viewer ? ad.vin : maskVin(ad.vin)),
     generationId: ad.generationId,
     trimId: ad.trimId,
-    engineL: ad.engineL,
-    color: ad.color,
-    accidentHistory: ad.accidentHistory,
-    serviceHistory: ad.serviceHistory,
-    warranty: ad.warranty,
+    ...presentSpecs(ad),
   };
 }

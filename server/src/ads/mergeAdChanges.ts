@@ -1,6 +1,7 @@
 import { adChanges, type AdChanges } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
-import { isOrderConflict, mergeLists } from '@sikka/contract/merge';
+import { isDerivedField } from '@sikka/contract/adValues';
+import { filterFields, isOrderConflict, mergeLists } from '@sikka/contract/merge';
 import { parseInput } from '../core/errors';
 import { createConflictError, mergeChanges } from '../core/mergeChanges';
 
@@ -14,7 +15,9 @@ export function mergeAdChanges(current: Ad, { baseline = {}, ...body }: AdUpdate
   const { mediaKeys, ...fields } = parseInput(adChanges[current.kind], body);
   if (baseline.status && baseline.status !== current.status) throw createConflictError(['status']);
 
-  const changes = mergeChanges(current, fields, baseline);
+  // A derived value is nobody's edit, so it counts as unchanged since the baseline.
+  const derivedBaseline = filterFields(baseline, name => isDerivedField(current, name));
+  const changes = mergeChanges({ ...current, ...derivedBaseline }, fields, baseline);
   if (!mediaKeys || !baseline.mediaKeys) return { ...changes, mediaKeys };
 
   const lists = {

@@ -1,8 +1,12 @@
+import type { Trim } from '@sikka/contract/catalogue';
 import type { Core } from '../core/core';
 import { identifyCar, normalizeNames, type StatedCar, type StatedNames } from './identifyCar';
 import { readMakeTree } from './makeTree';
+import { matchTrims, type IdentifiedCar } from './matchTrims';
 import type { ResolveOptions } from './names/resolveName';
+import { deriveSpecs, findSharedValues } from './sharedSpecs';
 import { loadShippedCatalogue } from './shipped';
+import { createTrims } from './trims';
 
 type IdentifiedNames = Record<'makeName' | 'modelName' | 'variantName', string | null>;
 
@@ -25,7 +29,7 @@ export function createCatalogue({ db }: Pick<Core, 'db'>) {
     return held;
   }
 
-  return {
+  const nameLookup = {
     getRevision: () => tree().revision,
     /** Most traded first. The same array until the catalogue changes. */
     makes: () => tree().makes,
@@ -59,5 +63,14 @@ export function createCatalogue({ db }: Pick<Core, 'db'>) {
         variantIsBadge: variant?.kind === 'badge',
       };
     },
+  };
+  const trims = createTrims({ db, catalogue: nameLookup });
+
+  return {
+    ...nameLookup,
+    /** The specs that an ad for `car` has unless its seller states otherwise. */
+    deriveSpecs: (car: IdentifiedCar) => deriveSpecs(matchTrims(tree(), trims, car)),
+    findSharedValues: <Field extends keyof Trim>(car: IdentifiedCar, fields: Field[]) =>
+      findSharedValues(matchTrims(tree(), trims, car), fields),
   };
 }

@@ -1,4 +1,5 @@
 import { adsOf, catalogueEndpoints } from '@sikka/contract/catalogue';
+import { catalogueSpecEndpoints } from '@sikka/contract/catalogueSpecs';
 import { notFound } from '../core/errors';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
@@ -14,6 +15,11 @@ export function catalogueFeature(context: Context): Feature {
       route(catalogueEndpoints.makes, () => ({ items: catalogue.makes() })),
       route(catalogueEndpoints.resolve, ({ query }) => describeCar(catalogue, trims, query.q)),
       route(catalogueEndpoints.trims, ({ query }) => trims.list(query)),
+
+      route(catalogueSpecEndpoints.get, ({ query }) => {
+        const car = { trimName: null, generationId: null, trimId: null, year: null, ...query };
+        return catalogue.deriveSpecs({ ...car, ...catalogue.identify(car) });
+      }),
 
       route(catalogueEndpoints.trim, ({ params }) => {
         const trim = trims.find(params.id);

@@ -2,13 +2,15 @@ import {
   coversYear,
   type catalogueEndpoints,
   type Generation,
+  type Make,
   type Trim,
 } from '@sikka/contract/catalogue';
 import { equipmentKeys } from '@sikka/contract/equipment';
 import type { z } from 'zod';
-import type { Context } from '../feature';
+import type { Db } from '../core/db';
 import { pageOf } from '../http/paging';
 import { estimateAcceleration } from './estimateAcceleration';
+import type { MakeTree } from './makeTree';
 import { specColumns } from './saveTrims';
 
 type TrimQuery = z.output<typeof catalogueEndpoints.trims.query>;
@@ -22,9 +24,14 @@ type TrimRow = Omit<Trim, DerivedField | 'equipment'> & {
 const SELECT_TRIMS = `SELECT num, id, generationId, name, ${specColumns.join()} FROM trims`;
 const IN_GENERATIONS = 'generationId IN (SELECT value FROM json_each(:ids))';
 
+interface NameLookup extends Pick<MakeTree, 'findMake' | 'findModel'> {
+  makes(): Make[];
+  findGeneration(id: string): Generation | undefined;
+}
+
 export type Trims = ReturnType<typeof createTrims>;
 
-export function createTrims({ db, catalogue }: Context) {
+export function createTrims({ db, catalogue }: { db: Db; catalogue: NameLookup }) {
   function present({ num: _num, generationId, equipment, ...specs }: TrimRow): Trim[] {
     const generation = catalogue.findGeneration(generationId);
     if (!generation) return [];

@@ -1,4 +1,5 @@
 import { commaList } from '@sikka/contract/choiceAliases';
+import { pickSpecProperty } from '@sikka/contract/specs';
 import { columnFields, type ColumnField } from '@sikka/contract/stock';
 import type { Language, Localised } from '@sikka/contract/vocabulary';
 
@@ -29,28 +30,8 @@ const HEADINGS: Record<ColumnField, Localised> = {
     en: 'Mileage (km), mileage, mileage (kms), mileage in km, milage, km, kms, kilometres, kilometers, odometer, odometer (km), odo, miles, mileage (miles), mileage (mi), odometer (miles)',
     ar: 'الممشى (كم), الممشى, ممشى, الكيلومترات, كيلومترات, الكيلومتر, كم, العداد, عداد المسافات, المسافة, المسافة المقطوعة, الممشى (ميل), الأميال',
   },
-  bodyType: { en: 'Body, body style', ar: 'نوع الهيكل, الهيكل, الشكل' },
-  fuel: { en: 'Fuel, fuel type', ar: 'الوقود, وقود, نوع الوقود' },
-  transmission: {
-    en: 'Transmission, transmission type, trans, gearbox, gear',
-    ar: 'ناقل الحركة, القير, قير, الجير, جير',
-  },
-  engineL: {
-    en: 'Engine (L), engine, engine size, engine capacity, engine (cc), cc',
-    ar: 'المحرك (لتر), المحرك, سعة المحرك, حجم المحرك, المكينة',
-  },
-  color: {
-    en: 'Colour, exterior colour, exterior color, ext colour, ext color',
-    ar: 'اللون, لون, اللون الخارجي',
-  },
+  ...pickSpecProperty('headings'),
   city: { en: 'City, emirate, location', ar: 'المدينة, مدينة, الإمارة, الموقع' },
-  regionalSpecs: {
-    en: 'Regional specs, regional spec, specs, spec',
-    ar: 'المواصفات الإقليمية, المواصفات, مواصفات, الوارد',
-  },
-  accidentHistory: { en: 'Accident history, accidents, accident', ar: 'سجل الحوادث, الحوادث' },
-  serviceHistory: { en: 'Service history, service', ar: 'سجل الصيانة, الصيانة' },
-  warranty: { en: 'Warranty, under warranty', ar: 'الضمان, ضمان' },
   description: { en: 'Description, ad text, details', ar: 'الوصف, وصف, التفاصيل' },
   title: {
     en: 'Car, vehicle, car name, vehicle name, make/model, make and model',

@@ -1,4 +1,5 @@
 import { limits } from '@sikka/contract/limits';
+import { formatRangeErrors } from '@sikka/contract/specs';
 import type { ColumnField, RowIssue } from '@sikka/contract/stock';
 
 const MAX_EXCERPT_LENGTH = 80;
@@ -14,6 +15,7 @@ const REASONS: Record<string, string> = {
   priceRange: formatRange(limits.priceAed),
   mileageRange: formatRange(limits.mileageKm),
   engineRange: formatRange(limits.engineL),
+  ...formatRangeErrors(formatRange),
   yearRange: `is not a four-digit year from ${limits.firstYear} to next year`,
   vinLength: 'does not have 17 characters',
   vinCharacters: 'has a character other than A-Z and 0-9, or has I, O or Q',

@@ -19,6 +19,8 @@ const BOOLEAN_CHOICES = new Map([
 // These patterns match the output of `foldText`.
 const FOREIGN_CURRENCY = /\p{Sc}|usd|eur|gbp|sar|qar|omr|دولار|ريال|يورو/u;
 const ENGINE_UNIT = /\bv(?:6|8|10|12)\b|lit(?:er|re)s?|ltr|turbo|cc|[lt]\b|لتر|سي ?سي/g;
+const COUNT_UNIT =
+  /^[vwi](?=\d)|-? ?(?:cyl(?:inders?)?|b?hp|seat(?:s|er)?|سلندر|حصان|مقاعد|ركاب)$/g;
 const DECIMAL_LITRES = /^\d{1,2}[.٫]\d+$/;
 
 type ParsedCell = { value: string | number } | { errorCode: string };
@@ -48,6 +50,10 @@ function convertText(field: StockField, text: string, heading: string) {
       return parseKm(text, heading);
     case 'engineL':
       return parseEngineSize(foldText(text));
+    case 'cylinders':
+    case 'powerHp':
+    case 'seats':
+      return readNumber(foldText(text).replace(COUNT_UNIT, ''));
     default:
       return text;
   }

@@ -1,5 +1,7 @@
 import { isSold } from '@sikka/contract/adStatus';
 import { adTitle } from '@sikka/contract/adTitle';
+import { filterFields } from '@sikka/contract/merge';
+import { isApplicable, isCatalogueSpec, listSpecNames } from '@sikka/contract/specs';
 import { stockFields, type PreviewRow, type RowIssue, type StockAd } from '@sikka/contract/stock';
 import { foldName } from '@sikka/contract/text';
 import type { VinSpecs } from '@sikka/contract/vin';
@@ -39,6 +41,20 @@ function normalizeNames(catalogue: Catalogue, ad: StockAd, existingAd?: AdRow): 
   const names = catalogue.normalizeNames(stated);
   const changedFields = NAME_FIELDS.filter(field => names[field] !== stated[field]);
   return { ...ad, ...Object.fromEntries(changedFields.map(field => [field, names[field]])) };
+}
+
+/**
+ * Omits the specs that the car cannot have, and the catalogue specs that `existingAd` already has,
+ * so that importing an export does not turn derived values into stated ones.
+ */
+function omitRedundantSpecs(ad: StockAd, existingAd?: AdRow): StockAd {
+  const car = { ...existingAd, ...ad };
+  const omittedNames: string[] = listSpecNames(
+    spec =>
+      !isApplicable(spec, car) ||
+      (spec.group === 'catalogue' && car[spec.name] === existingAd?.[spec.name]),
+  );
+  return { ...filterFields(ad, name => !omittedNames.includes(name)), kind: 'car' };
 }
 
 function buildTitle(catalogue: Catalogue, ad: StockAd) {
@@ -82,7 +98,9 @@ function planDraft(
 
   const specs = vin ? vinDecoder.decodeVin(vin) : {};
   const stated = normalizeNames(catalogue, row.ad);
-  const ad = normalizeNames(catalogue, { ...selectCompatibleSpecs(stated, specs), ...stated });
+  const ad = omitRedundantSpecs(
+    normalizeNames(catalogue, { ...selectCompatibleSpecs(stated, specs), ...stated }),
+  );
   const warnings = listDraftWarnings(catalogue, ad, specs);
   if (wasSoldBefore) warnings.push(createRowIssue('vinSoldBefore'));
   return {
@@ -101,7 +119,7 @@ function planDraft(
 
 function planUpdate(catalogue: Catalogue, row: ParsedRow, existingAd: AdRow): PreviewRow {
   const { line, cells, errors } = row;
-  const ad = normalizeNames(catalogue, row.ad, existingAd);
+  const ad = omitRedundantSpecs(normalizeNames(catalogue, row.ad, existingAd), existingAd);
   const changes = stockFields.flatMap(field => {
     const [from, to] = [existingAd[field], ad[field] ?? null];
     const isUnchanged =
@@ -122,9 +140,13 @@ function findReferencedAd(ownCars: OwnCars, keys: CarKeys) {
   return isVinAdded ? ad : undefined;
 }
 
+/** A cell such as "200-299 hp" is only omitted, because the catalogue can supply its value. */
+const isFatalError = ({ code, field }: RowIssue) =>
+  code !== 'notAChoice' && !isCatalogueSpec(field);
+
 /** Decides whether a row creates a draft, updates one of `ownCars`, or is skipped. */
 export function planRow(context: Context, ownCars: OwnCars, row: KeyedRow) {
-  if (row.errors.some(error => error.code !== 'notAChoice')) return skipRow(row);
+  if (row.errors.some(isFatalError)) return skipRow(row);
   const { vin, priceAed } = row.ad;
 
   const referencedAd = findReferencedAd(ownCars, row.keys);

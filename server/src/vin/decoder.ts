@@ -15,7 +15,7 @@ export function createVinDecoder({ db }: Pick<Core, 'db'>, catalogue: Catalogue)
   const rules = readVinRules();
 
   const decodeSpecs = (vin: string) =>
-    addSharedSpecs(db, catalogue, decodeVin(catalogue, vpic, vin, matchRules(rules, vin)));
+    addSharedSpecs(catalogue, decodeVin(catalogue, vpic, vin, matchRules(rules, vin)));
 
   function listCandidates(vin: string) {
     const rule = matchRules(rules, vin);

@@ -1,4 +1,5 @@
 import { specLabels } from '@sikka/contract/specLabels';
+import { formatRangeErrors } from '@sikka/contract/specs';
 
 /** The names of an ad's fields, and what can be wrong with them. */
 export const specs = {
@@ -10,6 +11,7 @@ export const specs = {
       priceRange: 'Enter a price from AED 1 to 50,000,000.',
       mileageRange: 'Enter a mileage from 0 to 2,000,000 km.',
       engineRange: 'Enter the engine size in litres, such as 2.5.',
+      ...formatRangeErrors(({ min, max }) => `Enter a number from ${min} to ${max}.`),
       yearRange: 'Enter a year from 1900 to {{latestYear}}.',
       vinLength: 'A VIN has 17 characters.',
       vinCharacters: 'A VIN has only digits and letters, and never I, O or Q.',
@@ -38,6 +40,7 @@ export const specs = {
       priceRange: 'أدخل سعرًا من 1 إلى 50,000,000 درهم.',
       mileageRange: 'أدخل ممشى من 0 إلى 2,000,000 كم.',
       engineRange: 'أدخل سعة المحرك باللتر، مثل 2.5.',
+      ...formatRangeErrors(({ min, max }) => `أدخل رقمًا من ${min} إلى ${max}.`),
       yearRange: 'أدخل سنة من 1900 إلى {{latestYear}}.',
       vinLength: 'يتكوّن رقم الهيكل من 17 خانة.',
       vinCharacters: 'رقم الهيكل أرقام وحروف لاتينية فقط، وليس فيه I أو O أو Q.',

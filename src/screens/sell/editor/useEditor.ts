@@ -1,6 +1,8 @@
 import { publishProblems, type AdKind } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
 import { identifierFieldNames } from '@sikka/contract/adValues';
+import { filterFields } from '@sikka/contract/merge';
+import { isCatalogueSpec } from '@sikka/contract/specs';
 import { useEffect, useMemo, useState } from 'react';
 import { useAppDispatch, useOnline } from '../../../hooks/store';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
@@ -102,10 +104,15 @@ export function useEditor({ kind, opened, editKey, queue }: EditorOptions) {
 
   const duplicate =
     !!baseline?.duplicate && !identifierFieldNames[kind].some(name => name in edit.changes);
+  // The form has null for a derived field, which must not hide the catalogue's value.
+  const statedFields = filterFields(
+    fields,
+    name => fields[name] !== null || !isCatalogueSpec(name),
+  );
   const stepProps: StepProps = {
     kind,
     editKey: key,
-    ad: baseline && ({ ...baseline, ...fields, duplicate, media: uploaded(files) } as Ad),
+    ad: baseline && ({ ...baseline, ...statedFields, duplicate, media: uploaded(files) } as Ad),
     files,
     mediaProblem: fault && mediaProblem,
     autofill,

@@ -20,9 +20,9 @@ export function useEditorForm(key: string, edit: AdEdit) {
 
   useLayoutEffect(
     () =>
-      form.watch((values, { name }) => {
+      form.watch((_values, { name }) => {
         if (!name) return;
-        dispatch(adEdits.fieldsChanged({ key, values: { [name]: values[name] } }));
+        dispatch(adEdits.fieldsChanged({ key, values: { [name]: form.getValues(name) } }));
         // A chip never blurs, so its error would otherwise outlast the choice that fixes it.
         if (form.getFieldState(name).invalid) void form.trigger(name);
       }).unsubscribe,
