@@ -1,6 +1,5 @@
 import type { Search } from '@sikka/contract/filters';
 import { searchKey } from '@sikka/contract/searchEdits';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Header, Page, Screen } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
@@ -43,10 +42,8 @@ function FilterForm({ initial }: { initial: Search }) {
   );
 }
 
-export function FiltersScreen({ route, navigation }: ScreenProps<'Filters'>) {
+export function FiltersScreen({ route }: ScreenProps<'Filters'>) {
   const search = useRouteSearch(route);
-  // From iOS 26 a swipe anywhere goes back, which would take over a slider's drag.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   return <FilterForm key={searchKey(search)} initial={search} />;
 }
 
