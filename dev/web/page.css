@@ -103,6 +103,10 @@ body {
     padding: 0;
     list-style: none;
   }
+  #desk details p {
+    white-space: pre-line;
+    overflow-wrap: anywhere;
+  }
   #desk li {
     margin-bottom: 8px;
     padding: 10px 14px;
