@@ -46,6 +46,10 @@ export async function startBrowser(server) {
       sockets.push(socket, socket.connectToServer());
     });
 
+    // The headless shell fires no event on `navigator.connection`. Without that object, NetInfo
+    // listens to the window's `online` and `offline` events.
+    await context.addInitScript('delete Navigator.prototype.connection');
+
     const page = await context.newPage();
     page.on('pageerror', error => errors.push(error.stack || String(error)));
     page.on('console', message => {

@@ -16,7 +16,7 @@ export interface Batch {
 }
 
 /** Work of any size, done in batches. Requests are served between two batches. */
-export interface Job {
+interface Job {
   name: string;
   timeBudgetMs?: number;
   /** Idle time after each batch, which lowers the job's priority. */
