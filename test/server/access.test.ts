@@ -151,6 +151,7 @@ const routeTable = [
 
   [[401, 200, 200, 200, 200], 'GET /favourites'],
   [[401, 200, 200, 200, 200], 'GET /favourites/ids'],
+  [[401, 200, 200, 200, 200], 'GET /favourites/ads', { ids: [otherAd.id] }],
   [[401, 204, 204, 204, 204], 'PUT /favourites/:adId', { adId: otherAd.id }],
   [[401, 204, 204, 204, 204], 'DELETE /favourites/:adId', { adId: otherAd.id }],
   [[401, 200, 200, 200, 200], 'GET /follows'],
