@@ -51,6 +51,7 @@ test.each([
   ['Chevrolet', 'Silverado 1500'],
   ['Mercedes-Benz', 'GLE-Class'],
   ['Dodge', 'Ram 1500'],
+  ['Geely', 'X7'],
 ])('a stored search for %s "%s" still finds its ad', async (make, model) => {
   const id = await publishUnresolvedCar(make, model);
   await changeCatalogueRevision();

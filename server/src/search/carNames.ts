@@ -54,6 +54,10 @@ export function describeNameFilters(catalogue: Catalogue): NameFilters {
   const resolveModels = ({ makes = [], models = [] }: CarFilters) =>
     models.flatMap((typed): CarName[] => {
       const cars = catalogue.findModels(typed);
+      // X7 is the name of a BMW, so Geely's alias X7 counts only when Geely is chosen.
+      const hasName = (car: CarName) => foldName(car.model?.name ?? '') === foldName(typed);
+      if (cars.some(hasName))
+        return cars.filter(car => hasName(car) || makes.includes(car.make.name));
       if (cars.length > 0) return cars;
       const text = makes.length === 1 ? `${makes[0]} ${typed}` : typed;
       const { make, leftover, ...car } = catalogue.resolveName(text, { correctsSpelling: false });
