@@ -28,7 +28,7 @@ export const filterFields = <Fields extends object>(
   ) as Partial<Fields>;
 
 /** A common ancestor and the two versions that were derived from it. */
-export interface Versions<Value> {
+interface Versions<Value> {
   baseline: Value;
   local: Value;
   remote: Value;
