@@ -39,6 +39,13 @@ test.each([
   expect(await suggested(kind, q)).toEqual(expected);
 });
 
+test.each([
+  [10, 3],
+  [90, 0],
+])('after %i filler words, "toyo" is completed in %i ways', async (wordCount, expected) => {
+  expect(await suggested('car', `${'a '.repeat(wordCount)}toyo`)).toHaveLength(expected);
+});
+
 test('a number is also offered as part of longer ones, on either tab', async () => {
   const { items } = await server.guest.call(interpretEndpoints.suggest, { q: 'plate 777' });
   expect([items.at(0), items.at(-1)]).toEqual([

@@ -15,6 +15,8 @@ import { digitCountNames } from './plates/digitCounts';
 /** How many of the last words may be the start of one phrase, as in "range rover sp". */
 const UNFINISHED_LENGTHS = [3, 2, 1];
 const PER_SOURCE = 8;
+/** Each completion parses the whole text again, so a longer text gets fewer of them. */
+const MAX_PARSED_WORDS = 80;
 const MODELS_OF_A_MAKE = 16;
 
 const formatCarName = ({ make, model, generation, variant }: CarName) =>
@@ -58,6 +60,8 @@ const platePhrases = (start: string) => [
 /** The text, with its last words finished in each way that they could be. */
 function finishedTexts(catalogue: Catalogue, { kind, filters }: Search, text: string) {
   const words = wordsOf(text);
+  const maxCount = Math.floor(MAX_PARSED_WORDS / words.length);
+  if (maxCount === 0) return [];
   // A figure that was understood, as in "under 20", is not the start of a Peugeot.
   if (!filters.text && /\d/.test(words.at(-1)?.key ?? '')) return [];
   const cuts = new Set(UNFINISHED_LENGTHS.map(length => Math.max(0, words.length - length)));
@@ -65,7 +69,8 @@ function finishedTexts(catalogue: Catalogue, { kind, filters }: Search, text: st
     const [finished, start] = [words.slice(0, cut), keyOf(words.slice(cut))];
     const phrases = kind === 'car' ? carPhrases(catalogue, finished, start) : platePhrases(start);
     const opening = finished.map(({ gap, typed }) => gap + typed).join('');
-    if (phrases.length > 0) return phrases.map(phrase => `${opening} ${phrase}`);
+    if (phrases.length === 0) continue;
+    return phrases.slice(0, maxCount).map(phrase => `${opening} ${phrase}`);
   }
   return [];
 }

@@ -29,10 +29,13 @@ export function searchFeature(context: Context): Feature {
         search.counts({ kind: 'car', filters }),
       ),
       route(searchEndpoints.generationCounts, ({ query: { filters = {} } }) => {
-        // With `models`, the other chosen models would count towards each generation.
-        const countCars = (id: string) =>
-          search.count({ kind: 'car', filters: { ...filters, models: [], generations: [id] } });
-        return Object.fromEntries((filters.generations ?? []).map(id => [id, countCars(id)]));
+        const ids = filters.generations ?? [];
+        const counts = search.countSubsets(
+          // With `models`, the other chosen models would count towards each generation.
+          { kind: 'car', filters: { ...filters, models: [], generations: [] } },
+          ids.map(id => ({ kind: 'car', filters: { generations: [id] } })),
+        );
+        return Object.fromEntries(ids.map((id, index) => [id, counts[index] ?? 0]));
       }),
       route(searchEndpoints.plateCounts, ({ query: { filters = {} } }) =>
         search.counts({ kind: 'plate', filters }),

@@ -43,6 +43,12 @@ export function createSearch(context: Pick<Context, 'db' | 'catalogue'>) {
 
     count: defineQuery((search: Search) => findMatches(search).matches.size),
 
+    /** For each of `subsets`, how many ads match both it and `search`, which is evaluated once. */
+    countSubsets: defineQuery((search: Search, subsets: Search[]) => {
+      const { matches } = findMatches(search);
+      return subsets.map(subset => findMatches(subset).matches.andCardinality(matches));
+    }),
+
     counts: defineQuery(({ kind, filters }: Search) =>
       countOptions(readers[kind], markets[kind], filters),
     ),
