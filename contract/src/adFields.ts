@@ -20,6 +20,7 @@ const sharedFields = {
 export const carFields = z.strictObject({
   ...sharedFields,
   vin: clearable(vin),
+  stockNumber: clearable(text(limits.nameLength)),
   makeName: clearable(text(limits.nameLength)),
   modelName: clearable(text(limits.nameLength)),
   trimName: clearable(text(limits.nameLength)),

@@ -85,6 +85,10 @@ const carAd = carCard
   .extend({
     ...details,
     vin: z.string().nullable(),
+    stockNumber: z
+      .string()
+      .nullable()
+      .describe("The seller's own reference for the car. Null for everyone else."),
     generationId: id.nullable(),
     trimId: id.nullable(),
     ...pickSpecProperty('replySchema'),

@@ -31,6 +31,7 @@ export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefin
     ...cards.ofCar(ad),
     ...details,
     vin: ad.vin && (viewer ? ad.vin : maskVin(ad.vin)),
+    stockNumber: viewer?.id === ad.sellerId ? ad.stockNumber : null,
     generationId: ad.generationId,
     trimId: ad.trimId,
     ...presentSpecs(ad),
