@@ -1,4 +1,4 @@
-import type { Localised } from './vocabulary';
+import type { Language, Localised } from './vocabulary';
 
 /** The equipment that tells one Gulf trim from the next, in the order that screens list it. */
 export const equipment = {
@@ -39,6 +39,9 @@ export const equipment = {
   surroundCamera: { en: '360° camera', ar: 'كاميرا 360 درجة' },
 } satisfies Record<string, Localised>;
 
-type Equipment = keyof typeof equipment;
+export type Equipment = keyof typeof equipment;
 
 export const equipmentKeys = Object.keys(equipment) as Equipment[];
+
+export const formatEquipment = (keys: Equipment[], language: Language) =>
+  keys.map(key => equipment[key][language]).join(' · ');

@@ -127,3 +127,36 @@ test('where two generations share a year, the seller chooses one', async () => {
   const second = await onlyAd(server, user, { trimName: 'Safari 4.8 3-door', engineL: 4.8 });
   expect(second.generationId).not.toBe(first.generationId);
 });
+
+test('a trim fills in power and equipment, and only a correction is stated', async () => {
+  const user = server.member();
+  const app = await startWith(buildVin('W1NYC7GJ_NX'), user);
+  await app.push('Continue');
+  await app.push('AMG G 63', 'radio');
+  await app.getByPlaceholder('577').waitFor();
+  expect(await app.field('Power').inputValue()).toBe('577');
+
+  await app.field('Power').fill('700');
+  await app.getByRole('button', { name: /^Equipment: \d+ selected/ }).click();
+  await app.push('Winch', 'checkbox');
+  await app.push('Close');
+  await onlyAd(server, user, {
+    powerHp: 700,
+    cylinders: 8,
+    equipment: expect.arrayContaining(['winch', 'leatherSeats']),
+    statedSpecs: ['powerHp', 'equipment'],
+  });
+
+  await app.push('Reset to the catalogue');
+  await onlyAd(server, user, { powerHp: 577, statedSpecs: [] });
+});
+
+test('an electric car is not asked for its engine size', async () => {
+  const user = server.member();
+  const app = await startWith(ACCORD, user);
+  await app.push('Continue');
+  await app.field('Engine').fill('2.4');
+  await app.push('Electric', 'radio');
+  await app.stopsSeeing('Engine');
+  await onlyAd(server, user, { fuel: 'electric', engineL: null });
+});

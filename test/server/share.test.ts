@@ -42,6 +42,15 @@ describe('the share page', () => {
     expect(await fetchHtml(ad)).toContain('رقمي \u2066050 123 4567\u2069');
   });
 
+  test("lists a car's power and equipment", async () => {
+    const html = await fetchHtml(
+      await publishCar(seller, { powerHp: 181, equipment: ['sunroof'] }),
+    );
+
+    expect(html).toContain('<dd>181 hp</dd>');
+    expect(html).toContain('<p>Sunroof</p>');
+  });
+
   test('links to the ad in the app', async () => {
     const ad = await publishPlate(seller);
 

@@ -1,5 +1,6 @@
 export const pageStrings = {
   en: {
+    catalogueNote: 'Some specs come from our catalogue. Confirm them with the seller.',
     direction: 'ltr',
     appName: 'Sikka',
     tagline: 'Cars and plates across the UAE',
@@ -13,6 +14,7 @@ export const pageStrings = {
     openApp: 'Browse in Sikka',
   },
   ar: {
+    catalogueNote: 'بعض المواصفات من دليلنا. تأكد منها لدى البائع.',
     direction: 'rtl',
     appName: 'سكة',
     tagline: 'سيارات ولوحات في الإمارات',

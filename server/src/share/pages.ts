@@ -1,7 +1,10 @@
 import type { Ad } from '@sikka/contract/ads';
 import { adTitle, getSubtitleTrim } from '@sikka/contract/adTitle';
+import { isDerivedField } from '@sikka/contract/adValues';
 import { addBidiControls, preserveRunOrder } from '@sikka/contract/bidi';
+import { formatEquipment } from '@sikka/contract/equipment';
 import { formatAed } from '@sikka/contract/format';
+import { listCarDetails } from '@sikka/contract/formatSpecs';
 import { listKeySpecs } from '@sikka/contract/keySpecs';
 import { appLinks } from '@sikka/contract/notifications';
 import { patternsOf } from '@sikka/contract/plates';
@@ -39,7 +42,13 @@ export function renderAdPage(ad: Ad, language: Language, publicUrl: string) {
   const title = adTitle(ad, language);
   const price = ad.priceAed === null ? null : formatAed(ad.priceAed, language);
   const subtitle = formatSubtitle(ad, language);
-  const specs = listKeySpecs(ad, language).filter(({ value }) => value !== labels.notStated);
+  const isStated = ({ value }: { value: string | null }) => value !== labels.notStated;
+  const specs = listKeySpecs(ad, language).filter(isStated);
+  const car = ad.kind === 'car' ? ad : undefined;
+  const details = car ? listCarDetails(car, language).filter(isStated) : [];
+  const equipment = formatEquipment(car?.equipment ?? [], language);
+  const hasDerivedSpecs =
+    details.some(fact => fact.isDerived) || (!!equipment && isDerivedField(ad, 'equipment'));
   const statusNotice =
     ad.status === 'sold' || ad.status === 'paused' ? strings.statusNotices[ad.status] : null;
   // A plate's specs would only repeat its title.
@@ -53,7 +62,10 @@ export function renderAdPage(ad: Ad, language: Language, publicUrl: string) {
     subtitle: preserveRunOrder(subtitle, isRtl),
     description: preserveRunOrder(ad.description, ad.language === 'ar'),
     price,
-    specs,
+    specs: [...specs, ...details],
+    equipment,
+    equipmentLabel: labels.equipment,
+    catalogueNote: hasDerivedSpecs && strings.catalogueNote,
     statusNotice,
     documentTitle: formatPreviewLine([title, price]),
     summary: formatPreviewLine([statusNotice, subtitle, ...summarySpecs]) || strings.tagline,

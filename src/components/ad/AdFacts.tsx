@@ -1,6 +1,9 @@
 import type { AdCard, CarAd } from '@sikka/contract/ads';
+import { isDerivedField } from '@sikka/contract/adValues';
+import { listCarDetails } from '@sikka/contract/formatSpecs';
 import { listKeySpecs, type KeySpecField } from '@sikka/contract/keySpecs';
 import { leftToRight, UNKNOWN, useWords } from '../../i18n/format';
+import { EquipmentList } from '../catalogue/EquipmentList';
 import { FactGrid, FactTable, Section, Text, type IconName } from '../ui';
 
 const keySpecIcons: Record<KeySpecField, IconName> = {
@@ -16,8 +19,6 @@ const keySpecIcons: Record<KeySpecField, IconName> = {
   digitCount: 'numeric',
 };
 
-const lesserChoices = ['color', 'accidentHistory', 'serviceHistory', 'warranty'] as const;
-
 /** The facts that a card already holds, so that they show before the ad has loaded. */
 export function AdFacts({ ad }: { ad: AdCard }) {
   const { format } = useWords();
@@ -29,23 +30,38 @@ export function AdFacts({ ad }: { ad: AdCard }) {
   return <FactGrid facts={facts} />;
 }
 
+function SourceNote({ isDerived }: { isDerived: boolean }) {
+  const { t } = useWords();
+  return (
+    <Text variant="caption" color="muted">
+      {t(isDerived ? 'specs.catalogueNote' : 'ad.declared')}
+    </Text>
+  );
+}
+
 export function CarDetails({ ad }: { ad: CarAd }) {
   const { t, format } = useWords();
+  const facts = listCarDetails(ad, format.language);
+  const derivedFacts = facts.filter(fact => fact.isDerived);
+  const vinFact = { label: t('specs.vin'), value: leftToRight(ad.vin ?? UNKNOWN) };
   return (
-    <Section title={t('ad.details')}>
-      <FactTable
-        facts={[
-          ...(ad.engineL ? [{ label: t('specs.engineL'), value: format.litres(ad.engineL) }] : []),
-          ...lesserChoices.map(topic => ({
-            label: t(`specs.${topic}`),
-            value: format.stated(topic, ad[topic]),
-          })),
-          { label: t('specs.vin'), value: leftToRight(ad.vin ?? UNKNOWN) },
-        ]}
-      />
-      <Text variant="caption" color="muted">
-        {t('ad.declared')}
-      </Text>
-    </Section>
+    <>
+      <Section title={t('ad.details')}>
+        <FactTable facts={[...facts.filter(fact => !fact.isDerived), vinFact]} />
+        <SourceNote isDerived={false} />
+        {derivedFacts.length > 0 && (
+          <>
+            <FactTable facts={derivedFacts} />
+            <SourceNote isDerived />
+          </>
+        )}
+      </Section>
+      {ad.equipment.length > 0 && (
+        <Section title={t('specs.equipment')}>
+          <EquipmentList keys={ad.equipment} />
+          <SourceNote isDerived={isDerivedField(ad, 'equipment')} />
+        </Section>
+      )}
+    </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Generation, Trim } from '@sikka/contract/catalogue';
+import { formatAcceleration } from '@sikka/contract/formatSpecs';
 import { dotted, leftToRight, UNKNOWN, useWords } from '../../i18n/format';
 import type { IconName } from '../ui';
 
@@ -44,15 +45,13 @@ export function useTrimWords() {
 
   function figure(trim: Trim, key: Figure) {
     const value = trim[key];
-    if (key === 'accel0to100s' && trim.accel0to100sEstimate)
-      return t('catalogue.estimatedSeconds', { value: trim.accel0to100sEstimate.toFixed(1) });
+    if (key === 'accel0to100s') return formatAcceleration(trim, format.language) ?? UNKNOWN;
     // Undefined in a compared trim that was saved before the figure existed.
     if (!value) return UNKNOWN;
     if (key === 'engineL') return format.litres(value);
     if (key === 'rangeKm') return format.km(value);
     if (key === 'batteryKwh') return t('catalogue.kwh', { value });
     if (key === 'cylinders' || key === 'seats') return String(value);
-    if (key === 'accel0to100s') return t('catalogue.seconds', { value: value.toFixed(1) });
     return t(`catalogue.${figureUnits[key]}`, { value: format.number(value) });
   }
 

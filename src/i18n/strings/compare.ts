@@ -33,7 +33,7 @@ export const compare = {
     sellerRating: 'Seller rating',
     stale: 'These are the details that were saved.',
     referenceNote:
-      'Cylinders, power, 0–100 and sizes are reference figures from the catalogue. Confirm them with the seller.',
+      'Performance, seats, sizes and equipment may come from our catalogue. Confirm them with the seller.',
     ads: {
       emptyTitle: 'Add ads to compare',
       emptyIntro: 'Tick 2 to 4 cars or plates to see them side by side.',
@@ -79,7 +79,7 @@ export const compare = {
     sellerRating: 'تقييم البائع',
     stale: 'هذه هي البيانات المحفوظة.',
     referenceNote:
-      'الأسطوانات والقوة والتسارع والأبعاد أرقام مرجعية من الدليل. تأكد منها لدى البائع.',
+      'قد تكون بيانات الأداء والمقاعد والأبعاد والتجهيزات من دليلنا. تأكد منها لدى البائع.',
     ads: {
       emptyTitle: 'أضف إعلانات للمقارنة',
       emptyIntro: 'اختر من 2 إلى 4 سيارات أو لوحات لتراها جنبًا إلى جنب.',

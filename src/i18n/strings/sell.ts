@@ -65,7 +65,7 @@ export const sell = {
     previewIntro: 'As buyers see it',
     previewUnsaved: 'The preview shows once your draft is saved',
     optional: 'Optional',
-    units: { aed: 'AED', km: 'km', litres: 'litres' },
+    units: { aed: 'AED', km: 'km' },
 
     vinPlaceholder: '17 letters and digits',
     vinShort: 'A VIN has 17 characters. Add {{by}} more.',
@@ -89,6 +89,11 @@ export const sell = {
     ownAd: { text: 'You already have an ad for this car.', open: 'Open that ad' },
     ownDraft: { text: 'You already have a draft for this car.', open: 'Open that draft' },
     generationHint: 'More than one was sold in {{year}}. Choose yours to see its trims.',
+    catalogueSpecs: 'Performance and equipment',
+    catalogueSpecsHint:
+      'We fill in what our catalogue knows. Correct anything that differs on your car.',
+    equipmentSelected: '{{total}} selected',
+    resetSpecs: 'Reset to the catalogue',
     trimHint: '{{name}}, {{years}}. Pick a trim to fill in its specs.',
 
     choosePhotos: 'Choose photos',
@@ -195,7 +200,7 @@ export const sell = {
     previewIntro: 'كما يراه المشترون',
     previewUnsaved: 'تظهر المعاينة بعد حفظ المسودة',
     optional: 'اختياري',
-    units: { aed: 'درهم', km: 'كم', litres: 'لتر' },
+    units: { aed: 'درهم', km: 'كم' },
 
     vinPlaceholder: 'حروف وأرقام لاتينية',
     vinShort: 'يتكوّن رقم الهيكل من 17 خانة، وينقصه {{by}}.',
@@ -219,6 +224,10 @@ export const sell = {
     ownAd: { text: 'لديك إعلان لهذه السيارة.', open: 'افتح الإعلان' },
     ownDraft: { text: 'لديك مسودة لهذه السيارة.', open: 'افتح المسودة' },
     generationHint: 'بيع أكثر من جيل في {{year}}. اختر جيل سيارتك لتظهر فئاته.',
+    catalogueSpecs: 'الأداء والتجهيزات',
+    catalogueSpecsHint: 'نملأ ما يتوفر في دليلنا. صحّح ما يختلف في سيارتك.',
+    equipmentSelected: 'تم اختيار {{total}}',
+    resetSpecs: 'استعادة قيم الدليل',
     trimHint: '{{name}}، {{years}}. اختر فئة لنملأ مواصفاتها.',
 
     choosePhotos: 'اختر صورًا',

@@ -1,6 +1,6 @@
 import { adsOf, type Trim } from '@sikka/contract/catalogue';
-import { equipment } from '@sikka/contract/equipment';
 import { StyleSheet } from 'react-native';
+import { EquipmentList } from '../../components/catalogue/EquipmentList';
 import { useTrimWords } from '../../components/catalogue/useTrimWords';
 import { useCompare } from '../../components/compare/useCompare';
 import {
@@ -9,7 +9,6 @@ import {
   FactGrid,
   Footer,
   Header,
-  Icon,
   Loaded,
   Notice,
   Page,
@@ -28,23 +27,14 @@ import { Dimensions } from './Dimensions';
 import { OnSaleRow } from './OnSaleRow';
 
 function Equipment({ trim }: { trim: Trim }) {
-  const { t, format } = useWords();
+  const { t } = useWords();
   if (trim.equipment.length === 0)
     return (
       <Text variant="small" color="muted">
         {t('catalogue.noEquipment')}
       </Text>
     );
-  return (
-    <Row wrap gap="none" align="flex-start" role="list">
-      {trim.equipment.map(key => (
-        <Row key={key} role="listitem" align="flex-start" style={styles.item}>
-          <Icon name="check" color="good" />
-          <Text variant="small">{equipment[key][format.language]}</Text>
-        </Row>
-      ))}
-    </Row>
-  );
+  return <EquipmentList keys={trim.equipment} />;
 }
 
 function Specs({ trim }: { trim: Trim }) {
@@ -151,6 +141,5 @@ export function TrimScreen({ route: { params } }: ScreenProps<'Trim'>) {
 }
 
 const styles = StyleSheet.create({
-  item: { width: '50%', paddingEnd: space.sm, paddingVertical: space.xs },
   action: { flexGrow: 1, paddingHorizontal: space.md },
 });

@@ -63,11 +63,7 @@ export function CompareAdsScreen() {
       latest={latest}
       columns={saved.map(columnOf)}
       rows={rowsOf(ads, rules, ad => ad.status === 'active')}
-      note={
-        latest.isLoading
-          ? t('common.loading')
-          : ads.some(ad => ad?.trim) && t('compare.referenceNote')
-      }
+      note={latest.isLoading ? t('common.loading') : kind === 'car' && t('compare.referenceNote')}
       onAdd={browse}
     />
   );

@@ -1,5 +1,7 @@
 import type { AdCard, CarAd, CarCard, PlateCard } from '@sikka/contract/ads';
+import { formatSpec } from '@sikka/contract/formatSpecs';
 import { patternsOf } from '@sikka/contract/plates';
+import { carSpecs, type Spec } from '@sikka/contract/specs';
 import { lowerIsBetter, through, type RowRule } from '../../components/compare/rows';
 import { dotted, leftToRight, UNKNOWN, useWords } from '../../i18n/format';
 import type { ComparedAd } from '../../store/api/compare';
@@ -10,17 +12,20 @@ export type KnownAd = AdCard & Partial<Pick<ComparedAd, 'seller' | 'trim'>>;
 type KnownCar = CarCard & Partial<CarAd>;
 
 // What a card holds comes first, so that rows which load later do not push it down.
-const cardTopics = ['regionalSpecs', 'bodyType', 'fuel', 'transmission', 'city'] as const;
-const detailTopics = ['color', 'accidentHistory', 'serviceHistory', 'warranty'] as const;
+const cardSpecs = carSpecs.filter(spec => spec.isOnCard);
+const detailSpecs = carSpecs.filter(spec => !spec.isOnCard && spec.type !== 'equipment');
+
+const getCar = (ad: KnownAd): KnownCar | false => ad.kind === 'car' && ad;
 
 /** The rows that compare ads. Those of the other kind know nothing, and so do not show. */
 export function useAdRules(): RowRule<KnownAd>[] {
   const { t, format } = useWords();
-  const { beyondAnAd } = useTrimRules();
+  const { beyondAnAd, acceleration, equipmentRules } = useTrimRules();
 
-  const choice = (topic: (typeof cardTopics | typeof detailTopics)[number]): RowRule<KnownCar> => ({
-    label: t(`specs.${topic}`),
-    text: ad => format.label(topic, ad[topic]),
+  const createSpecRule = (spec: Spec): RowRule<KnownCar> => ({
+    label: spec.label[format.language],
+    text: ad => formatSpec(spec, ad, format.language) ?? UNKNOWN,
+    score: ad => (spec.type === 'number' && spec.isHigherBetter ? ad[spec.name] : null),
   });
 
   const car: RowRule<KnownCar>[] = [
@@ -31,9 +36,10 @@ export function useAdRules(): RowRule<KnownAd>[] {
       score: ad => lowerIsBetter(ad.mileageKm),
     },
     { label: t('specs.trimName'), text: ad => (ad.trimName ? leftToRight(ad.trimName) : UNKNOWN) },
-    ...cardTopics.map(choice),
-    { label: t('specs.engineL'), text: ad => format.litres(ad.engineL) },
-    ...detailTopics.map(choice),
+    ...cardSpecs.map(createSpecRule),
+    { label: t('specs.city'), text: ad => format.label('city', ad.city) },
+    ...detailSpecs.map(createSpecRule),
+    acceleration,
   ];
 
   const plate: RowRule<PlateCard>[] = [
@@ -60,7 +66,7 @@ export function useAdRules(): RowRule<KnownAd>[] {
       text: ad => format.aed(ad.priceAed).replace('\u00A0', ' '),
       score: ad => lowerIsBetter(ad.priceAed),
     },
-    ...through<KnownAd, KnownCar>(ad => ad.kind === 'car' && ad, car),
+    ...through(getCar, car),
     ...through((ad: KnownAd) => ad.kind === 'plate' && ad, plate),
     { label: t('specs.sellerType'), text: ad => format.label('sellerType', ad.seller?.sellerType) },
     {
@@ -69,5 +75,6 @@ export function useAdRules(): RowRule<KnownAd>[] {
       score: ad => ad.seller?.ratingAvg,
     },
     ...through((ad: KnownAd) => ad.trim, beyondAnAd),
+    ...through(getCar, equipmentRules),
   ];
 }

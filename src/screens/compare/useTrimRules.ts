@@ -1,5 +1,6 @@
 import type { Trim } from '@sikka/contract/catalogue';
-import { equipment, equipmentKeys } from '@sikka/contract/equipment';
+import { equipment, equipmentKeys, type Equipment } from '@sikka/contract/equipment';
+import { formatAcceleration, type Acceleration } from '@sikka/contract/formatSpecs';
 import { useTrimWords, type Figure } from '../../components/catalogue/useTrimWords';
 import { lowerIsBetter, type RowRule } from '../../components/compare/rows';
 import { UNKNOWN, useWords } from '../../i18n/format';
@@ -16,17 +17,22 @@ export function useTrimRules() {
     text: trim => words.figure(trim, key),
   });
 
+  const acceleration: RowRule<Acceleration> = {
+    label: t('specs.acceleration'),
+    text: car => formatAcceleration(car, format.language) ?? UNKNOWN,
+    score: car => lowerIsBetter(car.accel0to100s ?? car.accel0to100sEstimate),
+  };
+
+  const equipmentRules = equipmentKeys.map((key): RowRule<{ equipment?: Equipment[] }> => ({
+    label: equipment[key][format.language],
+    text: car => (car.equipment?.includes(key) ? t('catalogue.listed') : UNKNOWN),
+    ticked: true,
+  }));
+
   const beyondAnAd: Rule[] = [
-    figure('cylinders'),
-    { ...figure('powerHp'), score: trim => trim.powerHp },
     { ...figure('torqueNm'), score: trim => trim.torqueNm },
-    {
-      ...figure('accel0to100s'),
-      score: trim => lowerIsBetter(trim.accel0to100s ?? trim.accel0to100sEstimate),
-    },
-    { label: t('specs.drive'), text: trim => format.label('drive', trim.drive) },
     // Range has no score, because makers state it for different test cycles.
-    ...(['batteryKwh', 'rangeKm', 'seats', 'kerbWeightKg'] as const).map(figure),
+    ...(['batteryKwh', 'rangeKm', 'kerbWeightKg'] as const).map(figure),
     ...(['lengthMm', 'widthMm', 'heightMm', 'wheelbaseMm'] as const).map(figure),
   ];
 
@@ -40,13 +46,14 @@ export function useTrimRules() {
       text: trim => format.label(topic, trim[topic]),
     })),
     figure('engineL'),
+    figure('cylinders'),
+    { ...figure('powerHp'), score: trim => trim.powerHp },
+    acceleration,
+    { label: t('specs.drive'), text: trim => format.label('drive', trim.drive) },
+    figure('seats'),
     ...beyondAnAd,
-    ...equipmentKeys.map((key): Rule => ({
-      label: equipment[key][format.language],
-      text: trim => (trim.equipment.includes(key) ? t('catalogue.listed') : UNKNOWN),
-      ticked: true,
-    })),
+    ...equipmentRules,
   ];
 
-  return { all, beyondAnAd };
+  return { all, beyondAnAd, acceleration, equipmentRules };
 }

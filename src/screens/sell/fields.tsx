@@ -1,30 +1,48 @@
 import { carFields } from '@sikka/contract/adFields';
+import type { SpecName } from '@sikka/contract/specs';
 import { plainDigits } from '@sikka/contract/text';
-import type { Topic } from '@sikka/contract/vocabulary';
-import { FormChoice, TextField, useFormField, type TextFieldProps } from '../../components/ui';
+import type { Choice, Topic } from '@sikka/contract/vocabulary';
+import { ChoiceField, TextField, useFormField, type TextFieldProps } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { useAdForm, type FieldName } from './adForm';
 import { Anchor } from './editor/StepPage';
 
-export const AdChoice = ({ name, optional }: { name: FieldName & Topic; optional?: boolean }) => (
-  <Anchor name={name}>
-    <FormChoice control={useAdForm().control} name={name} topic={name} optional={optional} />
-  </Anchor>
-);
+interface ChoiceProps {
+  name: FieldName & Topic;
+  optional?: boolean;
+  /** Shown while the form's value is null. */
+  derivedValue?: Choice<Topic> | null;
+}
+
+export function AdChoice({ name, optional, derivedValue = null }: ChoiceProps) {
+  const { value, error, onChange } = useFormField({ control: useAdForm().control, name });
+  return (
+    <Anchor name={name}>
+      <ChoiceField<Topic>
+        {...{ error, onChange }}
+        topic={name}
+        value={(value as Choice<Topic> | null) ?? derivedValue}
+        optional={optional && !derivedValue}
+      />
+    </Anchor>
+  );
+}
 
 const western = (typed: string) => plainDigits(typed).replace(/[٬،]/g, ',').replace(/٫/g, '.');
 
 interface NumberProps extends Partial<TextFieldProps> {
-  name: 'year' | 'engineL' | 'priceAed' | 'mileageKm';
+  name: 'year' | 'priceAed' | 'mileageKm' | SpecName<{ type: 'number' }>;
+  /** Shown while the form's value is null. */
+  derivedValue?: number | null;
   /** Words the number under the field, so that the seller sees how "75k" was read. */
   readBack?(value: number): string;
 }
 
-export function AdNumber({ name, readBack, hint, ...props }: NumberProps) {
+export function AdNumber({ name, derivedValue, readBack, hint, ...props }: NumberProps) {
   const { t } = useWords();
   const { control } = useAdForm();
   const { ref, value, error, onChange, onBlur } = useFormField({ control, name });
-  const text = String(value ?? '');
+  const text = String(value ?? derivedValue ?? '');
   const number = carFields.shape[name].safeParse(text).data;
   return (
     <Anchor name={name}>

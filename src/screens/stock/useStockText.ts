@@ -1,3 +1,5 @@
+import { formatSpec } from '@sikka/contract/formatSpecs';
+import { carSpecs } from '@sikka/contract/specs';
 import {
   isChoiceField,
   type ColumnField,
@@ -21,7 +23,8 @@ export function useStockText() {
     if (isChoiceField(field)) return format.label(field, value as Choice<typeof field>);
     if (field === 'priceAed') return format.aed(Number(value));
     if (field === 'mileageKm') return format.km(Number(value));
-    if (field === 'engineL') return format.litres(Number(value));
+    const spec = carSpecs.find(({ name }) => name === field);
+    if (spec) return formatSpec(spec, { [field]: value }, format.language) ?? '';
     return field === 'vin' ? leftToRight(String(value)) : String(value);
   }
 

@@ -1,4 +1,5 @@
 import { catalogueEndpoints, type Trim } from '@sikka/contract/catalogue';
+import { catalogueSpecEndpoints } from '@sikka/contract/catalogueSpecs';
 import type { List } from '@sikka/contract/endpoint';
 import { api, calls } from './api';
 
@@ -7,6 +8,7 @@ export const catalogueApi = api.injectEndpoints({
     makes: build.query({ ...calls(catalogueEndpoints.makes), keepUnusedDataFor: Infinity }),
     resolve: build.query(calls(catalogueEndpoints.resolve)),
     trim: build.query(calls(catalogueEndpoints.trim)),
+    catalogueSpecs: build.query(calls(catalogueSpecEndpoints.get)),
     onSale: build.query({ ...calls(catalogueEndpoints.onSale), providesTags: ['AdList'] }),
 
     /** All of a model's trims, which seldom fill a second page. */

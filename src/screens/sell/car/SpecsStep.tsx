@@ -1,19 +1,18 @@
 import { Divider } from '../../../components/ui';
-import { useWords } from '../../../i18n/format';
 import { OwnerNotices } from '../../ad/OwnerNotices';
 import type { StepProps } from '../editor/step';
 import { StepPage } from '../editor/StepPage';
-import { AdChoice, AdNumber } from '../fields';
-import { ColorField } from './ColorField';
+import { AdNumber } from '../fields';
+import { CatalogueSpecFields } from './CatalogueSpecFields';
 import { LookupNotice } from './LookupNotice';
 import { MakeAndModel } from './MakeAndModel';
 import { ModelCandidates } from './ModelCandidates';
 import { OwnAdNotice } from './OwnAdNotice';
+import { SpecFields } from './SpecFields';
 import { TrimField } from './TrimField';
 
 export function SpecsStep(props: StepProps) {
   const { ad, autofill } = props;
-  const { t } = useWords();
   return (
     <StepPage step="specs">
       {autofill.lookupStatus && <LookupNotice status={autofill.lookupStatus} />}
@@ -23,21 +22,11 @@ export function SpecsStep(props: StepProps) {
       <MakeAndModel {...autofill} />
       <AdNumber name="year" />
       <TrimField {...autofill} />
-      <AdChoice name="bodyType" />
-      <AdChoice name="fuel" />
-      <AdChoice name="transmission" />
-      <AdNumber
-        name="engineL"
-        inputMode="decimal"
-        placeholder={t('sell.optional')}
-        suffix={t('sell.units.litres')}
-      />
-      <ColorField />
+      <SpecFields group="basic" />
       <Divider />
-      <AdChoice optional name="regionalSpecs" />
-      <AdChoice optional name="accidentHistory" />
-      <AdChoice optional name="serviceHistory" />
-      <AdChoice optional name="warranty" />
+      <CatalogueSpecFields ad={ad} />
+      <Divider />
+      <SpecFields group="history" />
     </StepPage>
   );
 }

@@ -1,4 +1,5 @@
 import type { AdKind } from '@sikka/contract/adFields';
+import { carSpecs } from '@sikka/contract/specs';
 import { SpecsStep } from '../car/SpecsStep';
 import { VinStep } from '../car/VinStep';
 import { PhotosStep } from '../media/PhotosStep';
@@ -12,17 +13,7 @@ const questions: Record<AdKind, Step[]> = {
     { name: 'vin', fields: ['vin'], Content: VinStep },
     {
       name: 'specs',
-      fields: [
-        'makeName',
-        'modelName',
-        'year',
-        'trimName',
-        'bodyType',
-        'fuel',
-        'transmission',
-        'engineL',
-        'color',
-      ],
+      fields: ['makeName', 'modelName', 'year', 'trimName', ...carSpecs.map(({ name }) => name)],
       Content: SpecsStep,
     },
     { name: 'photos', fields: [], Content: PhotosStep },
