@@ -160,3 +160,11 @@ test('an electric car is not asked for its engine size', async () => {
   await app.stopsSeeing('Engine');
   await onlyAd(server, user, { fuel: 'electric', engineL: null });
 });
+
+test('a VIN that lacks only the engine size shows no warning', async () => {
+  const app = await startWith(buildVin('MDHBN8AD_NG'), server.member());
+  await app.push('Continue');
+  await app.control('Model: Sunny').waitFor();
+  expect(await app.field('Engine').inputValue()).toBe('');
+  expect(await app.getByText('Some specs could not be found').count()).toBe(0);
+});

@@ -52,6 +52,13 @@ describe.each(listFixtureVersions())('the data directory of release %s', version
     expect(results.items).toMatchObject([{ modelName: 'Camry', priceAed: 70_000 }]);
   });
 
+  test('has ads that gain their specs from the catalogue', async () => {
+    await server.jobs.runAll();
+    expect(server.db.column("SELECT DISTINCT seats FROM ads WHERE modelName = 'Camry'")).toEqual([
+      5,
+    ]);
+  });
+
   test('has sessions that can be refreshed', async () => {
     const { id, refreshToken } = recording.users.buyer;
     const tokens = await server.guest.call(accountEndpoints.refresh, { refreshToken });

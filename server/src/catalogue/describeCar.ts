@@ -1,5 +1,6 @@
-import { coversYear, isVariantOf, type Trim } from '@sikka/contract/catalogue';
+import { coversYear } from '@sikka/contract/catalogue';
 import type { Catalogue } from './catalogue';
+import { hasVariant } from './matchTrims';
 import type { Trims } from './trims';
 
 const YEAR = /\b(19|20)\d\d\b/;
@@ -12,19 +13,16 @@ export function describeCar(catalogue: Catalogue, trims: Trims, text: string) {
     .filter(each => !year || coversYear(each, year))
     .filter(each => !variant?.generations.length || variant.generations.includes(each.name));
 
-  function hasVariant(trim: Trim) {
-    if (!make || !variant) return false;
-    const options = { within: { make, model }, correctsSpelling: false };
-    const trimVariant = catalogue.resolveName(trim.name, options).variant;
-    return !!trimVariant && isVariantOf(trimVariant, variant.name);
-  }
-
   return {
     makeName: make?.name ?? null,
     modelName: model?.name ?? null,
     variantName: variant?.name ?? null,
     generations: generation || year ? candidates : [],
-    trims: variant ? candidates.flatMap(trims.listByGeneration).filter(hasVariant) : [],
+    trims: variant
+      ? candidates
+          .flatMap(trims.listByGeneration)
+          .filter(trim => hasVariant(catalogue, trim, variant.name))
+      : [],
     leftover,
   };
 }

@@ -12,14 +12,22 @@ export type IdentifiedCar = Partial<
   StatedCar & Pick<CarFields, (typeof NARROWING_FIELDS)[number]> & { variantName: string | null }
 >;
 
+type NameResolver = Pick<MakeTree, 'findMake' | 'findModel' | 'resolveName'>;
+
+export function hasVariant(resolver: NameResolver, trim: Trim, variantName: string) {
+  const make = resolver.findMake(trim.makeName);
+  const within = make && { make, model: resolver.findModel(trim.makeName, trim.modelName) };
+  const { variant } = resolver.resolveName(trim.name, { within, correctsSpelling: false });
+  return !!variant && isVariantOf(variant, variantName);
+}
+
 /** The car's own trim, or else every trim that its fields do not contradict. */
 export function matchTrims(tree: MakeTree, trims: Trims, car: IdentifiedCar): Trim[] {
   const ownTrim = car.trimId && trims.find(car.trimId);
   if (ownTrim) return [ownTrim];
 
-  const make = tree.findMake(car.makeName ?? '');
   const model = tree.findModel(car.makeName ?? '', car.modelName ?? '');
-  if (!make || !model) return [];
+  if (!model) return [];
 
   const candidates = model.generations
     .filter(({ id }) => !car.generationId || id === car.generationId)
@@ -34,11 +42,5 @@ export function matchTrims(tree: MakeTree, trims: Trims, car: IdentifiedCar): Tr
     ({ name }) => trimName && foldName(name) === foldName(trimName),
   );
   if (sameName.length > 0) return sameName;
-  if (!variantName) return candidates;
-
-  const options = { within: { make, model }, correctsSpelling: false };
-  return candidates.filter(({ name }) => {
-    const { variant } = tree.resolveName(name, options);
-    return variant && isVariantOf(variant, variantName);
-  });
+  return variantName ? candidates.filter(trim => hasVariant(tree, trim, variantName)) : candidates;
 }

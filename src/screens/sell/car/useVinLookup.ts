@@ -8,8 +8,8 @@ const RETRY_INTERVAL_MS = 3 * SECOND;
 
 export const EMPTY_LOOKUP: VinLookup = {};
 
-const hasAllSpecs = ({ makeName, modelName, year, bodyType, fuel, engineL }: VinLookup) =>
-  [makeName, modelName, year, bodyType, fuel, engineL ?? fuel === 'electric'].every(Boolean);
+const hasRequiredSpecs = ({ makeName, modelName, year, bodyType, fuel }: VinLookup) =>
+  [makeName, modelName, year, bodyType, fuel].every(Boolean);
 
 /** Looks up `vin`, and retries until the server answers. */
 export function useVinLookup(vin: string | undefined) {
@@ -23,5 +23,5 @@ export function useVinLookup(vin: string | undefined) {
 
   if (!vin) return undefined;
   if (!lookup) return { lookup: EMPTY_LOOKUP, status: hasFailed ? 'failed' : 'pending' } as const;
-  return { lookup, status: hasAllSpecs(lookup) ? 'complete' : 'partial' } as const;
+  return { lookup, status: hasRequiredSpecs(lookup) ? 'complete' : 'partial' } as const;
 }
