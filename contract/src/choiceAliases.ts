@@ -90,6 +90,7 @@ const aliases: { [T in Topic]: Partial<Record<Choice<T>, string[]>> } = {
     private: commaList('private, by owner, from owner, direct owner', 'من المالك, من مالك, افراد'),
     trader: commaList('traders, dealer, dealers, dealership, showroom', 'معرض, معارض'),
   },
+  priceRating: {},
   platePattern: {
     repeating: commaList('repeated, repeat', 'مكررة, متكرر'),
     allSame: commaList('all same, same digits, same numbers, identical', 'متطابقة, متشابه'),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { choice, id, text, typedNumber } from './fields';
 import { limits } from './limits';
 import { cleanPlateText, plateCode } from './plates';
+import { specFilterShape } from './specFilters';
 import { parseAed, parseKm } from './units';
 
 // One description of a search serves results, counts, history and alerts.
@@ -29,6 +30,8 @@ export const carFilters = z
   .strictObject({
     ...sharedFilters,
     makes: anyOf(text(limits.nameLength)),
+    excludedMakes: z.array(text(limits.nameLength)).max(100),
+    /** Each narrows only its own make. */
     models: anyOf(text(limits.nameLength)),
     /** Each narrows only its own model. An ad of unknown generation matches by its year. */
     generations: anyOf(id),
@@ -46,6 +49,10 @@ export const carFilters = z
     accidentHistories: anyOf(choice('accidentHistory')),
     serviceHistories: anyOf(choice('serviceHistory')),
     warranties: anyOf(choice('warranty')),
+    ...specFilterShape,
+    /** The monthly payment in AED, on the default loan terms. */
+    monthlyMax: priceBound,
+    priceRatings: anyOf(choice('priceRating')),
   })
   .partial();
 export type CarFilters = z.output<typeof carFilters>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { AdCard, CarCard } from './ads';
 import { typedNumber } from './fields';
+import { limits } from './limits';
 import { parseAed } from './units';
 
 /** A UAE car loan covers at most 80% of the price, over at most 60 months. */
@@ -75,6 +76,22 @@ export function estimateLoan(
     monthlyPaymentAed: (principalAed + interestAed) / termMonths,
     totalCostAed: priceAed + interestAed,
   };
+}
+
+/** The payment on the default terms, in whole dirhams, as an ad shows it. */
+export const getMonthlyPayment = (priceAed: number) =>
+  Math.round(estimateLoan(priceAed, getDefaultLoanTerms(priceAed)).monthlyPaymentAed);
+
+/** The highest price whose `getMonthlyPayment` is within `monthlyAed`, exact despite its rounding. */
+export function findMaxPrice(monthlyAed: number) {
+  let lowerBound = 0;
+  let upperBound: number = limits.priceAed.max;
+  while (lowerBound < upperBound) {
+    const priceAed = Math.ceil((lowerBound + upperBound) / 2);
+    if (getMonthlyPayment(priceAed) <= monthlyAed) lowerBound = priceAed;
+    else upperBound = priceAed - 1;
+  }
+  return lowerBound;
 }
 
 /** The annual reducing-balance rate with the same monthly payment. It has no closed form. */

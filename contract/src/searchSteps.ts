@@ -15,6 +15,14 @@ export const priceSteps = {
 
 export const mileageSteps = thousands([0, 10, 20, 30, 50, 75, 100, 125, 150, 200, 250, 300]);
 
+export const monthlySteps = [
+  500, 750, 1000, 1250, 1500, 2000, 2500, 3000, 4000, 5000, 7500, 10_000,
+];
+
+export const powerSteps = [100, 150, 200, 250, 300, 400, 500, 600, 700];
+
+export const accelerationSteps = [3, 4, 5, 6, 7, 8, 10];
+
 const EVERY_YEAR_SINCE = 2000;
 
 /** Newest first. */

@@ -1,4 +1,5 @@
 import type { Generation, Make, Model, Named } from './catalogue';
+import { equipment } from './equipment';
 import { carChoiceFilters, type Search } from './filters';
 import { formatAed, formatKm, formatNumber } from './format';
 import { NO_CODE } from './plates';
@@ -13,11 +14,14 @@ import {
   type FilterValue,
   type ListFilter,
 } from './searchEdits';
+import { MAX_SEAT_COUNT } from './specFilters';
 import { labelOf, type Choice, type Language, type Topic } from './vocabulary';
 
 /** Every filter that picks from the vocabulary, with its topic. */
 export const choiceFilters = {
   ...carChoiceFilters,
+  drives: 'drive',
+  priceRatings: 'priceRating',
   emirates: 'emirate',
   patterns: 'platePattern',
 } as const;
@@ -33,6 +37,14 @@ const phrases = {
   yearTo: { en: '_ or older', ar: 'موديل _ فأقدم' },
   yearRange: { en: '_ to _', ar: 'من _ إلى _' },
   mileageMax: { en: 'up to _', ar: 'حتى _' },
+  monthlyMax: { en: 'up to _ a month', ar: 'حتى _ شهريًا' },
+  powerFrom: { en: 'from _', ar: 'من _' },
+  powerTo: { en: 'up to _', ar: 'حتى _' },
+  powerRange: { en: '_ to _ hp', ar: 'من _ إلى _ حصان' },
+  power: { en: '_ hp', ar: '_ حصان' },
+  accelerationMax: { en: '0–100 within _ s', ar: 'التسارع إلى 100 خلال _ ث' },
+  excludedMakes: { en: 'not _', ar: 'باستثناء _' },
+  manyExcludedMakes: { en: 'not _ or _ more', ar: 'باستثناء _ و_ غيرهما' },
   codes: { en: 'code _', ar: 'الرمز _' },
   noCode: { en: 'no code', ar: 'بدون رمز' },
   number: { en: 'number _', ar: 'الرقم \u2066_\u2069' },
@@ -43,10 +55,21 @@ const phrases = {
 };
 
 const COMMA = { en: ', ', ar: '، ' };
+/** More excluded makes than this, as in "no Chinese cars", are a single part. */
+const MAX_EXCLUDED_MAKE_PARTS = 3;
 const DIGIT_COUNTS_AR = ['أحادي', 'ثنائي', 'ثلاثي', 'رباعي', 'خماسي'];
 
 export const digitCountLabel = (count: number, language: Language) =>
   (language === 'ar' && DIGIT_COUNTS_AR[count - 1]) || (count > 1 ? `${count} digits` : '1 digit');
+
+export function formatSeatCount(count: number, language: Language) {
+  const isOpenEnded = count === MAX_SEAT_COUNT;
+  if (language === 'en') return count === 1 ? '1 seat' : `${count}${isOpenEnded ? '+' : ''} seats`;
+  return ['مقعد واحد', 'مقعدان'][count - 1] ?? `${count} مقاعد${isOpenEnded ? ' فأكثر' : ''}`;
+}
+
+export const formatCylinderCount = (count: number, language: Language) =>
+  language === 'ar' ? `${count} سلندر` : `${count} cylinder${count === 1 ? '' : 's'}`;
 
 export const generationLabel = ({ name, yearFrom, yearTo }: Generation) =>
   `${name} (${yearFrom}${yearTo ? `–${yearTo}` : '+'})`;
@@ -102,7 +125,7 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
     return part(name, say(name, word(value)), () => withoutFilters(search, [name]));
   }
 
-  function range(of: 'price' | 'year', alone: (bound: number) => string, paired = alone) {
+  function range(of: 'price' | 'year' | 'power', alone: (bound: number) => string, paired = alone) {
     const [low, high] = [`${of}From`, `${of}To`] as const;
     const { [low]: from, [high]: to } = filters;
     if (from === undefined || to === undefined) {
@@ -119,11 +142,24 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
     return model + generationLabel(found);
   }
 
+  function describeExcludedMakes() {
+    const formatMake = (name: string) => nameAmong(catalogue, name, language);
+    const names = (filters.excludedMakes ?? []).map(formatMake);
+    if (names.length <= MAX_EXCLUDED_MAKE_PARTS) {
+      return each('excludedMakes', name => say('excludedMakes', formatMake(name)));
+    }
+    const firstNames = names.slice(0, 2).join(COMMA[language]);
+    return part('excludedMakes', say('manyExcludedMakes', firstNames, names.length - 2), () =>
+      withoutFilters(search, ['excludedMakes']),
+    );
+  }
+
   return [
     each('makes', name => nameAmong(catalogue, name, language)),
     each('models', name => nameAmong(models, name, language)),
     each('generations', generation),
     each('variants', name => nameAmong(listVariants(filters, catalogue), name, language)),
+    describeExcludedMakes(),
     choices('emirates'),
     each('codes', code => (code === NO_CODE ? say('noCode') : say('codes', code))),
     ...(['number', 'contains', 'startsWith', 'endsWith'] as const).map(name => single(name)),
@@ -132,8 +168,16 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
     single('text'),
     range('year', String),
     range('price', price => formatAed(price, language), formatNumber),
+    single('monthlyMax', payment => formatAed(payment, language)),
+    choices('priceRatings'),
     single('mileageMax', mileage => formatKm(mileage, language)),
     ...(Object.keys(carChoiceFilters) as (keyof typeof carChoiceFilters)[]).map(choices),
+    each('seatCounts', count => formatSeatCount(count, language)),
+    each('cylinderCounts', count => formatCylinderCount(count, language)),
+    choices('drives'),
+    range('power', power => say('power', formatNumber(power)), formatNumber),
+    single('accelerationMax'),
+    each('equipment', key => equipment[key][language]),
   ].flat();
 }
 
@@ -157,6 +201,12 @@ export function searchSubject(search: Search, language: Language, catalogue: Mak
   const known = chosenModels(search.filters, catalogue);
   const makeOf = (name?: string) =>
     makes.length > 1 ? known.find(model => model.name === name)?.makeName : makes[0];
+  const narrowedMakes = models.map(makeOf);
+  const wholeMakes = narrowedMakes.includes(undefined)
+    ? []
+    : makes.filter(
+        make => !narrowedMakes.includes(make) && !known.some(each => each.makeName === make),
+      );
   return models
     .map((name, at) => {
       const make = makeOf(name);
@@ -165,6 +215,7 @@ export function searchSubject(search: Search, language: Language, catalogue: Mak
       const isSaid = at > 0 && make === makeOf(models[at - 1]);
       return make && !isSaid ? `${makeName(make)} ${model}` : model;
     })
+    .concat(wholeMakes.map(makeName))
     .join(COMMA[language]);
 }
 

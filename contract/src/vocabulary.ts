@@ -84,6 +84,12 @@ export const vocabulary = {
     private: { en: 'Private seller', ar: 'بائع فرد' },
     trader: { en: 'Trader', ar: 'تاجر' },
   },
+  priceRating: {
+    good: { en: 'Good price', ar: 'سعر جيد' },
+    fair: { en: 'Fair price', ar: 'سعر عادل' },
+    high: { en: 'High price', ar: 'سعر مرتفع' },
+    tooLow: { en: 'Unusually low', ar: 'أقل من المعقول' },
+  },
   platePattern: {
     repeating: { en: 'Repeating', ar: 'مكرر' },
     allSame: { en: 'All the same', ar: 'متطابق' },

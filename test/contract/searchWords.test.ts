@@ -21,8 +21,8 @@ test.each([
   ],
   [
     cars({ makes: ['Toyota', 'Nissan', 'Kia'], models: ['Prado', 'Patrol'], yearFrom: 2019 }),
-    'Toyota Prado, Nissan Patrol · 2019 or newer',
-    'تويوتا برادو، نيسان باترول · موديل 2019 فأحدث',
+    'Toyota Prado, Nissan Patrol, Kia · 2019 or newer',
+    'تويوتا برادو، نيسان باترول، كيا · موديل 2019 فأحدث',
   ],
   [
     cars({ makes: ['Zastava'], yearFrom: 1980, yearTo: 1980, mileageMax: 0, text: '$& a_b' }),
@@ -33,6 +33,22 @@ test.each([
     cars({ makes: ['Mercedes-Benz'], models: ['G-Class'], variants: ['G 63'] }),
     'Mercedes-Benz G 63',
     'مرسيدس بنز G 63',
+  ],
+  [
+    cars({ seatCounts: [2, 9], cylinderCounts: [8], drives: ['all'], equipment: ['sunroof'] }),
+    '2 seats, 9+ seats · 8 cylinders · 4WD / AWD · Sunroof',
+    'مقعدان، 9 مقاعد فأكثر · 8 سلندر · دفع رباعي · فتحة سقف',
+  ],
+  [
+    cars({ monthlyMax: 2000, priceRatings: ['good'], powerFrom: 500, accelerationMax: 4.5 }),
+    'Up to AED 2,000 a month · Good price · from 500 hp · 0–100 within 4.5 s',
+    'حتى 2,000 درهم شهريًا · سعر جيد · من 500 حصان · التسارع إلى 100 خلال 4.5 ث',
+  ],
+  [cars({ excludedMakes: ['Toyota'] }), 'Not Toyota', 'باستثناء تويوتا'],
+  [
+    cars({ excludedMakes: ['Toyota', 'Nissan', 'Honda', 'Mazda', 'Lexus'] }),
+    'Not Toyota, Nissan or 3 more',
+    'باستثناء تويوتا، نيسان و3 غيرهما',
   ],
   [cars({ models: ['Patrol'], variants: ['Safari'] }), 'Patrol Safari', 'باترول سفاري'],
   [cars({ variants: ['GTI'] }), 'GTI', 'GTI'],

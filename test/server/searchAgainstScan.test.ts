@@ -3,7 +3,7 @@ import { adEndpoints } from '@sikka/contract/ads';
 import { alertEndpoints } from '@sikka/contract/alerts';
 import { carChoiceFilters } from '@sikka/contract/filters';
 import { searchEndpoints, sorts } from '@sikka/contract/search';
-import { mileageSteps, priceSteps } from '@sikka/contract/searchSteps';
+import { mileageSteps, monthlySteps, powerSteps, priceSteps } from '@sikka/contract/searchSteps';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
@@ -22,6 +22,13 @@ const env = { DATA_DIR: scratchFolder() };
 const first = await startTestServer({ env });
 first.db.run(`INSERT INTO sqlite_sequence VALUES ('ads', ?)`, CHUNK_SIZE - 5000);
 first.db.transaction(() => fill(first, { ads: 7000, plates: 3000, seed: 7 }));
+first.db.run(
+  `UPDATE ads SET seats = nullif(num % 13, 0), cylinders = nullif(num % 9, 0),
+     drive = '["front", "rear", "all"]' ->> (num % 4), powerHp = 70 + num % 701,
+     accel0to100s = (28 + num % 97) / 10.0, priceRating = '["good", "fair", "high"]' ->> (num % 5),
+     equipment = '[[], ["sunroof", "winch"], ["panoramicRoof", "leatherSeats"]]' -> (num % 3)
+   WHERE kind = 'car' AND num % 7 > 0`,
+);
 await first.stop();
 const server = await startTestServer({ env });
 afterAll(async () => {
@@ -76,6 +83,7 @@ const bound = steps =>
     fc.noBias(fc.nat(steps.at(-3))),
   );
 const year = fc.integer({ min: 2005, max: 2027 });
+const power = fc.oneof(fc.constantFrom(...powerSteps), fc.constantFrom(1, ...listed('powerHp')));
 const digits = fc.stringMatching(/^\d{1,2}$/);
 const generationIds = server.db.column(
   `SELECT id FROM generations WHERE makeName IN ('Toyota', 'Nissan') ORDER BY id`,
@@ -107,6 +115,16 @@ const values = {
     yearFrom: year,
     yearTo: year,
     mileageMax: bound(mileageSteps),
+    excludedMakes: some(listed('makeName')),
+    seatCounts: some([2, 4, 5, 7, 8, 9]),
+    cylinderCounts: some([3, 4, 6, 8, 12]),
+    drives: some(choicesOf('drive')),
+    powerFrom: power,
+    powerTo: power,
+    accelerationMax: fc.constantFrom(4, 7, 10, ...listed('accel0to100s')),
+    equipment: some(['sunroof', 'leatherSeats', 'rearCamera', 'fourWheelDrive', 'winch']),
+    monthlyMax: bound(monthlySteps),
+    priceRatings: some(choicesOf('priceRating')),
   },
   plate: {
     ...shared('plate'),

@@ -15,8 +15,8 @@ type Filters = Record<string, unknown>;
  * An inverted index of one market's alerts, by the keys that search indexes ads with.
  *
  * A filter that has a `comparison` is an integer column. Every other filter becomes lists of keys,
- * and a matching ad has a key from each list. An alert has a row for each key of its shortest list,
- * so matching reads only the rows of the ad's own keys.
+ * and a matching ad has a key from each list, and no excluded key. An alert has a row for each key
+ * of its shortest list, so matching reads only the rows of the ad's own keys.
  */
 export function createIndexTable(db: Db, market: Market) {
   const table = `alert_index_${market.kind}`;
@@ -24,7 +24,7 @@ export function createIndexTable(db: Db, market: Market) {
     comparison ? [{ name, ...comparison }] : [],
   );
 
-  const insertSql = `INSERT INTO ${table} VALUES (?, ?, ${comparisons.map(() => '?')}, ?)`;
+  const insertSql = `INSERT INTO ${table} VALUES (?, ?, ${comparisons.map(() => '?')}, ?, ?)`;
   const comparisonsSql = comparisons
     .map(({ name, operator }) => `(${name} IS NULL OR ? ${operator} ${name})`)
     .join(' AND ');
@@ -35,14 +35,16 @@ export function createIndexTable(db: Db, market: Market) {
       AND (otherKeyLists IS NULL OR NOT EXISTS (
         SELECT 1 FROM json_each(otherKeyLists) AS list
         WHERE NOT EXISTS (SELECT 1 FROM json_each(list.value) WHERE value IN ad_keys)))
+      AND (excludedKeys IS NULL OR NOT EXISTS (
+        SELECT 1 FROM json_each(excludedKeys) WHERE value IN ad_keys))
     ORDER BY num`;
 
-  const toKeyLists = (filters: Filters) =>
+  const toKeyConditions = (filters: Filters) =>
     Object.keys(filters)
       .filter(name => !market.filters[name]?.comparison)
       .flatMap(name => toConditions(market, name, filters))
       .map(condition => {
-        if ('keys' in condition) return [...new Set(condition.keys)];
+        if (!('column' in condition)) return condition;
         throw new Error(`A filter that bounds ${condition.column.name} must have a comparison.`);
       });
 
@@ -54,6 +56,7 @@ export function createIndexTable(db: Db, market: Market) {
         num INTEGER NOT NULL REFERENCES alerts ON DELETE CASCADE,
         ${comparisons.map(({ name }) => `${name} INTEGER`)},
         otherKeyLists TEXT,
+        excludedKeys TEXT,
         PRIMARY KEY (key, num)
       ) STRICT, WITHOUT ROWID;
       CREATE INDEX ${table}_by_alert ON ${table} (num)`,
@@ -63,11 +66,17 @@ export function createIndexTable(db: Db, market: Market) {
         const given = filters[name];
         return isGiven(given) ? toOperand(given) : null;
       });
-      const keyLists = toKeyLists(filters);
+      const conditions = toKeyConditions(filters);
+      const keyLists = conditions.flatMap(each =>
+        'keys' in each ? [[...new Set(each.keys)]] : [],
+      );
+      const excludedKeys = conditions.flatMap(each => ('keys' in each ? [] : each.excludedKeys));
       const rowKeys = least(keyLists, keys => keys.length) ?? [ALL_ADS_KEY];
       const otherKeyLists = keyLists.filter(keys => keys !== rowKeys);
-      const otherKeyListsJson = otherKeyLists.length > 0 ? JSON.stringify(otherKeyLists) : null;
-      for (const key of rowKeys) db.run(insertSql, key, num, operands, otherKeyListsJson);
+      const jsonColumns = [otherKeyLists, excludedKeys].map(list =>
+        list.length > 0 ? JSON.stringify(list) : null,
+      );
+      for (const key of rowKeys) db.run(insertSql, key, num, operands, jsonColumns);
     },
 
     deleteAlert: (num: number) => db.run(`DELETE FROM ${table} WHERE num = ?`, num),

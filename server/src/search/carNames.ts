@@ -8,7 +8,7 @@ import type { CarName } from '../catalogue/names/nameIndex';
 import type { Filter, ListedAd } from './market';
 
 type NameFilters = Record<
-  'makes' | 'models' | 'generations' | 'variants',
+  'makes' | 'excludedMakes' | 'models' | 'generations' | 'variants',
   Filter<string[], CarFilters>
 >;
 
@@ -50,6 +50,9 @@ export function describeNameFilters(catalogue: Catalogue): NameFilters {
   /** The name as typed counts too, for ads listed before the catalogue learnt it. */
   const listMakeSpellings = (typed: string) => [typed, catalogue.findMake(typed)?.name ?? typed];
 
+  const toMakeKeys = (makes: string[]) =>
+    makes.flatMap(listMakeSpellings).map(name => toKey('make', name));
+
   /** The cars that the `models` filter means. A stored search may hold "G63" or "Silverado 1500". */
   const resolveModels = ({ makes = [], models = [] }: CarFilters) =>
     models.flatMap((typed): CarName[] => {
@@ -63,6 +66,19 @@ export function describeNameFilters(catalogue: Catalogue): NameFilters {
       const { make, leftover, ...car } = catalogue.resolveName(text, { correctsSpelling: false });
       return make && (car.model || !leftover) ? [{ make, ...car }] : [];
     });
+
+  /**
+   * A model narrows only its own make, so the other chosen makes pass whole. A model that the
+   * catalogue lists under none of them could be of any, so it narrows them all.
+   */
+  function listOtherMakeKeys({ makes = [], models = [] }: CarFilters) {
+    const makesByModel = models.map(model => {
+      const cars = resolveModels({ makes, models: [model] });
+      return makes.filter(name => cars.some(car => car.make === catalogue.findMake(name)));
+    });
+    if (makesByModel.some(names => names.length === 0)) return [];
+    return toMakeKeys(makes.filter(name => !makesByModel.flat().includes(name)));
+  }
 
   /** A generation or variant narrows only its own model, so the other chosen models pass whole. */
   function listOtherModelKeys(filters: CarFilters, narrowedModels: (Model | undefined)[]) {
@@ -87,11 +103,15 @@ export function describeNameFilters(catalogue: Catalogue): NameFilters {
         const storedMakes = (makes.length === 1 ? models : []).map(
           modelName =>
             catalogue.normalizeNames({ makeName: makes.join(), modelName, trimName: null })
-              .makeName,
+              .makeName ?? '',
         );
-        const names = [...makes.flatMap(listMakeSpellings), ...storedMakes];
-        return [{ keys: names.map(name => toKey('make', name)) }];
+        return [{ keys: toMakeKeys([...makes, ...storedMakes]) }];
       },
+      getOptionPrefixes: () => ['make:'],
+    },
+
+    excludedMakes: {
+      toConditions: makes => [{ excludedKeys: toMakeKeys(makes) }],
       getOptionPrefixes: () => ['make:'],
     },
 
@@ -105,7 +125,8 @@ export function describeNameFilters(catalogue: Catalogue): NameFilters {
       },
       toConditions(models, filters) {
         const typedKeys = models.map(typed => toKey('modelName', typed));
-        return [{ keys: [...typedKeys, ...resolveModels(filters).flatMap(toCarKeys)] }];
+        const resolvedKeys = resolveModels(filters).flatMap(toCarKeys);
+        return [{ keys: [...typedKeys, ...resolvedKeys, ...listOtherMakeKeys(filters)] }];
       },
       // There are too many models to count before a make is chosen.
       getOptionPrefixes: ({ makes = [] }) =>

@@ -1,9 +1,11 @@
 import type { CarFilters } from '@sikka/contract/filters';
+import { findMaxPrice } from '@sikka/contract/loan';
 import { mileageSteps } from '@sikka/contract/searchSteps';
 import { foldName } from '@sikka/contract/text';
 import { range } from 'd3-array';
 import type { Catalogue } from '../catalogue/catalogue';
 import { describeNameFilters } from './carNames';
+import { specFilters } from './carSpecs';
 import {
   createTextFilter,
   createTopicFilter,
@@ -63,6 +65,9 @@ export function describeCarMarket(catalogue: Catalogue): Market<CarFilters> {
       accidentHistories: createTopicFilter('accidentHistory'),
       serviceHistories: createTopicFilter('serviceHistory'),
       warranties: createTopicFilter('warranty'),
+      ...specFilters,
+      monthlyMax: createMaxFilter(shared.sorts.priceAsc.column, findMaxPrice),
+      priceRatings: createTopicFilter('priceRating'),
     },
 
     sorts: {

@@ -6,14 +6,22 @@ import { parseQueryTerms } from './words';
 
 type Value = number | string;
 
-const createBoundFilter = (column: Column, operator: '<=' | '>='): Filter<number> => ({
+/** Converts a filter's value to its column's unit. */
+type ToBound = (given: number) => number;
+
+const createBoundFilter = (
+  column: Column,
+  operator: '<=' | '>=',
+  toBound: ToBound = given => given,
+): Filter<number> => ({
   column,
-  toConditions: bound => [{ column, operator, bound }],
-  comparison: { getValue: column.getValue, operator, toOperand: bound => bound },
+  toConditions: given => [{ column, operator, bound: toBound(given) }],
+  comparison: { getValue: column.getValue, operator, toOperand: toBound },
 });
 
 export const createMinFilter = (column: Column) => createBoundFilter(column, '>=');
-export const createMaxFilter = (column: Column) => createBoundFilter(column, '<=');
+export const createMaxFilter = (column: Column, toBound?: ToBound) =>
+  createBoundFilter(column, '<=', toBound);
 
 /** An ad passes if any of its values is chosen. Each value is an option in the counts. */
 export const createValueFilter = (

@@ -49,6 +49,7 @@ export function createIndexReader(db: Db, chunkCache: ChunkCache, kind: AdKind) 
 
   function applyCondition(ads: Bitmap, condition: Condition) {
     if ('keys' in condition) return ads.andInPlace(findByAnyKey(condition.keys));
+    if ('excludedKeys' in condition) return ads.andNotInPlace(findByAnyKey(condition.excludedKeys));
     const { column, operator, bound } = condition;
     if (operator === '>=') return ads.andInPlace(findAtLeast(column, bound));
     return ads.andNotInPlace(findAtLeast(column, bound + 1));

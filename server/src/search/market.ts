@@ -25,9 +25,11 @@ export interface SortOrder {
   direction: 'ASC' | 'DESC';
 }
 
-/** The ad has any of `keys`, or its value in `column` is within `bound`. */
+/** The ad has any of `keys`, or none of `excludedKeys`, or its value in `column` is within `bound`. */
 export type Condition =
-  { keys: string[] } | { column: Column; operator: '>=' | '<='; bound: number };
+  | { keys: string[] }
+  | { excludedKeys: string[] }
+  | { column: Column; operator: '>=' | '<='; bound: number };
 
 export interface Filter<Given, Filters = unknown> {
   /** An ad passes the filter if it meets all of these. */
@@ -36,6 +38,8 @@ export interface Filter<Given, Filters = unknown> {
   column?: Column;
   /** Present if ads are counted by option. The options are the keys with these prefixes. */
   getOptionPrefixes?(filters: Filters): string[];
+  /** Its values narrow each other, so its options are counted with the filter itself applied. */
+  requiresAllValues?: boolean;
   /** Present if the filter is also the SQL expression `value operator operand`, on two integers. */
   comparison?: {
     getValue(ad: ListedAd): number;

@@ -42,8 +42,9 @@ export function countOptions(
   const options: Counts['options'] = {};
   for (const [name, filter] of Object.entries(market.filters)) {
     const prefixes = filter.getOptionPrefixes?.(filters) ?? [];
-    if (prefixes.length > 0)
-      options[name] = reader.countByLabel(prefixes, findMatchesWithout([name]));
+    if (prefixes.length === 0) continue;
+    const candidates = filter.requiresAllValues ? matches : findMatchesWithout([name]);
+    options[name] = reader.countByLabel(prefixes, candidates);
   }
   const prices = countPriceBands(findMatchesWithout(PRICE_FILTER_NAMES));
   return { total: matches.size, options, prices };
