@@ -11,6 +11,8 @@ export type AdKind = (typeof adKinds)[number];
 
 const sharedFields = {
   priceAed: clearable(priceAed),
+  /** A lower offer is declined automatically. */
+  minOfferAed: clearable(priceAed),
   description: text(limits.textLength),
   /** Whether signed-in buyers get the seller's phone number. */
   showPhone: z.boolean(),
@@ -29,6 +31,7 @@ export const carFields = z.strictObject({
   year: clearable(modelYear),
   mileageKm: clearable(mileageKm),
   city: clearable(choice('city')),
+  hasLoan: z.boolean().nullable(),
   ...pickSpecProperty('inputSchema'),
 });
 export type CarFields = z.output<typeof carFields>;

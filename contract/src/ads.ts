@@ -21,6 +21,7 @@ const anyCard = z.object({
   sellerId: id,
   priceAed: z.int().nullable(),
   publishedAt: timestamp.nullable(),
+  reserved: z.boolean().default(false).describe('Whether an offer on it is accepted.'),
 });
 
 export const carCard = anyCard
@@ -74,6 +75,7 @@ const details = {
   phone: z.string().nullable(),
   /** The ad's web page. It responds with 404 unless a guest may see the ad. */
   shareUrl: z.string(),
+  minOfferAed: z.int().nullable().default(null).describe('Null for everyone but the seller.'),
   hiddenReason: z.string().nullable(),
   /** Tells the owner that another seller's active ad has this VIN or plate. */
   duplicate: z.boolean(),
@@ -89,6 +91,7 @@ const carAd = carCard
       .string()
       .nullable()
       .describe("The seller's own reference for the car. Null for everyone else."),
+    hasLoan: z.boolean().nullable().default(null),
     generationId: id.nullable(),
     trimId: id.nullable(),
     ...pickSpecProperty('replySchema'),

@@ -18,6 +18,10 @@ export const specLabels = {
     trimName: 'Trim',
     year: 'Year',
     priceAed: 'Price',
+    minOfferAed: 'Lowest offer',
+    hasLoan: 'Bank loan',
+    noLoan: 'No loan',
+    loanOutstanding: 'Outstanding',
     mileageKm: 'Mileage',
     acceleration: '0–100 km/h',
     catalogueNote: 'From our catalogue for this model. Confirm with the seller.',
@@ -41,6 +45,10 @@ export const specLabels = {
     trimName: 'الفئة',
     year: 'سنة الصنع',
     priceAed: 'السعر',
+    minOfferAed: 'أقل عرض مقبول',
+    hasLoan: 'الرهن البنكي',
+    noLoan: 'غير مرهونة',
+    loanOutstanding: 'مرهونة',
     mileageKm: 'الممشى',
     acceleration: 'التسارع إلى 100',
     catalogueNote: 'من دليلنا لهذا الطراز. تأكد منها لدى البائع.',
@@ -56,3 +64,9 @@ export const specLabels = {
     noCode: 'بدون رمز',
   },
 };
+
+export function getLoanLabel(hasLoan: boolean | null, language: Language) {
+  const labels = specLabels[language];
+  if (hasLoan === null) return labels.notStated;
+  return hasLoan ? labels.loanOutstanding : labels.noLoan;
+}

@@ -38,6 +38,7 @@ const columnField = z.enum(columnFields);
 
 const stockAd = carFields
   .omit({ showPhone: true, generationId: true, trimId: true, equipment: true })
+  .omit({ minOfferAed: true, hasLoan: true })
   .partial()
   .extend({ kind: z.literal('car') });
 export type StockAd = z.output<typeof stockAd>;

@@ -24,6 +24,10 @@ export interface Events {
     body: string | null;
   };
   conversationRead: { conversationId: string; userId: string };
+  /** An accepted viewing starts soon. Emitted for each of its two members. */
+  viewingDue: { userId: string; conversationId: string; adId: string; startsAt: number };
+  /** An ad is no longer reserved. Emitted for each buyer who was waiting. */
+  reservationReleased: { userId: string; conversationId: string; adId: string };
   /** A moderator acted on something of `ownerId`'s, who is to be told. */
   moderated: {
     action: 'hide' | 'restore';

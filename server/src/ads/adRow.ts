@@ -3,13 +3,16 @@ import type { PriceRating } from '@sikka/contract/ads';
 import type { AdState } from '@sikka/contract/adStatus';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
 
-export interface AdRow extends AdState, Omit<CarFields & PlateFields, 'showPhone' | 'equipment'> {
+export interface AdRow
+  extends AdState, Omit<CarFields & PlateFields, 'showPhone' | 'hasLoan' | 'equipment'> {
   num: number;
   id: string;
   kind: AdKind;
   sellerId: string;
   hiddenReason: string | null;
   showPhone: 0 | 1;
+  hasLoan: number | null;
+  reserved: 0 | 1;
   variantName: string | null;
   /** A JSON array of equipment keys. */
   equipment: string;

@@ -1,4 +1,10 @@
-import { carFields, plateFields, type AdChanges, type AdKind } from '@sikka/contract/adFields';
+import {
+  carFields,
+  plateFields,
+  type AdChanges,
+  type AdKind,
+  type CarFields,
+} from '@sikka/contract/adFields';
 import { isSold, maySee, stateAfter, type AdAction } from '@sikka/contract/adStatus';
 import { languageOfText } from '@sikka/contract/textLanguage';
 import { randomUUID } from 'node:crypto';
@@ -45,11 +51,13 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
     ad.kind === 'car' ? { ...ad, ...catalogue.identify(ad) } : ad;
 
   function edited(ad: AdRow, { mediaKeys, showPhone = !!ad.showPhone, ...fields }: AdChanges) {
+    const { hasLoan = ad.hasLoan } = fields as Partial<CarFields>;
     const stated = identifyAd({
       ...ad,
       ...fields,
       equipment: ad.equipment,
       showPhone: showPhone ? 1 : 0,
+      hasLoan: hasLoan === null ? null : Number(hasLoan),
     });
     if (isSold(ad)) requireSameIdentity(identifyAd(ad), stated);
     const holder = {
@@ -188,6 +196,10 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       if (changes.length > 0) events.emit('adsChanged', { changes });
       return changes.length;
     },
+
+    /** Derived from the ad's offers, so this is no edit and emits no `adsChanged`. */
+    setReserved: (id: string, isReserved: boolean) =>
+      db.run('UPDATE ads SET reserved = ? WHERE id = ?', Number(isReserved), id),
 
     /** The rating is derived from other ads, so this is no edit and emits no `adsChanged`. */
     setPriceRating: (num: number, priceRating: AdRow['priceRating']) =>

@@ -8,7 +8,7 @@ import type { MediaStore } from '../media/mediaStore';
 import type { AdRow } from './adRow';
 
 const CARD_COLUMNS = [
-  ...(['id', 'kind', 'status', 'sellerId', 'priceAed', 'publishedAt'] as const),
+  ...(['id', 'kind', 'status', 'sellerId', 'priceAed', 'publishedAt', 'reserved'] as const),
   ...(['makeName', 'modelName', 'variantName', 'trimName', 'year', 'mileageKm'] as const),
   ...(['bodyType', 'fuel', 'transmission', 'regionalSpecs', 'city', 'priceRating'] as const),
   ...(['coverKey', 'coverTint', 'photoCount', 'emirate', 'code', 'number'] as const),
@@ -39,6 +39,7 @@ export function createCards({ db }: Core, catalogue: Catalogue, media: MediaStor
     sellerId: ad.sellerId,
     priceAed: ad.priceAed,
     publishedAt: publishedAt(ad),
+    reserved: ad.reserved === 1,
     ...catalogue.getTitleNames(ad),
     trimName: ad.trimName,
     year: ad.year,
@@ -60,6 +61,7 @@ export function createCards({ db }: Core, catalogue: Catalogue, media: MediaStor
     sellerId: ad.sellerId,
     priceAed: ad.priceAed,
     publishedAt: publishedAt(ad),
+    reserved: ad.reserved === 1,
     emirate: ad.emirate,
     code: ad.code,
     number: ad.number,

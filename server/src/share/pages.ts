@@ -35,6 +35,12 @@ const formatSubtitle = (ad: Ad, language: Language) =>
         patternsOf(ad.number ?? '').map(pattern => labelOf('platePattern', pattern, language)),
       );
 
+function getStatusNotice({ status, reserved }: Ad, language: Language) {
+  const { statusNotices } = pageStrings[language];
+  if (status === 'sold' || status === 'paused') return statusNotices[status];
+  return reserved ? statusNotices.reserved : null;
+}
+
 /** `ad` must be the guest's view of the ad. */
 export function renderAdPage(ad: Ad, language: Language, publicUrl: string) {
   const strings = pageStrings[language];
@@ -49,8 +55,7 @@ export function renderAdPage(ad: Ad, language: Language, publicUrl: string) {
   const equipment = formatEquipment(car?.equipment ?? [], language);
   const hasDerivedSpecs =
     details.some(fact => fact.isDerived) || (!!equipment && isDerivedField(ad, 'equipment'));
-  const statusNotice =
-    ad.status === 'sold' || ad.status === 'paused' ? strings.statusNotices[ad.status] : null;
+  const statusNotice = getStatusNotice(ad, language);
   // A plate's specs would only repeat its title.
   const summarySpecs = ad.kind === 'car' ? specs.map(({ value }) => value) : [];
   const isRtl = language === 'ar';

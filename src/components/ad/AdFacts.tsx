@@ -2,6 +2,7 @@ import type { AdCard, CarAd } from '@sikka/contract/ads';
 import { isDerivedField } from '@sikka/contract/adValues';
 import { listCarDetails } from '@sikka/contract/formatSpecs';
 import { listKeySpecs, type KeySpecField } from '@sikka/contract/keySpecs';
+import { getLoanLabel } from '@sikka/contract/specLabels';
 import { leftToRight, UNKNOWN, useWords } from '../../i18n/format';
 import { EquipmentList } from '../catalogue/EquipmentList';
 import { FactGrid, FactTable, Section, Text, type IconName } from '../ui';
@@ -44,10 +45,14 @@ export function CarDetails({ ad }: { ad: CarAd }) {
   const facts = listCarDetails(ad, format.language);
   const derivedFacts = facts.filter(fact => fact.isDerived);
   const vinFact = { label: t('specs.vin'), value: leftToRight(ad.vin ?? UNKNOWN) };
+  const loanFacts =
+    ad.hasLoan === null
+      ? []
+      : [{ label: t('specs.hasLoan'), value: getLoanLabel(ad.hasLoan, format.language) }];
   return (
     <>
       <Section title={t('ad.details')}>
-        <FactTable facts={[...facts.filter(fact => !fact.isDerived), vinFact]} />
+        <FactTable facts={[...facts.filter(fact => !fact.isDerived), ...loanFacts, vinFact]} />
         <SourceNote isDerived={false} />
         {derivedFacts.length > 0 && (
           <>

@@ -3,7 +3,7 @@ import { getSubtitleTrim } from '@sikka/contract/adTitle';
 import { dotted, useWords } from '../../i18n/format';
 import { Column, Row, Text } from '../ui';
 import { PatternTags } from './PatternTags';
-import { StatusBadge } from './StatusBadge';
+import { needsStatusBadge, StatusBadge } from './StatusBadge';
 
 export function AdHeading({ ad }: { ad: AdCard }) {
   const { format } = useWords();
@@ -14,7 +14,7 @@ export function AdHeading({ ad }: { ad: AdCard }) {
         {format.title(ad)}
       </Text>
       <Row wrap>
-        {ad.status !== 'active' && <StatusBadge ad={ad} />}
+        {needsStatusBadge(ad) && <StatusBadge ad={ad} />}
         {ad.kind === 'plate' && <PatternTags number={ad.number} />}
         <Text variant="small" color="muted">
           {ad.kind === 'car'

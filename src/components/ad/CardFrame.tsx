@@ -7,7 +7,7 @@ import { space } from '../../theme';
 import { Heart } from '../saved/Heart';
 import { Badge, Card, Column, Row, Tap } from '../ui';
 import { AdPicture } from './AdPicture';
-import { StatusBadge, useStatusLabel } from './StatusBadge';
+import { needsStatusBadge, StatusBadge, useStatusLabel } from './StatusBadge';
 
 interface Props {
   ad: AdCard;
@@ -30,7 +30,7 @@ function useCardHint(ad: AdCard) {
       format.label('regionalSpecs', ad.regionalSpecs),
       format.label('city', ad.city),
     );
-  return dotted(ad.status !== 'active' && statusLabel, carDetails, format.ago(ad.publishedAt));
+  return dotted(needsStatusBadge(ad) && statusLabel, carDetails, format.ago(ad.publishedAt));
 }
 
 /** What every ad's card has. Its controls lie over the link, since one control cannot hold another. */
@@ -56,7 +56,7 @@ export function CardFrame({
         style={styles.fill}
       >
         <AdPicture ad={ad} style={{ aspectRatio: pictureRatio }}>
-          {ad.status !== 'active' && <StatusBadge ad={ad} style={styles.status} />}
+          {needsStatusBadge(ad) && <StatusBadge ad={ad} style={styles.status} />}
           {!!pictureNote && <Badge tone="onPhoto" label={pictureNote} style={styles.note} />}
         </AdPicture>
         <Column style={styles.body}>{children}</Column>

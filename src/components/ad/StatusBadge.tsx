@@ -14,13 +14,23 @@ const statusTones: Record<AdStatus, Tone> = {
   hidden: 'danger',
 };
 
+const isReserved = (ad: AdCard) => ad.status === 'active' && ad.reserved;
+
+/** False for an ad that is simply on sale. */
+export const needsStatusBadge = (ad: AdCard) => ad.status !== 'active' || ad.reserved;
+
 /** That an ad is paused is its seller's business. To others it is unavailable. */
 export function useStatusLabel(ad: AdCard) {
   const { t } = useWords();
   const mine = useIsMine(ad.sellerId);
+  if (isReserved(ad)) return t('ad.reserved');
   return ad.status === 'paused' && !mine ? t('ad.unavailable') : t(`ad.status.${ad.status}`);
 }
 
 export const StatusBadge = ({ ad, style }: { ad: AdCard; style?: StyleProp<ViewStyle> }) => (
-  <Badge label={useStatusLabel(ad)} tone={statusTones[ad.status]} style={style} />
+  <Badge
+    label={useStatusLabel(ad)}
+    tone={isReserved(ad) ? 'warning' : statusTones[ad.status]}
+    style={style}
+  />
 );

@@ -2,6 +2,9 @@ export const ad = {
   en: {
     status: { draft: 'Draft', active: 'Active', paused: 'Paused', sold: 'Sold', hidden: 'Hidden' },
     unavailable: 'Unavailable',
+    reserved: 'Reserved',
+    minOfferHint: 'Optional, and hidden from buyers. Lower offers are declined for you.',
+    loanHint: 'The bank must release a loan before the car can be transferred.',
     goneTitle: 'This ad is no longer available',
     goneIntro: 'It may have been sold or removed.',
     browse: 'Browse other ads',
@@ -49,6 +52,9 @@ export const ad = {
   ar: {
     status: { draft: 'مسودة', active: 'نشط', paused: 'موقوف', sold: 'تم البيع', hidden: 'مخفي' },
     unavailable: 'غير متاح',
+    reserved: 'محجوزة',
+    minOfferHint: 'اختياري ولا يراه المشترون. تُرفض العروض الأقل منه تلقائيًا.',
+    loanHint: 'يجب أن يفك البنك الرهن قبل نقل ملكية السيارة.',
     goneTitle: 'لم يعد هذا الإعلان متاحًا',
     goneIntro: 'ربما تم البيع أو حُذف الإعلان.',
     browse: 'تصفّح إعلانات أخرى',

@@ -2,7 +2,7 @@ import type { AdCard } from '@sikka/contract/ads';
 import type { Conversation } from '@sikka/contract/chat';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StatusBadge } from '../../components/ad/StatusBadge';
+import { needsStatusBadge, StatusBadge } from '../../components/ad/StatusBadge';
 import { Column, Header, Icon, Row, Tap, Text } from '../../components/ui';
 import { useOpenAd } from '../../hooks/useOpenAd';
 import { dotted } from '../../i18n/format';
@@ -47,7 +47,7 @@ function Subject({ ad }: { ad: AdCard | null }) {
             {format.aed(ad.priceAed)}
           </Text>
         </Column>
-        {ad.status !== 'active' && <StatusBadge ad={ad} />}
+        {needsStatusBadge(ad) && <StatusBadge ad={ad} />}
         <Icon name="chevron-right" color="muted" />
       </Row>
     </Tap>

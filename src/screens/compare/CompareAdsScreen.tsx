@@ -1,7 +1,7 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { StyleSheet } from 'react-native';
 import { AdPicture } from '../../components/ad/AdPicture';
-import { StatusBadge } from '../../components/ad/StatusBadge';
+import { needsStatusBadge, StatusBadge } from '../../components/ad/StatusBadge';
 import type { GridColumn } from '../../components/compare/gridColumns';
 import { rowsOf } from '../../components/compare/rows';
 import { Badge } from '../../components/ui';
@@ -43,7 +43,7 @@ export function CompareAdsScreen() {
       action: { label: t('compare.viewAd'), onPress: onOpen },
       picture: (
         <AdPicture ad={ad} style={[StyleSheet.absoluteFill, ad.kind === 'plate' && styles.plate]}>
-          {ad.status !== 'active' && (
+          {needsStatusBadge(ad) && (
             <StatusBadge ad={ad} style={ad.kind === 'car' && styles.status} />
           )}
         </AdPicture>

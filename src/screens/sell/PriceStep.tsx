@@ -1,11 +1,12 @@
 import { limits } from '@sikka/contract/limits';
 import { FormText } from '../../components/ui';
-import { useWords } from '../../i18n/format';
+import { dotted, useWords } from '../../i18n/format';
 import { OwnerNotices } from '../ad/OwnerNotices';
 import { useAdForm } from './adForm';
 import type { StepProps } from './editor/step';
 import { Anchor, StepPage } from './editor/StepPage';
 import { AdChoice, AdNumber } from './fields';
+import { LoanField } from './LoanField';
 import { PhoneToggle } from './PhoneToggle';
 import { PriceAdvice } from './PriceAdvice';
 
@@ -44,6 +45,13 @@ export function PriceStep({ kind, ad }: StepProps) {
           hint={t('sell.descriptionHint', { used, limit: format.number(limits.textLength) })}
         />
       </Anchor>
+      {kind === 'car' && <LoanField />}
+      <AdNumber
+        name="minOfferAed"
+        suffix={t('sell.units.aed')}
+        hint={t('ad.minOfferHint')}
+        readBack={amountAed => dotted(format.aed(amountAed), t('ad.minOfferHint'))}
+      />
       <PhoneToggle />
     </StepPage>
   );

@@ -31,7 +31,7 @@ export function AdChoice({ name, optional, derivedValue = null }: ChoiceProps) {
 const western = (typed: string) => plainDigits(typed).replace(/[٬،]/g, ',').replace(/٫/g, '.');
 
 interface NumberProps extends Partial<TextFieldProps> {
-  name: 'year' | 'priceAed' | 'mileageKm' | SpecName<{ type: 'number' }>;
+  name: 'year' | 'priceAed' | 'minOfferAed' | 'mileageKm' | SpecName<{ type: 'number' }>;
   /** Shown while the form's value is null. */
   derivedValue?: number | null;
   /** Words the number under the field, so that the seller sees how "75k" was read. */

@@ -1,4 +1,4 @@
-import { specLabels } from '@sikka/contract/specLabels';
+import { getLoanLabel, specLabels } from '@sikka/contract/specLabels';
 import { vocabulary, type Choice, type Topic } from '@sikka/contract/vocabulary';
 import { useState } from 'react';
 import { ConflictSheet, type Conflict } from '../../../components/ConflictSheet';
@@ -27,8 +27,9 @@ function useConflictRows(edit: AdEdit) {
       const choices = [value].flat() as Choice<Topic>[];
       return choices.map(choice => format.label(name as Topic, choice)).join(', ');
     }
-    if (typeof value === 'number' && name === 'priceAed') return format.aed(value);
+    if (typeof value === 'number' && name.endsWith('Aed')) return format.aed(value);
     if (typeof value === 'number' && name === 'mileageKm') return format.km(value);
+    if (name === 'hasLoan') return getLoanLabel(value === true, format.language);
     return String(value);
   }
 

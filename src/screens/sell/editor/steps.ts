@@ -17,11 +17,15 @@ const questions: Record<AdKind, Step[]> = {
       Content: SpecsStep,
     },
     { name: 'photos', fields: [], Content: PhotosStep },
-    { name: 'price', fields: ['mileageKm', 'priceAed', 'city', 'description'], Content: PriceStep },
+    {
+      name: 'price',
+      fields: ['mileageKm', 'priceAed', 'minOfferAed', 'city', 'description'],
+      Content: PriceStep,
+    },
   ],
   plate: [
     { name: 'plate', fields: ['emirate', 'code', 'number'], Content: PlateStep },
-    { name: 'price', fields: ['priceAed', 'description'], Content: PriceStep },
+    { name: 'price', fields: ['priceAed', 'minOfferAed', 'description'], Content: PriceStep },
   ],
 };
 
