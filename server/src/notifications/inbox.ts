@@ -4,6 +4,7 @@ import { isoTime } from '@sikka/contract/time';
 import { IS_PUBLIC_AD } from '../ads/isPublicAd';
 import type { Context } from '../feature';
 import { pageOf } from '../http/paging';
+import { getReplyKind } from './kinds';
 import type { Notice, NotificationRow } from './notice';
 import { wordingOf } from './wording';
 
@@ -40,7 +41,7 @@ export function createInbox({ db, cards, users, catalogue, live }: Context) {
       const facts = { ...row, ad, personName: person?.displayName ?? '' };
       const notification: Notification = {
         id: row.id,
-        kind: notice.kind,
+        kind: getReplyKind(notice.kind),
         ...wordingOf(notice, facts, catalogue.makes()),
         adId: ad?.id ?? null,
         ad,

@@ -53,6 +53,12 @@ export function notificationsFeature(context: Context): Feature {
       ...broadcastAds(context, notify),
       ...announceChats(context, inbox, notify),
       onEvent('adViewed', ({ ad, viewer }) => inbox.markRead(viewer, { adId: ad.id })),
+      onEvent('viewingDue', ({ userId, conversationId, adId, startsAt }) =>
+        notify(userId, { kind: 'viewingReminder', adId, chatId: conversationId, startsAt }),
+      ),
+      onEvent('reservationReleased', ({ userId, conversationId, adId }) =>
+        notify(userId, { kind: 'availableAgain', adId, chatId: conversationId }),
+      ),
       onEvent('moderated', ({ ownerId, targetId, targetType, action, reason }) => {
         const adId = targetType === 'ad' ? targetId : undefined;
         notify(ownerId, { kind: 'moderation', adId, targetType, action, reason });

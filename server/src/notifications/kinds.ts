@@ -17,5 +17,11 @@ export const kindPolicies: Record<Notice['kind'], KindPolicy> = {
   follow: { switchName: 'follows', isImportant: false },
   priceDrop: { switchName: 'priceDrops', isImportant: false },
   chat: { switchName: 'chats', isImportant: true },
+  viewingReminder: { switchName: 'chats', isImportant: true },
+  availableAgain: { switchName: 'chats', isImportant: true },
   moderation: { isImportant: true },
 };
+
+/** The `kind` in a reply. Release 0.1.0 rejects a whole list that has a kind it does not know. */
+export const getReplyKind = (kind: Notice['kind']) =>
+  kind === 'viewingReminder' || kind === 'availableAgain' ? 'alert' : kind;

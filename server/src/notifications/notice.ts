@@ -10,6 +10,9 @@ export type Notice =
   | { kind: 'follow'; adId: string }
   | { kind: 'priceDrop'; adId: string; fromAed: number; toAed: number }
   | { kind: 'chat'; conversationId: string; senderId: string; seq: number }
+  // Not `conversationId`, under which the chat's next message would overwrite the notice.
+  | { kind: 'viewingReminder'; adId: string; chatId: string; startsAt: number }
+  | { kind: 'availableAgain'; adId: string; chatId: string }
   | ({ kind: 'moderation'; adId?: string } & Verdict);
 
 /** Tells a user, within the transaction under way. False if they have switched that kind off. */

@@ -3,6 +3,8 @@ const en = {
   summary: (count: string) => `${count} more ${count === '1' ? 'match' : 'matches'} for your alert`,
   newAd: (seller: string) => `New from ${seller}`,
   priceDrop: (amount: string) => `Price dropped by ${amount}`,
+  viewingReminder: 'Viewing reminder',
+  availableAgain: 'No longer reserved',
   sent: {
     photo: 'Sent a photo',
     video: 'Sent a video',
@@ -27,6 +29,8 @@ const ar: typeof en = {
   summary: count => `إعلانات أخرى تطابق تنبيهك: ${count}`,
   newAd: seller => `إعلان جديد من ${seller}`,
   priceDrop: amount => `انخفض السعر ${amount}`,
+  viewingReminder: 'تذكير بموعد المعاينة',
+  availableAgain: 'لم تعد محجوزة',
   sent: { photo: 'صورة', video: 'مقطع فيديو', file: 'ملف', location: 'موقع على الخريطة' },
   hide: {
     ad: 'أخفى مشرف إعلانك',

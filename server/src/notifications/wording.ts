@@ -6,6 +6,7 @@ import { formatAed, formatNumber } from '@sikka/contract/format';
 import { appLinks, type Notification } from '@sikka/contract/notifications';
 import { searchLine } from '@sikka/contract/searchWords';
 import { languageOfText } from '@sikka/contract/textLanguage';
+import { formatUaeDateTime } from '@sikka/contract/uaeTime';
 import type { Notice, NotificationRow } from './notice';
 import { phrases } from './phrases';
 
@@ -70,6 +71,14 @@ export function wordingOf(
         [messageKind && messageKind !== 'text' ? say.sent[messageKind] : messageBody],
         appLinks.chat(notice.conversationId),
       );
+    case 'viewingReminder':
+      return saying(
+        say.viewingReminder,
+        [adName, formatUaeDateTime(notice.startsAt, language)],
+        appLinks.chat(notice.chatId),
+      );
+    case 'availableAgain':
+      return saying(say.availableAgain, offer, appLinks.chat(notice.chatId));
     case 'moderation': {
       const { action, targetType, reason } = notice;
       const details = [adName, action === 'hide' ? reason : say.visibleAgain];
