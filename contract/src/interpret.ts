@@ -3,6 +3,7 @@ import { adKinds } from './adFields';
 import { endpoint } from './endpoint';
 import { text } from './fields';
 import { search, SEARCH_TEXT_LENGTH } from './filters';
+import { sorts } from './search';
 
 export const MAX_SUGGESTIONS = 8;
 
@@ -11,6 +12,19 @@ const typedSearch = z.object({
   kind: z.enum(adKinds).default('car'),
   q: text(SEARCH_TEXT_LENGTH).default(''),
 });
+
+const ignored = z
+  .array(z.string())
+  .describe('The phrases, as typed, that no filter could be made from.');
+
+const [carSearch, plateSearch] = search.options;
+
+/** `sort` is present only if the text asks for an order, as "cheapest" does. */
+const interpretation = z.discriminatedUnion('kind', [
+  carSearch.extend({ sort: z.enum(sorts.car).optional(), ignored }),
+  plateSearch.extend({ sort: z.enum(sorts.plate).optional(), ignored }),
+]);
+export type Interpretation = z.output<typeof interpretation>;
 
 const suggestion = z.object({ search, count: z.int() }).meta({ id: 'Suggestion' });
 export type Suggestion = z.output<typeof suggestion>;
@@ -22,7 +36,7 @@ export const interpretEndpoints = {
     summary: 'Turn typed text into filters. The kind changes only if the text is plainly the other',
     access: 'public',
     query: typedSearch,
-    reply: search,
+    reply: interpretation,
   }),
   suggest: endpoint({
     method: 'GET',

@@ -1,9 +1,9 @@
-import { readChoice, spellingsOf } from '@sikka/contract/choiceAliases';
 import { carChoiceFilters, search, SEARCH_TEXT_LENGTH } from '@sikka/contract/filters';
 import { interpretEndpoints } from '@sikka/contract/interpret';
 import { searchEndpoints } from '@sikka/contract/search';
 import { choicesOf, labelOf, languages, vocabulary } from '@sikka/contract/vocabulary';
 import fc from 'fast-check';
+import { readChoice, spellingsOf } from '../../server/src/language/choiceSpellings';
 import { interpret } from '../../server/src/interpret/interpret';
 import { serverForFile } from '../support/server';
 

@@ -19,7 +19,7 @@ const reads = (topic, rows) =>
     `${topic}: %s`,
     async (q, filters) => {
       const search = await guest.call(interpretEndpoints.interpret, { q });
-      expect(search).toEqual({ kind: 'car', filters });
+      expect(search).toEqual({ kind: 'car', filters, ignored: [] });
     },
   );
 

@@ -32,7 +32,7 @@ test.each([
   ['777 aed 50000', { number: '777', priceTo: 50_000 }],
 ])('%s', async (texts, filters) => {
   for (const q of texts.split('|')) {
-    expect([q, await interpret('plate', q)]).toEqual([q, { kind: 'plate', filters }]);
+    expect([q, await interpret('plate', q)]).toEqual([q, { kind: 'plate', filters, ignored: [] }]);
   }
 });
 

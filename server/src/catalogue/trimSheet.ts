@@ -1,4 +1,3 @@
-import { readChoice } from '@sikka/contract/choiceAliases';
 import { equipment, equipmentKeys } from '@sikka/contract/equipment';
 import { clearable } from '@sikka/contract/fields';
 import { latestModelYear, limits } from '@sikka/contract/limits';
@@ -6,6 +5,7 @@ import { readNumber } from '@sikka/contract/numbers';
 import { foldName } from '@sikka/contract/text';
 import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
 import { z } from 'zod';
+import { readChoice } from '../language/choiceSpellings';
 
 // Each message follows a column's name and the cell's text, in what the operator reads.
 

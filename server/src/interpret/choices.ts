@@ -1,5 +1,5 @@
-import { spellingsOf } from '@sikka/contract/choiceAliases';
 import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
+import { spellingsOf } from '../language/choiceSpellings';
 import { denials, fillers, isEveryday } from '../language/everyday';
 import { misspeltAt } from '../language/misspellings';
 import { isWholeIn, phrasebook } from '../language/phrasebook';

@@ -11,7 +11,10 @@ export function interpretFeature(context: Context): Feature {
 
   return {
     routes: [
-      route(interpretEndpoints.interpret, ({ query }) => interpret(catalogue, query.kind, query.q)),
+      route(interpretEndpoints.interpret, ({ query }) => ({
+        ...interpret(catalogue, query.kind, query.q),
+        ignored: [],
+      })),
       route(interpretEndpoints.suggest, ({ query }) => {
         const completions = completionsOf(catalogue, query.kind, query.q);
         const items: Suggestion[] = [];

@@ -1,6 +1,14 @@
 /** Arabic writes "and", "in", "for" and "the" as part of the next word. */
-const PREFIXES = [/^و(?=...)/, /^و?ب(?=...)/, /^و?(ب?ال|لل)(?=...)/];
+const PREFIXES = ['و', 'ب', 'وب', 'ال', 'لل', 'وال', 'ولل', 'بال', 'وبال'];
 
-/** What a word may be without its prefixes, longest first. A root keeps three letters. */
+export const MIN_ROOT_LENGTH = 3;
+
+/** What remains of `word` after each prefix that it may have, longest first. */
+export const stripPrefixes = (word: string) =>
+  'وبال'.includes(word.charAt(0))
+    ? PREFIXES.filter(prefix => word.startsWith(prefix)).map(prefix => word.slice(prefix.length))
+    : [];
+
+/** The results of `stripPrefixes` that are long enough to be a word. */
 export const bareFormsOf = (word: string) =>
-  PREFIXES.filter(prefix => prefix.test(word)).map(prefix => word.replace(prefix, ''));
+  stripPrefixes(word).filter(form => form.length >= MIN_ROOT_LENGTH);

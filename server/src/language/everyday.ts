@@ -1,5 +1,5 @@
-import { topicWords } from '@sikka/contract/choiceAliases';
 import { equipment } from '@sikka/contract/equipment';
+import { topicWords } from './choiceSpellings';
 import { phraseList } from './phrasebook';
 
 /** Words that say nothing about which ads are wanted. */

@@ -1,5 +1,5 @@
-import { commaList } from '@sikka/contract/choiceAliases';
-import { bareFormsOf } from './arabicPrefixes';
+import { group } from 'd3-array';
+import { bareFormsOf, MIN_ROOT_LENGTH } from './arabicPrefixes';
 import { isAttached, keyOf, wordsOf, type Word } from './words';
 
 /** A phrase found at the start of some words. */
@@ -13,6 +13,22 @@ export interface Found<Meaning> {
 export type Phrasebook<Meaning> = ReturnType<typeof phrasebook<Meaning>>;
 
 const LONGEST_PHRASE = 5;
+
+/** Phrases between commas. Each script has a text of its own, so that lines keep one direction. */
+export const commaList = (...texts: string[]) =>
+  texts.flatMap(text => text.split(',')).map(phrase => phrase.trim());
+
+/** Every string that one of `keys` starts with, so that a lookup can stop at its first word. */
+export function collectKeyPrefixes(keys: Iterable<string>) {
+  const prefixes = new Set(['']);
+  for (const key of keys) {
+    for (let length = key.length; !prefixes.has(key.slice(0, length)); length--) {
+      prefixes.add(key.slice(0, length));
+    }
+  }
+  return prefixes;
+}
+
 /** Looks up phrases whatever their case, spaces and hyphens. */
 export function phrasebook<Meaning>(entries: (readonly [phrase: string, Meaning])[]) {
   const byKey = new Map<string, { phrase: string } & Omit<Found<Meaning>, 'length'>>();
@@ -22,27 +38,42 @@ export function phrasebook<Meaning>(entries: (readonly [phrase: string, Meaning]
     if (!known) byKey.set(key, { phrase, key, meanings: [meaning] });
     else if (!known.meanings.includes(meaning)) known.meanings.push(meaning);
   }
-  const all = [...byKey.values()];
+  const byInitial = group(byKey.values(), ({ key }) => key.charAt(0));
+  const keyPrefixes = collectKeyPrefixes(byKey.keys());
 
-  function entryFor(key: string) {
-    const bareKeys = bareFormsOf(key);
-    return byKey.get(key) ?? bareKeys.map(bare => byKey.get(bare)).find(Boolean);
+  /** The phrases that `words` start with when `stem` stands for the first word. */
+  function findPhrases(words: Word[], stem: string) {
+    const minKeyLength = stem === words[0]?.key ? 1 : MIN_ROOT_LENGTH;
+    const maxLength = Math.min(words.length, LONGEST_PHRASE);
+    const phrases: Found<Meaning>[] = [];
+    for (let length = 1, key = stem; length <= maxLength && keyPrefixes.has(key); length++) {
+      const meanings = byKey.get(key)?.meanings;
+      if (meanings && key.length >= minKeyLength) phrases.push({ length, key, meanings });
+      key += words[length]?.key ?? '';
+    }
+    return phrases;
   }
 
   return {
-    has: (key: string) => entryFor(key) !== undefined,
+    has: (key: string) => byKey.has(key) || bareFormsOf(key).some(form => byKey.has(form)),
 
     /** The longest phrase that the words start with. */
-    at(words: Word[], accepts: (found: Found<Meaning>) => boolean = () => true) {
-      for (let length = Math.min(words.length, LONGEST_PHRASE); length > 0; length--) {
-        const entry = entryFor(keyOf(words.slice(0, length)));
-        const found: Found<Meaning> | undefined = entry && { ...entry, length };
-        if (found && accepts(found)) return found;
+    at(words: Word[], accepts?: (found: Found<Meaning>) => boolean) {
+      let longest: Found<Meaning> | undefined;
+      for (const stem of words[0]?.stems ?? []) {
+        if (!keyPrefixes.has(stem)) continue;
+        for (const found of findPhrases(words, stem)) {
+          if (found.length > (longest?.length ?? 0) && (!accepts || accepts(found)))
+            longest = found;
+        }
       }
-      return undefined;
+      return longest;
     },
 
-    startingWith: (start: string) => all.filter(({ key }) => key.startsWith(start)),
+    startingWith(start: string) {
+      const candidates = byInitial.get(start.charAt(0)) ?? [];
+      return start.length > 1 ? candidates.filter(({ key }) => key.startsWith(start)) : candidates;
+    },
   };
 }
 

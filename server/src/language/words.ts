@@ -1,9 +1,12 @@
 import { foldText, plainDigits } from '@sikka/contract/text';
+import { stripPrefixes } from './arabicPrefixes';
 
 /** A run of letters in one script, a figure, or a sign. "LX570" is two words with no gap. */
 export interface Word {
   /** Folded, for matching. */
   key: string;
+  /** `key`, then `key` without each Arabic prefix that it may have. */
+  stems: string[];
   typed: string;
   /** The spaces and punctuation that come before it. */
   gap: string;
@@ -20,7 +23,10 @@ const WORD = new RegExp(
 
 export const wordsOf = (text: string): Word[] =>
   [...` ${plainDigits(text)}`.matchAll(WORD)]
-    .map(([, gap = '', typed = '']) => ({ key: foldText(typed), typed, gap }))
+    .map(([, gap = '', typed = '']) => {
+      const key = foldText(typed);
+      return { key, stems: [key, ...stripPrefixes(key)], typed, gap };
+    })
     .filter(word => word.key);
 
 /** Some of a text's words as they were typed. Neighbours stay joined, as in "V8" and "4-door". */

@@ -1,9 +1,9 @@
-import { spellingsOf } from '@sikka/contract/choiceAliases';
 import { isVariantOf, type Named } from '@sikka/contract/catalogue';
 import { latestModelYear } from '@sikka/contract/limits';
 import { foldText } from '@sikka/contract/text';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import { LRUCache } from 'lru-cache';
+import { spellingsOf } from '../language/choiceSpellings';
 import type { Context } from '../feature';
 
 /** A shorter term occurs inside too many names to be matched as a substring. */

@@ -1,7 +1,7 @@
-import { commaList } from '@sikka/contract/choiceAliases';
 import { pickSpecProperty } from '@sikka/contract/specs';
 import { columnFields, type ColumnField } from '@sikka/contract/stock';
 import type { Language, Localised } from '@sikka/contract/vocabulary';
+import { commaList } from '../language/phrasebook';
 
 /**
  * Comma-separated aliases. An export uses the first. "Notes", "Remarks" and "Cost" are absent on

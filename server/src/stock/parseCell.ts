@@ -1,9 +1,9 @@
 import { carFields } from '@sikka/contract/adFields';
-import { readChoice } from '@sikka/contract/choiceAliases';
 import { readNumber } from '@sikka/contract/numbers';
 import { isChoiceField, type StockField } from '@sikka/contract/stock';
 import { foldText } from '@sikka/contract/text';
 import { DIRHAM_UNIT, KM_UNIT, MILE_UNIT, parseAed, parseKm } from '@sikka/contract/units';
+import { readChoice } from '../language/choiceSpellings';
 
 /** An engine size of at least this is in cubic centimetres. */
 const MIN_ENGINE_CC = 500;

@@ -1,6 +1,5 @@
-import { commaList } from '@sikka/contract/choiceAliases';
 import type { CarFilters } from '@sikka/contract/filters';
-import { phraseList, phraseTable } from '../../language/phrasebook';
+import { commaList, phraseList, phraseTable } from '../../language/phrasebook';
 import type { Reader } from '../reader';
 
 // Phrases that name a class of cars. As keywords they would match few descriptions.

@@ -1,6 +1,6 @@
-import { readChoice } from '@sikka/contract/choiceAliases';
 import type { PlateFilters } from '@sikka/contract/filters';
 import { NO_CODE, plateCodeProblem } from '@sikka/contract/plates';
+import { readChoice } from '../../language/choiceSpellings';
 import { isEveryday } from '../../language/everyday';
 import { phraseList, phraseTable } from '../../language/phrasebook';
 import type { Word } from '../../language/words';

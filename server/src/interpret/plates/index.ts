@@ -1,5 +1,5 @@
-import { spellingsOf } from '@sikka/contract/choiceAliases';
 import type { PlateFilters } from '@sikka/contract/filters';
+import { spellingsOf } from '../../language/choiceSpellings';
 import { choiceReaders } from '../choices';
 import { phraseList } from '../../language/phrasebook';
 import type { Word } from '../../language/words';

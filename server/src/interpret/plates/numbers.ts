@@ -1,5 +1,5 @@
-import { readChoice } from '@sikka/contract/choiceAliases';
 import type { PlateFilters } from '@sikka/contract/filters';
+import { readChoice } from '../../language/choiceSpellings';
 import { phraseTable } from '../../language/phrasebook';
 import { isAttached, keyOf, type Word } from '../../language/words';
 import type { Reader } from '../reader';

@@ -1,27 +1,31 @@
 import type { Named } from '@sikka/contract/catalogue';
-import { commaList } from '@sikka/contract/choiceAliases';
 import { formatNumber } from '@sikka/contract/format';
 import { readNumber } from '@sikka/contract/numbers';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
 import { languageOfSentence } from '@sikka/contract/translation';
+import { glossary } from '../../language/glossary';
 import { phrasebook, type Found, type Phrasebook } from '../../language/phrasebook';
 import { keyOf, wordsOf, type Word } from '../../language/words';
-import * as glossary from './glossary';
 
-const bookOf = (table: Record<string, string>) =>
+const buildBook = (...scopes: string[]) =>
   phrasebook(
-    Object.entries(table).flatMap(([spellings, standard]) =>
-      commaList(spellings).map(spelling => [spelling, standard] as const),
+    glossary.flatMap(({ scope = '', standard, spellings }) =>
+      standard && scopes.includes(scope)
+        ? spellings.map(spelling => [spelling, standard] as const)
+        : [],
     ),
   );
 
 const books = {
-  english: bookOf(glossary.englishShorthand),
-  russian: bookOf(glossary.russianShorthand),
-  speech: bookOf(glossary.gulfSpeech),
-  cars: bookOf({ ...glossary.gulfSpeech, ...glossary.carTalk }),
-  beforeFigure: bookOf(glossary.beforeFigure),
+  english: buildBook('english'),
+  russian: buildBook('russian'),
+  speech: buildBook('speech'),
+  cars: buildBook('speech', 'car'),
+  beforeFigure: buildBook('beforeFigure'),
 };
+
+/** Nicknames of a car that are likelier to mean petrol or cruise control. */
+const AMBIGUOUS_NICKNAMES = ['بترول', 'كروز'];
 
 const THOUSANDS = /(?<![\d,.])\d+(?:\.\d+)? ?(?:[أا]لف|[آا]لاف)(?!\p{L})/gu;
 
@@ -55,7 +59,7 @@ const latinNames = (names: Named[]) =>
     names.flatMap(({ name, nameAr, aliases }) =>
       [nameAr ?? name, ...aliases]
         .filter(spelling => languageOfSentence(spelling) === 'ar')
-        .filter(spelling => !glossary.alsoEverydayWords.includes(spelling))
+        .filter(spelling => !AMBIGUOUS_NICKNAMES.includes(spelling))
         .map(spelling => [spelling, name] as const),
     ),
   );

@@ -1,0 +1,45 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Papa from 'papaparse';
+import { shippedPath } from '../shippedPath';
+
+const GLOSSARY_DIRECTORY = shippedPath('data/glossary');
+
+/** A row of the glossary. A file has only the columns that it needs; docs/glossary.md lists them. */
+export interface Term {
+  /** How people write the term, in any language. */
+  spellings: string[];
+  /** With `key`, what the term means to search and stock import. */
+  topic?: string;
+  key?: string;
+  /** The fixed wording in each language. */
+  en?: string;
+  ar?: string;
+  /** Where translation applies the term. */
+  scope?: string;
+  /** The plain words that the translation model is given instead. */
+  standard?: string;
+}
+
+function readTerms(fileName: string): Term[] {
+  const csv = readFileSync(join(GLOSSARY_DIRECTORY, fileName), 'utf8');
+  const { data, errors } = Papa.parse<Partial<Record<keyof Term, string>>>(csv, {
+    header: true,
+    delimiter: ',',
+    skipEmptyLines: true,
+    transform: cell => cell || undefined,
+  });
+  const [error] = errors;
+  if (error)
+    throw new Error(`Invalid glossary file ${fileName}, row ${error.row}: ${error.message}`);
+  return data.map(row => ({ ...row, spellings: row.spellings?.split('|') ?? [] }));
+}
+
+/** The trade terms that search, stock import and translation share. */
+export const glossary = readdirSync(GLOSSARY_DIRECTORY).sort().flatMap(readTerms);
+
+export const listTerms = (topic: string) =>
+  glossary.filter((term): term is Term & { key: string } => term.topic === topic && !!term.key);
+
+export const listSpellings = (topic: string, key: string) =>
+  listTerms(topic).flatMap(term => (term.key === key ? term.spellings : []));
