@@ -98,6 +98,7 @@ const carAd = carCard
     ...accelerationShape,
     statedSpecs: z
       .array(z.enum(catalogueSpecNames))
+      .default([])
       .describe('Those that the seller has stated. The others follow the catalogue.'),
   })
   .meta({ id: 'CarAd' });

@@ -6,8 +6,8 @@ import { catalogueSpecNames, pickSpecProperty, type CatalogueSpecName } from './
 
 /** At most one of the two is set. A seller cannot state them. */
 export const accelerationShape = {
-  accel0to100s: z.number().nullable(),
-  accel0to100sEstimate: z.number().nullable(),
+  accel0to100s: z.number().nullable().default(null),
+  accel0to100sEstimate: z.number().nullable().default(null),
 };
 
 const catalogueSpecMask = Object.fromEntries(catalogueSpecNames.map(name => [name, true]));

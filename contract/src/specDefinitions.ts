@@ -40,7 +40,7 @@ export const specDefinitions = {
   engineL: {
     type: 'number',
     inputSchema: clearable(engineL),
-    replySchema: z.number().nullable(),
+    replySchema: z.number().nullable().default(null),
     label: { en: 'Engine', ar: 'المحرك' },
     headings: {
       en: 'Engine (L), engine, engine size, engine capacity, engine (cc), cc',
@@ -103,7 +103,7 @@ export const specDefinitions = {
     inputSchema: equipmentList
       .overwrite(keys => equipmentKeys.filter(key => keys.includes(key)))
       .nullable(),
-    replySchema: equipmentList,
+    replySchema: equipmentList.default([]),
     label: { en: 'Equipment', ar: 'التجهيزات' },
     group: 'catalogue',
   },

@@ -27,6 +27,7 @@ interface IntegerRange {
 export interface SpecDefinition extends SpecOptions {
   type: 'choice' | 'number' | 'equipment';
   inputSchema: z.ZodType;
+  /** It has a default, because a phone may have cached an ad before the spec existed. */
   replySchema: z.ZodType;
   range?: IntegerRange;
 }
@@ -35,12 +36,12 @@ export interface SpecDefinition extends SpecOptions {
 export const defineChoice = <T extends Topic>(topic: T) => ({
   type: 'choice' as const,
   inputSchema: clearable(choice(topic)),
-  replySchema: choice(topic).nullable(),
+  replySchema: choice(topic).nullable().default(null),
 });
 
 export const defineInteger = (range: IntegerRange) => ({
   type: 'number' as const,
   inputSchema: clearable(typedNumber(within(range, range.errorCode).int('notWhole'))),
-  replySchema: z.int().nullable(),
+  replySchema: z.int().nullable().default(null),
   range,
 });

@@ -1,6 +1,7 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { catalogueEndpoints } from '@sikka/contract/catalogue';
 import { catalogueSpecEndpoints } from '@sikka/contract/catalogueSpecs';
+import { parseReply } from '@sikka/contract/reply';
 import { importTrims } from '../../server/src/catalogue/importTrims';
 import { serverForFile } from '../support/server';
 import { importSheet } from '../support/stock';
@@ -131,6 +132,21 @@ test('the specs for an unsaved form equal those of the saved ad', async () => {
   const specs = await server.guest.call(catalogueSpecEndpoints.get, { ...DUNE, engineL: 3.5 });
   expect(specs.powerHp).toBe(300);
   expect(await createCar({ engineL: 3.5 })).toMatchObject(specs);
+});
+
+test('an ad that was cached before it had specs still parses', async () => {
+  const missingFields = /^(seats|cylinders|drive|powerHp|equipment|statedSpecs|accel)/;
+  const entries = Object.entries(await createCar()).filter(([name]) => !missingFields.test(name));
+  const parsed = parseReply(adEndpoints.get.reply, Object.fromEntries(entries));
+  expect(parsed).toMatchObject({ seats: null, equipment: [], statedSpecs: [] });
+});
+
+test("a newer server's drive and equipment are omitted from a parsed ad", async () => {
+  const reply = { ...(await createCar()), drive: 'sixWheel', equipment: ['snorkel', 'winch'] };
+  expect(parseReply(adEndpoints.get.reply, reply)).toMatchObject({
+    drive: null,
+    equipment: ['winch'],
+  });
 });
 
 test('a sheet states only the specs that differ from the ad', async () => {
