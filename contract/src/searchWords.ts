@@ -20,7 +20,6 @@ import { labelOf, type Choice, type Language, type Topic } from './vocabulary';
 /** Every filter that picks from the vocabulary, with its topic. */
 export const choiceFilters = {
   ...carChoiceFilters,
-  drives: 'drive',
   priceRatings: 'priceRating',
   emirates: 'emirate',
   patterns: 'platePattern',
@@ -45,6 +44,9 @@ const phrases = {
   accelerationMax: { en: '0–100 within _ s', ar: 'التسارع إلى 100 خلال _ ث' },
   excludedMakes: { en: 'not _', ar: 'باستثناء _' },
   manyExcludedMakes: { en: 'not _ or _ more', ar: 'باستثناء _ و_ غيرهما' },
+  // Arabic has one term for the SUV body, the drive and the equipment, so these say which it is.
+  drives: { en: '_', ar: 'نظام _' },
+  equipment: { en: '_', ar: 'مع _' },
   codes: { en: 'code _', ar: 'الرمز _' },
   noCode: { en: 'no code', ar: 'بدون رمز' },
   number: { en: 'number _', ar: 'الرقم \u2066_\u2069' },
@@ -174,10 +176,10 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
     ...(Object.keys(carChoiceFilters) as (keyof typeof carChoiceFilters)[]).map(choices),
     each('seatCounts', count => formatSeatCount(count, language)),
     each('cylinderCounts', count => formatCylinderCount(count, language)),
-    choices('drives'),
+    each('drives', drive => say('drives', labelOf('drive', drive, language))),
     range('power', power => say('power', formatNumber(power)), formatNumber),
     single('accelerationMax'),
-    each('equipment', key => equipment[key][language]),
+    each('equipment', key => say('equipment', equipment[key][language])),
   ].flat();
 }
 

@@ -8,7 +8,9 @@ export const MAX_SEAT_COUNT = 9;
 
 export const toSeatCount = (seats: number) => Math.min(seats, MAX_SEAT_COUNT);
 
-const powerBound = typedNumber(z.number('notANumber').int('notWhole').min(1).max(1e9, 'tooLarge'));
+const powerBound = typedNumber(
+  z.number('notANumber').int('notWhole').positive('notPositive').max(1e9, 'tooLarge'),
+);
 
 /** The filters that ads and the catalogue's trims share. A car that lacks a spec does not pass. */
 export const specFilterShape = {
@@ -20,9 +22,9 @@ export const specFilterShape = {
   drives: z.array(choice('drive')).max(50),
   powerFrom: powerBound,
   powerTo: powerBound,
-  accelerationMax: typedNumber(z.number('notANumber').positive().max(100, 'tooLarge')).describe(
-    'Seconds from 0 to 100 km/h, published or estimated.',
-  ),
+  accelerationMax: typedNumber(
+    z.number('notANumber').positive('notPositive').max(100, 'tooLarge'),
+  ).describe('Seconds from 0 to 100 km/h, published or estimated.'),
   equipment: z.array(z.enum(equipmentKeys, 'notAChoice')).max(50).describe('All are required.'),
 };
 

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import type { Search } from '@sikka/contract/filters';
 import { hasFilters } from '@sikka/contract/searchEdits';
-import { useStack } from '../navigation/routes';
+import { useStack, type Routes } from '../navigation/routes';
 import { historyChanged } from '../store/recentSearches';
 import { useAppDispatch } from './store';
 
@@ -11,10 +11,13 @@ export function useShowResults() {
   const { name } = useRoute();
   const dispatch = useAppDispatch();
 
-  return (search: Search) => {
+  return (search: Search, { sort, phrase, ignored }: Omit<Routes['Results'], 'search'> = {}) => {
     if (hasFilters(search)) dispatch(historyChanged({ action: 'add', search }));
-    if (name !== 'Search' && name !== 'Filters') stack.navigate('Results', { search });
-    else if (stack.getState().routes.at(-2)?.name === 'Results') stack.popTo('Results', { search });
-    else stack.replace('Results', { search });
+    // Merged into the Results below, these replace its phrase and keep its sort unless one is given.
+    const params = { search, phrase, ignored, ...(sort && { sort }) };
+    const isAboveResults = stack.getState().routes.at(-2)?.name === 'Results';
+    if (name !== 'Search' && name !== 'Filters') stack.navigate('Results', params);
+    else if (isAboveResults) stack.popTo('Results', params, { merge: true });
+    else stack.replace('Results', params);
   };
 }

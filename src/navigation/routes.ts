@@ -7,6 +7,7 @@ import type { AdKind } from '@sikka/contract/adFields';
 import type { AdStatus } from '@sikka/contract/adStatus';
 import type { Search } from '@sikka/contract/filters';
 import type { Target } from '@sikka/contract/reports';
+import type { Sort } from '@sikka/contract/search';
 
 export type Tab = 'home' | 'catalogue' | 'sell' | 'chats' | 'profile';
 
@@ -14,9 +15,10 @@ export type Tab = 'home' | 'catalogue' | 'sell' | 'chats' | 'profile';
 export type Routes = {
   Tabs: { tab?: Tab } | undefined;
 
-  Search: { kind: AdKind };
+  Search: { kind: AdKind; phrase?: string };
   Filters: { search: Search };
-  Results: { search: Search };
+  /** `phrase` is the text that `search` was read from, and `ignored` the part of it that was not. */
+  Results: { search: Search; sort?: Sort; phrase?: string; ignored?: string };
 
   Ad: { id: string };
 

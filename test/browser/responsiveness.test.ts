@@ -146,17 +146,17 @@ test('typing a filter re-renders no chip', async () => {
 test('a filter tap re-renders one group of chips', async () => {
   const app = await openFilters();
   await app.route('**/counts?*', () => {});
-  const selectColor = () => app.push('Red', 'checkbox');
-  expect(await countRerendered(app.getByRole('group'), selectColor)).toBe(1);
+  const selectFuel = () => app.push('Diesel', 'checkbox');
+  expect(await countRerendered(app.getByRole('group'), selectFuel)).toBe(1);
 });
 
 test('new filter counts re-render no text field', async () => {
   const app = await openFilters();
-  async function selectColor() {
-    await app.push('Red', 'checkbox');
+  async function selectFuel() {
+    await app.push('Diesel', 'checkbox');
     await app.control('Show results (0)').waitFor();
   }
-  expect(await countRerendered(app.getByRole('textbox').locator('..'), selectColor)).toBe(0);
+  expect(await countRerendered(app.getByRole('textbox').locator('..'), selectFuel)).toBe(0);
 });
 
 test('a list under another screen mounts fewer rows than two pages', async () => {

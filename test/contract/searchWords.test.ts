@@ -37,7 +37,7 @@ test.each([
   [
     cars({ seatCounts: [2, 9], cylinderCounts: [8], drives: ['all'], equipment: ['sunroof'] }),
     '2 seats, 9+ seats · 8 cylinders · 4WD / AWD · Sunroof',
-    'مقعدان، 9 مقاعد فأكثر · 8 سلندر · دفع رباعي · فتحة سقف',
+    'مقعدان، 9 مقاعد فأكثر · 8 سلندر · نظام دفع رباعي · مع فتحة سقف',
   ],
   [
     cars({ monthlyMax: 2000, priceRatings: ['good'], powerFrom: 500, accelerationMax: 4.5 }),
@@ -73,6 +73,15 @@ test.each([
     const parts = searchParts({ kind, filters: { [name]: value } }, 'en', catalogue);
     expect([name, ...parts.map(part => part.without().filters)]).toEqual([name, {}]);
   }
+});
+
+test.each(['en', 'ar'])('no two values of the car filters read the same in %s', language => {
+  const lines = Object.entries(carFilters.shape).flatMap(([name, field]) =>
+    (field.unwrap().element?.options ?? []).map(value =>
+      searchLine(cars({ [name]: [value] }), language, catalogue),
+    ),
+  );
+  expect(lines).toEqual([...new Set(lines)]);
 });
 
 test('a make takes only its own models and generations with it', () => {

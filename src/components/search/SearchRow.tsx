@@ -17,7 +17,7 @@ interface Props {
   search: Search;
   /** Quieter text at the end, such as a count. */
   detail?: string;
-  /** One quiet line, for a screen that has more to show. */
+  /** Smaller and quieter, for a screen that has more to show. */
   compact?: boolean;
 }
 
@@ -36,13 +36,10 @@ export function SearchRow({ search, icon, detail, compact }: Props & { icon: Ico
     >
       <Icon name={icon} color="muted" />
       <Column grow>
-        {compact ? (
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {line}
-          </Text>
-        ) : (
-          <Text numberOfLines={3}>{line}</Text>
-        )}
+        {/* Never truncated, because two searches may differ only at the end. */}
+        <Text variant={compact ? 'small' : 'body'} color={compact ? 'muted' : 'text'}>
+          {line}
+        </Text>
       </Column>
       {!!detail && (
         <Text variant="small" color="muted">

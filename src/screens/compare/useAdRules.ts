@@ -1,5 +1,6 @@
 import type { AdCard, CarAd, CarCard, PlateCard } from '@sikka/contract/ads';
 import { formatSpec } from '@sikka/contract/formatSpecs';
+import { getMonthlyPayment, isFinanceable } from '@sikka/contract/loan';
 import { patternsOf } from '@sikka/contract/plates';
 import { carSpecs, type Spec } from '@sikka/contract/specs';
 import { lowerIsBetter, through, type RowRule } from '../../components/compare/rows';
@@ -17,6 +18,8 @@ const detailSpecs = carSpecs.filter(spec => !spec.isOnCard && spec.type !== 'equ
 
 const getCar = (ad: KnownAd): KnownCar | false => ad.kind === 'car' && ad;
 
+const getPayment = (ad: KnownCar) => (isFinanceable(ad) ? getMonthlyPayment(ad.priceAed) : null);
+
 /** The rows that compare ads. Those of the other kind know nothing, and so do not show. */
 export function useAdRules(): RowRule<KnownAd>[] {
   const { t, format } = useWords();
@@ -29,6 +32,11 @@ export function useAdRules(): RowRule<KnownAd>[] {
   });
 
   const car: RowRule<KnownCar>[] = [
+    {
+      label: t('loan.title'),
+      text: ad => format.aed(getPayment(ad)),
+      score: ad => lowerIsBetter(getPayment(ad)),
+    },
     { label: t('specs.year'), text: ad => String(ad.year ?? UNKNOWN), score: ad => ad.year },
     {
       label: t('specs.mileageKm'),

@@ -1,9 +1,11 @@
 import type { AdKind } from '@sikka/contract/adFields';
 import type { Search } from '@sikka/contract/filters';
+import { hasFilters } from '@sikka/contract/searchEdits';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CompareTray } from '../../components/compare/CompareTray';
 import { KindSwitch } from '../../components/search/KindSwitch';
+import { SearchLauncher } from '../../components/search/SearchLauncher';
 import { Button, Column, Screen, Section } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
@@ -13,7 +15,6 @@ import { LatestSearches } from './LatestSearches';
 import { NewestAds } from './NewestAds';
 import { QuickFilters } from './QuickFilters';
 import { RecentlyViewed } from './RecentlyViewed';
-import { SearchLauncher } from './SearchLauncher';
 import { SellBanner } from './SellBanner';
 
 export function HomeScreen() {
@@ -38,9 +39,14 @@ export function HomeScreen() {
           <KindSwitch value={search.kind} onChange={showAll} />
           <SearchLauncher search={search} />
           <QuickFilters key={search.kind} search={search} onChange={setSearch} />
-          <LatestSearches kind={search.kind} />
-          <SellBanner kind={search.kind} />
-          <RecentlyViewed kind={search.kind} />
+          {/* A chosen chip moves the list that it narrows up into view. */}
+          {!hasFilters(search) && (
+            <>
+              <LatestSearches kind={search.kind} />
+              <SellBanner kind={search.kind} />
+              <RecentlyViewed kind={search.kind} />
+            </>
+          )}
           <Section title={t(`home.newest.${search.kind}`)} action={seeAll} />
         </Column>
       </NewestAds>

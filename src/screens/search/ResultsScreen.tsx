@@ -1,20 +1,19 @@
 import type { AdCard } from '@sikka/contract/ads';
 import type { Search } from '@sikka/contract/filters';
-import { sorts, type Sort } from '@sikka/contract/search';
-import { searchKey, withoutFilters } from '@sikka/contract/searchEdits';
-import { searchSubject } from '@sikka/contract/searchWords';
-import { useState } from 'react';
+import { sorts } from '@sikka/contract/search';
+import { searchKey } from '@sikka/contract/searchEdits';
 import { ResultCard } from '../../components/ad/ResultCard';
 import { CompareTray } from '../../components/compare/CompareTray';
-import { SaveAlertButton } from '../../components/saved/SaveAlertButton';
-import { Header, IconButton, PagedList, Screen } from '../../components/ui';
-import { useMakes } from '../../hooks/useMakes';
+import { PagedList, Screen } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { searchApi } from '../../store/api/search';
 import { countText } from './countText';
 import { NoResults } from './NoResults';
+import { readTextParam } from './readTextParam';
 import { ResultChips } from './ResultChips';
+import { ResultsHeader } from './ResultsHeader';
+import { ResultsSummary } from './ResultsSummary';
 import { useRouteSearch } from './useRouteSearch';
 
 const CARD_HEIGHT = { car: 340, plate: 180 };
@@ -22,36 +21,19 @@ const CARD_HEIGHT = { car: 340, plate: 180 };
 const renderCard = ({ item }: { item: AdCard }) => <ResultCard ad={item} />;
 
 export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
-  const { t, format } = useWords();
-  const { makes } = useMakes();
+  const { t } = useWords();
   const search = useRouteSearch(route);
   const { kind } = search;
-  const [chosenSort, setSort] = useState<Sort>();
   // A link can turn this screen to the other kind, whose sorts differ.
-  const sort = sorts[kind].find(offered => offered === chosenSort) ?? 'newest';
+  const sort = sorts[kind].find(offered => offered === route.params?.sort) ?? 'newest';
   const query = searchApi.useResultsInfiniteQuery({ ...search, sort });
 
-  const show = (next: Search) => navigation.setParams({ search: next });
+  // The typed phrase no longer describes an edited search.
+  const show = (next: Search) =>
+    navigation.setParams({ search: next, phrase: undefined, ignored: undefined });
   const total = query.currentData?.pages[0]?.total;
-  const waiting = query.isFetching ? t('search.searching') : undefined;
-
-  // The make would push a variant's name out of the header.
-  const hasVariant = 'variants' in search.filters && 'models' in search.filters;
-  const titledSearch = hasVariant ? withoutFilters(search, ['makes']) : search;
-
-  const header = (
-    <Header
-      title={searchSubject(titledSearch, format.language, makes) || t(`common.kinds.${kind}`)}
-      subtitle={total === undefined ? waiting : countText(kind, total)}
-    >
-      <SaveAlertButton search={search} />
-      <IconButton
-        icon="tune-variant"
-        label={t('search.filters')}
-        onPress={() => navigation.navigate('Filters', { search })}
-      />
-    </Header>
-  );
+  const placeholder = t(query.isFetching ? 'search.searching' : `common.kinds.${kind}`);
+  const header = <ResultsHeader search={search} phrase={readTextParam(route.params?.phrase)} />;
 
   return (
     <Screen header={header} footer={<CompareTray />}>
@@ -59,7 +41,7 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
         search={search}
         onSearch={show}
         sort={sort}
-        onSort={setSort}
+        onSort={next => navigation.setParams({ sort: next })}
         canNarrow={total === undefined || total > 1}
       />
       <PagedList
@@ -68,6 +50,13 @@ export function ResultsScreen({ route, navigation }: ScreenProps<'Results'>) {
         query={query}
         rowHeight={CARD_HEIGHT[kind]}
         renderItem={renderCard}
+        ListHeaderComponent={
+          <ResultsSummary
+            search={search}
+            title={total === undefined ? placeholder : countText(kind, total)}
+            ignored={readTextParam(route.params?.ignored)}
+          />
+        }
         empty={<NoResults search={search} onSearch={show} />}
       />
     </Screen>

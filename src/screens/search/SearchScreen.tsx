@@ -9,6 +9,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useWords } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { space, useTheme } from '../../theme';
+import { readTextParam } from './readTextParam';
 import { Starters } from './Starters';
 import { Suggestions } from './Suggestions';
 import { useTypedSearch } from './useTypedSearch';
@@ -21,7 +22,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   const goBack = useGoBack();
   const kind = adKinds.find(known => known === route.params?.kind) ?? 'car';
   const field = useRef<TextInput>(null);
-  const [text, setText] = useState('');
+  const [text, setText] = useState(readTextParam(route.params?.phrase));
   const sought = useDebounced(text.trim(), text ? TYPING_PAUSE_MS : 0);
   const { submit, busy } = useTypedSearch(kind);
 

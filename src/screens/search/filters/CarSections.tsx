@@ -1,41 +1,45 @@
 import type { Named } from '@sikka/contract/catalogue';
 import { listModelSpellings } from '@sikka/contract/catalogueNames';
-import { carChoiceFilters } from '@sikka/contract/filters';
-import {
-  chosenModels,
-  generationsWithin,
-  listVariants,
-  modelsWithin,
-} from '@sikka/contract/searchEdits';
+import { generationsWithin, listVariants, modelsWithin } from '@sikka/contract/searchEdits';
 import { generationLabel } from '@sikka/contract/searchWords';
 import { bodyIcons } from '../../../components/search/bodyIcons';
 import { Loaded, Section, Skeleton, Strip } from '../../../components/ui';
-import { leftToRight, useWords } from '../../../i18n/format';
+import { leftToRight, useWords, type Format } from '../../../i18n/format';
 import { ChipSection, ChoiceSection, OptionChips, OptionPicker } from './options';
 import { MileageSection, PriceSection, YearSection } from './ranges';
 import type { FormProps } from './useFilterForm';
 
 const POPULAR_MAKES = 10;
-const choiceNames = Object.keys(carChoiceFilters) as (keyof typeof carChoiceFilters)[];
+const CHOICE_FILTERS = [
+  'bodyTypes',
+  'regionalSpecs',
+  'cities',
+  'fuels',
+  'transmissions',
+  'sellerTypes',
+] as const;
+
+/** The filters that are not under More filters. */
+export const COMMON_CAR_FILTERS = [
+  ...['makes', 'models', 'generations', 'variants', 'text'],
+  ...['priceFrom', 'priceTo', 'yearFrom', 'yearTo', 'mileageMax'],
+  ...CHOICE_FILTERS,
+];
+
+export const toNameOption = (entry: Named, format: Format) => ({
+  value: entry.name,
+  label: format.name(entry),
+  aliases: [entry.nameAr ?? '', ...entry.aliases],
+});
 
 function MakeAndModel({ form }: FormProps) {
   const { t, format } = useWords();
   const { filters, catalogue } = form;
-  const optionOf = (entry: Named) => ({
-    value: entry.name,
-    label: format.name(entry),
-    aliases: [entry.nameAr ?? '', ...entry.aliases],
-  });
-
-  const makes = catalogue.makes.map(optionOf);
+  const makes = catalogue.makes.map(make => toNameOption(make, format));
   // Two makes may share a model's name, which is one value to the filter.
   const models = new Map(
     (filters.makes ? modelsWithin(filters, catalogue.makes) : []).map(model => [model.name, model]),
   );
-  const narrowed = chosenModels(filters, catalogue.makes);
-  const leavesOutAMake =
-    narrowed.length > 0 &&
-    filters.makes?.some(make => !narrowed.some(model => model.makeName === make));
 
   return (
     <>
@@ -48,9 +52,8 @@ function MakeAndModel({ form }: FormProps) {
           form={form}
           name="models"
           label={t('specs.modelName')}
-          hint={leavesOutAMake ? t('search.onlyTheseModels') : undefined}
           options={[...models.values()].map(model => ({
-            ...optionOf(model),
+            ...toNameOption(model, format),
             aliases: listModelSpellings(model),
           }))}
         />
@@ -108,7 +111,7 @@ export function CarSections({ form }: FormProps) {
       <PriceSection form={form} />
       <YearSection form={form} />
       <MileageSection form={form} />
-      {choiceNames.map(name => (
+      {CHOICE_FILTERS.map(name => (
         <ChoiceSection
           key={name}
           {...form.getListProps(name)}

@@ -8,6 +8,7 @@ import { space } from '../../../theme';
 import { useRouteSearch } from '../useRouteSearch';
 import { CarSections } from './CarSections';
 import { FiltersFooter } from './FiltersFooter';
+import { MoreCarSections } from './MoreCarSections';
 import { PlateSections } from './PlateSections';
 import { KeywordsSection } from './TypedFilter';
 import { useFilterForm } from './useFilterForm';
@@ -37,6 +38,7 @@ function FilterForm({ initial }: { initial: Search }) {
       >
         {form.kind === 'car' ? <CarSections form={form} /> : <PlateSections form={form} />}
         <KeywordsSection form={form} />
+        {form.kind === 'car' && <MoreCarSections form={form} />}
       </Page>
     </Screen>
   );

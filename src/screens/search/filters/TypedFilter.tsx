@@ -11,11 +11,11 @@ import {
   type TextFieldProps,
 } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
-import type { FormProps } from './useFilterForm';
+import type { DraftProps } from './useFilterDraft';
 
 type TypedName = Exclude<FilterName, ListFilter>;
 
-interface Props extends FormProps, TextFieldProps {
+interface Props extends DraftProps, TextFieldProps {
   name: TypedName;
   /** Shows thousands separators, except while the number is being typed. */
   grouped?: boolean;
@@ -60,7 +60,7 @@ export const TypedFilter = ({ form, ...field }: Props) => (
   />
 );
 
-interface LineProps extends FormProps {
+interface LineProps extends DraftProps {
   label: string;
   fields: Omit<Props, 'form'>[];
 }
@@ -81,7 +81,7 @@ export function NumberLine({ form, label, fields }: LineProps) {
   );
 }
 
-export function KeywordsSection({ form }: FormProps) {
+export function KeywordsSection({ form }: DraftProps) {
   const { t } = useWords();
   return (
     <Section title={t('search.keywords')}>

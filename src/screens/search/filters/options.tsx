@@ -1,7 +1,7 @@
 import { formatNumber } from '@sikka/contract/format';
 import type { FilterValue } from '@sikka/contract/searchEdits';
 import { choiceFilters } from '@sikka/contract/searchWords';
-import { choicesOf } from '@sikka/contract/vocabulary';
+import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
 import { memo, useState } from 'react';
 import {
   Chip,
@@ -12,10 +12,10 @@ import {
   type IconName,
   type PickerOption,
 } from '../../../components/ui';
-import { useWords } from '../../../i18n/format';
-import type { FormProps, ListFilterProps } from './useFilterForm';
+import { useWords, type Format } from '../../../i18n/format';
+import type { DraftProps, ListFilterProps } from './useFilterDraft';
 
-interface Option {
+export interface Option {
   value: FilterValue;
   label: string;
   icon?: IconName;
@@ -62,6 +62,9 @@ export const ChipSection = ({ title, ...chips }: ChipsProps & { title: string })
   </Section>
 );
 
+export const listChoiceOptions = (topic: Topic, format: Format) =>
+  choicesOf(topic).map(value => ({ value, label: format.label(topic, value) }));
+
 interface ChoiceProps extends ListFilterProps<keyof typeof choiceFilters> {
   icons?: Record<string, IconName>;
 }
@@ -69,16 +72,15 @@ interface ChoiceProps extends ListFilterProps<keyof typeof choiceFilters> {
 export const ChoiceSection = memo(({ icons, ...filter }: ChoiceProps) => {
   const { t, format } = useWords();
   const topic = choiceFilters[filter.name];
-  const options = choicesOf(topic).map(value => ({
-    value,
-    label: format.label(topic, value),
-    icon: icons?.[value],
+  const options = listChoiceOptions(topic, format).map(option => ({
+    ...option,
+    icon: icons?.[option.value],
   }));
   return <ChipSection title={t(`specs.${topic}`)} options={options} {...filter} />;
 });
 
-interface PickerProps extends FormProps {
-  name: 'makes' | 'models' | 'codes';
+interface PickerProps extends DraftProps {
+  name: 'makes' | 'excludedMakes' | 'models' | 'codes' | 'equipment';
   label: string;
   hint?: string;
   options: PickerOption[];
@@ -88,7 +90,7 @@ interface PickerProps extends FormProps {
 export function OptionPicker({ form, name, label, hint, options }: PickerProps) {
   const { t } = useWords();
   const [open, setOpen] = useState(false);
-  const counts = form.counts.options[name];
+  const { counts } = form.getListProps(name);
   const chosen = [form.typed[name] ?? []].flat().map(String);
 
   // Sellers may type names and codes that no list has.

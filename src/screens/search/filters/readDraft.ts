@@ -16,7 +16,7 @@ export function readDraft(draft: Search) {
   const wrong = Object.keys(problems).map(path => path.replace(/\..*/, ''));
   const filters: AnyFilters = schema.parse(withoutFilters(draft, wrong).filters);
 
-  for (const range of ['price', 'year'] as const) {
+  for (const range of ['price', 'year', 'power'] as const) {
     const { [`${range}From` as const]: from = 0, [`${range}To` as const]: to = Infinity } = filters;
     if (from > to) problems[`${range}To`] = `${range}Backwards`;
   }

@@ -1,26 +1,32 @@
 import type { Search } from '@sikka/contract/filters';
-import { Icon, IconButton, Row, Tap, Text } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { radius, space, themedStyles } from '../../theme';
+import { Icon, IconButton, Row, Tap, Text } from '../ui';
 
 /** Looks like a search field, and opens the screen that has the real one. */
-export function SearchLauncher({ search }: { search: Search }) {
+export function SearchLauncher({ search, phrase }: { search: Search; phrase?: string }) {
   const { t } = useWords();
   const stack = useStack();
   const styles = useStyles();
+  const text = phrase ?? t(`search.placeholder.${search.kind}`);
   return (
     <Row gap="xs" style={styles.box}>
       <Tap
         wide
         label={t('common.search')}
-        accessibilityHint={t(`search.placeholder.${search.kind}`)}
-        onPress={() => stack.navigate('Search', { kind: search.kind })}
+        accessibilityHint={text}
+        onPress={() => stack.navigate('Search', { kind: search.kind, phrase })}
         style={styles.field}
       >
         <Icon name="magnify" color="muted" />
-        <Text variant="small" color="muted" numberOfLines={1}>
-          {t(`search.placeholder.${search.kind}`)}
+        <Text
+          variant="small"
+          color={phrase ? 'text' : 'muted'}
+          numberOfLines={1}
+          written={!!phrase}
+        >
+          {text}
         </Text>
       </Tap>
       <IconButton
