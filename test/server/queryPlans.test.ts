@@ -16,7 +16,9 @@ const ALLOWED_SCANS = [
   // Not stored tables: JSON arrays, and rows that an inner query has found.
   /VIRTUAL TABLE|CONSTANT ROW|^SCAN (memberships|\(subquery-\d+\))$/,
   // One row each.
-  /^SCAN (catalogue_state|ad_resolution|search_revision|search_layouts|alert_index_state)$/,
+  /^SCAN (catalogue_state|ad_resolution|alert_index_state)$/,
+  // One row for each filter and sort.
+  /^SCAN search_field_layouts$/,
   // Emptied continually by a background job.
   /^SCAN (broadcasts|price_rating_jobs|discarded_files|sign_in_codes)$/,
   /^SCAN (search_backlog|hiding_backlog)$/,

@@ -2,7 +2,7 @@ import { accountEndpoints } from '@sikka/contract/accounts';
 import { adEndpoints } from '@sikka/contract/ads';
 import { searchEndpoints } from '@sikka/contract/search';
 import { range } from 'd3-array';
-import { rebuildIndexIfOutdated } from '../../server/src/search/rebuild';
+import { rebuildNextAds } from '../../server/src/search/rebuild';
 import { aPlate, publishPlate } from '../support/ads';
 import { startTestServer } from '../support/server';
 
@@ -80,8 +80,8 @@ describe('an ad in the backlog', () => {
   });
 
   test('can be resumed after a rebuild of the index', async () => {
-    server.db.run('DELETE FROM search_layouts');
-    rebuildIndexIfOutdated(server);
+    server.db.run('UPDATE search_field_layouts SET pendingNum = 1');
+    rebuildNextAds(server, 1);
     await seller.call(adEndpoints.resume, { id });
     expect(await findIds({ text: 'birthday' })).toEqual([id]);
   });

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import type { AdRow } from '../ads/adRow';
 import type { Batch } from '../core/jobs';
 import type { Context } from '../feature';
-import { ACTIVE_ADS } from '../search/indexWriter';
+import { ACTIVE_ADS } from '../search/listedAds';
 import type { ListedAd } from '../search/market';
 import { forEachMarket } from '../search/markets';
 import { searchOf, type AlertRow } from './alertRow';
@@ -31,7 +31,7 @@ export function createAlertIndex(context: Context) {
 
   /** Covers all that an alert's rows depend on. A current generation has a key for each year to date. */
   function computeFingerprint() {
-    const searchLayouts = db.column('SELECT layout FROM search_layouts');
+    const searchLayouts = db.all('SELECT kind, name, layout FROM search_field_layouts');
     const catalogueRevision = db.number('SELECT revision FROM catalogue_state');
     const inputs = [recreateSql, searchLayouts, catalogueRevision, latestModelYear()];
     return hash('sha256', JSON.stringify(inputs));

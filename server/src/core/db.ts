@@ -59,13 +59,7 @@ function createDb(connection: Sqlite.Database) {
     return statement.readonly ? statement.get(...params) : statement.all(...params)[0];
   }
 
-  const finishers = new Set<() => void>();
-  const atomically = connection.transaction((work: () => unknown, isOutermost: boolean) => {
-    if (isOutermost) finishers.clear();
-    const result = work();
-    if (isOutermost) finishers.forEach(finish => finish());
-    return result;
-  });
+  const atomically = connection.transaction((work: () => unknown) => work());
   const effects: (() => void)[] = [];
 
   return {
@@ -85,19 +79,13 @@ function createDb(connection: Sqlite.Database) {
       const earlierEffects = effects.length;
       let result: Result;
       try {
-        result = atomically.immediate(work, !connection.inTransaction) as Result;
+        result = atomically.immediate(work) as Result;
       } catch (error) {
         effects.length = earlierEffects;
         throw error;
       }
       if (!connection.inTransaction) effects.splice(0).forEach(effect => effect());
       return result;
-    },
-
-    /** Runs `finish` as the transaction's last step, once however often it was asked for. */
-    beforeCommit(finish: () => void) {
-      if (connection.inTransaction) finishers.add(finish);
-      else finish();
     },
 
     /** Holds back what cannot be rolled back, such as a frame to a socket, until the commit. */

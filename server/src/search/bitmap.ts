@@ -24,8 +24,10 @@ const loadShared = (blob: Buffer) => sharedBitmap.deserialize(blob, BLOB_FORMAT)
 export const addToBlob = (blob: Buffer, values: number[]) =>
   toBlob(loadShared(blob).addMany(new Uint32Array(values)));
 
-export const removeFromBlob = (blob: Buffer, values: Bitmap) =>
-  toBlob(loadShared(blob).andNotInPlace(values));
+export const removeFromBlob = (blob: Buffer, values: number[]) =>
+  toBlob(loadShared(blob).removeMany(new Uint32Array(values)));
+
+export const listBlobValues = (blob: Buffer) => loadShared(blob).toArray();
 
 export const getMinimum = (blob: Buffer) => loadShared(blob).minimum();
 

@@ -8,6 +8,7 @@ import type { Db } from '../core/db';
 const MAX_CACHED_BYTES = 24 * MB;
 /** Also bounds the number of entries for keys that no ad has. */
 const ENTRY_OVERHEAD_BYTES = 1000;
+const LAST_CODE_POINT = '\u{10FFFF}';
 
 /** A row of `search_bitmaps`. */
 interface Chunk {
@@ -24,32 +25,33 @@ export function createChunkCache(db: Db) {
     maxSize: MAX_CACHED_BYTES,
     sizeCalculation: chunks => ENTRY_OVERHEAD_BYTES + sum(chunks, chunk => chunk.bitmap.length),
   });
-  let cachedRevision: string | undefined;
+
+  function readRange(cacheKey: string, kind: AdKind, firstKey: string, lastKey: string) {
+    const cachedChunks = cache.get(cacheKey);
+    if (cachedChunks) return cachedChunks;
+    const chunks = db.all<Chunk>(
+      `SELECT key, label, bitmap FROM search_bitmaps
+       WHERE kind = ? AND key BETWEEN ? AND ? ORDER BY key, chunk`,
+      [kind, firstKey, lastKey],
+    );
+    cache.set(cacheKey, chunks);
+    return chunks;
+  }
 
   return {
-    /** Call at the start of each transaction that reads chunks. */
-    clearIfOutdated() {
-      const [revision] = db.column<string>('SELECT revision FROM search_revision');
-      if (revision !== cachedRevision) cache.clear();
-      cachedRevision = revision;
-    },
+    clear: () => cache.clear(),
 
-    /** Every chunk of the keys from `firstKey` to `lastKey`, in order. */
-    readChunks(kind: AdKind, firstKey: string, lastKey = firstKey) {
-      const cacheKey = `${kind} ${firstKey} ${lastKey}`;
-      const cachedChunks = cache.get(cacheKey);
-      if (cachedChunks) return cachedChunks;
-      const chunks = db.all<Chunk>(
-        `SELECT key, label, bitmap FROM search_bitmaps
-         WHERE kind = ? AND key BETWEEN ? AND ? ORDER BY key, chunk`,
-        [kind, firstKey, lastKey],
-      );
-      cache.set(cacheKey, chunks);
-      return chunks;
+    readByKey: (kind: AdKind, key: string) => readRange(`${kind} key ${key}`, kind, key, key),
+
+    readByPrefix: (kind: AdKind, prefix: string) =>
+      readRange(`${kind} prefix ${prefix}`, kind, prefix, prefix + LAST_CODE_POINT),
+
+    /** Call with each write to a row of `key`. */
+    invalidateKey(kind: AdKind, key: string) {
+      cache.delete(`${kind} key ${key}`);
+      for (let length = 1; length <= key.length; length++) {
+        cache.delete(`${kind} prefix ${key.slice(0, length)}`);
+      }
     },
   };
 }
-
-/** Call with each write. The value is random, so that one which was rolled back never recurs. */
-export const invalidateChunkCache = (db: Db) =>
-  db.run('UPDATE search_revision SET revision = hex(randomblob(16))');

@@ -5,8 +5,6 @@ import { Bitmap, countIntersection, uniteBlobs } from './bitmap';
 import type { ChunkCache } from './chunkCache';
 import { ALL_ADS_KEY, toThresholdKey, type Column, type Condition } from './market';
 
-const LAST_CODE_POINT = '\u{10FFFF}';
-
 /** The ads that match a search, out of `adCount` listed ads. */
 export interface MatchSet {
   matches: Bitmap;
@@ -17,9 +15,8 @@ export type IndexReader = ReturnType<typeof createIndexReader>;
 
 /** Reads sets of active ads from the index. The caller owns each bitmap and may change it. */
 export function createIndexReader(db: Db, chunkCache: ChunkCache, kind: AdKind) {
-  const readBlobs = (key: string) => chunkCache.readChunks(kind, key).map(chunk => chunk.bitmap);
-  const readOptionChunks = (prefix: string) =>
-    chunkCache.readChunks(kind, prefix, prefix + LAST_CODE_POINT);
+  const readBlobs = (key: string) => chunkCache.readByKey(kind, key).map(chunk => chunk.bitmap);
+  const readOptionChunks = (prefix: string) => chunkCache.readByPrefix(kind, prefix);
 
   const findByAnyKey = (keys: string[]) => uniteBlobs([...new Set(keys)].flatMap(readBlobs));
 

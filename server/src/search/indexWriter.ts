@@ -1,153 +1,150 @@
-import { adKinds, type AdKind } from '@sikka/contract/adFields';
-import { flatGroup } from 'd3-array';
+import { adKinds } from '@sikka/contract/adFields';
+import { group } from 'd3-array';
 import type { Context } from '../feature';
-import { addToBlob, Bitmap, EMPTY_BLOB, getMinimum, removeFromBlob, uniteBlobs } from './bitmap';
-import { invalidateChunkCache } from './chunkCache';
-import {
-  ALL_ADS_KEY,
-  listColumns,
-  listEntries,
-  toThresholdKey,
-  type IndexEntry,
-  type ListedAd,
-  type Market,
-} from './market';
+import { addToBlob, EMPTY_BLOB, listBlobValues } from './bitmap';
+import { createBitmapTable, type BitmapKey } from './bitmapTable';
+import type { ChunkCache } from './chunkCache';
+import { ACTIVE_ADS } from './listedAds';
+import { ALL_ADS_KEY, listColumns, listEntries, toThresholdKey, type ListedAd } from './market';
 import { forEachMarket } from './markets';
 
 /** How many values of `ads.num` one row covers. Its bitmap is then at most 32 kB. */
 export const CHUNK_SIZE = 2 ** 18;
 
-export const ACTIVE_ADS = `SELECT ads.*, sellerType FROM ads CROSS JOIN users ON users.id = sellerId
-  WHERE status = 'active'`;
-
 const JSON_VALUES = '(SELECT value FROM json_each(?))';
 
-interface BitmapRow {
-  id: number;
-  key: string;
-  label: string | null;
-  bitmap: Buffer;
+/** How the bitmaps must change to match one stored ad. */
+interface AdDiff {
+  num: number;
+  /** Undefined for an inactive or deleted ad. */
+  ad: ListedAd | undefined;
+  /** The rows of `search_bitmaps` that are to hold the ad, as far as they are known. */
+  bitmapIds: number[];
+  staleIds: number[];
+  missingKeys: BitmapKey[];
 }
 
-/** A key, with the ads that have it. */
-type PostingList = IndexEntry & { nums: number[] };
-
-function buildPostingLists(market: Market, ads: ListedAd[]): PostingList[] {
-  const listsByKey = new Map<string, PostingList>();
-  for (const ad of ads) {
-    for (const entry of listEntries(market, ad)) {
-      const list = listsByKey.get(entry.key);
-      if (list) list.nums.push(ad.num);
-      else listsByKey.set(entry.key, { ...entry, nums: [ad.num] });
-    }
-  }
-  const thresholdLists = listColumns(market).flatMap(column =>
-    column.thresholds.map(threshold => ({
-      key: toThresholdKey(column, threshold),
-      nums: ads.filter(ad => column.getValue(ad) >= threshold).map(ad => ad.num),
-    })),
-  );
-  return [...thresholdLists.filter(list => list.nums.length > 0), ...listsByKey.values()];
-}
-
-/** Writes the index. The ads of one call share each bitmap's update. */
-export function createIndexWriter(context: Pick<Context, 'db' | 'catalogue'>) {
+/** Writes the index. Only the keys that have changed are written, once for all ads of a call. */
+export function createIndexWriter(
+  context: Pick<Context, 'db' | 'catalogue'>,
+  chunkCache: ChunkCache,
+) {
   const { db } = context;
   const markets = forEachMarket(context, market => market);
+  const findListedAd = (num: number) => db.get<ListedAd>(`${ACTIVE_ADS} AND num = ?`, num);
 
-  /** Undefined for an inactive ad, whose removal from the bitmap is still to come. */
-  function findLabel(key: string, num: number) {
-    const ad = db.get<ListedAd>(`${ACTIVE_ADS} AND num = ?`, num);
+  const bitmaps = createBitmapTable(db, chunkCache, (key, num) => {
+    const ad = findListedAd(num);
     return ad && listEntries(markets[ad.kind], ad).find(entry => entry.key === key)?.label;
-  }
+  });
 
-  /** A label can be a seller's own spelling, so it follows the first ad that is in the bitmap. */
-  function updateBitmap(row: BitmapRow, bitmap: Buffer) {
-    const isLabelStale = row.label !== null && getMinimum(bitmap) !== getMinimum(row.bitmap);
-    const label = isLabelStale ? (findLabel(row.key, getMinimum(bitmap)) ?? row.label) : row.label;
-    db.run('UPDATE search_bitmaps SET label = ?, bitmap = ? WHERE id = ?', label, bitmap, row.id);
-  }
-
-  /** Returns the id of the bitmap's row. */
-  function addToBitmap(kind: AdKind, chunk: number, { key, label, nums }: PostingList) {
-    const row = db.get<BitmapRow>(
-      'SELECT id, key, label, bitmap FROM search_bitmaps WHERE kind = ? AND key = ? AND chunk = ?',
-      [kind, key, chunk],
+  function listBitmapKeys(ad: ListedAd) {
+    const { kind } = ad;
+    const chunk = Math.floor(ad.num / CHUNK_SIZE);
+    const thresholdEntries = listColumns(markets[kind]).flatMap(column => {
+      const value = column.getValue(ad);
+      return column.thresholds
+        .filter(threshold => value >= threshold)
+        .map(threshold => ({ key: toThresholdKey(column, threshold), label: undefined }));
+    });
+    return [...listEntries(markets[kind], ad), ...thresholdEntries].map(
+      ({ key, label }): BitmapKey => ({ kind, key, chunk, label: label ?? null }),
     );
-    const bitmap = addToBlob(row?.bitmap ?? EMPTY_BLOB, nums);
-    if (row) {
-      updateBitmap(row, bitmap);
-      return row.id;
-    }
-    const { lastInsertRowid } = db.run(
-      'INSERT INTO search_bitmaps (kind, key, chunk, label, bitmap) VALUES (?, ?, ?, ?, ?)',
-      [kind, key, chunk, label, bitmap],
-    );
-    return Number(lastInsertRowid);
   }
 
-  function removeFromBitmap(id: number, ads: Bitmap) {
-    const row = db.one<BitmapRow>(
-      'SELECT id, key, label, bitmap FROM search_bitmaps WHERE id = ?',
-      id,
+  function readStoredKeys(num: number) {
+    const [blob] = db.column<Buffer>('SELECT bitmapIds FROM search_ad_bitmaps WHERE ad = ?', num);
+    if (!blob) return [];
+    // Hundreds of rows reach JavaScript sooner as one JSON text.
+    const [json = '[]'] = db.column<string>(
+      `SELECT json_group_array(json_array(bitmaps.id, bitmaps.key, label))
+       FROM json_each(?) CROSS JOIN search_bitmaps AS bitmaps ON bitmaps.id = value`,
+      JSON.stringify(listBlobValues(blob)),
     );
-    const bitmap = removeFromBlob(row.bitmap, ads);
-    // A key can be a user's word, so it must not outlive its last ad. The row of all ads stays,
-    // because unlisted ads still hold its id.
-    const isUnused = bitmap.equals(EMPTY_BLOB) && row.key !== ALL_ADS_KEY;
-    if (isUnused) db.run('DELETE FROM search_bitmaps WHERE id = ?', id);
-    else updateBitmap(row, bitmap);
+    return JSON.parse(json) as [id: number, key: string, label: string | null][];
   }
 
-  function addAds(kind: AdKind, chunk: number, ads: ListedAd[]) {
-    const bitmapIdsByAd = new Map<number, number[]>(ads.map(ad => [ad.num, []]));
-    for (const list of buildPostingLists(markets[kind], ads)) {
-      const id = addToBitmap(kind, chunk, list);
-      for (const num of list.nums) bitmapIdsByAd.get(num)?.push(id);
+  function diffAd(num: number): AdDiff {
+    const ad = findListedAd(num);
+    const missingKeys = new Map(ad && listBitmapKeys(ad).map(each => [each.key, each]));
+    const [bitmapIds, staleIds]: [number[], number[]] = [[], []];
+    for (const [id, key, label] of readStoredKeys(num)) {
+      if (missingKeys.get(key)?.label === label) {
+        bitmapIds.push(id);
+        // An unlisted ad holds the id of this bitmap without being in it.
+        if (key !== ALL_ADS_KEY) missingKeys.delete(key);
+      } else {
+        staleIds.push(id);
+      }
     }
-    for (const [num, ids] of bitmapIdsByAd) {
-      db.run('INSERT INTO search_ad_bitmaps VALUES (?, ?)', num, addToBlob(EMPTY_BLOB, ids));
-    }
-    const columns = listColumns(markets[kind]);
-    const insertSql = `INSERT INTO search_${kind} VALUES (?, ${columns.map(() => '?')})`;
-    for (const ad of ads) db.run(insertSql, ad.num, ...columns.map(column => column.getValue(ad)));
+    return { num, ad, bitmapIds, staleIds, missingKeys: [...missingKeys.values()] };
   }
 
-  function removeAds(nums: number[]) {
-    const numsJson = JSON.stringify(nums);
-    const bitmapIds = db.column<Buffer>(
-      `DELETE FROM search_ad_bitmaps WHERE ad IN ${JSON_VALUES} RETURNING bitmapIds`,
-      numsJson,
-    );
-    const ads = new Bitmap(nums);
-    for (const id of uniteBlobs(bitmapIds).toArray()) removeFromBitmap(id, ads);
-    for (const kind of adKinds) {
-      db.run(`DELETE FROM search_${kind} WHERE num IN ${JSON_VALUES}`, numsJson);
+  function removeStaleKeys(diffs: AdDiff[]) {
+    const removals = diffs.flatMap(({ num, staleIds }) => staleIds.map(id => ({ id, num })));
+    for (const [id, members] of group(removals, removal => removal.id)) {
+      const nums = members.map(member => member.num);
+      bitmaps.removeAds(id, nums);
     }
+  }
+
+  /** Completes each diff's `bitmapIds`. */
+  function addMissingKeys(diffs: AdDiff[]) {
+    const additions = new Map<string, { bitmapKey: BitmapKey; members: AdDiff[] }>();
+    for (const diff of diffs) {
+      for (const bitmapKey of diff.missingKeys) {
+        const name = `${bitmapKey.kind} ${bitmapKey.chunk} ${bitmapKey.key}`;
+        const addition = additions.get(name);
+        if (addition) addition.members.push(diff);
+        else additions.set(name, { bitmapKey, members: [diff] });
+      }
+    }
+    for (const { bitmapKey, members } of additions.values()) {
+      const nums = members.map(member => member.num);
+      const id = bitmaps.addAds(bitmapKey, nums);
+      for (const member of members) member.bitmapIds.push(id);
+    }
+  }
+
+  function saveAdRows(ad: ListedAd, bitmapIds: number[]) {
+    db.run(
+      'REPLACE INTO search_ad_bitmaps VALUES (?, ?)',
+      ad.num,
+      addToBlob(EMPTY_BLOB, bitmapIds),
+    );
+    const columns = listColumns(markets[ad.kind]);
+    const names = columns.map(column => column.name);
+    const newValues = `(${names.map(name => `excluded.${name}`)})`;
+    db.run(
+      `INSERT INTO search_${ad.kind} (num, ${names}) VALUES (?, ${names.map(() => '?')})
+       ON CONFLICT DO UPDATE SET (${names}) = ${newValues} WHERE (${names}) != ${newValues}`,
+      [ad.num, ...columns.map(column => column.getValue(ad))],
+    );
+  }
+
+  function deleteAdRows(num: number) {
+    db.run('DELETE FROM search_ad_bitmaps WHERE ad = ?', num);
+    for (const kind of adKinds) db.run(`DELETE FROM search_${kind} WHERE num = ?`, num);
   }
 
   return {
     /** Removes these ads from every result and count. Their other keys stay until `reindexAds`. */
     unlistAds(nums: number[]) {
-      invalidateChunkCache(db);
       const ids = db.column<number>(
         `SELECT id FROM search_bitmaps WHERE kind IN ${JSON_VALUES} AND key = ?`,
         [JSON.stringify(adKinds), ALL_ADS_KEY],
       );
-      const ads = new Bitmap(nums);
-      for (const id of ids) removeFromBitmap(id, ads);
+      for (const id of ids) bitmaps.removeAds(id, nums);
     },
 
     /** Indexes these ads as they are now stored, and removes those that are inactive or deleted. */
     reindexAds(nums: number[]) {
-      if (nums.length === 0) return;
-      invalidateChunkCache(db);
-      removeAds(nums);
-      const ads = db.all<ListedAd>(`${ACTIVE_ADS} AND num IN ${JSON_VALUES}`, JSON.stringify(nums));
-      const getKind = (ad: ListedAd) => ad.kind;
-      const getChunk = (ad: ListedAd) => Math.floor(ad.num / CHUNK_SIZE);
-      for (const [kind, chunk, group] of flatGroup(ads, getKind, getChunk)) {
-        addAds(kind, chunk, group);
+      const diffs = [...new Set(nums)].map(diffAd);
+      removeStaleKeys(diffs);
+      addMissingKeys(diffs);
+      for (const { num, ad, bitmapIds } of diffs) {
+        if (ad) saveAdRows(ad, bitmapIds);
+        else deleteAdRows(num);
       }
     },
   };

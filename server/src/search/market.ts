@@ -35,6 +35,8 @@ export interface Filter<Given, Filters = unknown> {
   /** An ad passes the filter if it meets all of these. */
   toConditions(given: Given, filters: Filters): Condition[];
   getEntries?(ad: ListedAd): IndexEntry[];
+  /** Raise it when `getEntries` gives other keys for the same ad, so that servers reindex. */
+  version?: number | string;
   column?: Column;
   /** Present if ads are counted by option. The options are the keys with these prefixes. */
   getOptionPrefixes?(filters: Filters): string[];

@@ -1,38 +1,54 @@
+import { MINUTE, SECOND } from '@sikka/contract/time';
 import type { Context } from '../feature';
-import { createIndexWriter } from './indexWriter';
-import { listColumns, type Market } from './market';
-import { forEachMarket } from './markets';
 
-/** Raise this when the same filters would index an ad differently, so that servers rebuild. */
-const CONTENTS_VERSION = 1;
-const BATCH_SIZE = 5000;
+/** A small index is thus complete before the server listens. */
+const ADS_AT_START = 500;
+const ADS_PER_STEP = 20;
+const LOG_INTERVAL_MS = 10 * SECOND;
 
-function buildTableSql(market: Market) {
-  const table = `search_${market.kind}`;
-  const columnNames = listColumns(market).map(column => column.name);
-  const definitions = columnNames.map(name => `${name} INTEGER NOT NULL`);
-  return [
-    `DROP TABLE IF EXISTS ${table}`,
-    `CREATE TABLE ${table} (num INTEGER PRIMARY KEY, ${definitions}) STRICT`,
-    ...columnNames.map(name => `CREATE INDEX ${table}_by_${name} ON ${table} (${name})`),
-  ].join(';');
+const getPendingNum = ({ db }: Context) =>
+  db.number('SELECT max(pendingNum) FROM search_field_layouts');
+
+/** Indexes up to `adCount` more ads for the pending layouts, newest first. Returns if more remain. */
+export function rebuildNextAds(context: Context, adCount: number) {
+  const { db, search } = context;
+  const pendingNum = getPendingNum(context);
+  if (pendingNum === 0) return false;
+  const nextPendingNum = db.number(
+    'SELECT num FROM ads WHERE num <= ? ORDER BY num DESC LIMIT 1 OFFSET ?',
+    [pendingNum, adCount],
+  );
+  const nums = db.column<number>(
+    `SELECT num FROM ads WHERE num > ? AND num <= ? AND +status = 'active'`,
+    [nextPendingNum, pendingNum],
+  );
+  db.transaction(() => {
+    search.reindexAds(nums);
+    db.run('UPDATE search_field_layouts SET pendingNum = min(pendingNum, ?)', nextPendingNum);
+  });
+  return nextPendingNum > 0;
 }
 
-/** Rebuilds the index from the active ads if it was built for other filters, or never built. */
-export function rebuildIndexIfOutdated(context: Pick<Context, 'db' | 'catalogue'>) {
-  const { db } = context;
-  const markets = Object.values(forEachMarket(context, market => market));
-  const layout = JSON.stringify([CONTENTS_VERSION, markets]);
-  if (db.get('SELECT 1 FROM search_layouts WHERE layout = ?', layout)) return;
+/** Brings the index up to a release's new or changed filters, while the others are served. */
+export function scheduleRebuild(context: Context) {
+  const { jobs, log } = context;
+  if (!rebuildNextAds(context, ADS_AT_START)) return;
+  let nextLogAt = 0;
 
-  const writer = createIndexWriter(context);
-  db.transaction(() => {
-    db.connection.exec(`DELETE FROM search_bitmaps; DELETE FROM search_ad_bitmaps;
-      ${markets.map(buildTableSql).join(';')}`);
-    const nums = db.column<number>(`SELECT num FROM ads WHERE status = 'active' ORDER BY num`);
-    for (let start = 0; start < nums.length; start += BATCH_SIZE) {
-      writer.reindexAds(nums.slice(start, start + BATCH_SIZE));
-    }
-    db.run('REPLACE INTO search_layouts (rowid, layout) VALUES (1, ?)', layout);
+  jobs.schedule({
+    name: 'rebuild the search index',
+    intervalMs: MINUTE,
+    timeBudgetMs: 30,
+    runBatch(batch) {
+      const pendingNum = getPendingNum(context);
+      if (pendingNum === 0) return false;
+      if (performance.now() >= nextLogAt) {
+        log.info({ pendingNum }, 'rebuilding the search index');
+        nextLogAt = performance.now() + LOG_INTERVAL_MS;
+      }
+      const hasMore = batch.runSteps(() => rebuildNextAds(context, ADS_PER_STEP));
+      if (!hasMore) log.info('rebuilt the search index');
+      return hasMore;
+    },
   });
 }

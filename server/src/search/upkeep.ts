@@ -2,46 +2,34 @@ import { MINUTE } from '@sikka/contract/time';
 import type { AdChange } from '../ads/adRow';
 import { onEvent, type Listener } from '../core/events';
 import type { Context } from '../feature';
-import { createIndexWriter } from './indexWriter';
-import { rebuildIndexIfOutdated } from './rebuild';
+import { updateLayouts } from './layouts';
+import { forEachMarket } from './markets';
+import { scheduleRebuild } from './rebuild';
 
-const BATCH_SIZE = 50;
+/** Ads beyond these counts go to the backlog. Erasing an ad rewrites a bitmap for each word. */
+const MAX_IMMEDIATE_ERASURES = 5;
+const MAX_IMMEDIATE_UPDATES = 25;
 /** Leaves most of the time to requests, including the one that is filling the backlog. */
-const BATCH_PAUSE_MS = 100;
+const BATCH_PAUSE_MS = 20;
 
 /** Prepares the index, and returns the listeners that keep it consistent with the ads. */
 export function maintainIndex(context: Context): Listener[] {
-  const { db, jobs } = context;
-  rebuildIndexIfOutdated(context);
-  const writer = createIndexWriter(context);
+  const { db, jobs, search } = context;
+  db.transaction(() => forEachMarket(context, market => updateLayouts(db, market)));
+  scheduleRebuild(context);
 
-  // A rollback can leave numbers here. That is harmless, because reindexing reads the stored ads.
-  const changedNums = new Set<number>();
-
-  function reindexChangedAds() {
-    writer.reindexAds([...changedNums]);
-    changedNums.clear();
-  }
-
-  function reindexAtCommit(num: number) {
-    changedNums.add(num);
-    db.beforeCommit(reindexChangedAds);
-  }
-
-  /** Returns whether the backlog may hold more ads. */
-  function reindexBacklogBatch() {
-    const nums = db.column<number>(
-      `DELETE FROM search_backlog RETURNING ad ORDER BY ad LIMIT ${BATCH_SIZE}`,
-    );
-    writer.reindexAds(nums);
-    return nums.length === BATCH_SIZE;
+  /** Returns false if the backlog was empty. */
+  function reindexNextInBacklog() {
+    const nums = db.column<number>('DELETE FROM search_backlog RETURNING ad ORDER BY ad LIMIT 2');
+    search.reindexAds(nums);
+    return nums.length > 0;
   }
 
   const processBacklog = jobs.schedule({
     name: 'process the search backlog',
     intervalMs: MINUTE,
     pauseMs: BATCH_PAUSE_MS,
-    runBatch: () => db.transaction(reindexBacklogBatch),
+    runBatch: batch => batch.runSteps(reindexNextInBacklog),
   });
 
   function addToBacklog(nums: number[]) {
@@ -52,22 +40,30 @@ export function maintainIndex(context: Context): Listener[] {
     db.afterCommit(processBacklog);
   }
 
-  /** Erasing the ads' keys rewrites many bitmaps and affects no result, so it is deferred. */
-  function unlistAds(nums: number[]) {
-    writer.unlistAds(nums);
-    addToBacklog(nums);
-  }
-
   function applyAdChanges(changes: AdChange[]) {
+    const changedNums: number[] = [];
     const withdrawnNums: number[] = [];
     for (const { before, after } of changes) {
-      if (after?.status === 'active') reindexAtCommit(after.num);
+      if (after?.status === 'active') changedNums.push(after.num);
       else if (!before) continue;
       // The words of a few deleted ads are erased before the reply.
-      else if (!after && changes.length <= BATCH_SIZE) reindexAtCommit(before.num);
+      else if (!after && changes.length <= MAX_IMMEDIATE_ERASURES) changedNums.push(before.num);
       else if (before.status === 'active') withdrawnNums.push(before.num);
     }
-    if (withdrawnNums.length > 0) unlistAds(withdrawnNums);
+    search.reindexAds(changedNums);
+    if (withdrawnNums.length === 0) return;
+    // Erasing their keys rewrites many bitmaps and affects no result, so it is deferred.
+    search.unlistAds(withdrawnNums);
+    addToBacklog(withdrawnNums);
+  }
+
+  function reindexSellerAds(sellerId: string) {
+    const nums = db.column<number>(
+      `SELECT num FROM ads WHERE sellerId = ? AND status = 'active'`,
+      sellerId,
+    );
+    search.reindexAds(nums.slice(0, MAX_IMMEDIATE_UPDATES));
+    addToBacklog(nums.slice(MAX_IMMEDIATE_UPDATES));
   }
 
   return [
@@ -75,18 +71,11 @@ export function maintainIndex(context: Context): Listener[] {
 
     // An ad's keys also depend on the catalogue's Arabic names and variants.
     onEvent('adsResolved', ({ ads }) =>
-      ads.filter(ad => ad.status === 'active').forEach(ad => reindexAtCommit(ad.num)),
+      search.reindexAds(ads.filter(ad => ad.status === 'active').map(ad => ad.num)),
     ),
 
-    // Indexing thousands of ads at once would block other requests, so it continues in the background.
     onEvent('userChanged', ({ before, after }) => {
-      if (before.sellerType === after.sellerType) return;
-      const nums = db.column<number>(
-        `SELECT num FROM ads WHERE sellerId = ? AND status = 'active'`,
-        after.id,
-      );
-      nums.slice(0, BATCH_SIZE).forEach(reindexAtCommit);
-      addToBacklog(nums.slice(BATCH_SIZE));
+      if (before.sellerType !== after.sellerType) reindexSellerAds(after.id);
     }),
   ];
 }

@@ -45,6 +45,8 @@ export const common = {
       network: 'Sikka cannot be reached. Check your connection and try again.',
       timeout: 'This is taking too long. Try again.',
       serverError: 'Something went wrong. Try again in a moment.',
+      indexRebuilding:
+        'This search is being updated. Try again in a few minutes, or remove a filter.',
       diskFull: 'Sikka cannot save this right now. Try again later.',
       badReply: 'This version of Sikka is out of date. Update the app.',
       notFound: 'This is no longer available.',
@@ -131,6 +133,7 @@ export const common = {
       network: 'تعذّر الوصول إلى سكة. تحقق من اتصالك وحاول مجددًا.',
       timeout: 'استغرق الأمر وقتًا طويلًا. حاول مجددًا.',
       serverError: 'حدث خطأ. حاول بعد قليل.',
+      indexRebuilding: 'يجري تحديث هذا البحث. حاول بعد دقائق، أو أزل أحد عوامل التصفية.',
       diskFull: 'لا يمكن الحفظ الآن. حاول لاحقًا.',
       badReply: 'هذا الإصدار من سكة قديم. حدّث التطبيق.',
       notFound: 'لم يعد هذا متاحًا.',
