@@ -44,6 +44,7 @@ export const publicUser = z
     displayName: z.string(),
     avatarUrl: z.string().nullable(),
     sellerType: withFallback(choice('sellerType'), () => null),
+    isLicenceChecked: z.boolean().default(false),
     ratingAvg: z.number().nullable(),
     ratingCount: z.int(),
     createdAt: timestamp,
@@ -55,6 +56,7 @@ const account = publicUser
   .extend({
     email: z.string(),
     phone: z.string().nullable(),
+    showPhoneByDefault: z.boolean().default(false),
     role: withFallback(z.enum(['user', 'moderator']), () => 'user'),
     language: withFallback(z.enum(languages), () => 'en'),
     theme: withFallback(z.enum(themes), () => 'system'),
@@ -73,6 +75,7 @@ export const profileFields = z.strictObject({
   acceptTerms: z.boolean().refine(Boolean, 'acceptTerms'),
   avatarKey: id.nullable(),
   phone: clearable(phone),
+  showPhoneByDefault: z.boolean().describe('The `showPhone` of a new ad that does not state it.'),
   language: z.enum(languages),
   theme: z.enum(themes),
 });

@@ -6,7 +6,7 @@ import { limits } from './limits';
 const mediaKind = z.enum(['photo', 'video', 'file']);
 export type MediaKind = z.output<typeof mediaKind>;
 
-const mediaPurpose = z.enum(['ad', 'avatar', 'chat']);
+const mediaPurpose = z.enum(['ad', 'avatar', 'chat', 'licence']);
 export type MediaPurpose = z.output<typeof mediaPurpose>;
 
 /** The kinds of file that each purpose takes, with the most bytes of each. */
@@ -14,6 +14,7 @@ export const uploadLimits: Record<MediaPurpose, Partial<Record<MediaKind, number
   ad: { photo: limits.photoBytes, video: limits.videoBytes },
   avatar: { photo: limits.photoBytes },
   chat: { photo: limits.chatFileBytes, video: limits.chatFileBytes, file: limits.chatFileBytes },
+  licence: { photo: limits.photoBytes, file: limits.photoBytes },
 };
 
 export const media = z
@@ -38,7 +39,7 @@ export const mediaEndpoints = {
   upload: endpoint({
     method: 'POST',
     path: '/media',
-    summary: 'Upload a photo, a video or a chat file',
+    summary: 'Upload a photo, a video, a chat file or a trade licence',
     access: 'member',
     query: z.object({
       purpose: mediaPurpose.default('ad'),

@@ -16,12 +16,22 @@ export const appLinks = {
   chat: (conversationId: string) => `${LINK_PREFIX}chat/${conversationId}`,
   results: (search: Search) =>
     `${LINK_PREFIX}results?search=${encodeURIComponent(JSON.stringify(search))}`,
+  seller: (sellerId: string) => `${LINK_PREFIX}seller/${sellerId}`,
+  licence: `${LINK_PREFIX}profile/licence`,
   profile: `${LINK_PREFIX}profile`,
 };
 
 export const pathOfLink = (link: string) => link.replace(LINK_PREFIX, '/');
 
-const notificationKind = z.enum(['alert', 'summary', 'follow', 'priceDrop', 'chat', 'moderation']);
+const notificationKind = z.enum([
+  'alert',
+  'summary',
+  'follow',
+  'priceDrop',
+  'chat',
+  'moderation',
+  'licence',
+]);
 
 const notification = z
   .object({

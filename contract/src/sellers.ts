@@ -4,6 +4,7 @@ import { adKinds } from './adFields';
 import { adCard } from './ads';
 import { endpoint, listOf, pageQuery } from './endpoint';
 import { review } from './reviews';
+import { shop } from './shops';
 
 const sellerProfile = publicUser
   .extend({
@@ -13,6 +14,8 @@ const sellerProfile = publicUser
     /** Whether the reader has chatted with this seller as a buyer, and has yet to review them. */
     mayReview: z.boolean(),
     myReview: review.nullable(),
+    shop: shop.nullable().default(null).describe('Null for a private seller.'),
+    shareUrl: z.string().nullable().default(null).describe('The web page of the shop.'),
     /** Only its owner and moderators are given a hidden profile. */
     hiddenReason: z.string().nullable(),
   })

@@ -9,6 +9,13 @@ export const shareEndpoints = {
     access: 'public',
     produces: 'text/html',
   }),
+  shopPage: endpoint({
+    method: 'GET',
+    path: '/s/:id',
+    summary: 'The public web page of a trader’s shop',
+    access: 'public',
+    produces: 'text/html',
+  }),
   openApp: endpoint({
     method: 'GET',
     path: '/open',
@@ -45,6 +52,9 @@ export const appLinkEndpoints = {
 
 export const getShareUrl = (publicUrl: string, id: string) =>
   publicUrl + describeRequest(shareEndpoints.page, { id }).url;
+
+export const getShopUrl = (publicUrl: string, id: string) =>
+  publicUrl + describeRequest(shareEndpoints.shopPage, { id }).url;
 
 export const getOpenAppUrl = (publicUrl: string, path: string) =>
   publicUrl + describeRequest(shareEndpoints.openApp, { path }).url;

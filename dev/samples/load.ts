@@ -4,6 +4,7 @@ import { loadMarket } from './market';
 import { loadReports } from './reports';
 import { loadReviews } from './reviews';
 import { loadSaved } from './saved';
+import { loadShops } from './shops';
 import { loadTrims } from './trims';
 import type { SampleServer } from './types';
 
@@ -12,6 +13,7 @@ export async function loadSamples(server: SampleServer) {
   loadTrims(server, market);
   await loadReviews(server, market);
   await loadReports(server, market);
+  await loadShops(server, market);
   await loadChats(server, market);
   await loadSaved(server, market);
   await loadAdStats(server, market);

@@ -36,6 +36,10 @@ export interface Events {
     ownerId: string;
     reason: string;
   };
+  /** A buyer got a shop's number for a call or WhatsApp. */
+  shopContacted: { sellerId: string; buyerId: string };
+  /** `rejectionReason` is null if the trade licence was approved. */
+  licenceDecided: { traderId: string; rejectionReason: string | null };
   /** An active ad fell below every price that it has had. */
   priceDropped: { ad: AdRow; fromAed: number };
 }

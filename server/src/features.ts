@@ -10,6 +10,7 @@ import type { Context, Feature } from './feature';
 import { followsFeature } from './follows';
 import { historyFeature } from './history';
 import { interpretFeature } from './interpret';
+import { licencesFeature } from './licences';
 import { mediaFeature } from './media';
 import { moderationFeature } from './moderation';
 import { myAdsFeature } from './myAds';
@@ -39,6 +40,7 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   similarAdsFeature,
   reviewsFeature,
   moderationFeature,
+  licencesFeature,
   favouritesFeature,
   followsFeature,
   alertsFeature,

@@ -113,6 +113,53 @@ dd {
 .description {
   white-space: pre-line;
 }
+.shop-heading {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+.shop-heading img {
+  width: 64px;
+  height: 64px;
+  border-radius: 50%;
+  object-fit: cover;
+}
+.licence-checked {
+  color: var(--good);
+  font-weight: 600;
+}
+.link {
+  display: inline-block;
+  margin-bottom: -10px;
+  padding-block: 10px;
+  color: var(--accent);
+  font-weight: 600;
+}
+.tiles {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  gap: 16px 12px;
+}
+.tiles a {
+  color: inherit;
+  text-decoration: none;
+}
+.tiles strong {
+  color: var(--accent);
+}
+.tile-image {
+  display: grid;
+  align-items: center;
+  width: 100%;
+  margin-bottom: 4px;
+  aspect-ratio: 4 / 3;
+  border-radius: 12px;
+  background: var(--quiet);
+  object-fit: cover;
+}
+.tile-image svg {
+  padding: 8px;
+}
 .button {
   padding: 14px 24px;
   border: 0;

@@ -8,6 +8,8 @@ import {
   createAlert,
   createCase,
   createChat,
+  createLicence,
+  createShop,
   createChatPhoto,
   createDraft,
   createDraftPhoto,
@@ -16,6 +18,7 @@ import {
   createReview,
   hideUser,
   requestCode,
+  uploadLicence,
 } from '../support/accessInputs';
 import { aPlate, photoFile, publishPlate } from '../support/ads';
 import { serverForFile } from '../support/server';
@@ -184,6 +187,15 @@ const routeTable = [
   [[401, 404, 200, 403, 404], 'PATCH /reviews/:id', createReview, { stars: 1 }],
   [[401, 404, 204, 204, 404], 'DELETE /reviews/:id', createReview],
   [[401, 200, 200, 403, 200], 'POST /reports', targetOf(otherAd), { reason: 'scam' }],
+
+  [[401, 403, 200, 403, 403], 'PATCH /me/shop', createShop, { id: undefined, address: 'Al Quoz' }],
+  [[200, 200, 200, 404, 200], 'GET /s/:id', createShop],
+  [[401, 200, 200, 403, 200], 'POST /sellers/:id/phone', createShop],
+  [[401, 200, 200, 200, 200], 'GET /me/licence'],
+  [[401, 403, 200, 403, 403], 'PUT /me/licence', uploadLicence],
+  [[401, 403, 403, 403, 200], 'GET /moderation/licences'],
+  [[401, 403, 403, 403, 204], 'POST /moderation/licences/:id/approve', createLicence, { displayName: 'Oasis Motors', expiresOn: '2099-12-31' }],
+  [[401, 403, 403, 403, 204], 'POST /moderation/licences/:id/reject', createLicence, { reason: 'Unreadable' }],
 
   [[401, 403, 403, 403, 200], 'GET /moderation/cases'],
   [[401, 403, 403, 403, 200], 'GET /moderation/cases/:targetType/:targetId', createCase],

@@ -33,7 +33,11 @@ test('apple-app-site-association claims only the share links', async () => {
   const response = await fetchWellKnown('apple-app-site-association');
 
   expect(await response.json()).toEqual({
-    applinks: { details: [{ appIDs: ['ABCDE12345.ae.sikka.app'], components: [{ '/': '/a/*' }] }] },
+    applinks: {
+      details: [
+        { appIDs: ['ABCDE12345.ae.sikka.app'], components: [{ '/': '/a/*' }, { '/': '/s/*' }] },
+      ],
+    },
   });
 });
 

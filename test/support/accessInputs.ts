@@ -3,6 +3,7 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
 import { adEndpoints } from '@sikka/contract/ads';
 import { alertEndpoints } from '@sikka/contract/alerts';
+import { licenceEndpoints } from '@sikka/contract/licences';
 import { aPlate, draftCar, publishCar, publishPlate, uploadPhoto } from './ads';
 import { say, startChat } from './chat';
 import { leaveReview, report, targetOf } from './trust';
@@ -73,6 +74,22 @@ export async function createChatPhoto(owner, { server }) {
   const { mediaKey } = await uploadPhoto(owner, 'chat');
   await say(server, owner, await createChat(owner, { server }), { kind: 'photo', mediaKey });
   return { key: mediaKey };
+}
+
+export async function createShop(owner) {
+  await owner.call(accountEndpoints.update, { displayName: 'Oasis Motors', sellerType: 'trader' });
+  return { id: owner.id };
+}
+
+export async function uploadLicence(owner) {
+  await createShop(owner);
+  const { mediaKey } = await uploadPhoto(owner, 'licence');
+  return { mediaKey };
+}
+
+export async function createLicence(owner, { server }) {
+  await owner.call(licenceEndpoints.submit, await uploadLicence(owner));
+  return server.db.one('SELECT id FROM trade_licences WHERE traderId = ?', owner.id);
 }
 
 export async function requestCode({ email }, { server }) {

@@ -1,9 +1,15 @@
 import type { Account } from '@sikka/contract/accounts';
 import type { Choice } from '@sikka/contract/vocabulary';
 
-export interface UserRow extends Omit<Account, 'avatarUrl' | 'onboarded' | 'createdAt'> {
+type DerivedField =
+  'avatarUrl' | 'onboarded' | 'createdAt' | 'isLicenceChecked' | 'showPhoneByDefault';
+
+export interface UserRow extends Omit<Account, DerivedField> {
   sellerType: Choice<'sellerType'>;
   avatarKey: string | null;
+  showPhoneByDefault: 0 | 1;
+  /** Set while the user shows "Licence checked". */
+  licenceExpiresAt: number | null;
   termsAcceptedAt: number | null;
   createdAt: number;
 }

@@ -18,6 +18,7 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
     displayName: user.displayName,
     avatarUrl: user.avatarKey && media.publicCardUrl(user.avatarKey),
     sellerType: user.sellerType,
+    isLicenceChecked: user.licenceExpiresAt !== null,
     ratingAvg: user.ratingAvg,
     ratingCount: user.ratingCount,
     createdAt: isoTime(user.createdAt),
@@ -46,6 +47,7 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
       ...toPublic(user),
       email: user.email,
       phone: user.phone,
+      showPhoneByDefault: user.showPhoneByDefault === 1,
       role: user.role,
       language: user.language,
       theme: user.theme,
@@ -70,7 +72,12 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
     update: (id: string, { acceptTerms, ...changes }: ProfileChanges) =>
       db.transaction(() => {
         const before = db.one<UserRow>('SELECT * FROM users WHERE id = ?', id);
-        const after: UserRow = { ...before, ...changes };
+        const merged = { ...before, ...changes };
+        const after: UserRow = { ...merged, showPhoneByDefault: merged.showPhoneByDefault ? 1 : 0 };
+        // A licence is checked against the name of a trader.
+        if (after.displayName !== before.displayName || after.sellerType !== 'trader') {
+          after.licenceExpiresAt = null;
+        }
         if (acceptTerms) after.termsAcceptedAt ??= now();
         if (after.avatarKey !== before.avatarKey) {
           const holder = { id, ownerId: id, purpose: 'avatar', isPublic: true } as const;
@@ -79,7 +86,8 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
         db.run(
           `UPDATE users SET displayName = :displayName, avatarKey = :avatarKey, phone = :phone,
              sellerType = :sellerType, language = :language, theme = :theme,
-             termsAcceptedAt = :termsAcceptedAt
+             termsAcceptedAt = :termsAcceptedAt, showPhoneByDefault = :showPhoneByDefault,
+             licenceExpiresAt = :licenceExpiresAt
            WHERE id = :id`,
           after,
         );
@@ -91,6 +99,12 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
     setHidden(before: UserRow, hiddenReason: string | null) {
       db.run('UPDATE users SET hiddenReason = ? WHERE id = ?', hiddenReason, before.id);
       events.emit('userChanged', { before, after: { ...before, hiddenReason } });
+    },
+
+    /** Shows "Licence checked", or removes it if `licenceExpiresAt` is null. */
+    setLicenceExpiry(before: UserRow, licenceExpiresAt: number | null) {
+      db.run('UPDATE users SET licenceExpiresAt = ? WHERE id = ?', licenceExpiresAt, before.id);
+      events.emit('userChanged', { before, after: { ...before, licenceExpiresAt } });
     },
 
     setRating: (id: string, { ratingAvg, ratingCount }: Rating) =>

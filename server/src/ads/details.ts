@@ -2,6 +2,7 @@ import type { Ad } from '@sikka/contract/ads';
 import { getShareUrl } from '@sikka/contract/share';
 import { isoTime } from '@sikka/contract/time';
 import { maskVin } from '@sikka/contract/vin';
+import { revealPhone } from '../accounts/revealPhone';
 import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
 import type { AdRow } from './adRow';
@@ -11,14 +12,14 @@ import { presentSpecs } from './specs';
 export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefined): Ad {
   const { ads, cards, media, settings, users } = context;
   const seller = users.get(ad.sellerId);
-  const mayCall = ad.showPhone && ad.status === 'active' && viewer?.hiddenReason === null;
+  const isPhoneShown = ad.showPhone && ad.status === 'active';
   const details = {
     description: ad.description,
     language: ad.language,
     media: media.heldBy(ad.id).map(media.present),
     seller: users.toPublic(seller),
     showPhone: ad.showPhone === 1 && seller.phone !== null,
-    phone: mayCall ? seller.phone : null,
+    phone: isPhoneShown ? revealPhone(seller, viewer) : null,
     shareUrl: getShareUrl(settings.publicUrl, ad.id),
     minOfferAed: viewer?.id === ad.sellerId ? ad.minOfferAed : null,
     hiddenReason: ad.hiddenReason,

@@ -6,8 +6,15 @@ import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { uploadsFolder, withUpload } from '../http/upload';
 import { mediaFile, mediaFolder } from './files';
+import type { MediaRow } from './mediaRow';
 
 const UPLOAD_RATE = { limit: 1000, windowMs: 10 * MINUTE };
+
+function getCacheControl({ purpose, isPublic }: MediaRow) {
+  if (purpose === 'licence') return 'no-store';
+  // Never in a shared cache, which would go on serving an ad that has been hidden.
+  return `private, max-age=${isPublic ? 604_800 : 1800}`;
+}
 
 export function mediaFeature({ db, media, settings }: Context): Feature {
   // Whatever was arriving when the last run ended.
@@ -28,15 +35,15 @@ export function mediaFeature({ db, media, settings }: Context): Feature {
       ),
 
       route(mediaEndpoints.download, ({ params, query, response }) => {
-        const { key, kind, contentType, fileName, isPublic } = media.readable(params.key, query);
+        const file = media.readable(params.key, query);
+        const { key, kind, contentType, fileName } = file;
         const size = kind === 'photo' ? query.size : 'full';
         if (fileName) response.attachment(fileName);
         response.sendFile(mediaFile(key, size), {
           root: mediaFolder(settings.dataDir),
           headers: {
             'Content-Type': size === 'card' ? 'image/webp' : contentType,
-            // Never in a shared cache, which would go on serving an ad that has been hidden.
-            'Cache-Control': `private, max-age=${isPublic ? 604_800 : 1800}`,
+            'Cache-Control': getCacheControl(file),
             'Cross-Origin-Resource-Policy': 'cross-origin',
           },
         });

@@ -50,6 +50,14 @@ export async function prepare(
     if (requestedKind === 'file' || (await hasSeveralPages(file.path))) kind = 'file';
   }
 
+  if (purpose === 'licence' && kind !== 'photo' && mimeType !== 'application/pdf') {
+    throw new Refusal(
+      415,
+      'licenceFormat',
+      'An upload with purpose "licence" must be a photo or a PDF.',
+    );
+  }
+
   const maxBytes = uploadLimits[purpose][kind];
   if (!maxBytes) {
     throw new Refusal(

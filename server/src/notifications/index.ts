@@ -59,6 +59,9 @@ export function notificationsFeature(context: Context): Feature {
       onEvent('reservationReleased', ({ userId, conversationId, adId }) =>
         notify(userId, { kind: 'availableAgain', adId, chatId: conversationId }),
       ),
+      onEvent('licenceDecided', ({ traderId, rejectionReason }) => {
+        notify(traderId, { kind: 'licence', rejectionReason });
+      }),
       onEvent('moderated', ({ ownerId, targetId, targetType, action, reason }) => {
         const adId = targetType === 'ad' ? targetId : undefined;
         notify(ownerId, { kind: 'moderation', adId, targetType, action, reason });

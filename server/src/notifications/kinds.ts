@@ -20,6 +20,7 @@ export const kindPolicies: Record<Notice['kind'], KindPolicy> = {
   viewingReminder: { switchName: 'chats', isImportant: true },
   availableAgain: { switchName: 'chats', isImportant: true },
   moderation: { isImportant: true },
+  licence: { isImportant: true },
 };
 
 /** The `kind` in a reply. Release 0.1.0 rejects a whole list that has a kind it does not know. */

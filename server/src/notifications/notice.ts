@@ -13,6 +13,7 @@ export type Notice =
   // Not `conversationId`, under which the chat's next message would overwrite the notice.
   | { kind: 'viewingReminder'; adId: string; chatId: string; startsAt: number }
   | { kind: 'availableAgain'; adId: string; chatId: string }
+  | { kind: 'licence'; rejectionReason: string | null }
   | ({ kind: 'moderation'; adId?: string } & Verdict);
 
 /** Tells a user, within the transaction under way. False if they have switched that kind off. */

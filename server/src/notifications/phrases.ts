@@ -22,6 +22,11 @@ const en = {
     user: 'Your account was restored',
   },
   visibleAgain: 'It is no longer hidden.',
+  licence: {
+    approved: 'Your trade licence was approved',
+    badgeShown: 'Buyers now see “Licence checked” with your name.',
+    rejected: 'Your trade licence was not approved',
+  },
 };
 
 const ar: typeof en = {
@@ -43,6 +48,11 @@ const ar: typeof en = {
     user: 'تمت استعادة حسابك',
   },
   visibleAgain: 'لم يعد مخفيًا.',
+  licence: {
+    approved: 'تم اعتماد رخصتك التجارية',
+    badgeShown: 'يرى المشترون الآن «رخصة موثّقة» مع اسمك.',
+    rejected: 'لم تُعتمد رخصتك التجارية',
+  },
 };
 
 export const phrases = { en, ar };

@@ -79,6 +79,10 @@ export function wordingOf(
       );
     case 'availableAgain':
       return saying(say.availableAgain, offer, appLinks.chat(notice.chatId));
+    case 'licence':
+      return notice.rejectionReason === null
+        ? saying(say.licence.approved, [say.licence.badgeShown], appLinks.licence)
+        : saying(say.licence.rejected, [notice.rejectionReason], appLinks.licence);
     case 'moderation': {
       const { action, targetType, reason } = notice;
       const details = [adName, action === 'hide' ? reason : say.visibleAgain];

@@ -1,5 +1,6 @@
 import type { AdKind } from '@sikka/contract/adFields';
 import { sellerEndpoints } from '@sikka/contract/sellers';
+import { getShopUrl } from '@sikka/contract/share';
 import type { UserRow } from '../accounts/userRow';
 import { visibleSeller } from '../accounts/visibleSeller';
 import type { Context, Feature } from '../feature';
@@ -7,11 +8,13 @@ import { pageOf } from '../http/paging';
 import { route } from '../http/route';
 import { presentReview } from '../reviews/reviewRow';
 import { createReviews } from '../reviews/reviews';
+import { createShopRoutes } from './shopRoutes';
+import { presentShop } from './shops';
 
 const ON_SALE = `FROM ads WHERE sellerId = :id AND kind = :kind AND status = 'active'`;
 
 export function sellersFeature(context: Context): Feature {
-  const { db, users, cards } = context;
+  const { db, users, cards, settings } = context;
   const reviews = createReviews(context);
   const countAds = (id: string, kind: AdKind) =>
     db.number(`SELECT count(*) ${ON_SALE}`, { id, kind });
@@ -26,13 +29,18 @@ export function sellersFeature(context: Context): Feature {
 
   return {
     routes: [
+      ...createShopRoutes(context),
+
       route(sellerEndpoints.get, ({ user, params: { id } }) => {
         const seller = visibleSeller(context, id, user);
+        const isTrader = seller.sellerType === 'trader';
         return {
           ...users.toPublic(seller),
           ...readersPart(id, user),
           starCounts: reviews.starCounts(id),
           activeAds: { car: countAds(id, 'car'), plate: countAds(id, 'plate') },
+          shop: isTrader ? presentShop(db, seller) : null,
+          shareUrl: isTrader ? getShopUrl(settings.publicUrl, id) : null,
           hiddenReason: seller.hiddenReason,
         };
       }),

@@ -1,4 +1,4 @@
-import { appLinkEndpoints, getShareUrl } from '@sikka/contract/share';
+import { appLinkEndpoints, getShareUrl, getShopUrl } from '@sikka/contract/share';
 import { notFound } from '../core/errors';
 import { route } from '../http/route';
 import type { Settings } from '../settings';
@@ -24,7 +24,9 @@ export const createAppLinkRoutes = ({
   route(appLinkEndpoints.apple, () => {
     if (!appleTeamId) throw notFound('file, because APPLE_TEAM_ID is not set');
     const appIDs = [`${appleTeamId}.${APPLICATION_ID}`];
-    const { pathname } = new URL(getShareUrl(publicUrl, '*'));
-    return { applinks: { details: [{ appIDs, components: [{ '/': pathname }] }] } };
+    const components = [getShareUrl, getShopUrl].map(getUrl => ({
+      '/': new URL(getUrl(publicUrl, '*')).pathname,
+    }));
+    return { applinks: { details: [{ appIDs, components }] } };
   }),
 ];

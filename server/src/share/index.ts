@@ -9,10 +9,10 @@ import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { createAppLinkRoutes } from './appLinks';
 import { getRequestLanguage, sendMessagePage } from './messagePage';
+import { createPageHeaders } from './pageHeaders';
 import { pageStrings } from './pageStrings';
 import { renderAdPage, renderNotFoundPage } from './pages';
 import { createPreviewRenderer } from './previewImage';
-import { stylesheetHashSource } from './stylesheet';
 
 /** Both routes ignore the caller's token: a link gives everyone the guest's view. */
 const GUEST = undefined;
@@ -25,24 +25,14 @@ const getAdLanguage = (ad: AdRow) =>
 export function shareFeature(context: Context): Feature {
   const { ads, settings } = context;
   const renderPreview = createPreviewRenderer(settings.dataDir);
-  const contentSecurityPolicy = [
-    "default-src 'none'",
-    `style-src ${stylesheetHashSource}`,
-    `img-src ${new URL(settings.publicUrl).origin}`,
-    "base-uri 'none'",
-    "form-action 'none'",
-    "frame-ancestors 'none'",
-  ].join('; ');
+  const pageHeaders = createPageHeaders(settings.publicUrl);
 
   return {
     routes: [
       ...createAppLinkRoutes(settings),
 
       route(shareEndpoints.page, ({ params, request, response }) => {
-        response.set({
-          'Content-Security-Policy': contentSecurityPolicy,
-          'Cache-Control': 'no-store',
-        });
+        response.set(pageHeaders);
         const ad = ads.find(params.id);
         if (!ad || !maySee(ad, GUEST)) {
           response.status(404).send(renderNotFoundPage(getRequestLanguage(request)));

@@ -13,28 +13,30 @@ export const privacy: Article = {
         'What Sikka keeps',
         'Your e-mail address, name, seller type and settings, and a photo and phone number if you add them.',
         `Your ads, chats, blocks, reviews, reports, favourites, alerts and follows, your last ${HISTORY_LENGTH} searches, 60 days of notifications, and the tokens that keep your phones signed in and notified.`,
+        'For a trader, the shop front’s description, address, pin and opening hours, which anyone can see. Only moderators can read a trade licence. Its file is erased after their decision, and Sikka keeps the decision and the expiry date.',
         'Your network address is used to limit abuse. It is not written to Sikka’s logs.',
-        'Sellers see how many people viewed or saved their ads, but not who. To count you once a day, Sikka keeps a keyed hash of the ad, the date and your account or, for a guest, network address. It is deleted soon after midnight in the UAE.',
+        'Sellers see how many people viewed or saved their ads or tapped Call or WhatsApp, but not who. To count you once a day, Sikka keeps a keyed hash of the ad, the date and your account or, for a guest, network address. It is deleted soon after midnight in the UAE.',
       ],
       ar: [
         'ما تحتفظ به سكة',
         'بريدك الإلكتروني واسمك ونوع البائع وإعداداتك، وصورتك ورقم هاتفك إن أضفتهما.',
         `إعلاناتك ومحادثاتك وقائمة من حظرتهم وتقييماتك وبلاغاتك ومفضلتك وتنبيهاتك ومتابعاتك، وآخر ${HISTORY_LENGTH} عملية بحث، وإشعارات آخر 60 يومًا، والرموز التي تُبقي هواتفك مسجّلة وتوصل إليها الإشعارات.`,
+        'وللتاجر: نبذة واجهة المعرض وعنوانه وموقعه وساعات عمله، ويراها الجميع. ولا يطّلع على الرخصة التجارية إلا المشرفون، ويُمحى ملفها بعد قرارهم، وتحتفظ سكة بالقرار وتاريخ الانتهاء.',
         'يُستخدم عنوان شبكتك للحد من إساءة الاستخدام، ولا يُكتب في سجلات سكة.',
-        'يرى البائعون عدد من شاهدوا إعلاناتهم أو حفظوها دون أن يعرفوا من هم. ولاحتسابك مرة واحدة في اليوم تحتفظ سكة ببصمة مشفّرة للإعلان والتاريخ وحسابك، أو عنوان شبكتك إن كنت زائرًا، وتُحذف بُعيد منتصف الليل بتوقيت الإمارات.',
+        'يرى البائعون عدد من شاهدوا إعلاناتهم أو حفظوها أو ضغطوا الاتصال أو واتساب دون أن يعرفوا من هم. ولاحتسابك مرة واحدة في اليوم تحتفظ سكة ببصمة مشفّرة للإعلان والتاريخ وحسابك، أو عنوان شبكتك إن كنت زائرًا، وتُحذف بُعيد منتصف الليل بتوقيت الإمارات.',
       ],
     },
     {
       icon: 'eye-outline',
       en: [
         'What others see',
-        'Anyone can see your name, photo, seller type, joining date, rating, reviews and published ads, with their earlier prices. A published ad also has a public web page. Guests do not see the last six characters of a VIN. Moderators can also open drafts and hidden items.',
-        'Sikka shows your e-mail address to no other user or moderator. Signed-in users see your phone number only on ads where you show it. The location is removed from the photos and videos that you post.',
+        'Anyone can see your name, photo, seller type, joining date, rating, reviews and published ads, with their earlier prices. A published ad and a shop front also have a public web page. Guests do not see the last six characters of a VIN. Moderators can also open drafts and hidden items.',
+        'Sikka shows your e-mail address to no other user or moderator. Signed-in users see your phone number only on the ads and the shop front where you show it. The location is removed from the photos and videos that you post.',
       ],
       ar: [
         'ما يراه الآخرون',
-        'يرى الجميع اسمك وصورتك ونوع البائع وتاريخ انضمامك وتقييمك وما كتبته من تقييمات، وإعلاناتك المنشورة مع أسعارها السابقة. ولكل إعلان منشور صفحة عامة على الويب. لا يرى الزوار آخر ست خانات من رقم الهيكل. ويمكن للمشرفين أيضًا فتح المسودات والمحتوى المخفي.',
-        'لا تعرض سكة بريدك الإلكتروني لأي مستخدم أو مشرف. يرى المسجّلون رقم هاتفك فقط في الإعلانات التي تُظهره فيها. ويُزال الموقع الجغرافي من الصور والفيديوهات التي تنشرها.',
+        'يرى الجميع اسمك وصورتك ونوع البائع وتاريخ انضمامك وتقييمك وما كتبته من تقييمات، وإعلاناتك المنشورة مع أسعارها السابقة. ولكل إعلان منشور وواجهة معرض صفحة عامة على الويب. لا يرى الزوار آخر ست خانات من رقم الهيكل. ويمكن للمشرفين أيضًا فتح المسودات والمحتوى المخفي.',
+        'لا تعرض سكة بريدك الإلكتروني لأي مستخدم أو مشرف. يرى المسجّلون رقم هاتفك فقط حيث تُظهره، في إعلاناتك أو واجهة معرضك. ويُزال الموقع الجغرافي من الصور والفيديوهات التي تنشرها.',
       ],
     },
     {
@@ -54,11 +56,11 @@ export const privacy: Article = {
       icon: 'cellphone',
       en: [
         'On your phone',
-        'The app saves recent searches, results, the ads that you open, favourites, drafts and chats so that it works offline. It uses the camera only when you scan a VIN or take a photo, and your position only when you choose a place to share in a chat.',
+        'The app saves recent searches, results, the ads that you open, favourites, drafts and chats so that it works offline. It uses the camera only when you scan a VIN or take a photo, and your position only when you choose a place for a chat or your shop front.',
       ],
       ar: [
         'على هاتفك',
-        'يحفظ التطبيق آخر عمليات البحث والنتائج والإعلانات التي فتحتها والمفضلة والمسودات والمحادثات ليعمل دون اتصال. ولا يستخدم الكاميرا إلا عند مسح رقم الهيكل أو التصوير، ولا موقعك إلا عند اختيار مكان لمشاركته في محادثة.',
+        'يحفظ التطبيق آخر عمليات البحث والنتائج والإعلانات التي فتحتها والمفضلة والمسودات والمحادثات ليعمل دون اتصال. ولا يستخدم الكاميرا إلا عند مسح رقم الهيكل أو التصوير، ولا موقعك إلا عند اختيار مكان لمحادثة أو لواجهة معرضك.',
       ],
     },
     {
@@ -80,13 +82,13 @@ export const privacy: Article = {
       icon: 'account-remove-outline',
       en: [
         'Deleting your account',
-        'Delete account, in Settings, at once removes your identity, ads, uploads, favourites, alerts, follows, searches, notifications and reviews, and signs out every phone. Erasing a large account’s data from the server can take a few minutes more. Backups made earlier hold your data until those backups are discarded.',
+        'Delete account, in Settings, at once removes your identity, shop front, trade licence, ads, uploads, favourites, alerts, follows, searches, notifications and reviews, and signs out every phone. Erasing a large account’s data from the server can take a few minutes more. Backups made earlier hold your data until those backups are discarded.',
         'The other side of a chat keeps its text under “Deleted user”, without your attachments or pins. Reports that you made stay, without your name or note.',
         'A keyed hash of your address, which cannot be read back, stays for about an hour after you ask for a sign-in code. If your account is suspended when you delete it, such a hash is kept for good, to refuse a new sign-up.',
       ],
       ar: [
         'حذف حسابك',
-        'يزيل «حذف الحساب» في الإعدادات فورًا هويتك وإعلاناتك وملفاتك ومفضلتك وتنبيهاتك ومتابعاتك وعمليات بحثك وإشعاراتك وتقييماتك، ويسجّل خروجك من كل الهواتف. وقد يستغرق محو بيانات الحساب الكبير من الخادم بضع دقائق أخرى. وتبقى بياناتك في النسخ الاحتياطية السابقة إلى أن تُتلف تلك النسخ.',
+        'يزيل «حذف الحساب» في الإعدادات فورًا هويتك وواجهة معرضك ورخصتك التجارية وإعلاناتك وملفاتك ومفضلتك وتنبيهاتك ومتابعاتك وعمليات بحثك وإشعاراتك وتقييماتك، ويسجّل خروجك من كل الهواتف. وقد يستغرق محو بيانات الحساب الكبير من الخادم بضع دقائق أخرى. وتبقى بياناتك في النسخ الاحتياطية السابقة إلى أن تُتلف تلك النسخ.',
         'يحتفظ الطرف الآخر بنص المحادثة باسم «مستخدم محذوف» دون مرفقاتك ومواقعك. وتبقى بلاغاتك دون اسمك وملاحظاتك.',
         'تبقى بصمة مشفّرة لبريدك، لا يمكن استرجاعه منها، نحو ساعة بعد طلب رمز الدخول. وإن كان حسابك موقوفًا عند حذفه فنحتفظ ببصمة مماثلة دائمًا لمنع التسجيل به مجددًا.',
       ],

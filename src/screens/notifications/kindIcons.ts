@@ -7,6 +7,7 @@ export const kindIcons: Record<Notification['kind'], IconName> = {
   follow: 'account-heart-outline',
   priceDrop: 'trending-down',
   chat: 'chat-outline',
+  licence: 'check-decagram-outline',
   moderation: 'shield-outline',
   unsupported: 'cellphone-arrow-down',
 };

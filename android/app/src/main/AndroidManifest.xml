@@ -76,6 +76,7 @@
                 <category android:name="android.intent.category.DEFAULT" />
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="https" android:host="${apiHost}" android:pathPrefix="${apiPath}/a/" />
+                <data android:scheme="https" android:host="${apiHost}" android:pathPrefix="${apiPath}/s/" />
             </intent-filter>
         </activity>
     </application>
