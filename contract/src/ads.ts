@@ -5,7 +5,7 @@ import { adStatuses, type OwnerAction } from './adStatus';
 import { adFieldNames } from './adValues';
 import { accelerationShape } from './catalogueSpecs';
 import { endpoint, jsonParam } from './endpoint';
-import { choice, id, timestamp } from './fields';
+import { choice, clearable, id, priceAed, timestamp } from './fields';
 import { media } from './media';
 import { createBaselineSchema } from './merge';
 import { withFallback } from './reply';
@@ -65,6 +65,11 @@ export type PlateCard = z.output<typeof plateCard>;
 export const adCard = z.discriminatedUnion('kind', [carCard, plateCard]);
 export type AdCard = z.output<typeof adCard>;
 
+export const confirmationDueAt = timestamp
+  .nullable()
+  .default(null)
+  .describe('For an owner who was asked to confirm the ad: when it is, or was, paused otherwise.');
+
 const details = {
   description: z.string(),
   language: z.string(),
@@ -81,6 +86,11 @@ const details = {
   duplicate: z.boolean(),
   createdAt: timestamp,
   updatedAt: timestamp,
+  confirmedAt: timestamp
+    .nullable()
+    .default(null)
+    .describe('When the seller last published, edited, resumed or confirmed the ad.'),
+  confirmationDueAt,
 };
 
 const carAd = carCard
@@ -120,6 +130,14 @@ const baseline = createBaselineSchema([...adFieldNames.car, ...adFieldNames.plat
   .extend({ mediaKeys: adChanges.car.shape.mediaKeys, status: z.enum(adStatuses).optional() })
   .describe('The values that the edit was made from, to merge it with changes since then.')
   .optional();
+
+export const saleFields = z
+  .object({
+    conversationId: id.nullable().describe("The seller's conversation with the buyer."),
+    soldPriceAed: clearable(priceAed),
+  })
+  .partial();
+export type SaleFields = z.output<typeof saleFields>;
 
 export const adEndpoints = {
   create: endpoint({
@@ -169,5 +187,8 @@ export const adEndpoints = {
   publish: ownerAction('publish', 'Publish a draft'),
   pause: ownerAction('pause', 'Take an ad out of search for now'),
   resume: ownerAction('resume', 'Put a paused ad back'),
-  sold: ownerAction('sold', 'Mark an ad as sold'),
+  sold: endpoint({
+    ...ownerAction('sold', 'Mark an ad as sold, or correct the buyer and price of a sold ad'),
+    body: saleFields,
+  }),
 };

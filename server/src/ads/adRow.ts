@@ -29,6 +29,9 @@ export interface AdRow
   createdAt: number;
   updatedAt: number;
   publishedAt: number | null;
+  confirmedAt: number | null;
+  /** Set while a reminder to confirm the ad is unanswered. */
+  remindedAt: number | null;
 }
 
 /** No `before` for a new ad, and no `after` for a deleted one. */

@@ -25,6 +25,7 @@ const savedColumns = [
   ...['status', 'statusBeforeHidden', 'hiddenReason', 'language', 'updatedAt', 'publishedAt'],
   ...['variantName', 'coverKey', 'coverTint', 'photoCount'],
   ...['statedSpecs', 'accel0to100s', 'isAccelEstimated'],
+  ...['confirmedAt', 'remindedAt'],
 ];
 const assignments = savedColumns.map(column => `${column} = :${column}`).join(', ');
 
@@ -71,6 +72,8 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       ...(mediaKeys && summariseMedia(media.replace(holder, mediaKeys))),
       language: languageOfText(stated.description),
       updatedAt: now(),
+      confirmedAt: ad.publishedAt === null ? null : now(),
+      remindedAt: null,
     };
   }
 
@@ -157,7 +160,9 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       if (state.status === ad.status && hiddenReason === ad.hiddenReason) return ad;
 
       const publishedAt = ad.publishedAt ?? (state.status === 'active' ? now() : null);
-      const after = { ...ad, ...state, hiddenReason, publishedAt, updatedAt: now() };
+      const confirmedAt = action === 'publish' || action === 'resume' ? now() : ad.confirmedAt;
+      const timestamps = { publishedAt, confirmedAt, remindedAt: null, updatedAt: now() };
+      const after = { ...ad, ...state, ...timestamps, hiddenReason };
       return db.transaction(() => {
         if (maySee(after) !== maySee(ad)) media.setPublic([ad.id], maySee(after));
         return save(ad, after);
@@ -200,6 +205,23 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
     /** Derived from the ad's offers, so this is no edit and emits no `adsChanged`. */
     setReserved: (id: string, isReserved: boolean) =>
       db.run('UPDATE ads SET reserved = ? WHERE id = ?', Number(isReserved), id),
+
+    /**
+     * Records that the active ads among `ids` are still for sale. This is no edit, so it leaves
+     * `updatedAt` and emits no `adsChanged`.
+     */
+    confirm: (ids: string[]) =>
+      db.run(
+        `UPDATE ads SET confirmedAt = :now, remindedAt = NULL
+         WHERE ${HAS_LISTED_ID} AND status = 'active'`,
+        { ids: JSON.stringify(ids), now: now() },
+      ),
+
+    markReminded: (id: string) => db.run('UPDATE ads SET remindedAt = ? WHERE id = ?', now(), id),
+
+    /** Unlike the seller's own pause, this keeps `remindedAt`, which shows them the reason. */
+    pauseUnconfirmed: (ad: AdRow) =>
+      db.transaction(() => save(ad, { ...ad, status: 'paused', updatedAt: now() })),
 
     /** The rating is derived from other ads, so this is no edit and emits no `adsChanged`. */
     setPriceRating: (num: number, priceRating: AdRow['priceRating']) =>

@@ -6,6 +6,7 @@ import { revealPhone } from '../accounts/revealPhone';
 import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
 import type { AdRow } from './adRow';
+import { getConfirmationDueAt } from './confirmationDueAt';
 import { presentSpecs } from './specs';
 
 /** A whole ad, with as much as this viewer may know. */
@@ -26,6 +27,8 @@ export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefin
     duplicate: viewer?.id === ad.sellerId && ads.duplicateOf(ad) !== undefined,
     createdAt: isoTime(ad.createdAt),
     updatedAt: isoTime(ad.updatedAt),
+    confirmedAt: ad.confirmedAt === null ? null : isoTime(ad.confirmedAt),
+    confirmationDueAt: viewer?.id === ad.sellerId ? getConfirmationDueAt(ad) : null,
   };
   if (ad.kind === 'plate') return { ...cards.ofPlate(ad), ...details };
 
