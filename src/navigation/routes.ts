@@ -28,6 +28,8 @@ export type Routes = {
 
   MyAds: { status?: AdStatus } | undefined;
   ImportStock: undefined;
+  StockPhotos: undefined;
+  PublishStock: undefined;
   /** `id` is the draft to start at. */
   PublishDrafts: { id?: string } | undefined;
 
@@ -50,9 +52,12 @@ export type Routes = {
 
   Moderation: undefined;
   Case: Target;
+  LicenceQueue: undefined;
 
   SignIn: undefined;
   EditProfile: undefined;
+  EditShop: undefined;
+  Licence: undefined;
   Settings: undefined;
   DeleteAccount: undefined;
 

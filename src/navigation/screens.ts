@@ -12,6 +12,7 @@ import { savedScreens } from '../screens/saved';
 import { searchScreens } from '../screens/search';
 import { sellScreens } from '../screens/sell';
 import { sellerScreens } from '../screens/seller';
+import { shopScreens } from '../screens/shop';
 import { stockScreens } from '../screens/stock';
 import type { ScreenList } from './screenList';
 import { TabsScreen } from './TabsScreen';
@@ -32,5 +33,6 @@ export const screens: ScreenList = {
   ...searchScreens,
   ...sellScreens,
   ...sellerScreens,
+  ...shopScreens,
   ...stockScreens,
 };

@@ -54,6 +54,13 @@ const screenCases = {
   }),
   SignIn: () => ({ path: 'sign-in', user: null, text: t('auth.sendCode') }),
   EditProfile: () => ({ path: 'profile/edit', text: t('account.addPhoto') }),
+  EditShop: () => ({ path: 'profile/shop', user: 'seller', text: t('shop.openingHours') }),
+  Licence: () => ({ path: 'profile/licence', user: 'seller', text: t('licence.sendPdf') }),
+  LicenceQueue: () => ({
+    path: 'moderation/licences',
+    user: 'moderator',
+    text: t('licence.queue.emptyTitle'),
+  }),
   Settings: () => ({ path: 'settings', text: t('notifications.switches.priceDrops') }),
   DeleteAccount: () => ({ path: 'settings/delete-account', text: t('leaving.action') }),
   Safety: () => ({ path: 'safety', text: 'hello@sikka.example' }),

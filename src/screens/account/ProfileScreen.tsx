@@ -19,6 +19,7 @@ import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { sellersApi } from '../../store/api/sellers';
+import { LicenceQueueRow } from '../moderation/licences/LicenceQueueRow';
 import { ModerationRow } from '../moderation/ModerationRow';
 import { MyAdsRow } from '../myAds/MyAdsRow';
 import { GuestInvitation } from './GuestInvitation';
@@ -83,7 +84,22 @@ export function ProfileScreen() {
               onPress={() => stack.navigate('Seller', { id: user.id })}
             />
           )}
+          {user?.sellerType === 'trader' && (
+            <ListRow
+              icon="storefront-outline"
+              label={t('shop.title')}
+              onPress={() => stack.navigate('EditShop')}
+            />
+          )}
+          {user?.sellerType === 'trader' && (
+            <ListRow
+              icon="check-decagram-outline"
+              label={t('licence.title')}
+              onPress={() => stack.navigate('Licence')}
+            />
+          )}
           {user?.role === 'moderator' && <ModerationRow />}
+          {user?.role === 'moderator' && <LicenceQueueRow />}
           <ListRow
             icon="cog-outline"
             label={t('account.settings')}

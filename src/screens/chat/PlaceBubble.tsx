@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { MapSheet } from '../../components/map/MapSheet';
 import { Button } from '../../components/ui';
 import type { Coordinates } from '../../device/types';
 import { useDevice } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
 import { TileBubble, type BubbleProps } from './Bubble';
-import { MapSheet } from './MapSheet';
 
 export function PlaceBubble({ place, ...bubble }: BubbleProps & { place: Coordinates }) {
   const { t } = useWords();
@@ -23,7 +23,13 @@ export function PlaceBubble({ place, ...bubble }: BubbleProps & { place: Coordin
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <MapSheet title={title} center={place} pin={place} onClose={() => setIsOpen(false)}>
+        <MapSheet
+          title={title}
+          safetyTip={t('chat.meetingTip')}
+          center={place}
+          pin={place}
+          onClose={() => setIsOpen(false)}
+        >
           <Button
             icon="directions"
             label={t('chat.openInMaps')}

@@ -12,6 +12,7 @@ import { sellersApi } from '../../store/api/sellers';
 import { space } from '../../theme';
 import { ReviewCard } from './ReviewCard';
 import { SellerSummary } from './SellerSummary';
+import { ShopDetails } from './ShopDetails';
 
 type Shelf = AdKind | 'reviews';
 type Item = AdCard | Review;
@@ -41,6 +42,7 @@ export function SellerLists({ seller }: { seller: SellerProfile }) {
       ListHeaderComponent={
         <Column gap="md" style={styles.top}>
           <SellerSummary seller={seller} onReview={() => choose('reviews')} />
+          {seller.shop && <ShopDetails name={seller.displayName} shop={seller.shop} />}
           {shelves.length > 1 && (
             <Segmented<Shelf>
               label={seller.displayName}

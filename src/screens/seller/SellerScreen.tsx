@@ -1,7 +1,9 @@
 import { CompareTray } from '../../components/compare/CompareTray';
 import { ReportMenu } from '../../components/report/ReportMenu';
-import { EmptyState, Header, Loaded, Screen, Skeleton } from '../../components/ui';
+import { EmptyState, Header, IconButton, Loaded, Screen, Skeleton } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
+import { useDevice } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { hasCode } from '../../services/requestError';
@@ -10,18 +12,28 @@ import { SellerLists } from './SellerLists';
 
 export function SellerScreen({ route, navigation }: ScreenProps<'Seller'>) {
   const { t } = useWords();
+  const device = useDevice();
+  const toast = useToast();
   const { id } = route.params;
   const mine = useIsMine(id);
   // A message sent a moment ago earns the right to review.
   const query = sellersApi.useSellerQuery({ id });
   const gone = hasCode(query.error, 'notFound');
   const name = query.currentData?.displayName;
+  const shareUrl = query.currentData?.shareUrl;
 
   const header = (
     <Header
       title={t(mine ? 'seller.mine' : 'seller.title')}
       subtitle={mine || gone ? undefined : name}
     >
+      {!!name && !!shareUrl && !gone && (
+        <IconButton
+          icon="share-variant-outline"
+          label={t('ad.share')}
+          onPress={() => device.share({ title: name, url: shareUrl }).catch(toast.error)}
+        />
+      )}
       {!!name && !mine && !gone && (
         <ReportMenu title={name} target={{ targetType: 'user', targetId: id }} />
       )}

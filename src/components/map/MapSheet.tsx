@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Notice, Sheet } from '../../components/ui';
+import { Card, Column, Notice, Sheet } from '../ui';
 import type { PinMapProps } from '../../device/types';
 import { useDevice } from '../../hooks/useServices';
 import { useWords } from '../../i18n/format';
@@ -8,18 +8,24 @@ import { space, useTheme } from '../../theme';
 
 interface Props extends Pick<PinMapProps, 'center' | 'pin' | 'onPin'> {
   title: string;
+  safetyTip?: string;
   onClose(): void;
 }
 
-/** A place is shared in order to meet, so the map always comes with advice on meeting. */
-export function MapSheet({ title, onClose, children, ...map }: PropsWithChildren<Props>) {
+export function MapSheet({
+  title,
+  safetyTip,
+  onClose,
+  children,
+  ...map
+}: PropsWithChildren<Props>) {
   const { t } = useWords();
   const { dark } = useTheme();
   const { PinMap } = useDevice();
   return (
     <Sheet tall title={title} onClose={onClose}>
       <Column grow gap="md" style={styles.body}>
-        <Notice icon="shield-check-outline" text={t('chat.meetingTip')} />
+        {!!safetyTip && <Notice icon="shield-check-outline" text={safetyTip} />}
         <Card flush grow>
           <PinMap {...map} label={t('chat.map')} dark={dark} style={StyleSheet.absoluteFill} />
         </Card>
