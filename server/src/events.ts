@@ -40,6 +40,8 @@ export interface Events {
   shopContacted: { sellerId: string; buyerId: string };
   /** `rejectionReason` is null if the trade licence was approved. */
   licenceDecided: { traderId: string; rejectionReason: string | null };
+  /** An active ad's `priceRating` changed. That is no edit, so `adsChanged` is not emitted. */
+  priceRatingChanged: { ad: AdRow };
   /** An active ad fell below every price that it has had. */
   priceDropped: { ad: AdRow; fromAed: number };
 }

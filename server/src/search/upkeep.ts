@@ -68,6 +68,7 @@ export function maintainIndex(context: Context): Listener[] {
 
   return [
     onEvent('adsChanged', ({ changes }) => applyAdChanges(changes)),
+    onEvent('priceRatingChanged', ({ ad }) => search.reindexAds([ad.num])),
 
     // An ad's keys also depend on the catalogue's Arabic names and variants.
     onEvent('adsResolved', ({ ads }) =>
