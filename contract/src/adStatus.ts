@@ -10,8 +10,7 @@ export interface AdState {
 /** A sold ad stays sold while a moderator hides it. */
 export const isSold = (ad: AdState) => (ad.statusBeforeHidden ?? ad.status) === 'sold';
 
-export const ownerActions = ['publish', 'pause', 'resume', 'sold'] as const;
-export type OwnerAction = (typeof ownerActions)[number];
+export type OwnerAction = 'publish' | 'pause' | 'resume' | 'sold';
 export type AdAction = OwnerAction | 'hide' | 'restore';
 
 const moves: Record<AdAction, { from: AdStatus[]; to?: AdStatus }> = {

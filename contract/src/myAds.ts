@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { carCard, plateCard } from './ads';
+import { carCard, confirmationDueAt, plateCard } from './ads';
 import { metricCounts } from './adStats';
 import { adStatuses } from './adStatus';
 import { endpoint, listOf, pageQuery } from './endpoint';
@@ -15,6 +15,7 @@ export type BulkAction = (typeof bulkActions)[number];
 const ownerFields = {
   hiddenReason: z.string().nullable(),
   updatedAt: timestamp,
+  confirmationDueAt,
   totals: metricCounts.describe('Over the whole life of the ad.'),
 };
 

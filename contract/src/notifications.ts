@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { publicUser } from './accounts';
 import { adCard } from './ads';
+import type { AdStatus } from './adStatus';
 import { endpoint, listOf, pageQuery } from './endpoint';
 import { id, timestamp } from './fields';
 import type { Search } from './filters';
@@ -18,6 +19,9 @@ export const appLinks = {
     `${LINK_PREFIX}results?search=${encodeURIComponent(JSON.stringify(search))}`,
   seller: (sellerId: string) => `${LINK_PREFIX}seller/${sellerId}`,
   licence: `${LINK_PREFIX}profile/licence`,
+  myAds: (status: AdStatus) => `${LINK_PREFIX}my-ads/${status}`,
+  reviews: (sellerId: string) => `${LINK_PREFIX}seller/${sellerId}?tab=reviews`,
+  writeReview: (sellerId: string) => `${LINK_PREFIX}seller/${sellerId}/review`,
   profile: `${LINK_PREFIX}profile`,
 };
 
@@ -30,6 +34,9 @@ const notificationKind = z.enum([
   'priceDrop',
   'chat',
   'moderation',
+  'unconfirmedAds',
+  'reviewInvitation',
+  'review',
   'licence',
 ]);
 

@@ -10,7 +10,7 @@ export const COPY_LIFE_DAYS = 90;
 
 /** What a report or a moderator's decision is about. */
 export const target = z.object({
-  targetType: z.enum(['ad', 'review', 'user'], 'notAChoice'),
+  targetType: z.enum(['ad', 'review', 'reply', 'user'], 'notAChoice'),
   targetId: id,
 });
 export type Target = z.output<typeof target>;
@@ -41,7 +41,7 @@ export const reportEndpoints = {
   create: endpoint({
     method: 'POST',
     path: '/reports',
-    summary: 'Report an ad, a review or a user. A second report amends your open one',
+    summary: 'Report an ad, a review, a reply or a user. A second report amends your open one',
     access: 'member',
     body: newReport,
     reply: target

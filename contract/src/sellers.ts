@@ -14,6 +14,8 @@ const sellerProfile = publicUser
     /** Whether the reader has chatted with this seller as a buyer, and has yet to review them. */
     mayReview: z.boolean(),
     myReview: review.nullable(),
+    /** Whether this seller has named the reader as the buyer of a sold ad. */
+    soldToMe: z.boolean().default(false),
     shop: shop.nullable().default(null).describe('Null for a private seller.'),
     shareUrl: z.string().nullable().default(null).describe('The web page of the shop.'),
     /** Only its owner and moderators are given a hidden profile. */

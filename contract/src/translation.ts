@@ -22,6 +22,7 @@ export const needsTranslating = (text: string, reader: TextLanguage) =>
 
 const language = z.enum(textLanguages);
 const target = z.object({ language });
+const translatedText = z.object({ text: z.string() });
 
 export const translationEndpoints = {
   languages: endpoint({
@@ -45,6 +46,22 @@ export const translationEndpoints = {
     summary: 'A message from one of your conversations in another language',
     access: 'account',
     body: target,
-    reply: z.object({ text: z.string() }),
+    reply: translatedText,
+  }),
+  review: endpoint({
+    method: 'POST',
+    path: '/reviews/:id/translate',
+    summary: 'A public review in another language',
+    access: 'public',
+    body: target,
+    reply: translatedText,
+  }),
+  reply: endpoint({
+    method: 'POST',
+    path: '/reviews/:id/reply/translate',
+    summary: "The seller's public reply to a review in another language",
+    access: 'public',
+    body: target,
+    reply: translatedText,
   }),
 };

@@ -1,3 +1,4 @@
+import type { Target } from '@sikka/contract/reports';
 import type { UserRow } from './accounts/userRow';
 import type { AdChange, AdRow } from './ads/adRow';
 
@@ -7,6 +8,16 @@ export interface Events {
   adsChanged: { changes: AdChange[] };
   /** These ads were checked against a changed catalogue, whether or not that changed them. */
   adsResolved: { ads: AdRow[] };
+  /** A seller was reminded of `adCount` ads, or they were paused. `adId` is set if there is one. */
+  adsUnconfirmed: {
+    sellerId: string;
+    stage: 'reminded' | 'paused';
+    adCount: number;
+    adId?: string;
+  };
+  /** The seller named, changed or removed the buyer of a sold ad. */
+  buyerChanged: { ad: AdRow; buyerId: string | null; previousBuyerId: string | null };
+  reviewCreated: { reviewId: string; authorId: string; sellerId: string };
   /** Someone other than its seller opened an ad. `viewer` is a user's id or a guest's address. */
   adViewed: { ad: AdRow; viewer: string };
   /** A favourite was added (`delta` 1) or removed (-1). `createdAt` is when it was added. */
@@ -31,7 +42,7 @@ export interface Events {
   /** A moderator acted on something of `ownerId`'s, who is to be told. */
   moderated: {
     action: 'hide' | 'restore';
-    targetType: 'ad' | 'review' | 'user';
+    targetType: Target['targetType'];
     targetId: string;
     ownerId: string;
     reason: string;

@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts';
+import { adConfirmationFeature } from './adConfirmation';
 import { adsFeature } from './ads';
 import { adStatsFeature } from './adStats';
 import { alertsFeature } from './alerts';
@@ -17,6 +18,7 @@ import { myAdsFeature } from './myAds';
 import { notificationsFeature } from './notifications';
 import { pricesFeature } from './prices';
 import { reviewsFeature } from './reviews';
+import { salesFeature } from './sales';
 import { searchFeature } from './search';
 import { sellersFeature } from './sellers';
 import { shareFeature } from './share';
@@ -30,6 +32,8 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   searchFeature,
   mediaFeature,
   adsFeature,
+  adConfirmationFeature,
+  salesFeature,
   catalogueFeature,
   accountsFeature,
   chatFeature,

@@ -4,6 +4,7 @@ import { accountEndpoints } from '@sikka/contract/accounts';
 import { adEndpoints } from '@sikka/contract/ads';
 import { alertEndpoints } from '@sikka/contract/alerts';
 import { licenceEndpoints } from '@sikka/contract/licences';
+import { reviewEndpoints } from '@sikka/contract/reviews';
 import { aPlate, draftCar, publishCar, publishPlate, uploadPhoto } from './ads';
 import { say, startChat } from './chat';
 import { leaveReview, report, targetOf } from './trust';
@@ -28,6 +29,11 @@ export async function createPausedAd(owner) {
   return { id };
 }
 
+export async function createSoldAd(owner) {
+  const { id } = await owner.call(adEndpoints.sold, await publishPlate(owner));
+  return { id };
+}
+
 export async function createHiddenAd(owner, { moderator }) {
   const ad = await publishPlate(owner);
   await moderator.hide(ad);
@@ -47,6 +53,17 @@ export async function createAlert(owner) {
 
 export async function createReview(owner, { server, otherAd }) {
   const { id } = await leaveReview(server, owner, otherAd, 5);
+  return { id };
+}
+
+export async function receiveReview(owner, { server }) {
+  const { id } = await leaveReview(server, server.member(), await publishPlate(owner), 5, 'Good');
+  return { id };
+}
+
+export async function createReply(owner, context) {
+  const { id } = await receiveReview(owner, context);
+  await owner.call(reviewEndpoints.saveReply, { id, text: 'Thank you' });
   return { id };
 }
 

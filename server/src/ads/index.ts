@@ -1,5 +1,4 @@
 import { adEndpoints } from '@sikka/contract/ads';
-import { ownerActions } from '@sikka/contract/adStatus';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { presentAd } from './details';
@@ -33,7 +32,7 @@ export function adsFeature(context: Context): Feature {
         return presentAd(context, ads.update(ad, changes), user);
       }),
       route(adEndpoints.remove, ({ user, params }) => ads.remove(ads.owned(params.id, user))),
-      ...ownerActions.map(action =>
+      ...(['publish', 'pause', 'resume'] as const).map(action =>
         route(adEndpoints[action], ({ user, params }) =>
           presentAd(context, ads.act(ads.owned(params.id, user), action), user),
         ),

@@ -33,7 +33,7 @@ export function caseFor(context: Context, target: Target, moderator: UserRow): C
   const subject = subjectOf(context, target);
   const ownerId = (known ?? subject)?.ownerId;
   if (!ownerId) throw notFound(target.targetType);
-  if ([ownerId, subject?.reviewedSeller?.id].includes(moderator.id)) {
+  if ([ownerId, subject?.reviewedSeller?.id, subject?.reviewAuthorId].includes(moderator.id)) {
     throw new Refusal(403, 'ownCase', 'This concerns you, so another moderator must decide it.');
   }
   return known ?? { ...target, ownerId, status: null, since: null, place: 0, hiddenReason: null };

@@ -1,5 +1,6 @@
 import { MINUTE } from '@sikka/contract/time';
 import type { Context } from '../feature';
+import { createReplies } from '../reviews/replies';
 import { createReviews } from '../reviews/reviews';
 import type { CaseRow } from './cases';
 
@@ -20,6 +21,7 @@ export type Hiding = ReturnType<typeof createHiding>;
 export function createHiding(context: Context) {
   const { db, ads, users, jobs } = context;
   const reviews = createReviews(context);
+  const replies = createReplies(context);
 
   function setAdHidden(id: string, reason: string | null) {
     const ad = ads.find(id);
@@ -74,6 +76,8 @@ export function createHiding(context: Context) {
       const effectiveReason = hiddenReason ?? users.get(ownerId).hiddenReason;
       if (targetType === 'user') setUserHidden(targetId, hiddenReason);
       else if (targetType === 'ad') setAdHidden(targetId, effectiveReason);
+      // A reply appears only on its owner's profile, so hiding the owner already hides it.
+      else if (targetType === 'reply') replies.setReplyHidden(targetId, hiddenReason);
       else reviews.setHidden([targetId], effectiveReason);
     },
 

@@ -6,13 +6,15 @@ import type { Target } from '@sikka/contract/reports';
 import { isOnboarded, type UserRow } from '../accounts/userRow';
 import type { AdRow } from '../ads/adRow';
 import type { Context } from '../feature';
-import type { ReviewRow } from '../reviews/reviewRow';
+import type { ReplyRow, ReviewRow } from '../reviews/reviewRow';
 
-/** An ad, a review or a user as it is now, in the one shape that moderation needs. */
+/** A target as it is now, in the one shape that moderation needs. */
 interface Subject {
   id: string;
   ownerId: string;
   reviewedSeller?: CaseSummary['reviewedSeller'];
+  /** For a reply: who wrote the review that it answers. */
+  reviewAuthorId?: string;
   isPublic: boolean;
   content: Content;
   ad?: AdCard;
@@ -42,6 +44,28 @@ const loaders: Record<Target['targetType'], (context: Context, ids: string) => S
         reviewedSeller: { id: review.sellerId, displayName: review.sellerName },
         isPublic: review.hiddenReason === null,
         content: { text: review.text, stars: review.stars },
+      })),
+
+  reply: ({ db }, ids) =>
+    db
+      .all<
+        ReplyRow &
+          Pick<ReviewRow, 'sellerId' | 'authorId'> & { sellerName: string; isPublic: 0 | 1 }
+      >(
+        `SELECT reply.*, sellerId, authorId, displayName AS sellerName,
+           coalesce(reply.hiddenReason, reviews.hiddenReason, users.hiddenReason) IS NULL AS isPublic
+         FROM review_replies AS reply
+           CROSS JOIN reviews ON reviews.id = reviewId CROSS JOIN users ON users.id = sellerId
+         WHERE reply.id ${AMONG_IDS} AND reply.text IS NOT NULL`,
+        ids,
+      )
+      .map(reply => ({
+        id: reply.id,
+        ownerId: reply.sellerId,
+        reviewedSeller: { id: reply.sellerId, displayName: reply.sellerName },
+        reviewAuthorId: reply.authorId,
+        isPublic: reply.isPublic === 1,
+        content: { text: reply.text },
       })),
 
   user: ({ db }, ids) =>

@@ -8,6 +8,7 @@ import {
 } from '@sikka/contract/myAds';
 import { isoTime } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
+import { getConfirmationDueAt } from '../ads/confirmationDueAt';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route, type Call } from '../http/route';
@@ -22,6 +23,7 @@ export function myAdsFeature(context: Context): Feature {
     const ownerFields = {
       hiddenReason: row.hiddenReason,
       updatedAt: isoTime(row.updatedAt),
+      confirmationDueAt: getConfirmationDueAt(row),
       totals: { views: row.views, favourites: row.favourites, chats: row.chats },
     };
     return row.kind === 'car'

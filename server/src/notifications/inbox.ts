@@ -11,11 +11,13 @@ import { wordingOf } from './wording';
 const SUMMARISED_ADS = `json_each(notice, '$.adNums') CROSS JOIN ads AS held ON held.num = value
   WHERE held.status = 'active'`;
 
-/** Leaves out what tells of an ad that is deleted, or hidden from its reader. */
+/** Leaves out what tells of an ad or a review that is deleted, or hidden from its reader. */
 const shown = (joins = '') => `notifications AS n LEFT JOIN ads ON ads.id = n.adId ${joins}
   WHERE CASE
     WHEN n.adId IS NOT NULL THEN ${IS_PUBLIC_AD} OR ads.sellerId = n.userId
     WHEN notice ->> 'kind' = 'summary' THEN EXISTS (SELECT 1 FROM ${SUMMARISED_ADS})
+    WHEN notice ->> 'kind' = 'review' THEN EXISTS (SELECT 1 FROM reviews
+      WHERE reviews.id = notice ->> 'reviewId' AND reviews.hiddenReason IS NULL)
     ELSE TRUE END`;
 
 const COUNT = `SELECT count(*) FROM ${shown()} AND userId = ?`;

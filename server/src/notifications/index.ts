@@ -7,6 +7,7 @@ import { broadcastAds } from './broadcasts';
 import { announceChats } from './chats';
 import { createInbox } from './inbox';
 import { createNotify } from './notify';
+import { announceReviews } from './reviews';
 import { getSwitches, setSwitches } from './switches';
 import { createUnsubscribeRoutes } from './unsubscribe';
 
@@ -52,6 +53,10 @@ export function notificationsFeature(context: Context): Feature {
     listeners: [
       ...broadcastAds(context, notify),
       ...announceChats(context, inbox, notify),
+      ...announceReviews(context, notify),
+      onEvent('adsUnconfirmed', ({ sellerId, ...details }) =>
+        notify(sellerId, { kind: 'unconfirmedAds', ...details }),
+      ),
       onEvent('adViewed', ({ ad, viewer }) => inbox.markRead(viewer, { adId: ad.id })),
       onEvent('viewingDue', ({ userId, conversationId, adId, startsAt }) =>
         notify(userId, { kind: 'viewingReminder', adId, chatId: conversationId, startsAt }),

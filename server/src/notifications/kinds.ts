@@ -20,6 +20,9 @@ export const kindPolicies: Record<Notice['kind'], KindPolicy> = {
   viewingReminder: { switchName: 'chats', isImportant: true },
   availableAgain: { switchName: 'chats', isImportant: true },
   moderation: { isImportant: true },
+  unconfirmedAds: { isImportant: true },
+  reviewInvitation: { isImportant: true },
+  review: { isImportant: true },
   licence: { isImportant: true },
 };
 

@@ -14,6 +14,9 @@ export type Notice =
   | { kind: 'viewingReminder'; adId: string; chatId: string; startsAt: number }
   | { kind: 'availableAgain'; adId: string; chatId: string }
   | { kind: 'licence'; rejectionReason: string | null }
+  | ({ kind: 'unconfirmedAds' } & Omit<Events['adsUnconfirmed'], 'sellerId'>)
+  | { kind: 'reviewInvitation'; adId: string; senderId: string }
+  | { kind: 'review'; reviewId: string; senderId: string }
   | ({ kind: 'moderation'; adId?: string } & Verdict);
 
 /** Tells a user, within the transaction under way. False if they have switched that kind off. */

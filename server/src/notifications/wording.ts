@@ -26,7 +26,7 @@ interface Facts extends NotificationRow {
 /** A notice in its reader's language, with the link that it opens. */
 export function wordingOf(
   notice: Notice,
-  { language, ad, personName, messageKind, messageBody, adsLeft }: Facts,
+  { userId, language, ad, personName, messageKind, messageBody, adsLeft }: Facts,
   makes: Make[],
 ): Pick<Notification, 'title' | 'body' | 'link'> {
   const say = phrases[language];
@@ -83,6 +83,20 @@ export function wordingOf(
       return notice.rejectionReason === null
         ? saying(say.licence.approved, [say.licence.badgeShown], appLinks.licence)
         : saying(say.licence.rejected, [notice.rejectionReason], appLinks.licence);
+    case 'unconfirmedAds': {
+      const { stage, adCount } = notice;
+      const { title, body } = say.unconfirmedAds[stage][adCount === 1 ? 'one' : 'several'];
+      const link = appLinks.myAds(stage === 'paused' ? 'paused' : 'active');
+      return saying(title, [adName ?? say.adCount(formatNumber(adCount)), body], link);
+    }
+    case 'reviewInvitation':
+      return saying(
+        say.reviewInvitation,
+        [adName, say.reviewSeller(personName)],
+        appLinks.writeReview(notice.senderId),
+      );
+    case 'review':
+      return saying(say.newReview(personName), [say.replyHint], appLinks.reviews(userId));
     case 'moderation': {
       const { action, targetType, reason } = notice;
       const details = [adName, action === 'hide' ? reason : say.visibleAgain];

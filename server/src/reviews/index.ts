@@ -1,16 +1,20 @@
 import { reviewEndpoints } from '@sikka/contract/reviews';
 import { HOUR } from '@sikka/contract/time';
 import { visibleSeller } from '../accounts/visibleSeller';
+import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route } from '../http/route';
-import { presentReview, type Author, type ReviewRow } from './reviewRow';
+import { presentReview } from './presentReview';
+import { createReplies } from './replies';
+import type { ReviewRow } from './reviewRow';
 import { createReviews } from './reviews';
 
 const REVIEW_RATE = { limit: 60, windowMs: HOUR };
 
 export function reviewsFeature(context: Context): Feature {
   const reviews = createReviews(context);
+  const replies = createReplies(context);
 
   return {
     routes: [
@@ -18,14 +22,13 @@ export function reviewsFeature(context: Context): Feature {
         pageOf(query, {
           total: visibleSeller(context, params.id, user).ratingCount,
           rows: window =>
-            context.db.all<ReviewRow & Author>(
-              `SELECT reviews.*, displayName, avatarKey FROM reviews JOIN users ON users.id = authorId
-               WHERE sellerId = :id AND reviews.hiddenReason IS NULL
+            context.db.all<ReviewRow>(
+              `SELECT * FROM reviews WHERE sellerId = :id AND hiddenReason IS NULL
                  AND num < :after ORDER BY num DESC LIMIT :limit OFFSET :offset`,
               { ...window, id: params.id },
             ),
           keyOf: row => row.num,
-          present: rows => rows.map(row => presentReview(context, row, row)),
+          present: rows => rows.map(row => presentReview(context, row, user)),
         }),
       ),
       route(
@@ -42,6 +45,26 @@ export function reviewsFeature(context: Context): Feature {
       route(reviewEndpoints.remove, ({ user, params }) =>
         reviews.remove(reviews.owned(params.id, user.id)),
       ),
+      route(reviewEndpoints.saveReply, ({ user, params, body }) => {
+        const review = reviews.getReceivedReview(params.id, user.id);
+        replies.saveReply(review.id, body.text);
+        return presentReview(context, review, user);
+      }),
+      route(reviewEndpoints.removeReply, ({ user, params }) =>
+        replies.removeReply(reviews.getReceivedReview(params.id, user.id).id),
+      ),
+      route(reviewEndpoints.answerPurchase, ({ user, params, body }) => {
+        const { authorId } = reviews.getReceivedReview(params.id, user.id);
+        reviews.answerPurchase(authorId, user.id, body.answer);
+        return presentReview(context, reviews.getReceivedReview(params.id, user.id), user);
+      }),
+    ],
+
+    listeners: [
+      // A purchase that both had agreed on stays confirmed without the sale.
+      onEvent('buyerChanged', ({ ad, previousBuyerId }) => {
+        if (previousBuyerId) reviews.answerPurchase(previousBuyerId, ad.sellerId, 'confirmed');
+      }),
     ],
 
     // The cascade would remove them too, but would leave the ratings as they were.

@@ -7,7 +7,7 @@ import type { Context } from '../feature';
 import type { ReviewRow } from './reviewRow';
 
 /** Every change to a review goes through here, so that its seller's rating follows. */
-export function createReviews({ db, users, now }: Context) {
+export function createReviews({ db, users, events, now }: Context) {
   const written = (authorId: string, sellerId: string) =>
     db.get<ReviewRow>(
       'SELECT * FROM reviews WHERE authorId = ? AND sellerId = ? AND NOT withdrawn',
@@ -49,6 +49,24 @@ export function createReviews({ db, users, now }: Context) {
     qualifyingChat,
     owned,
 
+    /** A visible review of this seller. */
+    getReceivedReview(id: string, sellerId: string) {
+      const row = db.get<ReviewRow>(
+        'SELECT * FROM reviews WHERE id = ? AND hiddenReason IS NULL',
+        id,
+      );
+      if (row?.sellerId !== sellerId) throw notFound('review');
+      return row;
+    },
+
+    /** A confirmation is final, so that a seller cannot withdraw it over a bad review. */
+    answerPurchase: (authorId: string, sellerId: string, answer: ReviewRow['purchaseAnswer']) =>
+      db.run(
+        `UPDATE reviews SET purchaseAnswer = ?
+         WHERE authorId = ? AND sellerId = ? AND bought AND purchaseAnswer IS NOT 'confirmed'`,
+        [answer, authorId, sellerId],
+      ),
+
     starCounts(sellerId: string) {
       const counts = db.all<{ stars: number; count: number }>(
         `SELECT stars, count(*) AS count FROM reviews
@@ -58,7 +76,7 @@ export function createReviews({ db, users, now }: Context) {
       return starScale.map(stars => counts.find(each => each.stars === stars)?.count ?? 0);
     },
 
-    create(authorId: string, sellerId: string, { stars, text = '' }: ReviewFields) {
+    create(authorId: string, sellerId: string, { stars, text = '', bought = false }: ReviewFields) {
       const conversationId = qualifyingChat(authorId, sellerId)?.id;
       if (!conversationId) {
         throw new Refusal(403, 'chatFirst', 'Only a buyer who has chatted with them may review.');
@@ -70,20 +88,34 @@ export function createReviews({ db, users, now }: Context) {
         'SELECT id FROM reviews WHERE authorId = ? AND sellerId = ? AND withdrawn',
         [authorId, sellerId],
       );
-      change(
-        `INSERT INTO reviews (id, authorId, sellerId, conversationId, stars, text, createdAt)
-         VALUES (:id, :authorId, :sellerId, :conversationId, :stars, :text, :now)
-         ON CONFLICT DO UPDATE SET stars = :stars, text = :text, createdAt = :now, withdrawn = 0`,
-        { id, authorId, sellerId, conversationId, stars, text, now: now() },
-      );
+      db.transaction(() => {
+        change(
+          `INSERT INTO reviews (id, authorId, sellerId, conversationId, stars, text, bought, createdAt)
+           VALUES (:id, :authorId, :sellerId, :conversationId, :stars, :text, :bought, :now)
+           ON CONFLICT DO UPDATE
+             SET stars = :stars, text = :text, bought = :bought, createdAt = :now, withdrawn = 0`,
+          {
+            id,
+            authorId,
+            sellerId,
+            conversationId,
+            stars,
+            text,
+            bought: Number(bought),
+            now: now(),
+          },
+        );
+        events.emit('reviewCreated', { reviewId: id, authorId, sellerId });
+      });
       return owned(id, authorId);
     },
 
     update(review: ReviewRow, changes: Partial<ReviewFields>) {
       change(
-        `UPDATE reviews SET stars = :stars, text = :text, edited = 1
-         WHERE id = :id AND (stars != :stars OR text != :text)`,
-        { ...review, ...changes },
+        `UPDATE reviews SET stars = :stars, text = :text, bought = :bought,
+           edited = edited OR stars != :stars OR text != :text
+         WHERE id = :id`,
+        { ...review, ...changes, bought: Number(changes.bought ?? review.bought) },
       );
       return owned(review.id, review.authorId);
     },

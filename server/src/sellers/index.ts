@@ -6,7 +6,7 @@ import { visibleSeller } from '../accounts/visibleSeller';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route } from '../http/route';
-import { presentReview } from '../reviews/reviewRow';
+import { hasSoldTo, presentReview } from '../reviews/presentReview';
 import { createReviews } from '../reviews/reviews';
 import { createShopRoutes } from './shopRoutes';
 import { presentShop } from './shops';
@@ -37,6 +37,7 @@ export function sellersFeature(context: Context): Feature {
         return {
           ...users.toPublic(seller),
           ...readersPart(id, user),
+          soldToMe: !!user && hasSoldTo(db, id, user.id),
           starCounts: reviews.starCounts(id),
           activeAds: { car: countAds(id, 'car'), plate: countAds(id, 'plate') },
           shop: isTrader ? presentShop(db, seller) : null,

@@ -11,6 +11,15 @@ import { createQueue, inTime } from './queue';
 // Guests are counted by IP address, which a mobile carrier shares among many phones.
 const RATE = { limit: 600, windowMs: MINUTE };
 
+const IS_PUBLIC_REVIEW = `reviews.hiddenReason IS NULL AND EXISTS (
+  SELECT 1 FROM existing_users AS seller WHERE seller.id = sellerId AND seller.hiddenReason IS NULL)`;
+
+const PUBLIC_TEXT_QUERIES = {
+  review: `SELECT text FROM reviews WHERE id = ? AND ${IS_PUBLIC_REVIEW}`,
+  reply: `SELECT reply.text FROM review_replies AS reply JOIN reviews ON reviews.id = reviewId
+    WHERE reviewId = ? AND reply.hiddenReason IS NULL AND ${IS_PUBLIC_REVIEW}`,
+};
+
 export function translationFeature(context: Context): Feature {
   const { db, ads, cards, catalogue, translator } = context;
   const queue = createQueue(context);
@@ -44,6 +53,18 @@ export function translationFeature(context: Context): Feature {
           return { text: await inTime(queue.translate(passage, language, user)) };
         },
         RATE,
+      ),
+
+      ...(['review', 'reply'] as const).map(source =>
+        route(
+          translationEndpoints[source],
+          async ({ params, body: { language }, user }) => {
+            const [text] = db.column<string>(PUBLIC_TEXT_QUERIES[source], params.id);
+            if (text === undefined) throw notFound(source);
+            return { text: await inTime(queue.translate({ text, names: [] }, language, user)) };
+          },
+          RATE,
+        ),
       ),
     ],
 

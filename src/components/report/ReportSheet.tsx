@@ -21,6 +21,7 @@ type Answers = Pick<NewReport, 'reason' | 'note'>;
 const reasonsFor: Record<NewReport['targetType'], ReportReason[]> = {
   ad: reportReason.options,
   review: ['misleading', 'offensive', 'spam', 'other'],
+  reply: ['misleading', 'offensive', 'spam', 'other'],
   user: ['scam', 'offensive', 'misleading', 'spam', 'other'],
 };
 

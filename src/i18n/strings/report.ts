@@ -1,6 +1,6 @@
 export const report = {
   en: {
-    title: { ad: 'Report ad', review: 'Report review', user: 'Report user' },
+    title: { ad: 'Report ad', review: 'Report review', reply: 'Report reply', user: 'Report user' },
     why: 'What is wrong?',
     reasons: {
       scam: 'Scam or fraud',
@@ -22,7 +22,12 @@ export const report = {
     errors: { reportOwn: 'This is your own, so you can edit or delete it instead.' },
   },
   ar: {
-    title: { ad: 'الإبلاغ عن الإعلان', review: 'الإبلاغ عن التقييم', user: 'الإبلاغ عن المستخدم' },
+    title: {
+      ad: 'الإبلاغ عن الإعلان',
+      review: 'الإبلاغ عن التقييم',
+      reply: 'الإبلاغ عن الرد',
+      user: 'الإبلاغ عن المستخدم',
+    },
     why: 'ما المشكلة؟',
     reasons: {
       scam: 'نصب أو احتيال',

@@ -7,7 +7,7 @@ import { useWords } from '../../i18n/format';
 
 export function Description({ ad }: { ad: Ad }) {
   const { t, format } = useWords();
-  const translator = useTranslator({ id: ad.id, text: ad.description });
+  const translator = useTranslator({ source: 'ad', id: ad.id, text: ad.description });
   if (!ad.description) return null;
 
   const { title, text = ad.description } = translator.translated ?? {};

@@ -13,7 +13,12 @@ interface Props {
 }
 
 function Translatable({ entry, body }: Props) {
-  const translator = useTranslator({ id: entry.conversationId, seq: entry.seq, text: body });
+  const translator = useTranslator({
+    source: 'message',
+    id: entry.conversationId,
+    seq: entry.seq,
+    text: body,
+  });
   return (
     <>
       <Bubble entry={entry}>

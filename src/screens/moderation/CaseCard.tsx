@@ -22,7 +22,7 @@ export function CaseCard({ summary }: { summary: CaseSummary }) {
     >
       <Card gap="md">
         <TargetHeading {...summary} />
-        {targetType === 'review' && !!content?.text && (
+        {targetType !== 'ad' && !!content?.text && (
           <Text variant="small" written numberOfLines={2}>
             {content.text}
           </Text>

@@ -28,6 +28,7 @@ export function TargetHeading(props: Props) {
     if (ad) return format.title(ad);
     if (targetType === 'user') return owner.displayName;
     if (!reviewedSeller) return t(`moderation.deleted.${targetType}`);
+    if (targetType === 'reply') return t('moderation.replyToReview');
     return t('moderation.reviewOf', { name: reviewedSeller.displayName });
   }
 

@@ -1,5 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
-import { pathOfLink, type Notification } from '@sikka/contract/notifications';
+import { appLinks, pathOfLink, type Notification } from '@sikka/contract/notifications';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { AdThumbnail } from '../../components/ad/AdPicture';
@@ -78,7 +78,8 @@ function SupportedNotification({ notification }: Props) {
   const linkTo = useLinkTo();
   const openAd = useOpenAd();
   const { ad, link } = notification;
-  const openTarget = () => (ad ? openAd(ad) : linkTo(pathOfLink(link)));
+  const openTarget = () =>
+    ad && link === appLinks.ad(ad.id) ? openAd(ad) : linkTo(pathOfLink(link));
   return <NotificationRow notification={notification} onOpen={openTarget} />;
 }
 

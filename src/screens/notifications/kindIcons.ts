@@ -9,5 +9,8 @@ export const kindIcons: Record<Notification['kind'], IconName> = {
   chat: 'chat-outline',
   licence: 'check-decagram-outline',
   moderation: 'shield-outline',
+  unconfirmedAds: 'clock-alert-outline',
+  reviewInvitation: 'star-plus-outline',
+  review: 'star-outline',
   unsupported: 'cellphone-arrow-down',
 };

@@ -3,28 +3,29 @@ import { translationEndpoints } from '@sikka/contract/translation';
 import type { Reply } from '@sikka/contract/endpoint';
 import { api, calls } from './api';
 
-/** An ad, or with `seq` a message of a conversation. */
 export interface Original {
+  source: 'ad' | 'message' | 'review' | 'reply';
+  /** For a message, its conversation's id. For a reply, its review's. */
   id: string;
   seq?: number;
   /** Never sent. As part of the cache's key, it keeps an old translation off an edited ad. */
   text: string;
 }
 
-const { languages, ad, message } = translationEndpoints;
+type TranslationReply = Reply<(typeof translationEndpoints)[Original['source']]>;
 
 export const { useTranslationLanguagesQuery, useTranslatedQuery } = api.injectEndpoints({
   endpoints: build => ({
-    translationLanguages: build.query(calls(languages)),
+    translationLanguages: build.query(calls(translationEndpoints.languages)),
     translated: build.query<
       { text: string; title?: string },
       Original & { language: TextLanguage }
     >({
-      query: ({ id, seq, language }) => ({
-        endpoint: seq ? message : ad,
+      query: ({ source, id, seq, language }) => ({
+        endpoint: translationEndpoints[source],
         input: { id, seq, language },
       }),
-      transformResponse: (reply: Reply<typeof ad> | Reply<typeof message>) =>
+      transformResponse: (reply: TranslationReply) =>
         'text' in reply ? reply : { text: reply.descriptionText, title: reply.titleText },
     }),
   }),

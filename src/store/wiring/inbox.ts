@@ -2,6 +2,7 @@ import { notificationFrames } from '@sikka/contract/notifications';
 import { selectUser, selectUserId } from '../account';
 import { alertsApi } from '../api/alerts';
 import { notificationsApi } from '../api/notifications';
+import { sellersApi } from '../api/sellers';
 import type { State } from '../store';
 import { watch, type Wire } from './wire';
 
@@ -17,9 +18,12 @@ export const wireInbox: Wire = (store, { socket, device: { tray } }) => {
     watch(store, selectInboxLanguage, language => language && refreshInbox()),
     socket.onReadyChange(ready => ready && refreshInbox()),
     socket.on(notificationFrames.read, refreshInbox),
-    socket.on(notificationFrames.arrived, () => {
+    socket.on(notificationFrames.arrived, ({ notification }) => {
       refreshInbox();
       store.dispatch(alertsApi.util.invalidateTags(['Alerts']));
+      if (['unconfirmedAds', 'reviewInvitation', 'review'].includes(notification.kind)) {
+        store.dispatch(sellersApi.util.invalidateTags(['Ad', 'AdList', 'Review']));
+      }
     }),
   ];
 };

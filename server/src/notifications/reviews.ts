@@ -1,0 +1,30 @@
+import { onEvent, type Listener } from '../core/events';
+import type { Context } from '../feature';
+import { createReviews } from '../reviews/reviews';
+import type { Notify } from './notice';
+
+/** Invites a buyer to review, and tells a seller of a new review. */
+export function announceReviews(context: Context, notify: Notify): Listener[] {
+  const { db } = context;
+  const reviews = createReviews(context);
+
+  const shouldInvite = (buyerId: string, sellerId: string) =>
+    !reviews.written(buyerId, sellerId) &&
+    !db.get('SELECT 1 FROM blocks WHERE blockerId = ? AND blockedId = ?', buyerId, sellerId);
+
+  return [
+    onEvent('buyerChanged', ({ ad, buyerId, previousBuyerId }) => {
+      db.run(
+        `DELETE FROM notifications
+         WHERE userId = ? AND adId = ? AND notice ->> 'kind' = 'reviewInvitation'`,
+        [previousBuyerId, ad.id],
+      );
+      if (buyerId && shouldInvite(buyerId, ad.sellerId)) {
+        notify(buyerId, { kind: 'reviewInvitation', adId: ad.id, senderId: ad.sellerId });
+      }
+    }),
+    onEvent('reviewCreated', ({ reviewId, authorId, sellerId }) =>
+      notify(sellerId, { kind: 'review', reviewId, senderId: authorId }),
+    ),
+  ];
+}
