@@ -7,6 +7,15 @@ import { id, text, timestamp } from './fields';
 import { limits } from './limits';
 import { frame } from './live';
 import { media } from './media';
+import {
+  coordinates,
+  offer,
+  offerContent,
+  proposal,
+  proposalEvent,
+  viewing,
+  viewingContent,
+} from './proposals';
 import { parseReply, withFallback } from './reply';
 
 /** How many attachments one request renews the addresses of. */
@@ -22,11 +31,7 @@ const words = z.object({
   body: text(limits.textLength).min(1, 'required'),
 });
 const attachment = z.object({ kind: z.enum(attachmentKinds), mediaKey: id });
-const pin = z.object({
-  kind: z.literal('location'),
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-});
+const pin = coordinates.extend({ kind: z.literal('location') });
 /** What a sender says. */
 export type MessageContent = z.output<typeof words | typeof attachment | typeof pin>;
 
@@ -57,7 +62,15 @@ const emptyMessage = messageHeader.extend({
 
 const knownMessage = z
   .discriminatedUnion('kind', [
-    emptyMessage.extend({ kind: z.literal('text'), body: z.string() }).meta({ id: 'TextMessage' }),
+    emptyMessage
+      .extend({
+        kind: z.literal('text'),
+        body: z.string(),
+        /** The offer or viewing that `body` describes, in its current state. */
+        proposal: proposal.optional(),
+        proposalEvent: proposalEvent.optional(),
+      })
+      .meta({ id: 'TextMessage' }),
     emptyMessage
       .extend({ kind: z.enum(attachmentKinds), mediaKey: id.nullable(), media: media.nullable() })
       .meta({ id: 'AttachmentMessage' }),
@@ -93,6 +106,11 @@ const conversation = z
     partner: publicUser.nullable(),
     /** Whether the reader has blocked the partner. */
     blocked: z.boolean(),
+    /** Whether the reader has archived it. A new message restores it. */
+    archived: z.boolean().default(false),
+    /** The latest of each. No earlier one is open. */
+    offer: offer.optional(),
+    viewing: viewing.optional(),
     lastSeq: z.int(),
     lastMessage: message.nullable(),
     lastMessageAt: timestamp.nullable(),
@@ -115,6 +133,8 @@ export const chatFrames = {
       words.extend(envelope.schema.shape),
       attachment.extend(envelope.schema.shape),
       pin.extend(envelope.schema.shape),
+      offerContent.extend(envelope.schema.shape),
+      viewingContent.extend(envelope.schema.shape),
     ]),
   },
   read: frame('conversation.read', { conversationId: id, seq: z.int().min(1) }),
@@ -135,11 +155,11 @@ export const chatFrames = {
   }),
   /** The partner has read up to this message. */
   seen: frame('conversation.seen', { conversationId: id, seq: z.int() }),
-  /** Its ad, its partner or a block has changed, so it should be fetched again. */
+  /** It has changed without a message, so it should be fetched again. */
   changed: frame('conversation.changed', { conversationId: id }),
 };
 
-export const conversationFilters = ['all', 'buying', 'selling', 'unread'] as const;
+const conversationFilters = ['all', 'buying', 'selling', 'unread', 'archived'] as const;
 export type ConversationFilter = (typeof conversationFilters)[number];
 
 export const chatEndpoints = {
@@ -158,7 +178,14 @@ export const chatEndpoints = {
     access: 'account',
     query: pageQuery.extend({
       filter: z.enum(conversationFilters).default('all'),
-      adId: id.describe('Only the conversations about this ad.').optional(),
+      adId: id.describe('Only the conversations about this ad, archived or not.').optional(),
+      q: text(limits.nameLength)
+        .describe('Words of a name, an ad or a recent message, archived or not.')
+        .optional(),
+      sort: z
+        .enum(['latest', 'offer'])
+        .default('latest')
+        .describe('`offer` groups by ad, with the accepted offer and then the highest first.'),
     }),
     reply: listOf(conversation),
   }),
@@ -167,6 +194,14 @@ export const chatEndpoints = {
     path: '/conversations/:id',
     summary: 'One conversation',
     access: 'account',
+    reply: conversation,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/conversations/:id',
+    summary: 'Archive a conversation for yourself, or restore it',
+    access: 'account',
+    body: z.object({ archived: z.boolean() }),
     reply: conversation,
   }),
   messages: endpoint({

@@ -1,5 +1,6 @@
 import { loadAdStats } from './adStats';
 import { loadChats } from './chats';
+import { loadDeals } from './deals';
 import { loadMarket } from './market';
 import { loadReports } from './reports';
 import { loadReviews } from './reviews';
@@ -15,6 +16,7 @@ export async function loadSamples(server: SampleServer) {
   await loadReports(server, market);
   await loadShops(server, market);
   await loadChats(server, market);
+  await loadDeals(server, market);
   await loadSaved(server, market);
   await loadAdStats(server, market);
 }

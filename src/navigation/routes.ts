@@ -40,6 +40,8 @@ export type Routes = {
   CompareModels: undefined;
 
   Chat: { id: string };
+  ArchivedChats: undefined;
+  SavedReplies: undefined;
   Blocked: undefined;
 
   Favourites: undefined;

@@ -1,5 +1,6 @@
 import { chatFrames, type MessageContent } from '@sikka/contract/chat';
 import type { MediaKind } from '@sikka/contract/media';
+import type { ProposalContent } from '@sikka/contract/proposals';
 import { SECOND } from '@sikka/contract/time';
 import type { Files, KeptFile } from '../device/types';
 import { firstOf } from './firstOf';
@@ -8,9 +9,10 @@ import { hasCode } from './requestError';
 import type { Socket } from './socket';
 import { uploadMedia } from './uploadMedia';
 
+type Content = MessageContent | ProposalContent;
+
 /** A message's content before its file is uploaded. */
-export type Unsent =
-  Exclude<MessageContent, { mediaKey: string }> | { kind: MediaKind; file: KeptFile };
+export type Unsent = Exclude<Content, { mediaKey: string }> | { kind: MediaKind; file: KeptFile };
 
 export type Parcel = Unsent & { clientId: string; conversationId: string };
 
@@ -41,9 +43,13 @@ const SETBACKS = [
 
 const pause = (ms: number) => new Promise<void>(resolve => setTimeout(resolve, ms));
 
-async function contentOf(parts: CourierParts, unsent: Unsent, trip: Trip): Promise<MessageContent> {
+async function contentOf(parts: CourierParts, unsent: Unsent, trip: Trip): Promise<Content> {
   if (unsent.kind === 'text') return { kind: unsent.kind, body: unsent.body };
   if (unsent.kind === 'location') return { kind: unsent.kind, lat: unsent.lat, lng: unsent.lng };
+  if (unsent.kind === 'offer') return { kind: unsent.kind, amountAed: unsent.amountAed };
+  if (unsent.kind === 'viewing') {
+    return { kind: unsent.kind, startsAt: unsent.startsAt, place: unsent.place };
+  }
   const file = await parts.files
     .reopen(unsent.file)
     .catch(() => Promise.reject({ code: 'unreadableMedia' }));
@@ -54,7 +60,7 @@ async function contentOf(parts: CourierParts, unsent: Unsent, trip: Trip): Promi
   return { kind, mediaKey };
 }
 
-async function transmit(socket: Socket, parcel: Parcel, content: MessageContent) {
+async function transmit(socket: Socket, parcel: Parcel, content: Content) {
   const { clientId, conversationId } = parcel;
   socket.send(chatFrames.send, { clientId, conversationId, ...content });
   const code = await firstOf<string | undefined>(settle => {
@@ -75,7 +81,7 @@ async function transmit(socket: Socket, parcel: Parcel, content: MessageContent)
 /** Carries one message until the server has it, or rejects with why it cannot be sent. */
 export async function deliver(parts: CourierParts, parcel: Parcel, trip: Trip) {
   const { socket } = parts;
-  let content: MessageContent | undefined;
+  let content: Content | undefined;
   let retries = 0;
 
   // One step a round, so that nothing is sent for a user who has signed out meanwhile.

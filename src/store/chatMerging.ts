@@ -1,4 +1,5 @@
 import type { Conversation, Message } from '@sikka/contract/chat';
+import { getNewerProposal } from './proposalMerging';
 
 // Replies and live frames overtake each other, so each of these gives one result in any order.
 
@@ -17,6 +18,12 @@ export function joinConversation(known: Conversation, fetched: Conversation): Co
   const counted = known.readSeq > fetched.readSeq ? known : further;
   return {
     ...fetched,
+    archived: further.archived,
+    // A deleted account's proposals are erased.
+    ...(fetched.partner && {
+      offer: getNewerProposal(known.offer, fetched.offer),
+      viewing: getNewerProposal(known.viewing, fetched.viewing),
+    }),
     lastSeq: further.lastSeq,
     lastMessage: further.lastMessage,
     lastMessageAt: further.lastMessageAt,
@@ -28,7 +35,9 @@ export function joinConversation(known: Conversation, fetched: Conversation): Co
 
 /** What the server leaves of a message once its author's account is deleted. */
 export const orphaned = (message: Message): Message => ({
-  ...message,
+  ...(message.kind === 'text' && message.proposal
+    ? { ...message, body: '', proposal: undefined }
+    : message),
   authorId: null,
   mediaKey: null,
   media: null,

@@ -7,8 +7,10 @@ import {
 } from '@reduxjs/toolkit';
 import { chatFrames, type Conversation, type Message } from '@sikka/contract/chat';
 import type { FrameFields } from '@sikka/contract/live';
+import type { Proposal } from '@sikka/contract/proposals';
 import { chatApi } from './api/chat';
 import { joinConversation, joinMessages, latestFirst, orphaned } from './chatMerging';
+import { getNewerProposal } from './proposalMerging';
 import type { Thunk } from './store';
 
 export interface Chats {
@@ -28,6 +30,18 @@ const { endpoints } = chatApi;
 function keepMessages({ threads }: Chats, id: string, messages: Message[]) {
   // Reading the draft itself would create an Immer proxy for every message.
   threads[id] = joinMessages(current(threads)[id] ?? [], messages);
+}
+
+/** Updates the proposal's card and its conversation. */
+function storeProposal({ conversations, threads }: Chats, proposal: Proposal) {
+  const thread = threads[proposal.conversationId] ?? [];
+  const card = thread[proposal.seq - (thread[0]?.seq ?? 0)];
+  if (card?.kind === 'text') card.proposal = getNewerProposal(card.proposal, proposal);
+
+  const known = conversations[proposal.conversationId];
+  if (!known) return;
+  if (proposal.kind === 'offer') known.offer = getNewerProposal(known.offer, proposal);
+  else known.viewing = getNewerProposal(known.viewing, proposal);
 }
 
 function keepConversation({ conversations, threads }: Chats, fetched: Conversation) {
@@ -55,11 +69,17 @@ export const chatsSlice = createSlice({
   reducers: {
     messageArrived(state, { payload: { message } }: Heard<'message'>) {
       keepMessages(state, message.conversationId, [message]);
+      if (message.kind === 'text' && message.proposal) storeProposal(state, message.proposal);
       const conversation = state.conversations[message.conversationId];
       if (!conversation || conversation.lastSeq >= message.seq) return;
       conversation.lastSeq = message.seq;
       conversation.lastMessage = message;
       conversation.lastMessageAt = message.sentAt;
+      const isSilent =
+        message.kind === 'text' &&
+        message.proposalEvent === 'autoDeclined' &&
+        message.authorId === conversation.partner?.id;
+      if (!isSilent) conversation.archived = false;
     },
     unreadChanged(state, { payload: { total, conversation, conversations } }: Heard<'unread'>) {
       state.unreadTotal = total;
@@ -96,8 +116,15 @@ export const chatsSlice = createSlice({
         payload.pages.flatMap(page => page.items).forEach(each => keepConversation(state, each)),
       )
       .addMatcher(
-        isAnyOf(endpoints.conversation.matchFulfilled, endpoints.startConversation.matchFulfilled),
+        isAnyOf(
+          endpoints.conversation.matchFulfilled,
+          endpoints.startConversation.matchFulfilled,
+          endpoints.updateConversation.matchFulfilled,
+        ),
         (state, { payload }) => keepConversation(state, payload),
+      )
+      .addMatcher(endpoints.actOnProposal.matchFulfilled, (state, { payload }) =>
+        storeProposal(state, payload),
       )
       .addMatcher(
         isAnyOf(

@@ -14,6 +14,7 @@ import { api } from './api/api';
 import { chatsSlice } from './chats';
 import { compareSlice } from './compare';
 import { composerSlice } from './composer';
+import { handoverSlice } from './handover';
 import { mapValues } from './mapValues';
 import { marksSlice, wantedMarksSlice } from './marks';
 import { offlineCacheReducers } from './offlineCache';
@@ -32,6 +33,7 @@ const reducers = {
   chats: chatsSlice.reducer,
   compare: compareSlice.reducer,
   composer: composerSlice.reducer,
+  handover: handoverSlice.reducer,
   marks: marksSlice.reducer,
   preferences: preferencesSlice.reducer,
   recentAds: recentAdsSlice.reducer,

@@ -53,6 +53,27 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
     }
   }
 
+  function markRead(id: string, userId: string, upToSeq: number) {
+    const { side, partnerId, lastSeq, readSeq } = getMemberState(id, userId);
+    const seq = Math.min(upToSeq, lastSeq);
+    if (seq <= readSeq) return;
+    // Counting the rest instead would cost each receipt as much as the whole conversation.
+    const newlyReadCount = db.number(
+      `SELECT count(*) FROM messages
+       WHERE conversationId = ? AND seq > ? AND seq <= ? AND authorId IS NOT ?
+         AND proposalEvent IS NOT 'autoDeclined'`,
+      [id, readSeq, seq, userId],
+    );
+    const unreadCount = db.number(
+      `UPDATE conversations SET ${side}ReadSeq = :seq, ${side}Unread = ${side}Unread - :newlyReadCount
+         WHERE id = :id RETURNING ${side}Unread`,
+      { id, seq, newlyReadCount },
+    );
+    tellUnread(userId, { id, readSeq: seq, unreadCount });
+    if (partnerId) live.send(partnerId, chatFrames.seen, { conversationId: id, seq });
+    events.emit('conversationRead', { conversationId: id, userId });
+  }
+
   return {
     getMembership,
     getMemberState,
@@ -102,28 +123,28 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
       tellUnread(recipientId, { id, readSeq: partnerReadSeq, unreadCount });
     },
 
-    markRead(id: string, userId: string, upToSeq: number) {
-      const { side, partnerId, lastSeq, readSeq } = getMemberState(id, userId);
-      const seq = Math.min(upToSeq, lastSeq);
-      if (seq <= readSeq) return;
-      // Counting the rest instead would cost each receipt as much as the whole conversation.
-      const newlyReadCount = db.number(
-        `SELECT count(*) FROM messages
-         WHERE conversationId = ? AND seq > ? AND seq <= ? AND authorId IS NOT ?`,
-        [id, readSeq, seq, userId],
-      );
-      const unreadCount = db.number(
-        `UPDATE conversations SET ${side}ReadSeq = :seq, ${side}Unread = ${side}Unread - :newlyReadCount
-         WHERE id = :id RETURNING ${side}Unread`,
-        { id, seq, newlyReadCount },
-      );
-      tellUnread(userId, { id, readSeq: seq, unreadCount });
-      if (partnerId) live.send(partnerId, chatFrames.seen, { conversationId: id, seq });
-      events.emit('conversationRead', { conversationId: id, userId });
+    /** Counts a buyer's message that is neither unread for the seller nor restores their archive. */
+    advanceSilently: (id: string) =>
+      db.run(
+        `UPDATE conversations SET lastSeq = lastSeq + 1, recency = ?,
+           sellerArchivedSeq = iif(sellerArchivedSeq IS lastSeq, lastSeq + 1, NULL)
+         WHERE id = ?`,
+        [++recency, id],
+      ),
+
+    markRead,
+
+    setArchived(id: string, userId: string, isArchived: boolean) {
+      const { side, lastSeq } = getMemberState(id, userId);
+      // Otherwise the unread badge would count messages that no list shows.
+      if (isArchived) markRead(id, userId, lastSeq);
+      const archivedSeq = isArchived ? lastSeq : null;
+      db.run(`UPDATE conversations SET ${side}ArchivedSeq = ? WHERE id = ?`, archivedSeq, id);
+      live.send(userId, chatFrames.changed, { conversationId: id });
     },
 
     /** Tells each member whose view matches that their conversation has changed. */
-    announceChange(match: Partial<Pick<Membership, 'userId' | 'partnerId'>>) {
+    announceChange(match: Partial<Pick<Membership, 'id' | 'userId' | 'partnerId'>>) {
       // A unary plus keeps SQLite to the first column's index: the user's chats, not the partner's.
       const condition = Object.keys(match)
         .map(column => `${column} = :${column}`)

@@ -1,9 +1,19 @@
 import { chatFrames } from '@sikka/contract/chat';
 import { createEraser, ERASURE_BATCH_SIZE, type AccountErasure } from '../core/erasure';
 import type { Context } from '../feature';
+import type { Transitions } from './proposals/transitions';
 
-export function createChatErasure({ db, live }: Context): AccountErasure {
+export function createChatErasure({ db, live }: Context, transitions: Transitions): AccountErasure {
   const eraseBlocks = createEraser(db, ['DELETE FROM blocks WHERE blockedId = :userId']);
+  const deleteProposals = createEraser(db, [
+    'DELETE FROM proposals WHERE conversationId IN (SELECT id FROM memberships WHERE userId = :userId)',
+  ]);
+
+  function eraseProposals(userId: string) {
+    // Releases the ads that the user has reserved.
+    transitions.closeForBuyer(userId);
+    return deleteProposals(userId);
+  }
 
   /** Removes the user from a batch of the conversations that the other member can read. */
   function leaveConversations(userId: string) {
@@ -22,13 +32,15 @@ export function createChatErasure({ db, live }: Context): AccountErasure {
   }
 
   return {
-    eraseVisibleRows: userId => leaveConversations(userId) || eraseBlocks(userId),
+    eraseVisibleRows: userId =>
+      eraseProposals(userId) || leaveConversations(userId) || eraseBlocks(userId),
     eraseDeferredRows: createEraser(db, [
       // The conversations that the user has not left have no other reader.
       `DELETE FROM messages
        WHERE conversationId IN (SELECT id FROM memberships WHERE userId = :userId)`,
       'DELETE FROM conversations WHERE buyerId = :userId OR sellerId = :userId',
-      `UPDATE messages SET authorId = NULL, mediaKey = NULL, lat = NULL, lng = NULL
+      `UPDATE messages SET authorId = NULL, mediaKey = NULL, lat = NULL, lng = NULL,
+         body = iif(proposalId IS NULL, body, NULL)
        WHERE authorId = :userId`,
     ]),
   };

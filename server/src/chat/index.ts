@@ -8,14 +8,24 @@ import { createConversations } from './conversations';
 import { createDelivery } from './delivery';
 import { createChatErasure } from './erasure';
 import { createGroupCommit } from './groupCommit';
+import { createMessages } from './messages';
+import { scheduleProposalJobs } from './proposals/jobs';
+import { createProposals } from './proposals/proposals';
+import { createProposalRoutes } from './proposals/routes';
+import { createTransitions } from './proposals/transitions';
 import { chatRoutes } from './routes';
+import { createSavedReplyRoutes } from './savedReplies';
 
 export function chatFeature(context: Context): Feature {
   const { db, live } = context;
   const blocks = createBlocks(context);
   const conversations = createConversations(context, blocks);
-  const deliver = createDelivery(context, conversations, blocks);
+  const messages = createMessages(context, conversations, blocks);
+  const transitions = createTransitions(context, conversations);
+  const proposals = createProposals(context, messages, transitions);
+  const deliver = createDelivery(context, messages, proposals);
   const commits = createGroupCommit(db);
+  scheduleProposalJobs(context, transitions);
 
   live.onJoin(({ send, userId }) =>
     send(chatFrames.unread, {
@@ -25,7 +35,11 @@ export function chatFeature(context: Context): Feature {
   );
 
   return {
-    routes: chatRoutes(context, conversations, blocks),
+    routes: [
+      ...chatRoutes(context, conversations, blocks, transitions),
+      ...createProposalRoutes(context, messages, proposals),
+      ...createSavedReplyRoutes(context),
+    ],
 
     frames: [
       onFrame(
@@ -45,6 +59,16 @@ export function chatFeature(context: Context): Feature {
           changes.flatMap(({ before }) => (before?.publishedAt ? before.id : [])),
         ),
       ),
+      onEvent('adsChanged', ({ changes }) => {
+        for (const { before, after } of changes) {
+          if (!before?.publishedAt || before.status === after?.status) continue;
+          if (after?.status === 'sold') transitions.closeForSoldAd(before.id);
+          else if (!after || after.status === 'hidden') transitions.closeForRemovedAd(before.id);
+        }
+      }),
+      onEvent('moderated', ({ action, targetType, targetId }) => {
+        if (action === 'hide' && targetType === 'user') transitions.closeForBuyer(targetId);
+      }),
       onEvent('userChanged', ({ before, after }) => {
         if (before.displayName !== after.displayName || before.avatarKey !== after.avatarKey) {
           conversations.announceChange({ partnerId: after.id });
@@ -52,7 +76,7 @@ export function chatFeature(context: Context): Feature {
       }),
     ],
 
-    erasure: createChatErasure(context),
+    erasure: createChatErasure(context, transitions),
     stop: commits.flush,
   };
 }

@@ -1,16 +1,29 @@
 import { NO_CONTENT, type Conversation, type Message } from '@sikka/contract/chat';
+import type { Proposal } from '@sikka/contract/proposals';
 import { isoTime } from '@sikka/contract/time';
 import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
 import type { MediaRow } from '../media/mediaRow';
 import { cautionFor } from './cautions';
+import { presentProposal, type ProposalRow } from './proposals/proposalRow';
 import type { Membership, MessageRow } from './rows';
 
-function presentContent({ media }: Context, row: MessageRow, file: MediaRow | undefined) {
-  const { kind, body, mediaKey, lat, lng } = row;
+/** What a message's row refers to. */
+interface References {
+  file?: MediaRow;
+  proposal?: Proposal;
+}
+
+function presentContent({ media }: Context, row: MessageRow, { file, proposal }: References) {
+  const { kind, body, mediaKey, lat, lng, proposalEvent } = row;
   switch (kind) {
     case 'text':
-      return { ...NO_CONTENT, kind, body: body ?? '' };
+      return {
+        ...NO_CONTENT,
+        kind,
+        body: body ?? '',
+        ...(proposal && proposalEvent && { proposal, proposalEvent }),
+      };
     case 'location':
       return { ...NO_CONTENT, kind, lat, lng };
     case 'photo':
@@ -23,7 +36,7 @@ function presentContent({ media }: Context, row: MessageRow, file: MediaRow | un
 export const presentMessage = (
   context: Context,
   row: MessageRow,
-  file: MediaRow | undefined,
+  references: References,
   readerId: string,
 ): Message => ({
   id: `${row.conversationId}.${row.seq}`,
@@ -31,10 +44,11 @@ export const presentMessage = (
   seq: row.seq,
   clientId: row.clientId,
   authorId: row.authorId,
-  ...presentContent(context, row, file),
+  ...presentContent(context, row, references),
   sentAt: isoTime(row.sentAt),
   state: 'sent',
-  caution: row.authorId === readerId ? null : cautionFor(row.body ?? file?.fileName ?? ''),
+  caution:
+    row.authorId === readerId ? null : cautionFor(row.body ?? references.file?.fileName ?? ''),
 });
 
 /** Shows the messages of a deleted account as they will be once its erasure has reached them. */
@@ -44,7 +58,11 @@ function anonymiseDeletedAuthors({ db }: Context, rows: MessageRow[]) {
     JSON.stringify(rows.map(row => row.authorId)),
   );
   const erasedFields = { authorId: null, mediaKey: null, lat: null, lng: null };
-  return rows.map(row => (authorIds.includes(row.authorId) ? row : { ...row, ...erasedFields }));
+  return rows.map(row =>
+    authorIds.includes(row.authorId)
+      ? row
+      : { ...row, ...erasedFields, body: row.proposalId ? null : row.body },
+  );
 }
 
 export function presentMessages(context: Context, storedRows: MessageRow[], readerId: string) {
@@ -53,8 +71,17 @@ export function presentMessages(context: Context, storedRows: MessageRow[], read
     'SELECT * FROM media WHERE key IN (SELECT value FROM json_each(?))',
     JSON.stringify(rows.flatMap(row => row.mediaKey ?? [])),
   );
-  const fileOf = (row: MessageRow) => files.find(file => file.key === row.mediaKey);
-  return rows.map(row => presentMessage(context, row, fileOf(row), readerId));
+  const proposals = context.db
+    .all<ProposalRow>(
+      'SELECT * FROM proposals WHERE id IN (SELECT value FROM json_each(?))',
+      JSON.stringify(rows.flatMap(row => row.proposalId ?? [])),
+    )
+    .map(row => presentProposal(row, context.now()));
+  return rows.map(row => {
+    const file = files.find(({ key }) => key === row.mediaKey);
+    const proposal = proposals.find(({ id }) => id === row.proposalId);
+    return presentMessage(context, row, { file, proposal }, readerId);
+  });
 }
 
 /** Looks up all that these conversations show, and gives the function that presents each. */
@@ -76,9 +103,18 @@ export function conversationPresenter(context: Context, rows: Membership[], read
     JSON.stringify(rows.map(row => row.id)),
   );
   const lastMessages = presentMessages(context, lastRows, reader.id);
+  // With max(), SQLite takes the other columns from the row that has the maximum.
+  const latestProposals = db
+    .all<ProposalRow>(
+      `SELECT *, max(seq) FROM proposals
+       WHERE conversationId IN (SELECT value FROM json_each(?)) GROUP BY conversationId, kind`,
+      JSON.stringify(rows.map(row => row.id)),
+    )
+    .map(row => presentProposal(row, context.now()));
 
   return (row: Membership): Conversation => {
     const lastMessage = lastMessages.find(message => message.conversationId === row.id) ?? null;
+    const proposals = latestProposals.filter(proposal => proposal.conversationId === row.id);
     return {
       id: row.id,
       externalChatId: row.id,
@@ -89,6 +125,9 @@ export function conversationPresenter(context: Context, rows: Membership[], read
       sellerId: row.sellerId,
       partner: partners.get(row.partnerId ?? '') ?? null,
       blocked: blockedIds.includes(row.partnerId),
+      archived: row.isArchived === 1,
+      offer: proposals.find(proposal => proposal.kind === 'offer'),
+      viewing: proposals.find(proposal => proposal.kind === 'viewing'),
       lastSeq: row.lastSeq,
       lastMessage,
       lastMessageAt: lastMessage?.sentAt ?? null,

@@ -1,21 +1,21 @@
-import { chatEndpoints, type ConversationFilter } from '@sikka/contract/chat';
+import { chatEndpoints } from '@sikka/contract/chat';
 import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
 import { pageOf } from '../http/paging';
 import { route } from '../http/route';
 import type { Blocks } from './blocks';
 import type { Conversations } from './conversations';
+import { listConversations } from './listConversations';
 import { conversationPresenter, presentMessages } from './present';
+import type { Transitions } from './proposals/transitions';
 import type { Membership, MessageRow } from './rows';
 
-const filterConditions: Record<ConversationFilter, string> = {
-  all: 'TRUE',
-  buying: `side = 'buyer'`,
-  selling: `side = 'seller'`,
-  unread: 'unreadCount > 0',
-};
-
-export function chatRoutes(context: Context, conversations: Conversations, blocks: Blocks) {
+export function chatRoutes(
+  context: Context,
+  conversations: Conversations,
+  blocks: Blocks,
+  transitions: Transitions,
+) {
   const { db } = context;
   const presentOne = (row: Membership, reader: UserRow) =>
     conversationPresenter(context, [row], reader)(row);
@@ -28,22 +28,10 @@ export function chatRoutes(context: Context, conversations: Conversations, block
       presentOne(conversations.getMembership(params.id, user.id), user),
     ),
 
-    route(chatEndpoints.list, ({ user, query }) => {
-      const adCondition = query.adId ? 'adId = :adId' : 'TRUE';
-      const source = `memberships
-        WHERE userId = :userId AND ${filterConditions[query.filter]} AND ${adCondition}`;
-      const params = { userId: user.id, adId: query.adId };
-      return pageOf(query, {
-        total: db.number(`SELECT count(*) FROM ${source}`, params),
-        rows: window =>
-          db.all<Membership>(
-            `SELECT * FROM ${source} AND recency < :after
-             ORDER BY recency DESC LIMIT :limit OFFSET :offset`,
-            { ...params, ...window },
-          ),
-        keyOf: row => row.recency,
-        present: rows => rows.map(conversationPresenter(context, rows, user)),
-      });
+    route(chatEndpoints.list, call => listConversations(context, call)),
+    route(chatEndpoints.update, ({ user, params, body }) => {
+      db.transaction(() => conversations.setArchived(params.id, user.id, body.archived));
+      return presentOne(conversations.getMembership(params.id, user.id), user);
     }),
 
     route(chatEndpoints.messages, ({ user, params, query }) => {
@@ -73,7 +61,10 @@ export function chatRoutes(context: Context, conversations: Conversations, block
 
     route(chatEndpoints.blocks, ({ user, query }) => blocks.page(user.id, query)),
     route(chatEndpoints.block, ({ user, params }) => {
-      blocks.add(user.id, params.userId);
+      db.transaction(() => {
+        blocks.add(user.id, params.userId);
+        transitions.closeBetween(user.id, params.userId);
+      });
       conversations.announceChange({ userId: user.id, partnerId: params.userId });
     }),
     route(chatEndpoints.unblock, ({ user, params }) => {

@@ -1,4 +1,5 @@
 import type { Conversation, Message, MessageContent } from '@sikka/contract/chat';
+import type { ProposalEvent } from '@sikka/contract/proposals';
 
 /** A conversation as one of its members sees it. */
 export interface Membership extends Pick<
@@ -16,6 +17,7 @@ export interface Membership extends Pick<
   side: 'buyer' | 'seller';
   userId: string;
   partnerId: string | null;
+  isArchived: 0 | 1;
   recency: number;
   createdAt: number;
 }
@@ -29,4 +31,6 @@ export type MemberState = Pick<
 export interface MessageRow extends Omit<Message, 'id' | 'media' | 'sentAt' | 'state' | 'caution'> {
   kind: MessageContent['kind'];
   sentAt: number;
+  proposalId: string | null;
+  proposalEvent: ProposalEvent | null;
 }

@@ -6,6 +6,7 @@ import { AdGallery } from '../../components/ad/AdGallery';
 import { AdHeading } from '../../components/ad/AdHeading';
 import { PriceSummary } from '../../components/price/PriceSummary';
 import { space } from '../../theme';
+import { OfferButton } from '../chat/deals/OfferButton';
 import { OwnerNotices } from './OwnerNotices';
 
 interface Props {
@@ -28,6 +29,7 @@ export const AdOverview = memo(({ card, ad, onGalleryHeight }: Props) => (
     {ad && <OwnerNotices ad={ad} />}
     <PriceSummary ad={card} />
     <AdFacts ad={card} />
+    <OfferButton ad={card} />
   </>
 ));
 

@@ -1,20 +1,19 @@
-import type { PublicUser } from '@sikka/contract/accounts';
 import type { Conversation } from '@sikka/contract/chat';
 import { ReportMenu } from '../../components/report/ReportMenu';
-import type { MenuItem } from '../../components/ui';
+import { MenuButton, type MenuItem } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
+import { useArchiveItem } from './inbox/useArchiveItem';
 import { useBlocking } from './useBlocking';
 
-interface Props {
-  conversation: Conversation;
-  partner: PublicUser;
-}
-
-export function ChatMenu({ conversation, partner }: Props) {
+export function ChatMenu({ conversation }: { conversation: Conversation }) {
   const { t } = useWords();
   const stack = useStack();
   const { block, unblock } = useBlocking();
+  const archive = useArchiveItem(conversation);
+  const { partner } = conversation;
+  if (!partner) return <MenuButton title={t('chat.deletedUser')} items={[archive]} />;
+
   const profile: MenuItem = {
     icon: 'account-outline',
     label: t('seller.view'),
@@ -32,7 +31,7 @@ export function ChatMenu({ conversation, partner }: Props) {
   return (
     <ReportMenu
       title={partner.displayName}
-      items={[profile, blocking]}
+      items={[profile, archive, blocking]}
       target={{ targetType: 'user', targetId: partner.id }}
       conversationId={conversation.id}
     />

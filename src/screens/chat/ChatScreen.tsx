@@ -5,6 +5,7 @@ import { useAppSelector, useUser } from '../../hooks/store';
 import { useUnsent } from '../../hooks/useUnsent';
 import type { ScreenProps } from '../../navigation/routes';
 import { chatApi } from '../../store/api/chat';
+import { ChatActions } from './ChatActions';
 import { ChatFooter } from './ChatFooter';
 import { ChatHeader } from './ChatHeader';
 import { ChatInvitation } from './ChatInvitation';
@@ -23,6 +24,7 @@ function Chat({ conversation, history }: { conversation: Conversation; history: 
     <Screen header={header} footer={footer}>
       <MessageList conversation={conversation} entries={entries} history={history} />
       <Suggestions conversation={conversation} entries={entries} />
+      <ChatActions conversation={conversation} />
     </Screen>
   );
 }

@@ -1,62 +1,36 @@
-import {
-  conversationFilters,
-  type Conversation,
-  type ConversationFilter,
-} from '@sikka/contract/chat';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider, EmptyState, Header, PagedList, Screen, Segmented } from '../../components/ui';
+import { NameSearchField } from '../../components/catalogue/NameSearchField';
+import { EmptyState, Header, IconButton, Screen, Segmented } from '../../components/ui';
 import { useAppSelector, useUser } from '../../hooks/store';
+import { useDebounced } from '../../hooks/useDebounced';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
-import { chatApi } from '../../store/api/chat';
-import { activeAt } from '../../store/chatMerging';
 import { selectConversations } from '../../store/chats';
 import { space } from '../../theme';
 import { ChatInvitation } from './ChatInvitation';
-import { ConversationRow } from './ConversationRow';
+import { ConversationList } from './inbox/ConversationList';
 
-const filterPredicates: Record<
-  ConversationFilter,
-  (conversation: Conversation, userId: string) => boolean
-> = {
-  all: () => true,
-  buying: ({ buyerId }, userId) => buyerId === userId,
-  selling: ({ sellerId }, userId) => sellerId === userId,
-  unread: ({ unreadCount }) => unreadCount > 0,
-};
+const SEARCH_DEBOUNCE_MS = 300;
 
-/** The live list, as far down as it has been fetched. Until then, what the phone remembers. */
-function useConversations(filter: ConversationFilter, userId: string) {
-  const query = chatApi.useConversationsInfiniteQuery({ filter });
-  const known = useAppSelector(selectConversations);
-  const { currentData: fetched, hasNextPage } = query;
+const tabFilters = ['all', 'buying', 'selling', 'unread'] as const;
+type TabFilter = (typeof tabFilters)[number];
 
-  const currentData = useMemo(() => {
-    if (!fetched && known.length === 0) return undefined;
-    const times = fetched?.pages.flatMap(page => page.items.map(activeAt));
-    const horizon = times && hasNextPage ? Math.min(...times) : 0;
-    const items = known.filter(
-      conversation =>
-        activeAt(conversation) >= horizon && filterPredicates[filter](conversation, userId),
-    );
-    return { pages: [{ items, total: items.length, nextCursor: null }] };
-  }, [fetched, hasNextPage, known, filter, userId]);
-
-  return { ...query, currentData };
-}
-
-const renderRow = ({ item }: { item: Conversation }) => <ConversationRow conversation={item} />;
-
-function Conversations({ userId }: { userId: string }) {
+function Conversations() {
   const { t } = useWords();
   const stack = useStack();
-  const [filter, setFilter] = useState<ConversationFilter>('all');
-  const query = useConversations(filter, userId);
+  const [filter, setFilter] = useState<TabFilter>('all');
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDebounced(typedText.trim(), typedText ? SEARCH_DEBOUNCE_MS : 0);
   const hasConversations = useAppSelector(state => selectConversations(state).length > 0);
 
-  const emptyState =
-    filter === 'all' ? (
+  function renderEmptyState() {
+    if (searchText) {
+      return (
+        <EmptyState icon="magnify" title={t('inbox.noMatches')} text={t('inbox.noMatchesIntro')} />
+      );
+    }
+    return filter === 'all' ? (
       <EmptyState
         icon="chat-processing-outline"
         title={t('chat.emptyTitle')}
@@ -70,40 +44,45 @@ function Conversations({ userId }: { userId: string }) {
         action={{ label: t('chat.showAll'), onPress: () => setFilter('all') }}
       />
     );
+  }
 
   return (
     <>
       {hasConversations && (
-        <View style={styles.filters}>
-          <Segmented<ConversationFilter>
-            label={t('common.tabs.chats')}
-            options={conversationFilters}
-            labelOf={option => t(`chat.filters.${option}`)}
-            value={filter}
-            onChange={setFilter}
-          />
-        </View>
+        <>
+          <NameSearchField label={t('inbox.search')} text={typedText} onChange={setTypedText} />
+          <View style={styles.filters}>
+            <Segmented<TabFilter>
+              label={t('common.tabs.chats')}
+              options={tabFilters}
+              labelOf={option => t(`chat.filters.${option}`)}
+              value={filter}
+              onChange={setFilter}
+            />
+          </View>
+        </>
       )}
-      <PagedList
-        key={filter}
-        query={query}
-        rowHeight={84}
-        renderItem={renderRow}
-        ItemSeparatorComponent={Divider}
-        empty={emptyState}
-      />
+      <ConversationList filter={filter} searchText={searchText} empty={renderEmptyState()} />
     </>
   );
 }
 
 export function ChatsScreen() {
   const { t } = useWords();
+  const stack = useStack();
   const user = useUser();
-  return (
-    <Screen header={<Header back={false} title={t('common.tabs.chats')} />}>
-      {user ? <Conversations userId={user.id} /> : <ChatInvitation />}
-    </Screen>
+  const header = (
+    <Header back={false} title={t('common.tabs.chats')}>
+      {user && (
+        <IconButton
+          icon="archive-outline"
+          label={t('inbox.archived')}
+          onPress={() => stack.navigate('ArchivedChats')}
+        />
+      )}
+    </Header>
   );
+  return <Screen header={header}>{user ? <Conversations /> : <ChatInvitation />}</Screen>;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,16 @@
 import type { Conversation } from '@sikka/contract/chat';
+import { describeProposal } from '@sikka/contract/proposalText';
 import { StyleSheet } from 'react-native';
-import { Column, CountBadge, Row, Tap, Text } from '../../components/ui';
+import { Avatar, Badge, Column, CountBadge, Row, Tap, Text } from '../../components/ui';
 import { useAppSelector } from '../../hooks/store';
 import { useUnsent } from '../../hooks/useUnsent';
 import { dotted } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { activeAt } from '../../store/chatMerging';
+import { isCurrent } from '../../store/proposalMerging';
 import { space, type Color } from '../../theme';
 import { ChatAdPicture } from './ChatAdPicture';
+import { statusTones } from './deals/ProposalSummary';
 import { entriesOf, markOf, type Mark } from './entries';
 import { MarkIcon } from './MarkIcon';
 import { useChatWords } from './useChatWords';
@@ -21,7 +24,7 @@ const markColors: Record<Mark, Color> = {
 
 /** The last line of a row: an unread message, else a draft, else the latest message. */
 function usePreview(conversation: Conversation) {
-  const { t } = useChatWords();
+  const { t, format } = useChatWords();
   const { id, lastMessage, unreadCount } = conversation;
   const draft = useAppSelector(state => state.composer.drafts[id]);
   const unsent = useUnsent(id);
@@ -30,16 +33,31 @@ function usePreview(conversation: Conversation) {
   const [entry] = entriesOf(lastMessage ? [lastMessage] : [], unreadCount === 0 ? unsent : []);
   if (!entry) return { text: t('chat.noMessages') };
   const mark = markOf(entry, conversation);
-  if (entry.kind === 'text') return { text: entry.body, mark };
+  if ('proposal' in entry && entry.proposal && entry.proposalEvent) {
+    return { text: describeProposal(entry.proposal, entry.proposalEvent, format.language), mark };
+  }
+  if (entry.kind === 'offer' || entry.kind === 'viewing') {
+    return { text: describeProposal(entry, 'proposed', format.language), mark };
+  }
+  if (entry.kind === 'text') return { text: entry.body || t('chat.removed'), mark };
   if (entry.kind === 'unsupported') return { text: t('update.unsupportedMessage'), mark };
   return { text: t(`chat.kinds.${entry.kind}`), mark };
 }
 
-export function ConversationRow({ conversation }: { conversation: Conversation }) {
+interface Props {
+  conversation: Conversation;
+  /** A header above the row already shows its ad. */
+  isGrouped: boolean;
+}
+
+export function ConversationRow({ conversation, isGrouped }: Props) {
   const { t, format, partnerName, clockOrDay } = useChatWords();
   const stack = useStack();
   const { text, mark, isDraft } = usePreview(conversation);
-  const { id, ad, unreadCount } = conversation;
+  const { id, ad, partner, unreadCount } = conversation;
+  const offer = isCurrent(conversation.offer) ? conversation.offer : undefined;
+  const offerLabel =
+    offer && dotted(format.aed(offer.amountAed), t(`deals.statuses.${offer.status}`));
   const name = partnerName(conversation);
   const subject = ad ? format.title(ad) : t('chat.adRemoved');
   const unread = unreadCount > 0;
@@ -48,11 +66,11 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
     <Tap
       wide
       label={dotted(name, subject, unread && t('chat.unread', { number: unreadCount }))}
-      accessibilityHint={text}
+      accessibilityHint={dotted(offerLabel, text)}
       onPress={() => stack.push('Chat', { id })}
     >
       <Row gap="md" style={styles.row}>
-        <ChatAdPicture ad={ad} width={80} />
+        {isGrouped && partner ? <Avatar user={partner} /> : <ChatAdPicture ad={ad} width={80} />}
         <Column grow>
           <Row justify="space-between">
             <Text variant="strong" numberOfLines={1}>
@@ -62,9 +80,19 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
               {clockOrDay(activeAt(conversation))}
             </Text>
           </Row>
-          <Text variant="caption" weight="medium" color="muted" numberOfLines={1}>
-            {subject}
-          </Text>
+          {!isGrouped && (
+            <Text variant="caption" weight="medium" color="muted" numberOfLines={1}>
+              {subject}
+            </Text>
+          )}
+          {offer && !!offerLabel && (
+            <Badge
+              icon="tag-outline"
+              label={offerLabel}
+              tone={statusTones[offer.status]}
+              style={styles.offer}
+            />
+          )}
           <Row>
             <Row grow gap="xs">
               {mark && <MarkIcon mark={mark} color={markColors[mark]} />}
@@ -92,5 +120,6 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md },
+  offer: { alignSelf: 'flex-start', marginVertical: 2 },
   whole: { flexShrink: 0 },
 });

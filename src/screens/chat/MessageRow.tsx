@@ -6,13 +6,14 @@ import { useWords } from '../../i18n/format';
 import { space } from '../../theme';
 import { SentAttachment, UnsentAttachment } from './Attachment';
 import { TextBubble, TileBubble, type BubbleProps } from './Bubble';
+import { ProposalBubble, ProposalCard } from './deals/ProposalBubble';
 import { isPending } from './entries';
 import { PlaceBubble } from './PlaceBubble';
 import { ReceivedText } from './ReceivedText';
 import { SendingStatus } from './SendingStatus';
 import { UnsupportedBubble } from './UnsupportedBubble';
 
-/** An attachment or a pin that was erased with its author's account. */
+/** An attachment, a pin or a proposal that was erased with its author's account. */
 function ErasedBubble({ kind, ...bubble }: BubbleProps & { kind: MessageContent['kind'] }) {
   const { t } = useWords();
   return (
@@ -29,7 +30,14 @@ function ErasedBubble({ kind, ...bubble }: BubbleProps & { kind: MessageContent[
 function Content(bubble: BubbleProps): ReactElement {
   const { entry, mark } = bubble;
   switch (entry.kind) {
+    case 'offer':
+    case 'viewing':
+      return <ProposalCard {...bubble} proposal={entry} />;
     case 'text':
+      if (!isPending(entry) && entry.proposal && entry.proposalEvent) {
+        return <ProposalBubble {...bubble} proposal={entry.proposal} event={entry.proposalEvent} />;
+      }
+      if (!entry.body) return <ErasedBubble {...bubble} kind="text" />;
       if (mark || isPending(entry)) return <TextBubble {...bubble} body={entry.body} />;
       return <ReceivedText entry={entry} body={entry.body} />;
     case 'location':

@@ -14,13 +14,15 @@ import { dotted, useWords } from '../../i18n/format';
 import { errorText } from '../../i18n/wording';
 import type { Pending } from '../../services/storedOutbox';
 
-/** The server refuses the same file in the same way every time. */
+/** The server refuses the same message in the same way every time. */
 const PERMANENT_FAILURES: Pending['failure'][] = [
+  'alreadySold',
   'fileTooLarge',
   'locationNotRemovable',
   'pagesNotSupported',
   'tooManyPixels',
   'unsupportedMedia',
+  'viewingTimeRange',
 ];
 
 interface Props {

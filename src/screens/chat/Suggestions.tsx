@@ -6,6 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { useWords } from '../../i18n/format';
 import { space } from '../../theme';
 import { markOf, type Entry } from './entries';
+import { useCanWrite } from './useCanWrite';
 
 const openings = {
   car: ['available', 'price', 'viewing'],
@@ -23,9 +24,9 @@ export function Suggestions({ conversation, entries }: Props) {
   const { t } = useWords();
   const { outbox } = useServices();
   const user = useUser();
-  const { id, ad, partner, blocked, lastSeq } = conversation;
+  const canWrite = useCanWrite(conversation);
+  const { id, ad, lastSeq } = conversation;
 
-  const canWrite = partner && !blocked && !user?.hiddenReason;
   const mayHaveSpoken =
     entries.length < lastSeq || entries.some(entry => markOf(entry, conversation));
   if (ad?.status !== 'active' || !canWrite || mayHaveSpoken) return null;

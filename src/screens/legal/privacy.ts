@@ -12,7 +12,7 @@ export const privacy: Article = {
       en: [
         'What Sikka keeps',
         'Your e-mail address, name, seller type and settings, and a photo and phone number if you add them.',
-        `Your ads, chats, blocks, reviews, reports, favourites, alerts and follows, your last ${HISTORY_LENGTH} searches, 60 days of notifications, and the tokens that keep your phones signed in and notified.`,
+        `Your ads, chats, offers, viewings, saved replies, blocks, reviews, reports, favourites, alerts and follows, your last ${HISTORY_LENGTH} searches, 60 days of notifications, and the tokens that keep your phones signed in and notified.`,
         'For a trader, the shop front’s description, address, pin and opening hours, which anyone can see. Only moderators can read a trade licence. Its file is erased after their decision, and Sikka keeps the decision and the expiry date.',
         'Your network address is used to limit abuse. It is not written to Sikka’s logs.',
         'Sellers see how many people viewed or saved their ads or tapped Call or WhatsApp, but not who. To count you once a day, Sikka keeps a keyed hash of the ad, the date and your account or, for a guest, network address. It is deleted soon after midnight in the UAE.',
@@ -20,7 +20,7 @@ export const privacy: Article = {
       ar: [
         'ما تحتفظ به سكة',
         'بريدك الإلكتروني واسمك ونوع البائع وإعداداتك، وصورتك ورقم هاتفك إن أضفتهما.',
-        `إعلاناتك ومحادثاتك وقائمة من حظرتهم وتقييماتك وبلاغاتك ومفضلتك وتنبيهاتك ومتابعاتك، وآخر ${HISTORY_LENGTH} عملية بحث، وإشعارات آخر 60 يومًا، والرموز التي تُبقي هواتفك مسجّلة وتوصل إليها الإشعارات.`,
+        `إعلاناتك ومحادثاتك وعروضك ومواعيد المعاينة وردودك المحفوظة وقائمة من حظرتهم وتقييماتك وبلاغاتك ومفضلتك وتنبيهاتك ومتابعاتك، وآخر ${HISTORY_LENGTH} عملية بحث، وإشعارات آخر 60 يومًا، والرموز التي تُبقي هواتفك مسجّلة وتوصل إليها الإشعارات.`,
         'وللتاجر: نبذة واجهة المعرض وعنوانه وموقعه وساعات عمله، ويراها الجميع. ولا يطّلع على الرخصة التجارية إلا المشرفون، ويُمحى ملفها بعد قرارهم، وتحتفظ سكة بالقرار وتاريخ الانتهاء.',
         'يُستخدم عنوان شبكتك للحد من إساءة الاستخدام، ولا يُكتب في سجلات سكة.',
         'يرى البائعون عدد من شاهدوا إعلاناتهم أو حفظوها أو ضغطوا الاتصال أو واتساب دون أن يعرفوا من هم. ولاحتسابك مرة واحدة في اليوم تحتفظ سكة ببصمة مشفّرة للإعلان والتاريخ وحسابك، أو عنوان شبكتك إن كنت زائرًا، وتُحذف بُعيد منتصف الليل بتوقيت الإمارات.',
@@ -44,11 +44,13 @@ export const privacy: Article = {
       en: [
         'Chats and reports',
         'Chats are stored on Sikka’s server and are not end-to-end encrypted. In the app, only a chat’s two members can open it. Messages are checked automatically for signs of a scam, to warn their reader.',
+        'Offers and viewings are shown only to the chat’s two members. Others see only that an ad is reserved. A seller’s lowest offer is shown to nobody else.',
         `A report shows moderators your name and a copy of the reported text. From a chat, that is the reported person’s last ${COPIED_MESSAGES} text messages. The copy is erased ${COPY_LIFE_DAYS} days after the report closes. Nobody is told who reported them.`,
       ],
       ar: [
         'المحادثات والبلاغات',
         'تُحفظ المحادثات على خادم سكة وليست مشفّرة بين الطرفين. لا يفتح المحادثة في التطبيق إلا طرفاها. تُفحص الرسائل آليًا بحثًا عن علامات الاحتيال لتحذير قارئها.',
+        'لا يرى العروض ومواعيد المعاينة إلا طرفا المحادثة، ويرى غيرهما علامة الحجز فقط. ولا يظهر أقل عرض يقبله البائع لأحد سواه.',
         `يصل إلى المشرفين مع البلاغ اسمك ونسخة من النص المُبلغ عنه، وهي في المحادثة آخر ${COPIED_MESSAGES} رسالة نصية من الشخص المُبلغ عنه. تُمحى النسخة بعد ${COPY_LIFE_DAYS} يومًا من إغلاق البلاغ. ولا نخبر أحدًا بمن أبلغ عنه.`,
       ],
     },
@@ -56,11 +58,11 @@ export const privacy: Article = {
       icon: 'cellphone',
       en: [
         'On your phone',
-        'The app saves recent searches, results, the ads that you open, favourites, drafts and chats so that it works offline. It uses the camera only when you scan a VIN or take a photo, and your position only when you choose a place for a chat or your shop front.',
+        'The app saves recent searches, results, the ads that you open, favourites, drafts, chats and handover checklists so that it works offline. It uses the camera only when you scan a VIN or take a photo, and your position only when you choose a place for a chat or your shop front.',
       ],
       ar: [
         'على هاتفك',
-        'يحفظ التطبيق آخر عمليات البحث والنتائج والإعلانات التي فتحتها والمفضلة والمسودات والمحادثات ليعمل دون اتصال. ولا يستخدم الكاميرا إلا عند مسح رقم الهيكل أو التصوير، ولا موقعك إلا عند اختيار مكان لمحادثة أو لواجهة معرضك.',
+        'يحفظ التطبيق آخر عمليات البحث والنتائج والإعلانات التي فتحتها والمفضلة والمسودات والمحادثات وخطوات التسليم ليعمل دون اتصال. ولا يستخدم الكاميرا إلا عند مسح رقم الهيكل أو التصوير، ولا موقعك إلا عند اختيار مكان لمحادثة أو لواجهة معرضك.',
       ],
     },
     {
@@ -83,13 +85,13 @@ export const privacy: Article = {
       en: [
         'Deleting your account',
         'Delete account, in Settings, at once removes your identity, shop front, trade licence, ads, uploads, favourites, alerts, follows, searches, notifications and reviews, and signs out every phone. Erasing a large account’s data from the server can take a few minutes more. Backups made earlier hold your data until those backups are discarded.',
-        'The other side of a chat keeps its text under “Deleted user”, without your attachments or pins. Reports that you made stay, without your name or note.',
+        'The other side of a chat keeps its text under “Deleted user”, without your attachments, pins, offers or viewings. Reports that you made stay, without your name or note.',
         'A keyed hash of your address, which cannot be read back, stays for about an hour after you ask for a sign-in code. If your account is suspended when you delete it, such a hash is kept for good, to refuse a new sign-up.',
       ],
       ar: [
         'حذف حسابك',
         'يزيل «حذف الحساب» في الإعدادات فورًا هويتك وواجهة معرضك ورخصتك التجارية وإعلاناتك وملفاتك ومفضلتك وتنبيهاتك ومتابعاتك وعمليات بحثك وإشعاراتك وتقييماتك، ويسجّل خروجك من كل الهواتف. وقد يستغرق محو بيانات الحساب الكبير من الخادم بضع دقائق أخرى. وتبقى بياناتك في النسخ الاحتياطية السابقة إلى أن تُتلف تلك النسخ.',
-        'يحتفظ الطرف الآخر بنص المحادثة باسم «مستخدم محذوف» دون مرفقاتك ومواقعك. وتبقى بلاغاتك دون اسمك وملاحظاتك.',
+        'يحتفظ الطرف الآخر بنص المحادثة باسم «مستخدم محذوف» دون مرفقاتك ومواقعك وعروضك ومواعيدك. وتبقى بلاغاتك دون اسمك وملاحظاتك.',
         'تبقى بصمة مشفّرة لبريدك، لا يمكن استرجاعه منها، نحو ساعة بعد طلب رمز الدخول. وإن كان حسابك موقوفًا عند حذفه فنحتفظ ببصمة مماثلة دائمًا لمنع التسجيل به مجددًا.',
       ],
     },

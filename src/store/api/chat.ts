@@ -1,4 +1,6 @@
 import { chatEndpoints } from '@sikka/contract/chat';
+import { proposalEndpoints, type Proposal, type ProposalAction } from '@sikka/contract/proposals';
+import { savedReplyEndpoints } from '@sikka/contract/savedReplies';
 import { api, calls, pagesThrough } from './api';
 
 /** A conversation and its newest messages. */
@@ -8,7 +10,7 @@ const ofConversation = (_reply: unknown, _error: unknown, { id }: { id: string }
 
 /** These only fetch. The screens read from `chatsSlice`, where replies and live frames meet. */
 export const chatApi = api
-  .enhanceEndpoints({ addTagTypes: ['Chat', 'ChatList', 'Blocks'] })
+  .enhanceEndpoints({ addTagTypes: ['Chat', 'ChatList', 'Blocks', 'SavedReplies'] })
   .injectEndpoints({
     endpoints: build => ({
       conversations: build.infiniteQuery({
@@ -17,6 +19,27 @@ export const chatApi = api
       }),
       conversation: build.query({ ...calls(chatEndpoints.get), providesTags: ofConversation }),
       startConversation: build.mutation(calls(chatEndpoints.start)),
+      updateConversation: build.mutation({
+        ...calls(chatEndpoints.update),
+        invalidatesTags: ['ChatList'],
+      }),
+      actOnProposal: build.mutation<Proposal, { proposal: Proposal; action: ProposalAction }>({
+        query: ({ proposal: { kind, id }, action }) => ({
+          endpoint: proposalEndpoints[kind][action],
+          input: { id },
+        }),
+        // After an error, the card may show a status that has changed.
+        invalidatesTags: (_reply, error, { proposal }) =>
+          error ? [chatTag(proposal.conversationId)] : [],
+      }),
+      savedReplies: build.query({
+        ...calls(savedReplyEndpoints.get),
+        providesTags: ['SavedReplies'],
+      }),
+      setSavedReplies: build.mutation({
+        ...calls(savedReplyEndpoints.set),
+        invalidatesTags: ['SavedReplies'],
+      }),
       newestMessages: build.query({
         ...calls(chatEndpoints.messages),
         providesTags: ofConversation,

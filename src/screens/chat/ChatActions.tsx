@@ -1,0 +1,60 @@
+import type { Conversation } from '@sikka/contract/chat';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, Strip } from '../../components/ui';
+import { useAppSelector, useUser } from '../../hooks/store';
+import { useWords } from '../../i18n/format';
+import { space } from '../../theme';
+import { HandoverSheet } from './deals/HandoverSheet';
+import { ProposalChip } from './deals/ProposalChip';
+import { SavedRepliesSheet } from './replies/SavedRepliesSheet';
+import { useCanWrite } from './useCanWrite';
+
+/** The next steps of a deal, above the composer. They make room for messages while the user types. */
+export const ChatActions = memo(({ conversation }: { conversation: Conversation }) => {
+  const { t } = useWords();
+  const { id, ad, offer, sellerId } = conversation;
+  const isSeller = useUser()?.id === sellerId;
+  const canWrite = useCanWrite(conversation);
+  const hasDraft = useAppSelector(state => id in state.composer.drafts);
+  const [sheet, setSheet] = useState<'handover' | 'replies'>();
+  const closeSheet = () => setSheet(undefined);
+  const isAgreed = offer?.status === 'accepted';
+  const isUnsold = ad?.status === 'active' || ad?.status === 'paused';
+
+  if (!ad || !canWrite || hasDraft || !(isAgreed || isSeller || isUnsold)) return null;
+  return (
+    <View style={styles.actions}>
+      <Strip>
+        {isAgreed && (
+          <Chip
+            icon="format-list-checks"
+            label={t('handover.title')}
+            onPress={() => setSheet('handover')}
+          />
+        )}
+        {isSeller && (
+          <Chip
+            icon="message-flash-outline"
+            label={t('inbox.savedReplies')}
+            onPress={() => setSheet('replies')}
+          />
+        )}
+        {ad.status === 'active' && <ProposalChip conversation={conversation} kind="offer" />}
+        {isUnsold && <ProposalChip conversation={conversation} kind="viewing" />}
+      </Strip>
+      {sheet === 'handover' && <HandoverSheet conversationId={id} ad={ad} onClose={closeSheet} />}
+      {sheet === 'replies' && (
+        <SavedRepliesSheet
+          title={t('inbox.savedReplies')}
+          conversations={[conversation]}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: space.page, paddingVertical: space.sm },
+});

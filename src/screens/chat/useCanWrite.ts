@@ -1,0 +1,7 @@
+import type { Conversation } from '@sikka/contract/chat';
+import { useUser } from '../../hooks/store';
+
+export function useCanWrite({ partner, blocked }: Conversation) {
+  const user = useUser();
+  return !!partner && !blocked && !user?.hiddenReason;
+}

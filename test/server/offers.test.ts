@@ -1,0 +1,246 @@
+import { adEndpoints } from '@sikka/contract/ads';
+import { chatEndpoints } from '@sikka/contract/chat';
+import { notificationEndpoints } from '@sikka/contract/notifications';
+import { offerEndpoints, OFFERS_PER_BUYER } from '@sikka/contract/proposals';
+import { shareEndpoints } from '@sikka/contract/share';
+import { DAY, MINUTE } from '@sikka/contract/time';
+import { publishCar } from '../support/ads';
+import { say } from '../support/chat';
+import {
+  addBuyer,
+  createOfferInput,
+  makeOffer,
+  startDeal,
+  startReservedDeal,
+} from '../support/deals';
+import { serverForFile } from '../support/server';
+import { newModerator } from '../support/trust';
+
+const server = await serverForFile();
+const moderator = newModerator(server);
+const { accept, decline, withdraw } = offerEndpoints;
+
+const getStatus = async (user, offer) => (await user.call(offerEndpoints.get, offer)).status;
+const isReserved = async ad => (await server.guest.call(adEndpoints.get, ad)).reserved;
+
+async function listNotifications(user) {
+  server.travel(MINUTE);
+  await server.jobs.runAll();
+  return (await user.call(notificationEndpoints.list)).items;
+}
+
+describe('an offer', () => {
+  test('is a text message in the recipient’s language that carries it', async () => {
+    const { ad, seller } = await startDeal(server);
+    const { buyer, chat } = await addBuyer(server, ad, { language: 'ar' });
+    const offer = await makeOffer(seller, chat, 9000);
+    const { lastMessage } = await buyer.call(chatEndpoints.get, chat);
+    expect(lastMessage).toMatchObject({
+      kind: 'text',
+      body: 'عرض سعر: 9,000 درهم',
+      proposal: offer,
+    });
+  });
+
+  test('notifies the seller', async () => {
+    const { seller, buyer, chat } = await startDeal(server);
+    await makeOffer(buyer, chat, '٨٬٥٠٠');
+    expect(await listNotifications(seller)).toMatchObject([{ body: 'Offer: AED 8,500' }]);
+  });
+
+  test('is stored once when it is sent over HTTP and the socket', async () => {
+    const { buyer, chat } = await startDeal(server);
+    const { id, ...content } = createOfferInput(chat, 8000);
+    const offer = await buyer.call(offerEndpoints.create, { id, ...content });
+    expect(await buyer.call(offerEndpoints.create, { id, ...content })).toEqual(offer);
+    expect(await say(server, buyer, chat, { kind: 'offer', ...content })).toMatchObject({
+      seq: offer.seq,
+    });
+  });
+
+  test('expires after 3 days', async () => {
+    const { buyer, chat } = await startDeal(server);
+    const offer = await makeOffer(buyer, chat);
+    server.travel(3 * DAY - MINUTE);
+    expect(await getStatus(buyer, offer)).toBe('open');
+    server.travel(MINUTE);
+    expect(await getStatus(buyer, offer)).toBe('expired');
+  });
+
+  test('is refused from a blocked buyer', async () => {
+    const { seller, buyer, chat } = await startDeal(server);
+    await seller.call(chatEndpoints.block, { userId: buyer.id });
+    const error = await buyer.refusal(offerEndpoints.create, createOfferInput(chat, 8000));
+    expect(error).toMatchObject({ status: 403, code: 'blocked' });
+  });
+
+  test.each([
+    ['alreadyReplaced', ({ buyer, chat }) => makeOffer(buyer, chat, 7000)],
+    ['alreadyWithdrawn', ({ buyer, offer }) => buyer.call(withdraw, offer)],
+    ['alreadyDeclined', ({ seller, offer }) => seller.call(decline, offer)],
+    ['alreadyExpired', () => server.travel(3 * DAY)],
+    ['alreadySold', ({ seller, ad }) => seller.call(adEndpoints.sold, { id: ad.id })],
+    ['adUnavailable', ({ seller, ad }) => seller.call(adEndpoints.pause, ad)],
+  ])('that has changed cannot be accepted: %s', async (code, changeOffer) => {
+    const deal = await startDeal(server);
+    const offer = await makeOffer(deal.buyer, deal.chat);
+    await changeOffer({ ...deal, offer });
+    expect(await deal.seller.refusal(accept, offer)).toMatchObject({ status: 409, code });
+  });
+
+  test.each([
+    ['sold', ({ seller, ad }) => seller.call(adEndpoints.sold, { id: ad.id })],
+    ['deleted', ({ seller, ad }) => seller.call(adEndpoints.remove, ad)],
+    ['hidden', ({ ad }) => moderator.hide(ad)],
+  ])('expires when its ad is %s', async (_name, closeAd) => {
+    const deal = await startDeal(server);
+    const offer = await makeOffer(deal.buyer, deal.chat);
+    await closeAd(deal);
+    expect(await getStatus(deal.buyer, offer)).toBe('expired');
+  });
+});
+
+describe('the minimum', () => {
+  test.each([
+    [7999, 'declined'],
+    [8000, 'open'],
+  ])('of 8000 leaves an offer of %i %s', async (amountAed, status) => {
+    const { buyer, chat } = await startDeal(server, { minOfferAed: 8000 });
+    expect(await makeOffer(buyer, chat, amountAed)).toMatchObject({ status });
+  });
+
+  test('never declines the asking price', async () => {
+    const { buyer, chat } = await startDeal(server, { minOfferAed: 12_000 });
+    expect(await makeOffer(buyer, chat, 10_000)).toMatchObject({ status: 'open' });
+  });
+
+  test('declines without a notification, an unread message or leaving the archive', async () => {
+    const { seller, buyer, chat } = await startDeal(server, { minOfferAed: 8000 });
+    await seller.call(chatEndpoints.update, { id: chat.id, archived: true });
+    await makeOffer(buyer, chat, 100);
+    expect(await listNotifications(seller)).toEqual([]);
+    expect(await seller.call(chatEndpoints.get, chat)).toMatchObject({
+      unreadCount: 0,
+      archived: true,
+    });
+  });
+
+  test('keeps the unread count at zero when the seller reads past a declined offer', async () => {
+    const { seller, buyer, chat } = await startDeal(server, { minOfferAed: 8000 });
+    await makeOffer(buyer, chat, 100);
+    const archived = await seller.call(chatEndpoints.update, { id: chat.id, archived: true });
+    expect(archived).toMatchObject({ readSeq: 2, unreadCount: 0 });
+  });
+
+  test('is given to the seller alone', async () => {
+    const { seller, buyer, ad, chat } = await startDeal(server, {
+      priceAed: 9_000_000,
+      minOfferAed: 7_654_321,
+    });
+    const offer = await makeOffer(buyer, chat);
+    const paths = [
+      `/ads/${ad.id}`,
+      `/a/${ad.id}`,
+      '/plates',
+      `/sellers/${seller.id}/ads`,
+      `/offers/${offer.id}`,
+      '/conversations',
+    ];
+    for (const caller of [server.guest, buyer, moderator]) {
+      for (const path of paths) {
+        expect(await (await caller.fetch('GET', path)).text()).not.toMatch(/7,?654,?321/);
+      }
+    }
+    expect(await seller.call(adEndpoints.get, ad)).toMatchObject({ minOfferAed: 7_654_321 });
+  });
+});
+
+describe('a buyer who has used their offers', () => {
+  async function exhaustOffers() {
+    const deal = await startDeal(server, { minOfferAed: 9000 });
+    for (let count = 0; count < OFFERS_PER_BUYER; count++) await makeOffer(deal.buyer, deal.chat);
+    return deal;
+  }
+
+  test.each([100, 9500])('is refused an offer of %i', async amountAed => {
+    const { buyer, chat } = await exhaustOffers();
+    const error = await buyer.refusal(offerEndpoints.create, createOfferInput(chat, amountAed));
+    expect(error).toMatchObject({ status: 429, code: 'tooManyOffers' });
+  });
+
+  test('can answer a counter-offer', async () => {
+    const { seller, buyer, chat } = await exhaustOffers();
+    await makeOffer(seller, chat, 9800);
+    expect(await makeOffer(buyer, chat, 9500)).toMatchObject({ status: 'open' });
+  });
+});
+
+describe('a reservation', () => {
+  test('shows on the card of an ad that stays active', async () => {
+    const { ad } = await startReservedDeal(server);
+    const { items } = await server.guest.call(adEndpoints.cards, { ids: [ad.id] });
+    expect(items).toMatchObject([{ status: 'active', reserved: true }]);
+  });
+
+  test('shows on the share page', async () => {
+    const { ad } = await startReservedDeal(server);
+    expect(await server.guest.call(shareEndpoints.page, { id: ad.id })).toContain('Reserved.');
+  });
+
+  test('goes to one of two offers that are accepted at once', async () => {
+    const { seller, buyer, ad, chat } = await startDeal(server);
+    const other = await addBuyer(server, ad);
+    const [offer, counterOffer] = [
+      await makeOffer(buyer, chat),
+      await makeOffer(seller, other.chat),
+    ];
+    const responses = await Promise.all([
+      seller.send(accept, offer),
+      other.buyer.send(accept, counterOffer),
+    ]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+  });
+
+  test.each([
+    ['the buyer withdraws', ({ buyer, offer }) => buyer.call(withdraw, offer)],
+    ['the seller withdraws', ({ seller, offer }) => seller.call(withdraw, offer)],
+    [
+      'the buyer blocks the seller',
+      ({ buyer, seller }) => buyer.call(chatEndpoints.block, { userId: seller.id }),
+    ],
+    ['the buyer is hidden', ({ buyer }) => moderator.hide(buyer)],
+    ['the buyer deletes their account', ({ buyer }) => buyer.fetch('DELETE', '/me')],
+  ])('ends, and a waiting buyer is told, when %s', async (_name, release) => {
+    const deal = await startReservedDeal(server);
+    const waiting = await addBuyer(server, deal.ad);
+    await release(deal);
+    expect(await isReserved(deal.ad)).toBe(false);
+    expect(await listNotifications(waiting.buyer)).toMatchObject([
+      { title: 'No longer reserved', link: `sikka://chat/${waiting.chat.id}` },
+    ]);
+  });
+
+  test('ends with a sale, which leaves its offer accepted', async () => {
+    const { seller, ad, offer } = await startReservedDeal(server);
+    expect(await seller.call(adEndpoints.sold, { id: ad.id })).toMatchObject({ reserved: false });
+    expect(await getStatus(seller, offer)).toBe('accepted');
+  });
+});
+
+test('a deleted account’s offers are erased', async () => {
+  const { buyer, chat } = await startDeal(server);
+  const { id } = await makeOffer(buyer, chat);
+  await buyer.fetch('DELETE', '/me');
+  expect(server.db.column('SELECT id FROM proposals WHERE id = ?', id)).toHaveLength(0);
+  expect([...server.db.column('SELECT body FROM messages WHERE proposalId = ?', id)]).toEqual([
+    null,
+  ]);
+});
+
+test.each([true, false, null])('hasLoan: %s survives an edit of another field', async hasLoan => {
+  const seller = server.member();
+  const { id } = await publishCar(seller, { hasLoan });
+  expect(await seller.call(adEndpoints.update, { id, priceAed: 50_000 })).toMatchObject({
+    hasLoan,
+  });
+});
