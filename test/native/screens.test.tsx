@@ -40,6 +40,8 @@ const screenCases = {
     text: fixture.trims[1].name,
   }),
   Chat: () => ({ path: `chat/${fixture.chat.id}`, text: 'When can I see it?' }),
+  ArchivedChats: () => ({ path: 'archived-chats', text: 'No archived chats' }),
+  SavedReplies: () => ({ path: 'saved-replies', text: 'Add a reply' }),
   Blocked: () => ({ path: 'settings/blocked', text: 'Omar Nasser' }),
   Favourites: () => ({ path: 'favourites', text: '75,000' }),
   Alerts: () => ({ path: 'alerts', text: '90,000' }),

@@ -1,5 +1,6 @@
 import { catalogueEndpoints } from '@sikka/contract/catalogue';
 import { liveFrames } from '@sikka/contract/live';
+import { DAY, isoTime } from '@sikka/contract/time';
 import { createUnsubscribeToken } from '../../server/src/notifications/unsubscribe';
 import {
   chatWithSeller,
@@ -21,6 +22,13 @@ import {
   uploadLicence,
 } from '../support/accessInputs';
 import { aPlate, photoFile, publishPlate } from '../support/ads';
+import {
+  acceptViewing,
+  createOwnOffer,
+  createOwnViewing,
+  receiveOffer,
+  receiveViewing,
+} from '../support/dealInputs';
 import { serverForFile } from '../support/server';
 import { openSocket } from '../support/socket';
 import { newModerator, targetOf } from '../support/trust';
@@ -33,6 +41,7 @@ const context = { server, moderator, otherAd };
 const [trim] = (await server.guest.call(catalogueEndpoints.trims)).items;
 
 const ANY_CAR = { kind: 'car', filters: {} };
+const NEXT_WEEK = isoTime(Date.now() + 7 * DAY);
 const VIN = '1HGCM82633A004352';
 const STOCK_FILE = { name: 'stock.csv', bytes: 'Make,Model,Year,Price\nToyota,Camry,2019,75000' };
 const STOCK_ROWS = [{ line: 2, ad: { kind: 'car', vin: VIN } }];
@@ -148,6 +157,21 @@ const routeTable = [
   [[401, 404, 200, 200, 404], 'GET /conversations/:id/messages', createChat],
   [[401, 404, 200, 200, 404], 'GET /conversations/:id/attachments', createChat, { seqs: [1] }],
   [[401, 404, 200, 200, 404], 'POST /conversations/:id/messages/:seq/translate', createChat, { language: 'en' }],
+  [[401, 404, 200, 200, 404], 'PATCH /conversations/:id', createChat, { archived: true }],
+  [[401, 200, 200, 200, 200], 'GET /me/saved-replies'],
+  [[401, 200, 200, 200, 200], 'PUT /me/saved-replies', { texts: ['Yes'] }],
+  [[401, 404, 200, 403, 404], 'POST /conversations/:id/offers', createChat, { clientId: 'offer', amountAed: 900 }],
+  [[401, 404, 200, 200, 404], 'GET /offers/:id', receiveOffer],
+  [[401, 404, 200, 403, 404], 'POST /offers/:id/accept', receiveOffer],
+  [[401, 404, 403, 403, 404], 'POST /offers/:id/accept', createOwnOffer],
+  [[401, 404, 200, 403, 404], 'POST /offers/:id/decline', receiveOffer],
+  [[401, 404, 200, 403, 404], 'POST /offers/:id/withdraw', createOwnOffer],
+  [[401, 404, 200, 403, 404], 'POST /conversations/:id/viewings', createChat, { clientId: 'viewing', startsAt: NEXT_WEEK }],
+  [[401, 404, 200, 200, 404], 'GET /viewings/:id', receiveViewing],
+  [[401, 404, 200, 403, 404], 'POST /viewings/:id/accept', receiveViewing],
+  [[401, 404, 200, 403, 404], 'POST /viewings/:id/decline', receiveViewing],
+  [[401, 404, 200, 403, 404], 'POST /viewings/:id/withdraw', createOwnViewing],
+  [[401, 404, 200, 409, 404], 'GET /viewings/:id/calendar', acceptViewing],
   [[401, 200, 200, 200, 200], 'GET /blocks'],
   [[401, 204, 204, 204, 204], 'PUT /blocks/:userId', { userId: server.member().id }],
   [[401, 204, 204, 204, 204], 'DELETE /blocks/:userId', { userId: otherUserId }],
