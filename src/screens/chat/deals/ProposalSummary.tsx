@@ -1,11 +1,11 @@
 import type { Proposal, ProposalContent } from '@sikka/contract/proposals';
 import { formatUaeDate, formatUaeDateTime, formatUaeTime } from '@sikka/contract/uaeTime';
+import { useState } from 'react';
 import { Badge, Column, Icon, IconButton, Row, Text } from '../../../components/ui';
-import { useDevice } from '../../../hooks/useServices';
-import { useToast } from '../../../hooks/useToast';
 import { useWords } from '../../../i18n/format';
 import { isCurrent } from '../../../store/proposalMerging';
 import type { Tone } from '../../../theme';
+import { PlaceSheet } from '../PlaceSheet';
 
 export const proposalIcons = { offer: 'tag-outline', viewing: 'calendar-clock-outline' } as const;
 
@@ -20,8 +20,7 @@ export const statusTones: Record<Proposal['status'], Tone> = {
 
 function ViewingTerms({ startsAt, place }: ProposalContent & { kind: 'viewing' }) {
   const { t, format } = useWords();
-  const { openInMaps } = useDevice();
-  const toast = useToast();
+  const [isMapOpen, setIsMapOpen] = useState(false);
   const time = Date.parse(startsAt);
   return (
     <Row>
@@ -34,11 +33,10 @@ function ViewingTerms({ startsAt, place }: ProposalContent & { kind: 'viewing' }
           look="tinted"
           icon="map-marker"
           label={t('chat.openMap')}
-          onPress={() =>
-            openInMaps(place, t('deals.kinds.viewing')).catch(() => toast.show(t('chat.noMapsApp')))
-          }
+          onPress={() => setIsMapOpen(true)}
         />
       )}
+      {place && isMapOpen && <PlaceSheet place={place} onClose={() => setIsMapOpen(false)} />}
     </Row>
   );
 }

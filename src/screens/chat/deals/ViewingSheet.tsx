@@ -2,10 +2,10 @@ import type { ProposalContent } from '@sikka/contract/proposals';
 import { isoTime, startOfDubaiDay } from '@sikka/contract/time';
 import { formatUaeDate, formatUaeTime } from '@sikka/contract/uaeTime';
 import { useState } from 'react';
+import { PinPicker } from '../../../components/map/PinPicker';
 import { Button, Chip, Field, Row, Segmented, Sheet, Strip } from '../../../components/ui';
 import type { Coordinates } from '../../../device/types';
 import { useWords } from '../../../i18n/format';
-import { LocationPicker } from '../LocationPicker';
 import { getFirstDay, listDays, listSlots, periods, type Period } from './viewingSlots';
 
 interface Props {
@@ -76,7 +76,13 @@ export function ViewingSheet({ initialPlace, onSubmit, onClose }: Props) {
         <Button label={t('deals.sendViewing')} disabled={!startsAt} onPress={submit} />
       </Sheet>
       {isPickingPlace && (
-        <LocationPicker onPick={setPlace} onClose={() => setIsPickingPlace(false)} />
+        <PinPicker
+          title={t('deals.addPin')}
+          safetyTip={t('chat.meetingTip')}
+          confirmLabel={t('deals.usePlace')}
+          onPick={setPlace}
+          onClose={() => setIsPickingPlace(false)}
+        />
       )}
     </>
   );
