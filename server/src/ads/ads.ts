@@ -224,10 +224,13 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       db.transaction(() => save(ad, { ...ad, status: 'paused', updatedAt: now() })),
 
     /** The rating is derived from other ads, so this is no edit and emits no `adsChanged`. */
-    setPriceRating: (num: number, priceRating: AdRow['priceRating']) =>
-      db.run(
-        'UPDATE ads SET priceRating = :priceRating WHERE num = :num AND priceRating IS NOT :priceRating',
+    setPriceRating(num: number, priceRating: AdRow['priceRating']) {
+      const ad = db.get<AdRow>(
+        `UPDATE ads SET priceRating = :priceRating
+         WHERE num = :num AND priceRating IS NOT :priceRating RETURNING *`,
         { num, priceRating },
-      ),
+      );
+      if (ad?.status === 'active') events.emit('priceRatingChanged', { ad });
+    },
   };
 }

@@ -1,4 +1,5 @@
 import type { Search } from '@sikka/contract/filters';
+import type { FilterName } from '@sikka/contract/searchEdits';
 import { dubaiDay, HOUR, startOfDubaiDay } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
 import type { Context } from '../feature';
@@ -54,11 +55,16 @@ export function createFiring(
   }
 
   return {
-    /** Fires the alerts numbered above `after` for an ad that became active at `activeAt`. */
-    *alertsFor(ad: AdRow, activeAt: number, after: number) {
+    /**
+     * Fires the alerts numbered above `after` for an ad that became active at `activeAt`. With
+     * `requiredFilter`, it fires only those that set that filter.
+     */
+    *alertsFor(ad: AdRow, activeAt: number, after: number, requiredFilter?: FilterName) {
       for (const num of alertIndex.findMatches(ad, after)) {
         const alert = alertNumbered(num);
-        if (alert.userId !== ad.sellerId && alert.createdAt <= activeAt) fire(alert, ad);
+        const hasFilter = !requiredFilter || requiredFilter in searchOf(alert).filters;
+        if (hasFilter && alert.userId !== ad.sellerId && alert.createdAt <= activeAt)
+          fire(alert, ad);
         yield num;
       }
     },

@@ -8,7 +8,7 @@ import type { Notice, Notify } from './notice';
 
 interface Broadcast {
   num: number;
-  audience: 'alerts' | 'followers' | 'savers';
+  audience: 'alerts' | 'ratingAlerts' | 'followers' | 'savers';
   adId: string;
   fromAed: number;
   toAed: number;
@@ -41,6 +41,8 @@ export function broadcastAds(context: Context, notify: Notify): Listener[] {
 
   const tellings: Record<Broadcast['audience'], Telling> = {
     alerts: (ad, { createdAt, reached }) => firing.alertsFor(ad, createdAt, reached),
+    ratingAlerts: (ad, { createdAt, reached }) =>
+      firing.alertsFor(ad, createdAt, reached, 'priceRatings'),
     followers: (ad, news) => tellEach(FOLLOWERS, ad, news, { kind: 'follow', adId: ad.id }),
     savers(ad, news) {
       const { adId, fromAed, toAed } = news;
@@ -80,10 +82,14 @@ export function broadcastAds(context: Context, notify: Notify): Listener[] {
     runBatch: batch => batch.runSteps(firing.sendNextSummary),
   });
 
-  function record(audience: Broadcast['audience'], ad: AdRow, fromAed = ad.priceAed) {
+  function record(
+    audience: Broadcast['audience'],
+    ad: AdRow,
+    { fromAed = ad.priceAed, createdAt = now() } = {},
+  ) {
     db.run(
       'INSERT INTO broadcasts (audience, adId, fromAed, toAed, createdAt) VALUES (?, ?, ?, ?, ?)',
-      [audience, ad.id, fromAed, ad.priceAed, now()],
+      [audience, ad.id, fromAed, ad.priceAed, createdAt],
     );
     void triggerBroadcasts();
   }
@@ -93,9 +99,19 @@ export function broadcastAds(context: Context, notify: Notify): Listener[] {
       for (const { before, after } of changes) {
         if (after?.status !== 'active' || before?.status === 'active') continue;
         record('alerts', after);
+        if (after.kind === 'car')
+          db.run('REPLACE INTO ads_awaiting_rating VALUES (?, ?)', after.num, now());
         if (!before?.publishedAt) record('followers', after);
       }
     }),
-    onEvent('priceDropped', ({ ad, fromAed }) => record('savers', ad, fromAed)),
+    // Only the first rating counts, because a later one follows a change of price or of the market.
+    onEvent('priceRatingChanged', ({ ad }) => {
+      const [activeAt] = db.column<number>(
+        'DELETE FROM ads_awaiting_rating WHERE adNum = ? RETURNING activeAt',
+        ad.num,
+      );
+      if (activeAt !== undefined) record('ratingAlerts', ad, { createdAt: activeAt });
+    }),
+    onEvent('priceDropped', ({ ad, fromAed }) => record('savers', ad, { fromAed })),
   ];
 }
