@@ -5,7 +5,7 @@ export const shareEndpoints = {
   page: endpoint({
     method: 'GET',
     path: '/a/:id',
-    summary: 'The public web page of an ad',
+    summary: 'The public web page of an ad. `?lang=en` or `?lang=ar` overrides `Accept-Language`',
     access: 'public',
     produces: 'text/html',
   }),

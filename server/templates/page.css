@@ -63,6 +63,16 @@ dd {
   width: 40px;
   border-radius: 12px;
 }
+.language-switch {
+  flex: none;
+  margin-inline-start: auto;
+  padding: 10px 16px;
+  border-radius: 22px;
+  background: var(--accentTint);
+  color: var(--accent);
+  font-weight: 600;
+  text-decoration: none;
+}
 .muted {
   color: var(--muted);
 }

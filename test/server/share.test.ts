@@ -58,10 +58,10 @@ describe('the share page', () => {
   });
 
   test.each([
-    ['لوحة مميزة للبيع', 'en', '<html lang="ar" dir="rtl">'],
-    ['A special plate', 'ar-AE', '<html lang="en" dir="ltr">'],
-    ['', 'ar-AE', '<html lang="ar" dir="rtl">'],
-    ['Красивый номер', 'ru', '<html lang="en" dir="ltr">'],
+    ['لوحة مميزة للبيع', 'en', '<html lang="en" dir="ltr">'],
+    ['A special plate', 'ar-AE', '<html lang="ar" dir="rtl">'],
+    ['لوحة مميزة للبيع', '*', '<html lang="ar" dir="rtl">'],
+    ['لوحة مميزة للبيع', 'ru', '<html lang="en" dir="ltr">'],
   ])(
     'with description "%s" and Accept-Language %s has %s',
     async (description, language, expectedTag) => {
@@ -70,6 +70,15 @@ describe('the share page', () => {
       expect(await fetchHtml(ad, { 'Accept-Language': language })).toContain(expectedTag);
     },
   );
+
+  test("has a switch that overrides the browser's language", async () => {
+    const ad = await publishPlate(seller);
+    const headers = { 'Accept-Language': 'en' };
+    const [, href] = (await fetchHtml(ad, headers)).match(/href="([^"]+)" hreflang="ar"/);
+
+    const html = await fetchHtml({ shareUrl: new URL(href, ad.shareUrl) }, headers);
+    expect(html).toContain('<html lang="ar" dir="rtl">');
+  });
 
   test('escapes markup in every field that a user writes', async () => {
     const markup = '"><b>&';

@@ -38,7 +38,7 @@ export function shareFeature(context: Context): Feature {
           response.status(404).send(renderNotFoundPage(getRequestLanguage(request)));
           return;
         }
-        const language = getAdLanguage(ad) ?? getRequestLanguage(request);
+        const language = getRequestLanguage(request, getAdLanguage(ad));
         response.send(renderAdPage(presentAd(context, ad, GUEST), language, settings.publicUrl));
       }),
 

@@ -20,8 +20,15 @@ interface MessagePage {
   appLink?: string;
 }
 
-export const getRequestLanguage = (request: Request): Language =>
-  request.acceptsLanguages(...languages) === 'ar' ? 'ar' : 'en';
+/**
+ * The `lang` parameter that a page's switch sets, or else the browser's language. `defaultLanguage`
+ * is for a client that accepts any, such as a messenger that fetches a link's preview.
+ */
+export function getRequestLanguage(request: Request, defaultLanguage: Language = 'en'): Language {
+  const findLanguage = (code: unknown) => languages.find(language => language === code);
+  const accepted = request.acceptsLanguages(defaultLanguage, ...languages);
+  return findLanguage(request.query.lang) ?? findLanguage(accepted) ?? 'en';
+}
 
 /** Sends a page with a title, a sentence and one button, for a link in an e-mail. */
 export function sendMessagePage(response: Response, language: Language, page: MessagePage) {

@@ -2,6 +2,7 @@ export const pageStrings = {
   en: {
     catalogueNote: 'Some specs come from our catalogue. Confirm them with the seller.',
     direction: 'ltr',
+    otherLanguage: { code: 'ar', name: 'العربية' },
     appName: 'Sikka',
     tagline: 'Cars and plates across the UAE',
     openAd: 'Open in Sikka',
@@ -20,6 +21,7 @@ export const pageStrings = {
   ar: {
     catalogueNote: 'بعض المواصفات من دليلنا. تأكد منها لدى البائع.',
     direction: 'rtl',
+    otherLanguage: { code: 'en', name: 'English' },
     appName: 'سكة',
     tagline: 'سيارات ولوحات في الإمارات',
     openAd: 'افتح في سكة',
