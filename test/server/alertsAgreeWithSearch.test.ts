@@ -1,8 +1,10 @@
 import { alertEndpoints } from '@sikka/contract/alerts';
+import { getMonthlyPayment } from '@sikka/contract/loan';
 import { searchEndpoints } from '@sikka/contract/search';
 import fc from 'fast-check';
 import { createQueries } from '../../bench/suites/search/queries';
 import { createGenerator } from '../../bench/support/generate';
+import { generateSpecs } from '../../bench/support/generateSpecs';
 import { createRandom } from '../../bench/support/random';
 import { createAlertIndex } from '../../server/src/alerts/alertIndex';
 import { publishCar, publishPlate } from '../support/ads';
@@ -15,7 +17,11 @@ const seller = server.member();
 
 // Ten of a kind fit within an alert's daily cap, and on one page of results.
 const generate = createGenerator(createRandom(1), catalogue);
-const cars = Array.from({ length: 10 }, generate.car);
+const specRandom = createRandom(2);
+const cars = Array.from({ length: 10 }, () => ({
+  ...generate.car(),
+  ...generateSpecs(specRandom),
+}));
 const plates = Array.from({ length: 10 }, generate.plate);
 Object.assign(cars[0], { makeName: 'Zäpp Motors', modelName: 'Z-One' });
 const adIds = [];
@@ -31,6 +37,17 @@ const generations = cars.flatMap(
   car => catalogue.findModel(car.makeName, car.modelName)?.generations.map(each => each.id) ?? [],
 );
 
+const specFilters = cars.flatMap(car => [
+  { excludedMakes: [car.makeName, 'Toyota'] },
+  { seatCounts: [5, 9], cylinderCounts: [car.cylinders ?? 4] },
+  { drives: [car.drive ?? 'all'] },
+  { powerFrom: car.powerHp ?? 1 },
+  { powerTo: car.powerHp ?? 2500 },
+  { accelerationMax: (car.powerHp ?? 1000) / 40 },
+  { equipment: car.equipment.slice(0, 2) },
+  { monthlyMax: getMonthlyPayment(car.priceAed) },
+]);
+
 /** Drawn around the ads on sale, so that a search takes some and leaves others. */
 const searches = fc
   .record({
@@ -40,6 +57,7 @@ const searches = fc
     extra: fc.oneof(
       { weight: 4, arbitrary: fc.constant({}) },
       fc.record({ generations: fc.subarray(generations) }),
+      { weight: 5, arbitrary: fc.constantFrom(...specFilters) },
     ),
   })
   .map(({ seed, kind, respell, extra }) => {

@@ -22,13 +22,6 @@ const env = { DATA_DIR: scratchFolder() };
 const first = await startTestServer({ env });
 first.db.run(`INSERT INTO sqlite_sequence VALUES ('ads', ?)`, CHUNK_SIZE - 5000);
 first.db.transaction(() => fill(first, { ads: 7000, plates: 3000, seed: 7 }));
-first.db.run(
-  `UPDATE ads SET seats = nullif(num % 13, 0), cylinders = nullif(num % 9, 0),
-     drive = '["front", "rear", "all"]' ->> (num % 4), powerHp = 70 + num % 701,
-     accel0to100s = (28 + num % 97) / 10.0, priceRating = '["good", "fair", "high"]' ->> (num % 5),
-     equipment = '[[], ["sunroof", "winch"], ["panoramicRoof", "leatherSeats"]]' -> (num % 3)
-   WHERE kind = 'car' AND num % 7 > 0`,
-);
 await first.stop();
 const server = await startTestServer({ env });
 afterAll(async () => {
