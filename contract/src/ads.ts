@@ -11,7 +11,7 @@ import { createBaselineSchema } from './merge';
 import { withFallback } from './reply';
 import { catalogueSpecNames, pickSpecProperty } from './specs';
 
-export const priceRating = z.enum(['good', 'fair', 'high', 'tooLow']);
+export const priceRating = choice('priceRating');
 export type PriceRating = z.output<typeof priceRating>;
 
 const anyCard = z.object({
@@ -43,6 +43,8 @@ export const carCard = anyCard
     fuel: choice('fuel').nullable(),
     transmission: choice('transmission').nullable(),
     regionalSpecs: choice('regionalSpecs').nullable(),
+    accidentHistory: choice('accidentHistory').nullable().default(null),
+    sellerType: choice('sellerType').nullable().default(null),
     city: choice('city').nullable(),
     priceRating: priceRating.nullable(),
     cover: z.object({ url: z.string(), tint: z.string() }).nullable(),

@@ -6,9 +6,10 @@ interface Preferences {
   /** Null follows the phone's language. */
   language: Language | null;
   theme: ThemeChoice;
+  resultsLayout: 'cards' | 'list';
 }
 
-const initialState: Preferences = { language: null, theme: 'system' };
+const initialState: Preferences = { language: null, theme: 'system', resultsLayout: 'cards' };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -10,14 +10,18 @@ import type { AdRow } from './adRow';
 const CARD_COLUMNS = [
   ...(['id', 'kind', 'status', 'sellerId', 'priceAed', 'publishedAt', 'reserved'] as const),
   ...(['makeName', 'modelName', 'variantName', 'trimName', 'year', 'mileageKm'] as const),
+  'accidentHistory' as const,
   ...(['bodyType', 'fuel', 'transmission', 'regionalSpecs', 'city', 'priceRating'] as const),
   ...(['coverKey', 'coverTint', 'photoCount', 'emirate', 'code', 'number'] as const),
 ];
-type CardRow = Pick<AdRow, (typeof CARD_COLUMNS)[number]>;
+type CardRow = Pick<AdRow, (typeof CARD_COLUMNS)[number]> & Partial<Pick<CarCard, 'sellerType'>>;
+
+const SELLER_TYPE_BY_ID = 'SELECT sellerType FROM users WHERE users.id =';
 
 // As one JSON text, a page of rows reaches JavaScript three times sooner than value by value.
 const ROWS_BY_NUMS = `
-  SELECT json_group_array(json_object(${CARD_COLUMNS.map(name => `'${name}', ads.${name}`)}))
+  SELECT json_group_array(json_object(${CARD_COLUMNS.map(name => `'${name}', ads.${name}`)},
+    'sellerType', (${SELLER_TYPE_BY_ID} sellerId)))
   FROM json_each(?) CROSS JOIN ads ON num = value`;
 
 export type Cards = ReturnType<typeof createCards>;
@@ -31,6 +35,9 @@ export function createCards({ db }: Core, catalogue: Catalogue, media: MediaStor
     const url = maySee(ad) ? media.publicCardUrl(ad.coverKey) : media.signedCardUrl(ad.coverKey);
     return { url, tint: ad.coverTint };
   }
+
+  const getSellerType = ({ sellerType, sellerId }: CardRow) =>
+    sellerType ?? db.column<CarCard['sellerType']>(`${SELLER_TYPE_BY_ID} ?`, sellerId)[0] ?? null;
 
   const ofCar = (ad: CardRow): CarCard => ({
     kind: 'car',
@@ -48,6 +55,8 @@ export function createCards({ db }: Core, catalogue: Catalogue, media: MediaStor
     fuel: ad.fuel,
     transmission: ad.transmission,
     regionalSpecs: ad.regionalSpecs,
+    accidentHistory: ad.accidentHistory,
+    sellerType: getSellerType(ad),
     city: ad.city,
     priceRating: ad.priceRating,
     cover: coverOf(ad),

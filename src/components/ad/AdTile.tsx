@@ -15,7 +15,7 @@ const LONG_PRICE_AED = 1_000_000;
 export const AdTile = memo(({ ad }: { ad: AdCard }) => {
   const { format } = useWords();
   return (
-    <CardFrame ad={ad} pictureRatio={3 / 2} bottomControls={<CompareTick item={ad} />}>
+    <CardFrame ad={ad} pictureRatio={3 / 2} bottomControls={<CompareTick worded item={ad} />}>
       <Text variant="label" numberOfLines={2}>
         {format.title(ad)}
       </Text>
@@ -36,7 +36,7 @@ export const AdTile = memo(({ ad }: { ad: AdCard }) => {
       >
         {format.aed(ad.priceAed)}
       </Text>
-      <Text variant="caption" color="muted" numberOfLines={1} style={styles.besideTick}>
+      <Text variant="caption" color="muted" numberOfLines={1} style={styles.aboveTick}>
         {ad.kind === 'car' ? format.label('city', ad.city) : format.label('emirate', ad.emirate)}
       </Text>
     </CardFrame>
@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   subtitle: { marginBottom: 'auto' },
   priceTag: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.sm, marginBottom: 2 },
   place: { width: 164 },
-  besideTick: { marginTop: 4, marginEnd: 44 },
+  aboveTick: { marginBottom: space.xl + space.xs },
 });

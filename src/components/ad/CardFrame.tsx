@@ -1,13 +1,12 @@
 import type { AdCard } from '@sikka/contract/ads';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useOpenAd } from '../../hooks/useOpenAd';
-import { dotted, useWords } from '../../i18n/format';
 import { space } from '../../theme';
 import { Heart } from '../saved/Heart';
-import { Badge, Card, Column, Row, Tap } from '../ui';
+import { Badge, Card, Column, Row } from '../ui';
 import { AdPicture } from './AdPicture';
-import { needsStatusBadge, StatusBadge, useStatusLabel } from './StatusBadge';
+import { CardLink } from './CardLink';
+import { needsStatusBadge, StatusBadge } from './StatusBadge';
 
 interface Props {
   ad: AdCard;
@@ -16,21 +15,6 @@ interface Props {
   /** For a picture that the heart would cover too much of. */
   heartBelow?: boolean;
   bottomControls?: ReactNode;
-}
-
-/** A screen reader skips the text inside a labelled link, so the hint carries the card's details. */
-function useCardHint(ad: AdCard) {
-  const { t, format } = useWords();
-  const statusLabel = useStatusLabel(ad);
-  const carDetails =
-    ad.kind === 'car' &&
-    dotted(
-      ad.priceRating && t(`price.ratings.${ad.priceRating}`),
-      format.km(ad.mileageKm),
-      format.label('regionalSpecs', ad.regionalSpecs),
-      format.label('city', ad.city),
-    );
-  return dotted(needsStatusBadge(ad) && statusLabel, carDetails, format.ago(ad.publishedAt));
 }
 
 /** What every ad's card has. Its controls lie over the link, since one control cannot hold another. */
@@ -42,25 +26,15 @@ export function CardFrame({
   bottomControls,
   children,
 }: PropsWithChildren<Props>) {
-  const { format } = useWords();
-  const openAd = useOpenAd();
-  const hint = useCardHint(ad);
   return (
     <Card flush style={styles.fill}>
-      <Tap
-        wide
-        role="link"
-        label={`${format.title(ad)}, ${format.aed(ad.priceAed)}`}
-        accessibilityHint={hint}
-        onPress={() => openAd(ad)}
-        style={styles.fill}
-      >
+      <CardLink ad={ad} style={styles.fill}>
         <AdPicture ad={ad} style={{ aspectRatio: pictureRatio }}>
           {needsStatusBadge(ad) && <StatusBadge ad={ad} style={styles.status} />}
           {!!pictureNote && <Badge tone="onPhoto" label={pictureNote} style={styles.note} />}
         </AdPicture>
         <Column style={styles.body}>{children}</Column>
-      </Tap>
+      </CardLink>
       {!heartBelow && <Heart small look="onPhoto" ad={ad} style={styles.top} />}
       <Row gap="none" style={styles.bottom}>
         {bottomControls}

@@ -9,6 +9,7 @@ import { PriceTag } from '../price/PriceTag';
 import { Column, Icon, Row, Text, type IconName } from '../ui';
 import { CardFrame } from './CardFrame';
 import { PatternTags } from './PatternTags';
+import { useMonthlyText } from './useMonthlyText';
 
 interface DetailProps {
   icon: IconName;
@@ -28,6 +29,7 @@ const Detail = memo(({ icon, text, style }: DetailProps) => (
 function CarResult({ ad }: { ad: CarCard }) {
   const { t, format } = useWords();
   const styles = useStyles();
+  const monthlyText = useMonthlyText(ad);
   return (
     <CardFrame
       ad={ad}
@@ -40,10 +42,13 @@ function CarResult({ ad }: { ad: CarCard }) {
           <Text variant="strong" numberOfLines={3}>
             {format.title(ad)}
           </Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text variant="small" color="muted" numberOfLines={2}>
             {dotted(
               getSubtitleTrim(ad) ?? format.label('bodyType', ad.bodyType),
               format.label('regionalSpecs', ad.regionalSpecs),
+              // Nearly every car is a petrol automatic, so only the exceptions are named.
+              ad.fuel !== 'petrol' && format.label('fuel', ad.fuel),
+              ad.transmission !== 'automatic' && format.label('transmission', ad.transmission),
             )}
           </Text>
         </Column>
@@ -51,18 +56,33 @@ function CarResult({ ad }: { ad: CarCard }) {
           <Text variant="heading" color="accent">
             {format.aed(ad.priceAed)}
           </Text>
+          {monthlyText && (
+            <Text variant="caption" weight="medium">
+              {monthlyText}
+            </Text>
+          )}
           {ad.priceRating && <PriceTag rating={ad.priceRating} />}
         </Column>
       </Row>
       <Row wrap gap="xs" justify="space-between" style={styles.specs}>
         <Detail icon="speedometer" text={format.km(ad.mileageKm)} />
-        <Detail icon="gas-station-outline" text={format.label('fuel', ad.fuel)} />
-        <Detail icon="car-shift-pattern" text={format.label('transmission', ad.transmission)} />
+        {ad.accidentHistory && (
+          <Detail
+            icon={ad.accidentHistory === 'none' ? 'shield-check-outline' : 'alert-outline'}
+            text={format.label('accidentHistory', ad.accidentHistory)}
+          />
+        )}
+        {ad.sellerType && (
+          <Detail
+            icon={ad.sellerType === 'trader' ? 'storefront-outline' : 'account-outline'}
+            text={format.label('sellerType', ad.sellerType)}
+          />
+        )}
       </Row>
       <Detail
         icon="map-marker-outline"
         text={dotted(format.label('city', ad.city), format.ago(ad.publishedAt))}
-        style={styles.besideControls}
+        style={styles.besideTick}
       />
     </CardFrame>
   );
@@ -72,14 +92,19 @@ function PlateResult({ ad }: { ad: PlateCard }) {
   const { t, format } = useWords();
   const digits = t('specs.digits', { count: ad.number?.length ?? 0 });
   return (
-    <CardFrame ad={ad} pictureRatio={10 / 3} heartBelow bottomControls={<CompareTick item={ad} />}>
+    <CardFrame
+      ad={ad}
+      pictureRatio={10 / 3}
+      heartBelow
+      bottomControls={<CompareTick worded item={ad} />}
+    >
       <Row wrap>
         <Text variant="heading" color="accent">
           {format.aed(ad.priceAed)}
         </Text>
         <PatternTags number={ad.number} />
       </Row>
-      <Text variant="caption" color="muted" style={useStyles().besideControls}>
+      <Text variant="caption" color="muted" style={useStyles().besideTickAndHeart}>
         {dotted(format.label('emirate', ad.emirate), digits, format.ago(ad.publishedAt))}
       </Text>
     </CardFrame>
@@ -100,5 +125,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.small,
     backgroundColor: colors.page,
   },
-  besideControls: { marginTop: 10, marginEnd: 100 },
+  besideTick: { marginTop: 10, marginEnd: 100 },
+  besideTickAndHeart: { marginTop: 10, marginEnd: 136 },
 }));

@@ -12,10 +12,10 @@ const RATING_TONES: Record<PriceRating, Tone> = {
 };
 
 export function PriceTag({ rating, style }: { rating: PriceRating; style?: StyleProp<ViewStyle> }) {
-  const { t } = useWords();
+  const { format } = useWords();
   return (
     <Badge
-      label={t(`price.ratings.${rating}`)}
+      label={format.label('priceRating', rating)}
       tone={RATING_TONES[rating]}
       icon={rating === 'tooLow' ? 'alert-outline' : undefined}
       style={style}

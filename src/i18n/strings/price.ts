@@ -1,12 +1,6 @@
 export const price = {
   en: {
     guide: 'Price guide',
-    ratings: {
-      good: 'Good price',
-      fair: 'Fair price',
-      high: 'High price',
-      tooLow: 'Unusually low',
-    },
     belowTypical: '{{amount}} below the typical price',
     aboveTypical: '{{amount}} above the typical price',
     atTypical: 'At the typical price',
@@ -61,7 +55,6 @@ export const price = {
   },
   ar: {
     guide: 'دليل الأسعار',
-    ratings: { good: 'سعر جيد', fair: 'سعر عادل', high: 'سعر مرتفع', tooLow: 'أقل من المعقول' },
     belowTypical: 'أقل من السعر المعتاد بـ {{amount}}',
     aboveTypical: 'أعلى من السعر المعتاد بـ {{amount}}',
     atTypical: 'يطابق السعر المعتاد',

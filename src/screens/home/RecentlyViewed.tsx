@@ -1,6 +1,7 @@
 import type { AdKind } from '@sikka/contract/adFields';
 import { useDeferredValue } from 'react';
 import { AdShelf } from '../../components/ad/AdTile';
+import { CompactCard } from '../../components/ad/CompactCard';
 import { Section } from '../../components/ui';
 import { useAppSelector, useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
@@ -18,10 +19,11 @@ export function RecentlyViewed({ kind }: { kind: AdKind }) {
     { skip: ads.length === 0 },
   );
 
-  if (ads.length === 0) return null;
+  const [latest] = ads;
+  if (!latest) return null;
   return (
     <Section title={t('saved.recentlyViewed')}>
-      <AdShelf ads={ads} />
+      {ads.length === 1 ? <CompactCard ad={latest} /> : <AdShelf ads={ads} />}
     </Section>
   );
 }

@@ -1,9 +1,25 @@
 import type { Search } from '@sikka/contract/filters';
 import { StyleSheet } from 'react-native';
 import { SaveAlertButton } from '../../components/saved/SaveAlertButton';
-import { Column, Notice, Row, Text } from '../../components/ui';
+import { Column, IconButton, Notice, Row, Text } from '../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
+import { preferencesChanged } from '../../store/preferences';
 import { space } from '../../theme';
+
+function LayoutButton() {
+  const { t } = useWords();
+  const dispatch = useAppDispatch();
+  const isList = useAppSelector(state => state.preferences.resultsLayout === 'list');
+  const otherLayout = isList ? 'cards' : 'list';
+  return (
+    <IconButton
+      icon={isList ? 'view-agenda-outline' : 'view-list-outline'}
+      label={t(`search.layouts.${otherLayout}`)}
+      onPress={() => dispatch(preferencesChanged({ resultsLayout: otherLayout }))}
+    />
+  );
+}
 
 interface Props {
   search: Search;
@@ -24,6 +40,7 @@ export function ResultsSummary({ search, title, ignored }: Props) {
             {title}
           </Text>
         </Column>
+        <LayoutButton />
         <SaveAlertButton search={search} />
       </Row>
     </Column>
