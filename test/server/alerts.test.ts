@@ -96,6 +96,7 @@ test('an alert for a generation follows an import that extends its years', async
       Buffer.from(`Make,Model,Generation,Year from,Year to,Trim\nSahra,Dune,D1,2020,${yearTo},SE`),
     );
   await importGeneration(2022);
+  await server.jobs.runAll();
   const generations = server.db.column(`SELECT id FROM generations WHERE makeName = 'Sahra'`);
   const { toldOf } = await watcher({ kind: 'car', filters: { generations } });
 

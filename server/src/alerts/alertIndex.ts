@@ -32,7 +32,7 @@ export function createAlertIndex(context: Context) {
   /** Covers all that an alert's rows depend on. A current generation has a key for each year to date. */
   function computeFingerprint() {
     const searchLayouts = db.all('SELECT kind, name, layout FROM search_field_layouts');
-    const catalogueRevision = db.number('SELECT revision FROM catalogue_state');
+    const catalogueRevision = context.catalogue.getRevision();
     const inputs = [recreateSql, searchLayouts, catalogueRevision, latestModelYear()];
     return hash('sha256', JSON.stringify(inputs));
   }

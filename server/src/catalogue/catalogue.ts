@@ -1,33 +1,20 @@
 import type { Trim } from '@sikka/contract/catalogue';
 import type { Core } from '../core/core';
 import { identifyCar, normalizeNames, type StatedCar, type StatedNames } from './identifyCar';
-import { readMakeTree } from './makeTree';
 import { matchTrims, type IdentifiedCar } from './matchTrims';
 import type { ResolveOptions } from './names/resolveName';
 import { deriveSpecs, findSharedValues } from './sharedSpecs';
 import { loadShippedCatalogue } from './shipped';
+import { createTreeLoader } from './treeLoader';
 import { createTrims } from './trims';
 
 type IdentifiedNames = Record<'makeName' | 'modelName' | 'variantName', string | null>;
 
 export type Catalogue = ReturnType<typeof createCatalogue>;
 
-export function createCatalogue({ db }: Pick<Core, 'db'>) {
+export function createCatalogue({ db, jobs }: Pick<Core, 'db' | 'jobs'>) {
   loadShippedCatalogue(db);
-  const revision = () => db.number('SELECT revision FROM catalogue_state');
-  const read = () => ({ revision: revision(), ...readMakeTree(db) });
-  let held = read();
-  let justChecked = false;
-
-  /** An import runs in another process. One look for it serves all the rows of a reply. */
-  function tree() {
-    if (!justChecked) {
-      justChecked = true;
-      queueMicrotask(() => (justChecked = false));
-      if (held.revision !== revision()) held = read();
-    }
-    return held;
-  }
+  const { getTree: tree, reloadIfOutdated } = createTreeLoader({ db, jobs });
 
   const nameLookup = {
     getRevision: () => tree().revision,
@@ -68,6 +55,7 @@ export function createCatalogue({ db }: Pick<Core, 'db'>) {
 
   return {
     ...nameLookup,
+    reloadIfOutdated,
     /** The specs that an ad for `car` has unless its seller states otherwise. */
     deriveSpecs: (car: IdentifiedCar) => deriveSpecs(matchTrims(tree(), trims, car)),
     findSharedValues: <Field extends keyof Trim>(car: IdentifiedCar, fields: Field[]) =>

@@ -1,24 +1,26 @@
 import { foldName } from '@sikka/contract/text';
 import type { Db } from '../core/db';
 import { readSheet, type SheetRow } from '../sheets/readSheet';
-import { readMakeTree } from './makeTree';
-import { idsOf, saveTrims, specColumns } from './saveTrims';
+import { readMakeTree, readRevision, type MakeTree } from './makeTree';
+import { idsOf, saveStagedTrims, specColumns, stageTrims } from './saveTrims';
 import { trimCells, trimSheet, type TrimCells } from './trimSheet';
 
 const NOTHING_KNOWN = Object.fromEntries(
   ['yearFrom', 'yearTo', ...specColumns].map(column => [column, null]),
 );
 
-/** Gives names the catalogue's spelling, and adds the makes and models that it lacks. */
-function createNamer(db: Db) {
-  const { findMake, findModel } = readMakeTree(db);
+const INSERT_MAKES = 'INSERT INTO makes (name) SELECT value FROM json_each(?)';
+const INSERT_MODELS = `INSERT INTO models (makeName, name, bodyType)
+  SELECT value ->> 'make', value ->> 'model', value ->> 'bodyType' FROM json_each(?)`;
+
+/** Gives names the catalogue's spelling, and collects the makes and models that it lacks. */
+function createNamer({ findMake, findModel }: MakeTree) {
   const newMakes = new Map<string, string>();
-  const newModels = new Map<string, { make: string; model: string }>();
+  const newModels = new Map<string, Pick<TrimCells, 'make' | 'model' | 'bodyType'>>();
 
   function spellMake(typed: string) {
     const known = findMake(typed)?.name ?? newMakes.get(foldName(typed));
     if (known) return known;
-    db.run('INSERT INTO makes (name) VALUES (?)', typed);
     newMakes.set(foldName(typed), typed);
     return typed;
   }
@@ -28,17 +30,11 @@ function createNamer(db: Db) {
     const key = `${make}/${foldName(typed.model)}`;
     const known = findModel(make, typed.model)?.name ?? newModels.get(key)?.model;
     const names = { make, model: known ?? typed.model };
-    if (!known) {
-      db.run('INSERT INTO models (makeName, name, bodyType) VALUES (:make, :model, :bodyType)', {
-        ...names,
-        bodyType: typed.bodyType ?? null,
-      });
-      newModels.set(key, names);
-    }
+    if (!known) newModels.set(key, { ...names, bodyType: typed.bodyType });
     return names;
   }
 
-  return { spell, newModels };
+  return { spell, newMakes, newModels };
 }
 
 /** A column that the sheet lacks keeps what the catalogue holds. */
@@ -96,11 +92,20 @@ export async function importTrims(db: Db, bytes: Buffer) {
   const { rows, ignoredHeadings } = await readSheet(bytes, trimSheet);
   if (rows.length === 0) throw new Error('The sheet has no rows below its headings.');
 
+  const tree = readMakeTree(db);
+  const { spell, newMakes, newModels } = createNamer(tree);
+  stageTrims(db, check(db, rows, spell));
+
+  // A running server blocks on the write lock, so only set-based statements run under it.
   return db.transaction(() => {
+    if (readRevision(db) !== tree.revision) {
+      throw new Error('Another process changed the catalogue. Nothing was imported. Run it again.');
+    }
     const countTrims = () => db.number('SELECT count(*) FROM trims');
     const before = countTrims();
-    const { spell, newModels } = createNamer(db);
-    saveTrims(db, check(db, rows, spell), 'imported');
+    db.run(INSERT_MAKES, JSON.stringify([...newMakes.values()]));
+    db.run(INSERT_MODELS, JSON.stringify([...newModels.values()]));
+    saveStagedTrims(db, 'imported');
     const added = countTrims() - before;
     return {
       added,

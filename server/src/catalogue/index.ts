@@ -2,13 +2,19 @@ import { adsOf, catalogueEndpoints } from '@sikka/contract/catalogue';
 import { catalogueSpecEndpoints } from '@sikka/contract/catalogueSpecs';
 import { notFound } from '../core/errors';
 import type { Context, Feature } from '../feature';
-import { route } from '../http/route';
+import { route, type Route } from '../http/route';
 import { describeCar } from './describeCar';
 import { createTrims } from './trims';
 
 export function catalogueFeature(context: Context): Feature {
   const { catalogue, search } = context;
   const trims = createTrims(context);
+
+  /** The catalogue's own routes show an import as soon as its command has finished. */
+  const withLatestNames = (baseRoute: Route): Route => ({
+    ...baseRoute,
+    handle: call => catalogue.reloadIfOutdated().then(() => baseRoute.handle(call)),
+  });
 
   return {
     routes: [
@@ -32,6 +38,6 @@ export function catalogueFeature(context: Context): Feature {
         if (!generation) throw notFound('generation');
         return search.priceRange(adsOf(generation));
       }),
-    ],
+    ].map(withLatestNames),
   };
 }

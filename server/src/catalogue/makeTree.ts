@@ -19,13 +19,14 @@ function groupByModel<Child extends ModelKey>(rows: Child[]) {
   return (makeName: string, modelName: string) => groups.get(`${makeName}/${modelName}`) ?? [];
 }
 
-function readMakes(db: Db) {
+function* readMakes(db: Db) {
   // Read from the leaves up, so that an import which commits in between leaves none without a parent.
   const getGenerations = groupByModel(
     db.all<Generation>(
       'SELECT id, makeName, modelName, name, yearFrom, yearTo FROM generations ORDER BY yearFrom DESC',
     ),
   );
+  yield;
   const getVariantRows = groupByModel(
     db.all<ModelKey & Row<Variant, 'aliases' | 'parents' | 'generations'>>(
       'SELECT * FROM variants ORDER BY num',
@@ -48,6 +49,7 @@ function readMakes(db: Db) {
         generations: splitList(row.generations),
       })),
     }));
+  yield;
   const modelsByMake = group(models, model => model.makeName);
   return db
     .all<Row<Named, 'aliases'>>('SELECT name, nameAr, aliases FROM makes ORDER BY num')
@@ -64,13 +66,16 @@ function findCars(names: Phrasebook<CarName>, typed: string): CarName[] {
   return names.at(words, found => found.length === words.length)?.meanings ?? [];
 }
 
-/** The catalogue's names in memory, where every card and search asks for them. */
-export function readMakeTree(db: Db) {
-  const makes = readMakes(db);
+export const readRevision = (db: Db) => db.number('SELECT revision FROM catalogue_state');
+
+/** Like `readMakeTree`, but yields between short steps. */
+export function* readMakeTreeInSteps(db: Db) {
+  const revision = readRevision(db);
+  const makes = yield* readMakes(db);
   const aliasRows = db.all<Record<'id' | 'aliases', string>>(
     'SELECT id, aliases FROM generations WHERE aliases IS NOT NULL',
   );
-  const nameIndex = buildNameIndex(
+  const nameIndex = yield* buildNameIndex(
     makes,
     new Map(aliasRows.map(row => [row.id, splitList(row.aliases)])),
   );
@@ -89,6 +94,7 @@ export function readMakeTree(db: Db) {
   }
 
   return {
+    revision,
     makes,
     nameIndex,
     generations: new Map(generations.map(each => [each.id, each])),
@@ -98,4 +104,12 @@ export function readMakeTree(db: Db) {
     findVariants: (typed: string) => findCars(nameIndex.variants, typed),
     resolveName: (text: string, options?: ResolveOptions) => resolveName(nameIndex, text, options),
   };
+}
+
+/** The catalogue's names in memory, where every card and search asks for them. */
+export function readMakeTree(db: Db) {
+  const steps = readMakeTreeInSteps(db);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }

@@ -23,23 +23,38 @@ export const idsOf = ({ make, model, generation, trim }: TrimLine) => ({
   trimId: idOf(make, model, generation, trim),
 });
 
-const SAVE_GENERATION = `
-  INSERT INTO generations (id, makeName, modelName, name, yearFrom, yearTo, imported)
-  VALUES (:generationId, :make, :model, :generation, :yearFrom, :yearTo, :imported)
-  ON CONFLICT DO UPDATE SET yearFrom = :yearFrom, yearTo = :yearTo, imported = 1 WHERE :imported`;
+const STAGED_COLUMNS = [
+  ...['make', 'model', 'generation', 'trim', 'generationId', 'trimId', 'yearFrom', 'yearTo'],
+  ...specColumns,
+];
 
-const SAVE_TRIM = `
-  INSERT INTO trims (id, generationId, name, imported, ${specColumns.join()})
-  VALUES (:trimId, :generationId, :trim, :imported, ${specColumns.map(name => `:${name}`).join()})
-  ON CONFLICT DO UPDATE SET imported = 1, ${specColumns.map(name => `${name} = :${name}`).join()}
+const STAGE_TRIM = `INSERT INTO staged_trims VALUES (${STAGED_COLUMNS.map(name => `:${name}`)})`;
+
+const SAVE_GENERATIONS = `
+  INSERT INTO generations (id, makeName, modelName, name, yearFrom, yearTo, imported)
+  SELECT generationId, make, model, generation, yearFrom, yearTo, :imported
+  FROM staged_trims ORDER BY rowid
+  ON CONFLICT DO UPDATE SET yearFrom = excluded.yearFrom, yearTo = excluded.yearTo, imported = 1
   WHERE :imported`;
 
-/** An imported line replaces what is there. A shipped one never does. */
-export function saveTrims(db: Db, lines: TrimLine[], source: 'shipped' | 'imported') {
-  for (const line of lines) {
-    const row = { ...line, ...idsOf(line), imported: Number(source === 'imported') };
-    db.run(SAVE_GENERATION, row);
-    db.run(SAVE_TRIM, row);
-  }
+const SAVE_TRIMS = `
+  INSERT INTO trims (id, generationId, name, imported, ${specColumns})
+  SELECT trimId, generationId, trim, :imported, ${specColumns} FROM staged_trims ORDER BY rowid
+  ON CONFLICT DO UPDATE SET imported = 1, ${specColumns.map(name => `${name} = excluded.${name}`)}
+  WHERE :imported`;
+
+/** Copies `lines` to a temporary table, which does not need the database's write lock. */
+export function stageTrims(db: Db, lines: TrimLine[]) {
+  db.connection.exec(`DROP TABLE IF EXISTS temp.staged_trims;
+    CREATE TEMP TABLE staged_trims (${STAGED_COLUMNS})`);
+  for (const line of lines) db.run(STAGE_TRIM, { ...line, ...idsOf(line) });
+}
+
+/** An imported line replaces what is there. A shipped one never does. Call it in a transaction. */
+export function saveStagedTrims(db: Db, source: 'shipped' | 'imported') {
+  const imported = Number(source === 'imported');
+  db.run(SAVE_GENERATIONS, { imported });
+  db.run(SAVE_TRIMS, { imported });
   db.run('UPDATE catalogue_state SET revision = revision + 1');
+  db.connection.exec('DROP TABLE temp.staged_trims');
 }

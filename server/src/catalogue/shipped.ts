@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import type { Db } from '../core/db';
 import { shippedPath } from '../shippedPath';
-import { saveTrims, type TrimLine } from './saveTrims';
+import { saveStagedTrims, stageTrims, type TrimLine } from './saveTrims';
 
 const pathOf = (file: string) => shippedPath(`data/catalogue/${file}`);
 const read = (file: string) => readFileSync(pathOf(file), 'utf8');
@@ -50,7 +50,8 @@ export function loadShippedCatalogue(db: Db) {
     }
     db.run('DELETE FROM trims WHERE NOT imported');
     db.run('DELETE FROM generations WHERE NOT imported');
-    saveTrims(db, trims.flatMap(rowsOf<TrimLine>), 'shipped');
+    stageTrims(db, trims.flatMap(rowsOf<TrimLine>));
+    saveStagedTrims(db, 'shipped');
     for (const row of rowsOf(generationAliases)) {
       db.run(
         `UPDATE generations SET aliases = :aliases

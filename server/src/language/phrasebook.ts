@@ -1,4 +1,3 @@
-import { group } from 'd3-array';
 import { bareFormsOf, MIN_ROOT_LENGTH } from './arabicPrefixes';
 import { isAttached, keyOf, wordsOf, type Word } from './words';
 
@@ -19,8 +18,7 @@ export const commaList = (...texts: string[]) =>
   texts.flatMap(text => text.split(',')).map(phrase => phrase.trim());
 
 /** Every string that one of `keys` starts with, so that a lookup can stop at its first word. */
-export function collectKeyPrefixes(keys: Iterable<string>) {
-  const prefixes = new Set(['']);
+export function collectKeyPrefixes(keys: Iterable<string>, prefixes = new Set([''])) {
   for (const key of keys) {
     for (let length = key.length; !prefixes.has(key.slice(0, length)); length--) {
       prefixes.add(key.slice(0, length));
@@ -31,15 +29,27 @@ export function collectKeyPrefixes(keys: Iterable<string>) {
 
 /** Looks up phrases whatever their case, spaces and hyphens. */
 export function phrasebook<Meaning>(entries: (readonly [phrase: string, Meaning])[]) {
-  const byKey = new Map<string, { phrase: string } & Omit<Found<Meaning>, 'length'>>();
-  for (const [phrase, meaning] of entries) {
+  type Entry = { phrase: string } & Omit<Found<Meaning>, 'length'>;
+  const byKey = new Map<string, Entry>();
+  const byInitial = new Map<string, Entry[]>();
+  const keyPrefixes = collectKeyPrefixes([]);
+
+  function addEntry([phrase, meaning]: (typeof entries)[number]) {
     const key = keyOf(wordsOf(phrase));
     const known = byKey.get(key);
-    if (!known) byKey.set(key, { phrase, key, meanings: [meaning] });
-    else if (!known.meanings.includes(meaning)) known.meanings.push(meaning);
+    if (known) {
+      if (!known.meanings.includes(meaning)) known.meanings.push(meaning);
+      return;
+    }
+    const entry: Entry = { phrase, key, meanings: [meaning] };
+    const sameInitial = byInitial.get(key.charAt(0)) ?? [];
+    sameInitial.push(entry);
+    byInitial.set(key.charAt(0), sameInitial);
+    byKey.set(key, entry);
+    collectKeyPrefixes([key], keyPrefixes);
   }
-  const byInitial = group(byKey.values(), ({ key }) => key.charAt(0));
-  const keyPrefixes = collectKeyPrefixes(byKey.keys());
+
+  entries.forEach(addEntry);
 
   /** The phrases that `words` start with when `stem` stands for the first word. */
   function findPhrases(words: Word[], stem: string) {
@@ -55,6 +65,7 @@ export function phrasebook<Meaning>(entries: (readonly [phrase: string, Meaning]
   }
 
   return {
+    addEntry,
     has: (key: string) => byKey.has(key) || bareFormsOf(key).some(form => byKey.has(form)),
 
     /** The longest phrase that the words start with. */

@@ -51,6 +51,7 @@ export async function seedServer(server) {
   const buyer = server.member({ displayName: 'Layla Haddad', phone: '+971501234567' });
   const [moderator, barredUser] = [newModerator(server), server.member()];
   await importTrims(server.db, Buffer.from(TRIM_SHEET));
+  await server.catalogue.reloadIfOutdated();
 
   const { mediaKey: avatarKey } = await uploadPhoto(seller, 'avatar');
   await seller.call(accountEndpoints.update, { avatarKey });

@@ -15,10 +15,12 @@ export interface CarName {
 type ModelName = CarName & { model: Model };
 type Entry = readonly [spelling: string, car: CarName];
 
-export type NameIndex = ReturnType<typeof buildNameIndex>;
+export type NameIndex =
+  ReturnType<typeof buildNameIndex> extends Generator<unknown, infer Index> ? Index : never;
 
 const POPULAR_MAKE_COUNT = 45;
 const POPULAR_MODEL_COUNT = 350;
+const ENTRIES_PER_STEP = 1000;
 
 /** A chassis code or a nickname, such as Y62 or فتك, as opposed to Mk7 or 300. */
 const DISTINCTIVE_GENERATION_NAME = /^[a-z][a-z ]*\d{2,3}[a-z]?$|^\p{sc=Arabic}+$/iu;
@@ -64,8 +66,20 @@ function buildOnFirstUse<Key, Value>(build: (key: Key) => Value) {
   };
 }
 
-/** The catalogue's spellings, in one phrasebook for each scope. Meanings are most traded first. */
-export function buildNameIndex(makes: Make[], aliasesByGenerationId: Map<string, string[]>) {
+function* buildPhrasebookInSteps(entries: Entry[]) {
+  const book = phrasebook<CarName>([]);
+  for (let start = 0; start < entries.length; start += ENTRIES_PER_STEP) {
+    yield;
+    entries.slice(start, start + ENTRIES_PER_STEP).forEach(book.addEntry);
+  }
+  return book;
+}
+
+/**
+ * The catalogue's spellings, in one phrasebook for each scope. Meanings are most traded first.
+ * Yields between short steps.
+ */
+export function* buildNameIndex(makes: Make[], aliasesByGenerationId: Map<string, string[]>) {
   const listGenerationEntries = (car: ModelName) =>
     car.model.generations.flatMap(generation => {
       // Codes such as KM and ON are also words, so two letters count only when listed as an alias.
@@ -75,7 +89,7 @@ export function buildNameIndex(makes: Make[], aliasesByGenerationId: Map<string,
     });
 
   /** Every spelling that identifies one of `cars` without the model's name before it. */
-  function buildModelBook(cars: ModelName[]) {
+  function listModelEntries(cars: ModelName[]) {
     const entries = cars.flatMap(car => {
       const variants = car.model.variants.filter(variant => variant.kind !== 'grade');
       return [...toEntries(listSpellings(car.model), car), ...listVariantEntries(car, variants)];
@@ -94,7 +108,7 @@ export function buildNameIndex(makes: Make[], aliasesByGenerationId: Map<string,
     const fallbackEntries = [...firstEntries.values(), ...cars.map(listFamilyEntries)]
       .flat()
       .filter(([spelling]) => !usedKeys.has(foldName(spelling)));
-    return phrasebook([...entries, ...fallbackEntries]);
+    return [...entries, ...fallbackEntries];
   }
 
   const buildDetailBook = (cars: ModelName[]) =>
@@ -104,24 +118,26 @@ export function buildNameIndex(makes: Make[], aliasesByGenerationId: Map<string,
       ...cars.flatMap(listGenerationEntries),
     ]);
 
-  const buildMakeBook = (listed: Make[]) =>
-    phrasebook(listed.flatMap(make => toEntries(listSpellings(make), { make })));
+  const listMakeEntries = (listed: Make[]) =>
+    listed.flatMap(make => toEntries(listSpellings(make), { make }));
 
   const cars = sortModelsByRank(makes);
   return {
-    makes: buildMakeBook(makes),
-    models: buildModelBook(cars),
+    makes: yield* buildPhrasebookInSteps(listMakeEntries(makes)),
+    models: yield* buildPhrasebookInSteps(listModelEntries(cars)),
     variants: phrasebook(cars.flatMap(car => listVariantEntries(car))),
-    fullNames: phrasebook<CarName>(cars.map(car => [`${car.make.name} ${car.model.name}`, car])),
+    fullNames: yield* buildPhrasebookInSteps(
+      cars.map(car => [`${car.make.name} ${car.model.name}`, car]),
+    ),
     getModelsOfMake: buildOnFirstUse((make: Make) =>
-      buildModelBook(make.models.map(model => ({ make, model }))),
+      phrasebook(listModelEntries(make.models.map(model => ({ make, model })))),
     ),
     /** A model's details are its generations and variants. */
     getDetailsOfModel: buildOnFirstUse((model: Model) =>
       buildDetailBook(cars.filter(car => car.model === model)),
     ),
     // An unknown word is likelier to be just a word than a misspelling of a rare car.
-    popularMakes: buildMakeBook(makes.slice(0, POPULAR_MAKE_COUNT)),
-    popularModels: buildModelBook(cars.slice(0, POPULAR_MODEL_COUNT)),
+    popularMakes: phrasebook(listMakeEntries(makes.slice(0, POPULAR_MAKE_COUNT))),
+    popularModels: phrasebook(listModelEntries(cars.slice(0, POPULAR_MODEL_COUNT))),
   };
 }
