@@ -7,8 +7,9 @@ import { listSpecNames, type SpecName } from './specs';
 import { languages, vocabulary, type Topic } from './vocabulary';
 
 export const stockLimits = {
-  fileBytes: 5 * MB,
-  rows: 2000,
+  fileBytes: 64 * MB,
+  /** As many as an account has ads, so that every export imports back. */
+  rows: 20_000,
   rowsPerBatch: 100,
 } as const;
 
@@ -86,8 +87,10 @@ const previewColumn = z.object({
 export type PreviewColumn = z.output<typeof previewColumn>;
 
 const stockPreview = z.object({
-  /** The tab that was read, if the workbook has several. */
+  /** The workbook's tab that was read. */
   tabName: z.string().optional(),
+  /** The workbook's visible tabs that have a known heading. */
+  tabNames: z.array(z.string()),
   columns: z.array(previewColumn),
   rows: z.array(previewRow),
 });
@@ -97,6 +100,12 @@ const columnOverrides = z
   .record(z.string().regex(/^\d+$/), columnField.nullable())
   .describe('The field for each 0-based column index, in place of the one that its heading names.');
 export type ColumnOverrides = z.output<typeof columnOverrides>;
+
+const previewOptions = z.object({
+  columns: jsonParam(columnOverrides).optional(),
+  tab: z.string().describe('The name of the tab to read, in place of the active one.').optional(),
+});
+export type PreviewOptions = z.output<typeof previewOptions>;
 
 const importRow = z
   .object({ line: z.int(), ad: stockAd, adId: id.optional(), clientId: id.optional() })
@@ -115,7 +124,7 @@ export const stockEndpoints = {
     path: '/stock/preview',
     summary: 'Parse a CSV or XLSX stock sheet and describe what importing it would do',
     access: 'member',
-    query: z.object({ columns: jsonParam(columnOverrides).optional() }),
+    query: previewOptions,
     upload: true,
     reply: stockPreview,
   }),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { readSheet } from '../../server/src/sheets/readSheet';
-import { workbookOf } from '../support/workbook';
+import { buildWorkbook, workbookOf } from '../support/workbook';
 
 const layout = {
   headings: { make: ['brand', 'الماركة'], priceAed: ['price'], note: [] },
@@ -22,10 +22,6 @@ test.each([
   ['semicolons and Windows line ends', CLEAN.replaceAll(',', ';').replaceAll('\n', '\r\n')],
   ['a byte order mark', `\uFEFF${CLEAN}`],
   ["Excel's Unicode text", Buffer.from(`\uFEFF${CLEAN.replaceAll(',', '\t')}`, 'utf16le')],
-  [
-    "Arabic Excel's code page",
-    Buffer.from(CLEAN.replace('نيسان', '\xE4\xED\xD3\xC7\xE4'), 'latin1'),
-  ],
   ['a declared separator', `sep=^\n${CLEAN.replaceAll(',', '^')}`],
   ['a title with commas over semicolons', `Stock, May, Dubai\n\n${CLEAN.replaceAll(',', ';')}`],
   ['other headings in another order', ' Price (AED) ,الماركه\n75000, Toyota \n60000,نيسان'],
@@ -81,6 +77,17 @@ test('formatting down to the last row of a tab does not count as size', async ()
   expect(await cellsIn(workbookOf(tab))).toEqual([{ make: 'Kia', priceAed: '' }]);
 });
 
+test.each(['"Mint" condition', '19" wheels'])(
+  'the unescaped cell %s keeps its quotes',
+  async note => {
+    const cells = await cellsIn(`make,note,price\nKia,${note},1\nMG,"a, b",2`);
+    expect(cells.map(row => row.note)).toEqual([note, 'a, b']);
+  },
+);
+
+const HEADER_XML = '<row><c t="str"><v>make</v></c><c t="str"><v>price</v></c></row>';
+const encodeSheet = makeBytes => Buffer.from(`make,price\n${makeBytes},1`, 'latin1');
+
 test.each([
   ['an empty file', () => '', 'sheetColumnMissing', 'make, priceAed'],
   ['a missing column', () => 'make,cost\nKia,1', 'sheetColumnMissing', ': priceAed'],
@@ -90,13 +97,32 @@ test.each([
   ['too many rows', () => `make,price${'\nKia,1'.repeat(11)}`, 'sheetTooLarge', '10 rows'],
   ['too many lines', () => CLEAN + '\n'.repeat(200_000), 'sheetTooLarge', '200000 lines'],
   ['too many bytes', () => Buffer.alloc(6e6), 'fileTooLarge', '5 MB'],
-  ['a workbook that unpacks huge', () => workbookOf(' '.repeat(32e6)), 'sheetTooLarge', '30 MB'],
   [
-    'a value in the far corner of a tab',
-    () => workbookOf('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
+    'oversized shared strings',
+    () => buildWorkbook({ tabs: [[['make']]], sharedStrings: ' '.repeat(32e6) }),
+    'sheetTooLarge',
+    '30 MB',
+  ],
+  [
+    'values in the last column of a tab',
+    () => workbookOf(HEADER_XML + '<row><c r="XFD2"><v>1</v></c></row>'.repeat(11)),
+    'sheetBrokenLine',
+    'more cells than there are headings',
+  ],
+  [
+    'formatting up to the last column of many rows',
+    () => workbookOf(HEADER_XML + '<row><c r="XFD2"/></row>'.repeat(400)),
     'sheetTooLarge',
     'outside the table',
   ],
+  [
+    'an open quote before a quoted cell',
+    () => 'make,price\n"MG,2\nGAC,"3,000"',
+    'sheetBrokenLine',
+    'Line 2',
+  ],
+  ['Windows-1252', () => encodeSheet('\x8Akoda'), 'sheetEncoding', 'Line 2 is not valid UTF-8'],
+  ['Windows-1256', () => encodeSheet('\xE4\xED\xD3\xC7\xE4'), 'sheetEncoding', 'CSV UTF-8'],
   [
     'a workbook cut short',
     () => workbookOf([['make']]).subarray(0, 200),

@@ -4,7 +4,6 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { generateCars } from '../../dev/stock/generateCars';
-import { parseWorkbook } from '../../server/src/sheets/workbookPool';
 import { publishCar, publishPlate } from '../support/ads';
 import { ACCORD } from '../support/selling';
 import { serverForFile } from '../support/server';
@@ -64,9 +63,9 @@ test('any description imports back unchanged', async () => {
 
 test('text that looks like a formula is stored as a string', async () => {
   await createDraft(seller, { description: '=SUM(1,1)' });
-  const files = unzipSync(await exportStock());
-  expect(strFromU8(files['xl/sharedStrings.xml'])).toContain('<t>=SUM(1,1)</t>');
-  expect(strFromU8(files['xl/worksheets/sheet1.xml'])).not.toMatch(/<f[ >]/);
+  const worksheet = strFromU8(unzipSync(await exportStock())['xl/worksheets/sheet1.xml']);
+  expect(worksheet).toContain('<is><t>=SUM(1,1)</t></is>');
+  expect(worksheet).not.toMatch(/<f[ >]/);
 });
 
 test("an export contains only the caller's unsold cars", async () => {
@@ -74,8 +73,8 @@ test("an export contains only the caller's unsold cars", async () => {
   await seller.call(adEndpoints.sold, { id: (await publishCar(seller)).id });
   await publishPlate(seller);
   await publishCar(server.member());
-  const [{ data }] = await parseWorkbook(await exportStock());
-  expect(data.map(row => row[0])).toEqual(['VIN', activeAd.vin]);
+  const { rows } = await previewSheet(seller, await exportStock());
+  expect(rows.map(row => row.cells.vin)).toEqual([activeAd.vin]);
 });
 
 test('an exported row that is copied and given another VIN creates a new draft', async () => {

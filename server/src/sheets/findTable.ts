@@ -1,10 +1,7 @@
 import { foldName } from '@sikka/contract/text';
-import { Refusal } from '../core/errors';
-import { fileTooLarge } from '../http/upload';
-import { csvTables } from './csv';
-import { sheetLimits, sheetTooLarge } from './sheetLimits';
-import type { Table } from './table';
-import { xlsxTables } from './xlsx';
+import { findHeader } from './findHeader';
+import { sheetTooLarge } from './sheetLimits';
+import type { TableRow } from './table';
 
 export interface TableLayout<Field extends string> {
   /** The aliases of each field, besides its own name. Case and punctuation are ignored. */
@@ -14,48 +11,36 @@ export interface TableLayout<Field extends string> {
   isIgnoredRow?(values: string[]): boolean;
 }
 
-export interface TableRow {
-  /** 1-based from the top of the file, counting titles and empty rows. */
-  line: number;
-  /** Trimmed text by column index, up to the last non-blank cell. */
-  values: string[];
-}
-
+/** Each row has trimmed text, up to its last non-blank cell. */
 export interface FoundTable<Field extends string> {
-  /** Set for a workbook with several non-empty tabs. */
   tabName?: string;
+  /** A workbook's visible tabs that have a known heading. */
+  tabNames: string[];
   /** `field` is unset for an unknown heading. */
   columns: { heading: string; field?: Field }[];
-  rows: TableRow[];
+  /** The first of `rows`. Long cells may be truncated. */
+  sampleRows: TableRow[];
+  /** Can be iterated once. */
+  rows: AsyncIterable<TableRow> | TableRow[];
 }
 
-const ZIP_SIGNATURE = '504b0304';
-/** An .xls file, or any workbook with a password. */
-const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 const MAX_HEADING_LENGTH = 100;
+/** As many as Excel has. */
+const MAX_COLUMNS = 16_384;
 
-const createUnreadableError = () =>
-  new Refusal(
-    400,
-    'sheetUnreadable',
-    'The file cannot be read. Save it as XLSX or CSV, without a password.',
-  );
-
-async function parseTables(bytes: Buffer): Promise<Table[]> {
-  if (bytes.length > sheetLimits.fileBytes) throw fileTooLarge(sheetLimits.fileBytes);
-  const signature = bytes.toString('hex', 0, 4);
-  if (signature === COMPOUND_FILE_SIGNATURE) throw createUnreadableError();
-  try {
-    return signature === ZIP_SIGNATURE ? await xlsxTables(bytes) : csvTables(bytes);
-  } catch (error) {
-    throw error instanceof Refusal ? error : createUnreadableError();
+function trimRow({ line, values }: TableRow): TableRow {
+  if (values.length > MAX_COLUMNS) {
+    throw sheetTooLarge(`Line ${line} has more than ${MAX_COLUMNS} cells.`);
   }
+  const width = values.findLastIndex(cell => cell.trim()) + 1;
+  return { line, values: values.slice(0, width).map(cell => cell.trim()) };
 }
 
-/** Finds the row with the most known headings in a CSV or XLSX file, and returns the rows below. */
+/** Finds the row with the most known headings in a CSV or XLSX file, and streams the rows below. */
 export async function findTable<Field extends string>(
   bytes: Buffer,
   { headings, maxRows, isIgnoredRow }: TableLayout<Field>,
+  tabName?: string,
 ): Promise<FoundTable<Field>> {
   const fields = Object.keys(headings) as Field[];
   const fieldsByHeading = new Map(
@@ -63,31 +48,35 @@ export async function findTable<Field extends string>(
   );
   const findField = (cell = '') =>
     cell && cell.length <= MAX_HEADING_LENGTH ? fieldsByHeading.get(foldName(cell)) : undefined;
+  const listColumns = ({ values }: TableRow) =>
+    values.slice(0, MAX_COLUMNS).map(cell => ({ heading: cell.trim(), field: findField(cell) }));
+  const countFields = (row: TableRow) =>
+    new Set(listColumns(row).flatMap(column => column.field ?? [])).size;
 
-  const [header] = (await parseTables(bytes))
-    .flatMap(table =>
-      table.top.map((row, rowIndex) => {
-        const cells = row.slice(0, sheetLimits.columns);
-        const fieldCount = new Set(cells.flatMap(cell => findField(cell) ?? [])).size;
-        return { table, rowIndex, cells, fieldCount };
-      }),
-    )
-    .sort((a, b) => b.fieldCount - a.fieldCount);
-  if (!header?.fieldCount) return { columns: [], rows: [] };
+  const { header, tabNames } = await findHeader(bytes, countFields, tabName);
+  if (!header) return { tabNames, columns: [], sampleRows: [], rows: [] };
 
-  const columns = header.cells.map(cell => ({ heading: cell.trim(), field: findField(cell) }));
+  const { table, row: headerRow } = header;
+  const columns = listColumns(headerRow);
   const knownColumns = columns.flatMap(({ field }, index) => (field ? { field, index } : []));
-  const isRepeatedHeader = (row: string[]) =>
-    knownColumns.every(({ field, index }) => findField(row[index]) === field);
+  const isRepeatedHeader = (values: string[]) =>
+    knownColumns.every(({ field, index }) => findField(values[index]) === field);
+  const isDataRow = ({ line, values }: TableRow) =>
+    line > headerRow.line &&
+    values.length > 0 &&
+    !isRepeatedHeader(values) &&
+    !isIgnoredRow?.(values);
 
-  const rows: TableRow[] = [];
-  header.table.all().forEach((row, rowIndex) => {
-    const width = row.findLastIndex(cell => cell.trim()) + 1;
-    if (rowIndex <= header.rowIndex || width === 0 || isRepeatedHeader(row)) return;
-    const values = row.slice(0, width).map(cell => cell.trim());
-    if (isIgnoredRow?.(values)) return;
-    if (rows.length === maxRows) throw sheetTooLarge(`The sheet has more than ${maxRows} rows.`);
-    rows.push({ line: rowIndex + 1, values });
-  });
-  return { tabName: header.table.tabName, columns, rows };
+  async function* readDataRows() {
+    let rowCount = 0;
+    for await (const untrimmedRow of table.readRows()) {
+      const row = trimRow(untrimmedRow);
+      if (!isDataRow(row)) continue;
+      if (++rowCount > maxRows) throw sheetTooLarge(`The sheet has more than ${maxRows} rows.`);
+      yield row;
+    }
+  }
+
+  const sampleRows = table.topRows.map(trimRow).filter(isDataRow);
+  return { tabName: table.tabName, tabNames, columns, sampleRows, rows: readDataRows() };
 }

@@ -31,14 +31,15 @@ export async function readSheet<Field extends string>(bytes: Buffer, layout: Lay
   refuseColumns(doubled, 'sheetColumnDoubled', 'More than one column holds');
 
   const knownColumns = table.columns.flatMap(({ field }, index) => (field ? { field, index } : []));
-  const rows = table.rows.map(({ line, values }): SheetRow<Field> => {
+  const rows: SheetRow<Field>[] = [];
+  for await (const { line, values } of table.rows) {
     // An unquoted separator has shifted the later values into the wrong columns.
     if (values.length > table.columns.length) {
       throw brokenLine(line, 'has more cells than there are headings');
     }
     const cells = knownColumns.map(({ field, index }) => [field, values[index] ?? '']);
-    return { line, cells: Object.fromEntries(cells) };
-  });
+    rows.push({ line, cells: Object.fromEntries(cells) });
+  }
 
   const ignoredColumns = table.columns.filter(({ heading, field }) => heading && !field);
   return { rows, ignoredHeadings: ignoredColumns.map(column => column.heading) };

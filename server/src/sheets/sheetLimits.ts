@@ -1,20 +1,37 @@
 import { MB } from '@sikka/contract/limits';
+import { stockLimits } from '@sikka/contract/stock';
+import { MINUTE } from '@sikka/contract/time';
 import { Refusal } from '../core/errors';
 
+/** A workbook's limits admit the largest stock export: 20,000 descriptions of 4,000 characters. */
 export const sheetLimits = {
-  fileBytes: 5 * MB,
-  unpackedBytes: 30 * MB,
-  /** Of a CSV file, empty ones included. Each caller sets its own limit on filled rows. */
-  lines: 200_000,
-  /** Of a workbook, from A1 to the last filled row and column of each tab. */
-  cells: 5_000_000,
-  /** As many as Excel has. */
-  columns: 16_384,
-  /** How far down the headings may be. */
-  headerLine: 50,
+  fileBytes: stockLimits.fileBytes,
+  csvBytes: 5 * MB,
+  /** Empty ones included. Each caller sets its own limit on filled rows. */
+  csvLines: 200_000,
+  /** The rows that are searched for the headings. */
+  topRows: 100,
+  workbook: {
+    worksheetBytes: 256 * MB,
+    /** Of the other XML parts together, such as the shared strings, which are not streamed. */
+    bufferedBytes: 30 * MB,
+    /** Counted from column A to each row's last cell. */
+    cells: 5_000_000,
+    characters: 100_000_000,
+    rowCharacters: 100_000,
+    heapMb: 256,
+    timeoutMs: 2 * MINUTE,
+  },
 };
 
 export const sheetTooLarge = (cause: string) => new Refusal(413, 'sheetTooLarge', cause);
 
 export const brokenLine = (line: number, cause: string) =>
   new Refusal(400, 'sheetBrokenLine', `Line ${line} ${cause}.`, { line: String(line) });
+
+export const createUnreadableError = () =>
+  new Refusal(
+    400,
+    'sheetUnreadable',
+    'The file cannot be read. Save it as XLSX or CSV, without a password.',
+  );

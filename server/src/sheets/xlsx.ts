@@ -1,81 +1,54 @@
-import { MB } from '@sikka/contract/limits';
-import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import { setImmediate } from 'node:timers/promises';
-import { sheetLimits, sheetTooLarge } from './sheetLimits';
-import type { Table } from './table';
-import { parseWorkbook } from './workbookPool';
+import { SECOND } from '@sikka/contract/time';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import splitLines from 'split2';
+import { createUnreadableError, sheetLimits, sheetTooLarge } from './sheetLimits';
+import type { Table, TableRow } from './table';
 
-// A step can unpack to a thousand times its size before the limit is looked at.
-const STEP_BYTES = 8192;
-const SHEET_DATA_TAG = /<(?:[^\s<>]*:)?sheetData/;
-// The `r` attribute of a row or a cell. `xmlns:r` is a namespace declaration.
-const ADDRESS = /(?:\s|(?<!xmlns):)r\s*=\s*["']([^\d"']*)([^"']*)(["'](?: \w+="\w*")* ?\/>)?/g;
+const WORKER_PATH = fileURLToPath(new URL('workbook.worker.js', import.meta.url).href);
 
-/** The workbook's XML files. The sizes that a zip declares can be false, so bytes are counted. */
-async function unpack(bytes: Buffer) {
-  const files: Record<string, Buffer> = {};
-  let unpacked = 0;
-  const zip = new Unzip(file => {
-    if (!/\.xml(\.rels)?$/.test(file.name)) return;
-    const chunks: Uint8Array[] = [];
-    file.ondata = (error, chunk, isLast) => {
-      if (error) throw error;
-      unpacked += chunk.length;
-      chunks.push(chunk);
-      if (isLast) files[file.name] = Buffer.concat(chunks);
-    };
-    file.start();
+type TabSummary = Omit<Table, 'readRows'> & { tabIndex: number };
+
+/** Uses a process, because a worker thread that runs out of memory can abort the whole server. */
+async function* runWorker<Output extends object>(bytes: Buffer, tabIndex?: number) {
+  const { workbook: limits, topRows: topRowCount } = sheetLimits;
+  const task = JSON.stringify({ limits, topRowCount, tabIndex });
+  const heapOption = `--max-old-space-size=${limits.heapMb}`;
+  const worker = spawn(process.execPath, [heapOption, WORKER_PATH, task], {
+    env: {},
+    stdio: ['pipe', 'pipe', 'ignore'],
+    timeout: limits.timeoutMs,
   });
-  zip.register(UnzipInflate);
+  await once(worker, 'spawn');
+  const exited = once(worker, 'exit');
+  // A write fails only if the worker has exited, which is reported below.
+  worker.stdin.on('error', () => {}).end(bytes);
 
-  for (let at = 0; at < bytes.length; at += STEP_BYTES) {
-    await setImmediate();
-    zip.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= bytes.length);
-    if (unpacked > sheetLimits.unpackedBytes) {
-      throw sheetTooLarge(
-        `The workbook unpacks to more than ${sheetLimits.unpackedBytes / MB} MB.`,
-      );
+  try {
+    for await (const line of worker.stdout.pipe(splitLines())) {
+      if (worker.killed) break;
+      const output = JSON.parse(line as string) as Output | { limitError: string };
+      if ('limitError' in output) throw sheetTooLarge(output.limitError);
+      yield output;
     }
+    await exited;
+  } finally {
+    worker.kill();
+    worker.stdout.destroy();
   }
-  return files;
-}
 
-/** How many cells and rows the reader would make of a tab: it fills in all before the farthest value. */
-function extentOf(tab: string) {
-  let [filledRows, filledColumns, rows] = [0, 0, 0];
-  for (const [, letters = '', row, isEmpty] of tab.matchAll(ADDRESS)) {
-    rows = Math.max(rows, Number(row));
-    if (!letters || isEmpty) continue;
-    const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
-    [filledRows, filledColumns] = [rows, Math.max(filledColumns, column)];
-  }
-  return filledRows * filledColumns + rows;
-}
-
-function textOf(cell: unknown) {
-  if (cell instanceof Date) return cell.toISOString().slice(0, 10);
-  // Excel shows 15 digits, which hides what a formula leaves in the 17th.
-  return String(typeof cell === 'number' ? Number(cell.toPrecision(15)) : (cell ?? ''));
-}
-
-/** A table for each tab. */
-export async function xlsxTables(bytes: Buffer): Promise<Table[]> {
-  const files = await unpack(bytes);
-  const cells = Object.values(files)
-    .map(String)
-    .filter(xml => SHEET_DATA_TAG.test(xml))
-    .reduce((sum, tab) => sum + extentOf(tab), 0);
-  if (!(cells <= sheetLimits.cells)) {
+  if (worker.signalCode) {
     throw sheetTooLarge(
-      `The workbook spans more than ${sheetLimits.cells} cells. Clear those outside the table.`,
+      `Reading the workbook takes more than ${limits.heapMb} MB or ${limits.timeoutMs / SECOND} s.`,
     );
   }
-  // Packed anew, so that the reader sees only what was measured.
-  const allTabs = await parseWorkbook(zipSync(files, { level: 0 }));
-  const tabs = allTabs.filter(({ data }) => data.length > 0);
-  return tabs.map(({ sheet, data }) => ({
-    tabName: tabs.length > 1 ? sheet : undefined,
-    top: data.slice(0, sheetLimits.headerLine).map(row => row.map(textOf)),
-    all: () => data.map(row => row.map(textOf)),
-  }));
+  if (worker.exitCode !== 0) throw createUnreadableError();
+}
+
+/** A table for each visible tab. */
+export async function* listXlsxTables(bytes: Buffer): AsyncIterable<Table> {
+  for await (const { tabIndex, ...tab } of runWorker<TabSummary>(bytes)) {
+    yield { ...tab, readRows: () => runWorker<TableRow>(bytes, tabIndex) };
+  }
 }

@@ -1,14 +1,15 @@
 import type { ColumnOverrides, PreviewColumn } from '@sikka/contract/stock';
 import { Refusal } from '../core/errors';
 import { sheetTooLarge } from '../sheets/sheetLimits';
+import type { TableRow } from '../sheets/table';
 import { truncateText } from './issues';
 import { isYearText } from './parseTitle';
 import type { StockTable } from './readStockTable';
 
 const MAX_HEADED_COLUMNS = 200;
 
-const listValues = ({ rows }: StockTable, columnIndex: number) =>
-  rows.map(row => row.values[columnIndex] ?? '').filter(Boolean);
+const listValues = ({ sampleRows }: StockTable, columnIndex: number) =>
+  sampleRows.map(row => row.values[columnIndex] ?? '').filter(Boolean);
 
 /** Gulf traders often label the year column "Model" or "الموديل". The values show which is meant. */
 function detectField(table: StockTable, columnIndex: number) {
@@ -34,12 +35,16 @@ export function mapColumns(table: StockTable, overrides: ColumnOverrides): Previ
 
   return headedColumns.map(({ index, heading }) => {
     const override = overrides[index];
-    const exampleRow = table.rows.find(row => row.values[index]);
     return {
       index,
       heading,
       field: override === undefined ? detectField(table, index) : override,
-      example: truncateText(exampleRow?.values[index] ?? ''),
+      example: '',
     };
   });
+}
+
+/** Gives each column that has no example yet the value of `row`. */
+export function fillExamples(columns: PreviewColumn[], row: TableRow) {
+  for (const column of columns) column.example ||= truncateText(row.values[column.index] ?? '');
 }

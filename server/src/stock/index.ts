@@ -4,27 +4,34 @@ import { readFile } from 'node:fs/promises';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { withUpload } from '../http/upload';
+import { writeWorkbook } from '../sheets/writeWorkbook';
 import { exportStock } from './exportStock';
 import { importRows } from './importRows';
 import { IS_UNSOLD_CAR } from './ownCars';
+import { createPreviewQueue } from './previewQueue';
 import { previewSheet } from './previewSheet';
 
 const PREVIEW_RATE = { limit: 300, windowMs: 10 * MINUTE };
 const EXPORT_RATE = { limit: 10, windowMs: MINUTE };
 
+function ignoreClientAbort(error: NodeJS.ErrnoException) {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+}
+
 export function stockFeature(context: Context): Feature {
   const { db, settings } = context;
+  const enqueuePreview = createPreviewQueue();
 
   return {
     routes: [
       route(
         stockEndpoints.preview,
-        async call => {
-          const bytes = await withUpload(settings, call, stockLimits.fileBytes, file =>
-            readFile(file.path),
-          );
-          return previewSheet(context, call.user.id, bytes, call.query.columns);
-        },
+        call =>
+          withUpload(settings, call, stockLimits.fileBytes, file =>
+            enqueuePreview(call.user.id, call.response, async () =>
+              previewSheet(context, call.user.id, await readFile(file.path), call.query),
+            ),
+          ),
         PREVIEW_RATE,
       ),
 
@@ -52,8 +59,10 @@ export function stockFeature(context: Context): Feature {
       route(
         stockEndpoints.export,
         async ({ user, query, response }) => {
-          const workbook = await exportStock(context, user.id, query.language);
-          response.set('Cache-Control', 'no-store').attachment('sikka-stock.xlsx').send(workbook);
+          response.set('Cache-Control', 'no-store').attachment('sikka-stock.xlsx');
+          await writeWorkbook(exportStock(db, user.id, query.language), response).catch(
+            ignoreClientAbort,
+          );
         },
         EXPORT_RATE,
       ),

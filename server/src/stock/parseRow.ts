@@ -7,7 +7,7 @@ import {
   type StockAd,
 } from '@sikka/contract/stock';
 import type { Catalogue } from '../catalogue/catalogue';
-import type { TableRow } from '../sheets/findTable';
+import type { TableRow } from '../sheets/table';
 import { createCellIssue, truncateText } from './issues';
 import { parseCell } from './parseCell';
 import { parseTitle } from './parseTitle';
@@ -33,7 +33,8 @@ export const isBlankCell = (text: string) => BLANK_MARKER.test(text);
 /** Removes the differences between texts that look the same in a spreadsheet. */
 export const normalizeText = (text: string) =>
   text
-    .replace(/\r\n?/g, '\n')
+    // A workbook saved on Windows can have an escaped CR before a literal CRLF.
+    .replace(/\r\r?\n|\r/g, '\n')
     .replace(/[\u00A0\u202F]/g, ' ')
     .replace(NON_PRINTING_CHARACTERS, '')
     .trim();

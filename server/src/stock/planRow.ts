@@ -126,6 +126,8 @@ function planUpdate(catalogue: Catalogue, row: ParsedRow, existingAd: AdRow): Pr
       to === null || to === (typeof from === 'string' ? normalizeText(from) : from);
     return isUnchanged ? [] : { field, from, to };
   });
+  // An unchanged description would be most of a large export's preview.
+  if (!changes.some(change => change.field === 'description')) delete ad.description;
   const action = changes.length > 0 ? 'update' : 'unchanged';
   const adId = existingAd.id;
   const title = buildTitle(catalogue, { ...existingAd, ...ad });

@@ -13,19 +13,20 @@ const isTotalsRow = (values: string[]) => TOTALS_LABEL.test(values.find(Boolean)
 const isUnitsRow = (values: string[]) =>
   values.every(text => isBlankCell(text) || isUnitText(text));
 
+async function* omitLine(rows: StockTable['rows'], line: number) {
+  for await (const row of rows) if (row.line !== line) yield row;
+}
+
 /** Reads a stock sheet without its totals rows. A row of units is merged into the headings. */
-export async function readStockTable(bytes: Buffer): Promise<StockTable> {
-  const table = await findTable(bytes, {
-    headings: headingAliases,
-    maxRows: stockLimits.rows,
-    isIgnoredRow: isTotalsRow,
-  });
-  const [firstRow, ...laterRows] = table.rows;
+export async function readStockTable(bytes: Buffer, tabName?: string): Promise<StockTable> {
+  const layout = { headings: headingAliases, maxRows: stockLimits.rows, isIgnoredRow: isTotalsRow };
+  const table = await findTable(bytes, layout, tabName);
+  const [firstRow, ...sampleRows] = table.sampleRows;
   if (!firstRow || !isUnitsRow(firstRow.values)) return table;
 
   const columns = table.columns.map((column, index) => {
     const unit = firstRow.values[index] ?? '';
     return isBlankCell(unit) ? column : { ...column, heading: `${column.heading} ${unit}` };
   });
-  return { ...table, columns, rows: laterRows };
+  return { ...table, columns, sampleRows, rows: omitLine(table.rows, firstRow.line) };
 }

@@ -4,7 +4,7 @@ export const stock = {
     title: 'Import stock',
     detail: 'Many cars at once, from Excel or CSV',
     headline: 'Use the sheet you already keep',
-    intro: 'Excel or CSV, up to 2,000 cars. Headings can be in English or Arabic, in any order.',
+    intro: 'Excel or CSV, up to 20,000 cars. Headings can be in English or Arabic, in any order.',
     example: {
       headings: 'Make|Model|Year|Price',
       firstRow: 'Toyota|Camry|2021|85k',
@@ -83,7 +83,10 @@ export const stock = {
     },
     errors: {
       sheetTooLarge:
-        'This sheet is too large. Keep it to 2,000 rows and 5 MB, and clear the cells outside the table.',
+        'This sheet is too large. Split it, or clear the cells outside the table. The limits are 20,000 rows and 64 MB, or 5 MB for CSV.',
+      sheetEncoding:
+        'Row {{line}} has letters saved in an old format, which could be misread. Save the file as “CSV UTF-8” or as an Excel workbook.',
+      sheetsBusy: 'Another sheet is still being read. Try again in a moment.',
       sheetUnreadable: 'This file cannot be read. Save it as XLSX or CSV, without a password.',
       sheetColumnMissing:
         'No headings were found. Choose an XLSX or CSV file with headings such as VIN, Make, Model and Price.',
@@ -111,7 +114,7 @@ export const stock = {
     title: 'استيراد المخزون',
     detail: 'سيارات كثيرة دفعة واحدة من ملف Excel أو CSV',
     headline: 'استخدم جدولك كما هو',
-    intro: 'ملف Excel أو CSV، حتى 2,000 سيارة. العناوين بالعربية أو الإنجليزية وبأي ترتيب.',
+    intro: 'ملف Excel أو CSV، حتى 20,000 سيارة. العناوين بالعربية أو الإنجليزية وبأي ترتيب.',
     example: {
       headings: 'الماركة|الطراز|السنة|السعر',
       firstRow: 'تويوتا|كامري|2021|85 ألف',
@@ -198,7 +201,10 @@ export const stock = {
     },
     errors: {
       sheetTooLarge:
-        'الجدول كبير جدًا. اجعله في حدود 2,000 صف و5 ميغابايت، وامسح الخلايا التي خارجه.',
+        'الجدول كبير جدًا. قسّمه أو امسح الخلايا التي خارجه. الحد 20,000 صف و64 ميغابايت، أو 5 ميغابايت لملف CSV.',
+      sheetEncoding:
+        'في الصف {{line}} حروف محفوظة بترميز قديم وقد تُقرأ خطأً. احفظ الملف بصيغة «CSV UTF-8» أو كمصنف Excel.',
+      sheetsBusy: 'ما زال جدول آخر قيد القراءة. حاول مجددًا بعد قليل.',
       sheetUnreadable: 'تعذّرت قراءة الملف. احفظه بصيغة XLSX أو CSV ومن دون كلمة مرور.',
       sheetColumnMissing:
         'لم نجد عناوين للأعمدة. اختر ملف XLSX أو CSV فيه عناوين مثل رقم الهيكل والماركة والطراز والسعر.',
