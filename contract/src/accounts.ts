@@ -9,6 +9,8 @@ import { MINUTE } from './time';
 import { languages } from './vocabulary';
 
 export const CODE_LENGTH = 6;
+/** Each mail also has a long code, which wrong guesses never disable. */
+export const LONG_CODE_LENGTH = 15;
 export const CODE_LIFETIME_MS = 10 * MINUTE;
 
 export const themes = ['system', 'light', 'dark'] as const;
@@ -25,7 +27,7 @@ export const email = z
 const code = z
   .string()
   .overwrite(typed => plainDigits(typed).replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'codeDigits');
+  .regex(/^(?:\d{6}|\d{15})$/, 'codeDigits');
 
 /** A UAE mobile or landline number, however it is written, as +971… */
 const phone = z

@@ -89,6 +89,7 @@ export const errorReply = z
       code: z.string(),
       message: z.string(),
       fields: z.record(z.string(), z.string()).optional(),
+      retryAfterSeconds: z.int().optional(),
     }),
   })
   .meta({ id: 'Error' });

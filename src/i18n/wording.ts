@@ -1,4 +1,6 @@
+import type { ErrorBody } from '@sikka/contract/endpoint';
 import { latestModelYear } from '@sikka/contract/limits';
+import { HOUR, MINUTE, SECOND } from '@sikka/contract/time';
 import { currentLanguage, i18n } from '.';
 import * as areas from './strings';
 
@@ -12,12 +14,20 @@ const wordingOf = (table: Table, code: string) =>
     )
     .find(Boolean);
 
+/** "Try again in 20 minutes." */
+export function formatRetryDelay(delayMs: number) {
+  const minutes = Math.max(1, Math.ceil(delayMs / MINUTE));
+  return minutes < 60
+    ? i18n.t('common.retryInMinutes', { count: minutes })
+    : i18n.t('common.retryInHours', { count: Math.ceil(delayMs / HOUR) });
+}
+
 /** Words whatever a request rejected with. */
 export function errorText(error: unknown) {
-  const code = (error as { code?: string } | undefined)?.code ?? '';
-  return (
-    wordingOf('errors', code) ?? wordingOf('problems', code) ?? i18n.t('common.errors.serverError')
-  );
+  const { code = '', retryAfterSeconds } = (error ?? {}) as Partial<ErrorBody>;
+  const text =
+    wordingOf('errors', code) ?? wordingOf('problems', code) ?? i18n.t('common.errors.serverError');
+  return retryAfterSeconds ? `${text} ${formatRetryDelay(retryAfterSeconds * SECOND)}` : text;
 }
 
 export const problemText = (code: string) =>

@@ -55,7 +55,7 @@ function listServerErrorCodes() {
     .filter(path => path.endsWith('.ts'))
     .map(path => readFileSync(join('server/src', path), 'utf8'))
     .join('\n');
-  const calls = source.matchAll(/(?:new Refusal|refuseColumns)\([^,]+,([^,]+),/g);
+  const calls = source.matchAll(/(?:new (?:Limit)?Refusal|refuseColumns)\([^,]+,([^,]+),/g);
   return sortUnique([...calls].flatMap(([, argument]) => argument.match(/(?<=')\w+(?=')/g) ?? []));
 }
 

@@ -1,5 +1,6 @@
 import type { Core } from '../core/core';
 import { keyedHash, readPermanentSecret } from '../core/secrets';
+import { getMailbox, removeTag } from './mailbox';
 
 type Dependencies = Pick<Core, 'db' | 'settings'>;
 
@@ -22,23 +23,31 @@ function findOriginalSecret({ db, settings }: Dependencies) {
   return settings.originalSecret;
 }
 
-/** The addresses of users who deleted their account while hidden, stored as keyed hashes. */
+/** The mailboxes of banned users who have deleted their account, stored as keyed hashes. */
 export function createBarredAddresses({ db, settings }: Dependencies) {
   const permanentSecret = readPermanentSecret(db);
   const originalSecret = findOriginalSecret({ db, settings });
-  const secrets = originalSecret ? [permanentSecret, originalSecret] : [permanentSecret];
-  const hashEmail = (secret: string, email: string) => keyedHash(secret, 'barred', email);
+  const hashMailbox = (mailbox: string) => keyedHash(permanentSecret, 'barred', mailbox);
+
+  /** Version 0.1.0 hashed the address as it was typed, which may be any of these forms. */
+  const listOriginalHashes = (email: string) =>
+    originalSecret
+      ? [email, removeTag(email), getMailbox(email)].map(address =>
+          keyedHash(originalSecret, 'barred', address),
+        )
+      : [];
 
   return {
-    add: (email: string) =>
-      db.run(
-        'INSERT OR IGNORE INTO barred_addresses VALUES (?)',
-        hashEmail(permanentSecret, email),
-      ),
+    hashMailbox,
+
+    setBarred: (mailboxHash: string, isBarred: boolean) =>
+      isBarred
+        ? db.run('INSERT OR IGNORE INTO barred_addresses VALUES (?)', mailboxHash)
+        : db.run('DELETE FROM barred_addresses WHERE emailHash = ?', mailboxHash),
 
     has: (email: string) =>
-      secrets.some(secret =>
-        db.get('SELECT 1 FROM barred_addresses WHERE emailHash = ?', hashEmail(secret, email)),
+      [hashMailbox(getMailbox(email)), ...listOriginalHashes(email)].some(hash =>
+        db.get('SELECT 1 FROM barred_addresses WHERE emailHash = ?', hash),
       ),
   };
 }

@@ -1,6 +1,7 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
 import { MINUTE } from '@sikka/contract/time';
 import type { Context, Feature } from '../feature';
+import { getClientKey } from '../http/rateLimiter';
 import { route } from '../http/route';
 import { mergeProfileChanges } from './mergeProfileChanges';
 import { createSignInCodes } from './signInCodes';
@@ -15,13 +16,20 @@ export function accountsFeature(context: Context): Feature {
     routes: [
       route(
         accountEndpoints.requestCode,
-        ({ body }) => codes.send(body.email, body.language),
+        ({ body, request, response }) =>
+          codes.send(
+            { email: body.email, clientKey: getClientKey(request, response) },
+            body.language,
+          ),
         SIGN_IN_RATE,
       ),
       route(
         accountEndpoints.login,
-        ({ body }) => {
-          codes.redeem(body.email, body.code);
+        ({ body, request, response }) => {
+          codes.redeem(
+            { email: body.email, clientKey: getClientKey(request, response) },
+            body.code,
+          );
           const user = users.findOrCreate(body.email);
           return { ...sessions.start(user.id), user: users.toAccount(user) };
         },

@@ -6,6 +6,8 @@ type DerivedField =
 
 export interface UserRow extends Omit<Account, DerivedField> {
   sellerType: Choice<'sellerType'>;
+  /** Equal for accounts whose addresses are aliases of each other. */
+  mailbox: string;
   avatarKey: string | null;
   showPhoneByDefault: 0 | 1;
   /** Set while the user shows "Licence checked". */

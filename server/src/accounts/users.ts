@@ -5,6 +5,7 @@ import type { Core } from '../core/core';
 import { notFound, Refusal } from '../core/errors';
 import type { MediaStore } from '../media/mediaStore';
 import { createBarredAddresses } from './barredAddresses';
+import { getMailbox } from './mailbox';
 import { isOnboarded, type Rating, type UserRow } from './userRow';
 
 export type Users = ReturnType<typeof createUsers>;
@@ -12,6 +13,8 @@ export type Users = ReturnType<typeof createUsers>;
 export function createUsers({ db, events, now, settings }: Core, media: MediaStore) {
   const barredAddresses = createBarredAddresses({ db, settings });
   const find = (id: string) => db.get<UserRow>('SELECT * FROM existing_users WHERE id = ?', id);
+  const listByMailbox = (mailbox: string) =>
+    db.all<UserRow>('SELECT * FROM existing_users WHERE mailbox = ?', mailbox);
 
   const toPublic = (user: UserRow): PublicUser => ({
     id: user.id,
@@ -26,7 +29,10 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
 
   return {
     find,
+    listByMailbox,
     toPublic,
+    hashMailbox: barredAddresses.hashMailbox,
+    setMailboxBarred: barredAddresses.setBarred,
 
     get(id: string) {
       const user = find(id);
@@ -58,13 +64,16 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
     findOrCreate(email: string) {
       const known = db.get<UserRow>('SELECT * FROM users WHERE email = ?', email);
       if (known) return known;
-      if (barredAddresses.has(email)) {
+      const mailbox = getMailbox(email);
+      const hasHiddenAccount = listByMailbox(mailbox).some(user => user.hiddenReason !== null);
+      if (hasHiddenAccount || barredAddresses.has(email)) {
         throw new Refusal(403, 'addressBarred', 'This address can no longer be used on Sikka.');
       }
       return db.one<UserRow>(
-        'INSERT INTO users (id, email, createdAt) VALUES (?, ?, ?) RETURNING *',
+        'INSERT INTO users (id, email, mailbox, createdAt) VALUES (?, ?, ?, ?) RETURNING *',
         randomUUID(),
         email,
+        mailbox,
         now(),
       );
     },
@@ -117,10 +126,12 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
 
     /** Makes the address available for a new sign-up, unless the user is hidden. */
     markDeleted(user: UserRow) {
-      if (user.hiddenReason !== null) barredAddresses.add(user.email);
+      if (user.hiddenReason !== null) {
+        barredAddresses.setBarred(barredAddresses.hashMailbox(user.mailbox), true);
+      }
       db.run(
-        `UPDATE users SET deletedAt = ?, email = id || '@deleted.invalid', displayName = '',
-           avatarKey = NULL, phone = NULL
+        `UPDATE users SET deletedAt = ?, email = id || '@deleted.invalid', mailbox = id,
+           displayName = '', avatarKey = NULL, phone = NULL
          WHERE id = ?`,
         [now(), user.id],
       );

@@ -1,4 +1,5 @@
 import { problemsByField } from '@sikka/contract/fields';
+import { SECOND } from '@sikka/contract/time';
 import type { z } from 'zod';
 
 /** A request that cannot be granted. The app words it from `code`; `message` is for developers. */
@@ -10,6 +11,16 @@ export class Refusal extends Error {
     readonly fields?: Record<string, string>,
   ) {
     super(message);
+  }
+}
+
+/** A request past a rate limit, which can succeed after `retryAfterMs`. */
+export class LimitRefusal extends Refusal {
+  readonly retryAfterSeconds: number;
+
+  constructor(retryAfterMs: number, code: string, message: string) {
+    super(429, code, message);
+    this.retryAfterSeconds = Math.ceil(retryAfterMs / SECOND);
   }
 }
 

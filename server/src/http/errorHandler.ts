@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { asRefusal, notFound, Refusal } from '../core/errors';
+import { asRefusal, LimitRefusal, notFound, Refusal } from '../core/errors';
 
 /** Express and its body parser mark a client's mistake with a status of their own. */
 function refusalFor(error: Error & { status?: number }) {
@@ -13,9 +13,16 @@ function refusalFor(error: Error & { status?: number }) {
 export const errorHandler =
   (log: Logger): ErrorRequestHandler =>
   (err: Error, _request, response, next) => {
-    const { status, code, message, fields } = refusalFor(err);
+    const refusal = refusalFor(err);
+    const { status, code, message, fields } = refusal;
+    const retryAfterSeconds =
+      refusal instanceof LimitRefusal ? refusal.retryAfterSeconds : undefined;
     if (status === 503) log.warn({ code, cause: message }, 'dependency unavailable');
     else if (status >= 500) log.error({ err }, 'request failed');
     if (response.headersSent) return next(err);
-    response.status(status).type('json').json({ error: { code, message, fields } });
+    if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
+    response
+      .status(status)
+      .type('json')
+      .json({ error: { code, message, fields, retryAfterSeconds } });
   };

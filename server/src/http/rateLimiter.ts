@@ -1,10 +1,11 @@
+import { MINUTE } from '@sikka/contract/time';
 import type { Request, RequestHandler, Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
-import { Refusal } from '../core/errors';
+import { LimitRefusal } from '../core/errors';
 import type { Rate } from '../core/quota';
 import type { Settings } from '../settings';
 
-const getClientKey = (request: Request, response: Response) =>
+export const getClientKey = (request: Request, response: Response) =>
   response.locals.signIn?.user.id ?? ipKeyGenerator(request.ip ?? '');
 
 export const rateLimiter = ({ rateLimitFactor }: Settings, { limit, windowMs }: Rate) =>
@@ -13,9 +14,10 @@ export const rateLimiter = ({ rateLimitFactor }: Settings, { limit, windowMs }: 
     limit: Math.ceil(limit * rateLimitFactor),
     legacyHeaders: false,
     keyGenerator: getClientKey,
-    handler(_request, response, next) {
-      response.set('Retry-After', String(windowMs / 1000));
-      next(new Refusal(429, 'tooManyRequests', 'Too many requests. Wait, then try again.'));
+    handler(_request, _response, next) {
+      next(
+        new LimitRefusal(windowMs, 'tooManyRequests', 'Too many requests. Wait, then try again.'),
+      );
     },
   });
 
@@ -27,8 +29,8 @@ export function limitConcurrency(maxCount: number, handler: RequestHandler): Req
     const key = getClientKey(request, response);
     const getRunningCount = () => runningCounts.get(key) ?? 0;
     if (getRunningCount() >= maxCount) {
-      throw new Refusal(
-        429,
+      throw new LimitRefusal(
+        MINUTE,
         'tooManyRequests',
         `This route allows ${maxCount} concurrent requests.`,
       );

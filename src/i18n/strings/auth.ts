@@ -9,6 +9,8 @@ export const auth = {
     codeTitle: 'Check your e-mail',
     codeIntro: 'Enter the 6-digit code that we sent to {{email}}',
     code: 'Sign-in code',
+    longCodeIntro: 'Enter the 15-digit code that we sent to {{email}}',
+    longCode: 'Long code',
     resend: 'Send a new code',
     resendIn: 'New code in {{seconds}} s',
     resent: 'A new code is on its way',
@@ -26,7 +28,9 @@ export const auth = {
     errors: {
       codeWrong: 'That is not the code we sent. Check it and try again.',
       codeExpired: 'This code no longer works. Ask for a new one.',
-      tooManyCodes: 'This address has had 5 codes in the last hour. Try again later.',
+      tooManyCodes: 'This mailbox has had many codes. Use the newest e-mail. Need another?',
+      tooManyGuesses:
+        'Too many wrong codes were tried for this address. Use the long code, lower down in the same e-mail.',
       mailUnavailable: 'We could not send the e-mail. Try again in a moment.',
       addressBarred: 'This address can no longer be used on Sikka.',
     },
@@ -45,6 +49,8 @@ export const auth = {
     codeTitle: 'تحقق من بريدك',
     codeIntro: 'أدخل الرمز المكوّن من 6 أرقام الذي أرسلناه إلى {{email}}',
     code: 'رمز الدخول',
+    longCodeIntro: 'أدخل الرمز المكوّن من 15 رقمًا الذي أرسلناه إلى {{email}}',
+    longCode: 'الرمز الطويل',
     resend: 'إرسال رمز جديد',
     resendIn: 'رمز جديد بعد {{seconds}} ث',
     resent: 'أرسلنا رمزًا جديدًا',
@@ -62,7 +68,9 @@ export const auth = {
     errors: {
       codeWrong: 'هذا ليس الرمز الذي أرسلناه. تحقق منه وحاول مجددًا.',
       codeExpired: 'انتهت صلاحية هذا الرمز. اطلب رمزًا جديدًا.',
-      tooManyCodes: 'أرسلنا 5 رموز إلى هذا البريد خلال ساعة. حاول لاحقًا.',
+      tooManyCodes: 'أرسلنا رموزًا كثيرة إلى هذا البريد، فاستخدم أحدث رسالة. تحتاج إلى رمز آخر؟',
+      tooManyGuesses:
+        'جُرّبت رموز خاطئة كثيرة لهذا البريد. استخدم الرمز الطويل في أسفل الرسالة نفسها.',
       mailUnavailable: 'تعذّر إرسال الرسالة. حاول بعد قليل.',
       addressBarred: 'لم يعد ممكنًا استخدام هذا البريد في سكة.',
     },

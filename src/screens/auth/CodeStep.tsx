@@ -1,74 +1,75 @@
-import { CODE_LENGTH } from '@sikka/contract/accounts';
-import { SECOND } from '@sikka/contract/time';
-import { useEffect, useState } from 'react';
-import { Button, Column } from '../../components/ui';
+import { CODE_LENGTH, LONG_CODE_LENGTH } from '@sikka/contract/accounts';
+import { plainDigits } from '@sikka/contract/text';
+import { useState } from 'react';
+import { Button, Column, Notice, TextField } from '../../components/ui';
 import { useAppDispatch } from '../../hooks/store';
-import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
 import { errorText } from '../../i18n/wording';
 import { hasCode } from '../../services/requestError';
 import { signIn } from '../../store/accountActions';
-import { signInCodesApi } from '../../store/api/signInCodes';
 import { CodeBoxes } from './CodeBoxes';
+import { ResendButton } from './ResendButton';
 import { StepCard } from './StepCard';
 
-const SECONDS_BETWEEN_CODES = 30;
-
-function ResendButton({ email }: { email: string }) {
-  const { t, format } = useWords();
-  const toast = useToast();
-  const [requestCode, { isLoading }] = signInCodesApi.useRequestCodeMutation();
-  const [seconds, setSeconds] = useState(SECONDS_BETWEEN_CODES);
-
-  useEffect(() => {
-    if (seconds === 0) return;
-    const tick = setTimeout(() => setSeconds(seconds - 1), SECOND);
-    return () => clearTimeout(tick);
-  }, [seconds]);
-
-  async function resend() {
-    await requestCode({ email, language: format.language }).unwrap();
-    toast.show(t('auth.resent'));
-    setSeconds(SECONDS_BETWEEN_CODES);
-  }
-
-  return (
-    <Button
-      small
-      look="plain"
-      label={seconds > 0 ? t('auth.resendIn', { seconds }) : t('auth.resend')}
-      disabled={seconds > 0}
-      busy={isLoading}
-      onPress={() => resend().catch(toast.error)}
-    />
-  );
+interface Props {
+  email: string;
+  /** Shown if the request for a code was past the mailbox's limit. */
+  limitText?: string;
+  onOtherAddress(): void;
 }
 
-export function CodeStep({ email, onOtherAddress }: { email: string; onOtherAddress(): void }) {
+export function CodeStep({ email, limitText, onOtherAddress }: Props) {
   const { t } = useWords();
   const dispatch = useAppDispatch();
+  const [needsLongCode, setNeedsLongCode] = useState(false);
   const [{ code, checking, error }, setEntry] = useState<{
     code: string;
     checking?: boolean;
     error?: string;
   }>({ code: '' });
+  const codeLength = needsLongCode ? LONG_CODE_LENGTH : CODE_LENGTH;
+  const notice = needsLongCode ? t('auth.errors.tooManyGuesses') : limitText;
+
+  function showRefusal(refusal: unknown, typed: string) {
+    if (hasCode(refusal, 'tooManyGuesses')) {
+      setNeedsLongCode(true);
+      setEntry({ code: '' });
+      return;
+    }
+    const shouldClear = hasCode(refusal, 'codeWrong') && !needsLongCode;
+    setEntry({ code: shouldClear ? '' : typed, error: errorText(refusal) });
+  }
 
   async function enter(typed: string) {
     if (checking) return;
-    const complete = typed.length === CODE_LENGTH;
+    const complete = typed.length === codeLength;
     setEntry({ code: typed, checking: complete });
     if (!complete) return;
-    await dispatch(signIn({ email, code: typed })).catch((refusal: unknown) =>
-      setEntry({ code: hasCode(refusal, 'codeWrong') ? '' : typed, error: errorText(refusal) }),
-    );
+    await dispatch(signIn({ email, code: typed })).catch(refusal => showRefusal(refusal, typed));
   }
 
   return (
-    <StepCard title={t('auth.codeTitle')} intro={t('auth.codeIntro', { email })}>
-      <CodeBoxes label={t('auth.code')} code={code} error={error} onChange={enter} />
+    <StepCard
+      title={t('auth.codeTitle')}
+      intro={t(needsLongCode ? 'auth.longCodeIntro' : 'auth.codeIntro', { email })}
+    >
+      {notice && <Notice tone="warning" text={notice} />}
+      {needsLongCode ? (
+        <TextField
+          label={t('auth.longCode')}
+          latin
+          autoFocus
+          inputMode="numeric"
+          value={code}
+          error={error}
+          onChangeText={text => enter(plainDigits(text).replace(/\D/g, '').slice(0, codeLength))}
+        />
+      ) : (
+        <CodeBoxes label={t('auth.code')} code={code} error={error} onChange={enter} />
+      )}
       <Button
         label={t('auth.signIn')}
-        disabled={code.length < CODE_LENGTH}
+        disabled={code.length < codeLength}
         busy={checking}
         onPress={() => enter(code)}
       />

@@ -4,10 +4,16 @@ import { useForm } from 'react-hook-form';
 import { Button, FormText, Notice } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { errorText } from '../../i18n/wording';
+import { hasCode } from '../../services/requestError';
 import { signInCodesApi } from '../../store/api/signInCodes';
 import { StepCard } from './StepCard';
 
-export function EmailStep({ email, onSent }: { email: string; onSent(email: string): void }) {
+interface Props {
+  email: string;
+  onSent(email: string, limitText?: string): void;
+}
+
+export function EmailStep({ email, onSent }: Props) {
   const { t, format } = useWords();
   const [requestCode, { error, isLoading }] = signInCodesApi.useRequestCodeMutation();
   const { control, handleSubmit } = useForm({
@@ -18,6 +24,8 @@ export function EmailStep({ email, onSent }: { email: string; onSent(email: stri
   const send = handleSubmit(async request => {
     const result = await requestCode(request);
     if (!result.error) onSent(request.email);
+    // Past the limit, the mailbox already holds a code that works.
+    else if (hasCode(result.error, 'tooManyCodes')) onSent(request.email, errorText(result.error));
   });
 
   return (

@@ -9,12 +9,18 @@ import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { ProfileStep } from './ProfileStep';
 
+interface Attempt {
+  email: string;
+  codeSent: boolean;
+  limitText?: string;
+}
+
 export function SignInScreen() {
   const goBack = useGoBack();
   const stack = useStack();
   const { dispatch, getState } = useAppStore();
   const account = useAppSelector(state => state.account.user);
-  const [{ email, codeSent }, setAttempt] = useState(() => {
+  const [{ email, codeSent, limitText }, setAttempt] = useState<Attempt>(() => {
     const awaitingEmail = getEmailAwaitingCode(getState().account);
     return { email: awaitingEmail ?? '', codeSent: !!awaitingEmail };
   });
@@ -36,9 +42,12 @@ export function SignInScreen() {
 
   const steps = {
     email: (
-      <EmailStep email={email} onSent={sentTo => setAttempt({ email: sentTo, codeSent: true })} />
+      <EmailStep
+        email={email}
+        onSent={(sentTo, text) => setAttempt({ email: sentTo, codeSent: true, limitText: text })}
+      />
     ),
-    code: <CodeStep email={email} onOtherAddress={startOver} />,
+    code: <CodeStep email={email} limitText={limitText} onOtherAddress={startOver} />,
     profile: !finished && <ProfileStep onOtherAddress={startOver} />,
   };
   const guestStep = codeSent ? 'code' : 'email';

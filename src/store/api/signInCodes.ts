@@ -1,4 +1,5 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
+import { hasCode } from '../../services/requestError';
 import { codeSent } from '../account';
 import { api, calls } from './api';
 
@@ -7,10 +8,11 @@ export const signInCodesApi = api.injectEndpoints({
     requestCode: build.mutation({
       ...calls(accountEndpoints.requestCode),
       onQueryStarted({ email }, { dispatch, queryFulfilled }) {
-        // The caller reports a failure.
+        const rememberAddress = () => dispatch(codeSent({ email, sentAt: Date.now() }));
+        // The caller reports a failure. Past the limit, the mailbox already holds a code.
         queryFulfilled
-          .then(() => dispatch(codeSent({ email, sentAt: Date.now() })))
-          .catch(() => {});
+          .then(rememberAddress)
+          .catch(({ error }) => hasCode(error, 'tooManyCodes') && rememberAddress());
       },
     }),
   }),
