@@ -35,8 +35,11 @@ function keepMessages({ threads }: Chats, id: string, messages: Message[]) {
 /** Updates the proposal's card and its conversation. */
 function storeProposal({ conversations, threads }: Chats, proposal: Proposal) {
   const thread = threads[proposal.conversationId] ?? [];
-  const card = thread[proposal.seq - (thread[0]?.seq ?? 0)];
-  if (card?.kind === 'text') card.proposal = getNewerProposal(card.proposal, proposal);
+  const index = proposal.seq - (thread[0]?.seq ?? 0);
+  const card = thread[index];
+  if (card?.kind === 'text') {
+    thread[index] = { ...card, proposal: getNewerProposal(card.proposal, proposal) };
+  }
 
   const known = conversations[proposal.conversationId];
   if (!known) return;
