@@ -18,8 +18,11 @@ export interface Events {
   /** The seller named, changed or removed the buyer of a sold ad. */
   buyerChanged: { ad: AdRow; buyerId: string | null; previousBuyerId: string | null };
   reviewCreated: { reviewId: string; authorId: string; sellerId: string };
-  /** Someone other than its seller opened an ad. `viewer` is a user's id or a guest's address. */
-  adViewed: { ad: AdRow; viewer: string };
+  /**
+   * Someone other than its seller opened an ad. `viewer` is a guest's IP address, or a user's id,
+   * whose IP address is then `userAddress`.
+   */
+  adViewed: { ad: AdRow; viewer: string; userAddress?: string };
   /** A favourite was added (`delta` 1) or removed (-1). `createdAt` is when it was added. */
   favouriteChanged: { adId: string; createdAt: number; delta: 1 | -1 };
   userChanged: { before: UserRow; after: UserRow };

@@ -29,6 +29,7 @@ export interface AdRow
   createdAt: number;
   updatedAt: number;
   publishedAt: number | null;
+  soldAt: number | null;
   confirmedAt: number | null;
   /** Set while a reminder to confirm the ad is unanswered. */
   remindedAt: number | null;

@@ -23,7 +23,7 @@ const ADS_PER_SELLER = 20_000;
 const savedColumns = [
   ...Object.keys({ ...carFields.shape, ...plateFields.shape }),
   ...['status', 'statusBeforeHidden', 'hiddenReason', 'language', 'updatedAt', 'publishedAt'],
-  ...['variantName', 'coverKey', 'coverTint', 'photoCount'],
+  ...['variantName', 'coverKey', 'coverTint', 'photoCount', 'soldAt'],
   ...['statedSpecs', 'accel0to100s', 'isAccelEstimated'],
   ...['confirmedAt', 'remindedAt'],
 ];
@@ -160,8 +160,9 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       if (state.status === ad.status && hiddenReason === ad.hiddenReason) return ad;
 
       const publishedAt = ad.publishedAt ?? (state.status === 'active' ? now() : null);
+      const soldAt = ad.soldAt ?? (state.status === 'sold' ? now() : null);
       const confirmedAt = action === 'publish' || action === 'resume' ? now() : ad.confirmedAt;
-      const timestamps = { publishedAt, confirmedAt, remindedAt: null, updatedAt: now() };
+      const timestamps = { publishedAt, soldAt, confirmedAt, remindedAt: null, updatedAt: now() };
       const after = { ...ad, ...state, ...timestamps, hiddenReason };
       return db.transaction(() => {
         if (maySee(after) !== maySee(ad)) media.setPublic([ad.id], maySee(after));

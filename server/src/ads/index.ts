@@ -23,7 +23,8 @@ export function adsFeature(context: Context): Feature {
       route(adEndpoints.get, ({ user, params, request }) => {
         const ad = ads.visible(params.id, user);
         const viewer = user?.id ?? request.ip ?? '';
-        if (viewer !== ad.sellerId) events.emit('adViewed', { ad, viewer });
+        const userAddress = user && request.ip;
+        if (viewer !== ad.sellerId) events.emit('adViewed', { ad, viewer, userAddress });
         return presentAd(context, ad, user);
       }),
       route(adEndpoints.update, ({ user, params, body }) => {

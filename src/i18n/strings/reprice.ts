@@ -1,0 +1,38 @@
+export const reprice = {
+  en: {
+    action: 'Reprice',
+    title: 'Change prices',
+    direction: 'Direction',
+    directions: { lower: 'Lower', raise: 'Raise' },
+    unit: 'Unit',
+    units: { aed: 'AED', percent: '%' },
+    amounts: { aed: 'Amount in AED', percent: 'Percentage' },
+    rounding: 'Prices from AED 10,000 are rounded to the nearest 100.',
+    outOfRange: 'Not a valid price',
+    save_one: 'Change 1 price',
+    save_other: 'Change {{count}} prices',
+    done: 'Prices changed: {{total}}',
+    partlyDone:
+      'Changed {{changed}} of {{total}}. The rest were repriced, sold, hidden or deleted meanwhile.',
+  },
+  ar: {
+    action: 'تغيير السعر',
+    title: 'تغيير الأسعار',
+    direction: 'الاتجاه',
+    directions: { lower: 'خفض', raise: 'رفع' },
+    unit: 'الوحدة',
+    units: { aed: 'درهم', percent: '%' },
+    amounts: { aed: 'المبلغ بالدرهم', percent: 'النسبة المئوية' },
+    rounding: 'تُقرَّب الأسعار من 10,000 درهم فأكثر إلى أقرب 100.',
+    outOfRange: 'سعر غير صالح',
+    save_zero: 'تغيير الأسعار',
+    save_one: 'تغيير سعر واحد',
+    save_two: 'تغيير سعرين',
+    save_few: 'تغيير {{count}} أسعار',
+    save_many: 'تغيير {{count}} سعرًا',
+    save_other: 'تغيير {{count}} سعر',
+    done: 'الأسعار التي تغيّرت: {{total}}',
+    partlyDone:
+      'تم تغيير {{changed}} من {{total}}. البقية تغيّر سعرها أو بيعت أو أُخفيت أو حُذفت قبل ذلك.',
+  },
+};
