@@ -4,6 +4,7 @@ import { loadDeals } from './deals';
 import { loadMarket } from './market';
 import { loadReports } from './reports';
 import { loadReviews } from './reviews';
+import { loadConfirmations, loadSale } from './sales';
 import { loadSaved } from './saved';
 import { loadShops } from './shops';
 import { loadTrims } from './trims';
@@ -19,4 +20,6 @@ export async function loadSamples(server: SampleServer) {
   await loadDeals(server, market);
   await loadSaved(server, market);
   await loadAdStats(server, market);
+  await loadSale(server, market);
+  await loadConfirmations(server, market);
 }

@@ -1,3 +1,4 @@
+import { notificationEndpoints } from '@sikka/contract/notifications';
 import { reviewEndpoints } from '@sikka/contract/reviews';
 import { languageOfText } from '@sikka/contract/textLanguage';
 import { DAY } from '@sikka/contract/time';
@@ -6,6 +7,13 @@ import { seeded } from './random';
 import type { Market, SampleServer } from './types';
 
 const greetings = { en: 'Hello, is this still available?', ar: 'السلام عليكم، هل الإعلان متاح؟' };
+
+const answers = {
+  en: 'Yes, it is. When would you like to see it?',
+  ar: 'وعليكم السلام، نعم متاح.',
+};
+
+const APOLOGY = 'Thank you for your patience. We were short-staffed that week, and are sorry.';
 
 const opinions = {
   en: [
@@ -39,9 +47,26 @@ export async function loadReviews(server: SampleServer, { people, ads, logins }:
       const language = languageOfText(buyer.displayName) === 'ar' ? 'ar' : 'en';
       const [stars, text] = unused[language].pop() ?? [5, ''];
       const age = (buyers.length - buyers.indexOf(buyer) + 1) * 3 * DAY;
-      await playChat(server, buyer, ad, { age, lines: [['buyer', greetings[language]]] });
+      await playChat(server, buyer, ad, {
+        age,
+        lines: [
+          ['buyer', greetings[language]],
+          ['seller', answers[language]],
+        ],
+      });
       server.backdate(age - DAY);
-      await server.call(buyer, reviewEndpoints.create, { id: seller.id, stars, text });
+      const bought = stars === 5;
+      const { id } = await server.call(buyer, reviewEndpoints.create, {
+        id: seller.id,
+        stars,
+        text,
+        bought,
+      });
+      if (bought)
+        await server.call(seller, reviewEndpoints.answerPurchase, { id, answer: 'confirmed' });
+      if (stars <= 3) await server.call(seller, reviewEndpoints.saveReply, { id, text: APOLOGY });
+      // An unread notification would be e-mailed to the development mailbox.
+      await server.call(seller, notificationEndpoints.markRead, {});
     }
   }
   server.backdate(0);

@@ -4,6 +4,7 @@ import { useConfirm, type MenuItem } from '../components/ui';
 import { useWords } from '../i18n/format';
 import { useStack } from '../navigation/routes';
 import { adsApi } from '../store/api/ads';
+import { useRelistAd } from './useRelistAd';
 import { useToast } from './useToast';
 
 // Publishing is left to the sell flow, which can show what a draft still lacks.
@@ -16,22 +17,27 @@ const stateChanges = [
 export const getStatusChanges = (status: AdStatus) =>
   stateChanges.filter(({ action }) => allows(status, action));
 
+interface Callbacks {
+  onDeleted?(): void;
+  /** Opens the sheet that asks for the buyer and price. */
+  onMarkSold?(): void;
+}
+
 /** What a seller can do with their own ad in its present state. */
-export function useOwnerActions({ id, kind, status }: AdCard, onDeleted?: () => void) {
+export function useOwnerActions(
+  { id, kind, status }: AdCard,
+  { onDeleted, onMarkSold }: Callbacks = {},
+) {
   const { t } = useWords();
   const stack = useStack();
   const toast = useToast();
   const confirm = useConfirm();
   const [actOnAd] = adsApi.useActOnAdMutation();
   const [removeAd] = adsApi.useRemoveAdMutation();
+  const { relistAd } = useRelistAd(id);
 
   async function change(action: (typeof stateChanges)[number]['action']) {
-    const question = {
-      title: t('ad.soldTitle'),
-      text: t('ad.soldIntro'),
-      action: t('ad.actions.sold'),
-    };
-    if (action === 'sold' && !(await confirm(question))) return;
+    if (action === 'sold') return onMarkSold?.();
     await actOnAd({ id, action }).unwrap();
     toast.show(t(`ad.actionDone.${action}`));
   }
@@ -50,6 +56,11 @@ export function useOwnerActions({ id, kind, status }: AdCard, onDeleted?: () => 
 
   const edit = () => stack.navigate(kind === 'car' ? 'SellCar' : 'SellPlate', { id });
 
+  const soldAdItems: MenuItem[] = [
+    { icon: 'handshake-outline', label: t('sale.details'), onPress: () => onMarkSold?.() },
+    { icon: 'content-copy', label: t('sale.relist'), onPress: relistAd },
+  ];
+
   const menu: MenuItem[] = [
     { icon: 'pencil-outline', label: t('common.edit'), onPress: edit },
     ...getStatusChanges(status).map(({ action, icon }) => ({
@@ -57,6 +68,7 @@ export function useOwnerActions({ id, kind, status }: AdCard, onDeleted?: () => 
       label: t(`ad.actions.${action}`),
       onPress: () => change(action).catch(toast.error),
     })),
+    ...(status === 'sold' ? soldAdItems : []),
     {
       icon: 'trash-can-outline',
       label: t('common.delete'),

@@ -48,7 +48,7 @@ export type Routes = {
   Alerts: undefined;
   Notifications: undefined;
 
-  Seller: { id: string };
+  Seller: { id: string; tab?: 'reviews' };
   /** By the seller's id. */
   WriteReview: { id: string };
 

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { ad } from './ad';
+export { adConfirmation } from './adConfirmation';
 export { auth } from './auth';
 export { catalogue } from './catalogue';
 export { chat } from './chat';
@@ -20,6 +21,7 @@ export { price } from './price';
 export { publishStock } from './publishStock';
 export { report } from './report';
 export { reprice } from './reprice';
+export { sale } from './sale';
 export { saved } from './saved';
 export { search } from './search';
 export { sell } from './sell';

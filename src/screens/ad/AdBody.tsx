@@ -4,6 +4,7 @@ import { CarDetails } from '../../components/ad/AdFacts';
 import { PriceGuideSection } from '../../components/price/PriceGuideSection';
 import { PriceHistory } from '../../components/price/PriceHistory';
 import { Description } from './Description';
+import { LastConfirmed } from './LastConfirmed';
 import { SellerCard } from './SellerCard';
 import { SimilarAds } from './SimilarAds';
 import { TrimSpecs } from './TrimSpecs';
@@ -24,6 +25,7 @@ export const AdBody = memo(({ ad }: { ad: Ad }) => {
   const deferredAd = useDeferredValue<Ad | null>(ad, null);
   return (
     <>
+      <LastConfirmed ad={ad} />
       <Description ad={ad} />
       <SellerCard ad={ad} />
       {deferredAd && <OffscreenSections ad={deferredAd} />}

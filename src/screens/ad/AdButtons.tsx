@@ -1,12 +1,12 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { maySee } from '@sikka/contract/adStatus';
 import { memo } from 'react';
+import { OwnerMenu } from '../../components/ad/OwnerMenu';
 import { ReportMenu } from '../../components/report/ReportMenu';
 import { Heart } from '../../components/saved/Heart';
-import { Column, IconButton, MenuButton, Row, Text } from '../../components/ui';
+import { Column, IconButton, Row, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useOwnerActions } from '../../hooks/useOwnerActions';
 import { useWords } from '../../i18n/format';
 import { space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { ShareButton } from './ShareButton';
@@ -16,12 +16,6 @@ export const AD_BUTTONS_HEIGHT = TOUCH_TARGET + 2 * space.md;
 interface MenuProps {
   ad: AdCard;
   look: 'onPhoto' | 'quiet';
-}
-
-function OwnerMenu({ ad, look }: MenuProps) {
-  const { format } = useWords();
-  const { menu } = useOwnerActions(ad, useGoBack());
-  return <MenuButton look={look} title={format.title(ad)} items={menu} />;
 }
 
 function VisitorMenu({ ad, look }: MenuProps) {
@@ -49,7 +43,11 @@ export const AdButtons = memo(({ ad, isOpaque }: { ad: AdCard; isOpaque: boolean
       <Row>
         {maySee(ad) && <ShareButton adId={ad.id} look={look} />}
         {!mine && <Heart look={look} ad={ad} />}
-        {mine ? <OwnerMenu ad={ad} look={look} /> : <VisitorMenu ad={ad} look={look} />}
+        {mine ? (
+          <OwnerMenu ad={ad} look={look} onDeleted={goBack} />
+        ) : (
+          <VisitorMenu ad={ad} look={look} />
+        )}
       </Row>
     </Row>
   );

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AdFacts } from '../../components/ad/AdFacts';
 import { AdGallery } from '../../components/ad/AdGallery';
 import { AdHeading } from '../../components/ad/AdHeading';
+import { ConfirmationNotice } from '../../components/ad/ConfirmationNotice';
 import { PriceSummary } from '../../components/price/PriceSummary';
 import { space } from '../../theme';
 import { OfferButton } from '../chat/deals/OfferButton';
 import { OwnerNotices } from './OwnerNotices';
+import { SaleSummary } from './SaleSummary';
 
 interface Props {
   card: AdCard;
@@ -27,6 +29,8 @@ export const AdOverview = memo(({ card, ad, onGalleryHeight }: Props) => (
     </View>
     <AdHeading ad={card} />
     {ad && <OwnerNotices ad={ad} />}
+    {!!ad?.confirmationDueAt && <ConfirmationNotice ad={ad} dueAt={ad.confirmationDueAt} />}
+    {card.status === 'sold' && <SaleSummary ad={card} />}
     <PriceSummary ad={card} />
     <AdFacts ad={card} />
     <OfferButton ad={card} />

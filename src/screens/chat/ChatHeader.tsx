@@ -6,6 +6,7 @@ import { dotted } from '../../i18n/format';
 import { space, themedStyles } from '../../theme';
 import { ChatMenu } from './ChatMenu';
 import { ChatSubject } from './ChatSubject';
+import { SaleBanner } from './SaleBanner';
 import { useChatWords } from './useChatWords';
 
 export function ChatHeader({ conversation }: { conversation: Conversation }) {
@@ -28,6 +29,7 @@ export function ChatHeader({ conversation }: { conversation: Conversation }) {
       <View style={styles.subject}>
         <ChatSubject ad={ad} />
       </View>
+      {ad?.status === 'sold' && <SaleBanner ad={ad} conversationId={conversation.id} />}
     </View>
   );
 }

@@ -55,6 +55,19 @@ export const privacy: Article = {
       ],
     },
     {
+      icon: 'check-decagram-outline',
+      en: [
+        'Sales and reviews',
+        'A seller may record who bought a car or a plate, and for how much. Only those two see that. It is erased with the seller’s account, and a buyer who deletes theirs is removed from it.',
+        'A review says that you bought from the seller only if you choose so, together with the seller’s answer. Anyone can also see a seller’s reply, whether they ever wrote to the reviewer, and when they last confirmed an ad.',
+      ],
+      ar: [
+        'البيع والتقييمات',
+        'يمكن للبائع تسجيل من اشترى السيارة أو اللوحة وبأي سعر، ولا يرى ذلك غيرهما. ويُمحى السجل بحذف حساب البائع، ويُزال منه المشتري إن حذف حسابه.',
+        'لا يذكر تقييمك أنك اشتريت من البائع إلا إن اخترت ذلك، وتظهر معه إجابة البائع. ويرى الجميع أيضًا ردّ البائع على التقييم، وهل راسل صاحبه، ومتى أكّد إعلانه آخر مرة.',
+      ],
+    },
+    {
       icon: 'cellphone',
       en: [
         'On your phone',

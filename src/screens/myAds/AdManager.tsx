@@ -16,6 +16,7 @@ import { POLLED } from '../../store/api/api';
 import { myAdsApi } from '../../store/api/myAds';
 import { space } from '../../theme';
 import { AdSearchField } from './AdSearchField';
+import { ConfirmAllRow } from './ConfirmAllRow';
 import { EmptyTab, NoSearchResults } from './emptyStates';
 import { CARD_HEIGHT, MyAdCard } from './MyAdCard';
 import { MyAdsMenu } from './MyAdsMenu';
@@ -86,6 +87,7 @@ export function AdManager({ status, onStatusChange }: Props) {
           <Column gap="md" style={styles.listHeader}>
             {!q && <SellerStats query={statsQuery} />}
             <StatusTabs status={status} counts={counts} onChange={onStatusChange} />
+            {!q && status === 'active' && <ConfirmAllRow />}
             {!q && carDraftCount > 1 && (
               <RowGroup>
                 <ListRow {...publishDrafts} />

@@ -1,6 +1,8 @@
 import type { MyAd } from '@sikka/contract/myAds';
 import { View } from 'react-native';
 import { AdThumbnail } from '../../components/ad/AdPicture';
+import { ConfirmationNotice } from '../../components/ad/ConfirmationNotice';
+import { OwnerMenu } from '../../components/ad/OwnerMenu';
 import { StatusBadge } from '../../components/ad/StatusBadge';
 import {
   Card,
@@ -8,7 +10,6 @@ import {
   Column,
   Divider,
   IconButton,
-  MenuButton,
   Notice,
   Row,
   Tap,
@@ -76,7 +77,7 @@ export function MyAdCard({ ad, selection }: Props) {
   const { t, format } = useWords();
   const styles = useStyles();
   const stack = useStack();
-  const { edit, menu } = useOwnerActions(ad);
+  const { edit } = useOwnerActions(ad);
   const name = format.title(ad);
   const isDraft = ad.status === 'draft';
   const isSelecting = !!selection?.isActive;
@@ -108,6 +109,11 @@ export function MyAdCard({ ad, selection }: Props) {
           <Notice written tone="danger" title={t('ad.hiddenTitle')} text={ad.hiddenReason} />
         </Column>
       )}
+      {!!ad.confirmationDueAt && (
+        <Column style={styles.reason}>
+          <ConfirmationNotice key={ad.id} ad={ad} dueAt={ad.confirmationDueAt} />
+        </Column>
+      )}
       <Divider />
       {/* The key closes an open sheet when the list recycles this card for another ad. */}
       <Row key={ad.id} gap="none" style={styles.footer}>
@@ -128,12 +134,7 @@ export function MyAdCard({ ad, selection }: Props) {
               label={t('myAds.editNamed', { name })}
               onPress={edit}
             />
-            <MenuButton
-              look="plain"
-              label={t('myAds.moreNamed', { name })}
-              title={name}
-              items={menu}
-            />
+            <OwnerMenu ad={ad} look="plain" label={t('myAds.moreNamed', { name })} />
           </>
         )}
       </Row>

@@ -2,9 +2,13 @@ import type { Review } from '@sikka/contract/reviews';
 import { memo } from 'react';
 import { ReportMenu } from '../../components/report/ReportMenu';
 import { Stars } from '../../components/Stars';
-import { Avatar, Card, Column, MenuButton, Notice, Row, Text } from '../../components/ui';
+import { Avatar, Button, Card, Column, MenuButton, Notice, Row, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
 import { dotted, useWords } from '../../i18n/format';
+import { PurchaseQuestion } from './PurchaseQuestion';
+import { ReviewLabel } from './ReviewLabel';
+import { ReviewText } from './ReviewText';
+import { SellerReply } from './SellerReply';
 import { useAuthorMenu } from './useAuthorMenu';
 
 function ReviewMenu({ review }: { review: Review }) {
@@ -19,8 +23,16 @@ function ReviewMenu({ review }: { review: Review }) {
   );
 }
 
-export const ReviewCard = memo(({ review }: { review: Review }) => {
+interface Props {
+  review: Review;
+  onReply?(review: Review): void;
+}
+
+export const ReviewCard = memo(({ review, onReply }: Props) => {
   const { t, format } = useWords();
+  const isSeller = useIsMine(review.sellerId);
+  const { id, text, reply } = review;
+  const editReply = () => onReply?.(review);
   return (
     <Card gap="sm">
       <Row gap="md">
@@ -38,10 +50,21 @@ export const ReviewCard = memo(({ review }: { review: Review }) => {
         </Column>
         <ReviewMenu review={review} />
       </Row>
-      {!!review.text && (
-        <Text variant="small" written selectable>
-          {review.text}
-        </Text>
+      <ReviewLabel review={review} />
+      {/* The keys reset a translation when the list recycles this card for another review. */}
+      {!!text && <ReviewText key={id} source="review" id={id} text={text} />}
+      {isSeller && review.purchase === 'unanswered' && <PurchaseQuestion review={review} />}
+      {reply && <SellerReply key={reply.id} review={review} reply={reply} onEdit={editReply} />}
+      {isSeller && !reply && (
+        <Row>
+          <Button
+            small
+            look="tinted"
+            icon="comment-text-outline"
+            label={t('seller.reply')}
+            onPress={editReply}
+          />
+        </Row>
       )}
       {!!review.hiddenReason && (
         <Notice written tone="danger" title={t('seller.reviewHidden')} text={review.hiddenReason} />

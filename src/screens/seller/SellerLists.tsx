@@ -3,7 +3,7 @@ import { adKinds, type AdKind } from '@sikka/contract/adFields';
 import type { AdCard } from '@sikka/contract/ads';
 import type { Review } from '@sikka/contract/reviews';
 import type { SellerProfile } from '@sikka/contract/sellers';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ResultCard } from '../../components/ad/ResultCard';
 import { Column, EmptyState, PagedList, Segmented } from '../../components/ui';
@@ -17,21 +17,30 @@ import { ShopDetails } from './ShopDetails';
 type Shelf = AdKind | 'reviews';
 type Item = AdCard | Review;
 
-const renderItem = ({ item }: { item: Item }) =>
-  'kind' in item ? <ResultCard ad={item} /> : <ReviewCard review={item} />;
+interface Props {
+  seller: SellerProfile;
+  initialTab?: Shelf;
+  onReply(review: Review): void;
+}
 
 /** A seller's cars, plates and reviews take turns in one list, which keeps its scroll position. */
-export function SellerLists({ seller }: { seller: SellerProfile }) {
+export function SellerLists({ seller, initialTab, onReply }: Props) {
   const { t, format } = useWords();
   const { id, activeAds, ratingCount, myReview } = seller;
   const counts = { ...activeAds, reviews: ratingCount };
   const shelves: Shelf[] = [...adKinds.filter(kind => counts[kind] > 0), 'reviews'];
-  const [chosen, choose] = useState<Shelf>();
+  const [chosen, choose] = useState(initialTab);
   const shelf = shelves.find(each => each === chosen) ?? shelves[0] ?? 'reviews';
 
   const showsReviews = shelf === 'reviews';
   const ads = sellersApi.useSellerAdsInfiniteQuery(showsReviews ? skipToken : { id, kind: shelf });
   const reviews = sellersApi.useReviewsInfiniteQuery({ id });
+
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) =>
+      'kind' in item ? <ResultCard ad={item} /> : <ReviewCard review={item} onReply={onReply} />,
+    [onReply],
+  );
 
   return (
     <PagedList<Item>

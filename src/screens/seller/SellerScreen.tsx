@@ -1,3 +1,5 @@
+import type { Review } from '@sikka/contract/reviews';
+import { useState } from 'react';
 import { CompareTray } from '../../components/compare/CompareTray';
 import { ReportMenu } from '../../components/report/ReportMenu';
 import { EmptyState, Header, IconButton, Loaded, Screen, Skeleton } from '../../components/ui';
@@ -8,13 +10,15 @@ import { useWords } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { hasCode } from '../../services/requestError';
 import { sellersApi } from '../../store/api/sellers';
+import { ReplySheet } from './ReplySheet';
 import { SellerLists } from './SellerLists';
 
 export function SellerScreen({ route, navigation }: ScreenProps<'Seller'>) {
   const { t } = useWords();
   const device = useDevice();
   const toast = useToast();
-  const { id } = route.params;
+  const { id, tab } = route.params;
+  const [reviewToReplyTo, setReviewToReplyTo] = useState<Review>();
   const mine = useIsMine(id);
   // A message sent a moment ago earns the right to review.
   const query = sellersApi.useSellerQuery({ id });
@@ -53,8 +57,13 @@ export function SellerScreen({ route, navigation }: ScreenProps<'Seller'>) {
         />
       ) : (
         <Loaded query={query} skeleton={<Skeleton inset heights={[280, 44, 300]} />}>
-          {seller => <SellerLists seller={seller} />}
+          {seller => (
+            <SellerLists key={tab} seller={seller} initialTab={tab} onReply={setReviewToReplyTo} />
+          )}
         </Loaded>
+      )}
+      {reviewToReplyTo && (
+        <ReplySheet review={reviewToReplyTo} onClose={() => setReviewToReplyTo(undefined)} />
       )}
     </Screen>
   );

@@ -9,6 +9,7 @@ import {
   Column,
   EmptyState,
   Footer,
+  FormCheckbox,
   FormText,
   Header,
   Loaded,
@@ -34,7 +35,11 @@ function ReviewForm({ seller }: { seller: SellerProfile }) {
   const { myReview } = seller;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reviewFields),
-    defaultValues: { stars: myReview?.stars ?? 0, text: myReview?.text ?? '' },
+    defaultValues: {
+      stars: myReview?.stars ?? 0,
+      text: myReview?.text ?? '',
+      bought: myReview ? myReview.purchase !== null : seller.soldToMe,
+    },
   });
   const posted = creation.isSuccess || edit.isSuccess;
 
@@ -59,6 +64,7 @@ function ReviewForm({ seller }: { seller: SellerProfile }) {
           </Text>
           <StarPicker control={control} />
         </Column>
+        <FormCheckbox control={control} name="bought" label={t('seller.bought')} />
         <FormText
           control={control}
           name="text"

@@ -20,5 +20,8 @@ export const sellersApi = api.enhanceEndpoints({ addTagTypes: ['Review'] }).inje
     createReview: build.mutation({ ...calls(reviewEndpoints.create), invalidatesTags }),
     updateReview: build.mutation({ ...calls(reviewEndpoints.update), invalidatesTags }),
     removeReview: build.mutation({ ...calls(reviewEndpoints.remove), invalidatesTags }),
+    saveReply: build.mutation({ ...calls(reviewEndpoints.saveReply), invalidatesTags }),
+    removeReply: build.mutation({ ...calls(reviewEndpoints.removeReply), invalidatesTags }),
+    answerPurchase: build.mutation({ ...calls(reviewEndpoints.answerPurchase), invalidatesTags }),
   }),
 });
