@@ -1,6 +1,7 @@
 import type { Conversation } from '@sikka/contract/chat';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MarkSoldSheet } from '../../components/sale/MarkSoldSheet';
 import { Chip, Strip } from '../../components/ui';
 import { useAppSelector, useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
@@ -17,7 +18,7 @@ export const ChatActions = memo(({ conversation }: { conversation: Conversation 
   const isSeller = useUser()?.id === sellerId;
   const canWrite = useCanWrite(conversation);
   const hasDraft = useAppSelector(state => id in state.composer.drafts);
-  const [sheet, setSheet] = useState<'handover' | 'replies'>();
+  const [sheet, setSheet] = useState<'handover' | 'sale' | 'replies'>();
   const closeSheet = () => setSheet(undefined);
   const isAgreed = offer?.status === 'accepted';
   const isUnsold = ad?.status === 'active' || ad?.status === 'paused';
@@ -33,6 +34,13 @@ export const ChatActions = memo(({ conversation }: { conversation: Conversation 
             onPress={() => setSheet('handover')}
           />
         )}
+        {isSeller && isAgreed && isUnsold && (
+          <Chip
+            icon="check-decagram-outline"
+            label={t('ad.actions.sold')}
+            onPress={() => setSheet('sale')}
+          />
+        )}
         {isSeller && (
           <Chip
             icon="message-flash-outline"
@@ -44,6 +52,7 @@ export const ChatActions = memo(({ conversation }: { conversation: Conversation 
         {isUnsold && <ProposalChip conversation={conversation} kind="viewing" />}
       </Strip>
       {sheet === 'handover' && <HandoverSheet conversationId={id} ad={ad} onClose={closeSheet} />}
+      {sheet === 'sale' && <MarkSoldSheet ad={ad} onClose={closeSheet} />}
       {sheet === 'replies' && (
         <SavedRepliesSheet
           title={t('inbox.savedReplies')}
