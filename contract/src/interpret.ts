@@ -44,6 +44,10 @@ export const interpretEndpoints = {
     summary: 'Searches that complete half-typed text, each with its number of ads',
     access: 'public',
     query: typedSearch,
-    reply: z.object({ items: z.array(suggestion).max(MAX_SUGGESTIONS) }),
+    reply: z.object({
+      items: z.array(suggestion).max(MAX_SUGGESTIONS),
+      sort: z.enum([...sorts.car, ...sorts.plate]).optional(),
+      ignored,
+    }),
   }),
 };

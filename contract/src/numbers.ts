@@ -2,7 +2,7 @@ import { foldText } from './text';
 
 export const KM_PER_MILE = 1.609344;
 
-const MULTIPLIERS = new Map([
+export const MULTIPLIERS = new Map([
   ['', 1],
   ['k', 1e3],
   ['thousand', 1e3],

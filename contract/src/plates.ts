@@ -50,7 +50,7 @@ const shaped = (shape: RegExp) => (number: string) => shape.test(number);
 
 export const platePatterns: Record<
   PlatePattern,
-  { example: string; matches: (number: string) => boolean }
+  { example: string; matches: (number: string) => boolean; isSearchOnly?: boolean }
 > = {
   repeating: { example: '51114', matches: shaped(/(\d)\1\1|^(\d)\2$/) },
   allSame: { example: '7777', matches: shaped(/^(\d)\1+$/) },
@@ -62,7 +62,13 @@ export const platePatterns: Record<
   round: { example: '5000', matches: shaped(/^\d0+$|^\d\d000$/) },
   pairs: { example: '1122', matches: shaped(/^(\d)\1+(?!\1)(\d)\2+$/) },
   alternating: { example: '1212', matches: shaped(/^(\d)(?!\1)(\d)\1\2\1?$/) },
+  threeOfADigit: { example: '71727', matches: shaped(/(\d)(.*\1){2}/), isSearchOnly: true },
+  fourOfADigit: { example: '77177', matches: shaped(/(\d)(.*\1){3}/), isSearchOnly: true },
 };
 
-export const patternsOf = (number: string) =>
+export const listSearchPatterns = (number: string) =>
   choicesOf('platePattern').filter(pattern => platePatterns[pattern].matches(number));
+
+/** The patterns that a plate is labelled and priced by. */
+export const patternsOf = (number: string) =>
+  listSearchPatterns(number).filter(pattern => !platePatterns[pattern].isSearchOnly);

@@ -98,6 +98,8 @@ export const vocabulary = {
     round: { en: 'Round', ar: 'أصفار' },
     pairs: { en: 'Pairs', ar: 'أزواج' },
     alternating: { en: 'Alternating', ar: 'متناوب' },
+    threeOfADigit: { en: 'Three of a kind', ar: 'ثلاثة أرقام متشابهة' },
+    fourOfADigit: { en: 'Four of a kind', ar: 'أربعة أرقام متشابهة' },
   },
 } satisfies Record<string, Record<string, Localised>>;
 

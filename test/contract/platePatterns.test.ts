@@ -7,6 +7,8 @@ const runLengths = digits =>
   );
 const stepsBy = (digits, step) => digits.slice(1).every((digit, at) => digit - digits[at] === step);
 const allSame = digits => digits.length >= 2 && new Set(digits).size === 1;
+const countMostFrequent = digits =>
+  Math.max(...digits.map(digit => digits.filter(other => other === digit).length));
 
 // Each rule again, in arithmetic where the product uses text.
 const statements = {
@@ -18,6 +20,8 @@ const statements = {
   pairs: digits => runLengths(digits).length === 2 && Math.min(...runLengths(digits)) >= 2,
   alternating: digits =>
     digits.length >= 4 && !allSame(digits) && digits.every((digit, at) => digit === digits[at % 2]),
+  threeOfADigit: digits => countMostFrequent(digits) >= 3,
+  fourOfADigit: digits => countMostFrequent(digits) >= 4,
 };
 
 const everyNumber = Array.from({ length: 99_999 }, (_, index) => String(index + 1));

@@ -1,4 +1,4 @@
-import { carChoiceFilters, search, SEARCH_TEXT_LENGTH } from '@sikka/contract/filters';
+import { carChoiceFilters, SEARCH_TEXT_LENGTH } from '@sikka/contract/filters';
 import { interpretEndpoints } from '@sikka/contract/interpret';
 import { searchEndpoints } from '@sikka/contract/search';
 import { choicesOf, labelOf, languages, vocabulary } from '@sikka/contract/vocabulary';
@@ -24,7 +24,7 @@ test('any text gives filters that pass their schema unchanged', () => {
   fc.assert(
     fc.property(tabs, texts, (tab, text) => {
       const result = JSON.parse(JSON.stringify(interpret(catalogue, tab, text)));
-      expect(search.parse(result)).toEqual(result);
+      expect(interpretEndpoints.interpret.reply.parse(result)).toEqual(result);
     }),
     { seed: 8, numRuns: 1500 },
   );

@@ -5,7 +5,7 @@ import { serverForFile } from '../support/server';
 const server = await serverForFile();
 const seller = server.member();
 
-await publishCar(seller, { modelName: 'Camry', priceAed: 40_000 });
+await publishCar(seller, { modelName: 'Camry', priceAed: 40_000, regionalSpecs: 'korean' });
 await publishCar(seller, { modelName: 'Camry', city: 'sharjah', description: 'With sunroof' });
 await publishCar(seller, { modelName: 'Land Cruiser' });
 await publishCar(seller, { makeName: 'Chevrolet', modelName: 'Camaro' });
@@ -32,9 +32,12 @@ test.each([
   ['car', 'under 50k camr', ['50000,Camry,Toyota: 1']],
   ['car', 'sunroof', ['sunroof: 1']],
   ['car', 'camry lady driven', ['Camry,Toyota: 2']],
+  ['car', 'camry sunr', ['Camry,Toyota,sunroof: 1']],
+  ['car', 'camry under 45k', ['45000,Camry,Toyota: 1']],
+  ['car', 'camry under 45k kor', ['45000,Camry,Toyota,korean: 1']],
   ['car', 'corol', []],
   ['plate', 'dub', ['dubai: 2']],
-  ['plate', 'دبي ثلا', ['3,dubai: 1']],
+  ['plate', 'دبي ثلا', ['3,dubai: 1', 'dubai,threeOfADigit: 2']],
 ])('on the %s tab, "%s" suggests only searches that find ads', async (kind, q, expected) => {
   expect(await suggested(kind, q)).toEqual(expected);
 });
@@ -52,4 +55,9 @@ test('a number is also offered as part of longer ones, on either tab', async () 
     { search: { kind: 'plate', filters: { number: '777' } }, count: 1 },
     { search: { kind: 'plate', filters: { contains: '777' } }, count: 2 },
   ]);
+});
+
+test('the suggestions carry the sort and the ignored phrases of the text', async () => {
+  const reply = await server.guest.call(interpretEndpoints.suggest, { q: 'cheapest camry 2.5L' });
+  expect(reply).toMatchObject({ sort: 'priceAsc', ignored: ['2.5L'] });
 });

@@ -1,5 +1,5 @@
 import { adChanges, publishProblems } from '@sikka/contract/adFields';
-import { patternsOf, plateCodeProblem } from '@sikka/contract/plates';
+import { listSearchPatterns, plateCodeProblem } from '@sikka/contract/plates';
 import { priceSubject, ratePrice } from '@sikka/contract/prices';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import { popularModels } from '../../dev/samples/carModels';
@@ -44,7 +44,7 @@ test.each([
     cars.map(car => car[topic]),
   ]),
   ['emirate', plates.map(plate => plate.emirate)],
-  ['platePattern', plates.flatMap(plate => patternsOf(plate.number))],
+  ['platePattern', plates.flatMap(plate => listSearchPatterns(plate.number))],
 ])('every %s is on sale', (topic, choices) => {
   expect(new Set(choices)).toEqual(new Set(choicesOf(topic)));
 });

@@ -1,6 +1,6 @@
 import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
 import { spellingsOf } from '../language/choiceSpellings';
-import { denials, fillers, isEveryday } from '../language/everyday';
+import { isEveryday } from '../language/everyday';
 import { misspeltAt } from '../language/misspellings';
 import { isWholeIn, phrasebook } from '../language/phrasebook';
 import type { Word } from '../language/words';
@@ -35,17 +35,5 @@ export function choiceReaders(topics: Record<string, Topic>) {
     /** "Automtic", "sharjha". */
     readMisspeltChoice: (words: Word[]) =>
       readingOf(misspeltAt(spellings, words, { unknownWord: 5 })),
-
-    /** "Not white" and "غير خليجي" ask for every other choice. */
-    readDeniedChoice(words: Word[]) {
-      const denial = denials.at(words);
-      if (!denial) return undefined;
-      const lead = denial.length + (fillers.at(words.slice(denial.length))?.length ?? 0);
-      const denied = choiceAt(words.slice(lead));
-      if (!denied) return undefined;
-      const [{ filter, topic, choice }] = denied.meanings;
-      const others = choicesOf(topic).filter(other => other !== choice);
-      return { length: lead + denied.length, filters: { [filter]: others } };
-    },
   };
 }

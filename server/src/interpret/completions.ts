@@ -1,15 +1,18 @@
 import type { AdKind } from '@sikka/contract/adFields';
 import type { CarFilters, PlateFilters, Search } from '@sikka/contract/filters';
-import { withoutFilters } from '@sikka/contract/searchEdits';
+import { searchKey, withoutFilters } from '@sikka/contract/searchEdits';
+import { group } from 'd3-array';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { CarName } from '../catalogue/names/nameIndex';
 import { carChoices, readCarSearch } from './cars';
 import { severities } from './cars/accidents';
-import { interpret } from './interpret';
+import { splitQuery, toValidSearch } from './interpret';
 import { isEveryday } from '../language/everyday';
-import type { Phrasebook } from '../language/phrasebook';
-import { keyOf, wordsOf, type Word } from '../language/words';
-import { plateChoices } from './plates';
+import { phrasebook, type Phrasebook } from '../language/phrasebook';
+import { quantityAt } from '../language/quantities';
+import { tradeTerms } from '../language/tradeTerms';
+import { keyOf, type Word } from '../language/words';
+import { plateChoices, readPlateSearch } from './plates';
 import { digitCountNames } from './plates/digitCounts';
 
 /** How many of the last words may be the start of one phrase, as in "range rover sp". */
@@ -18,6 +21,13 @@ const PER_SOURCE = 8;
 /** Each completion parses the whole text again, so a longer text gets fewer of them. */
 const MAX_PARSED_WORDS = 80;
 const MODELS_OF_A_MAKE = 16;
+
+/** Shorter starts are left to car names: "cam" is a Camry before it is a camera. */
+const MIN_TERM_PREFIX_LENGTH = 4;
+
+const termSpellings = phrasebook(
+  tradeTerms.flatMap(term => term.spellings.map(spelling => [spelling, term] as const)),
+);
 
 const formatCarName = ({ make, model, generation, variant }: CarName) =>
   [make, model, generation, variant].flatMap(level => level?.name ?? []).join(' ');
@@ -31,15 +41,17 @@ const completeNames = (book: Phrasebook<CarName> | undefined, start: string) =>
     .slice(0, PER_SOURCE)
     .map(formatCarName);
 
-const phrasesFrom = <Meaning>(book: Phrasebook<Meaning>, start: string) =>
-  book
-    .startingWith(start)
-    .flatMap(({ key, phrase }) => (isEveryday(key) ? [] : phrase))
-    .slice(0, PER_SOURCE);
+/** One spelling for each meaning. */
+function phrasesFrom<Meaning>(book: Phrasebook<Meaning>, start: string) {
+  const entries = book.startingWith(start).filter(({ key }) => !isEveryday(key));
+  return [...group(entries, entry => entry.meanings[0]).values()]
+    .slice(0, PER_SOURCE)
+    .flatMap(([entry]) => entry?.phrase ?? []);
+}
 
-function carPhrases(catalogue: Catalogue, finished: Word[], start: string) {
+function carPhrases(catalogue: Catalogue, filters: CarFilters, start: string) {
   const index = catalogue.getNameIndex();
-  const { makes = [], models = [] } = readCarSearch(catalogue, finished);
+  const { makes = [], models = [] } = filters;
   const make = catalogue.findMake(makes.at(-1) ?? '');
   const model = make?.models.find(({ name }) => models.includes(name));
   const booksWithinMake = make && [
@@ -49,25 +61,39 @@ function carPhrases(catalogue: Catalogue, finished: Word[], start: string) {
     ...(booksWithinMake ?? [index.makes, index.models]).flatMap(book => completeNames(book, start)),
     ...phrasesFrom(carChoices.spellings, start),
     ...phrasesFrom(severities.spellings, start),
+    ...(start.length >= MIN_TERM_PREFIX_LENGTH ? phrasesFrom(termSpellings, start) : []),
   ];
 }
 
 const platePhrases = (start: string) => [
-  ...phrasesFrom(plateChoices.spellings, start),
   ...phrasesFrom(digitCountNames, start),
+  ...phrasesFrom(plateChoices.spellings, start),
 ];
+
+/** The 20 of "under 20" does not start a Peugeot, nor the k of "120k" the word Korean. */
+function endsInQuantity(words: Word[], keywords = '') {
+  const lastWord = words.at(-1);
+  if (!lastWord || keywords.endsWith(lastWord.typed)) return false;
+  const endings = UNFINISHED_LENGTHS.map(length => words.slice(-length));
+  return (
+    /\d/.test(lastWord.key) ||
+    endings.some(ending => ending.length > 1 && quantityAt(ending)?.length === ending.length)
+  );
+}
 
 /** The text, with its last words finished in each way that they could be. */
 function finishedTexts(catalogue: Catalogue, { kind, filters }: Search, text: string) {
-  const words = wordsOf(text);
+  const words = splitQuery(text);
   const maxCount = Math.floor(MAX_PARSED_WORDS / words.length);
-  if (maxCount === 0) return [];
-  // A figure that was understood, as in "under 20", is not the start of a Peugeot.
-  if (!filters.text && /\d/.test(words.at(-1)?.key ?? '')) return [];
+  if (words.length === 0 || maxCount < UNFINISHED_LENGTHS.length) return [];
+  if (endsInQuantity(words, filters.text)) return [];
   const cuts = new Set(UNFINISHED_LENGTHS.map(length => Math.max(0, words.length - length)));
   for (const cut of cuts) {
     const [finished, start] = [words.slice(0, cut), keyOf(words.slice(cut))];
-    const phrases = kind === 'car' ? carPhrases(catalogue, finished, start) : platePhrases(start);
+    const phrases =
+      kind === 'car'
+        ? carPhrases(catalogue, readCarSearch(catalogue, finished).filters, start)
+        : platePhrases(start);
     const opening = finished.map(({ gap, typed }) => gap + typed).join('');
     if (phrases.length === 0) continue;
     return phrases.slice(0, maxCount).map(phrase => `${opening} ${phrase}`);
@@ -88,21 +114,25 @@ const withLongerNumbers = ({ number = '', ...others }: PlateFilters): Search[] =
     filters: { ...others, [position]: number },
   }));
 
-const identityOf = ({ kind, filters }: Search) =>
-  kind + JSON.stringify(filters, Object.keys(filters).sort());
+function parseCompletion(catalogue: Catalogue, kind: AdKind, text: string) {
+  const words = splitQuery(text);
+  const { filters } = kind === 'car' ? readCarSearch(catalogue, words) : readPlateSearch(words);
+  return toValidSearch(kind, filters).search;
+}
 
 /** What the text asks for as it stands, then what it may be on its way to, likeliest first. */
-export function completionsOf(catalogue: Catalogue, tab: AdKind, text: string) {
-  const asTyped = interpret(catalogue, tab, text);
+export function completionsOf(catalogue: Catalogue, asTyped: Search, text: string) {
   const finished = finishedTexts(catalogue, asTyped, text).map(whole =>
-    interpret(catalogue, asTyped.kind, whole),
+    parseCompletion(catalogue, asTyped.kind, whole),
   );
   const { kind, filters } = (asTyped.filters.text && finished[0]) || asTyped;
   const next = kind === 'car' ? withEachModel(catalogue, filters) : withLongerNumbers(filters);
   // Keywords that match no description would otherwise leave nothing to suggest.
-  const withoutKeywords = finished.length > 0 ? [] : [withoutFilters(asTyped, ['text'])];
+  const withoutKeywords = finished.some(each => searchKey(each) !== searchKey(asTyped))
+    ? []
+    : [withoutFilters(asTyped, ['text'])];
   const all = [asTyped, ...finished, ...withoutKeywords, ...next].filter(
     one => Object.keys(one.filters).length > 0,
   );
-  return [...new Map(all.map(search => [identityOf(search), search])).values()];
+  return [...new Map(all.map(search => [searchKey(search), search])).values()];
 }

@@ -3,6 +3,7 @@ import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { completionsOf } from './completions';
 import { interpret } from './interpret';
+import { ignoreUnknownKeywords } from './unknownKeywords';
 
 const MOST_COUNTS_PER_KEYSTROKE = 24;
 
@@ -11,19 +12,19 @@ export function interpretFeature(context: Context): Feature {
 
   return {
     routes: [
-      route(interpretEndpoints.interpret, ({ query }) => ({
-        ...interpret(catalogue, query.kind, query.q),
-        ignored: [],
-      })),
+      route(interpretEndpoints.interpret, ({ query }) =>
+        ignoreUnknownKeywords(context.search, interpret(catalogue, query.kind, query.q)),
+      ),
       route(interpretEndpoints.suggest, ({ query }) => {
-        const completions = completionsOf(catalogue, query.kind, query.q);
+        const { sort, ignored, ...asTyped } = interpret(catalogue, query.kind, query.q);
+        const completions = completionsOf(catalogue, asTyped, query.q);
         const items: Suggestion[] = [];
         for (const search of completions.slice(0, MOST_COUNTS_PER_KEYSTROKE)) {
           const count = context.search.count(search);
           if (count > 0) items.push({ search, count });
           if (items.length === MAX_SUGGESTIONS) break;
         }
-        return { items };
+        return { items, sort, ignored };
       }),
     ],
   };

@@ -1,17 +1,32 @@
-import { fillers } from '../language/everyday';
-import { isWholeIn } from '../language/phrasebook';
+import type { Sort } from '@sikka/contract/search';
+import { fillers, vagueConditions } from '../language/everyday';
+import { isWholeIn, type Phrasebook } from '../language/phrasebook';
 import { countUnknownWords, textOf, type Word } from '../language/words';
+
+/** What every kind of search can read from a text. */
+export interface BaseDraft {
+  text?: string;
+  sort?: Sort;
+  /** The choices that the text rules out, each as `filter:choice`. */
+  deniedChoices?: string[];
+}
 
 /** What the next few words mean. With no `filters`, they are kept to search descriptions. */
 export interface Reading<Filters> {
   length: number;
   filters?: Filters;
+  /** How many of the first words state a condition that no filter can express. */
+  ignoredLength?: number;
+  /** Whether it may change a value that an earlier reading set. */
+  isRevision?: boolean;
 }
 
 export interface SoFar<Filters> {
   filters: Filters;
   /** The words before the ones in hand. */
   earlier: Word[];
+  /** The words of the last reading. */
+  previousPhrase?: Word[];
 }
 
 /** Knows one kind of phrase, and looks for it at the start of `words`. */
@@ -20,40 +35,84 @@ export type Reader<Filters> = (
   soFar: SoFar<Filters>,
 ) => Reading<Filters> | undefined;
 
+export const ignoreWords = (length: number) => ({ length, filters: {}, ignoredLength: length });
+
+/** A reader for fixed phrases. */
+export const createPhraseReader =
+  <Meaning, Filters>(phrases: Phrasebook<Meaning>, toFilters: (meaning: Meaning) => Filters) =>
+  (words: Word[]) => {
+    const found = phrases.at(words);
+    return found && { length: found.length, filters: toFilters(found.meanings[0]) };
+  };
+
 export function readFiller(words: Word[]) {
   const filler = fillers.at(words, found => !/^[a-z]/.test(found.key) || isWholeIn(words)(found));
   return filler && { length: filler.length, filters: {} };
 }
 
-/** Lists grow, and a later bound replaces an earlier one. */
-function merged<Filters extends object>(filters: Filters, more: Filters) {
+export function readVagueCondition(words: Word[]) {
+  const found = vagueConditions.at(words);
+  return found && ignoreWords(found.length);
+}
+
+/** The longest reading wins, then the earliest reader. */
+export const combineReaders =
+  <Filters>(readers: Reader<Filters>[]): Reader<Filters> =>
+  (words, soFar) => {
+    let longest: Reading<Filters> | undefined;
+    for (const read of readers) {
+      const reading = read(words, soFar);
+      if (reading && reading.length > (longest?.length ?? 0)) longest = reading;
+    }
+    return longest;
+  };
+
+/** Lists grow, keywords accumulate, and any other value is replaced. */
+export function mergeFilters<Filters extends object>(filters: Filters, more: Filters) {
   const result: Record<string, unknown> = { ...(filters as object) };
   for (const [name, value] of Object.entries(more)) {
     const known = result[name];
     if (value === undefined) continue;
-    result[name] = Array.isArray(known) ? [...new Set([...known, ...value])] : value;
+    if (Array.isArray(known)) result[name] = [...new Set([...known, ...value])];
+    else result[name] = name === 'text' && known ? `${known} ${value}` : value;
   }
   return result as Filters;
 }
 
-/** Reads from start to end. At each step the longest reading wins, then the earliest reader. */
-export function readAll<Filters extends { text?: string }>(
+/** Whether `more` gives another value to a filter that holds only one. */
+const hasConflict = <Filters extends object>(filters: Filters, more: Filters) =>
+  Object.entries(more).some(([name, value]) => {
+    const known = filters[name as keyof Filters] ?? value;
+    return name !== 'text' && value !== undefined && !Array.isArray(value) && known !== value;
+  });
+
+/** Reads from start to end. A phrase that fails `isValid` or contradicts an earlier one is ignored. */
+export function readAll<Filters extends BaseDraft>(
   words: Word[],
-  readers: Reader<Filters>[],
-): Filters {
+  read: Reader<Filters>,
+  isValid: (filters: Filters) => boolean,
+) {
   let filters = {} as Filters;
-  const leftOver: Word[] = [];
-  for (let at = 0; at < words.length;) {
-    const rest = words.slice(at);
-    const soFar = { filters, earlier: words.slice(0, at) };
-    const readings = readers.flatMap(read => read(rest, soFar) ?? []);
-    const best: Reading<Filters> = readings.sort((a, b) => b.length - a.length)[0] ?? {
-      length: countUnknownWords(rest),
-    };
-    if (best.filters) filters = merged(filters, best.filters);
-    else leftOver.push(...rest.slice(0, best.length));
-    at += best.length;
+  const keywords: Word[] = [];
+  const ignored: Word[][] = [];
+  let phrase: Word[] = [];
+  for (let index = 0; index < words.length;) {
+    const rest = words.slice(index);
+    const reading = read(rest, { filters, earlier: words.slice(0, index), previousPhrase: phrase });
+    phrase = rest.slice(0, reading?.length ?? countUnknownWords(rest));
+    if (!reading?.filters) {
+      keywords.push(...phrase);
+    } else if (
+      !isValid(reading.filters) ||
+      (!reading.isRevision && hasConflict(filters, reading.filters))
+    ) {
+      ignored.push(phrase);
+    } else {
+      filters = mergeFilters(filters, reading.filters);
+      if (reading.ignoredLength) ignored.push(phrase.slice(0, reading.ignoredLength));
+    }
+    index += phrase.length;
   }
-  const text = [filters.text, textOf(leftOver, words)].filter(Boolean).join(' ');
-  return text ? { ...filters, text } : filters;
+  const text = textOf(keywords, words) || undefined;
+  return { draft: mergeFilters(filters, { text } as Filters), ignored };
 }

@@ -1,6 +1,7 @@
 import { limits } from '@sikka/contract/limits';
-import { readNumber } from '@sikka/contract/numbers';
+import { MULTIPLIERS, readNumber } from '@sikka/contract/numbers';
 import { phraseList, phraseTable } from './phrasebook';
+import { countedNouns, units } from './quantityWords';
 import { isAttached, type Word } from './words';
 
 export interface Amount {
@@ -11,6 +12,8 @@ export interface Amount {
   /** Only digits, as a year or a plate's number is written. */
   isBare: boolean;
 }
+
+const MAX_COUNT = 100;
 
 const numberWords = phraseTable({
   0: ['zero', 'صفر, زيرو'],
@@ -23,7 +26,7 @@ const numberWords = phraseTable({
   5: ['five', 'خمس, خمسة'],
   6: ['six', 'ست, ستة'],
   7: ['seven', 'سبع, سبعة'],
-  8: ['eight', 'ثمان, ثمانية'],
+  8: ['eight', 'ثمان, ثماني, ثمانية'],
   9: ['nine', 'تسع, تسعة'],
   10: ['ten', 'عشر, عشرة'],
   12: ['twelve', 'اثنعش, اثنا عشر'],
@@ -41,6 +44,10 @@ const numberWords = phraseTable({
   300: ['ثلاثمية, ثلاثمائة'],
   400: ['اربعمية, اربعمائة'],
   500: ['خمسمية, خمسمائة'],
+  600: ['ستمية, ستمائة'],
+  700: ['سبعمية, سبعمائة'],
+  800: ['ثمانمية, ثمنمية, ثمانمائة'],
+  900: ['تسعمية, تسعمائة'],
 });
 
 /** Multipliers that need no number before them. */
@@ -52,40 +59,37 @@ const wholeAmounts = phraseTable({
 });
 const andAHalf = phraseList('and a half', 'ونص, ونصف');
 
-const countedThings = phraseList(
-  'seater, seaters, seats, seat, door, doors, cylinder, cylinders, cyl, hp, bhp, cc, litre, liter',
-  'inch, ton, speed, owner, owners, keys, digit, digits',
-  'راكب, ركاب, مقاعد, باب, ابواب, سلندر, حصان, لتر, انش, طن, ارقام, خانات',
-);
-
 /** "One hundred and twenty", "خمسة وعشرين". */
 export function spelledNumberAt(words: Word[]) {
+  if (!numberWords.at(words)) return undefined;
   let length = 0;
   let value = 0;
   for (;;) {
     const link = length > 0 && ['and', 'و'].includes(words[length]?.key ?? '') ? 1 : 0;
     const found = numberWords.at(words.slice(length + link));
-    if (!found) return length > 0 ? { length, figure: String(value) } : undefined;
+    if (!found) return { length, figure: String(value) };
     const part = Number(found.meanings[0]);
     value = part === 100 && value > 0 ? value * part : value + part;
     length += link + found.length;
   }
 }
 
-const scaleOf = (word?: Word) =>
-  word && /^\p{L}/u.test(word.key) ? readNumber(`1 ${word.key}`) : undefined;
+const scaleOf = (word?: Word) => word && MULTIPLIERS.get(word.key);
 
 /** One figure, or a round one that is grouped by spaces: "1 200 000". */
 function figureAt(words: Word[]) {
-  for (const length of [3, 2, 1].filter(count => count <= words.length)) {
+  const first = words[0]?.key ?? '';
+  if (!/^(?!0\d)\d/.test(first)) return undefined;
+  const isGroup = (word?: Word) => word?.key.length === 3 && /^\s$/.test(word.gap);
+  for (const length of isGroup(words[1]) ? [3, 2] : []) {
     const figure = words
       .slice(0, length)
       .map(word => word.key)
       .join(' ');
-    const isSpaced = /^\d{1,3}( \d{3})? \d00$/.test(figure) && !scaleOf(words[length]);
-    if (length === 1 ? /^(?!0\d)\d/.test(figure) : isSpaced) return { length, figure };
+    const isRound = isGroup(words[length - 1]) && /^\d{1,3}( \d{3})? \d00$/.test(figure);
+    if (isRound && !scaleOf(words[length])) return { length, figure };
   }
-  return undefined;
+  return { length: 1, figure: first };
 }
 
 function plainAmountAt(words: Word[]): Amount | undefined {
@@ -107,23 +111,38 @@ function plainAmountAt(words: Word[]): Amount | undefined {
   if (scale && scaled && scaled <= 2 * limits.priceAed.max) {
     return { length: length + 1, value: scaled, scale, isBare: false };
   }
-  const value = readNumber(figure);
+  const isInteger = /^\d+$/.test(figure);
+  const value = isInteger ? Number(figure) : readNumber(figure);
   if (value === undefined) return undefined;
-  return { length, value, scale: 1, isBare: !!inDigits && /^\d+$/.test(figure) };
+  return { length, value, scale: 1, isBare: !!inDigits && isInteger };
 }
 
-/** "80k", "٨٠ ألف", "80 000", "ثمانين الف", "مليون ونص"; but not the 7 of "7 seater". */
+/** "80k", "٨٠ ألف", "80 000", "الف وخمسمية", "مليون ونص"; but not the 7 of "7 seater". */
 export function amountAt(words: Word[]): Amount | undefined {
   const amount = plainAmountAt(words);
   if (!amount) return undefined;
-  const counted = countedThings.at(words.slice(amount.length));
-  if (counted && (amount.value < 1000 || counted.key === 'cc')) return undefined;
-  const half = andAHalf.at(words.slice(amount.length));
+  if (amount.value < MAX_COUNT && countedNouns.at(words.slice(amount.length))) return undefined;
+  const rest = words.slice(amount.length);
+  const hundreds =
+    amount.scale === 1000 && rest[0]?.key.startsWith('و') && spelledNumberAt(rest.slice(0, 1));
+  if (hundreds && Number(hundreds.figure) >= 100 && !scaleOf(rest[1])) {
+    return { ...amount, length: amount.length + 1, value: amount.value + Number(hundreds.figure) };
+  }
+  const half = andAHalf.at(rest);
   return half
     ? { ...amount, length: amount.length + half.length, value: amount.value + amount.scale / 2 }
     : amount;
 }
 
-/** Whether the first word is a figure that needs the next word: "7 seater", "600 k", "200 000". */
+/** Whether `words` start with a unit that can only belong to the figure before them. */
+function startsWithTrailingUnit(words: Word[]) {
+  const unit = units.at(words, ({ meanings }) => ['power', 'monthly', 'cc'].includes(meanings[0]));
+  return !!unit && (unit.meanings[0] !== 'monthly' || !amountAt(words.slice(unit.length)));
+}
+
+/** Whether the first word is a figure that needs the next word: "7 seater", "600 k", "300 hp". */
 export const leansOnNextWord = (words: Word[]) =>
-  !!figureAt(words) && !/^[1-9]/.test(words[1]?.key ?? '') && amountAt(words)?.length !== 1;
+  !!figureAt(words) &&
+  !/^[1-9]/.test(words[1]?.key ?? '') &&
+  (amountAt(words)?.length !== 1 ||
+    (Number(words[0]?.key) >= MAX_COUNT && startsWithTrailingUnit(words.slice(1))));

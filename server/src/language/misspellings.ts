@@ -1,6 +1,6 @@
 import editsBetween from 'damerau-levenshtein';
 import { createRequire } from 'node:module';
-import { equipmentNames, isEveryday } from './everyday';
+import { equipmentNames, fillers, isEveryday } from './everyday';
 import { phraseList, type Found, type Phrasebook } from './phrasebook';
 import { keyOf, type Word } from './words';
 
@@ -17,13 +17,25 @@ const SHORT_ARABIC_WORD = /^\p{sc=Arabic}{1,6}$/u;
 /** Arabic spellings of a foreign name differ in their vowels, and in the letter that stands for G. */
 const soundOf = (key: string) => key.replace(/[اوي]|ه$/g, '').replace(/[غق]/g, 'ج');
 
+/** A lower bound on the edit distance, at a fraction of its cost. */
+function countMissingLetters(text: string, other: string) {
+  let count = 0;
+  for (const letter of text) if (!other.includes(letter)) count++;
+  return count;
+}
+
 /** People rarely get the first letter wrong, so only phrases that share it are tried. */
 function closestTo<Meaning>(book: Phrasebook<Meaning>, typed: string) {
   const allowed = typed.length < TWO_SLIPS_FROM_LENGTH ? 1 : 2;
+  const isCandidate = (key: string) =>
+    Math.abs(key.length - typed.length) <= allowed &&
+    countMissingLetters(typed, key) <= allowed &&
+    countMissingLetters(key, typed) <= allowed &&
+    !/\d/.test(key) &&
+    (!SHORT_ARABIC_WORD.test(typed) || soundOf(key) === soundOf(typed));
   return book
     .startingWith(typed.charAt(0))
-    .filter(({ key }) => Math.abs(key.length - typed.length) <= allowed && !/\d/.test(key))
-    .filter(({ key }) => !SHORT_ARABIC_WORD.test(typed) || soundOf(key) === soundOf(typed))
+    .filter(({ key }) => isCandidate(key))
     .map(entry => ({ ...entry, slips: editsBetween(typed, entry.key).steps }))
     .filter(({ key, slips }) => slips <= allowed && !isEveryday(key))
     .sort((a, b) => a.slips - b.slips)[0];
@@ -52,8 +64,10 @@ export function misspeltAt<Meaning>(
     equipmentWords.has(key) ||
     (english.has(key) && key.length < englishWord);
 
-  // A second word of a letter or two could pass for the slip itself.
-  for (const length of keyOf(words.slice(1, 2)).length > 2 ? [2, 1] : [1]) {
+  // A second word of a letter or two could pass for the slip itself, and في راس is no Versa.
+  const [first, second] = words;
+  if (!first || /\P{L}/u.test(first.key) || fillers.has(first.key)) return undefined;
+  for (const length of second && second.key.length > 2 ? [2, 1] : [1]) {
     const phrase = words.slice(0, length);
     const typed = keyOf(phrase);
     if (typed.length < unknownWord || /\P{L}/u.test(typed) || phrase.every(isMeant)) continue;

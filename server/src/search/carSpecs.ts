@@ -1,7 +1,13 @@
 import { accelerationSteps, powerSteps } from '@sikka/contract/searchSteps';
 import { expandEquipment, toSeatCount, type SpecFilters } from '@sikka/contract/specFilters';
-import { createMinFilter, createTopicFilter, createValueFilter } from './filterKinds';
-import type { Column, Filter, Market } from './market';
+import {
+  createMinFilter,
+  createTopicFilter,
+  createValueFilter,
+  listStatedTerms,
+} from './filterKinds';
+import type { Column, Filter, ListedAd, Market } from './market';
+import { TERMS_VERSION } from './statedTerms';
 
 type EquipmentList = NonNullable<SpecFilters['equipment']>;
 
@@ -36,10 +42,17 @@ const createKnownMaxFilter = (column: Column, toBound = (max: number) => max): F
   },
 });
 
+/** Many sellers list equipment only in the description. */
+function listEquipment(ad: ListedAd) {
+  const described = listStatedTerms(ad).flatMap(term =>
+    term.topic === 'equipment' ? term.key : [],
+  );
+  return expandEquipment([...(JSON.parse(ad.equipment) as EquipmentList), ...described], ad.drive);
+}
+
 const equipment: Filter<EquipmentList> = {
-  ...createValueFilter('equipment', ad =>
-    expandEquipment(JSON.parse(ad.equipment) as EquipmentList, ad.drive),
-  ),
+  ...createValueFilter('equipment', listEquipment),
+  version: TERMS_VERSION,
   toConditions: keys => keys.map(key => ({ keys: [`equipment:${key}`] })),
   requiresAllValues: true,
 };

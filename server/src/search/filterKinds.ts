@@ -1,7 +1,9 @@
 import type { AdKind } from '@sikka/contract/adFields';
 import { priceSteps } from '@sikka/contract/searchSteps';
 import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
+import type { TradeTerm } from '../language/tradeTerms';
 import type { Column, Filter, ListedAd } from './market';
+import { extractTerms, findStatedTerms, TERMS_VERSION } from './statedTerms';
 import { parseQueryTerms } from './words';
 
 type Value = number | string;
@@ -60,9 +62,25 @@ export const createTopicFilter = (topic: Topic & keyof ListedAd) =>
 
 const toTermKey = (term: string) => `term:${term}`;
 
+const toTradeTermKey = ({ topic, key }: TradeTerm) => `${topic}:${key}`;
+
+export const listStatedTerms = ({ trimName, description }: ListedAd) =>
+  findStatedTerms([trimName, description].join('\n'));
+
+/** Equipment among the keywords is looked up under the keys of the `equipment` filter. */
 export const createTextFilter = (getTerms: (ad: ListedAd) => string[]): Filter<string> => ({
-  getEntries: ad => getTerms(ad).map(term => ({ key: toTermKey(term) })),
-  toConditions: text => parseQueryTerms(text).map(terms => ({ keys: terms.map(toTermKey) })),
+  version: TERMS_VERSION,
+  getEntries(ad) {
+    const phrases = listStatedTerms(ad).filter(term => term.topic === 'phrase');
+    return [...getTerms(ad).map(toTermKey), ...phrases.map(toTradeTermKey)].map(key => ({ key }));
+  },
+  toConditions(text) {
+    const { terms, rest } = extractTerms(text);
+    return [
+      ...terms.map(term => ({ keys: [toTradeTermKey(term)] })),
+      ...parseQueryTerms(rest).map(forms => ({ keys: forms.map(toTermKey) })),
+    ];
+  },
 });
 
 /** The filters and sorts that cars and plates have in common. */

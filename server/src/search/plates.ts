@@ -1,5 +1,5 @@
 import type { PlateFilters } from '@sikka/contract/filters';
-import { patternsOf } from '@sikka/contract/plates';
+import { listSearchPatterns } from '@sikka/contract/plates';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import {
   createTextFilter,
@@ -66,7 +66,7 @@ export const plateMarket: Market<PlateFilters> = {
     codes: createValueFilter('code', ad => [ad.code ?? '']),
     digitCounts: createChoiceFilter('digitCount', DIGIT_COUNTS, ad => [digitCount.getValue(ad)]),
     patterns: createChoiceFilter('pattern', choicesOf('platePattern'), ad =>
-      patternsOf(getNumber(ad)),
+      listSearchPatterns(getNumber(ad)),
     ),
     number: wholeNumber,
     contains,

@@ -1,62 +1,46 @@
-import type { CarFilters } from '@sikka/contract/filters';
-import { commaList, phraseList, phraseTable } from '../../language/phrasebook';
-import type { Reader } from '../reader';
+import { phraseTable } from '../../language/phrasebook';
+import { createPhraseReader } from '../reader';
+import type { CarDraft } from './draft';
 
 // Phrases that name a class of cars. As keywords they would match few descriptions.
 
 const LOW_MILEAGE_KM = 60_000;
+export const DELIVERY_KM = 100;
 
-const filtersByCategory = {
-  family: { bodyTypes: ['suv', 'van', 'wagon'] },
-  sports: { bodyTypes: ['coupe', 'convertible'] },
-  small: { bodyTypes: ['hatchback'] },
-  lowMileage: { mileageMax: LOW_MILEAGE_KM },
-} satisfies Record<string, CarFilters>;
+const draftsByCategory = {
+  family: { defaults: [{ bodyTypes: ['suv', 'van', 'wagon'] }] },
+  sports: { defaults: [{ bodyTypes: ['coupe', 'convertible'] }] },
+  small: { defaults: [{ bodyTypes: ['hatchback'] }] },
+  lowMileage: { defaults: [{ mileageMax: LOW_MILEAGE_KM }] },
+  unused: { defaults: [{ mileageMax: DELIVERY_KM }] },
+  fourByFour: { is4x4: true },
+  offRoad: { defaults: [{ drives: ['all'] }] },
+  twoWheelDrive: { drives: ['front', 'rear'] },
+  twoSeats: { seatCounts: [2] },
+  fairPrice: { priceRatings: ['good', 'fair'] },
+} satisfies Record<string, CarDraft>;
 
-const categories = phraseTable<keyof typeof filtersByCategory>({
-  family: ['family car, family cars', 'سيارة عائلية, سيارات عائلية, موتر عائلي'],
-  sports: ['sports car, sports cars, sport car, sport cars', 'سيارة رياضية, سيارات رياضية'],
+const categories = phraseTable<keyof typeof draftsByCategory>({
+  family: ['family, family car, family cars', 'عائلية, عائلي, للعائلة'],
+  sports: ['sports car, sports cars, sport car, sport cars, sporty', 'رياضية'],
   small: ['small car, small cars', 'سيارة صغيرة, سيارات صغيرة, موتر صغير'],
   lowMileage: [
-    'low mileage, low milage, low km, low kms, less driven',
-    'ممشى قليل, ممشاها قليل, قليلة الممشى, قليل الممشى, عداد قليل',
+    'low mileage, low milage, low miles, low km, low kms, less km, less kms, less driven',
+    'ممشى قليل, ممشاها قليل, ممشاه قليل, قليلة الممشى, قليل الممشى, عداد قليل, ماشي قليل',
+  ],
+  unused: ['new, brand new, unused', 'اصفار, زيرو, جديد, جديدة, يديد, يديدة'],
+  fourByFour: ['4x4, 4×4, 4*4, 4 by 4, four by four', 'دفع رباعي, فورويل'],
+  offRoad: ['off road, off roader, off roading, for desert, dune bashing', 'للبر, للتطعيس, للطعوس'],
+  twoWheelDrive: ['2WD, 4x2, two wheel drive, 2 wheel drive', 'دفع ثنائي'],
+  twoSeats: ['مقعدين, راكبين'],
+  fairPrice: [
+    'fair price, fair deal, fairly priced, reasonable price, not overpriced',
+    'سعر عادل, سعر معقول, سعر مناسب',
   ],
 });
 
-/** "Family car", "ممشى قليل". An explicit mileage earlier in the text takes precedence. */
-export const readCategory: Reader<CarFilters> = (words, { filters }) => {
-  const match = categories.at(words);
-  if (!match) return undefined;
-  const [category] = match.meanings;
-  const isOverridden = category === 'lowMileage' && filters.mileageMax !== undefined;
-  return { length: match.length, filters: isOverridden ? {} : filtersByCategory[category] };
-};
-
-/** The most traded makes of each country, in the catalogue's spelling. */
-const makesByCountry = {
-  japan: 'Toyota, Nissan, Lexus, Mitsubishi, Honda, Infiniti, Mazda, Suzuki, Subaru, Isuzu',
-  germany: 'Mercedes-Benz, BMW, Porsche, Audi, Volkswagen, Opel',
-  korea: 'Hyundai, Kia, Genesis, SsangYong',
-  usa: 'Ford, Chevrolet, Jeep, Dodge, GMC, Tesla, Cadillac, Lincoln, Ram, Chrysler',
-  china: 'MG, Jetour, Geely, Changan, Chery, BYD, Haval, GAC, Tank, Hongqi, Exeed, BAIC',
-};
-
-const nationalities = phraseTable<keyof typeof makesByCountry>({
-  japan: ['japanese', 'يابانية'],
-  germany: ['german', 'المانية'],
-  korea: ['korean', 'كورية'],
-  usa: ['american', 'امريكية'],
-  china: ['chinese', 'صينية'],
-});
-
-const englishCarNouns = phraseList('car, cars, brand, brands, make, makes');
-const arabicCarNouns = phraseList('سيارة, سيارات, مواتر, ماركة, ماركات');
-
-/** "German cars" and "سيارات صينية" mean makes. Without the noun, a nationality means specs. */
-export const readMakeCountry: Reader<CarFilters> = words => {
-  const isArabicOrder = !!arabicCarNouns.at(words);
-  if (!isArabicOrder && !englishCarNouns.at(words.slice(1))) return undefined;
-  const nationality = nationalities.at(isArabicOrder ? words.slice(1) : words);
-  if (!nationality) return undefined;
-  return { length: 2, filters: { makes: commaList(makesByCountry[nationality.meanings[0]]) } };
-};
+/** "Family car", "ممشى قليل", "brand new". */
+export const readCategory = createPhraseReader(
+  categories,
+  (name): CarDraft => draftsByCategory[name],
+);

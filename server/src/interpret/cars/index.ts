@@ -1,97 +1,85 @@
-import { carChoiceFilters, type CarFilters } from '@sikka/contract/filters';
+import { carChoiceFilters, carFilters } from '@sikka/contract/filters';
 import type { Catalogue } from '../../catalogue/catalogue';
-import { choiceReaders } from '../choices';
-import { adTalk, equipmentNames } from '../../language/everyday';
-import { isWholeIn, phraseList, phraseTable } from '../../language/phrasebook';
+import { adTalk } from '../../language/everyday';
+import { isWholeIn } from '../../language/phrasebook';
 import type { Word } from '../../language/words';
-import { readAll, readFiller, type Reader } from '../reader';
+import { choiceReaders } from '../choices';
+import { createDenialReader } from '../denials';
+import { places } from '../places';
+import {
+  combineReaders,
+  createPhraseReader,
+  readAll,
+  readFiller,
+  readVagueCondition,
+  type Reader,
+} from '../reader';
+import { readCarSort } from '../sorts';
+import { createValidator } from '../validation';
 import { readAccidents } from './accidents';
-import { readCategory, readMakeCountry } from './categories';
+import { readCategory } from './categories';
+import { readCoverageEnd } from './coverage';
+import type { CarDraft } from './draft';
 import { nameReaders } from './names';
-import { readQuantity, readShortenedYear, readUnused } from './quantities';
+import { createImportReader, readNationality } from './nationalities';
+import { readDescribedPart } from './parts';
+import { readQuantity, readReference, readShortenedYear } from './quantities';
+import { negateDraft, resolveDraft } from './resolveDraft';
+import {
+  readCountedSpec,
+  readEngineLayout,
+  readFamilySize,
+  readReversedCount,
+  readTradeTerm,
+} from './specs';
 import { readArabicTrimName } from './trims';
 
-// Accidents have a reader of their own, which is stricter about denials.
-export const carChoices = choiceReaders(
-  Object.fromEntries(
+// The drive comes first because "4WD" also spells a body type. Accidents have their own reader.
+export const carChoices = choiceReaders({
+  drives: 'drive',
+  priceRatings: 'priceRating',
+  ...Object.fromEntries(
     Object.entries(carChoiceFilters).filter(([, topic]) => topic !== 'accidentHistory'),
   ),
-);
-const colours = choiceReaders({ colors: 'color' });
-
-const towns = phraseTable({
-  abuDhabi: ['mussafah, musaffah, madinat zayed, ruwais', 'مصفح, مدينة زايد, الرويس'],
-  dubai: ['hatta', 'حتا'],
-  sharjah: [
-    'khor fakkan, kalba, dhaid, al dhaid, dibba al hisn',
-    'خورفكان, كلباء, الذيد, دبا الحصن',
-  ],
-  ajman: ['masfout', 'مصفوت'],
-  ummAlQuwain: ['falaj al mualla', 'فلج المعلا'],
-  rasAlKhaimah: ['al rams', 'الرمس'],
-  fujairah: ['dibba', 'دبا'],
 });
 
-/** A town is listed under its emirate. */
-const readTown: Reader<CarFilters> = words => {
-  const town = towns.at(words);
-  return town && { length: town.length, filters: { cities: town.meanings } };
-};
+const readPlace = createPhraseReader(places, city => ({ cities: [city] }));
+const readImport = createImportReader(combineReaders([readNationality, carChoices.readChoice]));
 
-const partsAfterColour = phraseList(
-  'interior, inside, leather, seats, roof, rims, wheels, edition, badge',
-);
-const partsBeforeColour = phraseList(
-  'interior, inside',
-  'داخل, داخلي, داخلية, جلد, مقاعد, فرش, سقف',
-);
+/** Keeps "M Sport" and "home charger" from being read word by word. */
+const readAdTalk: Reader<CarDraft> = words => adTalk.at(words, isWholeIn(words));
 
-/** "Red interior" and "داخل بيج" are not the colour of the car. */
-const readColouredPart: Reader<CarFilters> = words => {
-  const colour = colours.choiceAt(words);
-  const first = colour ?? partsBeforeColour.at(words);
-  const rest = words.slice(first?.length);
-  const second = first && (colour ? partsAfterColour.at(rest) : colours.choiceAt(rest));
-  return second && { length: first.length + second.length };
-};
-
-const equipment = phraseList(...equipmentNames);
-
-/** Keeps "smart key" and "automatic climate control" from being read word by word. */
-const readAdTalk: Reader<CarFilters> = words =>
-  equipment.at(words) ?? adTalk.at(words, isWholeIn(words));
-
-/** Beside a pickup, "4x4" tells the drive and not the body. */
-function withoutDriveAsBody(catalogue: Catalogue, filters: CarFilters): CarFilters {
-  const { bodyTypes = [], ...others } = filters;
-  const { makes = [], models = [] } = filters;
-  const named = makes.flatMap(make =>
-    models.map(model => catalogue.findModel(make, model)?.bodyType),
-  );
-  if (![...bodyTypes, ...named].includes('pickup')) return filters;
-  const kept = bodyTypes.filter(body => body !== 'suv');
-  return kept.length > 0 ? { ...others, bodyTypes: kept } : others;
-}
+const isValid = createValidator(carFilters);
 
 export function readCarSearch(catalogue: Catalogue, words: Word[]) {
   const names = nameReaders(catalogue);
-  const filters = readAll<CarFilters>(words, [
+  const readPhrase = combineReaders<CarDraft>([
     readAccidents,
+    readCoverageEnd,
+    readReference,
+    readEngineLayout,
     ...names.exact,
     readArabicTrimName,
-    readMakeCountry,
+    readNationality,
+    readImport,
     readCategory,
+    readCountedSpec,
+    readReversedCount,
+    readFamilySize,
     readQuantity,
     readShortenedYear,
-    readUnused,
-    readColouredPart,
+    readCarSort,
     carChoices.readChoice,
-    carChoices.readDeniedChoice,
-    readTown,
+    readTradeTerm,
+    readDescribedPart,
+    readPlace,
+    readVagueCondition,
     readAdTalk,
     readFiller,
     carChoices.readMisspeltChoice,
     names.readMisspeltName,
   ]);
-  return withoutDriveAsBody(catalogue, filters);
+  const read = combineReaders([readPhrase, createDenialReader(readPhrase, negateDraft)]);
+  const { draft, ignored } = readAll(words, read, isValid);
+  return { ...resolveDraft(catalogue, draft, words), ignored };
 }

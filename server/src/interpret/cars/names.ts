@@ -4,6 +4,7 @@ import type { NameMatch } from '../../catalogue/names/matchDetails';
 import { matchMisspeltName } from '../../catalogue/names/matchMisspeltName';
 import { matchName, type MatchContext, type Matcher } from '../../catalogue/names/matchName';
 import { denials } from '../../language/everyday';
+import { findListLink } from '../../language/negation';
 import { phraseList } from '../../language/phrasebook';
 import type { Word } from '../../language/words';
 import type { Reader, SoFar } from '../reader';
@@ -11,11 +12,14 @@ import type { Reader, SoFar } from '../reader';
 /** People use this model's name as a make's, for every model that begins with it. */
 const RANGE_ROVER = 'Range Rover';
 
-const conjunctions = phraseList('or, and, vs', 'او, و, ولا');
+const conjunctions = phraseList('or, and, vs, nor, but', 'او, و, ولا');
+
+const jeepAdjectives = phraseList('ياباني, كوري, صيني, الماني, عائلي, صغير, كبير, 7 ركاب, 7 مقاعد');
 
 /** Arabic writes "and" as the first letter of the next word. */
 const startsAlternative = ([first]: Word[], earlier: Word[]) =>
-  !!conjunctions.at(earlier.slice(-1)) || /[,،/]|^ و/.test(`${first?.gap}${first?.key.charAt(0)}`);
+  [conjunctions, denials].some(list => list.at(earlier.slice(-1))) ||
+  /[,،/]|^ و/.test(`${first?.gap}${first?.key.charAt(0)}`);
 
 /** The last car in the filters so far. An alternative may replace its generation and variant. */
 function buildContext(
@@ -64,7 +68,14 @@ export function nameReaders(catalogue: Catalogue) {
     (matcher: Matcher): Reader<CarFilters> =>
     (words, soFar) => {
       const context = buildContext(catalogue, words, soFar);
-      const match = matcher(index, words, context);
+      // In "X5 or GLE", a name that could be a trim is another model.
+      const mayBeOtherModel =
+        context.car?.model &&
+        !soFar.filters.variants &&
+        findListLink(soFar.earlier.slice(-1))?.isDisjunction;
+      const match =
+        matcher(index, words, context) ??
+        (mayBeOtherModel && matcher(index, words, { ...context, car: undefined }));
       if (!match) return undefined;
       // The filter's values are alternatives, so the Platinum of "LE 2020 Platinum" stays a keyword.
       const knownVariant = context.car?.variant;
@@ -76,24 +87,17 @@ export function nameReaders(catalogue: Catalogue) {
 
   const readName = createReader(matchName);
 
-  /** No filter says "not Toyota", and those words must not find Toyotas, so they go. */
-  const readDeniedName: Reader<CarFilters> = (words, soFar) => {
-    const denial = denials.at(words);
-    if (!denial) return undefined;
-    const context = { ...buildContext(catalogue, words, soFar), isAlternative: true };
-    const name = matchName(index, words.slice(denial.length), context);
-    return name && { length: denial.length + name.length, filters: {} };
-  };
-
-  /** Before another make's name, "جيب" is any 4×4. */
-  const readAnyJeep: Reader<CarFilters> = ([first, ...rest], soFar) => {
-    const makes = first?.key === 'جيب' ? readName(rest, soFar)?.filters?.makes : undefined;
-    if (!makes || makes.includes('Jeep')) return undefined;
-    return { length: 1, filters: { bodyTypes: ['suv'] } };
+  /** Before another make's name or an adjective, "جيب" is any 4×4. */
+  const readAnyJeep: Reader<CarFilters> = (words, soFar) => {
+    if (words[0]?.key !== 'جيب') return undefined;
+    const rest = words.slice(1);
+    const makes = readName(rest, soFar)?.filters?.makes;
+    const isGeneric = makes ? !makes.includes('Jeep') : jeepAdjectives.at(rest);
+    return isGeneric ? { length: 1, filters: { bodyTypes: ['suv'] } } : undefined;
   };
 
   return {
-    exact: [readAnyJeep, readName, readDeniedName],
+    exact: [readAnyJeep, readName],
     readMisspeltName: createReader(matchMisspeltName),
   };
 }

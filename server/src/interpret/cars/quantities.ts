@@ -1,68 +1,105 @@
 import type { CarFilters } from '@sikka/contract/filters';
-import { latestModelYear } from '@sikka/contract/limits';
-import { KM_PER_MILE } from '@sikka/contract/numbers';
+import type { Amount } from '../../language/amounts';
 import { phraseList } from '../../language/phrasebook';
-import { endsOf, isRounded, isYear, quantityAt, type Quantity } from '../../language/quantities';
+import {
+  endsOf,
+  getStatedMeasure,
+  isRounded,
+  isYear,
+  quantityAt,
+  type Quantity,
+} from '../../language/quantities';
 import type { Measure } from '../../language/quantityWords';
-import type { Reader } from '../reader';
+import { keyOf, type Word } from '../../language/words';
+import { ignoreWords, type Reader } from '../reader';
+import { DELIVERY_KM } from './categories';
+import { startsWithCoverage } from './coverage';
+import { fourDigitYear, maxConverters, rangeConverters } from './quantityFilters';
 
 const LOWEST_UNMARKED_PRICE = 3000;
-const DELIVERY_KM = 100;
+const MIN_INSTALMENT = 300;
+const MAX_RANGE_KM = 1500;
+const MAX_ENGINE_CC = 7000;
 
-/** With no unit, "under 80" and "ماشي ١٢٠" count in thousands. */
-const inFull =
-  ({ unit }: Quantity) =>
-  (value: number) =>
-    !unit && value < 1000 ? value * 1000 : value;
+/** No car costs "982 AED" or "AED 4,915": dealers quote instalments that way. */
+const resemblesInstalment = ({ first: { value }, second, bound, label }: Quantity) =>
+  !(second || bound || label) &&
+  value >= MIN_INSTALMENT &&
+  (value < LOWEST_UNMARKED_PRICE || (value < 2 * LOWEST_UNMARKED_PRICE && value % 100 !== 0));
 
-function fourDigitYear(year: number) {
-  if (year >= 100) return year;
-  return 2000 + year <= latestModelYear() ? 2000 + year : 1900 + year;
-}
+/** Below 7,000, an amount such as 3800 is likelier an engine size. */
+const resemblesPrice = (amount: Amount) =>
+  isRounded(amount) &&
+  Number.isInteger(amount.value) &&
+  amount.value >= LOWEST_UNMARKED_PRICE &&
+  (amount.value >= MAX_ENGINE_CC || amount.value % 500 === 0);
 
-function years(quantity: Quantity, { yearFrom, yearTo }: CarFilters): CarFilters {
-  const { first, second, bound } = quantity;
-  const year = fourDigitYear(first.value);
-  if (second || bound === 'atLeast' || bound === 'atMost') {
-    const { from, to } = endsOf(quantity, fourDigitYear);
-    return { yearFrom: from, yearTo: to };
-  }
-  if (bound === 'after') return { yearFrom: year + 1 };
-  if (bound === 'before') return { yearTo: year - 1 };
-  // "2018 or 2019" spans both.
-  return { yearFrom: Math.min(year, yearFrom ?? year), yearTo: Math.max(year, yearTo ?? year) };
-}
-
-const filtersFor: Record<Measure, (quantity: Quantity, soFar: CarFilters) => CarFilters> = {
-  year: years,
-  price(quantity) {
-    const { from, to } = endsOf(quantity, inFull(quantity));
-    return { priceFrom: from, priceTo: to };
-  },
-  km: quantity => ({ mileageMax: endsOf(quantity, inFull(quantity)).to }),
-  miles: quantity => ({ mileageMax: endsOf(quantity, miles => miles * KM_PER_MILE).to }),
-  age(quantity) {
-    const { from, to } = endsOf(quantity);
-    const builtIn = (age?: number) => (age === undefined ? age : latestModelYear() - 1 - age);
-    return { yearFrom: builtIn(to), yearTo: builtIn(from) };
-  },
-  instalment: () => ({}),
-};
-
-function measureOf({ first, second, bound, label, unit }: Quantity): Measure | undefined {
-  if (unit || (label && label !== 'year')) return unit ?? label;
+function measureOf(quantity: Quantity, words: Word[]): Measure | undefined {
+  const { first, second, bound, label } = quantity;
+  const stated = getStatedMeasure(quantity);
+  if (stated === 'price' && resemblesInstalment(quantity)) return 'monthly';
+  if (stated && stated !== 'year') return stated;
   const last = second ?? first;
   const isShortYear =
     (label || isYear(first)) && last.isBare && last.value >= 10 && last.value < 100;
   if (isYear(last) || isShortYear) return 'year';
-  return bound || (isRounded(last) && last.value >= LOWEST_UNMARKED_PRICE) ? 'price' : undefined;
+  if (/^[1-8]\.\d$/.test(keyOf(words.slice(0, quantity.length)))) return 'litres';
+  const isShortRange =
+    second &&
+    first.value < second.value &&
+    [first, second].every(({ value }) => value >= 10 && value % 5 === 0);
+  return bound || isShortRange || resemblesPrice(last) ? 'price' : undefined;
 }
 
-/** "2019", "موديل ١٩", "under 120k", "50-80k", "less than 100,000 km", "1,500 P.M". */
-export const readQuantity: Reader<CarFilters> = (words, { filters }) => {
+/** "Older than" bounds a year from above, but an age from below. */
+function flipAgeBound(quantity: Quantity, words: Word[]): Quantity {
+  const isComparative = /older|newer|اقدم|احدث/.test(keyOf(words.slice(0, quantity.length)));
+  if (!isComparative) return quantity;
+  return { ...quantity, bound: endsOf(quantity).to === undefined ? 'atMost' : 'atLeast' };
+}
+
+const rangeNouns = phraseList('range', 'مدى');
+
+/** "5 years warranty" is no age, and "500 km range" no mileage. */
+function measuresSomethingElse({ length, first, unit }: Quantity, words: Word[], earlier: Word[]) {
+  if (unit === 'age')
+    return words[length - 1]?.key !== 'old' && startsWithCoverage(words.slice(length));
+  const isShortDistance = unit === 'km' && first.value > DELIVERY_KM && first.value < MAX_RANGE_KM;
+  return (
+    isShortDistance && [earlier.at(-1), words[length]].some(word => rangeNouns.has(word?.key ?? ''))
+  );
+}
+
+/** "2019", "موديل ١٩", "50-80k", "less than 100,000 km", "1,500 P.M", "0-100 under 5 seconds". */
+export const readQuantity: Reader<CarFilters> = (words, soFar) => {
   const quantity = quantityAt(words);
-  const measure = quantity && measureOf(quantity);
-  return measure && { length: quantity.length, filters: filtersFor[measure](quantity, filters) };
+  const measure = quantity && measureOf(quantity, words);
+  if (!measure) return undefined;
+  const { length, first, bound, label } = quantity;
+  // A "4S" is a Porsche, and "0% down payment" is a phrase that ads use.
+  const isTrim = measure === 'seconds' && !bound && !label && words[length - 1]?.key === 's';
+  if (isTrim || (measure === 'downPayment' && first.value === 0)) return { length };
+
+  const convert = maxConverters[measure] ?? rangeConverters[measure];
+  const filters = convert?.(
+    measure === 'age' ? flipAgeBound(quantity, words) : quantity,
+    soFar.filters,
+  );
+  if (!filters || measuresSomethingElse(quantity, words, soFar.earlier)) return ignoreWords(length);
+  const ignoredLength = measure in maxConverters && first.value > 0 ? quantity.firstLength : 0;
+  return { length, filters, ignoredLength, isRevision: measure === 'year' };
+};
+
+const referenceLabels = phraseList('ref, ref no, reference, stock no, stock number, 1 of');
+
+/** The figure of "Ref#12200" or "1 of 3000" is no price. */
+export const readReference: Reader<CarFilters> = words => {
+  const label = referenceLabels.at(words);
+  if (!label) return undefined;
+  const figureIndex = words
+    .slice(label.length, label.length + 2)
+    .findIndex(({ key }) => /^\d/.test(key));
+  return figureIndex < 0 ? undefined : { length: label.length + figureIndex + 1 };
 };
 
 /** The '19 of "'19 Altima". */
@@ -70,11 +107,4 @@ export const readShortenedYear: Reader<CarFilters> = ([word]) => {
   if (!word || !/ ['’‘]\d\d$/.test(word.gap + word.key)) return undefined;
   const year = fourDigitYear(Number(word.key));
   return { length: 1, filters: { yearFrom: year, yearTo: year } };
-};
-
-const unused = phraseList('brand new, new car, new cars', 'اصفار, زيرو, سيارة جديدة, سيارات جديدة');
-
-export const readUnused: Reader<CarFilters> = words => {
-  const found = unused.at(words);
-  return found && { length: found.length, filters: { mileageMax: DELIVERY_KM } };
 };

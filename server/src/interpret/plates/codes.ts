@@ -1,10 +1,10 @@
 import type { PlateFilters } from '@sikka/contract/filters';
-import { NO_CODE, plateCodeProblem } from '@sikka/contract/plates';
+import { NO_CODE, plateCodeProblem, plateCodes } from '@sikka/contract/plates';
 import { readChoice } from '../../language/choiceSpellings';
 import { isEveryday } from '../../language/everyday';
 import { phraseList, phraseTable } from '../../language/phrasebook';
 import type { Word } from '../../language/words';
-import type { Reader } from '../reader';
+import { createPhraseReader, type Reader } from '../reader';
 
 /** Codes as Arabic speakers say them. */
 const spokenCodes = phraseTable({
@@ -61,8 +61,9 @@ function anyCodeAt(words: Word[]) {
 export function codeAt(words: Word[], { emirates }: PlateFilters) {
   const key = words[0]?.key ?? '';
   const code = anyCodeAt(words);
+  if (!code) return undefined;
   const isWord = key[0] !== key.at(-1) && (isEveryday(key) || readChoice('emirate', key));
-  if (!code || isWord) return undefined;
+  if (isWord) return undefined;
   return emirates?.every(emirate => plateCodeProblem(emirate, code)) ? undefined : code;
 }
 
@@ -92,3 +93,12 @@ export const readNoCode: Reader<PlateFilters> = words => {
   const length = noCode.at(words)?.length ?? (readChoice('color', words[0]?.key ?? '') && 1);
   return length ? { length, filters: { codes: [NO_CODE] } } : undefined;
 };
+
+const codeLengths = phraseTable({
+  1: ['single code, single letter, one letter', 'حرف واحد, كود مفرد'],
+  2: ['double code, double letter, double letters, two letter, two letters', 'حرفين, دبل كود'],
+});
+
+export const readCodeLength = createPhraseReader(codeLengths, length => ({
+  codes: plateCodes.dubai.known.filter(code => code.length === Number(length)),
+}));

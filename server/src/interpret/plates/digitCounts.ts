@@ -1,8 +1,12 @@
 import type { PlateFilters } from '@sikka/contract/filters';
-import { spelledNumberAt } from '../../language/amounts';
 import { phraseList, phraseTable } from '../../language/phrasebook';
+import { countedNouns } from '../../language/quantityWords';
 import type { Word } from '../../language/words';
-import type { Reading } from '../reader';
+import { matchCountedNoun } from '../counts';
+import { ignoreWords, type Reading } from '../reader';
+import { readPrice } from './price';
+
+export const MAX_DIGIT_COUNT = 5;
 
 export const digitCountNames = phraseTable({
   1: ['1 digit', 'أحادي, أحادية, فردي, فردية'],
@@ -12,32 +16,20 @@ export const digitCountNames = phraseTable({
   5: ['5 digit', 'خماسي, خماسية'],
 });
 
-const digitWords = phraseList('digit, digits, numbers', 'ارقام, خانة, خانات');
-const links = phraseTable({ or: ['or', 'او'], to: ['to', 'الى'] });
-const COUNTS = [1, 2, 3, 4, 5];
+const numberNouns = phraseList('number, numbers, nos, figure, figures, dig, digt', 'رقم');
 
-function countAt([word]: Word[]) {
-  const figure = word && (spelledNumberAt([word])?.figure ?? word.key);
-  return COUNTS.find(count => String(count) === figure);
+/** "Number" counts digits in "3 number Dubai", but not in "Sharjah 3 number 555". */
+export function startsWithDigitNoun(words: Word[]) {
+  if (countedNouns.at(words)?.meanings[0] === 'digits') return true;
+  const rest = words.slice(1);
+  return !!numberNouns.at(words) && (!/^\d/.test(rest[0]?.key ?? '') || !!readPrice(rest));
 }
 
-/** "3", "three", "2 or 3", "2-4". */
-function countsAt(words: Word[]) {
-  const first = countAt(words);
-  if (!first) return undefined;
-  const link = links.at(words.slice(1));
-  const last = link || words[1]?.gap.includes('-') ? countAt(words.slice(link ? 2 : 1)) : undefined;
-  if (!last || last <= first) return { length: 1, counts: [first] };
-  const counts = link?.meanings[0] === 'or' ? [first, last] : COUNTS.slice(first - 1, last);
-  return { length: link ? 3 : 2, counts };
-}
-
-/** "3 digit", "two or three digits", "ثلاثي". */
+/** "3 digit", "two or three digits", "up to 4 digits", "ثلاثي". */
 export function readDigitCount(words: Word[]): Reading<PlateFilters> | undefined {
-  const found = countsAt(words);
-  if (found && digitWords.at(words.slice(found.length))) {
-    return { length: found.length + 1, filters: { digitCounts: found.counts } };
-  }
+  const match = matchCountedNoun(words, startsWithDigitNoun, MAX_DIGIT_COUNT);
+  if (match?.counts.length === 0) return ignoreWords(match.length);
+  if (match) return { length: match.length, filters: { digitCounts: match.counts } };
   const name = digitCountNames.at(words);
   return name && { length: name.length, filters: { digitCounts: name.meanings.map(Number) } };
 }

@@ -1,10 +1,13 @@
-import type { PlateFilters } from '@sikka/contract/filters';
+import { plateFilters, type PlateFilters } from '@sikka/contract/filters';
 import { spellingsOf } from '../../language/choiceSpellings';
 import { choiceReaders } from '../choices';
 import { phraseList } from '../../language/phrasebook';
 import type { Word } from '../../language/words';
-import { readAll, readFiller, type Reader } from '../reader';
-import { readLoneCode, readNamedCode, readNoCode } from './codes';
+import { applyDeniedChoices, createDenialReader, negateChoices } from '../denials';
+import { combineReaders, readAll, readFiller, type BaseDraft, type Reader } from '../reader';
+import { readPlateSort } from '../sorts';
+import { createValidator } from '../validation';
+import { readCodeLength, readLoneCode, readNamedCode, readNoCode } from './codes';
 import { readDigitCount } from './digitCounts';
 import {
   readCodeThenNumber,
@@ -14,6 +17,7 @@ import {
   readPartOfNumber,
 } from './numbers';
 import { readPrice } from './price';
+import { readRepeatedDigit, readSameDigitCount } from './repeats';
 
 export const plateChoices = choiceReaders({
   emirates: 'emirate',
@@ -26,8 +30,8 @@ export const plateWords = phraseList(
   'لوحة, لوحات, رقم, ارقام, نمرة',
 );
 const plateTalk = phraseList(
-  'digit, digits, code, pattern, special, fancy, VIP, nice',
-  'مميز, مميزة, كود',
+  'digit, digits, code, pattern, format, style, unique, premium, lucky, birth, special, fancy, VIP, nice',
+  'مميز, مميزة, حلو, كود, نمط, شكل',
 );
 
 /** Words that are true of every plate on sale. */
@@ -44,22 +48,39 @@ const readAlAin: Reader<PlateFilters> = words => {
   return found && { length: found.length, filters: { emirates: ['abuDhabi'] } };
 };
 
-export const readPlateSearch = (words: Word[]) =>
-  readAll<PlateFilters>(words, [
-    plateChoices.readChoice,
-    plateChoices.readDeniedChoice,
-    readAlAin,
-    readDigitCount,
-    readPartOfNumber,
-    readPrice,
-    readNoCode,
-    readNamedCode,
-    readCodeThenNumber,
-    readNumber,
-    readNumberThenCode,
-    readJoinedEmirate,
-    readLoneCode,
-    readPlateFiller,
-    readFiller,
-    plateChoices.readMisspeltChoice,
-  ]);
+/** The "no" of "Dubai no 55" abbreviates "number". */
+const readNumberSign: Reader<PlateFilters> = ([first, next]) =>
+  first?.key === 'no' && /^\d{2,5}$/.test(next?.key ?? '')
+    ? { length: 2, filters: { number: next?.key } }
+    : undefined;
+
+const readPhrase = combineReaders<PlateFilters & BaseDraft>([
+  readSameDigitCount,
+  readRepeatedDigit,
+  plateChoices.readChoice,
+  readAlAin,
+  readDigitCount,
+  readPartOfNumber,
+  readPrice,
+  readPlateSort,
+  readNoCode,
+  readNamedCode,
+  readCodeLength,
+  readNumberSign,
+  readCodeThenNumber,
+  readNumber,
+  readNumberThenCode,
+  readJoinedEmirate,
+  readLoneCode,
+  readPlateFiller,
+  readFiller,
+  plateChoices.readMisspeltChoice,
+]);
+const read = combineReaders([readPhrase, createDenialReader(readPhrase, negateChoices)]);
+const isValid = createValidator(plateFilters);
+
+export function readPlateSearch(words: Word[]) {
+  const { draft, ignored } = readAll(words, read, isValid);
+  const { sort, deniedChoices, ...filters } = draft;
+  return { filters: applyDeniedChoices<PlateFilters>(filters, deniedChoices), sort, ignored };
+}

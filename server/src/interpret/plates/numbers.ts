@@ -6,15 +6,27 @@ import type { Reader } from '../reader';
 import { codeAt } from './codes';
 import { readDigitCount } from './digitCounts';
 import { readPrice } from './price';
+import { matchRepeatedDigit, readSameDigitCount } from './repeats';
+
+/** "ABAB", "abcba": its letters first appear in the order of the alphabet. Two letters are a code. */
+export const isLetterFormat = (key: string) =>
+  /^[a-e]{3,5}$/.test(key) && 'abcde'.startsWith([...new Set(key)].join(''));
+
+/** Whether the first figure is a count or a price. */
+const startsOtherPhrase = (words: Word[]) =>
+  [readDigitCount, readSameDigitCount, readPrice].some(read => read(words));
 
 /** "12345", "12?45", "12x45" or a format such as "xyyx", as the `number` filter writes it. */
 function numberAt(words: Word[]) {
+  const firstKey = words[0]?.key ?? '';
+  if (isLetterFormat(firstKey)) return { length: 1, number: firstKey.toUpperCase() };
   const end = words.findIndex(
     (word, at) => (at > 0 && !isAttached(word)) || /[^\dxyz?؟*]/.test(word.key),
   );
   const length = end < 0 ? words.length : end;
   const typed = keyOf(words.slice(0, length)).replace(/[؟*]/g, '?');
-  if (!/^(\d|.{2,5})$/.test(typed) || readDigitCount(words) || readPrice(words)) return undefined;
+  if (!/^(\d|.{2,5})$/.test(typed) || startsOtherPhrase(words) || matchRepeatedDigit(words))
+    return undefined;
   // Among digits an x is just an unknown one, while in a format it is the same digit each time.
   const isFormat = !/\d/.test(typed) || /[yz]/.test(typed);
   return { length, number: (isFormat ? typed : typed.replaceAll('x', '?')).toUpperCase() };
@@ -43,7 +55,7 @@ export const readCodeThenNumber: Reader<PlateFilters> = (words, { filters }) => 
 export const readNumberThenCode: Reader<PlateFilters> = (words, { filters }) => {
   const found = numberAt(words);
   const rest = words.slice(found?.length);
-  const code = found && !readDigitCount(rest) && !readPrice(rest) && codeAt(rest, filters);
+  const code = found && !startsOtherPhrase(rest) && codeAt(rest, filters);
   if (!code) return undefined;
   return { length: found.length + 1, filters: { codes: [code], number: found.number } };
 };
@@ -66,22 +78,28 @@ export const readJoinedEmirate: Reader<PlateFilters> = ([first, next]) => {
 
 const positions = phraseTable({
   startsWith: [
-    'starts, starts with, start with, starting, starting with, begins with, beginning with',
+    'starts, starts with, start with, starting, starting with, begins, begin with, begins with, beginning with',
     'يبدأ, يبدأ ب, تبدأ ب, يبدأ برقم, بدايته, اوله',
   ],
   endsWith: [
-    'ends, ends with, end with, ends in, ending, ending with, ending in',
+    'ends, end, ends with, end with, end in, ends in, ending, ending with, ending in',
     'ينتهي, ينتهي ب, تنتهي ب, ينتهي برقم, نهايته, آخره',
   ],
-  contains: ['contains, containing, includes, including, has, with', 'يحتوي, يحتوي على, فيه, فيها'],
+  contains: [
+    'contains, contain, containing, includes, include, including, has, having, with',
+    'يحتوي, يحتوي على, تحتوي على, فيه, فيها, فيه رقم',
+  ],
 });
 
 /** "Starts with 12", "ending in 00", "فيه ٧٨٦". */
 export const readPartOfNumber: Reader<PlateFilters> = words => {
   // Folding makes "فئة", a category, the same as "فيه".
   const position = words[0]?.typed.includes('ئ') ? undefined : positions.at(words);
-  const rest = words.slice(position?.length);
-  const digits = rest[0]?.key.match(/^\d{1,5}$/)?.[0];
-  if (!position || !digits || readDigitCount(rest) || readPrice(rest)) return undefined;
-  return { length: position.length + 1, filters: { [position.meanings[0]]: digits } };
+  if (!position) return undefined;
+  const rest = words.slice(position.length);
+  const repeated = matchRepeatedDigit(rest);
+  const digits = repeated?.digits ?? rest[0]?.key.match(/^\d{1,5}$/)?.[0];
+  if (!digits || startsOtherPhrase(rest)) return undefined;
+  const length = position.length + (repeated?.length ?? 1);
+  return { length, filters: { [position.meanings[0]]: digits } };
 };
