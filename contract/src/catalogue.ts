@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { endpoint, listOf, pageQuery } from './endpoint';
+import { endpoint, jsonParam, listOf, pageQuery } from './endpoint';
 import { equipmentKeys } from './equipment';
 import { choice, id, modelYear, text } from './fields';
 import { SEARCH_TEXT_LENGTH, type Search } from './filters';
 import { limits } from './limits';
+import { specFilters } from './specFilters';
 
 const generation = z
   .object({
@@ -96,6 +97,14 @@ const trim = z
   .meta({ id: 'Trim' });
 export type Trim = z.output<typeof trim>;
 
+const specMatch = generation.extend({
+  /** The trims that have all the specs. */
+  trimNames: z.array(z.string()),
+  /** The generation's active ads that have them too. */
+  onSaleCount: z.int(),
+});
+export type SpecMatch = z.output<typeof specMatch>;
+
 export const coversYear = ({ yearFrom, yearTo }: Generation, year: number) =>
   year >= yearFrom && year <= (yearTo ?? year);
 
@@ -149,6 +158,15 @@ export const catalogueEndpoints = {
     summary: 'One trim',
     access: 'public',
     reply: trim,
+  }),
+  bySpecs: endpoint({
+    method: 'GET',
+    path: '/catalogue/generations',
+    summary:
+      'The generations that have a trim with these specs, and how many such cars are on sale',
+    access: 'public',
+    query: pageQuery.extend({ filters: jsonParam(specFilters).optional() }),
+    reply: listOf(specMatch),
   }),
   onSale: endpoint({
     method: 'GET',

@@ -35,6 +35,7 @@ export type Routes = {
 
   Make: { make: string };
   Model: { make: string; model: string; generationId?: string };
+  SpecSearch: undefined;
   Trim: { id: string };
   Compare: undefined;
   CompareModels: undefined;

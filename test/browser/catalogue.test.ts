@@ -79,3 +79,17 @@ test('models are compared with a dash for what is not known, and lead to their a
   await page.push('View ads: Toyota Land Cruiser · GXR 4.6');
   await page.sees('2 cars');
 });
+
+test('Find by specs leads to the ads of a generation that has them', async () => {
+  const page = await browser.open('/catalogue');
+  await page.push('Find by specs');
+  await page.push('8 cylinders', 'checkbox');
+  await page.stopsSeeing('J300 (2022+)');
+  await page
+    .control(/^Toyota Land Cruiser J200/, 'link')
+    .locator('..')
+    .getByRole('button')
+    .click();
+  await page.control('Remove 8 cylinders').waitFor();
+  await page.control(/^2008 Toyota Land Cruiser/, 'link').waitFor();
+});

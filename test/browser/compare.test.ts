@@ -64,6 +64,7 @@ test('the grid marks differences and best values, hides the rest, and empties', 
   await page.push('Differences only', 'switch');
   await page.stopsSeeing('Colour');
   await row(page, 'Price, differs AED 50,000, best AED 51,000').waitFor();
+  await row(page, 'Monthly estimate, differs AED 767, best AED 782').waitFor();
 
   await page.push('Remove 2016 Toyota Camry');
   await row(page, 'Price AED 51,000').waitFor();

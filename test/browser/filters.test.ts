@@ -61,6 +61,15 @@ test('a guest finds a car with filters, opens it and looks through its photos', 
   await app.getByRole('dialog').getByText('Photo 2 of 2').waitFor();
 });
 
+test('a monthly budget from More filters puts the payment on each card', async () => {
+  const app = await open('/filters');
+  await app.push('More filters');
+  await app.field('Monthly payment up to').fill('1100');
+  await app.push('Show results (1)');
+  await expectRemovable(app, ['Up to AED 1,100 a month']);
+  await app.sees('≈ AED 1,073/mo');
+});
+
 test('generations appear with a model, and leave with its make', async () => {
   const app = await open(linkTo('filters', 'car', { makes: ['Toyota'], models: ['Prado'] }));
   await expectCount(app, /^J150/, 2);

@@ -97,7 +97,7 @@ test.each([
   await addCar({ priceAed: 120_000 });
   await server.jobs.runAll();
   const app = await open(path);
-  const card = app.control(`2019 Falcon ${model.modelName}, AED 120,000`, 'link');
+  const card = app.control(`2019 ${model.makeName} ${model.modelName}, AED 120,000`, 'link');
   expect(await card.textContent()).toContain('High price');
 });
 

@@ -82,6 +82,42 @@ test('typed English becomes chips, which can be removed and outlive a reload', a
   await expectRemovable(app, ['GCC']);
 });
 
+test('the typed phrase can be corrected from Results', async () => {
+  const app = await open();
+  await searchFor(app, 'patrol under 80k');
+  await app.sees('patrol under 80k');
+  await app.push('Search');
+  expect(await app.field('Search').inputValue()).toBe('patrol under 80k');
+  await app.field('Search').fill('patrol under 200k');
+  await app.field('Search').press('Enter');
+  await expectListed(app, PATROLS);
+});
+
+test("Results applies a phrase's sort, and names the words that it ignored", async () => {
+  const app = await open();
+  const json = {
+    kind: 'car',
+    filters: { models: ['Patrol'] },
+    sort: 'priceAsc',
+    ignored: ['near me'],
+  };
+  await app.route('**/search/interpret?*', route => route.fulfill({ json }));
+  await searchFor(app, 'cheapest patrol near me');
+  await app.sees('We could not search by “near me”, so these results ignore it.');
+  await expectListed(app, PATROLS.toReversed());
+});
+
+test('the compact list fits four cars on a screen', async () => {
+  const app = await open(CAMRYS);
+  await app.push('Show a compact list');
+  await waitUntil(async () => {
+    const { y, height } = await app
+      .getByRole('link', { name: titleOf(camrys.at(-4)) })
+      .boundingBox();
+    expect(y + height).toBeLessThan(app.viewportSize().height);
+  });
+});
+
 test('typed Arabic becomes Arabic chips', async () => {
   const app = await open('/', { language: 'ar' });
   await searchFor(app, 'باترول خليجي تحت ٨٠ ألف', 'بحث');

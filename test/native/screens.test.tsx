@@ -28,6 +28,7 @@ const screenCases = {
   PublishDrafts: () => ({ path: 'stock/publish', user: 'seller', text: t('ad.actions.publish') }),
   Make: () => ({ path: 'catalogue/Toyota', text: t('catalogue.otherModels') }),
   Model: () => ({ path: 'catalogue/Toyota/Camry', text: t('catalogue.tickHint') }),
+  SpecSearch: () => ({ path: 'specs', text: /Toyota|تويوتا/ }),
   Trim: () => ({ path: `trim/${fixture.trims[0].id}`, text: fixture.trims[0].name }),
   Compare: () => ({
     path: 'compare',

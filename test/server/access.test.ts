@@ -159,6 +159,7 @@ const routeTable = [
   [[200, 200, 200, 200, 200], 'GET /catalogue/resolve', { q: 'patrol 2020' }],
   [[200, 200, 200, 200, 200], 'GET /catalogue/specs', { makeName: 'Kia', modelName: 'K5' }],
   [[200, 200, 200, 200, 200], 'GET /catalogue/trims'],
+  [[200, 200, 200, 200, 200], 'GET /catalogue/generations'],
   [[200, 200, 200, 200, 200], 'GET /catalogue/trims/:id', trim],
   [[200, 200, 200, 200, 200], 'GET /catalogue/generations/:id/on-sale', trim.generation],
 

@@ -14,7 +14,7 @@ export async function createCarMarket(
   server,
   prices = [98_000, 99_000, 100_000, 101_000, 102_000],
 ) {
-  const model = { makeName: 'Falcon', modelName: `Model ${++modelCount}` };
+  const model = { makeName: 'Zephyrix', modelName: `Model ${++modelCount}` };
   const fieldsList = prices.map(priceAed => ({ ...model, priceAed }));
   return {
     model,

@@ -4,6 +4,7 @@ import { notFound } from '../core/errors';
 import type { Context, Feature } from '../feature';
 import { route, type Route } from '../http/route';
 import { describeCar } from './describeCar';
+import { findBySpecs } from './findBySpecs';
 import { createTrims } from './trims';
 
 export function catalogueFeature(context: Context): Feature {
@@ -21,6 +22,7 @@ export function catalogueFeature(context: Context): Feature {
       route(catalogueEndpoints.makes, () => ({ items: catalogue.makes() })),
       route(catalogueEndpoints.resolve, ({ query }) => describeCar(catalogue, trims, query.q)),
       route(catalogueEndpoints.trims, ({ query }) => trims.list(query)),
+      route(catalogueEndpoints.bySpecs, ({ query }) => findBySpecs(context, trims, query)),
 
       route(catalogueSpecEndpoints.get, ({ query }) => {
         const car = { trimName: null, generationId: null, trimId: null, year: null, ...query };

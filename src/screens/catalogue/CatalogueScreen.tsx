@@ -1,10 +1,12 @@
 import { useDeferredValue, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { NameSearchField } from '../../components/catalogue/NameSearchField';
 import { CompareTray } from '../../components/compare/CompareTray';
-import { Header, IconButton, Loaded, Screen, Skeleton } from '../../components/ui';
+import { Card, Header, IconButton, ListRow, Loaded, Screen, Skeleton } from '../../components/ui';
 import { useMakes } from '../../hooks/useMakes';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
+import { space } from '../../theme';
 import { MakeGrid } from './MakeGrid';
 import { Matches } from './Matches';
 
@@ -27,6 +29,16 @@ export function CatalogueScreen() {
   return (
     <Screen header={header} footer={<CompareTray list="trims" />}>
       <NameSearchField text={text} onChange={setText} />
+      {!sought && (
+        <Card flush style={styles.specSearch}>
+          <ListRow
+            icon="tune-variant"
+            label={t('catalogue.findBySpecs')}
+            detail={t('catalogue.findBySpecsHint')}
+            onPress={() => stack.navigate('SpecSearch')}
+          />
+        </Card>
+      )}
       <Loaded
         query={query}
         skeleton={<Skeleton inset columnCount={3} heights={[124, 124, 124, 124]} />}
@@ -42,3 +54,7 @@ export function CatalogueScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  specSearch: { marginHorizontal: space.page, marginBottom: space.md },
+});

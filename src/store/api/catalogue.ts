@@ -1,7 +1,7 @@
 import { catalogueEndpoints, type Trim } from '@sikka/contract/catalogue';
 import { catalogueSpecEndpoints } from '@sikka/contract/catalogueSpecs';
 import type { List } from '@sikka/contract/endpoint';
-import { api, calls } from './api';
+import { api, calls, pagesThrough } from './api';
 
 export const catalogueApi = api.injectEndpoints({
   endpoints: build => ({
@@ -10,6 +10,10 @@ export const catalogueApi = api.injectEndpoints({
     trim: build.query(calls(catalogueEndpoints.trim)),
     catalogueSpecs: build.query(calls(catalogueSpecEndpoints.get)),
     onSale: build.query({ ...calls(catalogueEndpoints.onSale), providesTags: ['AdList'] }),
+    bySpecs: build.infiniteQuery({
+      ...pagesThrough(catalogueEndpoints.bySpecs),
+      providesTags: ['AdList'],
+    }),
 
     /** All of a model's trims, which seldom fill a second page. */
     trims: build.query<Trim[], { make: string; model: string; year?: number }>({
