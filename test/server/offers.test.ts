@@ -220,6 +220,13 @@ describe('a reservation', () => {
     ]);
   });
 
+  test('expires with a sale to another buyer', async () => {
+    const { seller, ad, offer } = await startReservedDeal(server);
+    const { chat } = await addBuyer(server, ad);
+    await seller.call(adEndpoints.sold, { id: ad.id, conversationId: chat.id });
+    expect(await getStatus(seller, offer)).toBe('expired');
+  });
+
   test('ends with a sale, which leaves its offer accepted', async () => {
     const { seller, ad, offer } = await startReservedDeal(server);
     expect(await seller.call(adEndpoints.sold, { id: ad.id })).toMatchObject({ reserved: false });

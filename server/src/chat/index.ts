@@ -66,6 +66,9 @@ export function chatFeature(context: Context): Feature {
           else if (!after || after.status === 'hidden') transitions.closeForRemovedAd(before.id);
         }
       }),
+      onEvent('buyerChanged', ({ ad, buyerId }) => {
+        if (buyerId) transitions.closeForOtherBuyers(ad.id, buyerId);
+      }),
       onEvent('moderated', ({ action, targetType, targetId }) => {
         if (action === 'hide' && targetType === 'user') transitions.closeForBuyer(targetId);
       }),

@@ -2,7 +2,7 @@ import type { Conversation } from '@sikka/contract/chat';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MarkSoldSheet } from '../../components/sale/MarkSoldSheet';
-import { Chip, Strip } from '../../components/ui';
+import { Chip, IconButton, Strip } from '../../components/ui';
 import { useAppSelector, useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { space } from '../../theme';
@@ -22,34 +22,30 @@ export const ChatActions = memo(({ conversation }: { conversation: Conversation 
   const closeSheet = () => setSheet(undefined);
   const isAgreed = offer?.status === 'accepted';
   const isUnsold = ad?.status === 'active' || ad?.status === 'paused';
+  const offerChip = <ProposalChip conversation={conversation} kind="offer" />;
 
   if (!ad || !canWrite || hasDraft || !(isAgreed || isSeller || isUnsold)) return null;
   return (
     <View style={styles.actions}>
       <Strip>
-        {isAgreed && (
-          <Chip
-            icon="format-list-checks"
-            label={t('handover.title')}
-            onPress={() => setSheet('handover')}
-          />
-        )}
-        {isSeller && isAgreed && isUnsold && (
-          <Chip
-            icon="check-decagram-outline"
-            label={t('ad.actions.sold')}
-            onPress={() => setSheet('sale')}
-          />
-        )}
         {isSeller && (
-          <Chip
+          <IconButton
             icon="message-flash-outline"
             label={t('inbox.savedReplies')}
             onPress={() => setSheet('replies')}
           />
         )}
-        {ad.status === 'active' && <ProposalChip conversation={conversation} kind="offer" />}
+        {isAgreed ? (
+          <Chip
+            icon="format-list-checks"
+            label={t('handover.title')}
+            onPress={() => setSheet('handover')}
+          />
+        ) : (
+          ad.status === 'active' && offerChip
+        )}
         {isUnsold && <ProposalChip conversation={conversation} kind="viewing" />}
+        {isUnsold && isAgreed && offerChip}
       </Strip>
       {sheet === 'handover' && <HandoverSheet conversationId={id} ad={ad} onClose={closeSheet} />}
       {sheet === 'sale' && <MarkSoldSheet ad={ad} onClose={closeSheet} />}

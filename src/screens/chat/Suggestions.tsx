@@ -30,6 +30,8 @@ export function Suggestions({ conversation, entries }: Props) {
   const mayHaveSpoken =
     entries.length < lastSeq || entries.some(entry => markOf(entry, conversation));
   if (ad?.status !== 'active' || !canWrite || mayHaveSpoken) return null;
+  // "Yes, it is available" does not answer an offer, and is untrue of a reserved ad.
+  if (conversation.offer || (ad.reserved && user?.id === ad.sellerId)) return null;
 
   return (
     <Row wrap justify="flex-end" style={styles.suggestions}>

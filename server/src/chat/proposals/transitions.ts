@@ -65,6 +65,13 @@ export function createTransitions({ db, ads, events, now }: Context, conversatio
       ads.setReserved(adId, false);
     },
 
+    closeForOtherBuyers: (adId: string, buyerId: string) =>
+      expireWhere(
+        `adId = :adId AND conversationId NOT IN (
+           SELECT id FROM conversations WHERE adId = :adId AND buyerId = :buyerId)`,
+        { adId, buyerId },
+      ),
+
     closeForBuyer: (buyerId: string) =>
       expireWhere('conversationId IN (SELECT id FROM conversations WHERE buyerId = :buyerId)', {
         buyerId,
