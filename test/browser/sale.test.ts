@@ -22,7 +22,7 @@ test('a seller records the buyer and price, and can list the ad again', async ()
   const app = await open(`/ad/${ad.id}`, { user: seller });
   await app.push('More');
   await app.push('Mark sold');
-  await app.push('Buyer (optional): Choose');
+  await app.push('Buyer (optional): Someone else, or not stated');
   await app.push('Layla Haddad', 'radio');
   await app.field('Final price (optional)').fill('8500');
   await app.push('Mark sold');

@@ -20,7 +20,7 @@ export function BuyerField({ buyers, conversationId, onChange }: Props) {
       <SelectField
         label={t('sale.buyer')}
         hint={t('sale.buyerHint')}
-        text={selected === noBuyer ? null : selected.label}
+        text={selected.label}
         onPress={() => setPickerOpen(true)}
       />
       {isPickerOpen && (
