@@ -7,6 +7,10 @@ export const NOTE_LENGTH = 500;
 export const COPIED_MESSAGES = 20;
 /** How long a report's copy outlasts the report's closing. */
 export const COPY_LIFE_DAYS = 90;
+/** How long an open case outlasts the deletion of its owner's account. */
+export const RETAINED_CASE_DAYS = 90;
+/** How long the hashes of something hidden are kept, to recognise it if it is published again. */
+export const HIDDEN_ITEM_DAYS = 365;
 
 /** What a report or a moderator's decision is about. */
 export const target = z.object({
@@ -41,7 +45,7 @@ export const reportEndpoints = {
   create: endpoint({
     method: 'POST',
     path: '/reports',
-    summary: 'Report an ad, a review, a reply or a user. A second report amends your open one',
+    summary: 'Report an ad, a review, a reply or a user',
     access: 'member',
     body: newReport,
     reply: target

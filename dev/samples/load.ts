@@ -1,3 +1,4 @@
+import { loadAbuse } from './abuse';
 import { loadAdStats } from './adStats';
 import { loadChats } from './chats';
 import { loadDeals } from './deals';
@@ -16,6 +17,7 @@ export async function loadSamples(server: SampleServer) {
   await loadReviews(server, market);
   await loadReports(server, market);
   await loadShops(server, market);
+  await loadAbuse(server, market);
   await loadChats(server, market);
   await loadDeals(server, market);
   await loadSaved(server, market);

@@ -54,6 +54,8 @@ export async function loadMarket(server: SampleServer): Promise<Market> {
   const listings = sampleListings();
   const mediaKeys = await uploadPhotos(server, listings);
   const ads = listings.map((listing, index) => place(server, listing, mediaKeys[index])).reverse();
+  // Cars of one shape and colour share their drawings, which would be flagged as copies.
+  server.db.run('DELETE FROM ad_check_queue');
   server.backdate(0);
 
   const account = (role: keyof typeof logins) => server.users.findOrCreate(logins[role].email);

@@ -22,10 +22,3 @@ CREATE TABLE review_replies (
   -- Null if deleted while hidden. The row stays, so that replying again does not undo the hiding.
   text TEXT
 ) STRICT;
-
--- SQLite cannot alter a CHECK, and rebuilding the table would cascade to its reports.
-ALTER TABLE cases RENAME COLUMN targetType TO previousTargetType;
-ALTER TABLE cases ADD COLUMN targetType TEXT NOT NULL DEFAULT 'ad'
-  CHECK (targetType IN ('ad', 'review', 'reply', 'user'));
-UPDATE cases SET targetType = previousTargetType;
-ALTER TABLE cases DROP COLUMN previousTargetType;

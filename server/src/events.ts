@@ -26,6 +26,9 @@ export interface Events {
   /** A favourite was added (`delta` 1) or removed (-1). `createdAt` is when it was added. */
   favouriteChanged: { adId: string; createdAt: number; delta: 1 | -1 };
   userChanged: { before: UserRow; after: UserRow };
+  /** These active ads may have entered or left the view `flagged_ads`. */
+  adFlagsChanged: { ads: AdRow[] };
+  accountCreated: { user: UserRow };
   /** `user` is the row as it was. The erasure of their data follows, and can take a while. */
   accountDeleted: { user: UserRow };
   sessionEnded: { sessionId: string; userId: string };

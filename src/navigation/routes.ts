@@ -6,7 +6,7 @@ import type {
 import type { AdKind } from '@sikka/contract/adFields';
 import type { AdStatus } from '@sikka/contract/adStatus';
 import type { Search } from '@sikka/contract/filters';
-import type { Target } from '@sikka/contract/reports';
+import type { CaseTarget } from '@sikka/contract/moderation';
 import type { Sort } from '@sikka/contract/search';
 
 export type Tab = 'home' | 'catalogue' | 'sell' | 'chats' | 'profile';
@@ -54,7 +54,7 @@ export type Routes = {
   WriteReview: { id: string };
 
   Moderation: undefined;
-  Case: Target;
+  Case: CaseTarget;
   LicenceQueue: undefined;
 
   SignIn: undefined;

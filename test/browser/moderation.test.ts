@@ -23,7 +23,7 @@ async function sendReport(app, menuItem, reason) {
 }
 
 test('a report is carried through hide and restore', async () => {
-  const { seller, ad } = await newSeller({ number: '777', description: 'Deposit first' });
+  const { seller, ad } = await newSeller({ number: '777', description: 'Money up front' });
   const buyers = await open(`/ad/${ad.id}`, { user: server.member() });
   await buyers.push('More');
   await sendReport(buyers, 'Report ad', 'Scam or fraud');
@@ -32,7 +32,7 @@ test('a report is carried through hide and restore', async () => {
   const desk = await open('/profile', { user: moderator });
   await desk.push('Moderation');
   await desk.push('Ad · Dubai A 777', 'link');
-  for (const text of ['Looks wrong to me', 'Deposit first', 'Pay at the transfer']) {
+  for (const text of ['Looks wrong to me', 'Money up front', 'Pay at the transfer']) {
     await desk.sees(text);
   }
   await desk.push('Hide');

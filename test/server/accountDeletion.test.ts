@@ -53,11 +53,14 @@ async function createActiveUser() {
   await say(server, user, chat, { kind: 'photo', mediaKey });
   await say(server, user, chat, { kind: 'location', lat: 25.123456, lng: 55.2 });
 
-  await report(partner, await leaveReview(server, user, partnerAd, 1, `Ask ${user.email}`));
+  const review = await leaveReview(server, user, partnerAd, 1, `Ask ${user.email}`);
+  await report(partner, review);
   await report(user, await leaveReview(server, partner, ad, 3));
   await report(user, partnerAd, { note: `Reach me at ${user.email}` });
   await report(partner, ad);
   await report(partner, user, { conversationId: chat.id });
+  // An open case would outlive the account.
+  for (const target of [review, ad, user]) await newModerator(server).dismiss(target);
   await user.call(chatEndpoints.block, { userId: partner.id });
   await partner.call(chatEndpoints.block, { userId: user.id });
   await server.jobs.runAll();

@@ -21,7 +21,7 @@ const ALLOWED_SCANS = [
   /^SCAN search_field_layouts$/,
   // Emptied continually by a background job.
   /^SCAN (broadcasts|price_rating_jobs|discarded_files|sign_in_codes)$/,
-  /^SCAN (search_backlog|hiding_backlog)$/,
+  /^SCAN (search_backlog|hiding_backlog|ad_check_queue|hashing_backlog)$/,
 ];
 
 async function writeDataset(env) {

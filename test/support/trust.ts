@@ -1,6 +1,7 @@
 import { moderationEndpoints } from '@sikka/contract/moderation';
 import { reportEndpoints } from '@sikka/contract/reports';
 import { reviewEndpoints } from '@sikka/contract/reviews';
+import { randomUUID } from 'node:crypto';
 import { startChat } from './chat';
 
 /** A buyer chats about an ad, then reviews its seller. */
@@ -31,4 +32,11 @@ export function newModerator(server) {
     restore: decide('restore'),
     caseOf: thing => moderator.call(moderationEndpoints.get, targetOf(thing)),
   });
+}
+
+/** A new member whose address is an alias of `user`'s. */
+export function createAlias(server, user) {
+  const alias = server.signIn(user.email.replace('@', `+${randomUUID()}@`));
+  server.users.update(alias.id, { displayName: 'Alias', acceptTerms: true });
+  return alias;
 }

@@ -69,13 +69,17 @@ export function createUsers({ db, events, now, settings }: Core, media: MediaSto
       if (hasHiddenAccount || barredAddresses.has(email)) {
         throw new Refusal(403, 'addressBarred', 'This address can no longer be used on Sikka.');
       }
-      return db.one<UserRow>(
-        'INSERT INTO users (id, email, mailbox, createdAt) VALUES (?, ?, ?, ?) RETURNING *',
-        randomUUID(),
-        email,
-        mailbox,
-        now(),
-      );
+      return db.transaction(() => {
+        const user = db.one<UserRow>(
+          'INSERT INTO users (id, email, mailbox, createdAt) VALUES (?, ?, ?, ?) RETURNING *',
+          randomUUID(),
+          email,
+          mailbox,
+          now(),
+        );
+        events.emit('accountCreated', { user });
+        return user;
+      });
     },
 
     update: (id: string, { acceptTerms, ...changes }: ProfileChanges) =>

@@ -1,18 +1,7 @@
 import type { Caution } from '@sikka/contract/chat';
 import { limits } from '@sikka/contract/limits';
 import { foldText } from '@sikka/contract/text';
-
-// The patterns read folded text: lower case, Western digits, and ا ي ه و for أ ى ة ؤ and their kin.
-
-/** Whole English words, from a list separated by bars. */
-const en = (words: string) => `\\b(?:${words})\\b`;
-
-/** Arabic words, with the particles and pronouns that attach to them. */
-const ar = (stems: string) =>
-  `(?<![ء-ي])[وف]?(?:بال|لل|ال|[بل])?(?:${stems})(?:كم|ها|لي|لك|ني|ات|[كهيا])?(?![ء-ي])`;
-
-/** One cue soon after the other, in the same sentence. */
-const then = (first: string, second: string) => `${first}[^.!?؟\\n]{0,40}?${second}`;
+import { ar, en, inOrder } from '../language/cuePatterns';
 
 const GIVE = en('send|give|share|tell|forward|read|need|enter|provide|what');
 const GIVE_AR = ar('ارسل|ترسل|طرش|تطرش|ابعث|ابعت|عط|اعط|تعطي|هات|زود|احتاج|ادخل');
@@ -25,36 +14,39 @@ const cues: Record<Caution, string[]> = {
   code: [
     en('otp|one.time (?:code|password|pin)|uae ?pass (?:code|request|pin|notification)'),
     en('(?:verification|confirmation|sms|login|sign.in|(?:[46]|four|six).digit) (?:code|pin)'),
-    then(
+    inOrder(
       en('code'),
       en('(?:you|u) (?:just )?(?:got|get|received?)|sms|(?:to|on|from|in) your (?:phone|mobile)'),
     ),
     en('(?:receive|received|get|got) an? (?:sms )?code|digits (?:you|u) (?:just )?received?'),
-    then(GIVE, en('code (?:that )?(?:i|we) (?:just |have )?sent')),
+    inOrder(GIVE, en('code (?:that )?(?:i|we) (?:just |have )?sent')),
     ar('(?:رمز|كود) (?:ال)?(?:تحقق|تفعيل|تاكيد|دخول)'),
-    then(CODE_AR, ar('وصل|يوصل|يصل|جاك|ياك|هاتف|جوال|تلفون|موبايل')),
-    then(ar('وصلك|يوصلك|يصلك|جاك'), CODE_AR),
+    inOrder(CODE_AR, ar('وصل|يوصل|يصل|جاك|ياك|هاتف|جوال|تلفون|موبايل')),
+    inOrder(ar('وصلك|يوصلك|يصلك|جاك'), CODE_AR),
   ],
   card: [
     en('cvv2?|cvc|(?:credit|debit|bank|atm|your) card (?:number|no|details?|info|pin|expiry)'),
-    then(GIVE, `(?<!registration |id |warranty |salik )${en('card (?:number|details?|info)')}`),
-    then(en('photo|picture|pic|copy|sides'), en('(?:credit|debit|bank|atm) card')),
+    inOrder(GIVE, `(?<!registration |id |warranty |salik )${en('card (?:number|details?|info)')}`),
+    inOrder(en('photo|picture|pic|copy|sides'), en('(?:credit|debit|bank|atm) card')),
     `${ar('(?:رقم|بيانات|تفاصيل|معلومات|صوره) (?:ال)?بطاق[هت]')}(?! (?:ال)?(?:هويه|ملكيه|ضمان|جمركيه))`,
-    then(GIVE_AR, ar('رقم(?:ك)? السري')),
+    inOrder(GIVE_AR, ar('رقم(?:ك)? السري')),
   ],
   link: [
     en('(?:payment|pay|checkout|courier) link|paypal\\.me|pay\\.ziina|buy\\.stripe'),
-    then(en('pay|(?:receive|claim|collect) (?:the |your )?(?:money|payment|funds)'), en('link')),
-    then(en('link'), en('to (?:pay|get paid|(?:receive|claim) (?:the |your )?(?:money|payment))')),
+    inOrder(en('pay|(?:receive|claim|collect) (?:the |your )?(?:money|payment|funds)'), en('link')),
+    inOrder(
+      en('link'),
+      en('to (?:pay|get paid|(?:receive|claim) (?:the |your )?(?:money|payment))'),
+    ),
     ar('(?:رابط|لينك) (?:ال|لل)?(?:دفع|سداد)'),
-    then(PAY_AR, ar('رابط|لينك')),
-    then(ar('رابط|لينك'), ar('(?:استلام|تستلم) (?:ال)?(?:مبلغ|فلوس)')),
+    inOrder(PAY_AR, ar('رابط|لينك')),
+    inOrder(ar('رابط|لينك'), ar('(?:استلام|تستلم) (?:ال)?(?:مبلغ|فلوس)')),
   ],
   cheque: [
     en("cheques?|chq|(?:manager|cashier)['’]?s? check|(?:post.?dated|certified|by) check"),
     `${ar('شيك (?:مصدق|مدير|بنكي|موجل|ضمان|بالمبلغ)|شيكات')}|(?<![ء-ي])و?(?:بال|ال)شيك(?![ء-ي])`,
     // Alone, the word is also Gulf Arabic for "check it" and for "smart".
-    then(ar('ادفع|دفع|اعطي|عطي|ساعطي|اكتب|كتب|تقبل|يقبل|اسدد'), ar('شيك')),
+    inOrder(ar('ادفع|دفع|اعطي|عطي|ساعطي|اكتب|كتب|تقبل|يقبل|اسدد'), ar('شيك')),
   ],
   receipt: [
     en('(?:transfer|payment|bank|remittance|swift).(?:receipt|slip|screenshot|confirmation|copy)'),
@@ -65,7 +57,7 @@ const cues: Record<Caution, string[]> = {
     en(
       '(?:money|amount|payment|funds) (?:is |was |ha(?:s|ve) been )?(?:already )?(?:sent|transferred|wired)',
     ),
-    then(en('already paid|just paid|paid you'), en('receipt|screenshot|slip')),
+    inOrder(en('already paid|just paid|paid you'), en('receipt|screenshot|slip')),
     ar('(?:ايصال|وصل|اشعار|صوره|اثبات) (?:ال)?(?:تحويل|حواله|دفع|ايداع)'),
     ar('تم (?:التحويل|الايداع)|(?:تم تحويل|حولت|اودعت) ?(?:لك )?(?:ال)?(?:مبلغ|فلوس)'),
   ],
@@ -74,13 +66,13 @@ const cues: Record<Caution, string[]> = {
     en('advance payment|(?:token|advance|booking) (?:money|amount)|iban'),
     en('(?:send|transfer|wire)(?: me| us)? (?:aed ?)?\\d[\\d,]*k?(?: aed| dirhams?)? first'),
     en('(?:booking|reservation|holding) fee|ae\\d{2}(?: ?\\d){19}'),
-    then(
+    inOrder(
       PAY,
       en('in advance|up.?front|to (?:hold|reserve|book|secure)|before (?:you )?(?:see|view)\\w*'),
     ),
     `(?<!بدون |بلا |دون )${ar('عربون')}`,
     ar('ايبان|(?:رسوم|مبلغ) (?:ال|لل)?حجز'),
-    then(PAY_AR, ar('مقدما|سلفا|حجز|احجز|نحجز')),
+    inOrder(PAY_AR, ar('مقدما|سلفا|حجز|احجز|نحجز')),
   ],
 };
 

@@ -1,40 +1,83 @@
-import type { ReportStatus, Target } from '@sikka/contract/reports';
+import type { CaseTarget } from '@sikka/contract/moderation';
+import type { ReportStatus } from '@sikka/contract/reports';
 import type { UserRow } from '../accounts/userRow';
 import { notFound, Refusal } from '../core/errors';
 import type { Context } from '../feature';
 import { subjectOf } from './subjects';
 
 /** Status and time are null for a target that has never been reported or acted on. */
-export interface CaseRow extends Target {
-  ownerId: string;
+export interface CaseRow extends CaseTarget {
+  ownerId: string | null;
+  counterpartId: string | null;
   status: ReportStatus | null;
   since: number | null;
+  /** Each status's queue runs from the highest down. */
   place: number;
+  riskScore: number;
   hiddenReason: string | null;
+  mailboxHash: string | null;
+  ownerDeletedAt: number | null;
 }
 
-/** Puts a case at a place in a status's queue. An open case keeps the place of its first report. */
-export const queueCase = ({ db, now }: Context, row: Omit<CaseRow, 'since'>) =>
+/** A case that stays open keeps the time of its first report. */
+export const saveCase = ({ db, now }: Context, row: CaseRow) =>
   db.run(
-    `INSERT INTO cases (targetId, targetType, ownerId, status, since, place, hiddenReason)
-     VALUES (:targetId, :targetType, :ownerId, :status, :since, :place, :hiddenReason)
-     ON CONFLICT DO UPDATE
-       SET status = :status, since = :since, place = :place, hiddenReason = :hiddenReason
-       WHERE status != 'open' OR :status != 'open'`,
-    { ...row, since: now() },
+    `INSERT INTO cases
+       (targetId, targetType, ownerId, counterpartId, status, since, place, riskScore, hiddenReason)
+     VALUES (:targetId, :targetType, :ownerId, :counterpartId, :status, :now, :place, :riskScore,
+       :hiddenReason)
+     ON CONFLICT DO UPDATE SET since = iif(status = 'open' AND :status = 'open', since, :now),
+       status = :status, place = :place, riskScore = :riskScore, hiddenReason = :hiddenReason`,
+    { ...row, now: now() },
   );
+
+/** The stored case, or a blank one if the target exists but has none. */
+export function findCase(context: Context, target: CaseTarget): CaseRow | undefined {
+  const { targetType, targetId } = target;
+  const storedCase = context.db.get<CaseRow>(
+    'SELECT * FROM cases WHERE targetId = ? AND targetType = ?',
+    [targetId, targetType],
+  );
+  if (storedCase) return storedCase;
+  const subject = subjectOf(context, target);
+  if (!subject) return undefined;
+  return {
+    targetType,
+    targetId,
+    ownerId: subject.ownerId,
+    counterpartId: subject.counterpartId ?? null,
+    status: null,
+    since: null,
+    place: 0,
+    riskScore: 0,
+    hiddenReason: null,
+    mailboxHash: null,
+    ownerDeletedAt: null,
+  };
+}
+
+export const isParty = (row: CaseRow, userId: string) =>
+  row.ownerId === userId || row.counterpartId === userId;
+
+/** The SQL form of `!isParty(row, moderatorId)`. */
+export const IS_NO_PARTY = 'ownerId IS NOT :moderatorId AND counterpartId IS NOT :moderatorId';
 
 /** Any target's case, for a moderator who is no party to it. */
-export function caseFor(context: Context, target: Target, moderator: UserRow): CaseRow {
-  const known = context.db.get<CaseRow>(
-    'SELECT * FROM cases WHERE targetId = :targetId AND targetType = :targetType',
-    target,
-  );
-  const subject = subjectOf(context, target);
-  const ownerId = (known ?? subject)?.ownerId;
-  if (!ownerId) throw notFound(target.targetType);
-  if ([ownerId, subject?.reviewedSeller?.id, subject?.reviewAuthorId].includes(moderator.id)) {
+export function caseFor(context: Context, target: CaseTarget, moderator: UserRow) {
+  const row = findCase(context, target);
+  if (!row) throw notFound(target.targetType);
+  if (isParty(row, moderator.id)) {
     throw new Refusal(403, 'ownCase', 'This concerns you, so another moderator must decide it.');
   }
-  return known ?? { ...target, ownerId, status: null, since: null, place: 0, hiddenReason: null };
+  return row;
 }
+
+/** The other cases against any account of the owner's mailbox. A review burst is not against them. */
+export const OTHER_CASES = `FROM cases WHERE targetId != :targetId AND targetType != 'reviewBurst'
+  AND ownerId IN (SELECT id FROM users WHERE mailbox = (SELECT mailbox FROM users WHERE id = :ownerId))`;
+
+export const countOtherCases = ({ db }: Context, row: CaseRow) =>
+  db.one<{ otherCaseCount: number; hiddenCaseCount: number }>(
+    `SELECT count(*) AS otherCaseCount, count(hiddenReason) AS hiddenCaseCount ${OTHER_CASES}`,
+    row,
+  );

@@ -1,8 +1,8 @@
+import type { Target } from '@sikka/contract/reports';
 import { MINUTE } from '@sikka/contract/time';
 import type { Context } from '../feature';
 import { createReplies } from '../reviews/replies';
 import { createReviews } from '../reviews/reviews';
-import type { CaseRow } from './cases';
 
 const HIDE_BATCH_SIZE = 200;
 /** Smaller, because each restored ad is validated and indexed for search. */
@@ -72,7 +72,10 @@ export function createHiding(context: Context) {
   }
 
   return {
-    applyCase({ targetType, targetId, ownerId, hiddenReason }: CaseRow) {
+    setHidden(
+      { targetType, targetId, ownerId }: Target & { ownerId: string },
+      hiddenReason: string | null,
+    ) {
       const effectiveReason = hiddenReason ?? users.get(ownerId).hiddenReason;
       if (targetType === 'user') setUserHidden(targetId, hiddenReason);
       else if (targetType === 'ad') setAdHidden(targetId, effectiveReason);
@@ -84,7 +87,7 @@ export function createHiding(context: Context) {
     /** Resolves once a hidden seller has no visible ad. A restore continues in the background. */
     async updateAdsOf(sellerId: string) {
       const runBatch = () => db.transaction(() => processBacklogBatch(sellerId));
-      if (users.get(sellerId).hiddenReason !== null) await jobs.run({ name: 'hide ads', runBatch });
+      if (users.find(sellerId)?.hiddenReason) await jobs.run({ name: 'hide ads', runBatch });
       else if (runBatch()) void processBacklog();
     },
   };

@@ -1,35 +1,39 @@
-import { moderationEndpoints, verdicts } from '@sikka/contract/moderation';
-import { reportEndpoints, target } from '@sikka/contract/reports';
+import { caseTarget, moderationEndpoints, verdicts } from '@sikka/contract/moderation';
+import { reportEndpoints } from '@sikka/contract/reports';
 import { HOUR } from '@sikka/contract/time';
 import type { UserRow } from '../accounts/userRow';
 import { createEraser } from '../core/erasure';
 import { parseInput } from '../core/errors';
-import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route } from '../http/route';
 import { presentCaseFile } from './caseFile';
-import { caseFor, type CaseRow } from './cases';
-import { decide } from './decide';
+import { caseFor, IS_NO_PARTY, type CaseRow } from './cases';
+import { startChecks } from './checks';
+import { createDecider } from './decide';
 import { createHiding } from './hiding';
-import { createReports } from './reports';
+import { fileReport, scheduleCopyErasure } from './reports';
+import { retainOpenCases } from './retention';
+import { scheduleRiskBackfill } from './risk';
 import { caseSummariser } from './summaries';
 
 const REPORT_RATE = { limit: 120, windowMs: HOUR };
 
 // A moderator's own cases are left out, because they name the reporters.
-const QUEUED = 'FROM cases WHERE status = :status AND ownerId != :moderatorId';
+const QUEUED = `FROM cases WHERE status = :status AND ${IS_NO_PARTY}`;
 // The unary plus makes SQLite read the moderator's cases instead of the whole queue.
 const QUEUED_COUNT = `SELECT caseCount
-    - (SELECT count(*) FROM cases WHERE ownerId = :moderatorId AND +status = :status)
+    - (SELECT count(*) FROM cases
+       WHERE (ownerId = :moderatorId OR counterpartId = :moderatorId) AND +status = :status)
   FROM case_counts WHERE status = :status`;
 
 export function moderationFeature(context: Context): Feature {
   const { db, settings } = context;
-  const reports = createReports(context);
-  const hiding = createHiding(context);
+  const decide = createDecider(context, createHiding(context));
+  scheduleCopyErasure(context);
+  scheduleRiskBackfill(context);
   const caseAt = (params: object, moderator: UserRow) =>
-    caseFor(context, parseInput(target, params), moderator);
+    caseFor(context, parseInput(caseTarget, params), moderator);
 
   return {
     routes: [
@@ -38,7 +42,7 @@ export function moderationFeature(context: Context): Feature {
         reportEndpoints.create,
         ({ user, body }) => {
           const { targetType, targetId, reason } = body;
-          const id = reports.file({ ...body, reporterId: user.id });
+          const id = fileReport(context, { ...body, reporterId: user.id });
           return { id, reporterId: user.id, targetType, targetId, reason, status: 'open' as const };
         },
         REPORT_RATE,
@@ -61,26 +65,19 @@ export function moderationFeature(context: Context): Feature {
         presentCaseFile(context, caseAt(params, user), user),
       ),
       ...verdicts.map(verdict =>
-        route(moderationEndpoints[verdict], async ({ user, params, body }) => {
-          const row = caseAt(params, user);
-          decide(context, hiding, row, { ...body, verdict, moderatorId: user.id });
-          if (row.targetType === 'user') await hiding.updateAdsOf(row.targetId);
-        }),
+        route(moderationEndpoints[verdict], ({ user, params, body }) =>
+          decide(caseAt(params, user), { ...body, verdict, moderatorId: user.id }),
+        ),
       ),
     ],
 
-    listeners: [
-      onEvent('adsChanged', ({ changes }) => {
-        for (const { after } of changes) {
-          if (after?.status === 'active') reports.flagDuplicate(after);
-        }
-      }),
-    ],
+    listeners: [...startChecks(context), ...retainOpenCases(context)],
 
     erasure: {
       eraseVisibleRows: createEraser(db, [
         'DELETE FROM cases WHERE ownerId = :userId',
         `UPDATE reports SET reporterId = NULL, note = '' WHERE reporterId = :userId`,
+        'UPDATE reports SET twinId = NULL WHERE twinId = :userId',
         'UPDATE decisions SET moderatorId = NULL WHERE moderatorId = :userId',
       ]),
     },

@@ -1,8 +1,7 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { maySee } from '@sikka/contract/adStatus';
 import { adTitle } from '@sikka/contract/adTitle';
-import type { CaseSummary, Content } from '@sikka/contract/moderation';
-import type { Target } from '@sikka/contract/reports';
+import type { CaseSummary, CaseTarget, Content } from '@sikka/contract/moderation';
 import { isOnboarded, type UserRow } from '../accounts/userRow';
 import type { AdRow } from '../ads/adRow';
 import type { Context } from '../feature';
@@ -13,8 +12,8 @@ interface Subject {
   id: string;
   ownerId: string;
   reviewedSeller?: CaseSummary['reviewedSeller'];
-  /** For a reply: who wrote the review that it answers. */
-  reviewAuthorId?: string;
+  /** The seller whom a review is about, or the author of the review that a reply answers. */
+  counterpartId?: string;
   isPublic: boolean;
   content: Content;
   ad?: AdCard;
@@ -22,7 +21,7 @@ interface Subject {
 
 const AMONG_IDS = 'IN (SELECT value FROM json_each(?))';
 
-const loaders: Record<Target['targetType'], (context: Context, ids: string) => Subject[]> = {
+const loaders: Record<CaseTarget['targetType'], (context: Context, ids: string) => Subject[]> = {
   ad: ({ db, cards }, ids) =>
     db.all<AdRow>(`SELECT * FROM ads WHERE id ${AMONG_IDS}`, ids).map(row => {
       const { id, sellerId, description: text, priceAed, mileageKm, vin } = row;
@@ -42,6 +41,7 @@ const loaders: Record<Target['targetType'], (context: Context, ids: string) => S
         id: review.id,
         ownerId: review.authorId,
         reviewedSeller: { id: review.sellerId, displayName: review.sellerName },
+        counterpartId: review.sellerId,
         isPublic: review.hiddenReason === null,
         content: { text: review.text, stars: review.stars },
       })),
@@ -63,9 +63,25 @@ const loaders: Record<Target['targetType'], (context: Context, ids: string) => S
         id: reply.id,
         ownerId: reply.sellerId,
         reviewedSeller: { id: reply.sellerId, displayName: reply.sellerName },
-        reviewAuthorId: reply.authorId,
+        counterpartId: reply.authorId,
         isPublic: reply.isPublic === 1,
         content: { text: reply.text },
+      })),
+
+  reviewBurst: ({ db }, ids) =>
+    db
+      .all<{ id: string; sellerId: string; displayName: string; reviewCount: number }>(
+        `SELECT burstId AS id, sellerId, displayName, count(*) AS reviewCount FROM burst_reviews
+           CROSS JOIN reviews ON reviews.id = reviewId CROSS JOIN users ON users.id = sellerId
+         WHERE burstId ${AMONG_IDS} GROUP BY burstId`,
+        ids,
+      )
+      .map(({ id, sellerId, displayName, reviewCount }) => ({
+        id,
+        ownerId: sellerId,
+        reviewedSeller: { id: sellerId, displayName },
+        isPublic: true,
+        content: { reviewCount },
       })),
 
   user: ({ db }, ids) =>
@@ -78,7 +94,7 @@ const loaders: Record<Target['targetType'], (context: Context, ids: string) => S
 };
 
 /** Those targets that still exist, by id, from one query for each type. */
-export function subjectsOf(context: Context, targets: Target[]) {
+export function subjectsOf(context: Context, targets: CaseTarget[]) {
   const found = Object.entries(loaders).flatMap(([type, load]) => {
     const ids = targets.filter(each => each.targetType === type).map(each => each.targetId);
     return ids.length > 0 ? load(context, JSON.stringify(ids)) : [];
@@ -86,5 +102,5 @@ export function subjectsOf(context: Context, targets: Target[]) {
   return new Map(found.map(subject => [subject.id, subject]));
 }
 
-export const subjectOf = (context: Context, target: Target) =>
+export const subjectOf = (context: Context, target: CaseTarget) =>
   subjectsOf(context, [target]).get(target.targetId);

@@ -1,9 +1,9 @@
 import type { CaseSummary, FiledReason } from '@sikka/contract/moderation';
 import { isoTime } from '@sikka/contract/time';
 import type { UserRow } from '../accounts/userRow';
-import { notFound } from '../core/errors';
 import type { Context } from '../feature';
-import type { CaseRow } from './cases';
+import { countOtherCases, type CaseRow } from './cases';
+import { getRisk } from './risk';
 import { subjectsOf } from './subjects';
 
 /** Looks up all that these cases show, and gives the function that sums each up. */
@@ -11,7 +11,7 @@ export function caseSummariser(context: Context, rows: CaseRow[]) {
   const { db, users } = context;
   const subjects = subjectsOf(context, rows);
   const owners = db.all<UserRow>(
-    'SELECT * FROM users WHERE id IN (SELECT value FROM json_each(?))',
+    'SELECT * FROM existing_users WHERE id IN (SELECT value FROM json_each(?))',
     JSON.stringify(rows.map(row => row.ownerId)),
   );
   const tallies = db.all<{ targetId: string; reason: FiledReason; count: number }>(
@@ -21,9 +21,9 @@ export function caseSummariser(context: Context, rows: CaseRow[]) {
     JSON.stringify(rows.map(row => row.targetId)),
   );
 
-  return ({ targetType, targetId, ownerId, status, since, hiddenReason }: CaseRow): CaseSummary => {
+  return (row: CaseRow): CaseSummary => {
+    const { targetType, targetId, ownerId, status, since, hiddenReason, ownerDeletedAt } = row;
     const owner = owners.find(user => user.id === ownerId);
-    if (!owner) throw notFound('user');
     const tally = tallies.filter(each => each.targetId === targetId);
     const { content = null, ad = null, reviewedSeller = null } = subjects.get(targetId) ?? {};
     return {
@@ -34,9 +34,12 @@ export function caseSummariser(context: Context, rows: CaseRow[]) {
       since: since === null ? null : isoTime(since),
       reasons: tally.map(each => each.reason),
       reportCount: tally.reduce((sum, each) => sum + each.count, 0),
-      owner: users.toPublic(owner),
+      risk: status === 'open' ? getRisk(row.riskScore) : null,
+      owner: owner ? users.toPublic(owner) : null,
+      ownerDeletedAt: ownerDeletedAt === null ? null : isoTime(ownerDeletedAt),
+      ...countOtherCases(context, row),
       hiddenReason,
-      ownerHidden: owner.hiddenReason !== null,
+      ownerHidden: !!owner?.hiddenReason,
       content,
       ad,
       reviewedSeller,

@@ -21,6 +21,16 @@ export function createReviews({ db, users, events, now }: Context) {
       [buyerId, sellerId],
     );
 
+  /** A mailbox has one review of a seller, and none of its own accounts. */
+  const isReviewUsedByAlias = (authorId: string, sellerId: string) =>
+    db.get(
+      `SELECT 1 FROM users AS alias
+       WHERE mailbox = (SELECT mailbox FROM users WHERE id = :authorId) AND id != :authorId
+         AND (id = :sellerId
+           OR EXISTS (SELECT 1 FROM reviews WHERE authorId = alias.id AND sellerId = :sellerId))`,
+      { authorId, sellerId },
+    ) !== undefined;
+
   // In whole numbers, because a float holds 4.35 as a little less and would round it down.
   const computeRating = (sellerId: string) =>
     db.one<Rating>(
@@ -47,6 +57,7 @@ export function createReviews({ db, users, events, now }: Context) {
   return {
     written,
     qualifyingChat,
+    isReviewUsedByAlias,
     owned,
 
     /** A visible review of this seller. */
@@ -83,6 +94,10 @@ export function createReviews({ db, users, events, now }: Context) {
       }
       if (written(authorId, sellerId)) {
         throw new Refusal(409, 'alreadyReviewed', 'You have reviewed this seller. Edit that one.');
+      }
+      if (isReviewUsedByAlias(authorId, sellerId)) {
+        const message = 'Another account of your mailbox is this seller, or has reviewed them.';
+        throw new Refusal(409, 'alreadyReviewed', message);
       }
       const [id = randomUUID()] = db.column<string>(
         'SELECT id FROM reviews WHERE authorId = ? AND sellerId = ? AND withdrawn',

@@ -23,7 +23,9 @@ export function sellersFeature(context: Context): Feature {
     const mine = reader && reviews.written(reader.id, sellerId);
     if (mine) return { mayReview: false, myReview: presentReview(context, mine, reader) };
     const mayReview =
-      reader?.hiddenReason === null && !!reviews.qualifyingChat(reader.id, sellerId);
+      reader?.hiddenReason === null &&
+      !!reviews.qualifyingChat(reader.id, sellerId) &&
+      !reviews.isReviewUsedByAlias(reader.id, sellerId);
     return { mayReview, myReview: null };
   }
 

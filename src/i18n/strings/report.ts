@@ -10,6 +10,12 @@ export const report = {
       spam: 'Spam',
       other: 'Something else',
       duplicate: 'Duplicate VIN or plate',
+      copiedPhoto: 'Copied photo',
+      hiddenMatch: 'Matches something hidden',
+      paymentRequest: 'Asks for money first',
+      impersonation: 'Copies a trader’s name',
+      cheapAds: 'Unusually cheap ads',
+      reviewBurst: 'Burst of reviews',
     },
     note: 'Details (optional)',
     privateHint: 'Only moderators see your report and your name.',
@@ -19,7 +25,11 @@ export const report = {
     sent: 'Thank you. A moderator will look at it.',
     contact: 'Contact us',
     noMailApp: 'No mail app was found. Write to {{address}}',
-    errors: { reportOwn: 'This is your own, so you can edit or delete it instead.' },
+    errors: {
+      reportOwn: 'This is your own, so you can edit or delete it instead.',
+      tooManyReports:
+        'A moderator already has five reports of this from you. You can add more once they decide.',
+    },
   },
   ar: {
     title: {
@@ -37,6 +47,12 @@ export const report = {
       spam: 'محتوى مزعج',
       other: 'سبب آخر',
       duplicate: 'رقم هيكل أو لوحة مكرر',
+      copiedPhoto: 'صورة منسوخة',
+      hiddenMatch: 'يطابق محتوى مخفيًا',
+      paymentRequest: 'يطلب مالًا مقدمًا',
+      impersonation: 'يقلّد اسم تاجر',
+      cheapAds: 'أسعار منخفضة بشكل مريب',
+      reviewBurst: 'موجة تقييمات',
     },
     note: 'التفاصيل (اختياري)',
     privateHint: 'لا يرى بلاغك واسمك إلا المشرفون.',
@@ -45,6 +61,9 @@ export const report = {
     sent: 'شكرًا لك. سيراجعه أحد المشرفين.',
     contact: 'تواصل معنا',
     noMailApp: 'لا يوجد تطبيق بريد. راسلنا على {{address}}',
-    errors: { reportOwn: 'هذا يخصك، ويمكنك تعديله أو حذفه.' },
+    errors: {
+      reportOwn: 'هذا يخصك، ويمكنك تعديله أو حذفه.',
+      tooManyReports: 'لدى المشرفين خمسة بلاغات منك عن هذا. يمكنك إضافة غيرها بعد قرارهم.',
+    },
   },
 };

@@ -3,12 +3,19 @@ import { Badge, Card, Row, Tap, Text } from '../../components/ui';
 import { dotted, useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { TargetHeading } from './TargetHeading';
+import { useOwnerRecord } from './useOwnerRecord';
+
+interface Props {
+  summary: CaseSummary;
+  omitOwnerRecord?: boolean;
+}
 
 /** One target in the queue. */
-export function CaseCard({ summary }: { summary: CaseSummary }) {
+export function CaseCard({ summary, omitOwnerRecord }: Props) {
   const { t, format } = useWords();
   const stack = useStack();
   const { targetType, targetId, content, owner, reasons, reportCount: count } = summary;
+  const ownerRecord = useOwnerRecord(summary);
   const hidden = summary.hiddenReason !== null || summary.ownerHidden;
   const tally = dotted(count > 0 && t('moderation.count', { count }), format.ago(summary.since));
 
@@ -16,7 +23,7 @@ export function CaseCard({ summary }: { summary: CaseSummary }) {
     <Tap
       wide
       role="link"
-      label={dotted(t(`moderation.types.${targetType}`), content?.title ?? owner.displayName)}
+      label={dotted(t(`moderation.types.${targetType}`), content?.title ?? owner?.displayName)}
       accessibilityHint={tally}
       onPress={() => stack.push('Case', { targetType, targetId })}
     >
@@ -32,6 +39,9 @@ export function CaseCard({ summary }: { summary: CaseSummary }) {
           {!hidden && summary.status === 'actioned' && (
             <Badge tone="good" label={t('moderation.done.restore')} />
           )}
+          {summary.risk === 'high' && (
+            <Badge tone="danger" icon="alert-outline" label={t('moderation.highRisk')} />
+          )}
           {reasons.map(reason => (
             <Badge key={reason} tone="warning" label={t(`report.reasons.${reason}`)} />
           ))}
@@ -39,6 +49,11 @@ export function CaseCard({ summary }: { summary: CaseSummary }) {
             {tally}
           </Text>
         </Row>
+        {!omitOwnerRecord && (
+          <Text variant="caption" color="muted">
+            {ownerRecord}
+          </Text>
+        )}
       </Card>
     </Tap>
   );

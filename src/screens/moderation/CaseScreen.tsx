@@ -1,5 +1,6 @@
-import type { CaseFile, Verdict } from '@sikka/contract/moderation';
-import type { Target } from '@sikka/contract/reports';
+import type { CaseFile, CaseTarget, Verdict } from '@sikka/contract/moderation';
+import { RETAINED_CASE_DAYS } from '@sikka/contract/reports';
+import { DAY } from '@sikka/contract/time';
 import { useState } from 'react';
 import {
   Button,
@@ -16,17 +17,20 @@ import {
 import { useWords } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { moderationApi } from '../../store/api/moderation';
+import { BurstReviews } from './BurstReviews';
 import { DecisionLog } from './DecisionLog';
 import { DecisionSheet } from './DecisionSheet';
 import { ModeratorsOnly } from './ModeratorsOnly';
+import { OwnerHistory } from './OwnerHistory';
 import { ReportCard } from './ReportCard';
 import { TargetNow } from './TargetNow';
 
 const looks = { dismiss: 'quiet', hide: 'danger', restore: 'filled' } as const;
 
-function openVerdicts({ hiddenReason, status, content }: CaseFile): Verdict[] {
-  if (hiddenReason !== null) return content ? ['restore'] : [];
-  const hiding = content ? (['hide'] as const) : [];
+function openVerdicts({ hiddenReason, status, content, ownerDeletedAt }: CaseFile): Verdict[] {
+  const canHide = content !== null || ownerDeletedAt !== null;
+  if (hiddenReason !== null) return canHide ? ['restore'] : [];
+  const hiding = canHide ? (['hide'] as const) : [];
   return status === 'open' ? ['dismiss', ...hiding] : [...hiding];
 }
 
@@ -42,7 +46,7 @@ function VerdictBar({ file }: { file: CaseFile }) {
           <Column key={verdict} grow>
             <Button
               look={looks[verdict]}
-              label={t(`moderation.verdicts.${verdict}`)}
+              label={t(`moderation.${file.ownerDeletedAt ? 'banVerdicts' : 'verdicts'}.${verdict}`)}
               onPress={() => choose(verdict)}
             />
           </Column>
@@ -53,7 +57,20 @@ function VerdictBar({ file }: { file: CaseFile }) {
   );
 }
 
-function Case({ targetType, targetId }: Target) {
+function DeletionNotice({ owner, ownerDeletedAt }: CaseFile) {
+  const { t, format } = useWords();
+  if (!ownerDeletedAt) return null;
+  const date = format.date(Date.parse(ownerDeletedAt) + RETAINED_CASE_DAYS * DAY);
+  return (
+    <Notice
+      tone="warning"
+      title={t(owner ? 'moderation.hasAnotherAccount' : 'moderation.accountDeleted')}
+      text={t('moderation.keptUntil', { date })}
+    />
+  );
+}
+
+function Case({ targetType, targetId }: CaseTarget) {
   const { t } = useWords();
   const query = moderationApi.useCaseFileQuery({ targetType, targetId });
   return (
@@ -69,10 +86,12 @@ function Case({ targetType, targetId }: Target) {
                 text={file.hiddenReason}
               />
             )}
-            {file.ownerHidden && targetType !== 'user' && (
+            {file.ownerHidden && !!file.content && targetType !== 'user' && (
               <Notice tone="warning" text={t('moderation.errors.ownerHidden')} />
             )}
+            <DeletionNotice {...file} />
             <TargetNow file={file} />
+            {file.reviews.length > 0 && <BurstReviews reviews={file.reviews} />}
             <Section title={t('moderation.reports')}>
               {file.reports.length === 0 && (
                 <Text variant="small" color="muted">
@@ -80,10 +99,11 @@ function Case({ targetType, targetId }: Target) {
                 </Text>
               )}
               {file.reports.map(report => (
-                <ReportCard key={report.id} report={report} current={file.content} />
+                <ReportCard key={report.id} report={report} file={file} />
               ))}
             </Section>
             {file.decisions.length > 0 && <DecisionLog decisions={file.decisions} />}
+            {file.owner && <OwnerHistory file={file} />}
           </Page>
           <VerdictBar file={file} />
         </>

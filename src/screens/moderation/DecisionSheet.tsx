@@ -6,6 +6,7 @@ import { Button, Chip, FormText, Row, Sheet, Text } from '../../components/ui';
 import { useAskToDiscard } from '../../hooks/useAskToDiscard';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
+import type { RequestError } from '../../services/requestError';
 import { moderationApi } from '../../store/api/moderation';
 
 const usualReasons = {
@@ -13,6 +14,29 @@ const usualReasons = {
   dismiss: ['withinTerms', 'corrected'],
   restore: ['corrected', 'mistake'],
 } as const;
+
+function getWordingKeys({ targetType, ownerDeletedAt, ownerHidden }: CaseFile, verdict: Verdict) {
+  const done = `moderation.done.${verdict}` as const;
+  if (verdict === 'dismiss') {
+    return { title: 'moderation.dismissReports', effect: 'dismiss', done } as const;
+  }
+  if (ownerDeletedAt) {
+    return {
+      title: `moderation.banVerdicts.${verdict}`,
+      effect: `${verdict}Mailbox`,
+      done: `moderation.done.${verdict}Mailbox`,
+    } as const;
+  }
+  const title = `moderation.${verdict}.${targetType}` as const;
+  if (targetType === 'user') return { title, effect: `${verdict}User`, done } as const;
+  if (targetType === 'reviewBurst') return { title, effect: `${verdict}Burst`, done } as const;
+  const staysHidden = verdict === 'restore' && ownerHidden;
+  return {
+    title,
+    effect: verdict,
+    done: staysHidden ? 'moderation.errors.ownerHidden' : done,
+  } as const;
+}
 
 interface Props {
   file: CaseFile;
@@ -32,23 +56,23 @@ export function DecisionSheet({ file, verdict, onClose }: Props) {
   });
   const { isDirty } = formState;
   const { targetType, targetId, owner } = file;
-  const ownerIsTold = verdict !== 'dismiss';
+  const ownerIsTold = verdict !== 'dismiss' && owner !== null;
   const lng = ownerIsTold ? file.ownerLanguage : format.language;
-  const title = t(
-    ownerIsTold ? `moderation.${verdict}.${targetType}` : 'moderation.dismissReports',
-  );
-  const effect = ownerIsTold && targetType === 'user' ? (`${verdict}User` as const) : verdict;
+  const keys = getWordingKeys(file, verdict);
+  const title = t(keys.title);
 
   const send = handleSubmit(async ({ reason }) => {
-    await decide({ targetType, targetId, verdict, reason }).unwrap();
-    toast.show(t(`moderation.done.${verdict}`));
-    onClose();
+    const { error } = await decide({ targetType, targetId, verdict, reason });
+    if (error) toast.error(error);
+    else toast.show(t(keys.done));
+    // After a conflict the case has been reloaded, and this decision no longer applies.
+    if (!error || (error as RequestError).status === 409) onClose();
   });
 
   return (
     <Sheet title={title} onClose={async () => (!isDirty || (await askToDiscard())) && onClose()}>
       <Text variant="small" color="muted">
-        {t(`moderation.effects.${effect}`)}
+        {t(`moderation.effects.${keys.effect}`)}
       </Text>
       <Row wrap>
         {usualReasons[verdict]
@@ -67,7 +91,9 @@ export function DecisionSheet({ file, verdict, onClose }: Props) {
         label={t('moderation.reason')}
         hint={
           ownerIsTold
-            ? t('moderation.ownerReads', { name: owner.displayName })
+            ? t(targetType === 'reviewBurst' ? 'moderation.authorsRead' : 'moderation.ownerReads', {
+                name: owner.displayName,
+              })
             : t('moderation.moderatorsRead')
         }
         multiline

@@ -1,45 +1,15 @@
-import type { Content, FiledReport } from '@sikka/contract/moderation';
-import type { PropsWithChildren } from 'react';
+import {
+  flagReasons,
+  type CaseFile,
+  type Content,
+  type FiledReport,
+} from '@sikka/contract/moderation';
 import { shallowEqual } from 'react-redux';
-import { Badge, Card, Column, Row, Tap, Text } from '../../components/ui';
+import { Badge, Card, Column, Row, Text } from '../../components/ui';
 import { dotted, useWords } from '../../i18n/format';
-import { useStack } from '../../navigation/routes';
-import { radius, space, themedStyles } from '../../theme';
+import { EvidenceBox } from './EvidenceBox';
+import { FlagEvidence } from './FlagEvidence';
 import { TargetContent } from './TargetContent';
-import { TargetHeading } from './TargetHeading';
-
-const Evidence = ({ title, children }: PropsWithChildren<{ title: string }>) => (
-  <Column gap="sm" style={useStyles().evidence}>
-    <Text variant="caption" weight="semibold" color="muted">
-      {title}
-    </Text>
-    {children}
-  </Column>
-);
-
-function Twin({ ad, seller }: NonNullable<FiledReport['twin']>) {
-  const { t, format } = useWords();
-  const stack = useStack();
-  return (
-    <Tap
-      wide
-      role="link"
-      label={t('moderation.twin')}
-      accessibilityHint={dotted(format.title(ad), seller.displayName, format.aed(ad.priceAed))}
-      onPress={() => stack.push('Case', { targetType: 'ad', targetId: ad.id })}
-    >
-      <Evidence title={t('moderation.twin')}>
-        <TargetHeading targetType="ad" ad={ad} owner={seller} />
-        <Column>
-          <Text variant="label">{format.aed(ad.priceAed)}</Text>
-          <Text variant="caption" color="muted">
-            {dotted(t(`ad.status.${ad.status}`), format.ago(ad.publishedAt))}
-          </Text>
-        </Column>
-      </Evidence>
-    </Tap>
-  );
-}
 
 function AsReported({ copy, current }: { copy: Content | null; current: Content | null }) {
   const { t } = useWords();
@@ -50,14 +20,14 @@ function AsReported({ copy, current }: { copy: Content | null; current: Content 
     );
     if (changed.text === '') changed.text = t('moderation.noText');
     return (
-      <Evidence title={t('moderation.asReported')}>
+      <EvidenceBox title={t('moderation.asReported')}>
         {!!changed.title && (
           <Text variant="strong" written>
             {changed.title}
           </Text>
         )}
         <TargetContent content={changed} />
-      </Evidence>
+      </EvidenceBox>
     );
   }
   return (
@@ -67,10 +37,11 @@ function AsReported({ copy, current }: { copy: Content | null; current: Content 
   );
 }
 
-export function ReportCard({ report, current }: { report: FiledReport; current: Content | null }) {
+export function ReportCard({ report, file }: { report: FiledReport; file: CaseFile }) {
   const { t, format } = useWords();
-  const { reason, reporter, status, note, messages, twin } = report;
-  const nobody = t(reason === 'duplicate' ? 'moderation.automatic' : 'chat.deletedUser');
+  const { reason, reporter, status, note, messages } = report;
+  const isAutomatic = flagReasons.some(flagReason => flagReason === reason);
+  const nobody = t(isAutomatic ? 'moderation.automatic' : 'chat.deletedUser');
   return (
     <Card gap="md">
       <Row align="flex-start">
@@ -90,21 +61,17 @@ export function ReportCard({ report, current }: { report: FiledReport; current: 
           {note}
         </Text>
       )}
-      {twin && <Twin {...twin} />}
+      <FlagEvidence report={report} owner={file.owner} />
       {messages.length > 0 && (
-        <Evidence title={t('moderation.messages')}>
+        <EvidenceBox title={t('moderation.messages')}>
           {messages.map((message, index) => (
             <Text key={index} variant="small" written selectable>
               {message}
             </Text>
           ))}
-        </Evidence>
+        </EvidenceBox>
       )}
-      <AsReported copy={report.copy} current={current} />
+      {reason !== 'reviewBurst' && <AsReported copy={report.copy} current={file.content} />}
     </Card>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  evidence: { padding: space.md, borderRadius: radius.field, backgroundColor: colors.page },
-}));

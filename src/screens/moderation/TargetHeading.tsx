@@ -6,7 +6,7 @@ import { useWords } from '../../i18n/format';
 const PICTURE_WIDTH = 56;
 
 type Props = Pick<CaseSummary, 'targetType' | 'ad' | 'owner'> &
-  Partial<Pick<CaseSummary, 'content' | 'reviewedSeller'>>;
+  Partial<Pick<CaseSummary, 'content' | 'reviewedSeller' | 'ownerDeletedAt'>>;
 
 function Picture({ targetType, ad, owner }: Props) {
   if (ad) return <AdThumbnail ad={ad} width={PICTURE_WIDTH} />;
@@ -22,27 +22,36 @@ function Picture({ targetType, ad, owner }: Props) {
 /** What a target is, and whose. */
 export function TargetHeading(props: Props) {
   const { t, format } = useWords();
-  const { targetType, ad, owner, content, reviewedSeller } = props;
+  const { targetType, ad, content, reviewedSeller } = props;
+  const owner = props.ownerDeletedAt ? null : props.owner;
+  const ownerName = owner?.displayName ?? t('chat.deletedUser');
 
   function title() {
     if (ad) return format.title(ad);
-    if (targetType === 'user') return owner.displayName;
+    if (targetType === 'user') return ownerName;
     if (!reviewedSeller) return t(`moderation.deleted.${targetType}`);
     if (targetType === 'reply') return t('moderation.replyToReview');
-    return t('moderation.reviewOf', { name: reviewedSeller.displayName });
+    const name = reviewedSeller.displayName;
+    return t(targetType === 'review' ? 'moderation.reviewOf' : 'moderation.reviewsOf', { name });
+  }
+
+  function getSubtitle() {
+    if (targetType === 'reviewBurst') {
+      return t('moderation.burstSize', { total: content?.reviewCount ?? 0 });
+    }
+    if (targetType !== 'user') return t('moderation.by', { name: ownerName });
+    return owner && t('account.memberSince', { month: format.month(owner.createdAt) });
   }
 
   return (
     <Row gap="md">
-      <Picture {...props} />
+      <Picture {...props} owner={owner} />
       <Column grow>
         <Text variant="strong" numberOfLines={2}>
           {title()}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>
-          {targetType === 'user'
-            ? t('account.memberSince', { month: format.month(owner.createdAt) })
-            : t('moderation.by', { name: owner.displayName })}
+          {getSubtitle()}
         </Text>
       </Column>
       {content !== null && <Icon name="chevron-right" color="muted" />}

@@ -9,11 +9,12 @@ import { TargetHeading } from './TargetHeading';
 export function TargetNow({ file }: { file: CaseFile }) {
   const { t, format } = useWords();
   const stack = useStack();
-  const { targetType, ad, content, owner, reviewedSeller } = file;
+  const { targetId, ad, content, owner, reviewedSeller } = file;
+  const profile = reviewedSeller ?? owner;
 
   function open() {
     if (ad) stack.push('Ad', { id: ad.id });
-    else stack.push('Seller', { id: (reviewedSeller ?? owner).id });
+    else if (profile) stack.push('Seller', { id: profile.id });
   }
 
   return (
@@ -23,7 +24,7 @@ export function TargetNow({ file }: { file: CaseFile }) {
           wide
           role="link"
           label={t(ad ? 'moderation.openAd' : 'seller.view')}
-          accessibilityHint={ad ? format.title(ad) : (reviewedSeller ?? owner).displayName}
+          accessibilityHint={ad ? format.title(ad) : profile?.displayName}
           disabled={!content}
           onPress={open}
         >
@@ -31,7 +32,7 @@ export function TargetNow({ file }: { file: CaseFile }) {
         </Tap>
         {content && <TargetContent content={content} />}
       </Card>
-      {targetType !== 'user' && (
+      {owner && owner.id !== targetId && (
         <RowGroup>
           <ListRow
             leading={<Avatar user={owner} size={36} />}

@@ -1,5 +1,5 @@
-import { moderationEndpoints, type Verdict } from '@sikka/contract/moderation';
-import { reportEndpoints, type Target } from '@sikka/contract/reports';
+import { moderationEndpoints, type CaseTarget, type Verdict } from '@sikka/contract/moderation';
+import { reportEndpoints } from '@sikka/contract/reports';
 import { api, calls, pagesThrough } from './api';
 
 export const moderationApi = api
@@ -13,8 +13,11 @@ export const moderationApi = api
         providesTags: ['Case'],
       }),
       caseFile: build.query({ ...calls(moderationEndpoints.get), providesTags: ['Case'] }),
-      decide: build.mutation<null, Target & { verdict: Verdict; reason: string }>({
-        query: ({ verdict, ...input }) => ({ endpoint: moderationEndpoints[verdict], input }),
+      decide: build.mutation<null, CaseTarget & { verdict: Verdict; reason: string }>({
+        query: ({ verdict, ...input }) => ({
+          endpoint: moderationEndpoints[verdict],
+          input: { ...input, requireChange: true },
+        }),
         invalidatesTags: ['Case', 'Review', 'Ad', 'AdList'],
       }),
     }),
