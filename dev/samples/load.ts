@@ -13,6 +13,7 @@ import type { SampleServer } from './types';
 
 export async function loadSamples(server: SampleServer) {
   const market = await loadMarket(server);
+  await loadConfirmations(server, market);
   loadTrims(server, market);
   await loadReviews(server, market);
   await loadReports(server, market);
@@ -23,5 +24,4 @@ export async function loadSamples(server: SampleServer) {
   await loadSaved(server, market);
   await loadAdStats(server, market);
   await loadSale(server, market);
-  await loadConfirmations(server, market);
 }
