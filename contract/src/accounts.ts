@@ -77,7 +77,9 @@ export const profileFields = z.strictObject({
   acceptTerms: z.boolean().refine(Boolean, 'acceptTerms'),
   avatarKey: id.nullable(),
   phone: clearable(phone),
-  showPhoneByDefault: z.boolean().describe('The `showPhone` of a new ad that does not state it.'),
+  showPhoneByDefault: z
+    .boolean()
+    .describe('The app and an import use it as a new ad’s `showPhone`.'),
   language: z.enum(languages),
   theme: z.enum(themes),
 });

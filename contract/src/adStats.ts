@@ -3,10 +3,15 @@ import { endpoint } from './endpoint';
 
 export const STATS_DAY_COUNT = 30;
 
-export const metrics = ['views', 'favourites', 'chats'] as const;
+export const metrics = ['views', 'favourites', 'chats', 'calls'] as const;
 export type Metric = (typeof metrics)[number];
 
-export const metricCounts = z.object({ views: z.int(), favourites: z.int(), chats: z.int() });
+export const metricCounts = z.object({
+  views: z.int(),
+  favourites: z.int(),
+  chats: z.int(),
+  calls: z.int().default(0).describe('Taps on Call or WhatsApp.'),
+});
 export type MetricCounts = z.output<typeof metricCounts>;
 
 const dailyCounts = metricCounts.extend({ date: z.iso.date() });
@@ -21,17 +26,23 @@ const dailyStats = z
 export type DailyStats = z.output<typeof dailyStats>;
 
 export const adStatsEndpoints = {
+  recordCall: endpoint({
+    method: 'POST',
+    path: '/ads/:id/calls',
+    summary: 'Count a tap on Call or WhatsApp as a lead for the seller',
+    access: 'member',
+  }),
   ad: endpoint({
     method: 'GET',
     path: '/ads/:id/stats',
-    summary: `Daily views, favourites and chats of one of your ads, for ${STATS_DAY_COUNT} days`,
+    summary: `Daily views, favourites and leads of one of your ads, for ${STATS_DAY_COUNT} days`,
     access: 'account',
     reply: dailyStats,
   }),
   seller: endpoint({
     method: 'GET',
     path: '/me/ads/stats',
-    summary: `Daily views, favourites and chats of all your ads, for ${STATS_DAY_COUNT} days`,
+    summary: `Daily views, favourites and leads of all your ads, for ${STATS_DAY_COUNT} days`,
     access: 'account',
     reply: dailyStats,
   }),

@@ -24,6 +24,7 @@ import { sellersFeature } from './sellers';
 import { shareFeature } from './share';
 import { similarAdsFeature } from './similarAds';
 import { stockFeature } from './stock';
+import { stockPublishingFeature } from './stockPublishing';
 import { translationFeature } from './translation';
 import { vinFeature } from './vin';
 
@@ -53,6 +54,7 @@ export const allFeatures: ((context: Context) => Feature)[] = [
   translationFeature,
   vinFeature,
   stockFeature,
+  stockPublishingFeature,
   interpretFeature,
   historyFeature,
   appVersionFeature,

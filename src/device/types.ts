@@ -50,6 +50,8 @@ export interface Files {
   takePhoto(): Promise<LocalFile | 'refused' | undefined>;
   pickVideo(): Promise<LocalFile | undefined>;
   pickDocument(): Promise<LocalFile | undefined>;
+  /** Any number of photos from the document picker, which keeps their file names. */
+  pickPhotoFiles(): Promise<LocalFile[]>;
   /**
    * A photo as an upright JPEG within the long-edge limit, or a video as an H.264 MP4.
    * The input is deleted, unless it is a kept file.

@@ -52,9 +52,21 @@ export function useStockActions() {
       disabled: isExporting,
       onPress: () => withAccount(exportStock),
     },
+    addPhotos: {
+      icon: 'image-multiple-outline',
+      label: t('stockPhotos.title'),
+      detail: t('stockPhotos.detail'),
+      onPress: () => withAccount(() => stack.navigate('StockPhotos')),
+    },
+    publishStock: {
+      icon: 'publish',
+      label: t('stock.queue.title'),
+      detail: t('publishStock.detail'),
+      onPress: () => withAccount(() => stack.navigate('PublishStock')),
+    },
     publishDrafts: {
       icon: 'camera-plus-outline',
-      label: t('stock.queue.start'),
+      label: t('stockPhotos.oneByOne'),
       detail: t('stock.queue.detail'),
       onPress: () => withAccount(() => stack.navigate('PublishDrafts')),
     },

@@ -14,6 +14,7 @@ import { sellScreens } from '../screens/sell';
 import { sellerScreens } from '../screens/seller';
 import { shopScreens } from '../screens/shop';
 import { stockScreens } from '../screens/stock';
+import { stockPublishingScreens } from '../screens/stockPublishing';
 import type { ScreenList } from './screenList';
 import { TabsScreen } from './TabsScreen';
 
@@ -35,4 +36,5 @@ export const screens: ScreenList = {
   ...sellerScreens,
   ...shopScreens,
   ...stockScreens,
+  ...stockPublishingScreens,
 };

@@ -31,6 +31,8 @@ export interface AdEdit {
   isDraft: boolean;
   /** The ad as the server last sent it. An edit from saved state 1 has none until it is reloaded. */
   baseline?: Ad;
+  /** The account's values for a new ad. They apply until it has a baseline. */
+  defaults?: AdValues;
   /** The raw input of each changed field, valid or not. */
   changes: AdValues;
   /** Every file, in the seller's order. */
@@ -60,15 +62,15 @@ export const createEdit = (kind: AdKind, ad?: Ad): AdEdit => ({
   conflicts: [],
 });
 
-export const getBaselineFields = ({ kind, adId, baseline }: AdEdit): EditFields =>
-  adId && !baseline
-    ? {}
-    : { ...getAdValues(kind, baseline), mediaKeys: getMediaKeys(baseline?.media) };
+const getBaselineValues = ({ kind, baseline, defaults }: AdEdit) =>
+  baseline ? getAdValues(kind, baseline) : { ...getAdValues(kind), ...defaults };
 
-export const getFormValues = ({ kind, baseline, changes }: AdEdit) => ({
-  ...getAdValues(kind, baseline),
-  ...changes,
-});
+export const getBaselineFields = (edit: AdEdit): EditFields =>
+  edit.adId && !edit.baseline
+    ? {}
+    : { ...getBaselineValues(edit), mediaKeys: getMediaKeys(edit.baseline?.media) };
+
+export const getFormValues = (edit: AdEdit) => ({ ...getBaselineValues(edit), ...edit.changes });
 
 /** The body of the next save: the valid fields that differ from the baseline. */
 export function getUnsavedFields(edit: AdEdit) {

@@ -58,7 +58,12 @@ export const restoreFileOrder = ({ baseline, files }: AdEdit) => [
 ];
 
 /** The edit to open: `stored` if there is one, and otherwise a new edit of `ad`. */
-export function resumeEdit(stored: AdEdit | undefined, kind: AdKind, ad: Ad | undefined) {
-  if (!stored) return createEdit(kind, ad);
+export function resumeEdit(
+  stored: AdEdit | undefined,
+  kind: AdKind,
+  ad: Ad | undefined,
+  defaults: AdEdit['defaults'],
+): AdEdit {
+  if (!stored) return { ...createEdit(kind, ad), defaults };
   return ad && !stored.baseline ? rebaseEdit(stored, ad, false) : stored;
 }

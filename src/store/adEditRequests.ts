@@ -44,7 +44,12 @@ const sendChanges =
     dispatch(adEdits.requestSent({ key, unconfirmed: fields }));
     const ad = adId
       ? await http.call(adEndpoints.update, { ...fields, id: adId, baseline })
-      : await http.call(adEndpoints.create, { ...fields, kind, clientId: key } as NewAd);
+      : await http.call(adEndpoints.create, {
+          ...edit.defaults,
+          ...fields,
+          kind,
+          clientId: key,
+        } as NewAd);
     dispatch(receiveAd(key, ad, true));
   };
 

@@ -50,9 +50,12 @@ export const adEditsSlice = createSlice({
   name: 'adEdits',
   initialState,
   reducers: {
-    opened(state, { payload }: PayloadAction<{ key: string; kind: AdKind; ad?: Ad }>) {
-      const { key, kind, ad } = payload;
-      state.edits[key] = resumeEdit(state.edits[key], kind, ad);
+    opened(
+      state,
+      { payload }: PayloadAction<{ key: string; kind: AdKind; ad?: Ad; defaults?: AdValues }>,
+    ) {
+      const { key, kind, ad, defaults } = payload;
+      state.edits[key] = resumeEdit(state.edits[key], kind, ad, defaults);
       state.openKeys.push(key);
     },
 

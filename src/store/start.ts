@@ -14,13 +14,17 @@ import { wireHistory } from './wiring/history';
 import { wireInbox } from './wiring/inbox';
 import { wireModeration } from './wiring/moderation';
 import { wirePush } from './wiring/push';
+import { wireStockPhotos } from './wiring/stockPhotos';
+import { wireUploads } from './wiring/uploads';
 
 const wires = [
   // First, so that the others start in the right language.
   wireAccount,
   wireChat,
   wireConnection,
+  wireUploads,
   wireAdEdits,
+  wireStockPhotos,
   wireCatalogue,
   wireFavourites,
   wireHistory,

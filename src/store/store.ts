@@ -24,6 +24,7 @@ import { recentChatsOnly } from './recentChats';
 import { recentSearchesSlice } from './recentSearches';
 import { persistSlice, type SaveOptions } from './saved';
 import { withSliceRules } from './sliceRules';
+import { stockPhotosSlice } from './stockPhotos';
 import { toastSlice } from './toast';
 
 const reducers = {
@@ -38,6 +39,7 @@ const reducers = {
   preferences: preferencesSlice.reducer,
   recentAds: recentAdsSlice.reducer,
   recentSearches: recentSearchesSlice.reducer,
+  stockPhotos: stockPhotosSlice.reducer,
   toast: toastSlice.reducer,
   wantedMarks: wantedMarksSlice.reducer,
   ...offlineCacheReducers,

@@ -41,6 +41,18 @@ test('marking ads as sold asks for confirmation', async () => {
   expect(getStatuses()).toEqual(['sold', 'sold', 'sold']);
 });
 
+test('repricing previews the new prices, then saves them', async () => {
+  await app.push('Select ads');
+  await app.push('Select all');
+  await app.push('Reprice');
+  await app.push('%', 'tab');
+  await app.field('Percentage').fill('10');
+  await app.sees('AED 8,100');
+  await app.push('Change 3 prices');
+  await app.sees('Prices changed: 3');
+  expect(ads.map(ad => server.ads.find(ad.id).priceAed)).toEqual([8100, 8100, 8100]);
+});
+
 test('a long press selects its ad', async () => {
   await app.control('Dubai A 22, AED 9,000', 'link').hover();
   await app.mouse.down();
@@ -59,6 +71,7 @@ test('Back exits the selection and stays on the screen', async () => {
 test('an ad hidden after it was selected is reported as skipped', async () => {
   await app.push('Select ads');
   await app.push('Select all');
+  await app.sees('3 selected');
   await newModerator(server).hide(ads[0]);
   await app.push('Pause');
   await app.sees('Changed 2 of 3. The rest were sold, hidden or deleted meanwhile.');

@@ -91,6 +91,7 @@ test('new drafts are published or skipped one after another', async () => {
   const page = await openPreview(Papa.unparse(generateCars(3, 'queue')));
   await page.push('Import 3 cars');
   await page.push('Add photos and publish');
+  await page.push('One car at a time');
   await publishWithPhoto(page);
   await page.sees('Draft 2 of 3');
   await page.push('Skip');

@@ -133,6 +133,9 @@ const routeTable = [
   [[404, 404, 404, 404, 404], 'GET /a/:id/preview.jpg', createHiddenAd],
 
   [[401, 200, 200, 200, 200], 'GET /me/ads'],
+  [[401, 200, 200, 200, 200], 'GET /me/ads/all'],
+  [[401, 200, 200, 403, 200], 'POST /me/ads/prices', { prices: [{ id: otherAd.id, fromAed: 9000, toAed: 8000 }] }],
+  [[401, 204, 204, 403, 204], 'POST /ads/:id/calls', createActiveAd],
   [[401, 200, 200, 403, 200], 'POST /me/ads/status', { ids: [otherAd.id], action: 'pause' }],
   [[401, 200, 200, 200, 200], 'GET /me/ads/stats'],
   [[401, 200, 200, 200, 200], 'GET /me/ads/unconfirmed'],
@@ -141,6 +144,9 @@ const routeTable = [
   [[401, 200, 200, 403, 200], 'POST /stock/preview', { file: STOCK_FILE }],
   [[401, 200, 200, 403, 200], 'POST /stock/import', { rows: STOCK_ROWS }],
   [[401, 200, 200, 200, 200], 'GET /stock/drafts'],
+  [[401, 200, 200, 200, 200], 'GET /stock/drafts/check'],
+  [[401, 200, 200, 403, 200], 'POST /stock/photos/match', { fileNames: ['A7.jpg'] }],
+  [[401, 200, 200, 403, 200], 'POST /stock/publish', { ids: [otherAd.id] }],
   [[401, 200, 200, 200, 200], 'GET /stock/count'],
   [[401, 200, 200, 200, 200], 'GET /stock/export'],
 

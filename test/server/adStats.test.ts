@@ -188,7 +188,7 @@ describe('daily statistics', () => {
   test('an ad with no activity has 30 days of zeros', async () => {
     const { days } = await getStats();
     expect(days).toHaveLength(30);
-    expect(days[0]).toEqual({ date: '2027-02-09', views: 0, favourites: 0, chats: 0 });
+    expect(days[0]).toEqual({ date: '2027-02-09', views: 0, favourites: 0, chats: 0, calls: 0 });
   });
 
   test.each([
@@ -214,7 +214,7 @@ describe('daily statistics', () => {
     await viewAd(server.guest, await publishPlate(server.member()));
     await addFavourite(server.member());
     const { totals } = await getStats(adStatsEndpoints.seller);
-    expect(totals).toEqual({ views: 2, favourites: 1, chats: 0 });
+    expect(totals).toEqual({ views: 2, favourites: 1, chats: 0, calls: 0 });
   });
 
   test('another user gets 404 for an ad’s statistics', async () => {

@@ -26,6 +26,7 @@ function createFiles(): Files {
   const kept = new Map<string, LocalFile>();
   return {
     pickPhotos: async () => [],
+    pickPhotoFiles: async () => [],
     takePhoto: nothing,
     pickVideo: nothing,
     pickDocument: nothing,

@@ -56,6 +56,10 @@ export const pickers = {
     const chosen = await chooseFiles({ accept: 'image/*', multiple: limit > 1 });
     return Promise.all(chosen.slice(0, limit).map(file => describe('photo', file)));
   },
+  async pickPhotoFiles() {
+    const chosen = await chooseFiles({ accept: 'image/*', multiple: true });
+    return Promise.all(chosen.map(file => describe('photo', file)));
+  },
   takePhoto: () => pickOne('photo', { accept: 'image/*', capture: 'environment' }),
   pickVideo: () => pickOne('video', { accept: 'video/*' }),
   pickDocument: () => pickOne('file'),

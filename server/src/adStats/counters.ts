@@ -28,7 +28,7 @@ export function createCounters({ db, now }: Pick<Core, 'db' | 'now'>) {
     const dayNumbers = Array.from({ length: STATS_DAY_COUNT }, (_, index) => firstDay + index);
     const days = db.all<DailyCounts>(
       `SELECT date('1970-01-01', value || ' days') AS date, ifnull(views, 0) AS views,
-         ifnull(favourites, 0) AS favourites, ifnull(chats, 0) AS chats
+         ifnull(favourites, 0) AS favourites, ifnull(chats, 0) AS chats, ifnull(calls, 0) AS calls
        FROM json_each(?) LEFT JOIN ${table} ON day = value AND ${keyColumn} = ? ORDER BY value`,
       [JSON.stringify(dayNumbers), key],
     );
@@ -39,6 +39,7 @@ export function createCounters({ db, now }: Pick<Core, 'db' | 'now'>) {
         views: sumMetric('views'),
         favourites: sumMetric('favourites'),
         chats: sumMetric('chats'),
+        calls: sumMetric('calls'),
       },
     };
   }
@@ -64,6 +65,14 @@ export function createCounters({ db, now }: Pick<Core, 'db' | 'now'>) {
         );
       }
     },
+
+    /** A call from a shop front belongs to no ad. */
+    addShopCall: (sellerId: string, day: number) =>
+      db.run(
+        `INSERT INTO seller_daily_stats (day, sellerId, calls) VALUES (?, ?, 1)
+         ON CONFLICT DO UPDATE SET calls = calls + 1`,
+        [day, sellerId],
+      ),
 
     readAdStats: (ad: CountedAd) => readDailyStats(AD_DAILY, ad.num),
 

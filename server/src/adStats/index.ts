@@ -1,18 +1,20 @@
 import { adStatsEndpoints } from '@sikka/contract/adStats';
-import { maySee } from '@sikka/contract/adStatus';
 import { dubaiDay, SECOND } from '@sikka/contract/time';
 import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { createCounters, type CountedAd } from './counters';
+import { openDailyKeys } from './dailyKeys';
 import { createViewBuffer } from './viewBuffer';
 
 const FLUSH_INTERVAL_MS = 5 * SECOND;
 /** A buffer of this size is flushed early, which keeps each transaction short. */
 const FLUSH_THRESHOLD = 250;
+/** Ad numbers start at 1. */
+const NO_AD_NUM = 0;
 
 export function adStatsFeature(context: Context): Feature {
-  const { db, ads, jobs, now } = context;
+  const { db, ads, jobs, now, users } = context;
   const counters = createCounters(context);
   const viewBuffer = createViewBuffer(context, counters);
 
@@ -28,6 +30,15 @@ export function adStatsFeature(context: Context): Feature {
 
   return {
     routes: [
+      route(adStatsEndpoints.recordCall, ({ user, params }) => {
+        const ad = ads.visible(params.id, user);
+        if (!ad.showPhone || ad.status !== 'active' || ad.sellerId === user.id) return;
+        const day = dubaiDay(now());
+        db.transaction(() => {
+          const isNew = openDailyKeys(context, day, ad.num).add(`call ${user.id}`);
+          if (isNew) counters.addCount(ad, 'calls', day, 1);
+        });
+      }),
       route(adStatsEndpoints.ad, ({ user, params }) =>
         counters.readAdStats(ads.owned(params.id, user)),
       ),
@@ -35,11 +46,19 @@ export function adStatsFeature(context: Context): Feature {
     ],
 
     listeners: [
-      onEvent('adViewed', ({ ad, viewer }) => {
-        // Only a moderator can open another user's draft or hidden ad.
-        if (!maySee(ad)) return;
-        viewBuffer.addView(ad.num, viewer);
+      onEvent('adViewed', ({ ad, viewer, userAddress }) => {
+        if (users.find(viewer)?.role === 'moderator') return;
+        viewBuffer.addView(ad.num, viewer, userAddress);
         if (viewBuffer.getSize() >= FLUSH_THRESHOLD) void scheduleFlush();
+      }),
+
+      onEvent('shopContacted', ({ sellerId, buyerId }) => {
+        if (buyerId === sellerId) return;
+        const day = dubaiDay(now());
+        db.transaction(() => {
+          const isNew = openDailyKeys(context, day, NO_AD_NUM).add(`call ${buyerId} ${sellerId}`);
+          if (isNew) counters.addShopCall(sellerId, day);
+        });
       }),
 
       onEvent('favouriteChanged', ({ adId, createdAt, delta }) => {

@@ -1,45 +1,44 @@
 import { dubaiDay } from '@sikka/contract/time';
 import type { Core } from '../core/core';
-import { keyedHash } from '../core/secrets';
 import type { CountedAd, Counters } from './counters';
-
-/** 48 bits: enough to tell apart one day's viewers of one ad. */
-const VIEWER_HASH_LENGTH = 8;
+import { openDailyKeys } from './dailyKeys';
 
 interface View {
   day: number;
   adNum: number;
+  /** A user's id, or a guest's IP address. */
+  viewer: string;
+  /** Undefined for a guest. */
+  userAddress?: string;
 }
 
 /** Collects views in memory, so that a GET does not wait for a durable commit. */
-export function createViewBuffer({ db, settings, now }: Core, counters: Counters) {
+export function createViewBuffer(core: Core, counters: Counters) {
+  const { db, now } = core;
   const pendingViews = new Map<string, View>();
 
-  function saveView(viewKey: string, { day, adNum }: View) {
+  /** The first user to follow a guest from the same address is taken to be that guest. */
+  function saveView({ day, adNum, viewer, userAddress }: View) {
     const ad = db.get<CountedAd>('SELECT num, sellerId FROM ads WHERE num = ?', adNum);
-    if (!ad) return;
-    const viewerHash = keyedHash(settings.secret, 'view', viewKey).slice(0, VIEWER_HASH_LENGTH);
-    const { changes } = db.run(
-      'INSERT OR IGNORE INTO ad_viewers (day, adNum, viewerHash) VALUES (?, ?, ?)',
-      [day, adNum, viewerHash],
-    );
-    if (changes > 0) counters.addCount(ad, 'views', day, 1);
+    const keys = openDailyKeys(core, day, adNum);
+    if (!ad || !keys.add(viewer)) return;
+    const wasGuest = userAddress && keys.has(userAddress) && keys.add(`signed in ${userAddress}`);
+    if (!wasGuest) counters.addCount(ad, 'views', day, 1);
   }
 
   return {
     getSize: () => pendingViews.size,
 
-    addView(adNum: number, viewer: string) {
+    addView(adNum: number, viewer: string, userAddress?: string) {
       const day = dubaiDay(now());
-      // With the day and the ad in the hashed key, a viewer's stored hashes cannot be linked.
-      pendingViews.set(`${day} ${adNum} ${viewer}`, { day, adNum });
+      pendingViews.set(`${day} ${adNum} ${viewer}`, { day, adNum, viewer, userAddress });
     },
 
     /** Empties the buffer even if the write fails, so that a full disk cannot exhaust memory. */
     flushViews() {
-      const views = [...pendingViews];
+      const views = [...pendingViews.values()];
       pendingViews.clear();
-      db.transaction(() => views.forEach(([viewKey, view]) => saveView(viewKey, view)));
+      db.transaction(() => views.forEach(saveView));
     },
   };
 }

@@ -1,99 +1,104 @@
 import type { MetricCounts } from '@sikka/contract/adStats';
-import { stateAfter, type AdStatus } from '@sikka/contract/adStatus';
+import { stateAfter } from '@sikka/contract/adStatus';
+import { adTitle } from '@sikka/contract/adTitle';
 import {
   myAdsEndpoints,
   type BulkAction,
   type MyAd,
+  type PriceUpdate,
   type StatusCounts,
 } from '@sikka/contract/myAds';
-import { isoTime } from '@sikka/contract/time';
+import { isoTime, MINUTE } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
+import { changeOwnAds } from '../ads/changeOwnAds';
 import { getConfirmationDueAt } from '../ads/confirmationDueAt';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route, type Call } from '../http/route';
-import { buildSearchFilter } from './searchFilter';
+import { findSortKeys, getAdNum } from './sortKeys';
+
+// One reply can list 20,000 ads.
+const LIST_ALL_RATE = { limit: 30, windowMs: MINUTE };
 
 type MyAdRow = AdRow & MetricCounts;
 
 export function myAdsFeature(context: Context): Feature {
-  const { db, ads, cards, jobs } = context;
+  const { db, ads, cards } = context;
 
   function presentMyAd(row: MyAdRow): MyAd {
     const ownerFields = {
       hiddenReason: row.hiddenReason,
       updatedAt: isoTime(row.updatedAt),
       confirmationDueAt: getConfirmationDueAt(row),
-      totals: { views: row.views, favourites: row.favourites, chats: row.chats },
+      soldAt: row.soldAt === null ? null : isoTime(row.soldAt),
+      totals: { views: row.views, favourites: row.favourites, chats: row.chats, calls: row.calls },
     };
     return row.kind === 'car'
-      ? { ...cards.ofCar(row), ...ownerFields, vin: row.vin }
+      ? { ...cards.ofCar(row), ...ownerFields, vin: row.vin, stockNumber: row.stockNumber }
       : { ...cards.ofPlate(row), ...ownerFields };
-  }
-
-  /** The numbers of the matching ads in each status, newest first, from one scan of the index. */
-  function findMatchesByStatus(sellerId: string, searchText: string) {
-    const filter = buildSearchFilter(context, sellerId, searchText);
-    const groups = db.all<{ status: AdStatus; numsJson: string }>(
-      `SELECT status, json_group_array(num) AS numsJson FROM ads INDEXED BY ads_for_owner_search
-       WHERE sellerId = :sellerId AND ${filter.sql} GROUP BY status`,
-      { ...filter.params, sellerId },
-    );
-    const parseNums = (json: string) => (JSON.parse(json) as number[]).sort((a, b) => b - a);
-    return new Map(groups.map(({ status, numsJson }) => [status, parseNums(numsJson)]));
   }
 
   const loadRows = (nums: number[]) =>
     db.all<MyAdRow>(
       `SELECT ads.*, ifnull(views, 0) AS views, ifnull(favourites, 0) AS favourites,
-         ifnull(chats, 0) AS chats
+         ifnull(chats, 0) AS chats, ifnull(calls, 0) AS calls
        FROM json_each(?) CROSS JOIN ads ON num = value LEFT JOIN ad_total_stats ON adNum = num`,
       JSON.stringify(nums),
     );
 
   function listAds({ user, query }: Call<typeof myAdsEndpoints.list>) {
-    const matchesByStatus = findMatchesByStatus(user.id, query.q);
+    const keysByStatus = findSortKeys(context, user.id, query);
     const statusCounts: StatusCounts = { draft: 0, active: 0, paused: 0, sold: 0, hidden: 0 };
-    for (const [status, nums] of matchesByStatus) statusCounts[status] = nums.length;
+    for (const [status, keys] of keysByStatus) statusCounts[status] = keys.length;
 
-    const matches = matchesByStatus.get(query.status) ?? [];
+    const matches = keysByStatus.get(query.status) ?? [];
     const page = pageOf(query, {
       total: matches.length,
       rows: ({ after, offset, limit }) =>
-        loadRows(matches.filter(num => num < after).slice(offset, offset + limit)),
-      keyOf: row => row.num,
-      present: rows => rows.map(presentMyAd),
+        matches.filter(key => key < after).slice(offset, offset + limit),
+      keyOf: key => key,
+      present: keys => loadRows(keys.map(getAdNum)).map(presentMyAd),
     });
     return { ...page, statusCounts };
   }
 
-  /** Returns the ids that it skipped, such as that of an ad hidden after it was selected. */
-  async function changeStatuses(sellerId: string, ids: string[], action: BulkAction) {
-    const pendingIds = [...new Set(ids)];
-    const skippedIds: string[] = [];
+  function listAllAds({ user, query }: Call<typeof myAdsEndpoints.listAll>) {
+    const keys =
+      findSortKeys(context, user.id, { ...query, sort: 'newest' }).get(query.status) ?? [];
+    const items = cards.rowsByNums(keys.map(getAdNum)).map(row => ({
+      id: row.id,
+      title: adTitle(cards.of(row), query.language),
+      priceAed: row.priceAed,
+    }));
+    return { items };
+  }
 
-    function changeNextStatus() {
-      const id = pendingIds.shift();
-      if (id === undefined) return false;
-      const ad = ads.find(id);
-      if (ad?.sellerId === sellerId && stateAfter(ad, action)) ads.act(ad, action);
-      else skippedIds.push(id);
-      return true;
-    }
+  function changeStatus(ad: AdRow, action: BulkAction) {
+    if (!stateAfter(ad, action)) return false;
+    ads.act(ad, action);
+    return true;
+  }
 
-    await jobs.run({
-      name: 'change statuses',
-      runBatch: batch => batch.runSteps(changeNextStatus),
-    });
-    return skippedIds;
+  /** Accepts an ad that already has the new price, so a request can be repeated. */
+  function repriceAd(ad: AdRow, updates: PriceUpdate[]) {
+    const update = updates.find(({ id }) => id === ad.id);
+    if (!update || (ad.status !== 'active' && ad.status !== 'paused')) return false;
+    if (ad.priceAed !== update.fromAed) return ad.priceAed === update.toAed;
+    ads.update(ad, { priceAed: update.toAed });
+    return true;
   }
 
   return {
     routes: [
       route(myAdsEndpoints.list, listAds),
-      route(myAdsEndpoints.changeStatus, async ({ user, body }) => ({
-        skippedIds: await changeStatuses(user.id, body.ids, body.action),
-      })),
+      route(myAdsEndpoints.listAll, listAllAds, LIST_ALL_RATE),
+      route(myAdsEndpoints.changeStatus, ({ user, body }) =>
+        changeOwnAds(context, user.id, body.ids, ad => changeStatus(ad, body.action)),
+      ),
+      route(myAdsEndpoints.reprice, ({ user, body: { prices } }) => {
+        const ids = prices.map(({ id }) => id);
+        return changeOwnAds(context, user.id, ids, ad => repriceAd(ad, prices));
+      }),
     ],
   };
 }

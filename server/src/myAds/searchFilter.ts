@@ -107,6 +107,7 @@ export function buildSearchFilter(context: Context, sellerId: string, query: str
       }),
       term.text.length >= MIN_SUBSTRING_LENGTH ? `instr(year, ${text}) = 1` : 'FALSE',
       buildVinCondition(term.text),
+      `instr(upper(replace(stockNumber, '-', '')), ${text})`,
       `instr(number, ${text})`,
       `${text} IN (code, code || number)`,
     ];

@@ -14,7 +14,7 @@ import { locale } from './locale';
 import { locate } from './locate';
 import { mediaPickers } from './mediaPickers';
 import { openInMaps } from './openInMaps';
-import { pickDocument } from './pickDocument';
+import { pickDocument, pickPhotoFiles } from './pickDocument';
 import { PinMap } from './PinMap';
 import { share } from './share';
 import { shrink } from './shrink';
@@ -25,7 +25,7 @@ export const createNativeDevice = (apiUrl: string): Device => ({
   ...createPortableParts(apiUrl),
   keychain,
   locale,
-  files: { ...mediaPickers, pickDocument, shrink, ...fileStore },
+  files: { ...mediaPickers, pickDocument, pickPhotoFiles, shrink, ...fileStore },
   tray: createTray(),
   locate,
   haptic,

@@ -1,3 +1,4 @@
+import { DefaultPhoneToggle } from '../../components/DefaultPhoneToggle';
 import { Header, Page, RowGroup, Screen } from '../../components/ui';
 import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
@@ -16,6 +17,7 @@ export function SettingsScreen() {
       <Page>
         <AppearanceSettings />
         {user && <NotificationSwitches />}
+        {user && <DefaultPhoneToggle label={t('shop.showPhoneByDefault')} />}
         <HelpRows />
         {user && (
           <RowGroup>

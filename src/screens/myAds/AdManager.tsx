@@ -1,3 +1,4 @@
+import type { MyAdSort } from '@sikka/contract/myAds';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -15,12 +16,14 @@ import { useWords } from '../../i18n/format';
 import { POLLED } from '../../store/api/api';
 import { myAdsApi } from '../../store/api/myAds';
 import { space } from '../../theme';
+import { UploadProgress } from '../stockPublishing/UploadProgress';
 import { AdSearchField } from './AdSearchField';
 import { ConfirmAllRow } from './ConfirmAllRow';
 import { EmptyTab, NoSearchResults } from './emptyStates';
 import { CARD_HEIGHT, MyAdCard } from './MyAdCard';
 import { MyAdsMenu } from './MyAdsMenu';
 import { SelectionFooter, SelectionHeader } from './selectionBars';
+import { SortChip } from './SortChip';
 import { SellerStats } from './stats/SellerStats';
 import { StatusTabs, type TabStatus } from './StatusTabs';
 import { useSelection } from './useSelection';
@@ -34,12 +37,13 @@ interface Props {
 export function AdManager({ status, onStatusChange }: Props) {
   const { t } = useWords();
   const [q, setQuery] = useState('');
+  const [sort, setSort] = useState<MyAdSort>('newest');
   // A new key empties the search field.
   const [searchFieldKey, setSearchFieldKey] = useState(0);
-  const adsQuery = myAdsApi.useMyAdsInfiniteQuery({ status, q });
+  const adsQuery = myAdsApi.useMyAdsInfiniteQuery({ status, q, sort });
   const statsQuery = myAdsApi.useSellerStatsQuery(undefined, POLLED);
   const selection = useSelection(status);
-  const { publishDrafts } = useStockActions();
+  const { addPhotos, publishStock } = useStockActions();
 
   // `data` outlasts a change of tab or search text, so the counts do not flicker.
   const counts = adsQuery.data?.pages[0]?.statusCounts;
@@ -49,18 +53,14 @@ export function AdManager({ status, onStatusChange }: Props) {
   const refetchAll = () => Promise.all([adsQuery.refetch(), statsQuery.refetch()]);
 
   const header = selection.isActive ? (
-    <SelectionHeader
-      selection={selection}
-      loadedIds={loadedAds.map(ad => ad.id)}
-      totalCount={counts?.[status] ?? 0}
-    />
+    <SelectionHeader selection={selection} status={status} q={q} />
   ) : (
     <Header title={t('myAds.title')}>
       {canSelect && (
         <IconButton
           icon="checkbox-multiple-marked-outline"
           label={t('myAds.select')}
-          onPress={() => selection.addIds([])}
+          onPress={() => selection.addAds([])}
         />
       )}
       <MyAdsMenu />
@@ -85,14 +85,17 @@ export function AdManager({ status, onStatusChange }: Props) {
         )}
         ListHeaderComponent={
           <Column gap="md" style={styles.listHeader}>
+            <UploadProgress />
             {!q && <SellerStats query={statsQuery} />}
             <StatusTabs status={status} counts={counts} onChange={onStatusChange} />
             {!q && status === 'active' && <ConfirmAllRow />}
             {!q && carDraftCount > 1 && (
               <RowGroup>
-                <ListRow {...publishDrafts} />
+                <ListRow {...addPhotos} />
+                <ListRow {...publishStock} />
               </RowGroup>
             )}
+            {(counts?.[status] ?? 0) > 1 && <SortChip sort={sort} onChange={setSort} />}
           </Column>
         }
         empty={

@@ -1,9 +1,11 @@
 import type { MyAd } from '@sikka/contract/myAds';
+import { dubaiDay } from '@sikka/contract/time';
 import { View } from 'react-native';
 import { AdThumbnail } from '../../components/ad/AdPicture';
 import { ConfirmationNotice } from '../../components/ad/ConfirmationNotice';
 import { OwnerMenu } from '../../components/ad/OwnerMenu';
 import { StatusBadge } from '../../components/ad/StatusBadge';
+import { PriceTag } from '../../components/price/PriceTag';
 import {
   Card,
   CheckMark,
@@ -16,7 +18,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useOwnerActions } from '../../hooks/useOwnerActions';
-import { useWords } from '../../i18n/format';
+import { dotted, leftToRight, useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { AdStats } from './stats/AdStats';
@@ -27,6 +29,14 @@ export const CARD_HEIGHT = 164;
 const THUMBNAIL_WIDTH = 104;
 /** The serial number, by which a trader tells identical cars apart. */
 const VIN_SUFFIX_LENGTH = 6;
+
+/** Calendar days from publication to the sale or today, counting both. */
+const countDaysOnSale = (publishedAt: string, soldAt: string | null) =>
+  1 +
+  Math.max(
+    0,
+    dubaiDay(soldAt ? Date.parse(soldAt) : Date.now()) - dubaiDay(Date.parse(publishedAt)),
+  );
 
 function AdSummary({ ad }: { ad: MyAd }) {
   const { t, format } = useWords();
@@ -48,7 +58,12 @@ function AdSummary({ ad }: { ad: MyAd }) {
               {format.km(ad.mileageKm)}
             </Text>
           )}
-          {!!ad.vin && (
+          {!!ad.stockNumber && (
+            <Text variant="caption" color="muted">
+              {leftToRight(`#${ad.stockNumber}`)}
+            </Text>
+          )}
+          {!ad.stockNumber && !!ad.vin && (
             <Text variant="caption" color="muted">
               {t('myAds.vinEnding', { ending: ad.vin.slice(-VIN_SUFFIX_LENGTH) })}
             </Text>
@@ -57,9 +72,15 @@ function AdSummary({ ad }: { ad: MyAd }) {
       )}
       <View style={[styles.wrappingRow, styles.status]}>
         <StatusBadge ad={ad} />
+        {ad.kind === 'car' && ad.status === 'active' && ad.priceRating && (
+          <PriceTag rating={ad.priceRating} />
+        )}
         {!!ad.publishedAt && (
           <Text variant="caption" color="muted">
-            {format.ago(ad.status === 'active' ? ad.publishedAt : ad.updatedAt)}
+            {dotted(
+              ad.soldAt && format.date(ad.soldAt),
+              t('myAds.daysOnSale', { count: countDaysOnSale(ad.publishedAt, ad.soldAt) }),
+            )}
           </Text>
         )}
       </View>
@@ -82,7 +103,8 @@ export function MyAdCard({ ad, selection }: Props) {
   const isDraft = ad.status === 'draft';
   const isSelecting = !!selection?.isActive;
   const isSelected = !!selection?.ids.includes(ad.id);
-  const toggleSelected = selection && (() => selection.toggleId(ad.id));
+  const toggleSelected =
+    selection && (() => selection.toggleAd({ id: ad.id, title: name, priceAed: ad.priceAed }));
   const openAd = isDraft ? edit : () => stack.push('Ad', { id: ad.id });
 
   return (

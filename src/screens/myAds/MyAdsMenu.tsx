@@ -7,11 +7,13 @@ export function MyAdsMenu() {
   const { t } = useWords();
   const sellCar = useStartSelling('car');
   const sellPlate = useStartSelling('plate');
-  const { importStock, exportStock } = useStockActions();
+  const { importStock, addPhotos, publishStock, exportStock } = useStockActions();
   const items: MenuItem[] = [
     { icon: 'car-outline', label: t('sell.start.car'), onPress: sellCar },
     { icon: 'card-text-outline', label: t('sell.start.plate'), onPress: sellPlate },
     importStock,
+    addPhotos,
+    publishStock,
     exportStock,
   ];
   return <MenuButton title={t('myAds.title')} items={items} />;

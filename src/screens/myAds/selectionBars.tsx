@@ -1,37 +1,52 @@
 import type { AdStatus } from '@sikka/contract/adStatus';
-import { MAX_BULK_AD_COUNT, type BulkAction } from '@sikka/contract/myAds';
+import { myAdsEndpoints, type BulkAction } from '@sikka/contract/myAds';
+import { useState, useTransition } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Footer, Header, Row, useConfirm } from '../../components/ui';
+import { Button, Footer, Header, ProgressBar, Row, useConfirm } from '../../components/ui';
 import { useOnline } from '../../hooks/store';
+import { useBulkChange } from '../../hooks/useBulkChange';
 import { getStatusChanges } from '../../hooks/useOwnerActions';
+import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
-import { myAdsApi } from '../../store/api/myAds';
 import { space } from '../../theme';
+import { RepriceSheet } from './RepriceSheet';
 import type { Selection } from './useSelection';
 
 interface HeaderProps {
   selection: Selection;
-  /** The ads that the list has loaded, out of `totalCount`. */
-  loadedIds: string[];
-  totalCount: number;
+  status: AdStatus;
+  /** The search text, which Select all respects. */
+  q: string;
 }
 
-export function SelectionHeader({ selection, loadedIds, totalCount }: HeaderProps) {
-  const { t } = useWords();
-  const selectableIds = loadedIds.slice(0, MAX_BULK_AD_COUNT);
-  const label =
-    selectableIds.length < totalCount
-      ? t('myAds.selectFirst', { total: selectableIds.length })
-      : t('myAds.selectAll');
+export function SelectionHeader({ selection, status, q }: HeaderProps) {
+  const { t, format } = useWords();
+  const { http } = useServices();
+  const toast = useToast();
+  const [isLoading, startLoading] = useTransition();
+
+  async function selectAll() {
+    const { items } = await http.call(myAdsEndpoints.listAll, {
+      status,
+      q,
+      language: format.language,
+    });
+    selection.addAds(items);
+  }
+
   return (
     <Header
       title={t('myAds.selectedCount', { total: selection.ids.length })}
       back={selection.exitSelection}
     >
-      {selectableIds.some(id => !selection.ids.includes(id)) && (
-        <Button small look="plain" label={label} onPress={() => selection.addIds(selectableIds)} />
-      )}
+      <Button
+        small
+        look="plain"
+        label={t('myAds.selectAll')}
+        busy={isLoading}
+        onPress={() => startLoading(() => selectAll().catch(toast.error))}
+      />
     </Header>
   );
 }
@@ -41,8 +56,11 @@ export function SelectionFooter({ selection, status }: { selection: Selection; s
   const toast = useToast();
   const confirm = useConfirm();
   const isOnline = useOnline();
-  const [changeStatuses, request] = myAdsApi.useChangeAdStatusesMutation();
+  const { http } = useServices();
+  const { changeAds, isRunning, progress } = useBulkChange();
+  const [isRepricing, setIsRepricing] = useState(false);
   const { ids } = selection;
+  const isDisabled = ids.length === 0 || !isOnline || isRunning;
 
   async function applyAction(action: BulkAction) {
     const question = {
@@ -51,31 +69,48 @@ export function SelectionFooter({ selection, status }: { selection: Selection; s
       action: t('ad.actions.sold'),
     };
     if (action === 'sold' && !(await confirm(question))) return;
-    const { skippedIds } = await changeStatuses({ ids, action }).unwrap();
+    const changed = await changeAds(ids, batch =>
+      http.call(myAdsEndpoints.changeStatus, { ids: batch, action }),
+    );
     selection.exitSelection();
     toast.show(
-      skippedIds.length === 0
+      changed === ids.length
         ? t(`myAds.done.${action}`, { count: ids.length })
-        : t('myAds.partlyDone', { changed: ids.length - skippedIds.length, total: ids.length }),
+        : t('myAds.partlyDone', { changed, total: ids.length }),
     );
   }
 
   return (
     <Footer>
+      {isRunning && <ProgressBar label={t('common.loading')} fraction={progress} />}
       <Row>
-        {getStatusChanges(status).map(({ action, icon }) => (
+        {getStatusChanges(status).map(({ action }) => (
           <Button
             key={action}
+            small
             look={action === 'sold' ? 'tinted' : 'filled'}
-            icon={icon}
             label={t(`ad.actions.${action}`)}
-            disabled={ids.length === 0 || !isOnline || request.isLoading}
-            busy={request.isLoading && request.originalArgs?.action === action}
+            disabled={isDisabled}
             onPress={() => applyAction(action).catch(toast.error)}
             style={styles.action}
           />
         ))}
+        <Button
+          small
+          look="tinted"
+          label={t('reprice.action')}
+          disabled={isDisabled}
+          onPress={() => setIsRepricing(true)}
+          style={styles.action}
+        />
       </Row>
+      {isRepricing && (
+        <RepriceSheet
+          ads={selection.ads}
+          onRepriced={selection.exitSelection}
+          onClose={() => setIsRepricing(false)}
+        />
+      )}
     </Footer>
   );
 }

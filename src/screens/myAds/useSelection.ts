@@ -1,37 +1,33 @@
 import type { AdStatus } from '@sikka/contract/adStatus';
-import { MAX_BULK_AD_COUNT } from '@sikka/contract/myAds';
+import type { AdSummary } from '@sikka/contract/myAds';
 import { useState } from 'react';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDevice } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
-import { useWords } from '../../i18n/format';
 
 export type Selection = ReturnType<typeof useSelection>;
 
 /** Multi-select state. It persists across searches, and resets when `status` changes. */
 export function useSelection(status: AdStatus) {
-  const { t } = useWords();
-  const toast = useToast();
   const device = useDevice();
-  const [state, setState] = useState<{ status: AdStatus; ids: string[] }>();
+  const [state, setState] = useState<{ status: AdStatus; ads: AdSummary[] }>();
   if (state && state.status !== status) setState(undefined);
-  const ids = state?.ids ?? [];
+  const ads = state?.ads ?? [];
+  const ids = ads.map(ad => ad.id);
 
   const exitSelection = () => setState(undefined);
   useBackButton(state && exitSelection);
 
   /** Also enters selection mode. */
-  function addIds(addedIds: string[]) {
-    const mergedIds = [...new Set([...ids, ...addedIds])];
-    if (mergedIds.length > MAX_BULK_AD_COUNT) toast.show(t('myAds.selectionLimit'));
-    setState({ status, ids: mergedIds.slice(0, MAX_BULK_AD_COUNT) });
+  function addAds(addedAds: AdSummary[]) {
+    const adsById = new Map([...ads, ...addedAds].map(ad => [ad.id, ad]));
+    setState({ status, ads: [...adsById.values()] });
   }
 
-  function toggleId(id: string) {
+  function toggleAd(ad: AdSummary) {
     device.haptic('select');
-    if (ids.includes(id)) setState({ status, ids: ids.filter(selectedId => selectedId !== id) });
-    else addIds([id]);
+    if (ids.includes(ad.id)) setState({ status, ads: ads.filter(({ id }) => id !== ad.id) });
+    else addAds([ad]);
   }
 
-  return { isActive: state !== undefined, ids, addIds, toggleId, exitSelection };
+  return { isActive: state !== undefined, ads, ids, addAds, toggleAd, exitSelection };
 }

@@ -77,7 +77,7 @@ export function ResultStep({ sheet, results }: { sheet: PreviewedSheet; results:
         <Button
           icon="camera-plus-outline"
           label={t('stock.queue.start')}
-          onPress={() => stack.replace('PublishDrafts', { id: firstDraftId })}
+          onPress={() => stack.replace('StockPhotos')}
         />
       )}
       <Button

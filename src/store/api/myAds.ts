@@ -6,10 +6,7 @@ export const myAdsApi = api.injectEndpoints({
   endpoints: build => ({
     myAds: build.infiniteQuery({ ...pagesThrough(myAdsEndpoints.list), providesTags: ['AdList'] }),
     myAdsFirstPage: build.query({ ...calls(myAdsEndpoints.list), providesTags: ['AdList'] }),
-    changeAdStatuses: build.mutation({
-      ...calls(myAdsEndpoints.changeStatus),
-      invalidatesTags: ['Ad', 'AdList'],
-    }),
+    recordCall: build.mutation(calls(adStatsEndpoints.recordCall)),
     adStats: build.query(calls(adStatsEndpoints.ad)),
     sellerStats: build.query(calls(adStatsEndpoints.seller)),
   }),

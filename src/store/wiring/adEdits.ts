@@ -1,10 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { SECOND } from '@sikka/contract/time';
-import type { KeptFile } from '../../device/types';
 import { selectUser } from '../account';
-import { canAutosave, getUnsavedFields, isUploading } from '../adEdit';
+import { canAutosave, getUnsavedFields } from '../adEdit';
 import { syncEdit } from '../adEditActions';
-import { adEdits, filesIn, selectEdits } from '../adEdits';
+import { selectEdits } from '../adEdits';
 import { selectOnline } from '../online';
 import type { State } from '../store';
 import { watch, type Wire } from './wire';
@@ -25,20 +24,9 @@ const selectAutosaves = createSelector(selectSendableEdits, (edits = {}) =>
 /** Changes with the seller's input, but not when a save starts or fails. */
 const selectAutosavesJson = createSelector(selectAutosaves, saves => JSON.stringify(saves));
 
-/** Uploads picked files and syncs drafts with the server, whichever screen is open. */
-export const wireAdEdits: Wire = (store, { uploads, device, socket }) => {
-  let trackedCopies: KeptFile[] = [];
+/** Syncs drafts with the server, whichever screen is open. */
+export const wireAdEdits: Wire = (store, { socket }) => {
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function deleteUnreferencedCopies() {
-    const referencedCopies = filesIn(selectEdits(store.getState())).flatMap(
-      file => file.kept ?? [],
-    );
-    const referencedIds = new Set(referencedCopies.map(copy => copy.keptId));
-    const unreferencedCopies = trackedCopies.filter(copy => !referencedIds.has(copy.keptId));
-    trackedCopies = referencedCopies;
-    void Promise.allSettled(unreferencedCopies.map(device.files.discard));
-  }
 
   function cancelAutosave() {
     if (autosaveTimer) clearTimeout(autosaveTimer);
@@ -60,15 +48,9 @@ export const wireAdEdits: Wire = (store, { uploads, device, socket }) => {
   }
 
   return [
-    uploads.onEnd(outcome => store.dispatch(adEdits.uploadEnded(outcome))),
-    watch(store, selectEdits, deleteUnreferencedCopies),
-    watch(store, selectSendableEdits, (edits = {}) =>
-      uploads.replace(filesIn(edits).flatMap(file => (isUploading(file) && file.kept) || [])),
-    ),
     watch(store, selectAutosavesJson, () => scheduleAutosave(AUTOSAVE_DEBOUNCE_MS)),
     // Unlike the network state, a ready socket also signals the end of a server outage.
     socket.onReadyChange(isReady => isReady && syncAllEdits()),
     cancelAutosave,
-    () => uploads.replace([]),
   ];
 };

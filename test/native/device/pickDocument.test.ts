@@ -1,6 +1,6 @@
 import { createNativeError, nativeModules } from '../../support/native/nativeModules';
 import { writeCacheFile } from '../../support/native/expoFileSystem';
-import { pickDocument } from '../../../src/device/native/pickDocument';
+import { pickDocument, pickPhotoFiles } from '../../../src/device/native/pickDocument';
 
 jest.mock('expo-file-system', () => require('../../support/native/expoFileSystem').expoFileSystem);
 
@@ -23,6 +23,19 @@ test('a document is described by its local copy', async () => {
     mimeType: 'application/pdf',
     bytes: 4,
   });
+});
+
+test('several photo files keep their names', async () => {
+  const names = ['A102-1.jpg', 'A102-2.jpg'];
+  pick.mockResolvedValue(
+    names.map(name => ({ uri: `content://${name}`, name, type: 'image/jpeg' })),
+  );
+  keepLocalCopy.mockResolvedValue([
+    { status: 'success', localUri: writeCacheFile('document', 'JPEG') },
+  ]);
+
+  expect(await pickPhotoFiles()).toMatchObject(names.map(name => ({ kind: 'photo', name })));
+  expect(pick).toHaveBeenLastCalledWith(expect.objectContaining({ allowMultiSelection: true }));
 });
 
 test('a failed copy rejects with its cause', async () => {

@@ -34,15 +34,13 @@ export function SellerStats({ query }: { query: Query<DailyStats> }) {
               onPress={() => setOpenMetric(metric)}
               style={styles.metric}
             >
+              <Icon name={metricIcons[metric]} size={16} color="muted" />
               <Text variant="title" color="accent" numberOfLines={1} adjustsFontSizeToFit>
                 {total}
               </Text>
-              <Row gap="xs">
-                <Icon name={metricIcons[metric]} size={14} color="muted" />
-                <Text variant="caption" color="muted" numberOfLines={1}>
-                  {name}
-                </Text>
-              </Row>
+              <Text variant="caption" color="muted" numberOfLines={1}>
+                {name}
+              </Text>
             </Tap>
           );
         })}

@@ -5,4 +5,5 @@ export const metricIcons: Record<Metric, IconName> = {
   views: 'eye-outline',
   favourites: 'heart-outline',
   chats: 'chat-outline',
+  calls: 'phone-outline',
 };

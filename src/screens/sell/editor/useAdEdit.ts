@@ -6,6 +6,7 @@ import { useAppSelector, useAppStore } from '../../../hooks/store';
 import { useToast } from '../../../hooks/useToast';
 import { useWords } from '../../../i18n/format';
 import { useStack } from '../../../navigation/routes';
+import { selectUser } from '../../../store/account';
 import { hasChanges } from '../../../store/adEdit';
 import { closeEdit, syncEdit } from '../../../store/adEditActions';
 import { resumeEdit } from '../../../store/adEditRebase';
@@ -18,18 +19,21 @@ export function useAdEdit(kind: AdKind, ad: Ad | undefined, editKey: string | un
   const stack = useStack();
   const toast = useToast();
   const [key] = useState(() => editKey ?? nanoid());
-  const [initialEdit] = useState(() => resumeEdit(selectEdits(getState())[key], kind, ad));
+  const [defaults] = useState(() => ({ showPhone: !!selectUser(getState())?.showPhoneByDefault }));
+  const [initialEdit] = useState(() =>
+    resumeEdit(selectEdits(getState())[key], kind, ad, defaults),
+  );
   const edit = useAppSelector(
     state => (state.adEdits.openKeys.includes(key) && selectEdits(state)[key]) || initialEdit,
   );
 
   useLayoutEffect(() => {
-    dispatch(adEdits.opened({ key, kind, ad }));
+    dispatch(adEdits.opened({ key, kind, ad, defaults }));
     if (!ad) void dispatch(syncEdit(key));
     return () => {
       void dispatch(closeEdit(key));
     };
-  }, [dispatch, key, kind, ad]);
+  }, [dispatch, key, kind, ad, defaults]);
 
   useEffect(() => {
     if (edit.adId) stack.setParams({ id: edit.adId });

@@ -1,0 +1,13 @@
+import { stockPublishingEndpoints } from '@sikka/contract/stockPublishing';
+import { api, pagesThrough } from './api';
+
+export const stockPublishingApi = api
+  .enhanceEndpoints({ addTagTypes: ['DraftCheck'] })
+  .injectEndpoints({
+    endpoints: build => ({
+      checkedDrafts: build.infiniteQuery({
+        ...pagesThrough(stockPublishingEndpoints.checkDrafts),
+        providesTags: ['AdList', 'DraftCheck'],
+      }),
+    }),
+  });
