@@ -88,7 +88,7 @@ export function AdManager({ status, onStatusChange }: Props) {
             <UploadProgress />
             {!q && <SellerStats query={statsQuery} />}
             <StatusTabs status={status} counts={counts} onChange={onStatusChange} />
-            {!q && status === 'active' && <ConfirmAllRow />}
+            {!q && status === 'active' && loadedAds.length > 1 && <ConfirmAllRow />}
             {!q && carDraftCount > 1 && (
               <RowGroup>
                 <ListRow {...addPhotos} />
