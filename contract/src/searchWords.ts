@@ -20,6 +20,7 @@ import { labelOf, type Choice, type Language, type Topic } from './vocabulary';
 /** Every filter that picks from the vocabulary, with its topic. */
 export const choiceFilters = {
   ...carChoiceFilters,
+  drives: 'drive',
   priceRatings: 'priceRating',
   emirates: 'emirate',
   patterns: 'platePattern',
@@ -144,16 +145,21 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
     return model + generationLabel(found);
   }
 
-  function describeExcludedMakes() {
+  function describeExcludedMakes(): SearchPart[] {
     const formatMake = (name: string) => nameAmong(catalogue, name, language);
     const names = (filters.excludedMakes ?? []).map(formatMake);
     if (names.length <= MAX_EXCLUDED_MAKE_PARTS) {
       return each('excludedMakes', name => say('excludedMakes', formatMake(name)));
     }
     const firstNames = names.slice(0, 2).join(COMMA[language]);
-    return part('excludedMakes', say('manyExcludedMakes', firstNames, names.length - 2), () =>
-      withoutFilters(search, ['excludedMakes']),
-    );
+    return [
+      {
+        filter: 'excludedMakes',
+        words: say('excludedMakes', names.join(COMMA[language])),
+        label: capitalised(say('manyExcludedMakes', firstNames, names.length - 2)),
+        without: () => withoutFilters(search, ['excludedMakes']),
+      },
+    ];
   }
 
   return [

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { equipmentKeys } from './equipment';
+import { equipmentKeys, type Equipment } from './equipment';
 import { choice, typedNumber } from './fields';
 import type { Choice } from './vocabulary';
 
@@ -30,8 +30,6 @@ export const specFilterShape = {
 
 export const specFilters = z.strictObject(specFilterShape).partial();
 export type SpecFilters = z.output<typeof specFilters>;
-
-type Equipment = (typeof equipmentKeys)[number];
 
 /** A buyer who asks for the value accepts the key. */
 const impliedEquipment: Partial<Record<Equipment, Equipment>> = {

@@ -66,8 +66,9 @@ dd {
 .language-switch {
   flex: none;
   margin-inline-start: auto;
-  padding: 10px 16px;
+  padding: 12px;
   border-radius: 22px;
+  font-size: 0.875rem;
   background: var(--accentTint);
   color: var(--accent);
   font-weight: 600;

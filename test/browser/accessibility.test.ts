@@ -129,6 +129,7 @@ describe.each([
         [press('common.more'), press('report.title.ad')],
       ],
       ['Catalogue', '/catalogue', t('catalogue.intro')],
+      ['Find by specs', '/specs', t('catalogue.onSaleCount', { number: 0 })],
       ['Make', '/catalogue/BMW', 'X5'],
       ['Model', '/catalogue/Toyota/Camry', t('catalogue.trims')],
       ['Trim', `/trim/${trim.id}`, t('catalogue.viewAds')],

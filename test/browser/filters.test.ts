@@ -66,7 +66,7 @@ test('a monthly budget from More filters puts the payment on each card', async (
   await app.push('More filters');
   await app.field('Monthly payment up to').fill('1100');
   await app.push('Show results (1)');
-  await expectRemovable(app, ['Up to AED 1,100 a month']);
+  await expectRemovable(app, ['Up to AED 1,100 a month']);
   await app.sees('≈ AED 1,073/mo');
 });
 

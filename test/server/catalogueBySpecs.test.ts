@@ -35,6 +35,16 @@ test.each([
   );
 });
 
+test('the 0-100 bound keeps only the quicker trims', async () => {
+  const matches = await listAllMatches({ accelerationMax: 5 });
+  const trimNames = matches
+    .filter(match => match.modelName === 'G-Class')
+    .flatMap(match => match.trimNames);
+
+  expect(trimNames).toContain('AMG G 63');
+  expect(trimNames).not.toContain('G 500');
+});
+
 test('the count on sale is of the ads that have the specs', async () => {
   const patrol = { makeName: 'Nissan', modelName: 'Patrol', year: 2020 };
   await publishCar(server.member(), {

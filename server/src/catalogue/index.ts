@@ -22,7 +22,7 @@ export function catalogueFeature(context: Context): Feature {
       route(catalogueEndpoints.makes, () => ({ items: catalogue.makes() })),
       route(catalogueEndpoints.resolve, ({ query }) => describeCar(catalogue, trims, query.q)),
       route(catalogueEndpoints.trims, ({ query }) => trims.list(query)),
-      route(catalogueEndpoints.bySpecs, ({ query }) => findBySpecs(context, trims, query)),
+      route(catalogueEndpoints.bySpecs, ({ query }) => findBySpecs(context, query)),
 
       route(catalogueSpecEndpoints.get, ({ query }) => {
         const car = { trimName: null, generationId: null, trimId: null, year: null, ...query };

@@ -63,13 +63,6 @@ export function createTrims({ db, catalogue }: { db: Db; catalogue: NameLookup }
     listByGeneration: ({ id }: Generation) =>
       db.all<TrimRow>(`${SELECT_TRIMS} WHERE generationId = ? ORDER BY num`, id).flatMap(present),
 
-    listByGenerations(generations: Generation[]) {
-      const ids = JSON.stringify(generations.map(generation => generation.id));
-      return db
-        .all<TrimRow>(`${SELECT_TRIMS} WHERE ${IN_GENERATIONS} ORDER BY num`, { ids })
-        .flatMap(present);
-    },
-
     /** In the order of the sheets, which run from the base trim up. */
     list(query: TrimQuery) {
       const ids = JSON.stringify(generationsFor(query).map(generation => generation.id));

@@ -6,9 +6,10 @@ import { useWords } from '../../i18n/format';
 import { catalogueApi } from '../../store/api/catalogue';
 import { space } from '../../theme';
 import { MoreFilters } from '../search/filters/MoreFilters';
+import { ChoiceSection } from '../search/filters/options';
 import {
+  CountSection,
   EquipmentSection,
-  LayoutSections,
   PerformanceSections,
 } from '../search/filters/SpecSections';
 import { useFilterDraft } from '../search/filters/useFilterDraft';
@@ -41,7 +42,9 @@ export function SpecSearchScreen() {
 
   const sections = (
     <Column gap="lg" style={styles.sections}>
-      <LayoutSections form={form} />
+      <CountSection isScrollable {...form.getListProps('seatCounts')} />
+      <CountSection isScrollable {...form.getListProps('cylinderCounts')} />
+      <ChoiceSection isScrollable {...form.getListProps('drives')} />
       <MoreFilters
         search={withoutFilters(form.search, ['seatCounts', 'cylinderCounts', 'drives'])}
         placeholder={t('catalogue.moreSpecs')}

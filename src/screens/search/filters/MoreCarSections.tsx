@@ -5,7 +5,7 @@ import { COMMON_CAR_FILTERS, toNameOption } from './CarSections';
 import { MoreFilters } from './MoreFilters';
 import { ChoiceSection, OptionPicker } from './options';
 import { MonthlySection } from './ranges';
-import { EquipmentSection, LayoutSections, PerformanceSections } from './SpecSections';
+import { CountSection, EquipmentSection, PerformanceSections } from './SpecSections';
 import type { FormProps } from './useFilterForm';
 
 const CHOICE_FILTERS = ['accidentHistories', 'serviceHistories', 'warranties', 'colors'] as const;
@@ -20,7 +20,9 @@ export function MoreCarSections({ form }: FormProps) {
     >
       <MonthlySection form={form} />
       <ChoiceSection {...form.getListProps('priceRatings')} />
-      <LayoutSections form={form} />
+      <CountSection {...form.getListProps('seatCounts')} />
+      <CountSection {...form.getListProps('cylinderCounts')} />
+      <ChoiceSection {...form.getListProps('drives')} />
       <PerformanceSections form={form} />
       <EquipmentSection form={form} />
       {CHOICE_FILTERS.map(name => (

@@ -1,64 +1,40 @@
 import { equipment, equipmentKeys } from '@sikka/contract/equipment';
 import { formatCylinderCount, formatSeatCount } from '@sikka/contract/searchWords';
 import { MAX_SEAT_COUNT } from '@sikka/contract/specFilters';
-import { Row, Section, Strip } from '../../../components/ui';
+import { memo } from 'react';
+import { Section } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
-import { listChoiceOptions, OptionChips, OptionPicker, type Option } from './options';
+import { ChipSection, OptionPicker } from './options';
 import { AccelerationSection, PowerSection } from './ranges';
 import type { DraftProps, ListFilterProps } from './useFilterDraft';
 
-const COMMON_SEAT_COUNTS = [2, 4, 5, 6, 7, 8, MAX_SEAT_COUNT];
-const COMMON_CYLINDER_COUNTS = [3, 4, 5, 6, 8, 10, 12];
+/** `commonValues` are the most sought first, so that a scrolling row starts with them. */
+const countFilters = {
+  seatCounts: {
+    spec: 'seats',
+    commonValues: [5, 7, 8, 2, 4, 6, MAX_SEAT_COUNT],
+    formatCount: formatSeatCount,
+  },
+  cylinderCounts: {
+    spec: 'cylinders',
+    commonValues: [4, 6, 8, 12, 3, 5, 10],
+    formatCount: formatCylinderCount,
+  },
+} as const;
 
-const StripSection = ({
-  title,
-  ...chips
-}: ListFilterProps & { title: string; options: Option[] }) => (
-  <Section title={title}>
-    <Strip>
-      <Row role="group" aria-label={title}>
-        <OptionChips {...chips} />
-      </Row>
-    </Strip>
-  </Section>
-);
-
-/** Seats, cylinders and drive. */
-export function LayoutSections({ form }: DraftProps) {
-  const { t, format } = useWords();
-
-  // A typed search can choose an uncommon count, which needs a chip so that it can be removed.
-  const listCountOptions = (
-    commonCounts: number[],
-    formatCount: typeof formatSeatCount,
-    selectedCounts: number[] = [],
-  ) =>
-    [...new Set([...commonCounts, ...selectedCounts])].map(value => ({
+export const CountSection = memo(
+  (filter: ListFilterProps<keyof typeof countFilters> & { isScrollable?: boolean }) => {
+    const { t, format } = useWords();
+    const { spec, commonValues, formatCount } = countFilters[filter.name];
+    // A typed search can choose an uncommon count, which needs a chip so that it can be removed.
+    const values = new Set([...commonValues, ...(filter.selectedValues ?? [])]);
+    const options = [...values].map(value => ({
       value,
-      label: formatCount(value, format.language),
+      label: formatCount(Number(value), format.language),
     }));
-
-  const { seatCounts, cylinderCounts } = form.filters;
-  return (
-    <>
-      <StripSection
-        {...form.getListProps('seatCounts')}
-        title={t('specs.seats')}
-        options={listCountOptions(COMMON_SEAT_COUNTS, formatSeatCount, seatCounts)}
-      />
-      <StripSection
-        {...form.getListProps('cylinderCounts')}
-        title={t('specs.cylinders')}
-        options={listCountOptions(COMMON_CYLINDER_COUNTS, formatCylinderCount, cylinderCounts)}
-      />
-      <StripSection
-        {...form.getListProps('drives')}
-        title={t('specs.drive')}
-        options={listChoiceOptions('drive', format)}
-      />
-    </>
-  );
-}
+    return <ChipSection title={t(`specs.${spec}`)} options={options} {...filter} />;
+  },
+);
 
 export function PerformanceSections({ form }: DraftProps) {
   return (

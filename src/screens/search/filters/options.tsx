@@ -1,7 +1,7 @@
 import { formatNumber } from '@sikka/contract/format';
 import type { FilterValue } from '@sikka/contract/searchEdits';
 import { choiceFilters } from '@sikka/contract/searchWords';
-import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
+import { choicesOf } from '@sikka/contract/vocabulary';
 import { memo, useState } from 'react';
 import {
   Chip,
@@ -9,13 +9,14 @@ import {
   Row,
   Section,
   SelectField,
+  Strip,
   type IconName,
   type PickerOption,
 } from '../../../components/ui';
-import { useWords, type Format } from '../../../i18n/format';
+import { useWords } from '../../../i18n/format';
 import type { DraftProps, ListFilterProps } from './useFilterDraft';
 
-export interface Option {
+interface Option {
   value: FilterValue;
   label: string;
   icon?: IconName;
@@ -54,27 +55,33 @@ export function OptionChips({ name, options, selectedValues = [], counts, onTogg
   ));
 }
 
-export const ChipSection = ({ title, ...chips }: ChipsProps & { title: string }) => (
-  <Section title={title}>
-    <Row wrap role="group" aria-label={title}>
+interface ChipSectionProps extends ChipsProps {
+  title: string;
+  /** One row that scrolls sideways, instead of wrapping. */
+  isScrollable?: boolean;
+}
+
+export function ChipSection({ title, isScrollable, ...chips }: ChipSectionProps) {
+  const row = (
+    <Row wrap={!isScrollable} role="group" aria-label={title}>
       <OptionChips {...chips} />
     </Row>
-  </Section>
-);
-
-export const listChoiceOptions = (topic: Topic, format: Format) =>
-  choicesOf(topic).map(value => ({ value, label: format.label(topic, value) }));
+  );
+  return <Section title={title}>{isScrollable ? <Strip>{row}</Strip> : row}</Section>;
+}
 
 interface ChoiceProps extends ListFilterProps<keyof typeof choiceFilters> {
   icons?: Record<string, IconName>;
+  isScrollable?: boolean;
 }
 
 export const ChoiceSection = memo(({ icons, ...filter }: ChoiceProps) => {
   const { t, format } = useWords();
   const topic = choiceFilters[filter.name];
-  const options = listChoiceOptions(topic, format).map(option => ({
-    ...option,
-    icon: icons?.[option.value],
+  const options = choicesOf(topic).map(value => ({
+    value,
+    label: format.label(topic, value),
+    icon: icons?.[value],
   }));
   return <ChipSection title={t(`specs.${topic}`)} options={options} {...filter} />;
 });
