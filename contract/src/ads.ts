@@ -78,8 +78,11 @@ const details = {
   media: z.array(media),
   seller: publicUser,
   showPhone: z.boolean(),
-  /** Given only to signed-in readers, and only where the seller shows it. */
+  /** Given only where the seller shows it, and only to members whom they have not blocked. */
   phone: z.string().nullable(),
+  contactLimitEndsAt: timestamp
+    .optional()
+    .describe('Set while `phone` and the whole VIN are withheld by the reader’s daily allowance.'),
   /** The ad's web page. It responds with 404 unless a guest may see the ad. */
   shareUrl: z.string(),
   minOfferAed: z.int().nullable().default(null).describe('Null for everyone but the seller.'),

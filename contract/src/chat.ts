@@ -24,7 +24,8 @@ export const ATTACHMENTS_AT_ONCE = 60;
 const attachmentKinds = ['photo', 'video', 'file'] as const;
 
 const caution = z.enum(['code', 'card', 'link', 'cheque', 'receipt', 'deposit']);
-export type Caution = z.output<typeof caution>;
+const cautionDetail = z.enum(['overpayment', 'abroad']);
+export type Caution = z.output<typeof caution | typeof cautionDetail>;
 
 const words = z.object({
   kind: z.literal('text'),
@@ -50,6 +51,8 @@ const messageHeader = z.object({
   state: withFallback(z.literal('sent'), () => 'sent'),
   /** The scam that the message resembles. Only its recipient is told. */
   caution: caution.nullable(),
+  /** A narrower kind of `caution`, which has advice of its own. */
+  cautionDetail: cautionDetail.optional(),
 });
 
 const emptyMessage = messageHeader.extend({
@@ -106,6 +109,9 @@ const conversation = z
     partner: publicUser.nullable(),
     /** Whether the reader has blocked the partner. */
     blocked: z.boolean(),
+    blockedByPartner: z.boolean().default(false),
+    /** Whether a moderator has hidden the partner. */
+    partnerHidden: z.boolean().default(false),
     /** Whether the reader has archived it. A new message restores it. */
     archived: z.boolean().default(false),
     /** The latest of each. No earlier one is open. */

@@ -48,7 +48,8 @@ async function loadReturningSeller(server: SampleServer, { logins }: Market) {
 
 /** An account with a lookalike of a checked trader's name, and a mirrored copy of their photo. */
 async function loadImpostor(server: SampleServer, car: AdRow) {
-  const { call, media, settings } = server;
+  const { call, db, media, settings } = server;
+  db.run('DELETE FROM photo_hashes WHERE adId = ?', car.id);
   await indexPhotos(server, car.id);
   server.backdate(0);
   const impostor = signUp(server, 'impostor', 'Dune M0tors LLC');

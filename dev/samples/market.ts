@@ -54,8 +54,12 @@ export async function loadMarket(server: SampleServer): Promise<Market> {
   const listings = sampleListings();
   const mediaKeys = await uploadPhotos(server, listings);
   const ads = listings.map((listing, index) => place(server, listing, mediaKeys[index])).reverse();
-  // Cars of one shape and colour share their drawings, which would be flagged as copies.
-  server.db.run('DELETE FROM ad_check_queue');
+  // Cars of one shape share their drawings. Random hashes keep them from being flagged as copies.
+  server.db.run(
+    `INSERT INTO photo_hashes
+     SELECT key, holderId, createdAt, lower(hex(randomblob(16))), lower(hex(randomblob(16)))
+     FROM media WHERE holderId IS NOT NULL`,
+  );
   server.backdate(0);
 
   const account = (role: keyof typeof logins) => server.users.findOrCreate(logins[role].email);

@@ -41,6 +41,8 @@ export interface Events {
     body: string | null;
   };
   conversationRead: { conversationId: string; userId: string };
+  /** Someone whom the user has chatted with was hidden. */
+  partnerHidden: { userId: string; partnerId: string; conversationId: string };
   /** An accepted viewing starts soon. Emitted for each of its two members. */
   viewingDue: { userId: string; conversationId: string; adId: string; startsAt: number };
   /** An ad is no longer reserved. Emitted for each buyer who was waiting. */

@@ -1,3 +1,4 @@
+import type { ContactAccess } from './accounts/contactAccess';
 import type { AccountDeletion } from './accounts/deletion';
 import type { Sessions, SignIn } from './accounts/sessions';
 import type { Users } from './accounts/users';
@@ -33,6 +34,7 @@ export interface Context extends Parts, Core {
   users: Users;
   sessions: Sessions;
   accountDeletion: AccountDeletion;
+  contactAccess: ContactAccess;
   ads: Ads;
   cards: Cards;
   search: SearchService;

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { createContactAccess } from './accounts/contactAccess';
 import { createAccountDeletion } from './accounts/deletion';
 import { createSessions } from './accounts/sessions';
 import { createUsers } from './accounts/users';
@@ -34,6 +35,7 @@ async function createContext(parts: Parts): Promise<Context> {
     users,
     sessions,
     accountDeletion: createAccountDeletion({ ...core, media, users, sessions }),
+    contactAccess: createContactAccess(core),
     ads: createAds(core, catalogue, media),
     cards: createCards(core, catalogue, media),
     search: createSearch({ db, catalogue }),

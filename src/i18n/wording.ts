@@ -15,7 +15,7 @@ const wordingOf = (table: Table, code: string) =>
     .find(Boolean);
 
 /** "Try again in 20 minutes." */
-export function formatRetryDelay(delayMs: number) {
+function formatRetryDelay(delayMs: number) {
   const minutes = Math.max(1, Math.ceil(delayMs / MINUTE));
   return minutes < 60
     ? i18n.t('common.retryInMinutes', { count: minutes })
@@ -29,6 +29,10 @@ export function errorText(error: unknown) {
     wordingOf('errors', code) ?? wordingOf('problems', code) ?? i18n.t('common.errors.serverError');
   return retryAfterSeconds ? `${text} ${formatRetryDelay(retryAfterSeconds * SECOND)}` : text;
 }
+
+/** Says why an ad has no phone number or whole VIN, and until when. */
+export const formatContactLimit = (endsAt: string) =>
+  `${i18n.t('common.errors.tooManyContacts')} ${formatRetryDelay(Date.parse(endsAt) - Date.now())}`;
 
 export const problemText = (code: string) =>
   (wordingOf('problems', code) ?? i18n.t('common.problems.other')).replace(

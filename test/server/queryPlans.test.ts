@@ -19,9 +19,11 @@ const ALLOWED_SCANS = [
   /^SCAN (catalogue_state|ad_resolution|alert_index_state)$/,
   // One row for each filter and sort.
   /^SCAN search_field_layouts$/,
+  // Reference data of a few thousand rows.
+  /^SCAN trims$/,
   // Emptied continually by a background job.
   /^SCAN (broadcasts|price_rating_jobs|discarded_files|sign_in_codes)$/,
-  /^SCAN (search_backlog|hiding_backlog|ad_check_queue|hashing_backlog)$/,
+  /^SCAN (search_backlog|hiding_backlog|ad_check_queue|hashing_backlog|partner_change_backlog)$/,
 ];
 
 async function writeDataset(env) {

@@ -2,7 +2,6 @@ import type { Ad } from '@sikka/contract/ads';
 import { getShareUrl } from '@sikka/contract/share';
 import { isoTime } from '@sikka/contract/time';
 import { maskVin } from '@sikka/contract/vin';
-import { revealPhone } from '../accounts/revealPhone';
 import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
 import type { AdRow } from './adRow';
@@ -11,16 +10,21 @@ import { presentSpecs } from './specs';
 
 /** A whole ad, with as much as this viewer may know. */
 export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefined): Ad {
-  const { ads, cards, media, settings, users } = context;
+  const { ads, cards, contactAccess, media, now, settings, users } = context;
   const seller = users.get(ad.sellerId);
-  const isPhoneShown = ad.showPhone && ad.status === 'active';
+  const hasPhone = ad.showPhone === 1 && seller.phone !== null;
+  const isPhoneShown = hasPhone && ad.status === 'active';
+  const access = isPhoneShown || ad.vin ? contactAccess.request(seller, viewer) : undefined;
+  const isGranted = access?.status === 'granted';
   const details = {
     description: ad.description,
     language: ad.language,
     media: media.heldBy(ad.id).map(media.present),
     seller: users.toPublic(seller),
-    showPhone: ad.showPhone === 1 && seller.phone !== null,
-    phone: isPhoneShown ? revealPhone(seller, viewer) : null,
+    showPhone: hasPhone && access?.status !== 'blocked',
+    phone: isPhoneShown && isGranted ? seller.phone : null,
+    contactLimitEndsAt:
+      access?.status === 'limited' ? isoTime(now() + access.retryAfterMs) : undefined,
     shareUrl: getShareUrl(settings.publicUrl, ad.id),
     minOfferAed: viewer?.id === ad.sellerId ? ad.minOfferAed : null,
     hiddenReason: ad.hiddenReason,
@@ -35,7 +39,7 @@ export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefin
   return {
     ...cards.ofCar(ad),
     ...details,
-    vin: ad.vin && (viewer ? ad.vin : maskVin(ad.vin)),
+    vin: ad.vin && (isGranted ? ad.vin : maskVin(ad.vin)),
     stockNumber: viewer?.id === ad.sellerId ? ad.stockNumber : null,
     hasLoan: ad.hasLoan === null ? null : ad.hasLoan === 1,
     generationId: ad.generationId,

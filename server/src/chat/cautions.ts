@@ -8,6 +8,24 @@ const GIVE_AR = ar('ارسل|ترسل|طرش|تطرش|ابعث|ابعت|عط|ا�
 const PAY = en('pay|paying|payment|wire|(?:send|transfer)(?: me| us)? (?:aed ?)?\\d[\\d,]*k?');
 const PAY_AR = ar('ادفع|تدفع|دفع|حول|تحول|تحويل');
 const CODE_AR = ar('رمز|كود');
+const FORWARD = en('pass|forward|wire|remit|send|transfer|pay');
+const FORWARD_AR = ar('حول|تحول|تحويل|ادفع|تدفع|سدد|تسدد');
+const AMOUNT = en('\\d[\\d,]*(?:00|k)|money|amount|funds|payment');
+const SHIPPER = en(
+  '(?:shipping|freight|transport|logistics|pick.?up|cargo|courier|delivery) (?:agent|company|agency|firm)|shippers?|movers?|my agent',
+);
+const SHIPPER_AR = ar('(?:وكيل|شركه|مندوب|مكتب) (?:ال)?شحن|شركه (?:ال)?نقل|وكيلي|مندوب');
+const SURPLUS = en('extra|excess|surplus|difference|balance|remainder|rest|over.?payment');
+const SURPLUS_AR = ar('زياده|زايده?|اضافي|فرق|باقي');
+const ABROAD = en(
+  'abroad|overseas|off.?shore|oil rig|at sea|on a ship|deployed|stationed|relocated|moved (?:back )?to|(?:out of|outside|left|not in) (?:the )?(?:country|uae)',
+);
+const ABROAD_AR = ar(
+  'مسافره?|الخارج|انتقلت|في البحر|(?:خارج|برا|برع|(?:لست|مب|مش) في) (?:ال)?(?:دوله|بلاد|بلد|امارات)',
+);
+
+/** Both cues, anywhere in the message. */
+const matchBoth = (first: string, second: string) => `^(?=[^]*?${first})(?=[^]*?${second})`;
 
 /** The gravest first, because a message gets one caution. Any one cue raises it. */
 const cues: Record<Caution, string[]> = {
@@ -20,6 +38,20 @@ const cues: Record<Caution, string[]> = {
     ),
     en('(?:receive|received|get|got) an? (?:sms )?code|digits (?:you|u) (?:just )?received?'),
     inOrder(GIVE, en('code (?:that )?(?:i|we) (?:just |have )?sent')),
+    matchBoth(
+      en('code'),
+      en(
+        "(?:you|u)(?: are| r|['’]?re) (?:an? |the )?(?:real|legit\\w*|genuine|human|not an? (?:bot|scam\\w*))|verify",
+      ),
+    ),
+    en('(?:text|read|forward|screenshot|reply with) (?:me |us |of )?(?:back )?(?:the|that) code'),
+    en('(?:sent|send|sending) (?:you|u) an? code|code back|google voice'),
+    en(
+      '(?:pin|digit number) (?:you|u) (?:just )?(?:got|received?)|number in the (?:sms|text|message)',
+    ),
+    matchBoth(CODE_AR, ar('(?:اتاكد|نتاكد|تاكد|اتحقق|تحقق|اعرف) (?:من )?(?:انك|هويتك|اعلانك)')),
+    ar('(?:طرشت|ارسلت|بعثت) لك (?:ال)?(?:رمز|كود)|(?:رمز|كود) (?:ال)?(?:واتساب|واتس|مرسل)'),
+    ar('(?:رقم|رمز|كود) (?:اللي|الذي) في (?:الرساله|المسج)'),
     ar('(?:رمز|كود) (?:ال)?(?:تحقق|تفعيل|تاكيد|دخول)'),
     inOrder(CODE_AR, ar('وصل|يوصل|يصل|جاك|ياك|هاتف|جوال|تلفون|موبايل')),
     inOrder(ar('وصلك|يوصلك|يصلك|جاك'), CODE_AR),
@@ -42,7 +74,31 @@ const cues: Record<Caution, string[]> = {
     inOrder(PAY_AR, ar('رابط|لينك')),
     inOrder(ar('رابط|لينك'), ar('(?:استلام|تستلم) (?:ال)?(?:مبلغ|فلوس)')),
   ],
+  overpayment: [
+    inOrder(FORWARD, `${en('to')} (?:\\w+ ){0,2}${SHIPPER}`),
+    inOrder(
+      `(?:${FORWARD}|${en('give')}) the (?:${AMOUNT}|${SURPLUS})`,
+      en('to my(?! (?:bank|account))'),
+    ),
+    `${en('pay')} (?:my |the |our )?${SHIPPER}`,
+    matchBoth(
+      en('extra|excess|additional|on top|add|added|include[sd]?|pay (?:them|him)'),
+      SHIPPER,
+    ),
+    `${en('refund|return|(?:send|wire|transfer|pay) (?:me )?back')} (?:me )?(?:the |that )${SURPLUS}`,
+    inOrder(FORWARD, `${SURPLUS} back`),
+    en('over.?paid you|will over.?pay'),
+    inOrder(inOrder(en('sent|paid|transferred'), AMOUNT), en('by (?:mistake|accident)')),
+    matchBoth(`(?:${FORWARD_AR}|${SURPLUS_AR})`, SHIPPER_AR),
+    matchBoth(ar('رسوم (?:ال)?(?:شحن|نقل)'), ar('ضفت|اضفت|ساضيف|اضيف')),
+    `${ar('رجع|ترجع|ارجع|رد|ترد|اعد|تعيد')} (?:لي |المبلغ )*${SURPLUS_AR}`,
+    inOrder(ar('حولت|دفعت|مبلغ|الاف|الف'), ar('بالغلط|بالخطا')),
+  ],
   cheque: [
+    en("(?:bank(?:er)?(?:['’]?s)?|demand|certified) draft|money order"),
+    ar('(?:حواله|سحب|كمبياله) (?:بريديه|مصرفي)|درافت'),
+    inOrder(ar('حواله|شيك'), ar('بريد')),
+    inOrder(ar('ارسل|سارسل|طرش|اطرش'), ar('شيك')),
     en("cheques?|chq|(?:manager|cashier)['’]?s? check|(?:post.?dated|certified|by) check"),
     `${ar('شيك (?:مصدق|مدير|بنكي|موجل|ضمان|بالمبلغ)|شيكات')}|(?<![ء-ي])و?(?:بال|ال)شيك(?![ء-ي])`,
     // Alone, the word is also Gulf Arabic for "check it" and for "smart".
@@ -60,6 +116,22 @@ const cues: Record<Caution, string[]> = {
     inOrder(en('already paid|just paid|paid you'), en('receipt|screenshot|slip')),
     ar('(?:ايصال|وصل|اشعار|صوره|اثبات) (?:ال)?(?:تحويل|حواله|دفع|ايداع)'),
     ar('تم (?:التحويل|الايداع)|(?:تم تحويل|حولت|اودعت) ?(?:لك )?(?:ال)?(?:مبلغ|فلوس)'),
+  ],
+  abroad: [
+    en('western union|money ?gram'),
+    ar('و[ي]?سترن ?يوني[و]?ن|موني ?[جغ]رام'),
+    matchBoth(
+      ABROAD,
+      en(
+        'my agent|(?:shipping|logistics) company|ship (?:it|the)|courier|escrow|paypal|without seeing|bank details|(?:send|wire|transfer) (?:me |you )?the money',
+      ),
+    ),
+    matchBoth(
+      ABROAD_AR,
+      ar(
+        'وكيل|مندوب|شركه (?:ال)?شحن|بيانات حساب|اشحن|ساشحن|(?:حول|تحول|ساحول|احول) (?:لي |لك )?المبلغ',
+      ),
+    ),
   ],
   deposit: [
     `(?<!no |without |without a |without any |carbon |zero )${en('deposit')}`,

@@ -1,16 +1,21 @@
 import { chatFrames } from '@sikka/contract/chat';
+import { DAY } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
 import type { UserRow } from '../accounts/userRow';
-import { notFound, Refusal } from '../core/errors';
+import { LimitRefusal, notFound, Refusal } from '../core/errors';
+import { createDistinctQuota } from '../core/quota';
 import type { Context } from '../feature';
 import type { Blocks } from './blocks';
 import type { Membership, MemberState } from './rows';
 
 const MAX_UNREAD_LISTED = 500;
+const NEW_CONVERSATION_RATE = { limit: 100, windowMs: DAY };
 
 export type Conversations = ReturnType<typeof createConversations>;
 
-export function createConversations({ db, ads, live, events, now }: Context, blocks: Blocks) {
+export function createConversations(context: Context, blocks: Blocks) {
+  const { db, ads, live, events, now } = context;
+  const startQuota = createDistinctQuota(context, NEW_CONVERSATION_RATE);
   let recency = db.number('SELECT max(recency) FROM conversations');
 
   /** The one rule for who may read a conversation or write to it. */
@@ -53,20 +58,24 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
     }
   }
 
+  const countReceived = (id: string, userId: string, afterSeq: number, upToSeq: number) =>
+    db.number(
+      `SELECT count(*) FROM messages
+       WHERE conversationId = ? AND seq > ? AND seq <= ? AND authorId IS NOT ?
+         AND proposalEvent IS NOT 'autoDeclined'`,
+      [id, afterSeq, upToSeq, userId],
+    );
+
   function markRead(id: string, userId: string, upToSeq: number) {
     const { side, partnerId, lastSeq, readSeq } = getMemberState(id, userId);
     const seq = Math.min(upToSeq, lastSeq);
     if (seq <= readSeq) return;
     // Counting the rest instead would cost each receipt as much as the whole conversation.
-    const newlyReadCount = db.number(
-      `SELECT count(*) FROM messages
-       WHERE conversationId = ? AND seq > ? AND seq <= ? AND authorId IS NOT ?
-         AND proposalEvent IS NOT 'autoDeclined'`,
-      [id, readSeq, seq, userId],
-    );
+    const newlyReadCount = countReceived(id, userId, readSeq, seq);
     const unreadCount = db.number(
-      `UPDATE conversations SET ${side}ReadSeq = :seq, ${side}Unread = ${side}Unread - :newlyReadCount
-         WHERE id = :id RETURNING ${side}Unread`,
+      `UPDATE conversations SET ${side}ReadSeq = :seq,
+         ${side}Unread = max(0, ${side}Unread - :newlyReadCount)
+       WHERE id = :id RETURNING ${side}Unread`,
       { id, seq, newlyReadCount },
     );
     tellUnread(userId, { id, readSeq: seq, unreadCount });
@@ -100,6 +109,11 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
         throw new Refusal(409, 'adClosed', 'Only an active ad starts new conversations.');
       }
       blocks.requireNone(buyer.id, ad.sellerId);
+      const retryAfterMs = startQuota.consume(buyer.mailbox, adId);
+      if (retryAfterMs > 0) {
+        const message = 'The daily allowance of new conversations is used up.';
+        throw new LimitRefusal(retryAfterMs, 'tooManyConversations', message);
+      }
       const id = randomUUID();
       db.run(
         `INSERT INTO conversations (id, adId, adKind, buyerId, sellerId, recency, createdAt)
@@ -133,6 +147,14 @@ export function createConversations({ db, ads, live, events, now }: Context, blo
       ),
 
     markRead,
+
+    /** A hidden partner's messages do not count as unread until the partner is restored. */
+    recountUnread({ id, side, userId, readSeq, lastSeq }: Membership, isPartnerHidden: boolean) {
+      const unreadCount = isPartnerHidden ? 0 : countReceived(id, userId, readSeq, lastSeq);
+      db.run(`UPDATE conversations SET ${side}Unread = ? WHERE id = ?`, unreadCount, id);
+      if (live.isConnected(userId)) tellUnread(userId, { id, readSeq, unreadCount });
+      if (isPartnerHidden) events.emit('conversationRead', { conversationId: id, userId });
+    },
 
     setArchived(id: string, userId: string, isArchived: boolean) {
       const { side, lastSeq } = getMemberState(id, userId);

@@ -8,6 +8,7 @@ import { createConversations } from './conversations';
 import { createDelivery } from './delivery';
 import { createChatErasure } from './erasure';
 import { createGroupCommit } from './groupCommit';
+import { watchHiddenPartners } from './hiddenPartners';
 import { createMessages } from './messages';
 import { scheduleProposalJobs } from './proposals/jobs';
 import { createProposals } from './proposals/proposals';
@@ -54,6 +55,7 @@ export function chatFeature(context: Context): Feature {
     ],
 
     listeners: [
+      watchHiddenPartners(context, conversations),
       onEvent('adsChanged', ({ changes }) =>
         conversations.announceAdChanges(
           changes.flatMap(({ before }) => (before?.publishedAt ? before.id : [])),

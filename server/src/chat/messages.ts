@@ -50,7 +50,9 @@ export function createMessages(context: Context, conversations: Conversations, b
   /** Both members get the same frame, unless it has a caution, which only the recipient sees. */
   function sendToMembers(message: Message, authorId: string, recipientId: string) {
     if (message.caution) {
-      live.send(authorId, chatFrames.message, { message: { ...message, caution: null } });
+      live.send(authorId, chatFrames.message, {
+        message: { ...message, caution: null, cautionDetail: undefined },
+      });
       live.send(recipientId, chatFrames.message, { message });
     } else {
       live.sendToAll([authorId, recipientId], chatFrames.message, { message });

@@ -1,4 +1,4 @@
-import { NO_CONTENT, type Conversation, type Message } from '@sikka/contract/chat';
+import { NO_CONTENT, type Caution, type Conversation, type Message } from '@sikka/contract/chat';
 import type { Proposal } from '@sikka/contract/proposals';
 import { isoTime } from '@sikka/contract/time';
 import type { UserRow } from '../accounts/userRow';
@@ -33,6 +33,12 @@ function presentContent({ media }: Context, row: MessageRow, { file, proposal }:
   }
 }
 
+function presentCaution(caution: Caution | null): Pick<Message, 'caution' | 'cautionDetail'> {
+  if (caution === 'overpayment') return { caution: 'receipt', cautionDetail: caution };
+  if (caution === 'abroad') return { caution: 'deposit', cautionDetail: caution };
+  return { caution };
+}
+
 export const presentMessage = (
   context: Context,
   row: MessageRow,
@@ -47,8 +53,9 @@ export const presentMessage = (
   ...presentContent(context, row, references),
   sentAt: isoTime(row.sentAt),
   state: 'sent',
-  caution:
+  ...presentCaution(
     row.authorId === readerId ? null : cautionFor(row.body ?? references.file?.fileName ?? ''),
+  ),
 });
 
 /** Shows the messages of a deleted account as they will be once its erasure has reached them. */
@@ -97,6 +104,13 @@ export function conversationPresenter(context: Context, rows: Membership[], read
     reader.id,
     JSON.stringify(partnerIds),
   );
+  const partnerStates = db.all<{ id: string; isHidden: 0 | 1; hasBlockedReader: 0 | 1 }>(
+    `SELECT id, hiddenReason IS NOT NULL AS isHidden,
+       EXISTS (SELECT 1 FROM blocks WHERE blockerId = id AND blockedId = ?) AS hasBlockedReader
+     FROM existing_users WHERE id IN (SELECT value FROM json_each(?))`,
+    reader.id,
+    JSON.stringify(partnerIds),
+  );
   const lastRows = db.all<MessageRow>(
     `SELECT messages.* FROM conversations CROSS JOIN messages ON conversationId = id AND seq = lastSeq
      WHERE id IN (SELECT value FROM json_each(?))`,
@@ -115,6 +129,7 @@ export function conversationPresenter(context: Context, rows: Membership[], read
   return (row: Membership): Conversation => {
     const lastMessage = lastMessages.find(message => message.conversationId === row.id) ?? null;
     const proposals = latestProposals.filter(proposal => proposal.conversationId === row.id);
+    const partnerState = partnerStates.find(({ id }) => id === row.partnerId);
     return {
       id: row.id,
       externalChatId: row.id,
@@ -125,6 +140,8 @@ export function conversationPresenter(context: Context, rows: Membership[], read
       sellerId: row.sellerId,
       partner: partners.get(row.partnerId ?? '') ?? null,
       blocked: blockedIds.includes(row.partnerId),
+      blockedByPartner: partnerState?.hasBlockedReader === 1,
+      partnerHidden: partnerState?.isHidden === 1,
       archived: row.isArchived === 1,
       offer: proposals.find(proposal => proposal.kind === 'offer'),
       viewing: proposals.find(proposal => proposal.kind === 'viewing'),

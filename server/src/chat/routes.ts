@@ -20,6 +20,11 @@ export function chatRoutes(
   const presentOne = (row: Membership, reader: UserRow) =>
     conversationPresenter(context, [row], reader)(row);
 
+  function announceBlockChange(blockerId: string, blockedId: string) {
+    conversations.announceChange({ userId: blockerId, partnerId: blockedId });
+    conversations.announceChange({ partnerId: blockerId, userId: blockedId });
+  }
+
   return [
     route(chatEndpoints.start, ({ user, body }) =>
       presentOne(conversations.start(body.adId, user), user),
@@ -65,11 +70,11 @@ export function chatRoutes(
         blocks.add(user.id, params.userId);
         transitions.closeBetween(user.id, params.userId);
       });
-      conversations.announceChange({ userId: user.id, partnerId: params.userId });
+      announceBlockChange(user.id, params.userId);
     }),
     route(chatEndpoints.unblock, ({ user, params }) => {
       blocks.lift(user.id, params.userId);
-      conversations.announceChange({ userId: user.id, partnerId: params.userId });
+      announceBlockChange(user.id, params.userId);
     }),
   ];
 }

@@ -64,6 +64,9 @@ export function notificationsFeature(context: Context): Feature {
       onEvent('reservationReleased', ({ userId, conversationId, adId }) =>
         notify(userId, { kind: 'availableAgain', adId, chatId: conversationId }),
       ),
+      onEvent('partnerHidden', ({ userId, partnerId, conversationId }) =>
+        notify(userId, { kind: 'partnerHidden', senderId: partnerId, chatId: conversationId }),
+      ),
       onEvent('licenceDecided', ({ traderId, rejectionReason }) => {
         notify(traderId, { kind: 'licence', rejectionReason });
       }),

@@ -20,6 +20,7 @@ export const kindPolicies: Record<Notice['kind'], KindPolicy> = {
   viewingReminder: { switchName: 'chats', isImportant: true },
   availableAgain: { switchName: 'chats', isImportant: true },
   moderation: { isImportant: true },
+  partnerHidden: { isImportant: true },
   unconfirmedAds: { isImportant: true },
   reviewInvitation: { isImportant: true },
   review: { isImportant: true },
@@ -27,5 +28,7 @@ export const kindPolicies: Record<Notice['kind'], KindPolicy> = {
 };
 
 /** The `kind` in a reply. Release 0.1.0 rejects a whole list that has a kind it does not know. */
-export const getReplyKind = (kind: Notice['kind']) =>
-  kind === 'viewingReminder' || kind === 'availableAgain' ? 'alert' : kind;
+export function getReplyKind(kind: Notice['kind']) {
+  if (kind === 'partnerHidden') return 'moderation';
+  return kind === 'viewingReminder' || kind === 'availableAgain' ? 'alert' : kind;
+}

@@ -13,6 +13,7 @@ export type Notice =
   // Not `conversationId`, under which the chat's next message would overwrite the notice.
   | { kind: 'viewingReminder'; adId: string; chatId: string; startsAt: number }
   | { kind: 'availableAgain'; adId: string; chatId: string }
+  | { kind: 'partnerHidden'; senderId: string; chatId: string }
   | { kind: 'licence'; rejectionReason: string | null }
   | ({ kind: 'unconfirmedAds' } & Omit<Events['adsUnconfirmed'], 'sellerId'>)
   | { kind: 'reviewInvitation'; adId: string; senderId: string }

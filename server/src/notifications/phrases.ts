@@ -7,6 +7,8 @@ const en = {
   priceDrop: (amount: string) => `Price dropped by ${amount}`,
   viewingReminder: 'Viewing reminder',
   availableAgain: 'No longer reserved',
+  partnerHidden: (name: string) => `We suspended ${name}`,
+  sendNothing: 'You chatted with this account. Do not send it money, codes or documents.',
   sent: {
     photo: 'Sent a photo',
     video: 'Sent a video',
@@ -67,6 +69,8 @@ const ar: typeof en = {
   priceDrop: amount => `انخفض السعر ${amount}`,
   viewingReminder: 'تذكير بموعد المعاينة',
   availableAgain: 'لم تعد محجوزة',
+  partnerHidden: name => `أوقفنا حساب ${name}`,
+  sendNothing: 'سبق أن راسلت هذا الحساب. لا ترسل إليه مالًا أو رموزًا أو مستندات.',
   sent: { photo: 'صورة', video: 'مقطع فيديو', file: 'ملف', location: 'موقع على الخريطة' },
   adCount: count => `عدد الإعلانات: ${count}`,
   unconfirmedAds: {

@@ -79,6 +79,8 @@ export function wordingOf(
       );
     case 'availableAgain':
       return saying(say.availableAgain, offer, appLinks.chat(notice.chatId));
+    case 'partnerHidden':
+      return saying(say.partnerHidden(personName), [say.sendNothing], appLinks.chat(notice.chatId));
     case 'licence':
       return notice.rejectionReason === null
         ? saying(say.licence.approved, [say.licence.badgeShown], appLinks.licence)

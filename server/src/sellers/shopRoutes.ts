@@ -2,9 +2,9 @@ import { PAGE_SIZE } from '@sikka/contract/limits';
 import { shareEndpoints } from '@sikka/contract/share';
 import { shopEndpoints } from '@sikka/contract/shops';
 import { requireTrader } from '../accounts/requireTrader';
-import { revealPhone } from '../accounts/revealPhone';
 import { isOnboarded, type UserRow } from '../accounts/userRow';
 import { visibleSeller } from '../accounts/visibleSeller';
+import { LimitRefusal } from '../core/errors';
 import type { Context } from '../feature';
 import { route } from '../http/route';
 import { getRequestLanguage, sendMessagePage } from '../share/messagePage';
@@ -18,7 +18,7 @@ const hasPublicShop = (user: UserRow) =>
   user.sellerType === 'trader' && user.hiddenReason === null && isOnboarded(user);
 
 export function createShopRoutes(context: Context) {
-  const { db, cards, events, settings, users } = context;
+  const { db, cards, contactAccess, events, settings, users } = context;
   const pageHeaders = createPageHeaders(settings.publicUrl);
 
   function readShopPage(seller: UserRow) {
@@ -44,7 +44,12 @@ export function createShopRoutes(context: Context) {
     route(shopEndpoints.revealPhone, ({ user, params }) => {
       const seller = visibleSeller(context, params.id, user);
       const isShown = hasPublicShop(seller) && presentShop(db, seller).showPhone;
-      const phone = isShown ? revealPhone(seller, user) : null;
+      const access = isShown ? contactAccess.request(seller, user) : undefined;
+      if (access?.status === 'limited') {
+        const message = 'The daily allowance of sellers’ phone numbers is used up.';
+        throw new LimitRefusal(access.retryAfterMs, 'tooManyContacts', message);
+      }
+      const phone = access?.status === 'granted' ? seller.phone : null;
       if (phone) events.emit('shopContacted', { sellerId: seller.id, buyerId: user.id });
       return { phone };
     }),

@@ -69,6 +69,9 @@ export const chat = {
     blockTitle: 'Block {{name}}?',
     blockIntro: 'They will not be able to message you in any chat. You can lift this in Settings.',
     unblocked: 'Block lifted',
+    suspended: 'Account suspended',
+    suspendedWarning:
+      'Do not send this person money, codes or documents, here or anywhere else. If you have already paid, call your bank and the police.',
     youBlocked: 'You blocked this person.',
     blockedPeople: 'Blocked people',
     noBlocksTitle: 'Nobody is blocked',
@@ -80,14 +83,21 @@ export const chat = {
       code: 'Never share a code sent to your phone. It opens your bank or your account.',
       card: 'Nobody needs your card details to pay you. Do not share them.',
       link: 'Do not pay or enter card details through a link. Sikka never sends one.',
-      cheque: 'Even a manager’s cheque can be forged. Hand nothing over until it clears.',
+      cheque:
+        'Even a bank draft or a manager’s cheque can be forged. Hand nothing over until it clears.',
       receipt: 'Receipts are easy to forge. Check that the money is in your own account.',
+      overpayment:
+        'Paying extra is a known scam: their payment is fake. Never pass money on or send any back.',
+      abroad:
+        'Scammers often say that they are abroad. Meet in person, and never use Western Union or the like.',
       deposit: 'Pay no deposit before you have met the seller and seen the ownership papers.',
     },
     errors: {
       blocked: 'This person is not taking messages from you.',
       blockedByYou: 'You blocked this person. Unblock them to write.',
       tooManyMessages: 'You have reached today’s limit for messages. Try again tomorrow.',
+      tooManyConversations:
+        'You have reached the daily limit for new chats. Your other chats still work.',
       partnerGone: 'This person has deleted their account.',
       partnerHidden: 'This person’s account is suspended.',
       adClosed: 'This ad is no longer open to new chats.',
@@ -168,6 +178,9 @@ export const chat = {
     blockTitle: 'هل تريد حظر {{name}}؟',
     blockIntro: 'لن تصلك رسائل هذا الشخص في أي محادثة. يمكنك إلغاء الحظر من الإعدادات.',
     unblocked: 'تم إلغاء الحظر',
+    suspended: 'حساب موقوف',
+    suspendedWarning:
+      'لا ترسل إلى هذا الشخص مالًا أو رموزًا أو مستندات، هنا أو في أي مكان آخر. وإن كنت قد دفعت فاتصل بمصرفك وبالشرطة.',
     youBlocked: 'لقد حظرت هذا الشخص.',
     blockedPeople: 'المحظورون',
     noBlocksTitle: 'لم تحظر أحدًا',
@@ -183,14 +196,19 @@ export const chat = {
       code: 'لا تشارك أي رمز يصل إلى هاتفك، فهو يفتح حسابك أو حسابك البنكي.',
       card: 'لا يحتاج أحد إلى بيانات بطاقتك ليدفع لك. لا تشاركها.',
       link: 'لا تدفع ولا تُدخل بيانات بطاقتك عبر رابط. سكة لا ترسل روابط دفع.',
-      cheque: 'حتى الشيك المصدّق قد يكون مزوّرًا. لا تسلّم شيئًا قبل تحصيله.',
+      cheque: 'حتى الشيك المصدّق والحوالة المصرفية يمكن تزويرهما. لا تسلّم شيئًا قبل تحصيل المبلغ.',
       receipt: 'تزوير الإيصالات سهل. تأكد بنفسك من وصول المبلغ إلى حسابك.',
+      overpayment: 'دفع مبلغ زائد حيلة معروفة والدفعة مزيّفة. لا تحوّل مالًا إلى أحد ولا تُرجع أي فرق.',
+      abroad:
+        'كثيرًا ما يدّعي المحتال أنه خارج الدولة. قابله شخصيًا ولا تستخدم ويسترن يونيون وأمثالها.',
       deposit: 'لا تدفع عربونًا قبل أن تقابل البائع وترى أوراق الملكية.',
     },
     errors: {
       blocked: 'هذا الشخص لا يستقبل رسائلك.',
       blockedByYou: 'لقد حظرت هذا الشخص. ألغِ الحظر لتراسله.',
       tooManyMessages: 'وصلت إلى الحد اليومي للرسائل. حاول مرة أخرى غداً.',
+      tooManyConversations:
+        'وصلت إلى الحد اليومي للمحادثات الجديدة، ومحادثاتك الحالية ما زالت متاحة.',
       partnerGone: 'حذف هذا الشخص حسابه.',
       partnerHidden: 'تم إيقاف حساب هذا الشخص.',
       adClosed: 'لم يعد هذا الإعلان يستقبل محادثات جديدة.',

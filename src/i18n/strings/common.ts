@@ -60,6 +60,8 @@ export const common = {
       accountHidden: 'Your account is suspended, so it cannot post or chat.',
       profileIncomplete: 'Add your name to your profile first.',
       tooManyRequests: 'That was a lot at once.',
+      tooManyContacts:
+        'You have reached the daily limit for phone numbers and full VINs. You can still chat.',
       fileTooLarge: 'This file is too large.',
       tooManyPixels: 'This photo is too large. Choose a smaller one.',
       unsupportedMedia: 'This kind of file cannot be used here.',
@@ -159,6 +161,8 @@ export const common = {
       accountHidden: 'حسابك موقوف، فلا يمكنه النشر أو المراسلة.',
       profileIncomplete: 'أضف اسمك إلى ملفك أولًا.',
       tooManyRequests: 'طلبات كثيرة في وقت قصير.',
+      tooManyContacts:
+        'وصلت إلى الحد اليومي لأرقام الهواتف وأرقام الهياكل الكاملة، وما زالت المراسلة متاحة.',
       fileTooLarge: 'حجم الملف كبير جدًا.',
       tooManyPixels: 'الصورة كبيرة جدًا. اختر صورة أصغر.',
       unsupportedMedia: 'لا يمكن استخدام هذا النوع من الملفات هنا.',

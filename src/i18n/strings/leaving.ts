@@ -1,3 +1,5 @@
+import { RETAINED_CASE_DAYS } from '@sikka/contract/reports';
+
 export const leaving = {
   en: {
     title: 'Delete account',
@@ -11,6 +13,7 @@ export const leaving = {
       attachments: 'Attachments and pins that you sent',
       chats: 'The other side keeps a chat’s text, under “Deleted user”',
       reports: 'Reports that you made, without your name or note',
+      cases: `Any open reports about you, for ${RETAINED_CASE_DAYS} days`,
     },
     barred: 'Your account is suspended, so this e-mail address will not be able to sign up again.',
     action: 'Delete my account',
@@ -31,6 +34,7 @@ export const leaving = {
       attachments: 'المرفقات والمواقع التي أرسلتها',
       chats: 'يحتفظ الطرف الآخر بنص المحادثة باسم «مستخدم محذوف»',
       reports: 'بلاغاتك، دون اسمك وملاحظاتك',
+      cases: `أي بلاغات مفتوحة عنك، لمدة ${RETAINED_CASE_DAYS} يومًا`,
     },
     barred: 'حسابك موقوف، لذا لن يمكن التسجيل بهذا البريد مرة أخرى.',
     action: 'احذف حسابي',

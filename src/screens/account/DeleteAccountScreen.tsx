@@ -30,6 +30,7 @@ const consequences = {
   kept: [
     ['chats', 'chat-outline'],
     ['reports', 'flag-outline'],
+    ['cases', 'shield-search'],
   ],
 } as const;
 

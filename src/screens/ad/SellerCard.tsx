@@ -2,9 +2,10 @@ import type { Ad } from '@sikka/contract/ads';
 import { StyleSheet } from 'react-native';
 import { FollowButton } from '../../components/saved/FollowButton';
 import { SellerLine, useSellerSummary } from '../../components/SellerLine';
-import { Avatar, Button, Card, Column, Row, Tap, Text } from '../../components/ui';
+import { Avatar, Button, Card, Column, Notice, Row, Tap, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
+import { formatContactLimit } from '../../i18n/wording';
 import { useStack } from '../../navigation/routes';
 import { space } from '../../theme';
 import { articles } from '../legal/articles';
@@ -60,7 +61,11 @@ export function SellerCard({ ad }: { ad: Ad }) {
         <ProfileLink seller={ad.seller} />
         <FollowButton sellerId={ad.sellerId} />
       </Row>
-      {ad.showPhone && ad.status === 'active' && !isOwnAd && <ContactButtons ad={ad} />}
+      {ad.contactLimitEndsAt ? (
+        <Notice text={formatContactLimit(ad.contactLimitEndsAt)} />
+      ) : (
+        ad.showPhone && ad.status === 'active' && !isOwnAd && <ContactButtons ad={ad} />
+      )}
       {!isOwnAd && <SafetyLink />}
     </Card>
   );

@@ -19,11 +19,12 @@ export function ChatHeader({ conversation }: { conversation: Conversation }) {
     partner?.id === sellerId
       ? dotted(rating && `★ ${rating}`, format.label('sellerType', partner.sellerType))
       : t('chat.buyer');
+  const subtitle = conversation.partnerHidden ? t('chat.suspended') : standing;
 
   return (
     // Its colour reaches up behind the status bar.
     <View style={[styles.header, { marginTop: -top, paddingTop: top }]}>
-      <Header title={partnerName(conversation)} subtitle={partner ? standing : undefined}>
+      <Header title={partnerName(conversation)} subtitle={partner ? subtitle : undefined}>
         <ChatMenu conversation={conversation} />
       </Header>
       <View style={styles.subject}>

@@ -13,6 +13,8 @@ export function ChatMenu({ conversation }: { conversation: Conversation }) {
   const archive = useArchiveItem(conversation);
   const { partner } = conversation;
   if (!partner) return <MenuButton title={t('chat.deletedUser')} items={[archive]} />;
+  if (conversation.partnerHidden)
+    return <MenuButton title={partner.displayName} items={[archive]} />;
 
   const profile: MenuItem = {
     icon: 'account-outline',

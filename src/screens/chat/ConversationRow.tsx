@@ -59,7 +59,8 @@ export function ConversationRow({ conversation, isGrouped }: Props) {
   const offerLabel =
     offer && dotted(format.aed(offer.amountAed), t(`deals.statuses.${offer.status}`));
   const name = partnerName(conversation);
-  const subject = ad ? format.title(ad) : t('chat.adRemoved');
+  const adName = ad ? format.title(ad) : t('chat.adRemoved');
+  const subject = conversation.partnerHidden ? t('chat.suspended') : adName;
   const unread = unreadCount > 0;
 
   return (
@@ -80,7 +81,7 @@ export function ConversationRow({ conversation, isGrouped }: Props) {
               {clockOrDay(activeAt(conversation))}
             </Text>
           </Row>
-          {!isGrouped && (
+          {(!isGrouped || conversation.partnerHidden) && (
             <Text variant="caption" weight="medium" color="muted" numberOfLines={1}>
               {subject}
             </Text>

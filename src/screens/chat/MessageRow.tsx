@@ -67,7 +67,7 @@ export function MessageRow({ entry, mark }: BubbleProps) {
           <Notice
             tone="warning"
             icon="shield-alert-outline"
-            text={t(`chat.cautions.${entry.caution}`)}
+            text={t(`chat.cautions.${entry.cautionDetail ?? entry.caution}`)}
           />
         </View>
       )}

@@ -1,7 +1,7 @@
 import type { Conversation } from '@sikka/contract/chat';
 import { useUser } from '../../hooks/store';
 
-export function useCanWrite({ partner, blocked }: Conversation) {
+export function useCanWrite({ partner, partnerHidden, blocked, blockedByPartner }: Conversation) {
   const user = useUser();
-  return !!partner && !blocked && !user?.hiddenReason;
+  return !!partner && !partnerHidden && !blocked && !blockedByPartner && !user?.hiddenReason;
 }

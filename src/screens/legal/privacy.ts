@@ -1,5 +1,10 @@
 import { HISTORY_LENGTH } from '@sikka/contract/history';
-import { COPIED_MESSAGES, COPY_LIFE_DAYS } from '@sikka/contract/reports';
+import {
+  COPIED_MESSAGES,
+  COPY_LIFE_DAYS,
+  HIDDEN_ITEM_DAYS,
+  RETAINED_CASE_DAYS,
+} from '@sikka/contract/reports';
 import type { Article } from './article';
 
 /** Every sentence states what the code does. Change it with any change to what is kept or shown. */
@@ -31,12 +36,12 @@ export const privacy: Article = {
       en: [
         'What others see',
         'Anyone can see your name, photo, seller type, joining date, rating, reviews and published ads, with their earlier prices. A published ad and a shop front also have a public web page. Guests do not see the last six characters of a VIN. Moderators can also open drafts and hidden items.',
-        'Sikka shows your e-mail address to no other user or moderator. Signed-in users see your phone number only on the ads and the shop front where you show it. The location is removed from the photos and videos that you post.',
+        'Sikka shows your e-mail address to no other user or moderator. Members whom you have not blocked see your phone number, only on the ads and the shop front where you show it. The location is removed from the photos and videos that you post.',
       ],
       ar: [
         'ما يراه الآخرون',
         'يرى الجميع اسمك وصورتك ونوع البائع وتاريخ انضمامك وتقييمك وما كتبته من تقييمات، وإعلاناتك المنشورة مع أسعارها السابقة. ولكل إعلان منشور وواجهة معرض صفحة عامة على الويب. لا يرى الزوار آخر ست خانات من رقم الهيكل. ويمكن للمشرفين أيضًا فتح المسودات والمحتوى المخفي.',
-        'لا تعرض سكة بريدك الإلكتروني لأي مستخدم أو مشرف. يرى المسجّلون رقم هاتفك فقط حيث تُظهره، في إعلاناتك أو واجهة معرضك. ويُزال الموقع الجغرافي من الصور والفيديوهات التي تنشرها.',
+        'لا تعرض سكة بريدك الإلكتروني لأي مستخدم أو مشرف. يرى الأعضاء الذين لم تحظرهم رقم هاتفك فقط حيث تُظهره، في إعلاناتك أو واجهة معرضك. ويُزال الموقع الجغرافي من الصور والفيديوهات التي تنشرها.',
       ],
     },
     {
@@ -46,12 +51,16 @@ export const privacy: Article = {
         'Chats are stored on Sikka’s server and are not end-to-end encrypted. In the app, only a chat’s two members can open it. Messages are checked automatically for signs of a scam, to warn their reader.',
         'Offers and viewings are shown only to the chat’s two members. Others see only that an ad is reserved. A seller’s lowest offer is shown to nobody else.',
         `A report shows moderators your name and a copy of the reported text. From a chat, that is the reported person’s last ${COPIED_MESSAGES} text messages. The copy is erased ${COPY_LIFE_DAYS} days after the report closes. Nobody is told who reported them.`,
+        'Published ads, their photos, names and reviews are checked automatically for copies and signs of fraud. A match goes to a moderator, who decides. Moderators see which accounts share a mailbox, but not its address.',
+        `When a moderator hides an ad or an account, Sikka keeps the ad’s title, the reason, and hashes of the photos, VIN, plate and phone numbers, to recognise them again. They stay for ${HIDDEN_ITEM_DAYS} days or until it is restored, even if it is deleted.`,
       ],
       ar: [
         'المحادثات والبلاغات',
         'تُحفظ المحادثات على خادم سكة وليست مشفّرة بين الطرفين. لا يفتح المحادثة في التطبيق إلا طرفاها. تُفحص الرسائل آليًا بحثًا عن علامات الاحتيال لتحذير قارئها.',
         'لا يرى العروض ومواعيد المعاينة إلا طرفا المحادثة، ويرى غيرهما علامة الحجز فقط. ولا يظهر أقل عرض يقبله البائع لأحد سواه.',
         `يصل إلى المشرفين مع البلاغ اسمك ونسخة من النص المُبلغ عنه، وهي في المحادثة آخر ${COPIED_MESSAGES} رسالة نصية من الشخص المُبلغ عنه. تُمحى النسخة بعد ${COPY_LIFE_DAYS} يومًا من إغلاق البلاغ. ولا نخبر أحدًا بمن أبلغ عنه.`,
+        'تُفحص الإعلانات المنشورة وصورها والأسماء والتقييمات آليًا بحثًا عن النسخ وعلامات الاحتيال، ويُحال ما يُشتبه فيه إلى مشرف يقرر بشأنه. ويرى المشرفون الحسابات التي تشترك في صندوق بريد واحد دون أن يروا عنوانه.',
+        `حين يخفي مشرف إعلانًا أو حسابًا تحتفظ سكة بعنوان الإعلان والسبب وبصمات الصور ورقم الهيكل واللوحة وأرقام الهواتف لتتعرّف عليها مجددًا. وتبقى ${HIDDEN_ITEM_DAYS} يومًا أو إلى أن يُستعاد، حتى لو حُذف.`,
       ],
     },
     {
@@ -99,13 +108,15 @@ export const privacy: Article = {
         'Deleting your account',
         'Delete account, in Settings, at once removes your identity, shop front, trade licence, ads, uploads, favourites, alerts, follows, searches, notifications and reviews, and signs out every phone. Erasing a large account’s data from the server can take a few minutes more. Backups made earlier hold your data until those backups are discarded.',
         'The other side of a chat keeps its text under “Deleted user”, without your attachments, pins, offers or viewings. Reports that you made stay, without your name or note.',
-        'A keyed hash of your address, which cannot be read back, stays for about an hour after you ask for a sign-in code. If your account is suspended when you delete it, such a hash is kept for good, to refuse a new sign-up.',
+        `Reports about you that are still open stay for ${RETAINED_CASE_DAYS} days, with their copies of your name and text, under a keyed hash of your address. Moderators see them with any other account of yours.`,
+        'A keyed hash of your address, which cannot be read back, stays with one of your network address for about an hour after you ask for a sign-in code, and a day after a wrong code. If your account is suspended when you delete it, or a moderator later upholds a report, such a hash is kept for good, to refuse a new sign-up.',
       ],
       ar: [
         'حذف حسابك',
         'يزيل «حذف الحساب» في الإعدادات فورًا هويتك وواجهة معرضك ورخصتك التجارية وإعلاناتك وملفاتك ومفضلتك وتنبيهاتك ومتابعاتك وعمليات بحثك وإشعاراتك وتقييماتك، ويسجّل خروجك من كل الهواتف. وقد يستغرق محو بيانات الحساب الكبير من الخادم بضع دقائق أخرى. وتبقى بياناتك في النسخ الاحتياطية السابقة إلى أن تُتلف تلك النسخ.',
         'يحتفظ الطرف الآخر بنص المحادثة باسم «مستخدم محذوف» دون مرفقاتك ومواقعك وعروضك ومواعيدك. وتبقى بلاغاتك دون اسمك وملاحظاتك.',
-        'تبقى بصمة مشفّرة لبريدك، لا يمكن استرجاعه منها، نحو ساعة بعد طلب رمز الدخول. وإن كان حسابك موقوفًا عند حذفه فنحتفظ ببصمة مماثلة دائمًا لمنع التسجيل به مجددًا.',
+        `تبقى البلاغات المفتوحة عنك ${RETAINED_CASE_DAYS} يومًا مع ما فيها من نسخ لاسمك ونصوصك، مرتبطة ببصمة مشفّرة لبريدك، ويراها المشرفون مع أي حساب آخر لك.`,
+        'تبقى بصمة مشفّرة لبريدك، لا يمكن استرجاعه منها، وأخرى لعنوان شبكتك نحو ساعة بعد طلب رمز الدخول، ويومًا بعد إدخال رمز خاطئ. وإن كان حسابك موقوفًا عند حذفه، أو أيّد مشرف بلاغًا عنك لاحقًا، فنحتفظ ببصمة مماثلة دائمًا لمنع التسجيل به مجددًا.',
       ],
     },
   ],
