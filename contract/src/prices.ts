@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { adCard, priceRating, type PriceRating } from './ads';
+import { carPriceSubject } from './carPrices';
 import { endpoint, jsonParam } from './endpoint';
-import { choice, mileageKm, modelYear, text, timestamp } from './fields';
-import { limits } from './limits';
-import { patternsOf, plateNumber } from './plates';
+import { timestamp } from './fields';
+import { platePriceSubject } from './platePrices';
 
 export const MIN_COMPARABLE_COUNT = 5;
 export const MIN_SELLER_COUNT = 3;
@@ -21,28 +21,7 @@ export function ratePrice(priceAed: number, range: PriceRange): PriceRating {
   return priceAed > range.highAed ? 'high' : 'fair';
 }
 
-/** Plates are compared only within one of these classes. */
-export function getPatternClass(number: string) {
-  const patterns = patternsOf(number);
-  if (patterns.includes('allSame')) return 'allSame';
-  return patterns.length > 0 ? 'patterned' : 'plain';
-}
-
-const name = text(limits.nameLength);
-
-/** The fields of an ad that determine its typical price. */
-export const priceSubject = z.discriminatedUnion('kind', [
-  z.object({
-    kind: z.literal('car'),
-    makeName: name.min(1, 'required'),
-    modelName: name.min(1, 'required'),
-    trimName: name.nullable().default(null),
-    year: modelYear,
-    mileageKm,
-    regionalSpecs: choice('regionalSpecs').nullable().default(null),
-  }),
-  z.object({ kind: z.literal('plate'), emirate: choice('emirate'), number: plateNumber }),
-]);
+export const priceSubject = z.discriminatedUnion('kind', [carPriceSubject, platePriceSubject]);
 export type PriceSubject = z.output<typeof priceSubject>;
 
 const priceEstimate = z.object({

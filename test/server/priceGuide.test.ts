@@ -221,7 +221,7 @@ test.each([
 
 test('any valid prices give either no guide or an ordered, finite range', () => {
   const arbitraryCar = fc.record({
-    sellerId: fc.constantFrom(...'abcdefgh'),
+    mailbox: fc.constantFrom(...'abcdefgh'),
     priceAed: fc.integer({ min: 1, max: 50_000_000 }),
     year: fc.integer({ min: 2018, max: 2021 }),
     mileageKm: fc.integer({ min: 0, max: 200_000 }),

@@ -5,8 +5,8 @@ import { choicesOf } from '@sikka/contract/vocabulary';
 import { popularModels } from '../../dev/samples/carModels';
 import { sampleListings } from '../../dev/samples/listings';
 import { estimateCarPrice, getComparableYears } from '../../server/src/prices/carValuation';
-import { estimatePlatePrice } from '../../server/src/prices/plateValuation';
-import { getCarAttributes, getSegmentKey } from '../../server/src/prices/segments';
+import { estimatePlatePrice, getPlateSegmentKey } from '../../server/src/prices/plateValuation';
+import { getCarAttributes } from '../../server/src/prices/segments';
 import { createSellerQuota } from '../../server/src/prices/valuation';
 import { serverForFile } from '../support/server';
 
@@ -62,10 +62,10 @@ describe('sample prices', () => {
   const askingPrices = onSale.map(({ kind, fields, seller }) => ({
     ...priceSubject.parse({ ...fields, kind }),
     ...getCarAttributes(fields),
-    sellerId: seller.email,
+    mailbox: seller.email,
     priceAed: fields.priceAed,
   }));
-  const listCompetitors = ad => askingPrices.filter(other => other.sellerId !== ad.sellerId);
+  const listCompetitors = ad => askingPrices.filter(other => other.mailbox !== ad.mailbox);
 
   function rateCar(car) {
     const years = getComparableYears(car.year);
@@ -84,7 +84,7 @@ describe('sample prices', () => {
   test('give the newest plate a range', () => {
     const plate = askingPrices.findLast(ad => ad.kind === 'plate');
     const candidates = listCompetitors(plate)
-      .filter(other => getSegmentKey(other) === getSegmentKey(plate))
+      .filter(other => getPlateSegmentKey(other) === getPlateSegmentKey(plate))
       .toReversed()
       .filter(createSellerQuota().acceptAd);
     expect(estimatePlatePrice(candidates).estimate.range).not.toBeNull();

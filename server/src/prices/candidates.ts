@@ -1,25 +1,29 @@
 import type { Db } from '../core/db';
-import { getComparableYears, type CarPrice } from './carValuation';
-import { getCarSegmentKey } from './segments';
 import { createSellerQuota, type AskingPrice } from './valuation';
 
-/** Bounds the work of one valuation, whatever the size of the market. */
-const SEGMENT_SAMPLE_SIZE = 40;
+/** Bounds the work of one valuation. It counts sellers, so that a few cannot fill a sample. */
+const SAMPLE_SELLER_COUNT = 40;
 
-/** The newest ads of a segment, within each seller's quota. */
-export function loadSegmentSample<Row extends AskingPrice>(db: Db, segmentKey: string) {
+/** The newest unflagged ads of a segment, or of one variant in it, within each seller's quota. */
+export function loadSegmentSample<Row extends AskingPrice>(
+  db: Db,
+  segmentKey: string,
+  variantName?: string,
+) {
   const quota = createSellerQuota();
   const sample: Row[] = [];
   let beforeAdNum = Number.MAX_SAFE_INTEGER;
-  while (sample.length < SEGMENT_SAMPLE_SIZE) {
-    const limit = SEGMENT_SAMPLE_SIZE - sample.length;
+  while (quota.countSellers() < SAMPLE_SELLER_COUNT) {
+    const limit = SAMPLE_SELLER_COUNT - quota.countSellers();
+    const mailboxes = JSON.stringify(quota.exhaustedMailboxes);
     // Exhausted sellers are skipped in the index, so their remaining ads are never loaded.
     const rows = db.all<Row>(
-      `SELECT adNum, sellerId, priceAed, year, mileageKm, regionalSpecs, trimKey
-       FROM asking_prices WHERE segmentKey = :segmentKey AND adNum < :beforeAdNum
-         AND sellerId NOT IN (SELECT value FROM json_each(:sellerIds))
+      `SELECT * FROM asking_prices
+       WHERE segmentKey = :segmentKey ${variantName ? 'AND variantName = :variantName' : ''}
+         AND adNum < :beforeAdNum AND NOT isFlagged
+         AND mailbox NOT IN (SELECT value FROM json_each(:mailboxes))
        ORDER BY adNum DESC LIMIT :limit`,
-      { segmentKey, beforeAdNum, limit, sellerIds: JSON.stringify(quota.exhaustedSellerIds) },
+      { segmentKey, variantName, beforeAdNum, limit, mailboxes },
     );
     sample.push(...rows.filter(quota.acceptAd));
     const lastRowOfFullPage = rows[limit - 1];
@@ -29,10 +33,5 @@ export function loadSegmentSample<Row extends AskingPrice>(db: Db, segmentKey: s
   return sample;
 }
 
-export const loadCarCandidates = (db: Db, modelKey: string, year: number) =>
-  getComparableYears(year).flatMap(comparableYear =>
-    loadSegmentSample<CarPrice>(db, getCarSegmentKey(modelKey, comparableYear)),
-  );
-
-export const excludeSeller = <Row extends AskingPrice>(ads: Row[], sellerId: string | undefined) =>
-  ads.filter(ad => ad.sellerId !== sellerId);
+export const excludeSeller = <Row extends AskingPrice>(ads: Row[], mailbox: string | undefined) =>
+  ads.filter(ad => ad.mailbox !== mailbox);

@@ -1,8 +1,10 @@
 import { clamp } from '@sikka/contract/numbers';
 import { MIN_SELLER_COUNT } from '@sikka/contract/prices';
 import { sum } from 'd3-array';
+import type { Db } from '../core/db';
+import { loadSegmentSample } from './candidates';
 import { fitRobustRegression, type Observation } from './regression';
-import type { CarAttributes } from './segments';
+import { getCarSegmentKey, type CarAttributes } from './segments';
 import { computeMedian } from './statistics';
 import {
   countSellers,
@@ -152,3 +154,8 @@ export function estimateCarPrice(subject: CarAttributes, candidates: CarPrice[])
     caution: intercept + Math.log(1 - cautionDiscount),
   });
 }
+
+export const loadCarCandidates = (db: Db, modelKey: string, year: number) =>
+  getComparableYears(year).flatMap(comparableYear =>
+    loadSegmentSample<CarPrice>(db, getCarSegmentKey(modelKey, comparableYear)),
+  );

@@ -9,26 +9,24 @@ import type { AdRow } from '../ads/adRow';
 import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
-import { excludeSeller, loadCarCandidates, loadSegmentSample } from './candidates';
-import { estimateCarPrice } from './carValuation';
-import { estimatePlatePrice } from './plateValuation';
+import { excludeSeller } from './candidates';
+import { estimateCarPrice, loadCarCandidates } from './carValuation';
+import { valuePlate } from './plateValuation';
 import { listPriceHistory, recordPrice } from './priceHistory';
 import { scheduleRatingJobs } from './ratingJobs';
-import { getCarAttributes, getModelKey, getSegmentKey } from './segments';
+import { getCarAttributes, getModelKey } from './segments';
 import { syncAskingPrices } from './syncAskingPrice';
 import { createEmptyValuation } from './valuation';
 
 export function pricesFeature(context: Context): Feature {
-  const { db, ads, cards } = context;
+  const { db, ads, cards, users } = context;
   scheduleRatingJobs(context);
 
   function estimatePrice(subject: PriceSubject, sellerId: string | undefined) {
-    if (subject.kind === 'plate') {
-      const plates = loadSegmentSample(db, getSegmentKey(subject));
-      return estimatePlatePrice(excludeSeller(plates, sellerId));
-    }
+    const mailbox = sellerId && users.find(sellerId)?.mailbox;
+    if (subject.kind === 'plate') return valuePlate(db, subject, mailbox);
     const cars = loadCarCandidates(db, getModelKey(subject), subject.year);
-    return estimateCarPrice(getCarAttributes(subject), excludeSeller(cars, sellerId));
+    return estimateCarPrice(getCarAttributes(subject), excludeSeller(cars, mailbox));
   }
 
   function getPriceGuide(ad: AdRow): PriceGuide {

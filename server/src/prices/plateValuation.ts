@@ -1,3 +1,6 @@
+import { getPatternClass, type PlatePriceSubject } from '@sikka/contract/platePrices';
+import type { Db } from '../core/db';
+import { excludeSeller, loadSegmentSample } from './candidates';
 import { computeMedian, computeQuantile, computeRobustDeviation } from './statistics';
 import {
   createEmptyValuation,
@@ -33,4 +36,13 @@ export function estimatePlatePrice(candidates: AskingPrice[]) {
       caution: median - cutoff,
     },
   );
+}
+
+export const getPlateSegmentKey = ({ emirate, number }: PlatePriceSubject) =>
+  `plate/${emirate}/${number.length}/${getPatternClass(number)}`;
+
+/** Values a plate from the ads of every seller but `excludedMailbox`. */
+export function valuePlate(db: Db, plate: PlatePriceSubject, excludedMailbox: string | undefined) {
+  const candidates = loadSegmentSample(db, getPlateSegmentKey(plate));
+  return estimatePlatePrice(excludeSeller(candidates, excludedMailbox));
 }

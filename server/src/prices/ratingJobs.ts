@@ -3,8 +3,13 @@ import { SECOND } from '@sikka/contract/time';
 import type { Db } from '../core/db';
 import type { Batch } from '../core/jobs';
 import type { Context } from '../feature';
-import { excludeSeller, loadCarCandidates } from './candidates';
-import { estimateCarPrice, getComparableYears, type CarPrice } from './carValuation';
+import { excludeSeller } from './candidates';
+import {
+  estimateCarPrice,
+  getComparableYears,
+  loadCarCandidates,
+  type CarPrice,
+} from './carValuation';
 import { getCarSegmentKey, getModelKey, type ModelYear } from './segments';
 
 /** Changes within one interval share a single pass. */
@@ -45,7 +50,7 @@ function advanceOldestRatingJob({ db, ads }: Context, batch: Batch) {
   let candidates: CarPrice[] | undefined;
   for (let car = findNextCar(lastAdNum); car; car = findNextCar(car.adNum)) {
     candidates ??= loadCarCandidates(db, modelKey, year);
-    const { range } = estimateCarPrice(car, excludeSeller(candidates, car.sellerId)).estimate;
+    const { range } = estimateCarPrice(car, excludeSeller(candidates, car.mailbox)).estimate;
     ads.setPriceRating(car.adNum, range && ratePrice(car.priceAed, range));
     if (batch.hasTime()) continue;
     db.run('UPDATE price_rating_jobs SET lastAdNum = ? WHERE num = ?', car.adNum, num);

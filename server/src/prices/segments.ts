@@ -1,16 +1,17 @@
-import { getPatternClass, type PriceSubject } from '@sikka/contract/prices';
+import type { CarPriceSubject } from '@sikka/contract/carPrices';
 import { foldName } from '@sikka/contract/text';
 
-type CarSubject = Extract<PriceSubject, { kind: 'car' }>;
-
-export type ModelYear = Pick<CarSubject, 'makeName' | 'modelName' | 'year'>;
+export type ModelYear = Pick<CarPriceSubject, 'makeName' | 'modelName' | 'year'>;
 
 /** What distinguishes cars of one model. */
-export interface CarAttributes extends Pick<CarSubject, 'year' | 'mileageKm' | 'regionalSpecs'> {
+export interface CarAttributes extends Pick<
+  CarPriceSubject,
+  'year' | 'mileageKm' | 'regionalSpecs'
+> {
   trimKey: string | null;
 }
 
-export const getCarAttributes = (car: CarSubject): CarAttributes => ({
+export const getCarAttributes = (car: CarPriceSubject): CarAttributes => ({
   year: car.year,
   mileageKm: car.mileageKm,
   regionalSpecs: car.regionalSpecs,
@@ -21,8 +22,3 @@ export const getModelKey = ({ makeName, modelName }: ModelYear) =>
   `${foldName(makeName)}/${foldName(modelName)}`;
 
 export const getCarSegmentKey = (modelKey: string, year: number) => `car/${modelKey}/${year}`;
-
-export function getSegmentKey(subject: PriceSubject) {
-  if (subject.kind === 'car') return getCarSegmentKey(getModelKey(subject), subject.year);
-  return `plate/${subject.emirate}/${subject.number.length}/${getPatternClass(subject.number)}`;
-}

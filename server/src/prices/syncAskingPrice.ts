@@ -3,8 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import type { AdChange, AdRow } from '../ads/adRow';
 import type { Db } from '../core/db';
 import type { Context } from '../feature';
+import { getPlateSegmentKey } from './plateValuation';
 import { enqueueRatingJobs } from './ratingJobs';
-import { getCarAttributes, getSegmentKey } from './segments';
+import { getCarAttributes, getCarSegmentKey, getModelKey } from './segments';
 
 const NO_CAR_ATTRIBUTES = { year: null, mileageKm: null, regionalSpecs: null, trimKey: null };
 
@@ -12,22 +13,29 @@ const NO_CAR_ATTRIBUTES = { year: null, mileageKm: null, regionalSpecs: null, tr
 function getActiveListing(ad: AdRow | undefined) {
   if (ad?.status !== 'active') return undefined;
   const subject = priceSubject.safeParse(ad).data;
-  return subject && { adNum: ad.num, sellerId: ad.sellerId, priceAed: ad.priceAed, subject };
+  const { num: adNum, sellerId, priceAed, variantName, generationId } = ad;
+  return subject && { adNum, sellerId, priceAed, variantName, generationId, subject };
 }
 
 type Listing = NonNullable<ReturnType<typeof getActiveListing>>;
 
+const IS_FLAGGED_SQL = 'EXISTS (SELECT 1 FROM flagged_ads WHERE num = :adNum)';
+
 function insertListing(db: Db, { subject, ...askingPrice }: Listing) {
+  const columns =
+    subject.kind === 'car'
+      ? {
+          ...getCarAttributes(subject),
+          segmentKey: getCarSegmentKey(getModelKey(subject), subject.year),
+        }
+      : { ...NO_CAR_ATTRIBUTES, segmentKey: getPlateSegmentKey(subject) };
   db.run(
-    `INSERT INTO asking_prices
-       (adNum, segmentKey, sellerId, priceAed, year, mileageKm, regionalSpecs, trimKey)
-     VALUES
-       (:adNum, :segmentKey, :sellerId, :priceAed, :year, :mileageKm, :regionalSpecs, :trimKey)`,
-    {
-      ...askingPrice,
-      ...(subject.kind === 'car' ? getCarAttributes(subject) : NO_CAR_ATTRIBUTES),
-      segmentKey: getSegmentKey(subject),
-    },
+    `INSERT INTO asking_prices (adNum, segmentKey, sellerId, priceAed, mailbox, isFlagged,
+       year, mileageKm, regionalSpecs, trimKey, variantName, generationId)
+     VALUES (:adNum, :segmentKey, :sellerId, :priceAed,
+       (SELECT mailbox FROM users WHERE id = :sellerId), ${IS_FLAGGED_SQL},
+       :year, :mileageKm, :regionalSpecs, :trimKey, :variantName, :generationId)`,
+    { ...askingPrice, ...columns },
   );
 }
 

@@ -4,7 +4,8 @@ const MAX_ADS_PER_SELLER = 3;
 
 export interface AskingPrice {
   adNum: number;
-  sellerId: string;
+  /** Identifies the seller: the accounts of one mailbox count as one. */
+  mailbox: string;
   priceAed: number;
 }
 
@@ -16,25 +17,26 @@ interface Valuation {
 
 type LogPrices = Record<'typical' | 'low' | 'high' | 'caution', number>;
 
-export const countSellers = (ads: AskingPrice[]) => new Set(ads.map(ad => ad.sellerId)).size;
+export const countSellers = (ads: AskingPrice[]) => new Set(ads.map(ad => ad.mailbox)).size;
 
 export const hasEnoughComparables = (ads: AskingPrice[]) =>
   ads.length >= MIN_COMPARABLE_COUNT && countSellers(ads) >= MIN_SELLER_COUNT;
 
 /** The weights of one seller's ads sum to 1, so posting more ads adds no influence. */
-export const getSellerWeight = ({ sellerId }: AskingPrice, ads: AskingPrice[]) =>
-  1 / ads.filter(ad => ad.sellerId === sellerId).length;
+export const getSellerWeight = ({ mailbox }: AskingPrice, ads: AskingPrice[]) =>
+  1 / ads.filter(ad => ad.mailbox === mailbox).length;
 
 /** `acceptAd` is stateful: it accepts only the first `MAX_ADS_PER_SELLER` ads of each seller. */
 export function createSellerQuota() {
   const adCounts = new Map<string, number>();
-  const exhaustedSellerIds: string[] = [];
+  const exhaustedMailboxes: string[] = [];
   return {
-    exhaustedSellerIds,
-    acceptAd({ sellerId }: AskingPrice) {
-      const adCount = (adCounts.get(sellerId) ?? 0) + 1;
-      adCounts.set(sellerId, adCount);
-      if (adCount === MAX_ADS_PER_SELLER) exhaustedSellerIds.push(sellerId);
+    exhaustedMailboxes,
+    countSellers: () => adCounts.size,
+    acceptAd({ mailbox }: AskingPrice) {
+      const adCount = (adCounts.get(mailbox) ?? 0) + 1;
+      adCounts.set(mailbox, adCount);
+      if (adCount === MAX_ADS_PER_SELLER) exhaustedMailboxes.push(mailbox);
       return adCount <= MAX_ADS_PER_SELLER;
     },
   };

@@ -1,5 +1,5 @@
 import type { AdCard } from '@sikka/contract/ads';
-import { getPatternClass } from '@sikka/contract/prices';
+import { getPatternClass } from '@sikka/contract/platePrices';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
