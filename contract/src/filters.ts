@@ -23,6 +23,8 @@ const sharedFilters = {
   priceFrom: priceBound,
   priceTo: priceBound,
   sellerTypes: anyOf(choice('sellerType')),
+  licences: anyOf(choice('licence')),
+  sellerId: id,
   text: text(SEARCH_TEXT_LENGTH),
 };
 

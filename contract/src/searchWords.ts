@@ -22,6 +22,7 @@ export const choiceFilters = {
   ...carChoiceFilters,
   drives: 'drive',
   priceRatings: 'priceRating',
+  licences: 'licence',
   emirates: 'emirate',
   patterns: 'platePattern',
 } as const;
@@ -48,6 +49,7 @@ const phrases = {
   // Arabic has one term for the SUV body, the drive and the equipment, so these say which it is.
   drives: { en: '_', ar: 'نظام _' },
   equipment: { en: '_', ar: 'مع _' },
+  sellerId: { en: 'from one seller', ar: 'من بائع محدد' },
   codes: { en: 'code _', ar: 'الرمز _' },
   noCode: { en: 'no code', ar: 'بدون رمز' },
   number: { en: 'number _', ar: 'الرقم \u2066_\u2069' },
@@ -163,6 +165,7 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
   }
 
   return [
+    single('sellerId'),
     each('makes', name => nameAmong(catalogue, name, language)),
     each('models', name => nameAmong(models, name, language)),
     each('generations', generation),
@@ -180,6 +183,7 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
     choices('priceRatings'),
     single('mileageMax', mileage => formatKm(mileage, language)),
     ...(Object.keys(carChoiceFilters) as (keyof typeof carChoiceFilters)[]).map(choices),
+    choices('licences'),
     each('seatCounts', count => formatSeatCount(count, language)),
     each('cylinderCounts', count => formatCylinderCount(count, language)),
     each('drives', drive => say('drives', labelOf('drive', drive, language))),

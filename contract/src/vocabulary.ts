@@ -84,6 +84,9 @@ export const vocabulary = {
     private: { en: 'Private seller', ar: 'بائع فرد' },
     trader: { en: 'Trader', ar: 'تاجر' },
   },
+  licence: {
+    checked: { en: 'Licence checked', ar: 'رخصة موثّقة' },
+  },
   priceRating: {
     good: { en: 'Good price', ar: 'سعر جيد' },
     fair: { en: 'Fair price', ar: 'سعر عادل' },

@@ -15,7 +15,8 @@ export type Tab = 'home' | 'catalogue' | 'sell' | 'chats' | 'profile';
 export type Routes = {
   Tabs: { tab?: Tab } | undefined;
 
-  Search: { kind: AdKind; phrase?: string };
+  /** With `sellerId`, only that seller's ads are searched. */
+  Search: { kind: AdKind; phrase?: string; sellerId?: string };
   Filters: { search: Search };
   /** `phrase` is the text that `search` was read from, and `ignored` the part of it that was not. */
   Results: { search: Search; sort?: Sort; phrase?: string; ignored?: string };

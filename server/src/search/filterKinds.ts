@@ -83,6 +83,11 @@ export const createTextFilter = (getTerms: (ad: ListedAd) => string[]): Filter<s
   },
 });
 
+const sellerFilter: Filter<string> = {
+  getEntries: ad => [{ key: `seller:${ad.sellerId}` }],
+  toConditions: sellerId => [{ keys: [`seller:${sellerId}`] }],
+};
+
 /** The filters and sorts that cars and plates have in common. */
 export function describeSharedFields(kind: AdKind) {
   const price: Column = {
@@ -101,6 +106,8 @@ export function describeSharedFields(kind: AdKind) {
       priceFrom: createMinFilter(price),
       priceTo: createMaxFilter(price),
       sellerTypes: createTopicFilter('sellerType'),
+      licences: createTopicFilter('licence'),
+      sellerId: sellerFilter,
     },
     sorts: {
       newest: { column: publishedAt, direction: 'DESC' },

@@ -3,7 +3,10 @@ import type { Sort } from '@sikka/contract/search';
 import type { Choice } from '@sikka/contract/vocabulary';
 import type { AdRow } from '../ads/adRow';
 
-export type ListedAd = AdRow & { sellerType: Choice<'sellerType'> };
+export type ListedAd = AdRow & {
+  sellerType: Choice<'sellerType'>;
+  licence: Choice<'licence'> | null;
+};
 
 /** Puts an ad in the bitmap of `key`. If the key is an option, `label` is its name in the counts. */
 export interface IndexEntry {

@@ -76,7 +76,9 @@ export function maintainIndex(context: Context): Listener[] {
     ),
 
     onEvent('userChanged', ({ before, after }) => {
-      if (before.sellerType !== after.sellerType) reindexSellerAds(after.id);
+      const isLicenceChanged =
+        (before.licenceExpiresAt === null) !== (after.licenceExpiresAt === null);
+      if (before.sellerType !== after.sellerType || isLicenceChanged) reindexSellerAds(after.id);
     }),
   ];
 }

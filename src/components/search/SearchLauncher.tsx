@@ -9,14 +9,15 @@ export function SearchLauncher({ search, phrase }: { search: Search; phrase?: st
   const { t } = useWords();
   const stack = useStack();
   const styles = useStyles();
-  const text = phrase ?? t(`search.placeholder.${search.kind}`);
+  const { sellerId } = search.filters;
+  const text = phrase ?? t(sellerId ? 'shop.searchStock' : `search.placeholder.${search.kind}`);
   return (
     <Row gap="xs" style={styles.box}>
       <Tap
         wide
         label={t('common.search')}
         accessibilityHint={text}
-        onPress={() => stack.navigate('Search', { kind: search.kind, phrase })}
+        onPress={() => stack.navigate('Search', { kind: search.kind, phrase, sellerId })}
         style={styles.field}
       >
         <Icon name="magnify" color="muted" />

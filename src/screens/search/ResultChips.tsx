@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { Search } from '@sikka/contract/filters';
 import { sorts, type Sort } from '@sikka/contract/search';
 import { searchParts } from '@sikka/contract/searchWords';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, MenuSheet, Strip } from '../../components/ui';
 import { useMakes } from '../../hooks/useMakes';
 import { useWords } from '../../i18n/format';
+import { sellersApi } from '../../store/api/sellers';
 import { space } from '../../theme';
 import { SuggestedFilters } from './SuggestedFilters';
 
@@ -23,6 +25,11 @@ export function ResultChips({ search, onSearch, sort, onSort, canNarrow }: Props
   const { t, format } = useWords();
   const { makes } = useMakes();
   const [sorting, setSorting] = useState(false);
+  const { sellerId } = search.filters;
+  const seller = sellersApi.useSellerQuery(sellerId ? { id: sellerId } : skipToken).currentData;
+  const parts = searchParts(search, format.language, makes).map(part =>
+    part.filter === 'sellerId' && seller ? { ...part, label: seller.displayName } : part,
+  );
   return (
     <View style={styles.bar}>
       <Strip>
@@ -32,7 +39,7 @@ export function ResultChips({ search, onSearch, sort, onSort, canNarrow }: Props
           accessibilityHint={t('search.sortBy')}
           onPress={() => setSorting(true)}
         />
-        {searchParts(search, format.language, makes).map(({ filter, label, without }) => (
+        {parts.map(({ filter, label, without }) => (
           <Chip
             key={filter + label}
             removable

@@ -1,5 +1,5 @@
 import type { Search } from '@sikka/contract/filters';
-import { hasFilters } from '@sikka/contract/searchEdits';
+import { hasFilters, withoutFilters } from '@sikka/contract/searchEdits';
 import { searchLine } from '@sikka/contract/searchWords';
 import { StyleSheet } from 'react-native';
 import { SearchLauncher } from '../../components/search/SearchLauncher';
@@ -14,7 +14,11 @@ export function ResultsHeader({ search, phrase }: { search: Search; phrase?: str
   const { t, format } = useWords();
   const { makes } = useMakes();
   const goBack = useGoBack();
-  const line = hasFilters(search) ? searchLine(search, format.language, makes) : undefined;
+  // The line can be edited and read as a phrase, which cannot name a seller.
+  const typeableSearch = withoutFilters(search, ['sellerId']);
+  const line = hasFilters(typeableSearch)
+    ? searchLine(typeableSearch, format.language, makes)
+    : undefined;
   return (
     <Row style={styles.header}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />

@@ -49,7 +49,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
             ref={field}
             hideLabel
             label={t('common.search')}
-            placeholder={t(`search.prompt.${kind}`)}
+            placeholder={t(route.params?.sellerId ? 'shop.searchStock' : `search.prompt.${kind}`)}
             autoFocus
             autoCapitalize="none"
             autoCorrect={false}

@@ -13,6 +13,7 @@ import { space } from '../../theme';
 import { ReviewCard } from './ReviewCard';
 import { SellerSummary } from './SellerSummary';
 import { ShopDetails } from './ShopDetails';
+import { StockSearch } from './StockSearch';
 
 type Shelf = AdKind | 'reviews';
 type Item = AdCard | Review;
@@ -61,6 +62,7 @@ export function SellerLists({ seller, initialTab, onReply }: Props) {
               onChange={choose}
             />
           )}
+          {!showsReviews && counts[shelf] > 1 && <StockSearch sellerId={id} kind={shelf} />}
           {showsReviews && !!myReview?.hiddenReason && <ReviewCard review={myReview} />}
         </Column>
       }

@@ -17,6 +17,7 @@ const CHOICE_FILTERS = [
   'fuels',
   'transmissions',
   'sellerTypes',
+  'licences',
 ] as const;
 
 /** The filters that are not under More filters. */

@@ -106,6 +106,7 @@ export function PlateSections({ form }: FormProps) {
       <Patterns form={form} />
       <PriceSection form={form} />
       <ChoiceSection {...form.getListProps('sellerTypes')} />
+      <ChoiceSection {...form.getListProps('licences')} />
     </>
   );
 }
