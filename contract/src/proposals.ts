@@ -51,10 +51,8 @@ const proposalHeader = z.object({
 export const offer = proposalHeader
   .extend({ kind: z.literal('offer'), amountAed: z.int() })
   .meta({ id: 'Offer' });
-export type Offer = z.output<typeof offer>;
 
 export const viewing = proposalHeader.extend(viewingContent.shape).meta({ id: 'Viewing' });
-export type Viewing = z.output<typeof viewing>;
 
 export const proposal = z.discriminatedUnion('kind', [offer, viewing]);
 export type Proposal = z.output<typeof proposal>;

@@ -4,7 +4,6 @@ import { isoTime } from '@sikka/contract/time';
 import { IS_PUBLIC_AD } from '../ads/isPublicAd';
 import type { Context } from '../feature';
 import { pageOf } from '../http/paging';
-import { getReplyKind } from './kinds';
 import type { Notice, NotificationRow } from './notice';
 import { wordingOf } from './wording';
 
@@ -43,7 +42,7 @@ export function createInbox({ db, cards, users, catalogue, live }: Context) {
       const facts = { ...row, ad, personName: person?.displayName ?? '' };
       const notification: Notification = {
         id: row.id,
-        kind: getReplyKind(notice.kind),
+        kind: notice.kind,
         ...wordingOf(notice, facts, catalogue.makes()),
         adId: ad?.id ?? null,
         ad,

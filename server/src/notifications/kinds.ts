@@ -26,9 +26,3 @@ export const kindPolicies: Record<Notice['kind'], KindPolicy> = {
   review: { isImportant: true },
   licence: { isImportant: true },
 };
-
-/** The `kind` in a reply. Release 0.1.0 rejects a whole list that has a kind it does not know. */
-export function getReplyKind(kind: Notice['kind']) {
-  if (kind === 'partnerHidden') return 'moderation';
-  return kind === 'viewingReminder' || kind === 'availableAgain' ? 'alert' : kind;
-}
