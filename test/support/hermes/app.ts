@@ -34,8 +34,8 @@ export async function loadBundle(bundlePath: string, serverUrl: string) {
   });
 
   function runCommand(...args: unknown[]): Promise<unknown> {
-    const statement = `runCommand(...${JSON.stringify(args)});`;
-    statements.push(statement);
+    const statement = `runCommand(...${JSON.stringify(args)})`;
+    statements.push(`${statement};`);
     return vm.evaluate(statement);
   }
 
@@ -47,10 +47,12 @@ export async function loadBundle(bundlePath: string, serverUrl: string) {
     }
   }
 
+  const findTag = (label: string) => vm.evaluate(`findTagByLabel(${JSON.stringify(label)})`);
+
   /** Uncaught errors, unhandled rejections, and logged errors and warnings. */
   const listErrors = () => messages.flatMap(each => (each.type === 'error' ? each.message : []));
 
-  await vm.evaluate(`globalThis.eval(${JSON.stringify(script)}); readText();`);
+  await vm.evaluate(`globalThis.eval(${JSON.stringify(script)})`);
 
   return {
     recording: { script, statements, messages },
@@ -59,13 +61,14 @@ export async function loadBundle(bundlePath: string, serverUrl: string) {
     launch: (options: LaunchOptions) =>
       runCommand('launchApp', { ...options, startTime: Date.now() }),
     openLink: (url: string) => runCommand('emitEvent', 'url', { url }),
-    tapView: (label: string) => runCommand('tapView', label),
-    changeText: (label: string, text: string) => runCommand('changeText', label, text),
+    tapView: async (label: string) => runCommand('tapView', await findTag(label)),
+    changeText: async (label: string, text: string) =>
+      runCommand('changeText', await findTag(label), text),
 
     async waitForText(expectedText: string) {
       const deadline = Date.now() + TIMEOUT_MS;
       for (;;) {
-        const text = await vm.evaluate('readText();');
+        const text = await vm.evaluate('readText()');
         if (text.includes(expectedText)) return;
         if (listErrors().length > 0) throw new Error(listErrors().join('\n'));
         if (Date.now() > deadline) throw new Error(`Expected "${expectedText}" in:\n${text}`);

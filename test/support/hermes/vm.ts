@@ -22,7 +22,7 @@ export type NetworkMessage =
 
 export type AppMessage = NetworkMessage | { type: 'error'; message: string };
 
-export type VmMessage = AppMessage | { type: 'result'; value?: string };
+type VmMessage = AppMessage | { type: 'result'; value?: string };
 
 /** The bundle as a function, on its original line numbers, followed by the code in runtime/. */
 export function buildScript(bundlePath: string) {
@@ -46,7 +46,7 @@ export function startVm(onMessage: (message: AppMessage) => void) {
   let queue: Promise<unknown> = Promise.resolve();
 
   async function exchangeLines(expression: string) {
-    child.stdin.write(`${expression}\n`);
+    child.stdin.write(`print(JSON.stringify({ type: 'result', value: ${expression} }))\n`);
     for (;;) {
       const { value: line, done } = await lines.next();
       if (done) throw new Error('The Hermes VM exited before it returned a result');
@@ -60,7 +60,7 @@ export function startVm(onMessage: (message: AppMessage) => void) {
   }
 
   return {
-    /** Evaluates a one-line `expression` that sends a `result` message, after all earlier ones. */
+    /** Returns the value of a one-line `expression`, which runs after all earlier ones. */
     evaluate(expression: string) {
       const result = queue.then(() => exchangeLines(expression));
       queue = result;

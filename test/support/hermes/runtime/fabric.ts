@@ -4,6 +4,7 @@ export const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 /** About the height of an ad's card, so that a list mounts a realistic number of rows. */
 const DEFAULT_HEIGHT = 280;
 
+const nodesByTag = new Map();
 const nodesAwaitingLayout = [];
 let rootNodes = [];
 let eventHandler;
@@ -16,13 +17,13 @@ function getSize({ props: { width, height, flex, flexGrow } }) {
   ];
 }
 
-export const dispatchEvent = (node, type, payload) =>
-  eventHandler(node.instanceHandle, type, { target: node.tag, ...payload });
+export const dispatchEvent = (tag, type, payload) =>
+  eventHandler(nodesByTag.get(tag).instanceHandle, type, { target: tag, ...payload });
 
 function dispatchLayoutEvents() {
   nodesAwaitingLayout.splice(0).forEach(node => {
     const [width, height] = getSize(node);
-    dispatchEvent(node, 'topLayout', { layout: { x: 0, y: 0, width, height } });
+    dispatchEvent(node.tag, 'topLayout', { layout: { x: 0, y: 0, width, height } });
   });
 }
 
@@ -39,6 +40,7 @@ const cloneNode = ({ tag, instanceHandle, props }, children, changedProps) => ({
 globalThis.nativeFabricUIManager = {
   createNode(tag, _viewName, _rootTag, props, instanceHandle) {
     const node = { tag, instanceHandle, props: props ?? {}, children: [] };
+    nodesByTag.set(tag, node);
     if (node.props.onLayout) nodesAwaitingLayout.push(node);
     return node;
   },
@@ -58,7 +60,7 @@ globalThis.nativeFabricUIManager = {
   measure: (node, callback) => callback(0, 0, ...getSize(node), 0, 0),
   measureInWindow: (node, callback) => callback(0, 0, ...getSize(node)),
   measureLayout: (node, _ancestor, _onFail, callback) => callback(0, 0, ...getSize(node)),
-  findShadowNodeByTag_DEPRECATED: tag => listNodes().find(node => node.tag === tag),
+  findShadowNodeByTag_DEPRECATED: tag => nodesByTag.get(tag),
   configureNextLayoutAnimation() {},
   dispatchCommand() {},
   sendAccessibilityEvent() {},

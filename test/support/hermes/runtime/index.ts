@@ -6,8 +6,8 @@ import { createCoreModules } from './coreModules';
 import { advanceFrame, runDueTimers, runTask, setClock } from './eventLoop';
 import { listNodes } from './fabric';
 import { createLibraryModules } from './libraryModules';
-import { reportError, sendToHost } from './sendToHost';
-import { changeText, tapView } from './userInput';
+import { reportError } from './sendToHost';
+import { changeText, findTagByLabel, tapView } from './userInput';
 
 const WARNING_LOG_LEVEL = 2;
 
@@ -45,10 +45,11 @@ const commands = {
 globalThis.runCommand = (name, ...args) => {
   runTask(() => commands[name](...args));
   runDueTimers();
-  sendToHost({ type: 'result' });
 };
 
-globalThis.readText = () => {
-  const texts = listNodes().flatMap(({ props }) => props.text ?? []);
-  sendToHost({ type: 'result', value: texts.join('\n') });
-};
+// Queries are not recorded, so a replay's CPU time does not include them.
+globalThis.findTagByLabel = findTagByLabel;
+globalThis.readText = () =>
+  listNodes()
+    .flatMap(({ props }) => props.text ?? [])
+    .join('\n');

@@ -1,4 +1,4 @@
-/** Writes one `VmMessage` to the VM's standard output. */
+/** Writes one `AppMessage` to the VM's standard output. */
 export const sendToHost = message => globalThis.print(JSON.stringify(message));
 
 export const reportError = error =>
