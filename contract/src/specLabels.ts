@@ -12,6 +12,7 @@ export const specLabels = {
   en: {
     ...getSpecLabels('en'),
     vin: 'VIN',
+    stockNumber: 'Stock number',
     makeName: 'Make',
     modelName: 'Model',
     generation: 'Generation',
@@ -41,6 +42,7 @@ export const specLabels = {
   ar: {
     ...getSpecLabels('ar'),
     vin: 'رقم الهيكل',
+    stockNumber: 'رقم المخزون',
     makeName: 'الماركة',
     modelName: 'الطراز',
     generation: 'الجيل',

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { carFields } from './adFields';
+import { adStatuses } from './adStatus';
 import { endpoint, jsonParam } from './endpoint';
 import { id } from './fields';
 import { MB } from './limits';
+import { bulkActions } from './myAds';
 import { listSpecNames, type SpecName } from './specs';
 import { languages, vocabulary, type Topic } from './vocabulary';
 
@@ -16,6 +18,7 @@ export const stockLimits = {
 /** The car fields that a sheet can state, in the column order of an export. */
 export const stockFields = [
   'vin',
+  'stockNumber',
   'makeName',
   'modelName',
   'trimName',
@@ -31,7 +34,12 @@ export type StockField = (typeof stockFields)[number];
 export const isChoiceField = (field: string): field is StockField & Topic => field in vocabulary;
 
 /** `title` is year, make and model in one cell. `adId` is the column that an export adds. */
-export const columnFields = [...stockFields, 'title', 'adId'] as const;
+const auxiliaryFields = ['title', 'status', 'mileageUnit', 'currency', 'adId'] as const;
+
+export const isAuxiliaryField = (field: string): field is (typeof auxiliaryFields)[number] =>
+  auxiliaryFields.some(name => name === field);
+
+export const columnFields = [...stockFields, ...auxiliaryFields] as const;
 export type ColumnField = (typeof columnFields)[number];
 
 const stockField = z.enum(stockFields);
@@ -54,16 +62,19 @@ const rowIssue = z.object({
 export type RowIssue = z.output<typeof rowIssue>;
 
 const fieldValue = z.union([z.string(), z.number()]);
+const title = z.record(z.enum(languages), z.string());
+const statusAction = z.enum(bulkActions);
 
 const previewRow = z.object({
   line: z.int(),
   action: z.enum(['create', 'update', 'unchanged', 'skip']),
-  /** The parsed values. Absent for a skipped row. */
+  /** The parsed values, without an unchanged description. Absent for a skipped row. */
   ad: stockAd.optional(),
   /** The ad's title after the import, by language. Absent for a skipped row. */
-  title: z.record(z.enum(languages), z.string()).optional(),
-  /** An error skips the row, but `notAChoice` or one in a catalogue spec omits only that cell. */
+  title: title.optional(),
+  /** Why the row is skipped. */
   errors: z.array(rowIssue),
+  /** The cells that are omitted, and the values to check. */
   warnings: z.array(rowIssue),
   /** The start of each non-blank cell's text. */
   cells: z.partialRecord(columnField, z.string()),
@@ -72,7 +83,10 @@ const previewRow = z.object({
   changes: z.array(z.object({ field: stockField, from: fieldValue.nullable(), to: fieldValue })),
   /** The importer's ad that the row matched. */
   adId: id.optional(),
-  /** The idempotency key of a new row that has no VIN. */
+  adStatus: z.enum(adStatuses).optional(),
+  /** What the row's status does to that ad. */
+  statusAction: statusAction.optional(),
+  /** The idempotency key of a new row that has no VIN and no stock number. */
   clientId: id.optional(),
 });
 export type PreviewRow = z.output<typeof previewRow>;
@@ -86,6 +100,15 @@ const previewColumn = z.object({
 });
 export type PreviewColumn = z.output<typeof previewColumn>;
 
+const missingAd = z.object({
+  id,
+  title,
+  vin: z.string().nullable(),
+  stockNumber: z.string().nullable(),
+  priceAed: z.int().nullable(),
+});
+export type MissingAd = z.output<typeof missingAd>;
+
 const stockPreview = z.object({
   /** The workbook's tab that was read. */
   tabName: z.string().optional(),
@@ -93,6 +116,8 @@ const stockPreview = z.object({
   tabNames: z.array(z.string()),
   columns: z.array(previewColumn),
   rows: z.array(previewRow),
+  /** The importer's active cars that no row matches. */
+  missingAds: z.array(missingAd),
 });
 export type StockPreview = z.output<typeof stockPreview>;
 
@@ -107,14 +132,28 @@ const previewOptions = z.object({
 });
 export type PreviewOptions = z.output<typeof previewOptions>;
 
+/** Absent for a row that changes one of `missingAds`. */
+const line = z.int().optional();
+
+/** A row with an `adId` and no changes confirms that the ad is still for sale. */
 const importRow = z
-  .object({ line: z.int(), ad: stockAd, adId: id.optional(), clientId: id.optional() })
-  .refine(row => row.adId ?? row.clientId ?? row.ad.vin, { path: ['clientId'], error: 'required' });
+  .object({
+    line,
+    ad: stockAd,
+    adId: id.optional(),
+    statusAction: statusAction.optional(),
+    clientId: id.optional(),
+  })
+  .refine(row => row.adId ?? row.clientId ?? row.ad.vin ?? row.ad.stockNumber, {
+    path: ['clientId'],
+    error: 'required',
+  })
+  .refine(row => row.adId ?? !row.statusAction, { path: ['adId'], error: 'required' });
 export type ImportRow = z.output<typeof importRow>;
 
 const importResult = z.discriminatedUnion('outcome', [
-  z.object({ line: z.int(), outcome: z.enum(['created', 'updated']), adId: id }),
-  z.object({ line: z.int(), outcome: z.literal('failed'), error: rowIssue }),
+  z.object({ line, outcome: z.enum(['created', 'updated', 'sold', 'confirmed']), adId: id }),
+  z.object({ line, outcome: z.literal('failed'), error: rowIssue }),
 ]);
 export type ImportResult = z.output<typeof importResult>;
 

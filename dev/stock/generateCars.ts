@@ -11,6 +11,7 @@ export function generateCars(carCount: number, seed: string) {
       random.pick(popularModels);
     return {
       vin: `${vinPrefix}0${firstSerial + index}`,
+      stockNumber: `S-${firstSerial + index}`,
       makeName,
       modelName,
       trimName,

@@ -5,6 +5,7 @@ import { photoFile, publishCar } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { serverForFile } from '../support/server';
 import { importSheet, listStoredCars, previewSheet } from '../support/stock';
+import { buildWorkbook } from '../support/workbook';
 
 const server = await serverForFile();
 const browser = await browserForFile(server);
@@ -27,10 +28,14 @@ async function publishWithPhoto(page) {
 
 const SAMPLE_SHEET = readFileSync('dev/stock/sample-stock.csv');
 
-test('the preview explains the errors of each row', async () => {
+test('the preview explains why a cell is left out', async () => {
   const page = await openPreview(SAMPLE_SHEET);
   await page.push('To check', 'checkbox');
-  await page.sees('Price “45-48k”: This is not one exact number. Remove any range, words or date.');
+  await page.sees('Price “45-48k”: Not one exact number, so this cell is left out.');
+});
+
+test('the preview counts the rows that it skips', async () => {
+  const page = await openPreview('Make,Model,Price\nKia,Rio,25,000\n,,30000\nMG,ZS,SOLD');
   await page.sees('2 rows have errors and will be skipped');
 });
 
@@ -54,6 +59,35 @@ test('importing an update saves the new value', async () => {
   await page.push('Import 1 car');
   await page.sees('Import finished');
   expect(listStoredCars(server, seller)).toMatchObject([{ status: 'active', priceAed: 70_000 }]);
+});
+
+test('only the selected rows are imported, and a suspicious one starts deselected', async () => {
+  const { vin } = await publishCar(seller, { priceAed: 75_000 });
+  const page = await openPreview(`VIN,Car,Price\n${vin},,7500\n,Kia Rio,20k\n,MG ZS,30k`);
+  await page.push('Include row 3', 'checkbox');
+  await page.push('Import 1 car');
+  await page.sees('Import finished');
+  expect(listStoredCars(server, seller).map(car => car.priceAed)).toEqual([75_000, 30_000]);
+});
+
+test('a live car that the sheet lacks is marked sold after a confirmation', async () => {
+  const { vin } = await publishCar(seller);
+  await publishCar(seller);
+  const page = await openPreview(`VIN\n${vin}`);
+  await page.push('Not in sheet', 'tab');
+  await page.push('Sold', 'tab');
+  await page.push('Update my ads');
+  await page.push('Mark sold and import');
+  await page.sees('Import finished');
+  expect(listStoredCars(server, seller).map(car => car.status)).toEqual(['active', 'sold']);
+});
+
+test("another of a workbook's tabs can be chosen", async () => {
+  const tabs = ['Kia Rio', 'MG ZS'].map(name => [['Car'], [name]]);
+  const page = await openPreview(buildWorkbook({ tabs, activeTab: 1 }));
+  await page.push('Tab: Tab 2');
+  await page.push('Tab 1', 'radio');
+  await page.sees('Kia Rio');
 });
 
 test('an unknown column can be mapped to a field', async () => {

@@ -85,6 +85,14 @@ test.each(['"Mint" condition', '19" wheels'])(
   },
 );
 
+test("a note beside a workbook's table is ignored", async () => {
+  const workbook = workbookOf([
+    ['make', 'price'],
+    ['Kia', 1, 'call Ali'],
+  ]);
+  expect(await cellsIn(workbook)).toEqual([{ make: 'Kia', priceAed: '1' }]);
+});
+
 const HEADER_XML = '<row><c t="str"><v>make</v></c><c t="str"><v>price</v></c></row>';
 const encodeSheet = makeBytes => Buffer.from(`make,price\n${makeBytes},1`, 'latin1');
 
@@ -102,12 +110,6 @@ test.each([
     () => buildWorkbook({ tabs: [[['make']]], sharedStrings: ' '.repeat(32e6) }),
     'sheetTooLarge',
     '30 MB',
-  ],
-  [
-    'values in the last column of a tab',
-    () => workbookOf(HEADER_XML + '<row><c r="XFD2"><v>1</v></c></row>'.repeat(11)),
-    'sheetBrokenLine',
-    'more cells than there are headings',
   ],
   [
     'formatting up to the last column of many rows',

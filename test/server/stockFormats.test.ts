@@ -10,8 +10,8 @@ const server = await serverForFile();
 const cars = generateCars(150, 'formats');
 
 const HEADINGS = {
-  en: 'VIN,Make,Model,Trim,Year,Price,Mileage,Body,Fuel,Transmission,Engine,Colour,Cylinders,HP,Seats,Drive,Specs,Accidents,Service history,Warranty,City,Description',
-  ar: 'رقم الشاصي,الماركة,الطراز,الفئة,الموديل,السعر,الممشى,الشكل,الوقود,القير,المحرك,اللون,سلندر,القوة,المقاعد,الدفع,المواصفات,الحوادث,الصيانة,الضمان,المدينة,الوصف',
+  en: 'VIN,Stock no,Make,Model,Trim,Year,Price,Mileage,Body,Fuel,Transmission,Engine,Colour,Cylinders,HP,Seats,Drive,Specs,Accidents,Service history,Warranty,City,Description',
+  ar: 'رقم الشاصي,رقم المخزون,الماركة,الطراز,الفئة,الموديل,السعر,الممشى,الشكل,الوقود,القير,المحرك,اللون,سلندر,القوة,المقاعد,الدفع,المواصفات,الحوادث,الصيانة,الضمان,المدينة,الوصف',
 };
 
 function buildTable({ language = 'en', formatters = {} } = {}) {

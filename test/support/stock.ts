@@ -7,9 +7,9 @@ export const previewSheet = (seller, content, columns) =>
   seller.call(stockEndpoints.preview, { columns, file: { name: 'stock', bytes: content } });
 
 /** Sends previewed rows as the app does, and returns the result of each. */
-export async function importRows(seller, previewRows) {
+export async function importRows(seller, previewRows, missingAdActions) {
   const results = [];
-  for (const rows of buildImportBatches(previewRows)) {
+  for (const rows of buildImportBatches(previewRows, missingAdActions)) {
     results.push(...(await seller.call(stockEndpoints.import, { rows })).rows);
   }
   return results;

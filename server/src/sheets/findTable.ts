@@ -24,6 +24,10 @@ export interface FoundTable<Field extends string> {
   rows: AsyncIterable<TableRow> | TableRow[];
 }
 
+/** In a CSV file, an unquoted separator has then shifted values into the wrong columns. */
+export const hasExtraCells = (table: FoundTable<string>, values: string[]) =>
+  table.tabName === undefined && values.length > table.columns.length;
+
 const MAX_HEADING_LENGTH = 100;
 /** As many as Excel has. */
 const MAX_COLUMNS = 16_384;

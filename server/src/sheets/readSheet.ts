@@ -1,5 +1,5 @@
 import { Refusal } from '../core/errors';
-import { findTable, type TableLayout } from './findTable';
+import { findTable, hasExtraCells, type TableLayout } from './findTable';
 import { brokenLine } from './sheetLimits';
 
 interface Layout<Field extends string> extends TableLayout<Field> {
@@ -33,8 +33,7 @@ export async function readSheet<Field extends string>(bytes: Buffer, layout: Lay
   const knownColumns = table.columns.flatMap(({ field }, index) => (field ? { field, index } : []));
   const rows: SheetRow<Field>[] = [];
   for await (const { line, values } of table.rows) {
-    // An unquoted separator has shifted the later values into the wrong columns.
-    if (values.length > table.columns.length) {
+    if (hasExtraCells(table, values)) {
       throw brokenLine(line, 'has more cells than there are headings');
     }
     const cells = knownColumns.map(({ field, index }) => [field, values[index] ?? '']);

@@ -20,7 +20,7 @@ export const sheetLimits = {
     characters: 100_000_000,
     rowCharacters: 100_000,
     heapMb: 256,
-    timeoutMs: 2 * MINUTE,
+    timeoutMs: 3 * MINUTE,
   },
 };
 

@@ -1,7 +1,9 @@
 import type { ColumnOverrides, PreviewColumn } from '@sikka/contract/stock';
+import { foldName } from '@sikka/contract/text';
 import { Refusal } from '../core/errors';
 import { sheetTooLarge } from '../sheets/sheetLimits';
 import type { TableRow } from '../sheets/table';
+import { fallbackHeadings } from './headings';
 import { truncateText } from './issues';
 import { isYearText } from './parseTitle';
 import type { StockTable } from './readStockTable';
@@ -11,13 +13,29 @@ const MAX_HEADED_COLUMNS = 200;
 const listValues = ({ sampleRows }: StockTable, columnIndex: number) =>
   sampleRows.map(row => row.values[columnIndex] ?? '').filter(Boolean);
 
+const isFallback = (heading: string) => fallbackHeadings.has(foldName(heading));
+
 /** Gulf traders often label the year column "Model" or "الموديل". The values show which is meant. */
-function detectField(table: StockTable, columnIndex: number) {
-  const field = table.columns[columnIndex]?.field ?? null;
-  if (field !== 'modelName' || table.columns.some(column => column.field === 'year')) return field;
+function isYearColumn(table: StockTable, columnIndex: number) {
+  if (table.columns.some(column => column.field === 'year')) return false;
   const values = listValues(table, columnIndex);
-  const years = values.filter(isYearText);
-  return years.length > values.length / 2 ? 'year' : field;
+  return values.filter(isYearText).length > values.length / 2;
+}
+
+/** A "Stock" column whose values repeat holds quantities, not stock numbers. */
+function hasRepeatedValues(table: StockTable, columnIndex: number) {
+  const values = listValues(table, columnIndex);
+  return new Set(values).size <= values.length / 2;
+}
+
+function detectField(table: StockTable, columnIndex: number) {
+  const { heading = '', field = null } = table.columns[columnIndex] ?? {};
+  if (field === 'modelName' && isYearColumn(table, columnIndex)) return 'year';
+  if (!isFallback(heading)) return field;
+  if (field === 'stockNumber' && hasRepeatedValues(table, columnIndex)) return null;
+  const candidates = table.columns.filter(column => column.field === field);
+  const bestColumn = candidates.find(column => !isFallback(column.heading)) ?? candidates[0];
+  return bestColumn === table.columns[columnIndex] ? field : null;
 }
 
 /** Assigns a field to each column that has a heading. `overrides` take precedence. */

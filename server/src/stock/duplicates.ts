@@ -9,7 +9,15 @@ interface CarRows {
   conflictingRow?: PreviewRow;
 }
 
-const getCarKey = (row: PreviewRow) => row.adId ?? row.ad?.vin;
+function getCarKey({ adId, ad }: PreviewRow) {
+  if (!ad) return undefined;
+  const { vin, stockNumber, makeName, modelName, year } = ad;
+  const stockKey = stockNumber && [stockNumber.toLowerCase(), makeName, modelName, year].join();
+  return adId ?? vin ?? stockKey;
+}
+
+const haveSameValues = (first: PreviewRow, second: PreviewRow) =>
+  isDeepStrictEqual(first.ad, second.ad) && first.statusAction === second.statusAction;
 
 /** Of identical rows for one car, keeps the first. If their values differ, skips them all. */
 export function skipDuplicateRows(rows: PreviewRow[]) {
@@ -19,7 +27,7 @@ export function skipDuplicateRows(rows: PreviewRow[]) {
     if (!key) continue;
     const group = rowsByCar.get(key);
     if (!group) rowsByCar.set(key, { firstRow: row });
-    else if (!isDeepStrictEqual(row.ad, group.firstRow.ad)) group.conflictingRow ??= row;
+    else if (!haveSameValues(row, group.firstRow)) group.conflictingRow ??= row;
   }
 
   return rows.map(row => {
@@ -27,7 +35,7 @@ export function skipDuplicateRows(rows: PreviewRow[]) {
     if (!group) return row;
     const { firstRow, conflictingRow } = group;
     if (conflictingRow) {
-      const otherRow = isDeepStrictEqual(row.ad, firstRow.ad) ? conflictingRow : firstRow;
+      const otherRow = haveSameValues(row, firstRow) ? conflictingRow : firstRow;
       return skipRow(row, createRowIssue('rowsConflict', String(otherRow.line)));
     }
     if (row === firstRow) return row;

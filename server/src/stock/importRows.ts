@@ -2,28 +2,47 @@ import { isSold } from '@sikka/contract/adStatus';
 import type { ImportResult, ImportRow } from '@sikka/contract/stock';
 import { Refusal } from '../core/errors';
 import type { Context } from '../feature';
-import { loadOwnCars } from './ownCars';
+import { createOwnCars } from './ownCars';
 
-/** Reads the row's ad again: it may have been sold since the preview, or created by a retry. */
-function saveRow({ db, ads }: Context, sellerId: string, row: ImportRow): ImportResult {
-  const { line, ad, adId, clientId } = row;
-  const keys = { vin: ad.vin, adId, clientId };
-  const ownCars = loadOwnCars(db, sellerId, [keys]);
-
-  if (adId) {
-    const existingAd = ownCars.findByReference({ adId });
-    if (!existingAd || isSold(existingAd)) {
-      throw new Refusal(404, 'adNotInStock', `Ad ${adId} is not an unsold car of the importer.`);
-    }
-    return { line, outcome: 'updated', adId: ads.update(existingAd, ad).id };
+/** Looks for the row's car first, because an earlier attempt may have created it. */
+function createDraft({ db, ads, users }: Context, sellerId: string, row: ImportRow): ImportResult {
+  const { line, ad, clientId } = row;
+  const [existingAd] = createOwnCars(db, sellerId).findMatches(row);
+  if (existingAd && isSold(existingAd)) {
+    throw new Refusal(409, 'adSold', `The row's car is ad ${existingAd.id}, which is sold.`);
   }
-
-  const draft =
-    ownCars.findByVin(keys).find(car => !isSold(car)) ??
-    ownCars.findByReference(keys) ??
-    ads.create(sellerId, { ...ad, clientId });
+  const showPhone = users.get(sellerId).showPhoneByDefault === 1;
+  const draft = existingAd ?? ads.create(sellerId, { ...ad, showPhone, clientId });
   return { line, outcome: 'created', adId: draft.id };
 }
+
+/** Loads the ad again, because it may have been sold or deleted since the preview. */
+function updateAd(
+  { ads }: Context,
+  sellerId: string,
+  { line, ad: changes, statusAction }: ImportRow,
+  adId: string,
+): ImportResult {
+  const ad = ads.find(adId);
+  if (ad?.sellerId !== sellerId || ad.kind !== 'car' || (isSold(ad) && statusAction !== 'sold')) {
+    throw new Refusal(404, 'adNotInStock', `Ad ${adId} is not an unsold car of the importer.`);
+  }
+
+  const hasChanges = Object.keys(changes).some(name => name !== 'kind');
+  if (!hasChanges && !statusAction) {
+    ads.confirm([adId]);
+    return { line, outcome: 'confirmed', adId };
+  }
+
+  const updatedAd = hasChanges ? ads.update(ad, changes) : ad;
+  if (statusAction) ads.act(updatedAd, statusAction);
+  return { line, outcome: statusAction === 'sold' ? 'sold' : 'updated', adId };
+}
+
+const saveRow = (context: Context, sellerId: string, row: ImportRow) =>
+  context.db.transaction(() =>
+    row.adId ? updateAd(context, sellerId, row, row.adId) : createDraft(context, sellerId, row),
+  );
 
 /** Saves each row independently: one that breaks a rule of ads is rolled back and reported. */
 export async function importRows(context: Context, sellerId: string, rows: ImportRow[]) {

@@ -1,26 +1,22 @@
 import { carFields } from '@sikka/contract/adFields';
 import { readNumber } from '@sikka/contract/numbers';
 import { isChoiceField, type StockField } from '@sikka/contract/stock';
-import { foldText } from '@sikka/contract/text';
+import { foldText, plainDigits } from '@sikka/contract/text';
 import { DIRHAM_UNIT, KM_UNIT, MILE_UNIT, parseAed, parseKm } from '@sikka/contract/units';
-import { readChoice } from '../language/choiceSpellings';
+import { parseChoice } from './parseChoice';
 
 /** An engine size of at least this is in cubic centimetres. */
 const MIN_ENGINE_CC = 500;
 /** Bounds the cost of the patterns below. Only a description is ever longer. */
 const MAX_CELL_LENGTH = 200;
 
-/** Excel writes a checkbox as TRUE or FALSE. */
-const BOOLEAN_CHOICES = new Map([
-  ['true', 'yes'],
-  ['false', 'no'],
-]);
-
 // These patterns match the output of `foldText`.
 const FOREIGN_CURRENCY = /\p{Sc}|usd|eur|gbp|sar|qar|omr|دولار|ريال|يورو/u;
-const ENGINE_UNIT = /\bv(?:6|8|10|12)\b|lit(?:er|re)s?|ltr|turbo|cc|[lt]\b|لتر|سي ?سي/g;
+const ENGINE_UNIT =
+  /lit(?:er|re)s?|ltr|(?:twin|bi)?[ -]?turbo|(?:super)?charged|cc|[lt]\b|لتر|سي ?سي/g;
 const COUNT_UNIT =
   /^[vwi](?=\d)|-? ?(?:cyl(?:inders?)?|b?hp|seat(?:s|er)?|سلندر|حصان|مقاعد|ركاب)$/g;
+const FORMULA_ERROR = /^#(?:ref|value|div\/0|num|null|name|spill|calc|error)[!?]$|^#{3,}$/;
 const DECIMAL_LITRES = /^\d{1,2}[.٫]\d+$/;
 
 type ParsedCell = { value: string | number } | { errorCode: string };
@@ -42,8 +38,11 @@ function parseEngineSize(text: string) {
 
 /** Converts `text` to the input type of the field's schema. Undefined if it cannot be parsed. */
 function convertText(field: StockField, text: string, heading: string) {
-  if (isChoiceField(field)) return readChoice(field, BOOLEAN_CHOICES.get(foldText(text)) ?? text);
+  if (isChoiceField(field)) return parseChoice(field, text);
   switch (field) {
+    case 'stockNumber':
+      // Some programs write a whole number as "101.0".
+      return plainDigits(text).replace(/^(\d+)\.0+$/, '$1');
     case 'priceAed':
       return parseAed(text);
     case 'mileageKm':
@@ -62,6 +61,7 @@ function convertText(field: StockField, text: string, heading: string) {
 /** Parses a non-blank cell and validates it with the schema that the sell form uses. */
 export function parseCell(field: StockField, text: string, heading = ''): ParsedCell {
   if (field !== 'description' && text.length > MAX_CELL_LENGTH) return { errorCode: 'tooLong' };
+  if (FORMULA_ERROR.test(text.toLowerCase())) return { errorCode: 'formulaError' };
   if (field === 'priceAed' && FOREIGN_CURRENCY.test(foldText(`${text} ${heading}`))) {
     return { errorCode: 'foreignCurrency' };
   }

@@ -1,6 +1,5 @@
 import {
   stockFields,
-  type ColumnField,
   type PreviewColumn,
   type PreviewRow,
   type RowIssue,
@@ -8,85 +7,68 @@ import {
 } from '@sikka/contract/stock';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { TableRow } from '../sheets/table';
+import { listFilledCells, reassignCells, type Cell } from './cells';
 import { createCellIssue, truncateText } from './issues';
+import { resolveNameCells } from './nameCells';
 import { parseCell } from './parseCell';
-import { parseTitle } from './parseTitle';
+import { parseStatus, type RowStatus } from './parseStatus';
 
-/** What people and spreadsheets write in a cell that has no value. */
-const BLANK_MARKER = /^(?:[-–—?]*|#?n\/?a|null|tb[acd]|unknown|not stated|غير محدد|غير معروف)$/i;
-
-/** Characters that an XLSX file does not keep. */
-const NON_PRINTING_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Noncharacter_Code_Point}\uFFFD]/gu;
-
-export interface ParsedRow extends Pick<PreviewRow, 'line' | 'cells' | 'errors'> {
+export interface ParsedRow extends Pick<PreviewRow, 'line' | 'cells' | 'warnings'> {
+  /** Has a key for each valid, non-blank field. */
   ad: StockAd;
+  status?: RowStatus;
 }
 
-interface Cell {
-  field: ColumnField;
-  text: string;
-  heading?: string;
+function parseFields(cells: Cell[]) {
+  const values: Record<string, string | number> = {};
+  const warnings: RowIssue[] = [];
+
+  for (const field of stockFields) {
+    const fieldCells = cells.filter(cell => cell.field === field);
+    const distinctValues = new Set<string | number>();
+    for (const { text, heading } of fieldCells) {
+      const parsed = parseCell(field, text, heading);
+      if ('value' in parsed) distinctValues.add(parsed.value);
+      else warnings.push(createCellIssue(parsed.errorCode, field, text));
+    }
+
+    const [value] = distinctValues;
+    if (distinctValues.size > 1) {
+      const texts = fieldCells.map(cell => cell.text).join(' / ');
+      warnings.push(createCellIssue('columnsDisagree', field, texts));
+    } else if (value !== undefined) {
+      values[field] = value;
+    }
+  }
+  return { values, warnings };
 }
 
-export const isBlankCell = (text: string) => BLANK_MARKER.test(text);
-
-/** Removes the differences between texts that look the same in a spreadsheet. */
-export const normalizeText = (text: string) =>
-  text
-    // A workbook saved on Windows can have an escaped CR before a literal CRLF.
-    .replace(/\r\r?\n|\r/g, '\n')
-    .replace(/[\u00A0\u202F]/g, ' ')
-    .replace(NON_PRINTING_CHARACTERS, '')
-    .trim();
-
-function listFilledCells(columns: PreviewColumn[], values: string[]): Cell[] {
-  return columns.flatMap(({ index, field, heading }) => {
-    const text = normalizeText(values[index] ?? '');
-    return field && !isBlankCell(text) ? { field, text, heading } : [];
-  });
+/** SOLD in the price cell takes precedence over a status column that was not updated. */
+function parseStatusCells(cells: Cell[]) {
+  const statusCells = cells.filter(cell => cell.field === 'status');
+  const statuses = statusCells.map(cell => parseStatus(cell.text, cell.heading));
+  const unknownCells = statusCells.filter((_, index) => !statuses[index]);
+  return {
+    status: statuses.find(status => status === 'sold') ?? statuses.find(Boolean),
+    warnings: unknownCells.map(cell => createCellIssue('statusUnknown', 'status', cell.text)),
+  };
 }
 
-/** The cells that a title supplies. A row with a model of its own takes nothing from its title. */
-function deriveTitleCells(catalogue: Catalogue, cells: Cell[]): Cell[] {
-  const findCell = (field: ColumnField) => cells.find(cell => cell.field === field);
-  const title = findCell('title');
-  if (!title || findCell('modelName')) return [];
-  const parts = parseTitle(catalogue, title.text);
-  return (['makeName', 'modelName', 'trimName', 'year'] as const).flatMap(field => {
-    const text = parts[field];
-    return text && !findCell(field) ? { field, text } : [];
-  });
-}
-
-/** Parses one row in isolation. `ad` has a key for each valid, non-blank field. */
+/** Parses one row in isolation. An invalid cell is omitted with a warning. */
 export function parseRow(
   catalogue: Catalogue,
   columns: PreviewColumn[],
   { line, values }: TableRow,
 ): ParsedRow {
   const filledCells = listFilledCells(columns, values);
-  const allCells = [...filledCells, ...deriveTitleCells(catalogue, filledCells)];
-  const fieldValues: Record<string, string | number> = {};
-  const errors: RowIssue[] = [];
-
-  for (const field of stockFields) {
-    const fieldCells = allCells.filter(cell => cell.field === field);
-    const distinctValues = new Set<string | number>();
-    for (const { text, heading } of fieldCells) {
-      const parsed = parseCell(field, text, heading);
-      if ('value' in parsed) distinctValues.add(parsed.value);
-      else errors.push(createCellIssue(parsed.errorCode, field, text));
-    }
-
-    const [value] = distinctValues;
-    if (distinctValues.size > 1) {
-      const texts = fieldCells.map(cell => cell.text).join(' / ');
-      errors.push(createCellIssue('columnsDisagree', field, texts));
-    } else if (value !== undefined) {
-      fieldValues[field] = value;
-    }
-  }
-
-  const cells = Object.fromEntries(filledCells.map(cell => [cell.field, truncateText(cell.text)]));
-  return { line, cells, errors, ad: { kind: 'car', ...fieldValues } };
+  const named = resolveNameCells(catalogue, columns, reassignCells(filledCells));
+  const fields = parseFields(named.cells);
+  const { status, warnings: statusWarnings } = parseStatusCells(named.cells);
+  return {
+    line,
+    cells: Object.fromEntries(filledCells.map(cell => [cell.field, truncateText(cell.text)])),
+    ad: { kind: 'car', ...fields.values },
+    status,
+    warnings: [...named.warnings, ...fields.warnings, ...statusWarnings],
+  };
 }

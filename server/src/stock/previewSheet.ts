@@ -1,16 +1,21 @@
+import { filterFields } from '@sikka/contract/merge';
+import { isCatalogueSpec } from '@sikka/contract/specs';
 import type { PreviewOptions, PreviewRow, StockPreview } from '@sikka/contract/stock';
 import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../feature';
+import { hasExtraCells } from '../sheets/findTable';
 import { sheetTooLarge } from '../sheets/sheetLimits';
 import type { TableRow } from '../sheets/table';
 import { fillExamples, mapColumns } from './columns';
 import { skipDuplicateRows } from './duplicates';
 import { createRowIssue } from './issues';
-import { loadOwnCars } from './ownCars';
+import { listMissingAds } from './missingAds';
+import { createOwnCars } from './ownCars';
 import { parseRow, type ParsedRow } from './parseRow';
-import { planRow, type KeyedRow } from './planRow';
+import { planRow, skipRow } from './planRow';
 import { readStockTable, type StockTable } from './readStockTable';
+import { normalizeNames } from './rowValues';
 
 const ROWS_PER_CHUNK = 50;
 /** Of the reply's JSON. An unchanged row with every field takes about 1,300. */
@@ -27,14 +32,18 @@ async function* readChunks(rows: StockTable['rows']) {
   yield chunk;
 }
 
+/** Stored ads have hashes of exactly these fields, so adding one would duplicate their cars. */
+const isHashedField = (name: string) =>
+  name !== 'vin' && name !== 'stockNumber' && !isCatalogueSpec(name);
+
 /**
- * Returns a function that derives a row's `clientId` from its values other than the VIN, so that a
- * row without a VIN is recognised in a later import. Identical rows are numbered in sheet order.
+ * Returns a function that derives a row's `clientId` from its values, so that a row without a VIN
+ * or a stock number is recognised in a later import. Identical rows are numbered in sheet order.
  */
 function createClientIdGenerator() {
   const occurrenceCounts = new Map<string, number>();
   return ({ ad }: ParsedRow) => {
-    const digest = hash('sha256', JSON.stringify({ ...ad, vin: undefined }), 'base64url');
+    const digest = hash('sha256', JSON.stringify(filterFields(ad, isHashedField)), 'base64url');
     const occurrence = (occurrenceCounts.get(digest) ?? 0) + 1;
     occurrenceCounts.set(digest, occurrence);
     return `stock:${digest}:${occurrence}`;
@@ -51,26 +60,28 @@ export async function previewSheet(
   const table = await readStockTable(bytes, tab);
   const columns = mapColumns(table, overrides);
   const generateClientId = createClientIdGenerator();
+  const ownCars = createOwnCars(context.db, sellerId);
+  const matchedNums = new Set<number>();
 
-  function parseKeyedRow(tableRow: TableRow): KeyedRow {
+  function previewRow(tableRow: TableRow) {
     fillExamples(columns, tableRow);
     const row = parseRow(context.catalogue, columns, tableRow);
-    // An unquoted separator has shifted the later values into the wrong columns.
-    const hasExtraCells = tableRow.values.length > table.columns.length;
-    return {
-      ...row,
-      errors: hasExtraCells ? [createRowIssue('extraCells')] : row.errors,
-      keys: { vin: row.ad.vin, adId: row.cells.adId, clientId: generateClientId(row) },
-    };
+    if (Object.keys(row.cells).length === 0) return [];
+    const clientId = generateClientId(row);
+    const ad = normalizeNames(context.catalogue, row.ad);
+    const matches = ownCars.findMatches({ ad, adId: row.cells.adId, clientId });
+    for (const { num } of matches) matchedNums.add(num);
+
+    if (hasExtraCells(table, tableRow.values)) {
+      return skipRow({ ...row, warnings: [] }, createRowIssue('extraCells'));
+    }
+    return planRow(context, ownCars, { ...row, clientId, matches });
   }
 
   const rows: PreviewRow[] = [];
   let previewLength = 0;
   for await (const chunk of readChunks(table.rows)) {
-    const keyedRows = chunk.map(parseKeyedRow);
-    const keyList = keyedRows.map(row => row.keys);
-    const ownCars = loadOwnCars(context.db, sellerId, keyList);
-    const chunkJson = JSON.stringify(keyedRows.map(row => planRow(context, ownCars, row)));
+    const chunkJson = JSON.stringify(chunk.flatMap(previewRow));
     previewLength += chunkJson.length;
     if (previewLength > MAX_PREVIEW_CHARACTERS) {
       throw sheetTooLarge(`The preview has more than ${MAX_PREVIEW_CHARACTERS} characters.`);
@@ -80,5 +91,6 @@ export async function previewSheet(
   }
 
   const { tabName, tabNames } = table;
-  return { tabName, tabNames, columns, rows: skipDuplicateRows(rows) };
+  const missingAds = await listMissingAds(context, sellerId, matchedNums);
+  return { tabName, tabNames, columns, rows: skipDuplicateRows(rows), missingAds };
 }

@@ -9,7 +9,7 @@ interface Props<Value> {
   labelOf(option: Value): string;
   /** A second line under each label, such as a count. */
   getDetail?(option: Value): string;
-  value: Value;
+  value: Value | undefined;
   onChange(value: Value): void;
 }
 

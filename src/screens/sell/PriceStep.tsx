@@ -3,6 +3,7 @@ import { FormText } from '../../components/ui';
 import { dotted, useWords } from '../../i18n/format';
 import { OwnerNotices } from '../ad/OwnerNotices';
 import { useAdForm } from './adForm';
+import { StockNumberField } from './car/StockNumberField';
 import type { StepProps } from './editor/step';
 import { Anchor, StepPage } from './editor/StepPage';
 import { AdChoice, AdNumber } from './fields';
@@ -52,6 +53,7 @@ export function PriceStep({ kind, ad }: StepProps) {
         hint={t('ad.minOfferHint')}
         readBack={amountAed => dotted(format.aed(amountAed), t('ad.minOfferHint'))}
       />
+      {kind === 'car' && <StockNumberField />}
       <PhoneToggle />
     </StepPage>
   );

@@ -2,18 +2,25 @@ import type { PreviewRow, StockPreview } from '@sikka/contract/stock';
 import { useState } from 'react';
 import { Chip, Column, EmptyState, Notice, Strip } from '../../components/ui';
 import { useWords } from '../../i18n/format';
+import { isAlreadySoldRow, isInvalidRow } from '../../services/stockImport';
 import { RowList } from './RowList';
+import type { ImportSelection } from './useImportSelection';
 
-const FILTERS = ['all', 'issues', 'create', 'update', 'unchanged'] as const;
+const FILTERS = ['all', 'issues', 'create', 'update', 'sold', 'unchanged'] as const;
 type Filter = (typeof FILTERS)[number];
 
 function matchesFilter(row: PreviewRow, filter: Filter) {
-  if (filter === 'issues') return row.errors.length + row.warnings.length > 0;
-  return filter === 'all' || row.action === filter;
+  if (filter === 'issues') return isInvalidRow(row) || row.warnings.length > 0;
+  const isSold = row.statusAction === 'sold' || isAlreadySoldRow(row);
+  return filter === 'all' || filter === (isSold ? 'sold' : row.action);
+}
+
+interface Props extends StockPreview {
+  selection: ImportSelection;
 }
 
 /** The rows of a preview, with a chip for each kind of row that it has. */
-export function FilteredRows({ rows, columns, tabName }: StockPreview) {
+export function FilteredRows({ rows, columns, selection }: Props) {
   const { t, format } = useWords();
   const [selectedFilter, setSelectedFilter] = useState<Filter>('all');
   const groups = FILTERS.map(filter => ({
@@ -29,10 +36,6 @@ export function FilteredRows({ rows, columns, tabName }: StockPreview) {
     .filter(column => !column.field && column.example)
     .map(column => column.heading)
     .join(t('stock.listSeparator'));
-  const notes = [
-    tabName && t('stock.tabNote', { name: tabName }),
-    ignoredHeadings && t('stock.ignoredColumns', { headings: ignoredHeadings }),
-  ].filter(Boolean);
 
   const header = (
     <Column gap="md">
@@ -48,8 +51,10 @@ export function FilteredRows({ rows, columns, tabName }: StockPreview) {
           />
         ))}
       </Strip>
-      {notes.length > 0 && <Notice tone="neutral" text={notes.join('\n')} />}
+      {!!ignoredHeadings && (
+        <Notice tone="neutral" text={t('stock.ignoredColumns', { headings: ignoredHeadings })} />
+      )}
     </Column>
   );
-  return <RowList rows={activeGroup.rows} header={header} />;
+  return <RowList rows={activeGroup.rows} header={header} selection={selection} />;
 }

@@ -18,10 +18,7 @@ function ImportSteps() {
   function renderStep() {
     if (!sheet) return <PickFileStep key="pickFile" {...previewState} />;
     if (!progress) {
-      const importRows = () => startImport(sheet.preview.rows);
-      return (
-        <ReviewStep key={sheet.file.uri} {...previewState} sheet={sheet} onImport={importRows} />
-      );
+      return <ReviewStep key={sheet.key} {...previewState} sheet={sheet} onImport={startImport} />;
     }
     if (progress.pendingBatches.length > 0) {
       return (

@@ -13,6 +13,7 @@ import {
 } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
+import { isInvalidRow } from '../../services/stockImport';
 import { space } from '../../theme';
 import { RowList } from './RowList';
 import type { PreviewedSheet } from './useSheetPreview';
@@ -22,8 +23,12 @@ function listSkippedRows(rows: PreviewRow[], results: ImportResult[]) {
   const resultsByLine = new Map(results.map(result => [result.line, result]));
   return rows.flatMap((row): PreviewRow[] => {
     const result = resultsByLine.get(row.line);
-    if (result?.outcome !== 'failed') return row.action === 'skip' ? [row] : [];
-    return [{ ...row, action: 'skip', errors: [result.error], warnings: [], changes: [] }];
+    if (result?.outcome !== 'failed') return isInvalidRow(row) ? [row] : [];
+    const { line, title, cells } = row;
+    const errors = [result.error];
+    return [
+      { line, title, cells, action: 'skip', errors, warnings: [], changes: [], vinFields: [] },
+    ];
   });
 }
 
@@ -42,10 +47,12 @@ function CountCard({ label, count }: { label: string; count: number }) {
 }
 
 export function ResultStep({ sheet, results }: { sheet: PreviewedSheet; results: ImportResult[] }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const stack = useStack();
   const draftIds = results.flatMap(result => (result.outcome === 'created' ? result.adId : []));
-  const updateCount = results.filter(result => result.outcome === 'updated').length;
+  const countResults = (outcome: ImportResult['outcome']) =>
+    results.filter(result => result.outcome === outcome).length;
+  const [soldCount, confirmedCount] = [countResults('sold'), countResults('confirmed')];
   const skippedRows = listSkippedRows(sheet.preview.rows, results);
   const [firstDraftId] = draftIds;
   const openMyAds = () => stack.popTo('MyAds', { status: firstDraftId ? 'draft' : 'active' });
@@ -60,9 +67,15 @@ export function ResultStep({ sheet, results }: { sheet: PreviewedSheet; results:
       </Column>
       <Row align="stretch">
         <CountCard label={t('stock.result.created')} count={draftIds.length} />
-        <CountCard label={t('stock.result.updated')} count={updateCount} />
+        <CountCard label={t('stock.result.updated')} count={countResults('updated')} />
+        {soldCount > 0 && <CountCard label={t('stock.result.sold')} count={soldCount} />}
         <CountCard label={t('stock.result.skipped')} count={skippedRows.length} />
       </Row>
+      {confirmedCount > 0 && (
+        <Text variant="small" color="muted" align="center">
+          {t('stock.result.confirmed', { total: format.number(confirmedCount) })}
+        </Text>
+      )}
       {skippedRows.length > 0 && (
         <Text variant="small" color="muted">
           {t('stock.result.skippedHelp')}

@@ -1,33 +1,32 @@
-import type { PreviewRow } from '@sikka/contract/stock';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Footer, Header, IconButton, Screen, Segmented, Text } from '../../components/ui';
+import { Header, IconButton, Screen, Segmented } from '../../components/ui';
 import { useOnline } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { space } from '../../theme';
 import { ColumnList } from './ColumnList';
 import { FilteredRows } from './FilteredRows';
-import { UploadStatus } from './UploadStatus';
+import { MissingAdList } from './MissingAdList';
+import { ReviewFooter } from './ReviewFooter';
+import { TabPicker } from './TabPicker';
+import { useImportSelection, type ImportSelection } from './useImportSelection';
 import type { PreviewedSheet, SheetPreviewState } from './useSheetPreview';
 
-const VIEWS = ['rows', 'columns'] as const;
+const VIEWS = ['rows', 'missingAds', 'columns'] as const;
 type PreviewView = (typeof VIEWS)[number];
 
 interface Props extends SheetPreviewState {
   sheet: PreviewedSheet;
-  onImport(): void;
+  onImport(selection: ImportSelection): void;
 }
 
-export function ReviewStep({ sheet, upload, error, pickFile, mapColumn, onImport }: Props) {
-  const { t, format } = useWords();
-  const isOnline = useOnline();
-  const [view, setView] = useState<PreviewView>('rows');
+export function ReviewStep(props: Props) {
+  const { sheet, upload, pickFile, mapColumn, selectTab } = props;
   const { preview, file } = sheet;
-  const countRows = (action: PreviewRow['action']) =>
-    preview.rows.filter(row => row.action === action).length;
-  const importCount = countRows('create') + countRows('update');
-  const skipCount = countRows('skip');
-  const canUpload = isOnline && !upload;
+  const { t, format } = useWords();
+  const canUpload = useOnline() && !upload;
+  const selection = useImportSelection(preview);
+  const [view, setView] = useState<PreviewView>('rows');
 
   const header = (
     <>
@@ -39,11 +38,13 @@ export function ReviewStep({ sheet, upload, error, pickFile, mapColumn, onImport
           onPress={pickFile}
         />
       </Header>
-      <View style={styles.views}>
+      <View style={styles.controls}>
+        <TabPicker {...preview} disabled={!canUpload} onSelect={selectTab} />
         <Segmented<PreviewView>
           label={t('stock.reviewTitle')}
-          options={VIEWS}
+          options={VIEWS.filter(option => option !== 'missingAds' || preview.missingAds.length > 0)}
           labelOf={option => t(`stock.views.${option}`)}
+          getDetail={option => format.number(preview[option].length)}
           value={view}
           onChange={setView}
         />
@@ -51,32 +52,11 @@ export function ReviewStep({ sheet, upload, error, pickFile, mapColumn, onImport
     </>
   );
 
-  const footer = (
-    <Footer>
-      <UploadStatus upload={upload} error={error} />
-      {skipCount > 0 && !upload && (
-        <Text variant="caption" color="danger" align="center">
-          {t('stock.skipNote', { count: skipCount, formatted: format.number(skipCount) })}
-        </Text>
-      )}
-      <Button
-        label={
-          importCount > 0
-            ? t('stock.importCars', { count: importCount, formatted: format.number(importCount) })
-            : t('stock.nothingToImport')
-        }
-        disabled={!isOnline || importCount === 0}
-        busy={!!upload}
-        onPress={onImport}
-      />
-    </Footer>
-  );
-
   return (
-    <Screen header={header} footer={footer}>
-      {view === 'rows' ? (
-        <FilteredRows {...preview} />
-      ) : (
+    <Screen header={header} footer={<ReviewFooter {...props} selection={selection} />}>
+      {view === 'rows' && <FilteredRows {...preview} selection={selection} />}
+      {view === 'missingAds' && <MissingAdList ads={preview.missingAds} selection={selection} />}
+      {view === 'columns' && (
         <ColumnList columns={preview.columns} disabled={!canUpload} onMapColumn={mapColumn} />
       )}
     </Screen>
@@ -84,5 +64,5 @@ export function ReviewStep({ sheet, upload, error, pickFile, mapColumn, onImport
 }
 
 const styles = StyleSheet.create({
-  views: { paddingHorizontal: space.page, paddingBottom: space.md },
+  controls: { gap: space.sm, paddingHorizontal: space.page, paddingBottom: space.md },
 });

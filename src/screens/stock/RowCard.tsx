@@ -1,14 +1,22 @@
 import type { PreviewRow, RowIssue } from '@sikka/contract/stock';
 import { StyleSheet } from 'react-native';
-import { Badge, Card, Column, Icon, Row, Tap, Text } from '../../components/ui';
-import { dotted, useWords } from '../../i18n/format';
+import { Badge, Card, CheckMark, Column, Icon, Row, Tap, Text } from '../../components/ui';
+import { dotted, leftToRight, useWords } from '../../i18n/format';
+import { getRowOutcome, isAlreadySoldRow } from '../../services/stockImport';
+import { space, TOUCH_TARGET } from '../../theme';
+import type { ImportSelection } from './useImportSelection';
 import { useStockText } from './useStockText';
 
-const ACTION_TONES = {
+const OUTCOME_TONES = {
   create: 'good',
   update: 'accent',
   unchanged: 'neutral',
   skip: 'danger',
+  sold: 'warning',
+  pause: 'warning',
+  resume: 'good',
+  alreadySold: 'neutral',
+  deselected: 'neutral',
 } as const;
 
 function IssueLine({ issue, color }: { issue: RowIssue; color: 'danger' | 'warning' }) {
@@ -50,29 +58,66 @@ function joinNameCells({ cells }: PreviewRow) {
   return [year, makeName, modelName].filter(Boolean).join(' ');
 }
 
-export function RowCard({ row, onPress }: { row: PreviewRow; onPress(): void }) {
+function RowIssues({ row }: { row: PreviewRow }) {
+  const { formatIssue } = useStockText();
+  if (isAlreadySoldRow(row)) {
+    return (
+      <Text variant="small" color="muted">
+        {row.errors.map(formatIssue).join(' ')}
+      </Text>
+    );
+  }
+  return [...row.errors, ...row.warnings].map((issue, index) => (
+    <IssueLine key={index} issue={issue} color={index < row.errors.length ? 'danger' : 'warning'} />
+  ));
+}
+
+interface Props {
+  row: PreviewRow;
+  /** With this, a row that can be imported has a checkbox. */
+  selection?: ImportSelection;
+  onPress(): void;
+}
+
+export function RowCard({ row, selection, onPress }: Props) {
   const { t, format } = useWords();
   const { formatIssue } = useStockText();
   const { line, action, ad, changes, errors, warnings } = row;
+  const { stockNumber } = row.cells;
+  const hasCheckbox = !!selection && action !== 'skip';
+  const isSelected = selection?.isSelected(row) ?? true;
+  const outcome = isSelected ? getRowOutcome(row) : 'deselected';
   const rowLabel = t('stock.row', { line });
-  const actionLabel = t(`stock.actions.${action}`);
+  const outcomeLabel = t(`stock.actions.${outcome}`);
   const carName = row.title?.[format.language] ?? joinNameCells(row);
   const summary = action !== 'update' && dotted(format.aed(ad?.priceAed), format.km(ad?.mileageKm));
 
   return (
-    <Tap
-      wide
-      label={dotted(rowLabel, carName, actionLabel)}
-      accessibilityHint={[...errors, ...warnings].map(formatIssue).join(' ')}
-      onPress={onPress}
-    >
-      <Card gap="sm">
+    <Card flush style={styles.card}>
+      {hasCheckbox && (
+        <Tap
+          role="checkbox"
+          label={t('stock.includeRow', { line })}
+          aria-checked={isSelected}
+          onPress={() => selection.toggleRow(row)}
+          style={styles.checkbox}
+        >
+          <CheckMark checked={isSelected} />
+        </Tap>
+      )}
+      <Tap
+        wide
+        label={dotted(rowLabel, carName, outcomeLabel)}
+        accessibilityHint={[...errors, ...warnings].map(formatIssue).join(' ')}
+        onPress={onPress}
+        style={[styles.content, hasCheckbox && styles.besideCheckbox]}
+      >
         <Column>
           <Row justify="space-between">
-            <Text variant="caption" color="muted">
-              {rowLabel}
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {dotted(rowLabel, stockNumber && leftToRight(stockNumber))}
             </Text>
-            <Badge label={actionLabel} tone={ACTION_TONES[action]} />
+            <Badge label={outcomeLabel} tone={OUTCOME_TONES[outcome]} />
           </Row>
           {!!carName && (
             <Text variant="strong" numberOfLines={1}>
@@ -88,15 +133,16 @@ export function RowCard({ row, onPress }: { row: PreviewRow; onPress(): void }) 
         {changes.map(change => (
           <ChangeLine key={change.field} {...change} />
         ))}
-        {errors.map((issue, index) => (
-          <IssueLine key={index} issue={issue} color={action === 'skip' ? 'danger' : 'warning'} />
-        ))}
-        {warnings.map(issue => (
-          <IssueLine key={issue.code} issue={issue} color="warning" />
-        ))}
-      </Card>
-    </Tap>
+        <RowIssues row={row} />
+      </Tap>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ oldValue: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  checkbox: { width: TOUCH_TARGET, alignItems: 'center', paddingTop: space.lg },
+  content: { flex: 1, gap: space.sm, padding: space.lg },
+  besideCheckbox: { paddingStart: 0 },
+  oldValue: { textDecorationLine: 'line-through' },
+});

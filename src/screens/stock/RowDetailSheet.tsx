@@ -2,6 +2,7 @@ import { stockFields, type PreviewRow, type StockField } from '@sikka/contract/s
 import { StyleSheet } from 'react-native';
 import { Column, Row, RowGroup, Sheet, Text } from '../../components/ui';
 import { dotted, useWords } from '../../i18n/format';
+import { getRowOutcome } from '../../services/stockImport';
 import { space } from '../../theme';
 import { useStockText } from './useStockText';
 
@@ -12,7 +13,8 @@ function ValueLine({ row, field }: { row: PreviewRow; field: StockField }) {
   const value = row.ad?.[field];
   const valueText = value === undefined ? cellText : formatValue(field, value);
   const change = row.changes.find(candidate => candidate.field === field);
-  const hasError = row.errors.some(error => error.field === field);
+  const hasError =
+    value === undefined && [...row.errors, ...row.warnings].some(issue => issue.field === field);
   const note = dotted(
     row.vinFields.includes(field) && t('stock.fromVin'),
     field !== 'description' &&
@@ -45,7 +47,10 @@ function ValueLine({ row, field }: { row: PreviewRow; field: StockField }) {
 export function RowDetailSheet({ row, onClose }: { row: PreviewRow; onClose(): void }) {
   const { t } = useWords();
   const fields = stockFields.filter(field => (row.ad?.[field] ?? row.cells[field]) !== undefined);
-  const title = dotted(t('stock.row', { line: row.line }), t(`stock.actions.${row.action}`));
+  const title = dotted(
+    t('stock.row', { line: row.line }),
+    t(`stock.actions.${getRowOutcome(row)}`),
+  );
   return (
     <Sheet title={title} onClose={onClose}>
       {fields.length === 0 ? (

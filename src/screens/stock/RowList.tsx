@@ -5,17 +5,27 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { RowCard } from './RowCard';
 import { RowDetailSheet } from './RowDetailSheet';
+import type { ImportSelection } from './useImportSelection';
 
 const Separator = () => <View style={styles.separator} />;
 
-export function RowList({ rows, header }: { rows: PreviewRow[]; header: ReactElement }) {
+interface Props {
+  rows: PreviewRow[];
+  header: ReactElement;
+  selection?: ImportSelection;
+}
+
+export function RowList({ rows, header, selection }: Props) {
   const [selectedRow, setSelectedRow] = useState<PreviewRow>();
   return (
     <>
       <FlashList
         data={rows}
+        extraData={selection}
         keyExtractor={row => String(row.line)}
-        renderItem={({ item }) => <RowCard row={item} onPress={() => setSelectedRow(item)} />}
+        renderItem={({ item }) => (
+          <RowCard row={item} selection={selection} onPress={() => setSelectedRow(item)} />
+        )}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}

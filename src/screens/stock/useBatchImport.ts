@@ -1,14 +1,10 @@
-import {
-  stockEndpoints,
-  type ImportResult,
-  type ImportRow,
-  type PreviewRow,
-} from '@sikka/contract/stock';
+import { stockEndpoints, type ImportResult, type ImportRow } from '@sikka/contract/stock';
 import { useEffect, useRef, useState } from 'react';
 import { useAppDispatch } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { buildImportBatches } from '../../services/stockImport';
 import { refreshAds } from '../../store/adEditActions';
+import type { ImportSelection } from './useImportSelection';
 
 export interface ImportProgress {
   rowCount: number;
@@ -47,8 +43,8 @@ export function useBatchImport() {
     }
   }
 
-  function startImport(rows: PreviewRow[]) {
-    const pendingBatches = buildImportBatches(rows);
+  function startImport({ selectedRows, missingAdActions }: ImportSelection) {
+    const pendingBatches = buildImportBatches(selectedRows, missingAdActions);
     return sendBatches({ rowCount: pendingBatches.flat().length, results: [], pendingBatches });
   }
 

@@ -1,8 +1,9 @@
+import { nanoid } from '@reduxjs/toolkit';
 import {
   stockEndpoints,
   stockLimits,
   type ColumnField,
-  type ColumnOverrides,
+  type PreviewOptions,
   type StockPreview,
 } from '@sikka/contract/stock';
 import { useState } from 'react';
@@ -11,8 +12,10 @@ import { useServices } from '../../hooks/useServices';
 import type { RequestError } from '../../services/requestError';
 
 export interface PreviewedSheet {
+  /** Changes with the file or the tab, whose rows are then other cars. */
+  key: string;
   file: LocalFile;
-  overrides: ColumnOverrides;
+  options: PreviewOptions;
   preview: StockPreview;
 }
 
@@ -23,16 +26,15 @@ export function useSheetPreview() {
   const [upload, setUpload] = useState<{ fileName: string; fraction: number }>();
   const [error, setError] = useState<RequestError>();
 
-  async function loadPreview(file: LocalFile, overrides: ColumnOverrides) {
+  async function loadPreview(file: LocalFile, options: PreviewOptions, key = nanoid()) {
     const onProgress = (fraction: number) =>
       setUpload(current => current && { ...current, fraction });
     setError(undefined);
     setUpload({ fileName: file.name, fraction: 0 });
     try {
       const form = await device.files.toForm(file);
-      const input = { columns: overrides };
-      const preview = await http.upload(stockEndpoints.preview, input, form, { onProgress });
-      setSheet({ file, overrides, preview });
+      const preview = await http.upload(stockEndpoints.preview, options, form, { onProgress });
+      setSheet({ key, file, options, preview });
     } catch (requestError) {
       setError(requestError as RequestError);
     } finally {
@@ -53,10 +55,16 @@ export function useSheetPreview() {
   }
 
   async function mapColumn(columnIndex: number, field: ColumnField | null) {
-    if (sheet) await loadPreview(sheet.file, { ...sheet.overrides, [columnIndex]: field });
+    if (!sheet) return;
+    const columns = { ...sheet.options.columns, [columnIndex]: field };
+    await loadPreview(sheet.file, { ...sheet.options, columns }, sheet.key);
   }
 
-  return { sheet, upload, error, pickFile, mapColumn };
+  async function selectTab(tab: string) {
+    if (sheet) await loadPreview(sheet.file, { tab });
+  }
+
+  return { sheet, upload, error, pickFile, mapColumn, selectTab };
 }
 
 export type SheetPreviewState = ReturnType<typeof useSheetPreview>;

@@ -1,6 +1,7 @@
 import { formatSpec } from '@sikka/contract/formatSpecs';
 import { carSpecs } from '@sikka/contract/specs';
 import {
+  isAuxiliaryField,
   isChoiceField,
   type ColumnField,
   type RowIssue,
@@ -16,7 +17,7 @@ export function useStockText() {
   const { t, format } = useWords();
 
   const formatField = (field: ColumnField) =>
-    field === 'title' || field === 'adId' ? t(`stock.fields.${field}`) : t(`specs.${field}`);
+    isAuxiliaryField(field) ? t(`stock.fields.${field}`) : t(`specs.${field}`);
 
   function formatValue(field: StockField, value: string | number | null) {
     if (value === null || value === '') return t('specs.notStated');

@@ -19,7 +19,7 @@ const questions: Record<AdKind, Step[]> = {
     { name: 'photos', fields: [], Content: PhotosStep },
     {
       name: 'price',
-      fields: ['mileageKm', 'priceAed', 'minOfferAed', 'city', 'description'],
+      fields: ['mileageKm', 'priceAed', 'minOfferAed', 'city', 'description', 'stockNumber'],
       Content: PriceStep,
     },
   ],
