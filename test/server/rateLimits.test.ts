@@ -6,6 +6,7 @@ import { reportEndpoints } from '@sikka/contract/reports';
 import { reviewEndpoints } from '@sikka/contract/reviews';
 import { shareEndpoints } from '@sikka/contract/share';
 import { stockEndpoints } from '@sikka/contract/stock';
+import { DAY } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
 import { readSettings } from '../../server/src/settings';
 import { photoFile, publishPlate } from '../support/ads';
@@ -97,6 +98,8 @@ describe('routes with their own rate', () => {
 
   async function sendReview(user) {
     const ad = await publishAd();
+    // Renews the allowance of new conversations. Request rates follow the real clock.
+    strictServer.travel(DAY);
     await startChat(strictServer, user, ad);
     return user.send(reviewEndpoints.create, { id: ad.sellerId, stars: 5 });
   }

@@ -49,7 +49,7 @@ export function CaseCard({ summary, omitOwnerRecord }: Props) {
             {tally}
           </Text>
         </Row>
-        {!omitOwnerRecord && (
+        {!omitOwnerRecord && targetType !== 'reviewBurst' && (
           <Text variant="caption" color="muted">
             {ownerRecord}
           </Text>

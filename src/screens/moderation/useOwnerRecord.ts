@@ -7,7 +7,10 @@ export function useOwnerRecord(summary: CaseSummary) {
   const { owner, ownerDeletedAt, otherCaseCount, hiddenCaseCount } = summary;
   return dotted(
     ownerDeletedAt && t('moderation.accountDeleted'),
-    owner && t('moderation.joined', { time: format.ago(owner.createdAt) }),
+    owner &&
+      t(ownerDeletedAt ? 'moderation.otherAccountOpened' : 'moderation.joined', {
+        time: format.ago(owner.createdAt),
+      }),
     otherCaseCount > 0 && t('moderation.otherCases', { total: otherCaseCount }),
     hiddenCaseCount > 0 && t('moderation.hiddenCases', { total: hiddenCaseCount }),
   );

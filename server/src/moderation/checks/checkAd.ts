@@ -7,6 +7,7 @@ import { checkPhotos } from './checkPhotos';
 import type { HiddenItems } from './hiddenItems';
 import { checkName } from './impersonation';
 import { findPaymentRequest } from './paymentRequest';
+import type { MatchedPhoto } from './photoIndex';
 
 const MIN_CHEAP_ADS = 3;
 /** A large stock has a few cheap cars by chance, so only this many of the newest ads count. */
@@ -61,12 +62,17 @@ function checkPrices(context: Context, seller: UserRow) {
   });
 }
 
-/** Runs the background checks on an ad whose photos are indexed. Call it in a transaction. */
-export function checkAd(context: Context, hiddenItems: HiddenItems, adId: string) {
+/** Runs the background checks on an ad. Call it in a transaction. */
+export function checkAd(
+  context: Context,
+  hiddenItems: HiddenItems,
+  adId: string,
+  photos: MatchedPhoto[],
+) {
   const ad = context.ads.find(adId);
   const seller = ad && context.users.find(ad.sellerId);
   if (ad?.status !== 'active' || !seller) return;
-  const photosFromHiddenAds = checkPhotos(context, ad, seller);
+  const photosFromHiddenAds = checkPhotos(context, ad, seller, photos);
   hiddenItems.checkAd(ad, seller, photosFromHiddenAds);
   checkDescription(context, ad);
   checkName(context, seller);

@@ -1,9 +1,9 @@
-import { greatest, groups, sort } from 'd3-array';
+import { greatest, groups } from 'd3-array';
 import type { UserRow } from '../../accounts/userRow';
 import type { AdRow } from '../../ads/adRow';
 import type { Context } from '../../feature';
 import { emitAdFlagsChanged, raiseFlag } from '../flags';
-import { findMatchingPhotos, type IndexedPhoto } from './photoIndex';
+import type { IndexedPhoto, MatchedPhoto } from './photoIndex';
 
 /** A picture in the visible ads of this many mailboxes is a brochure shot or a placeholder. */
 const SHARED_PICTURE_MAILBOXES = 4;
@@ -23,16 +23,15 @@ export interface PhotoCopy extends Pick<Holder, 'adId' | 'hiddenItemNum'> {
 }
 
 /** Every upload of a picture, including `photo` itself, the oldest first. */
-function listUploads(context: Context, photo: IndexedPhoto) {
-  const matches = sort(findMatchingPhotos(context, photo), match => match.uploadedAt);
-  return context.db.all<IndexedPhoto & Holder>(
+const listUploads = ({ db }: Context, photo: MatchedPhoto) =>
+  db.all<IndexedPhoto & Holder>(
     `SELECT photo_hashes.*, mailbox, hidden_items.num AS hiddenItemNum, exemptSellerId
      FROM json_each(?) CROSS JOIN photo_hashes ON mediaKey = value
        LEFT JOIN hidden_items ON hidden_items.id = adId
-       LEFT JOIN ads ON ads.id = adId LEFT JOIN users ON users.id = sellerId`,
-    JSON.stringify(matches.map(match => match.mediaKey)),
+       LEFT JOIN ads ON ads.id = adId LEFT JOIN users ON users.id = sellerId
+     ORDER BY uploadedAt`,
+    JSON.stringify(photo.matchingKeys),
   );
-}
 
 /** Deletes the cases that one of `uploads` opened alone, before it was known to be shared. */
 function withdrawCases(context: Context, uploads: IndexedPhoto[]) {
@@ -52,10 +51,8 @@ function withdrawCases(context: Context, uploads: IndexedPhoto[]) {
 }
 
 /** Flags an ad whose photos are from another seller's. Returns those that are from hidden ads. */
-export function checkPhotos(context: Context, ad: AdRow, seller: UserRow) {
+export function checkPhotos(context: Context, ad: AdRow, seller: UserRow, photos: MatchedPhoto[]) {
   const copies: PhotoCopy[] = [];
-  const photos = context.db.all<IndexedPhoto>('SELECT * FROM photo_hashes WHERE adId = ?', ad.id);
-
   for (const photo of photos) {
     const uploads = listUploads(context, photo);
     const visibleUploads = uploads.filter(upload => upload.hiddenItemNum === null);

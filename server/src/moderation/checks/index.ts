@@ -6,7 +6,7 @@ import type { Context } from '../../feature';
 import { checkAd, checkDuplicate } from './checkAd';
 import { createHiddenItems } from './hiddenItems';
 import { checkName, updateCheckedName } from './impersonation';
-import { indexPhotos } from './photoIndex';
+import { indexPhotos, matchPhotos } from './photoIndex';
 import { checkReviews } from './reviewBursts';
 
 /** Starts the jobs of the automatic checks, and returns the listeners that feed them. */
@@ -24,9 +24,10 @@ export function startChecks(context: Context) {
       );
       if (!next) return false;
       await indexPhotos(context, next.adId);
+      const photos = await matchPhotos(context, next.adId);
       db.transaction(() => {
         db.run('DELETE FROM ad_check_queue WHERE num = ?', next.num);
-        checkAd(context, hiddenItems, next.adId);
+        checkAd(context, hiddenItems, next.adId, photos);
       });
       return true;
     },

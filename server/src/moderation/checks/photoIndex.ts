@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../../feature';
 import { getMediaPath } from '../../media/files';
 import { hashPhoto, isSamePhoto, type PhotoHashes } from './photoHash';
@@ -16,6 +17,11 @@ export interface IndexedPhoto extends PhotoHashes {
   uploadedAt: number;
 }
 
+export interface MatchedPhoto extends IndexedPhoto {
+  /** Includes the photo's own key. */
+  matchingKeys: string[];
+}
+
 /** `band`, and every value that differs from it in one bit. */
 function listNeighbours(band: string) {
   const value = parseInt(band, 16);
@@ -24,11 +30,11 @@ function listNeighbours(band: string) {
   return [band, ...flippedValues.map(each => each.toString(16).padStart(BAND_LENGTH, '0'))];
 }
 
-export function findMatchingPhotos({ db }: Context, photo: PhotoHashes) {
+function findMatchingKeys({ db }: Context, photo: PhotoHashes) {
   const findInBand = (hash: string, offset: number) =>
     db
-      .all<IndexedPhoto>(
-        `SELECT * FROM photo_hashes
+      .all<Pick<IndexedPhoto, 'mediaKey' | 'hash'>>(
+        `SELECT mediaKey, hash FROM photo_hashes
          WHERE substr(hash, ${offset + 1}, ${BAND_LENGTH}) IN (SELECT value FROM json_each(?))
          LIMIT ${MAX_CANDIDATES_PER_BAND}`,
         JSON.stringify(listNeighbours(hash.slice(offset, offset + BAND_LENGTH))),
@@ -38,7 +44,18 @@ export function findMatchingPhotos({ db }: Context, photo: PhotoHashes) {
   const matches = [photo.hash, photo.mirroredHash].flatMap(hash =>
     BAND_OFFSETS.flatMap(offset => findInBand(hash, offset)),
   );
-  return [...new Map(matches.map(match => [match.mediaKey, match])).values()];
+  return [...new Set(matches.map(match => match.mediaKey))];
+}
+
+/** An ad's indexed photos, each with its matches. Requests are served between two look-ups. */
+export async function matchPhotos(context: Context, adId: string) {
+  const photos = context.db.all<IndexedPhoto>('SELECT * FROM photo_hashes WHERE adId = ?', adId);
+  const matchedPhotos: MatchedPhoto[] = [];
+  for (const photo of photos) {
+    matchedPhotos.push({ ...photo, matchingKeys: findMatchingKeys(context, photo) });
+    await setImmediate();
+  }
+  return matchedPhotos;
 }
 
 /** Hashes those photos of an ad that are not in the index yet. */
