@@ -147,7 +147,16 @@ reads('categories', [
 reads('conditions with no filter', [
   ['camry in good condition', camry, { ignored: ['good condition'] }],
   ...[
-    ...['brand new condition', 'without sunroof', 'not a taxi', 'over 100k km', '2.5L', '4 door'],
+    ...[
+      'brand new condition',
+      'without sunroof',
+      'not too old',
+      '3 years',
+      'not a taxi',
+      'over 100k km',
+      '2.5L',
+      '4 door',
+    ],
     ...['20% down payment', 'under 999999999999', 'نظيفه', 'بحالة ممتازة', 'مب فل ابشن'],
   ].map(phrase => [`camry ${phrase}`, camry, { ignored: [phrase] }]),
   ['toyota but not yaris', { makes: ['Toyota'] }, { ignored: ['not yaris'] }],
@@ -171,9 +180,18 @@ reads('specs', [
   ['nissan patrol v8|باترول ٨ سلندر|باترول في ٨', { ...patrol, cylinderCounts: [8] }],
   ['7+ seats|at least 7 seats|more than 6 seats|family of 7', { seatCounts: [7, 8, 9] }],
   ['over 500 hp|500 hp|hp above 500|قوة ٥٠٠ حصان وفوق', { powerFrom: 500 }],
-  ['0-100 under 5 seconds|0-100 km/h in 5|under 5s', { accelerationMax: 5 }],
+  [
+    '0-100 under 5 seconds|0-100 km/h in 5|under 5s|التسارع إلى 100 خلال 5 ث',
+    { accelerationMax: 5 },
+  ],
   ['sunroof|sun roof|وفتحتها', { equipment: ['sunroof'] }],
   ['new patrol|patrol 0 km|باترول يديد', { ...patrol, mileageMax: 100 }],
+  ['نظام دفع رباعي|4wd', { drives: ['all'] }],
+  [
+    '300hp AED 1,500/month|من 300 حصان · حتى 1,500 درهم شهريًا',
+    { powerFrom: 300, monthlyMax: 1500 },
+  ],
+  ['حتى 50,000 درهم · سعر جيد', { priceTo: 50_000, priceRatings: ['good'] }],
   ['cayenne coupe', { ...car('Porsche', 'Cayenne'), text: 'coupe' }],
 ]);
 
@@ -187,6 +205,10 @@ reads('monthly budgets', [
 
 reads('denials', [
   ['suv not toyota|any suv but toyota', { bodyTypes: ['suv'], excludedMakes: ['Toyota'] }],
+  [
+    'ما ابا سيارة كورية|no korean cars',
+    { excludedMakes: ['Hyundai', 'Kia', 'Genesis', 'SsangYong', 'Daewoo'] },
+  ],
   ['مب وارد|no imports', { regionalSpecs: ['gcc'] }],
   ['not diesel not hybrid|no diesel or hybrid', { fuels: ['petrol', 'electric'] }],
   ['بدون دبل|not 4x4', { drives: ['front', 'rear'] }],
@@ -198,7 +220,7 @@ reads('sorts', [['cheapest camry|كامري رخيصة', camry, { sort: 'priceAs
 reads(
   'plain words',
   [
-    ...'glass|vintage|one owner|red interior|new engine|0% DP|ref 12200'.split('|'),
+    ...'glass|vintage|one owner|red interior|new engine|new brakes|0% DP|ref 12200'.split('|'),
     ...'مالك|كربون|رقم واحد|داخل بيج'.split('|'),
   ].map(text => [text, { text }]),
 );
@@ -259,7 +281,10 @@ reads('accidents', [
   ],
   ['بدون حوادث|خالية من الحوادث|ما فيها حوادث|غير مدعومة', { accidentHistories: ['none'] }],
   ['no paint or accidents', { accidentHistories: ['none'], text: 'no paint' }],
-  ["I don't want accident cars|لا اريد حوادث", { accidentHistories: ['none'] }],
+  [
+    "I don't want accident cars|no cars with accidents|لا اريد حوادث",
+    { accidentHistories: ['none'] },
+  ],
   ['no major accidents', { accidentHistories: ['none', 'minor'] }],
   ['accident cars|سيارات حوادث', { accidentHistories: ['minor', 'major'] }],
   [

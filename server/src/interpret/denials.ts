@@ -2,7 +2,7 @@ import { choiceFilters } from '@sikka/contract/searchWords';
 import { choicesOf, type Topic } from '@sikka/contract/vocabulary';
 import { continuesDenial, countDenialWords, findListLink } from '../language/negation';
 import { countUnknownWords } from '../language/words';
-import { ignoreWords, mergeFilters, type BaseDraft, type Reader } from './reader';
+import { ignoreWords, mergeFilters, type BaseDraft, type Reader, type Reading } from './reader';
 
 /** A plate can have several patterns, so one has no opposite. Accidents have their own reader. */
 const topicsByFilter = new Map<string, Topic>(
@@ -38,6 +38,9 @@ export function applyDeniedChoices<Filters extends object>(
 const listFilterNames = (filters: object = {}) =>
   Object.entries(filters).flatMap(([name, value]) => (value === undefined ? [] : name));
 
+const isFiller = ({ filters, ignoredLength }: Reading<object>) =>
+  filters && listFilterNames(filters).length === 0 && !ignoredLength;
+
 /**
  * A denial covers the phrase after it, and the rest of a list that the phrase starts: "except Kia
  * and Hyundai". It is ignored where `negate` returns undefined.
@@ -48,17 +51,30 @@ export const createDenialReader =
     negate: (filters: Filters) => Filters | undefined,
   ): Reader<Filters> =>
   (words, { filters, earlier, previousPhrase }) => {
-    const start =
-      countDenialWords(words, earlier) || Number(continuesDenial(words, previousPhrase));
+    let start = countDenialWords(words, earlier) || Number(continuesDenial(words, previousPhrase));
     if (start === 0) return undefined;
     const readFrom = (index: number) =>
       readSubject(words.slice(index), { filters, earlier: [...earlier, ...words.slice(0, index)] });
     const ignore = (length: number) => ({ ...ignoreWords(length), filters: {} as Filters });
 
+    // The denial may open a phrase of its own, such as "no code".
+    if ((readFrom(0)?.length ?? 0) > start) return undefined;
+    let subject = readFrom(start);
+    while (subject && isFiller(subject)) {
+      start += subject.length;
+      subject = readFrom(start);
+    }
     const rest = words.slice(start);
     if (rest.length === 0 || countDenialWords(rest) > 0) return ignore(start);
-    const subject = readFrom(start);
     let length = start + (subject?.length ?? countUnknownWords(rest));
+    // An unknown subject, as in "not too old", lasts until the next known phrase.
+    while (
+      !subject &&
+      words[length]?.gap === ' ' &&
+      !readFrom(length) &&
+      countDenialWords(words.slice(length)) === 0
+    )
+      length++;
     let negated = subject?.filters && negate(subject.filters);
     if (!negated) return ignore(length);
 

@@ -25,6 +25,9 @@ interface Readings {
   namesCar: boolean;
 }
 
+/** Bounds the cost of a text such as "x1x1x1…". Real text has about 40 words in 200 characters. */
+const MAX_WORDS = 80;
+
 /** An engine or a chassis, such as V8 or W204, has the shape of a short plate. */
 const CAR_CODE = /^[a-z]{1,2}\d{1,3}$|^\d{1,3}[a-z]{1,2}$/i;
 
@@ -45,7 +48,7 @@ const CAR_SPEC_FILTERS = [
 const hasCarSpec = (car: CarFilters) => CAR_SPEC_FILTERS.some(name => name in car);
 
 function isPlainlyPlate({ car, plate, unread, saysPlate, endsInFigure, namesCar }: Readings) {
-  if (unread.plate > 0) return false;
+  if (unread.plate > 0) return saysPlate && !plate.text && unread.plate < unread.car;
   if (plate.digitCounts || saysPlate) return true;
   if (namesCar || hasCarSpec(car)) return false;
   const isDescribed = plate.patterns ?? plate.startsWith ?? plate.endsWith ?? plate.contains;
@@ -91,6 +94,7 @@ export function toValidSearch(kind: AdKind, filters: CarFilters | PlateFilters) 
 /** The search that a text asks for. It is of the tab's kind unless it is plainly of the other. */
 export function interpret(catalogue: Catalogue, tab: AdKind, text: string) {
   const words = splitQuery(text);
+  const excess = formatPhrase(words.splice(MAX_WORDS));
   const results = { car: readCarSearch(catalogue, words), plate: readPlateSearch(words) };
   const [car, plate] = [results.car.filters, results.plate.filters];
   const [make] = car.makes ?? [];
@@ -110,6 +114,8 @@ export function interpret(catalogue: Catalogue, tab: AdKind, text: string) {
   return {
     ...valid.search,
     ...(sort && { sort }),
-    ignored: [...new Set([...ignored.map(formatPhrase), ...valid.overflow])],
+    ignored: [...new Set([...ignored.map(formatPhrase), ...valid.overflow, excess])].filter(
+      Boolean,
+    ),
   } as Interpretation;
 }

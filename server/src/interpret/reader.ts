@@ -21,6 +21,12 @@ export interface Reading<Filters> {
   isRevision?: boolean;
 }
 
+/** A reading, with the index of the word after it. */
+export interface Step<Filters> {
+  reading?: Reading<Filters>;
+  end: number;
+}
+
 export interface SoFar<Filters> {
   filters: Filters;
   /** The words before the ones in hand. */
@@ -86,19 +92,26 @@ const hasConflict = <Filters extends object>(filters: Filters, more: Filters) =>
     return name !== 'text' && value !== undefined && !Array.isArray(value) && known !== value;
   });
 
-/** Reads from start to end. A phrase that fails `isValid` or contradicts an earlier one is ignored. */
+/**
+ * Reads from start to end. A phrase that fails `isValid` or contradicts an earlier one is ignored.
+ * `settledSteps` come from a text that starts with the same words, which are then not read again.
+ */
 export function readAll<Filters extends BaseDraft>(
   words: Word[],
   read: Reader<Filters>,
   isValid: (filters: Filters) => boolean,
+  settledSteps: Step<Filters>[] = [],
 ) {
   let filters = {} as Filters;
   const keywords: Word[] = [];
   const ignored: Word[][] = [];
+  const steps: Step<Filters>[] = [];
   let phrase: Word[] = [];
   for (let index = 0; index < words.length;) {
     const rest = words.slice(index);
-    const reading = read(rest, { filters, earlier: words.slice(0, index), previousPhrase: phrase });
+    const soFar = { filters, earlier: words.slice(0, index), previousPhrase: phrase };
+    const settled = settledSteps[steps.length];
+    const reading = settled ? settled.reading : read(rest, soFar);
     phrase = rest.slice(0, reading?.length ?? countUnknownWords(rest));
     if (!reading?.filters) {
       keywords.push(...phrase);
@@ -112,7 +125,8 @@ export function readAll<Filters extends BaseDraft>(
       if (reading.ignoredLength) ignored.push(phrase.slice(0, reading.ignoredLength));
     }
     index += phrase.length;
+    steps.push({ reading, end: index });
   }
   const text = textOf(keywords, words) || undefined;
-  return { draft: mergeFilters(filters, { text } as Filters), ignored };
+  return { draft: mergeFilters(filters, { text } as Filters), ignored, steps };
 }

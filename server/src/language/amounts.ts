@@ -57,6 +57,8 @@ const wholeAmounts = phraseTable({
   1_000_000: ['million, a million', 'مليون'],
   2_000_000: ['مليونين'],
 });
+/** These count digits and owners, and never start an amount. */
+const multiples = phraseList('single, double, triple');
 const andAHalf = phraseList('and a half', 'ونص, ونصف');
 
 /** "One hundred and twenty", "خمسة وعشرين". */
@@ -93,6 +95,7 @@ function figureAt(words: Word[]) {
 }
 
 function plainAmountAt(words: Word[]): Amount | undefined {
+  if (multiples.at(words)) return undefined;
   const inDigits = figureAt(words);
   const number = inDigits ?? spelledNumberAt(words);
   if (!number) {

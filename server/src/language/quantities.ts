@@ -27,6 +27,7 @@ export interface Quantity {
   label?: Measure;
   /** From a word such as "AED". */
   unit?: Measure;
+  hasTrailingUnit?: boolean;
 }
 
 const FIRST_SEARCHED_YEAR = 1940;
@@ -103,8 +104,12 @@ function withUnits(quantity: Quantity, words: Word[]): Quantity {
     return quantity;
   }
   const unit = preferSpecific(measure, quantity.unit);
-  if (quantity.unit && quantity.unit !== 'price' && quantity.unit !== unit) return quantity;
-  return withUnits({ ...quantity, length: quantity.length + found.length, unit }, words);
+  if (quantity.hasTrailingUnit && quantity.unit !== 'price' && quantity.unit !== unit)
+    return quantity;
+  return withUnits(
+    { ...quantity, length: quantity.length + found.length, unit, hasTrailingUnit: true },
+    words,
+  );
 }
 
 /** Adds the far end of "50-80k" or "between 2015 and 2018", if both ends measure one thing. */
@@ -145,17 +150,22 @@ export function leadsOn(words: Word[]) {
   return !isYear(next.first) || next.label === 'year' || next.bound === 'atLeast';
 }
 
+function findTrailingLabel({ first, unit }: Quantity, words: Word[]) {
+  const found = labels.at(words);
+  const measure = findPlausible(found, first);
+  // A whole year takes its label only before a bound, which leaves "2022 Model Y" its name.
+  if (isYear(first))
+    return measure === 'year' && boundsAfter.at(words.slice(1)) ? found : undefined;
+  // An amount that is plainly a price leaves "سعر جيد" its noun.
+  const isRedundant = measure === 'price' && (!!unit || !first.isBare);
+  return measure && !isRedundant ? found : undefined;
+}
+
 /** Adds "model" or "and above", unless those words lead up to another amount. */
 function withAfterthoughts(quantity: Quantity, words: Word[]): Quantity {
   const rest = words.slice(quantity.length);
   const bound = quantity.bound ? undefined : boundsAfter.at(rest);
-  // A whole year takes its label only before a bound, which leaves "2022 Model Y" its name.
-  const label =
-    quantity.label ||
-    (isYear(quantity.first) &&
-      !(labels.at(rest)?.meanings[0] === 'year' && boundsAfter.at(rest.slice(1))))
-      ? undefined
-      : labels.at(rest, found => !!findPlausible(found, quantity.first));
+  const label = quantity.label ? undefined : findTrailingLabel(quantity, rest);
   const suffix = bound ?? label;
   if (!suffix || leadsOn(rest.slice(suffix.length - 1))) return quantity;
   return withAfterthoughts(

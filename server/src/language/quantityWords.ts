@@ -10,6 +10,7 @@ export type Measure =
   | 'power'
   | 'seconds'
   | 'downPayment'
+  | 'salary'
   | 'months'
   | 'litres'
   | 'cc';
@@ -41,11 +42,12 @@ export const labels = phraseTable({
     'قسط, قسطها, قسطه, اقساط, تقسيط',
   ],
   downPayment: ['down payment, deposit', 'دفعة, دفعة اولى, مقدم'],
+  salary: ['salary', 'راتب, راتبي'],
   power: ['power', 'قوة, قوتها, قوته'],
   seconds: [
     '0-100, 0 to 100, zero to 100, zero to hundred, 0-60, 0 to 60, acceleration',
     '0-100 kmh, 0-100 kph, 0-100 kmph, 0-100 km, 0 to 100 kmh, 0 to 100 kph, 0-60 mph, 0-100 time',
-    'تسارع, تسارعها, تسارعه, 0 الى 100, 0 ل 100, صفر الى 100, صفر ل 100',
+    'تسارع, تسارعها, تسارعه, تسارع الى 100, 0 الى 100, 0 ل 100, صفر الى 100, صفر ل 100',
     'صفر الى مية, صفر لمية, صفر للمية, صفر الى مئة',
   ],
 });
@@ -56,13 +58,13 @@ export const units = phraseTable({
   miles: ['miles, mile, mi', 'ميل, مايل'],
   age: ['years old, year old, yrs old, years, year, yrs, yr', 'سنوات, سنين'],
   monthly: [
-    'pm, monthly, month, mo, mth, per month, a month, each month, every month',
+    'pm, monthly, month, mo, mth, mnthly, montly, x48, x60, per month, a month, each month, every month',
     'شهري, شهريا, شهرية, بالشهر, في الشهر, كل شهر, للشهر',
   ],
   months: ['months, month', 'شهور, اشهر, شهر'],
   downPayment: ['%, % dp, % down, % down payment, dp, down payment', 'دفعة اولى'],
   power: ['hp, bhp, whp, ps, horsepower, horses', 'حصان, احصنة, هورس'],
-  seconds: ['seconds, second, sec, secs, s', 'ثواني, ثوان, ثانية'],
+  seconds: ['seconds, second, sec, secs, s', 'ثواني, ثوان, ثانية, ث'],
   litres: ['l, t, tc, litre, litres, liter, liters, ltr', 'لتر'],
   cc: ['cc', 'سي سي'],
 });
@@ -93,7 +95,7 @@ export const boundsBefore = phraseTable<Bound>({
     'nothing over, nothing above, sub, faster than, quicker than, not newer than, undr, bellow',
     'تحت, اقل, اقل من, اقل عن, ارخص من, حدود, حد اقصى, اقصى شي, لغاية, حتى, الى, لين, اسرع من',
     'لا يتجاوز, ما يتجاوز, لا تتجاوز, ما تتجاوز, لا يتعدى, ما يتعدى, لا تتعدى, ما تتعدى, ما يطوف',
-    'لا يزيد عن, ما يزيد عن, لا تزيد عن, ما تزيد عن, مب اكثر من, مو اكثر من, مب فوق, مو فوق',
+    'لا يزيد, ما يزيد, لا تزيد, ما تزيد, مب اكثر من, مو اكثر من, مب فوق, مو فوق',
   ],
   atLeast: [
     '>, over, above, min, minimum, from, since, starting, starting from, at least, more than',
@@ -106,7 +108,7 @@ export const boundsBefore = phraseTable<Bound>({
   after: ['after, post, newer than, later than', 'بعد, احدث من, اجدد من'],
   between: ['between, btw', 'بين, ما بين'],
   about: ['around, about, approx, approximately, roughly', 'حوالي, تقريبا'],
-  connector: ['of, is, in', 'في, خلال, ب'],
+  connector: ['of, is, in', 'في, خلال, ب, عن'],
 });
 
 export const boundsAfter = phraseTable({

@@ -5,6 +5,7 @@ import { useAppDispatch } from '../../hooks/store';
 import { useMakes } from '../../hooks/useMakes';
 import { useShowResults } from '../../hooks/useShowResults';
 import { useWords } from '../../i18n/format';
+import type { Routes } from '../../navigation/routes';
 import { historyChanged } from '../../store/recentSearches';
 import { space, TOUCH_TARGET } from '../../theme';
 import { Column, Icon, IconButton, Row, Tap, Text, type IconName } from '../ui';
@@ -21,8 +22,13 @@ interface Props {
   compact?: boolean;
 }
 
+interface RowProps extends Props {
+  icon: IconName;
+  resultsParams?: Omit<Routes['Results'], 'search'>;
+}
+
 /** A search in words, which opens its results. */
-export function SearchRow({ search, icon, detail, compact }: Props & { icon: IconName }) {
+export function SearchRow({ search, icon, detail, compact, resultsParams }: RowProps) {
   const showResults = useShowResults();
   const line = useSearchLine(search);
   return (
@@ -31,7 +37,7 @@ export function SearchRow({ search, icon, detail, compact }: Props & { icon: Ico
       role="link"
       label={line}
       accessibilityHint={detail}
-      onPress={() => showResults(search)}
+      onPress={() => showResults(search, resultsParams)}
       style={[styles.row, !compact && styles.roomy]}
     >
       <Icon name={icon} color="muted" />

@@ -27,7 +27,7 @@ export const Suggestions = memo(({ kind, text }: { kind: AdKind; text: string })
 
   return (
     <Loaded query={{ ...query, currentData }} skeleton={<Skeleton heights={[36, 36, 36]} />}>
-      {({ items }) =>
+      {({ items, sort, ignored }) =>
         items.length ? (
           <View>
             {items.map(({ search, count }) => (
@@ -35,6 +35,7 @@ export const Suggestions = memo(({ kind, text }: { kind: AdKind; text: string })
                 key={searchKey(search)}
                 icon="magnify"
                 search={search}
+                resultsParams={{ sort, ignored: ignored.join(t('search.comma')) || undefined }}
                 detail={countText(search.kind, count)}
               />
             ))}

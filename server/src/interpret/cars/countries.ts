@@ -61,7 +61,7 @@ export const countries: Record<string, Country> = {
     rareMakes: commaList('Hummer, Lucid, Buick, Mercury, Rivian, Pontiac, Oldsmobile, Plymouth'),
   },
   china: {
-    adjectives: ['chinese', 'صيني, صينية'],
+    adjectives: ['chinese, china', 'صيني, صينية, الصين'],
     regionalSpecs: 'chinese',
     makes: commaList(
       'MG, Jetour, Geely, Changan, Chery, BYD, Haval, GAC, Tank, Hongqi, Exeed, BAIC',

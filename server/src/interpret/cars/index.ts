@@ -13,6 +13,7 @@ import {
   readFiller,
   readVagueCondition,
   type Reader,
+  type Step,
 } from '../reader';
 import { readCarSort } from '../sorts';
 import { createValidator } from '../validation';
@@ -33,6 +34,7 @@ import {
   readTradeTerm,
 } from './specs';
 import { readArabicTrimName } from './trims';
+import { createUnusedReader } from './unused';
 
 // The drive comes first because "4WD" also spells a body type. Accidents have their own reader.
 export const carChoices = choiceReaders({
@@ -51,7 +53,11 @@ const readAdTalk: Reader<CarDraft> = words => adTalk.at(words, isWholeIn(words))
 
 const isValid = createValidator(carFilters);
 
-export function readCarSearch(catalogue: Catalogue, words: Word[]) {
+export function readCarSearch(
+  catalogue: Catalogue,
+  words: Word[],
+  settledSteps?: Step<CarDraft>[],
+) {
   const names = nameReaders(catalogue);
   const readPhrase = combineReaders<CarDraft>([
     readAccidents,
@@ -79,7 +85,8 @@ export function readCarSearch(catalogue: Catalogue, words: Word[]) {
     carChoices.readMisspeltChoice,
     names.readMisspeltName,
   ]);
-  const read = combineReaders([readPhrase, createDenialReader(readPhrase, negateDraft)]);
-  const { draft, ignored } = readAll(words, read, isValid);
-  return { ...resolveDraft(catalogue, draft, words), ignored };
+  const readSubject = combineReaders([createUnusedReader(readPhrase), readPhrase]);
+  const read = combineReaders([readSubject, createDenialReader(readSubject, negateDraft)]);
+  const { draft, ignored, steps } = readAll(words, read, isValid, settledSteps);
+  return { ...resolveDraft(catalogue, draft, words), ignored, steps };
 }

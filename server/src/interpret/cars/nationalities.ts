@@ -34,8 +34,10 @@ export const readNationality: Reader<CarDraft> = (words, { earlier }) => {
   const { length, meanings } = found;
   const neighbour = /^[a-z]/.test(found.key) ? words[length] : earlier.at(-1);
   const isSpecs = specNouns.has(neighbour?.key ?? '');
+  const hasNounAfter =
+    neighbour && neighbour === words[length] && (isSpecs || carNouns.has(neighbour.key));
   return {
-    length,
+    length: hasNounAfter ? length + 1 : length,
     filters: isSpecs ? { regionalSpecs: listSpecs(meanings) } : { nationalities: meanings },
   };
 };

@@ -30,10 +30,7 @@ export const readDescribedPart = combineReaders([
   createPairReader(phraseList('interior, inside', 'داخل, داخلي, داخلية, فرش, سقف'), colours),
   createPairReader(
     phraseList('new, brand new'),
-    phraseList(
-      'engine, gearbox, gear, transmission, brakes, suspension, shocks, clutch, paint, rims, wheels',
-      'interior, shape, look, design, generation, facelift, arrival, registration, AC, parts',
-    ),
+    phraseList('engine, gearbox, gear, transmission, body'),
   ),
   createPairReader(
     phraseList('مكينة, ماكينة, محرك, قير, جير, بريكات, صبغ, رنجات, شكل, جيل, ملكية, فحص, تأمين'),

@@ -12,7 +12,7 @@ import {
 import type { Measure } from '../../language/quantityWords';
 import { keyOf, type Word } from '../../language/words';
 import { ignoreWords, type Reader } from '../reader';
-import { DELIVERY_KM } from './categories';
+import { DELIVERY_KM } from './unused';
 import { startsWithCoverage } from './coverage';
 import { fourDigitYear, maxConverters, rangeConverters } from './quantityFilters';
 
@@ -61,9 +61,16 @@ function flipAgeBound(quantity: Quantity, words: Word[]): Quantity {
 const rangeNouns = phraseList('range', 'مدى');
 
 /** "5 years warranty" is no age, and "500 km range" no mileage. */
-function measuresSomethingElse({ length, first, unit }: Quantity, words: Word[], earlier: Word[]) {
+function measuresSomethingElse(
+  { length, first, second, bound, unit }: Quantity,
+  words: Word[],
+  earlier: Word[],
+) {
   if (unit === 'age')
-    return words[length - 1]?.key !== 'old' && startsWithCoverage(words.slice(length));
+    return (
+      words[length - 1]?.key !== 'old' &&
+      (!(bound || second) || startsWithCoverage(words.slice(length)))
+    );
   const isShortDistance = unit === 'km' && first.value > DELIVERY_KM && first.value < MAX_RANGE_KM;
   return (
     isShortDistance && [earlier.at(-1), words[length]].some(word => rangeNouns.has(word?.key ?? ''))

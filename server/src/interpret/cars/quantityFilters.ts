@@ -3,7 +3,7 @@ import { latestModelYear } from '@sikka/contract/limits';
 import { KM_PER_MILE } from '@sikka/contract/numbers';
 import { createThousandsConverter, endsOf, type Quantity } from '../../language/quantities';
 import type { Measure } from '../../language/quantityWords';
-import { DELIVERY_KM } from './categories';
+import { DELIVERY_KM } from './unused';
 
 export function fourDigitYear(year: number) {
   if (year >= 100) return year;

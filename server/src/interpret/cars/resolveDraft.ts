@@ -9,6 +9,7 @@ import { IMPORTED_SPECS, resolveNationalities } from './nationalities';
 /** The opposite of one phrase. Undefined if no filter can express it, as for a model. */
 export function negateDraft(draft: CarDraft): CarDraft | undefined {
   const { makes, models, nationalities, is4x4, defaults } = draft;
+  if (draft.accidentHistories) return { accidentHistories: ['none'] };
   if (makes) return models ? undefined : { excludedMakes: makes };
   if (nationalities) return { deniedNationalities: nationalities };
   if (is4x4) return negateChoices({ drives: ['all'] });

@@ -5,7 +5,7 @@ import { phraseList } from '../../language/phrasebook';
 import { quantityAt } from '../../language/quantities';
 import { countedNouns } from '../../language/quantityWords';
 import { matchTradeTerm } from '../../language/tradeTerms';
-import { isAttached, type Word } from '../../language/words';
+import type { Word } from '../../language/words';
 import { matchCountedNoun, parseCount } from '../counts';
 import { ignoreWords, type Reader } from '../reader';
 
@@ -58,7 +58,8 @@ const engineLayouts = phraseList('v, w, inline, straight, flat', 'في');
 export const readEngineLayout: Reader<CarFilters> = ([layout, count], { filters }) => {
   if (!layout || !engineLayouts.has(layout.key)) return undefined;
   const cylinders = CYLINDER_COUNTS.find(each => each === parseCount(count));
-  const mayBePlate = layout.key.length <= 2 && !isAttached(count) && !filters.makes;
+  if (layout.key === 'w' && (cylinders ?? 0) < 12) return undefined;
+  const mayBePlate = layout.key.length <= 2 && count?.gap.includes(' ') && !filters.makes;
   return cylinders && !mayBePlate
     ? { length: 2, filters: { cylinderCounts: [cylinders] } }
     : undefined;

@@ -4,7 +4,14 @@ import { choiceReaders } from '../choices';
 import { phraseList } from '../../language/phrasebook';
 import type { Word } from '../../language/words';
 import { applyDeniedChoices, createDenialReader, negateChoices } from '../denials';
-import { combineReaders, readAll, readFiller, type BaseDraft, type Reader } from '../reader';
+import {
+  combineReaders,
+  readAll,
+  readFiller,
+  type BaseDraft,
+  type Reader,
+  type Step,
+} from '../reader';
 import { readPlateSort } from '../sorts';
 import { createValidator } from '../validation';
 import { readCodeLength, readLoneCode, readNamedCode, readNoCode } from './codes';
@@ -79,8 +86,13 @@ const readPhrase = combineReaders<PlateFilters & BaseDraft>([
 const read = combineReaders([readPhrase, createDenialReader(readPhrase, negateChoices)]);
 const isValid = createValidator(plateFilters);
 
-export function readPlateSearch(words: Word[]) {
-  const { draft, ignored } = readAll(words, read, isValid);
+export function readPlateSearch(words: Word[], settledSteps?: Step<PlateFilters & BaseDraft>[]) {
+  const { draft, ignored, steps } = readAll(words, read, isValid, settledSteps);
   const { sort, deniedChoices, ...filters } = draft;
-  return { filters: applyDeniedChoices<PlateFilters>(filters, deniedChoices), sort, ignored };
+  return {
+    filters: applyDeniedChoices<PlateFilters>(filters, deniedChoices),
+    sort,
+    ignored,
+    steps,
+  };
 }

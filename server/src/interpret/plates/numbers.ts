@@ -78,7 +78,8 @@ export const readJoinedEmirate: Reader<PlateFilters> = ([first, next]) => {
 
 const positions = phraseTable({
   startsWith: [
-    'starts, starts with, start with, starting, starting with, begins, begin with, begins with, beginning with',
+    'start, starts, starts with, start with, starting, starting with',
+    'begins, begin with, begins with, beginning with',
     'يبدأ, يبدأ ب, تبدأ ب, يبدأ برقم, بدايته, اوله',
   ],
   endsWith: [

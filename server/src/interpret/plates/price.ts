@@ -5,6 +5,7 @@ import {
   getStatedMeasure,
   quantityAt,
 } from '../../language/quantities';
+import { to as rangeLinks } from '../../language/quantityWords';
 import { textOf, type Word } from '../../language/words';
 import { ignoreWords, type Reading } from '../reader';
 
@@ -20,10 +21,11 @@ export function readPrice(words: Word[]): Reading<PlateFilters> | undefined {
   const { isBare, value } = second ?? first;
   const measure = getStatedMeasure(quantity);
   if (measure === 'monthly') return ignoreWords(length);
+  const isSpelledRange = second && rangeLinks.at(words.slice(quantity.firstLength));
   const mayBePlate = isBare
     ? value <= HIGHEST_PLATE_NUMBER
     : value < 1000 || NUMBER_WITH_CODE.test(textOf(words.slice(0, length), words));
-  if (measure ? measure !== 'price' : !bound && mayBePlate) return undefined;
+  if (measure ? measure !== 'price' : !(bound || isSpelledRange) && mayBePlate) return undefined;
 
   const { from, to } = endsOf(quantity, createThousandsConverter(quantity));
   return { length, filters: { priceFrom: from, priceTo: to } };

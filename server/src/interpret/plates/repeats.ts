@@ -69,7 +69,7 @@ const adjectivesBefore = phraseList(
 );
 const adjectivesAfter = phraseList(
   'same, the same, alike',
-  'متشابهة, متشابهات, مكررة, متكررة, متطابقة, نفس بعض, مثل بعض',
+  'متشابهة, متشابهات, مكررة, متكررة, متطابقة, نفس بعض, نفس الشي, مثل بعض',
 );
 
 const filtersByCount: Record<number, PlateFilters> = {
