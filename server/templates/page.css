@@ -146,6 +146,10 @@ dd {
   color: var(--accent);
   font-weight: 600;
 }
+.opening-hours {
+  grid-template-columns: 1fr max-content;
+  font-size: 0.875rem;
+}
 .tiles {
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 1fr));

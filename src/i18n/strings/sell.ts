@@ -131,7 +131,7 @@ export const sell = {
     phoneShown: '{{phone}}, to signed-in buyers only',
     chatOnly: 'Otherwise buyers reach you by chat',
     addPhone: 'Add your phone number',
-    phoneHint: 'It is saved to your profile, and shown only on the ads that you choose.',
+    phoneHint: 'It is saved to your profile, and shown only where you choose.',
 
     codesOf: '{{emirate}} codes',
     otherCode: 'Other',
@@ -265,7 +265,7 @@ export const sell = {
     phoneShown: '{{phone}}، للمشترين المسجّلين فقط',
     chatOnly: 'من دونه يتواصل معك المشترون بالمحادثة فقط',
     addPhone: 'أضف رقم هاتفك',
-    phoneHint: 'يُحفظ في ملفك، ويظهر فقط في الإعلانات التي تختارها.',
+    phoneHint: 'يُحفظ في ملفك، ويظهر فقط حيث تختار.',
 
     codesOf: 'رموز {{emirate}}',
     otherCode: 'رمز آخر',

@@ -1,6 +1,7 @@
 export const shop = {
   en: {
     title: 'Shop front',
+    showroom: 'Showroom',
     edit: 'Edit shop front',
     saved: 'Shop front saved',
     description: 'About your showroom',
@@ -29,6 +30,7 @@ export const shop = {
   },
   ar: {
     title: 'واجهة المعرض',
+    showroom: 'المعرض',
     edit: 'تعديل واجهة المعرض',
     saved: 'تم حفظ واجهة المعرض',
     description: 'نبذة عن معرضك',
@@ -52,7 +54,7 @@ export const shop = {
     closes: '{{day}}، وقت الإغلاق',
     addShift: 'إضافة فترة ثانية يوم {{day}}',
     removeShift: 'إزالة هذه الفترة يوم {{day}}',
-    searchStock: 'ابحث في إعلانات هذا البائع',
+    searchStock: 'ابحث لدى هذا البائع',
     errors: { tradersOnly: 'هذه الميزة لحسابات التجار' },
   },
 };

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { SearchRow } from '../../components/search/SearchRow';
 import { EmptyState, Loaded, Skeleton } from '../../components/ui';
+import { useSearchedSellerId } from '../../hooks/useSearchedSellerId';
 import { useWords } from '../../i18n/format';
 import { searchApi } from '../../store/api/search';
 import { countText } from './countText';
@@ -12,6 +13,7 @@ import { useTypedSearch } from './useTypedSearch';
 
 export const Suggestions = memo(({ kind, text }: { kind: AdKind; text: string }) => {
   const { t } = useWords();
+  const sellerId = useSearchedSellerId();
   const { submit } = useTypedSearch(kind);
   const query = searchApi.useSuggestionsQuery({ kind, q: text });
   const currentData = latestReply(query);
@@ -36,7 +38,8 @@ export const Suggestions = memo(({ kind, text }: { kind: AdKind; text: string })
                 icon="magnify"
                 search={search}
                 resultsParams={{ sort, ignored: ignored.join(t('search.comma')) || undefined }}
-                detail={countText(search.kind, count)}
+                // `count` covers all sellers.
+                detail={sellerId ? undefined : countText(search.kind, count)}
               />
             ))}
           </View>

@@ -26,11 +26,9 @@ export function SellerScreen({ route, navigation }: ScreenProps<'Seller'>) {
   const name = query.currentData?.displayName;
   const shareUrl = query.currentData?.shareUrl;
 
+  const title = t(query.currentData?.shop ? 'shop.showroom' : 'seller.title');
   const header = (
-    <Header
-      title={t(mine ? 'seller.mine' : 'seller.title')}
-      subtitle={mine || gone ? undefined : name}
-    >
+    <Header title={mine ? t('seller.mine') : title} subtitle={mine || gone ? undefined : name}>
       {!!name && !!shareUrl && !gone && (
         <IconButton
           icon="share-variant-outline"
