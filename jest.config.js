@@ -1,12 +1,10 @@
-// The server and its libraries are ES modules, so its tests run as such, with only types stripped.
-const inNode = folder => ({
-  displayName: folder,
-  roots: [`<rootDir>/test/${folder}`],
+const createNodeProject = directory => ({
+  displayName: directory,
+  roots: [`<rootDir>/test/${directory}`],
   testEnvironment: 'node',
+  runtime: '<rootDir>/test/support/node/runtime.cjs',
   extensionsToTreatAsEsm: ['.ts'],
-  transform: {
-    '\\.ts$': ['babel-jest', { configFile: false, presets: ['@babel/preset-typescript'] }],
-  },
+  transform: {},
 });
 
 // These packages publish JSX, TypeScript or ES modules for React Native.
@@ -30,20 +28,19 @@ const createNativeProject = platform => ({
 });
 
 module.exports = {
-  globalSetup: '<rootDir>/test/support/buildVpic.cjs',
+  globalSetup: '<rootDir>/test/support/buildServer.cjs',
   testTimeout: 120_000,
-  maxWorkers: '50%',
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1GB',
   projects: [
-    inNode('contract'),
-    inNode('server'),
-    inNode('services'),
+    createNodeProject('contract'),
+    createNodeProject('server'),
+    createNodeProject('services'),
     createNativeProject('android'),
     createNativeProject('ios'),
     {
-      ...inNode('browser'),
+      ...createNodeProject('browser'),
       globalSetup: '<rootDir>/test/support/buildWeb.cjs',
-      setupFilesAfterEnv: ['<rootDir>/test/support/retryOnce.cjs'],
     },
   ],
 };

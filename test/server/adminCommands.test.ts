@@ -1,12 +1,11 @@
 import { copyFileSync, existsSync, readFileSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { databasePath } from '../../server/src/core/db';
-import { buildServerForFile } from '../support/build';
+import { runAdminCommand } from '../support/builtServer';
 import { scratchFolder } from '../support/server';
 
 const RELEASED_DATABASE_PATH = databasePath('test/fixtures/releases/0.1.0/data');
 
-const { runAdminCommand } = buildServerForFile();
 const dataDir = scratchFolder();
 
 afterAll(() => rmSync(dataDir, { recursive: true }));

@@ -7,14 +7,13 @@ import { withBackupLock } from '../../server/src/core/backupLock';
 import { databasePath } from '../../server/src/core/db';
 import { getMediaPath } from '../../server/src/media/files';
 import { publishCar, uploadPhoto } from '../support/ads';
-import { buildServerForFile } from '../support/build';
+import { startScriptPath, runAdminCommand } from '../support/builtServer';
 import { clientOf } from '../support/client';
 import { createMixedLoad, prepareMixedLoad } from '../support/mixedLoad';
 import { startServerProcess } from '../support/process';
 import { scratchFolder, serverForFile, startTestServer } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
 
-const { startScriptPath, runAdminCommand } = buildServerForFile();
 const server = await serverForFile();
 const backupsDirectory = scratchFolder();
 const getBackupDir = name => join(backupsDirectory, name);

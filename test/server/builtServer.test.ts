@@ -4,13 +4,12 @@ import { stockEndpoints } from '@sikka/contract/stock';
 import { vinEndpoints } from '@sikka/contract/vin';
 import { startMailbox } from '../../dev/mailbox';
 import { publishCar, publishPlate } from '../support/ads';
-import { buildServerForFile } from '../support/build';
+import { startScriptPath, runAdminCommand } from '../support/builtServer';
 import { startChat } from '../support/chat';
 import { startServerProcess } from '../support/process';
 import { openSocket } from '../support/socket';
 import { workbookOf } from '../support/workbook';
 
-const { startScriptPath, runAdminCommand } = buildServerForFile();
 const mailbox = await startMailbox();
 const server = await startServerProcess({
   env: { SMTP_URL: mailbox.url },

@@ -1,12 +1,11 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { catalogueEndpoints } from '@sikka/contract/catalogue';
-import { execFile } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { importTrims } from '../../server/src/catalogue/importTrims';
 import { loadShippedCatalogue } from '../../server/src/catalogue/shipped';
 import { draftCar } from '../support/ads';
+import { runAdminCommand } from '../support/builtServer';
 import { startTestServer } from '../support/server';
 import { workbookOf } from '../support/workbook';
 
@@ -51,11 +50,7 @@ test('the command adds a make, a model and a trim, and a running server serves t
   );
   expect(await trimsOf('Sahra')).toEqual([]);
 
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'server/src/admin.ts', 'import-catalogue', file],
-    { env: { ...process.env, DATA_DIR: dataDir } },
-  );
+  const { stdout } = await runAdminCommand(dataDir, 'import-catalogue', file);
   expect(stdout).toBe(
     'Trims added: 2. Trims updated: 0.\nNew models: Sahra Dune.\nColumns ignored: Notes.\n',
   );

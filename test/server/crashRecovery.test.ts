@@ -2,7 +2,7 @@ import { alertEndpoints } from '@sikka/contract/alerts';
 import { followEndpoints } from '@sikka/contract/follows';
 import { searchEndpoints } from '@sikka/contract/search';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { buildServerForFile } from '../support/build';
+import { startScriptPath } from '../support/builtServer';
 import { createMixedLoad, prepareMixedLoad } from '../support/mixedLoad';
 import { startServerProcess } from '../support/process';
 import { startTestServer } from '../support/server';
@@ -22,7 +22,6 @@ async function prepareSubscribers(server) {
   return prepared;
 }
 
-const { startScriptPath } = buildServerForFile();
 const serverProcess = await startServerProcess({
   prepare: prepareSubscribers,
   command: [startScriptPath],

@@ -1,12 +1,11 @@
 import { chmodSync, mkdirSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildServerForFile } from '../support/build';
+import { startScriptPath, runAdminCommand } from '../support/builtServer';
 import { startServerProcess } from '../support/process';
 import { startUpload } from '../support/rawHttp';
 import { scratchFolder, startTestServer } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
 
-const { startScriptPath, runAdminCommand } = buildServerForFile();
 const server = await startServerProcess({
   command: [startScriptPath],
   prepare: filler => filler.member(),

@@ -1,26 +1,31 @@
+import childProcess from 'node:child_process';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
-const { jest } = import.meta;
-const execFile = jest.fn();
-jest.unstable_mockModule('node:child_process', () => ({ execFile, fork: jest.fn() }));
-const { devTranslator } = await import('../../dev/translator');
+import { devTranslator } from '../../dev/translator';
 
 const SAMPLE_PASSAGE = { text: 'السلام عليكم، كم آخر سعر؟', names: [] };
 
+let execFile;
 let modelsDir;
 let translator;
 
 beforeEach(() => {
-  execFile.mockClear();
   jest.spyOn(console, 'log').mockReturnValue();
+  execFile = jest.spyOn(childProcess, 'execFile').mockReturnValue();
+  syncBuiltinESMExports();
   delete process.env.DEV_NO_DOWNLOAD;
   modelsDir = mkdtempSync(join(tmpdir(), 'sikka-'));
   translator = devTranslator({ modelsDir });
 });
 
-afterEach(() => rmSync(modelsDir, { recursive: true }));
+afterEach(() => {
+  console.log.mockRestore();
+  execFile.mockRestore();
+  syncBuiltinESMExports();
+  rmSync(modelsDir, { recursive: true });
+});
 
 test('starting and listing the languages download nothing', () => {
   expect(translator.languages()).toEqual(['en', 'ar']);

@@ -4,10 +4,9 @@ import { moderationEndpoints } from '@sikka/contract/moderation';
 import { searchEndpoints } from '@sikka/contract/search';
 import { sellerEndpoints } from '@sikka/contract/sellers';
 import fc from 'fast-check';
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { onEvent } from '../../server/src/core/events';
 import { aPlate, publishPlate } from '../support/ads';
+import { runAdminCommand } from '../support/builtServer';
 import { startChat, trySending } from '../support/chat';
 import { serverForFile } from '../support/server';
 import { leaveReview, newModerator, report, targetOf } from '../support/trust';
@@ -122,10 +121,7 @@ test('a decision needs a reason and a real target', async () => {
 });
 
 test('the operator’s commands make and unmake a moderator while the server runs', async () => {
-  const admin = (...args) =>
-    promisify(execFile)(process.execPath, ['--import', 'tsx', 'server/src/admin.ts', ...args], {
-      env: { ...process.env, DATA_DIR: server.settings.dataDir },
-    });
+  const admin = (...args) => runAdminCommand(server.settings.dataDir, ...args);
   const user = server.member();
   const queueStatus = async () => (await user.send(moderationEndpoints.queue)).status;
 

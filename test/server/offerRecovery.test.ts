@@ -1,14 +1,13 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { chatEndpoints } from '@sikka/contract/chat';
 import { offerEndpoints } from '@sikka/contract/proposals';
-import { buildServerForFile } from '../support/build';
+import { startScriptPath } from '../support/builtServer';
 import { startDeal } from '../support/deals';
 import { startServerProcess } from '../support/process';
 import { waitUntil } from '../support/waitUntil';
 
 const KILL_COUNT = 5;
 
-const { startScriptPath } = buildServerForFile();
 const server = await startServerProcess({ prepare: startDeal, command: [startScriptPath] });
 afterAll(() => server.stop());
 

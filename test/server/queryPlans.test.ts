@@ -53,7 +53,7 @@ const cases = Object.values(listCasesByStage(fixture)).flat();
 /** Returns the parameters of each SQL statement that `work` executes. */
 async function recordStatements(work) {
   const prototype = Object.getPrototypeOf(connection.prepare('SELECT 1'));
-  const spies = ['run', 'get', 'all'].map(method => import.meta.jest.spyOn(prototype, method));
+  const spies = ['run', 'get', 'all'].map(method => jest.spyOn(prototype, method));
   try {
     await work();
     return new Map(

@@ -6,13 +6,12 @@ import { createBackup } from '../../server/src/backup/createBackup';
 import { restoreBackup } from '../../server/src/backup/restoreBackup';
 import { databasePath } from '../../server/src/core/db';
 import { publishCar } from '../support/ads';
-import { buildServerForFile } from '../support/build';
+import { runAdminCommand } from '../support/builtServer';
 import { scratchFolder, startTestServer } from '../support/server';
 import { newModerator } from '../support/trust';
 
 const RELEASED_DATA_DIR = 'test/fixtures/releases/0.1.0/data';
 
-const { runAdminCommand } = buildServerForFile();
 let rootDirectory, dataDir, backupDir, server;
 
 async function startServer() {

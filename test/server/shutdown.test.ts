@@ -5,12 +5,10 @@ import { dirname, join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { createDrain } from '../../server/src/http/drain';
 import { createHttpServer } from '../../server/src/http/httpServer';
-import { buildServerForFile } from '../support/build';
+import { startScriptPath } from '../support/builtServer';
 import { startServerProcess } from '../support/process';
 import { startUpload } from '../support/rawHttp';
 import { waitUntil } from '../support/waitUntil';
-
-const { startScriptPath } = buildServerForFile();
 
 describe('under npm start', () => {
   let server;
@@ -51,7 +49,7 @@ describe('under npm start', () => {
 test('a connection whose response has started is closed after it', async () => {
   const { app, http } = createHttpServer();
   const drainConnections = createDrain(http);
-  const closeAllConnections = import.meta.jest.spyOn(http, 'closeAllConnections');
+  const closeAllConnections = jest.spyOn(http, 'closeAllConnections');
   let drained;
   app.get('/', (_request, response) => {
     response.write('first half');

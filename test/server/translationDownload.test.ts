@@ -54,13 +54,9 @@ function publishModel(prefix, vocabularyKeys = ['vocab']) {
 
 function fetchModels(...languages) {
   const args = ['fetch-models', '--registry', `${registry.baseUrl}/models.json`, ...languages];
-  return promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'server/src/admin.ts', ...args],
-    {
-      env: { DATA_DIR: modelsDir, MODELS_DIR: modelsDir },
-    },
-  );
+  return promisify(execFile)(process.execPath, ['server/dist/admin.js', ...args], {
+    env: { DATA_DIR: modelsDir, MODELS_DIR: modelsDir },
+  });
 }
 
 const readInstalledFile = path => readFileSync(join(modelsDir, path), 'utf8');

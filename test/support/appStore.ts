@@ -1,25 +1,15 @@
 import { accountEndpoints } from '@sikka/contract/accounts';
 import { randomUUID } from 'node:crypto';
+import { AppState } from 'react-native';
 import { WebSocket } from 'ws';
+import { createServices } from '../../src/services';
 import { createSignal } from '../../src/services/signal';
+import { signIn } from '../../src/store/accountActions';
+import { api } from '../../src/store/api/api';
+import { startStore } from '../../src/store/start';
 import { startFaultProxy } from './faultProxy';
 
-const appStateChanged = createSignal();
-
 globalThis.WebSocket ??= WebSocket;
-import.meta.jest.unstable_mockModule('react-native', () => ({
-  AppState: {
-    currentState: 'active',
-    addEventListener: (_event, listener) => ({ remove: appStateChanged.listen(listener) }),
-  },
-  Platform: { OS: 'android' },
-}));
-
-// Imported after the mock, which a static import would precede.
-const { createServices } = await import('../../src/services');
-const { signIn } = await import('../../src/store/accountActions');
-const { api } = await import('../../src/store/api/api');
-const { startStore } = await import('../../src/store/start');
 
 const runningApps = new Set();
 afterEach(() => runningApps.forEach(app => app.stop()));
@@ -77,7 +67,7 @@ export async function startApp(server, { disk = new Map(), online = true, langua
     dispatch: store.dispatch,
     getState: store.getState,
     setFault: proxy.setFault,
-    setAppState: appStateChanged.emit,
+    setAppState: AppState.emitChange,
 
     setOnline(isOnline) {
       online = isOnline;

@@ -8,13 +8,13 @@ import { waitUntil } from './waitUntil';
 import { scratchFolder, startTestServer, testEnvironment } from './server';
 
 /**
- * The production entry in a process of its own, which can be killed and started again on the same
+ * The production build in a process of its own, which can be killed and started again on the same
  * port and data. `prepare` first fills the data through a test server, and gives `prepared`.
  */
 export async function startServerProcess({
   env = {},
   prepare,
-  command = [process.execPath, '--import', 'tsx', 'server/src/main.ts'],
+  command = [process.execPath, 'server/dist/main.js'],
   stdout = 'ignore',
 } = {}) {
   const dataDir = scratchFolder();
