@@ -39,7 +39,9 @@ export type CarFields = z.output<typeof carFields>;
 export const plateFields = z.strictObject({
   ...sharedFields,
   emirate: clearable(choice('emirate')),
+  plateType: choice('plateType'),
   code: plateCode.nullable(),
+  hideCode: z.boolean(),
   number: clearable(plateNumber),
 });
 export type PlateFields = z.output<typeof plateFields>;

@@ -8,7 +8,10 @@ type TitledCar = Pick<
 > &
   Partial<Pick<CarCard, 'variantName' | 'variantNameAr' | 'variantIsBadge'>>;
 
-export type TitledAd = TitledCar | Pick<PlateCard, 'kind' | 'emirate' | 'code' | 'number'>;
+type TitledPlate = Pick<PlateCard, 'kind' | 'emirate' | 'code' | 'number'> &
+  Partial<Pick<PlateCard, 'plateType'>>;
+
+export type TitledAd = TitledCar | TitledPlate;
 
 const untitled = {
   car: { en: 'Untitled car', ar: 'سيارة بلا عنوان' },
@@ -31,7 +34,9 @@ function formatModel(car: TitledCar, language: Language) {
 
 function titleParts(ad: TitledAd, language: Language) {
   if (ad.kind === 'plate') {
-    return [ad.emirate && labelOf('emirate', ad.emirate, language), ad.code, ad.number];
+    const { emirate, plateType = 'private', code, number } = ad;
+    const typeName = plateType !== 'private' && labelOf('plateType', plateType, language);
+    return [emirate && labelOf('emirate', emirate, language), typeName, code, number];
   }
   // People say "Range Rover Sport", without the make.
   const omitsMake = ad.modelName?.startsWith('Range Rover') || ad.modelName === ad.makeName;

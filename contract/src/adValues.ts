@@ -15,27 +15,47 @@ export const adFieldNames = {
 };
 
 /** The fields that distinguish one car or plate from every other. */
-export const identifierFieldNames = { car: ['vin'], plate: ['emirate', 'code', 'number'] } as const;
+export const identifierFieldNames = {
+  car: ['vin'],
+  plate: ['emirate', 'plateType', 'code', 'number'],
+} as const;
 
-type SavedValues = AdValues & { statedSpecs?: string[] };
+type SavedValues = AdValues & { statedSpecs?: string[]; hiddenCode?: string };
 
-const NEW_AD_VALUES: SavedValues = { description: '', showPhone: false };
+const NEW_AD_VALUES: SavedValues = {
+  description: '',
+  showPhone: false,
+  plateType: 'private',
+  hideCode: false,
+};
 
 /** Whether the field follows the catalogue, because the seller has not stated it. */
 export const isDerivedField = (ad: SavedValues, name: string) =>
   isCatalogueSpec(name) && !ad.statedSpecs?.includes(name);
 
+/** `ad` with the code that its seller entered, which an edit starts from. */
+export const revealCode = <Values extends SavedValues>(ad: Values): Values =>
+  ad.hiddenCode === undefined ? ad : { ...ad, code: ad.hiddenCode };
+
 /** The seller's value for every editable field of `ad`, or of a new ad. A derived field is null. */
-export const getAdValues = (kind: AdKind, ad = NEW_AD_VALUES): AdValues =>
-  Object.fromEntries(
-    adFieldNames[kind].map(name => [name, isDerivedField(ad, name) ? null : (ad[name] ?? null)]),
+export function getAdValues(kind: AdKind, ad = NEW_AD_VALUES): AdValues {
+  const values = revealCode(ad);
+  return Object.fromEntries(
+    adFieldNames[kind].map(name => [
+      name,
+      isDerivedField(ad, name) ? null : (values[name] ?? null),
+    ]),
   );
+}
 
 /** Splits `input` into the parsed fields that can be saved, and a problem code for each other. */
 export function parseAdValues(kind: AdKind, input: AdValues) {
   const values = clearInapplicableSpecs(input);
   const { error } = adChanges[kind].safeParse(values);
-  const code = values.emirate && values.code && plateCodeProblem(values.emirate, values.code);
+  const code =
+    values.emirate &&
+    values.code &&
+    plateCodeProblem(values.emirate, values.code, values.plateType);
   const errors: Partial<Record<AdFieldName, string>> = {
     ...(error && problemsByField(error)),
     ...(code && { code }),

@@ -57,7 +57,8 @@ export const plateCard = anyCard
   .extend({
     kind: z.literal('plate'),
     emirate: choice('emirate').nullable(),
-    code: z.string().nullable(),
+    plateType: choice('plateType').default('private'),
+    code: z.string().nullable().describe('"?" if the seller hides it, and "" if there is none.'),
     number: z.string().nullable(),
   })
   .meta({ id: 'PlateCard' });
@@ -119,7 +120,14 @@ const carAd = carCard
   .meta({ id: 'CarAd' });
 export type CarAd = z.output<typeof carAd>;
 
-const plateAd = plateCard.extend(details).meta({ id: 'PlateAd' });
+const plateAd = plateCard
+  .extend({
+    ...details,
+    hideCode: z.boolean().default(false),
+    hiddenCode: z.string().optional().describe('Given only to the seller and to moderators.'),
+  })
+  .meta({ id: 'PlateAd' });
+export type PlateAd = z.output<typeof plateAd>;
 
 const ad = z.discriminatedUnion('kind', [carAd, plateAd]);
 export type Ad = z.output<typeof ad>;

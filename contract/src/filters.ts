@@ -77,6 +77,8 @@ export const plateFilters = z
   .strictObject({
     ...sharedFilters,
     emirates: anyOf(choice('emirate')),
+    plateTypes: anyOf(choice('plateType')),
+    /** A plate whose code is hidden matches no code. */
     codes: anyOf(plateCode),
     digitCounts: anyOf(z.int().min(1).max(5)),
     patterns: anyOf(choice('platePattern')),

@@ -1,5 +1,6 @@
 import type { AdCard, CarCard, PlateCard } from './ads';
 import { formatKm } from './format';
+import { HIDDEN_CODE } from './plates';
 import { specLabels } from './specLabels';
 import { labelOf, type Choice, type Language, type Topic } from './vocabulary';
 
@@ -19,10 +20,15 @@ function formatCarSpecs(car: CarCard, language: Language) {
   ] as const;
 }
 
+const HIDDEN_CODE_LABEL = { en: 'Ask the seller', ar: 'اسأل البائع' };
+
+export const formatPlateCode = (code: string | null, language: Language) =>
+  code === HIDDEN_CODE ? HIDDEN_CODE_LABEL[language] : code || specLabels[language].noCode;
+
 function formatPlateSpecs({ emirate, code, number }: PlateCard, language: Language) {
   return [
     { field: 'emirate', value: emirate && labelOf('emirate', emirate, language) },
-    { field: 'code', value: code || specLabels[language].noCode },
+    { field: 'code', value: formatPlateCode(code, language) },
     { field: 'number', value: number },
     { field: 'digitCount', value: number && String(number.length) },
   ] as const;

@@ -1,5 +1,5 @@
 import type { PlateCard } from './ads';
-import type { Choice } from './vocabulary';
+import { labelOf, type Choice } from './vocabulary';
 
 // A plate as plain shapes, which the app and the share picture both draw. The real names are
 // calligraphy and crests; these are set in ordinary type.
@@ -14,8 +14,11 @@ export const PLATE = {
 };
 
 const RED = '#D71920';
+const ORANGE = '#F0A03C';
+const GREY = '#E3E5E8';
 
-export type DrawnPlate = Pick<PlateCard, 'emirate' | 'code' | 'number'>;
+export type DrawnPlate = Pick<PlateCard, 'emirate' | 'code' | 'number'> &
+  Partial<Pick<PlateCard, 'plateType'>>;
 
 export interface PlateBlock {
   x: number;
@@ -126,7 +129,36 @@ const unplaced: Layout = (code, number) => ({
   labels: [figures(code, 60, 70), figures(number, 225)],
 });
 
-export function plateDrawing({ emirate, code, number }: DrawnPlate) {
-  const { blocks = [], labels } = (emirate ? layouts[emirate] : unplaced)(code ?? '', number ?? '');
+const typePanels = {
+  motorcycle: { fill: GREY, en: 'MOTORCYCLE', ar: 'دراجة نارية' },
+  classic: { fill: ORANGE, en: 'CLASSIC', ar: 'كلاسيك' },
+};
+
+/** A motorcycle or classic plate names its emirate and its type on a panel at the left. */
+function createPanelLayout(
+  plateType: keyof typeof typePanels,
+  emirate: DrawnPlate['emirate'],
+): Layout {
+  const panel = typePanels[plateType];
+  return (code, number) => ({
+    blocks: [{ x: 0, y: 0, width: 136, height: PLATE.height, fill: panel.fill }],
+    labels: [
+      name(emirate ? labelOf('emirate', emirate, 'ar') : '', 70, 19, 18),
+      name(emirate ? labelOf('emirate', emirate, 'en').toUpperCase() : '', 70, 41, 14),
+      name(panel.ar, 70, 61, 18),
+      name(panel.en, 70, 84, 14),
+      figures(code, 176, 62),
+      figures(number, code ? 328 : 292),
+    ],
+  });
+}
+
+function selectLayout({ emirate, plateType = 'private' }: DrawnPlate) {
+  if (plateType !== 'private') return createPanelLayout(plateType, emirate);
+  return emirate ? layouts[emirate] : unplaced;
+}
+
+export function plateDrawing(plate: DrawnPlate) {
+  const { blocks = [], labels } = selectLayout(plate)(plate.code ?? '', plate.number ?? '');
   return { blocks, labels: labels.filter(label => label.text) };
 }

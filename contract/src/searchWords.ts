@@ -24,6 +24,7 @@ export const choiceFilters = {
   priceRatings: 'priceRating',
   licences: 'licence',
   emirates: 'emirate',
+  plateTypes: 'plateType',
   patterns: 'platePattern',
 } as const;
 
@@ -50,6 +51,7 @@ const phrases = {
   drives: { en: '_', ar: 'نظام _' },
   equipment: { en: '_', ar: 'مع _' },
   sellerId: { en: 'from one seller', ar: 'من بائع محدد' },
+  plateTypes: { en: '_ plates', ar: 'لوحات _' },
   codes: { en: 'code _', ar: 'الرمز _' },
   noCode: { en: 'no code', ar: 'بدون رمز' },
   number: { en: 'number _', ar: 'الرقم \u2066_\u2069' },
@@ -172,6 +174,7 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
     each('variants', name => nameAmong(listVariants(filters, catalogue), name, language)),
     describeExcludedMakes(),
     choices('emirates'),
+    each('plateTypes', type => say('plateTypes', labelOf('plateType', type, language))),
     each('codes', code => (code === NO_CODE ? say('noCode') : say('codes', code))),
     ...(['number', 'contains', 'startsWith', 'endsWith'] as const).map(name => single(name)),
     each('digitCounts', count => digitCountLabel(count, language)),

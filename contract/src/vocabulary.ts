@@ -103,6 +103,12 @@ export const vocabulary = {
     alternating: { en: 'Alternating', ar: 'متناوب' },
     threeOfADigit: { en: 'Three of a kind', ar: 'ثلاثة أرقام متشابهة' },
     fourOfADigit: { en: 'Four of a kind', ar: 'أربعة أرقام متشابهة' },
+    year: { en: 'Year', ar: 'سنة' },
+  },
+  plateType: {
+    private: { en: 'Standard', ar: 'خصوصي' },
+    motorcycle: { en: 'Motorcycle', ar: 'دراجة نارية' },
+    classic: { en: 'Classic', ar: 'كلاسيك' },
   },
 } satisfies Record<string, Record<string, Localised>>;
 

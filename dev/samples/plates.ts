@@ -11,7 +11,8 @@ const onSale: Record<Choice<'emirate'>, string> = {
     E-54321=190 G-89898=58 F-11222=64 B-51115=47 C-40786=9.5 S-63063=12 V-28417=3.2
     CC-31000=36 T-90991=7.8 W-57057=8.5 K-36194=2.8 M-72846=3.5 P-49273=2.5
     J-81536=3 N-17482=4.2 L-45654=31 Q-23232=44 H-77744=52 U-64000=33
-    Z-19991=57`,
+    Z-19991=57 R-30000=260 K-80000=215 N-11114=175 G-99992=150
+    T-22227=140 O-60000=225`,
   abuDhabi: `
     5-66=4600 12-37=1850 17-777=1150 50-121=540 6-350=235 14-789=310 1-2000=480
     11-9009=76 4-1188=54 16-7272=49 9-5316=14 50-1971=390 13-44444=560 15-12345=430
@@ -40,13 +41,25 @@ const plates = choicesOf('emirate').flatMap(emirate =>
     }),
 );
 
+const otherPlates = [
+  { emirate: 'dubai', plateType: 'motorcycle', code: '2', number: '1199', priceAed: 14_500 },
+  { emirate: 'dubai', plateType: 'motorcycle', code: '9', number: '46', priceAed: 185_000 },
+  { emirate: 'abuDhabi', plateType: 'motorcycle', code: '1', number: '883', priceAed: 21_000 },
+  { emirate: 'dubai', plateType: 'classic', code: '', number: '1967', priceAed: 38_000 },
+  { emirate: 'sharjah', plateType: 'classic', code: '', number: '356', priceAed: 26_000 },
+  { emirate: 'dubai', code: 'R', hideCode: true, number: '570', priceAed: 410_000 },
+  { emirate: 'abuDhabi', code: '11', hideCode: true, number: '6363', priceAed: 88_000 },
+] satisfies Partial<PlateFields>[];
+
 /** The numbers of the newest ads, which fill the home screen. */
 const SHOP_WINDOW = ['12321', '777', '5000', '786', '44', '6789', '555', '8558'];
 
 /** Newest first. */
 export function samplePlates() {
   const newest = SHOP_WINDOW.flatMap(number => plates.filter(plate => plate.number === number));
-  return [...new Set([...newest, ...seeded('plates').shuffled(plates)])].map(fields => ({
-    fields,
-  }));
+  return [...new Set([...newest, ...seeded('plates').shuffled(plates), ...otherPlates])].map(
+    fields => ({
+      fields,
+    }),
+  );
 }

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { AdKind } from '@sikka/contract/adFields';
+import type { AdValues } from '@sikka/contract/adValues';
 import type { AdStatus } from '@sikka/contract/adStatus';
 import type { Search } from '@sikka/contract/filters';
 import type { CaseTarget } from '@sikka/contract/moderation';
@@ -24,8 +25,9 @@ export type Routes = {
   Ad: { id: string };
 
   /** `editKey` opens a draft from the `adEdits` slice, which may have no `id` yet. */
-  SellCar: { id?: string; editKey?: string } | undefined;
-  SellPlate: { id?: string; editKey?: string } | undefined;
+  SellCar: { id?: string; editKey?: string; defaults?: AdValues } | undefined;
+  /** A new ad starts with `defaults`. */
+  SellPlate: { id?: string; editKey?: string; defaults?: AdValues } | undefined;
 
   MyAds: { status?: AdStatus } | undefined;
   ImportStock: undefined;

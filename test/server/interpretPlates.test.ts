@@ -33,6 +33,12 @@ test.each([
   ['5000', { number: '5000' }],
   ['under 5000|5k|5,000|5000 درهم', { priceTo: 5000 }],
   ['777 aed 50000', { number: '777', priceTo: 50_000 }],
+  ['motorcycle plates|bike plate|لوحة دراجة نارية', { plateTypes: ['motorcycle'] }],
+  [
+    'dubai classic 1967|دبي كلاسيك ١٩٦٧',
+    { emirates: ['dubai'], plateTypes: ['classic'], number: '1967' },
+  ],
+  ['birth year plate|year number|رقم سنة ميلاد', { patterns: ['year'] }],
 ])('%s', async (texts, filters) => {
   for (const q of texts.split('|')) {
     expect([q, await interpret('plate', q)]).toEqual([q, { kind: 'plate', filters, ignored: [] }]);
@@ -52,6 +58,10 @@ test.each([
   ['3 same digits', 'car', 'plate'],
   ['7 seater', 'plate', 'car'],
   ['dubai x5', 'car', 'car'],
+  ['classic dubai', 'car', 'car'],
+  ['classic 1967', 'car', 'car'],
+  ['year 2019', 'car', 'car'],
+  ['classic plate', 'car', 'plate'],
   ['dubai v8', 'car', 'car'],
   ['dubai 2019', 'car', 'car'],
   ['dubai 50 k', 'car', 'car'],

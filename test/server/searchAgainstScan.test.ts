@@ -122,6 +122,7 @@ const values = {
   plate: {
     ...shared('plate'),
     emirates: some(choicesOf('emirate')),
+    plateTypes: some(choicesOf('plateType')),
     codes: some(listed('code')),
     digitCounts: some([1, 2, 3, 4, 5]),
     patterns: some(choicesOf('platePattern')),

@@ -4,13 +4,17 @@ import type { AdState } from '@sikka/contract/adStatus';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
 
 export interface AdRow
-  extends AdState, Omit<CarFields & PlateFields, 'showPhone' | 'hasLoan' | 'equipment'> {
+  extends
+    AdState,
+    Omit<CarFields & PlateFields, 'showPhone' | 'hideCode' | 'hasLoan' | 'equipment'> {
   num: number;
   id: string;
   kind: AdKind;
   sellerId: string;
   hiddenReason: string | null;
   showPhone: 0 | 1;
+  /** While it is set, `code` is `HIDDEN_CODE`. See hiddenCodes.ts. */
+  hideCode: 0 | 1;
   hasLoan: number | null;
   reserved: 0 | 1;
   variantName: string | null;

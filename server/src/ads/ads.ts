@@ -4,6 +4,7 @@ import {
   type AdChanges,
   type AdKind,
   type CarFields,
+  type PlateFields,
 } from '@sikka/contract/adFields';
 import { isSold, maySee, stateAfter, type AdAction } from '@sikka/contract/adStatus';
 import { languageOfText } from '@sikka/contract/textLanguage';
@@ -15,7 +16,8 @@ import type { Core } from '../core/core';
 import { invalid, notFound, Refusal } from '../core/errors';
 import type { MediaStore } from '../media/mediaStore';
 import type { AdRow } from './adRow';
-import { requireSameIdentity, requireValid, summariseMedia } from './rules';
+import { findHiddenCodeDuplicateId, getActualCode, storeCode } from './hiddenCodes';
+import { requireSameIdentity, requireValid, requireValidCode, summariseMedia } from './rules';
 import { applySpecs } from './specs';
 
 const ADS_PER_SELLER = 20_000;
@@ -53,14 +55,18 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
 
   function edited(ad: AdRow, { mediaKeys, showPhone = !!ad.showPhone, ...fields }: AdChanges) {
     const { hasLoan = ad.hasLoan } = fields as Partial<CarFields>;
+    const { hideCode = !!ad.hideCode } = fields as Partial<PlateFields>;
+    const previous = { ...ad, code: getActualCode(db, ad) };
     const stated = identifyAd({
-      ...ad,
+      ...previous,
       ...fields,
       equipment: ad.equipment,
       showPhone: showPhone ? 1 : 0,
+      hideCode: hideCode ? 1 : 0,
       hasLoan: hasLoan === null ? null : Number(hasLoan),
     });
-    if (isSold(ad)) requireSameIdentity(identifyAd(ad), stated);
+    if (isSold(ad)) requireSameIdentity(identifyAd(previous), stated);
+    requireValidCode(stated);
     const holder = {
       id: ad.id,
       ownerId: ad.sellerId,
@@ -70,6 +76,7 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
     return {
       ...(ad.kind === 'car' ? applySpecs(catalogue, stated, fields) : stated),
       ...(mediaKeys && summariseMedia(media.replace(holder, mediaKeys))),
+      code: storeCode(db, stated),
       language: languageOfText(stated.description),
       updatedAt: now(),
       confirmedAt: ad.publishedAt === null ? null : now(),
@@ -97,16 +104,20 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
       return ad;
     },
 
-    /** Another seller's active ad for the same VIN or the same plate. */
+    /** Another seller's active ad for the same VIN or plate. A hidden code matches none. */
     duplicateOf: (ad: AdRow) =>
       db.get<AdRow>(
         `SELECT * FROM ads WHERE status = 'active' AND sellerId != :sellerId AND ${
           ad.kind === 'car'
             ? 'vin = :vin'
-            : 'number = :number AND emirate = :emirate AND code = :code'
+            : `number = :number AND emirate = :emirate AND code = :code
+               AND plateType = :plateType AND NOT hideCode`
         }`,
         ad,
       ),
+
+    /** For moderation only. */
+    findHiddenCodeDuplicateId: (ad: AdRow) => findHiddenCodeDuplicateId(db, ad),
 
     create: (sellerId: string, { clientId, ...fields }: NewAd) =>
       db.transaction(() => {

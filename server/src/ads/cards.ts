@@ -12,7 +12,7 @@ const CARD_COLUMNS = [
   ...(['makeName', 'modelName', 'variantName', 'trimName', 'year', 'mileageKm'] as const),
   'accidentHistory' as const,
   ...(['bodyType', 'fuel', 'transmission', 'regionalSpecs', 'city', 'priceRating'] as const),
-  ...(['coverKey', 'coverTint', 'photoCount', 'emirate', 'code', 'number'] as const),
+  ...(['coverKey', 'coverTint', 'photoCount', 'emirate', 'plateType', 'code', 'number'] as const),
 ];
 type CardRow = Pick<AdRow, (typeof CARD_COLUMNS)[number]> & Partial<Pick<CarCard, 'sellerType'>>;
 
@@ -72,6 +72,7 @@ export function createCards({ db }: Core, catalogue: Catalogue, media: MediaStor
     publishedAt: publishedAt(ad),
     reserved: ad.reserved === 1,
     emirate: ad.emirate,
+    plateType: ad.plateType,
     code: ad.code,
     number: ad.number,
   });

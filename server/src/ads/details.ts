@@ -6,6 +6,7 @@ import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
 import type { AdRow } from './adRow';
 import { getConfirmationDueAt } from './confirmationDueAt';
+import { findHiddenCode } from './hiddenCodes';
 import { presentSpecs } from './specs';
 
 /** A whole ad, with as much as this viewer may know. */
@@ -34,7 +35,16 @@ export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefin
     confirmedAt: ad.confirmedAt === null ? null : isoTime(ad.confirmedAt),
     confirmationDueAt: viewer?.id === ad.sellerId ? getConfirmationDueAt(ad) : null,
   };
-  if (ad.kind === 'plate') return { ...cards.ofPlate(ad), ...details };
+  if (ad.kind === 'plate') {
+    const isActiveModerator = viewer?.role === 'moderator' && viewer.hiddenReason === null;
+    const maySeeHiddenCode = viewer?.id === ad.sellerId || isActiveModerator;
+    return {
+      ...cards.ofPlate(ad),
+      ...details,
+      hideCode: ad.hideCode === 1,
+      hiddenCode: maySeeHiddenCode ? findHiddenCode(context.db, ad) : undefined,
+    };
+  }
 
   return {
     ...cards.ofCar(ad),

@@ -1,6 +1,6 @@
 import { adChanges, type AdChanges } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
-import { isDerivedField } from '@sikka/contract/adValues';
+import { isDerivedField, revealCode } from '@sikka/contract/adValues';
 import { filterFields, isOrderConflict, mergeLists } from '@sikka/contract/merge';
 import { parseInput } from '../core/errors';
 import { createConflictError, mergeChanges } from '../core/mergeChanges';
@@ -17,7 +17,7 @@ export function mergeAdChanges(current: Ad, { baseline = {}, ...body }: AdUpdate
 
   // A derived value is nobody's edit, so it counts as unchanged since the baseline.
   const derivedBaseline = filterFields(baseline, name => isDerivedField(current, name));
-  const changes = mergeChanges({ ...current, ...derivedBaseline }, fields, baseline);
+  const changes = mergeChanges({ ...revealCode(current), ...derivedBaseline }, fields, baseline);
   if (!mediaKeys || !baseline.mediaKeys) return { ...changes, mediaKeys };
 
   const lists = {

@@ -18,10 +18,13 @@ export function summariseMedia(files: MediaRow[]) {
   };
 }
 
+export function requireValidCode({ emirate, code, plateType }: AdRow) {
+  const codeProblem = emirate && code && plateCodeProblem(emirate, code, plateType);
+  if (codeProblem) throw invalid({ code: codeProblem });
+}
+
 /** A draft may be incomplete. Once published, an ad stays complete through every edit. */
 export function requireValid(ad: AdRow) {
-  const codeProblem = ad.emirate && ad.code && plateCodeProblem(ad.emirate, ad.code);
-  if (codeProblem) throw invalid({ code: codeProblem });
   if (ad.publishedAt === null) return;
 
   const problems = publishProblems(ad, ad.photoCount);
@@ -37,6 +40,7 @@ const IDENTITY_FIELDS = [
   'modelName',
   'year',
   'emirate',
+  'plateType',
   'code',
   'number',
 ] as const;

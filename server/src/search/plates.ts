@@ -1,5 +1,5 @@
 import type { PlateFilters } from '@sikka/contract/filters';
-import { listSearchPatterns } from '@sikka/contract/plates';
+import { HIDDEN_CODE, listSearchPatterns } from '@sikka/contract/plates';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import {
   createTextFilter,
@@ -63,7 +63,8 @@ export const plateMarket: Market<PlateFilters> = {
       termsOf(`${code}-${number} ${description}`),
     ),
     emirates: createTopicFilter('emirate'),
-    codes: createValueFilter('code', ad => [ad.code ?? '']),
+    plateTypes: createTopicFilter('plateType'),
+    codes: createValueFilter('code', ({ code }) => (code === HIDDEN_CODE ? [] : [code ?? ''])),
     digitCounts: createChoiceFilter('digitCount', DIGIT_COUNTS, ad => [digitCount.getValue(ad)]),
     patterns: createChoiceFilter('pattern', choicesOf('platePattern'), ad =>
       listSearchPatterns(getNumber(ad)),

@@ -44,7 +44,7 @@ export function createPreviewRenderer(dataDir: string) {
   });
 
   return (ad: AdRow) => {
-    const cacheKey = [ad.coverKey, ad.emirate, ad.code, ad.number].join();
+    const cacheKey = [ad.coverKey, ad.emirate, ad.plateType, ad.code, ad.number].join();
     return cache.forceFetch(cacheKey, { context: ad });
   };
 }

@@ -12,10 +12,11 @@ function listCarTiers({ makeName, modelName, year, bodyType }: AdRow): CarFilter
   return [{ ...sameModel, ...similarYear }, sameModel, sameBodyType];
 }
 
-function listPlateTiers({ emirate, number }: AdRow): PlateFilters[] {
+function listPlateTiers({ emirate, plateType, number }: AdRow): PlateFilters[] {
   if (!emirate || !number) return [];
-  const sameDigitCount = { digitCounts: [number.length] };
-  const sameEmirate = { emirates: [emirate] };
+  const sameType = { plateTypes: [plateType] };
+  const sameDigitCount = { ...sameType, digitCounts: [number.length] };
+  const sameEmirate = { ...sameType, emirates: [emirate] };
   const sameFormat = { ...sameEmirate, ...sameDigitCount };
   const tiers = [sameFormat, sameDigitCount, sameEmirate];
   const patterns = patternsOf(number);

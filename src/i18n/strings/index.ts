@@ -17,6 +17,7 @@ export { loan } from './loan';
 export { moderation } from './moderation';
 export { myAds } from './myAds';
 export { notifications } from './notifications';
+export { plate } from './plate';
 export { price } from './price';
 export { publishStock } from './publishStock';
 export { report } from './report';

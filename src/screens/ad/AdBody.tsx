@@ -5,6 +5,7 @@ import { PriceGuideSection } from '../../components/price/PriceGuideSection';
 import { PriceHistory } from '../../components/price/PriceHistory';
 import { Description } from './Description';
 import { LastConfirmed } from './LastConfirmed';
+import { MatchingPlates } from './MatchingPlates';
 import { SellerCard } from './SellerCard';
 import { SimilarAds } from './SimilarAds';
 import { TrimSpecs } from './TrimSpecs';
@@ -15,6 +16,7 @@ const OffscreenSections = memo(({ ad }: { ad: Ad }) => (
     <PriceHistory ad={ad} />
     {ad.kind === 'car' && <CarDetails ad={ad} />}
     {ad.kind === 'car' && !!ad.trimId && <TrimSpecs id={ad.trimId} />}
+    {ad.kind === 'car' && <MatchingPlates car={ad} />}
     <SimilarAds ad={ad} />
   </>
 ));

@@ -5,10 +5,12 @@ import { AdFacts } from '../../components/ad/AdFacts';
 import { AdGallery } from '../../components/ad/AdGallery';
 import { AdHeading } from '../../components/ad/AdHeading';
 import { ConfirmationNotice } from '../../components/ad/ConfirmationNotice';
+import { PlateRarity } from '../../components/ad/PlateRarity';
 import { PriceSummary } from '../../components/price/PriceSummary';
 import { space } from '../../theme';
 import { OfferButton } from '../chat/deals/OfferButton';
 import { OwnerNotices } from './OwnerNotices';
+import { PlateOwnerSection } from './PlateOwnerSection';
 import { SaleSummary } from './SaleSummary';
 
 interface Props {
@@ -31,7 +33,9 @@ export const AdOverview = memo(({ card, ad, onGalleryHeight }: Props) => (
     {ad && <OwnerNotices ad={ad} />}
     {!!ad?.confirmationDueAt && <ConfirmationNotice ad={ad} dueAt={ad.confirmationDueAt} />}
     {card.status === 'sold' && <SaleSummary ad={card} />}
+    {ad?.kind === 'plate' && <PlateOwnerSection ad={ad} />}
     <PriceSummary ad={card} />
+    {card.kind === 'plate' && <PlateRarity number={card.number} />}
     <AdFacts ad={card} />
     <OfferButton ad={card} />
   </>

@@ -1,6 +1,7 @@
 import type { AdCard, CarAd, CarCard, PlateCard } from '@sikka/contract/ads';
 import { formatSpec } from '@sikka/contract/formatSpecs';
 import { getMonthlyPayment, isFinanceable } from '@sikka/contract/loan';
+import { formatPlateCode } from '@sikka/contract/keySpecs';
 import { patternsOf } from '@sikka/contract/plates';
 import { carSpecs, type Spec } from '@sikka/contract/specs';
 import { lowerIsBetter, through, type RowRule } from '../../components/compare/rows';
@@ -52,7 +53,8 @@ export function useAdRules(): RowRule<KnownAd>[] {
 
   const plate: RowRule<PlateCard>[] = [
     { label: t('specs.emirate'), text: ad => format.label('emirate', ad.emirate) },
-    { label: t('specs.code'), text: ad => ad.code || t('specs.noCode') },
+    { label: t('specs.plateType'), text: ad => format.label('plateType', ad.plateType) },
+    { label: t('specs.code'), text: ad => formatPlateCode(ad.code, format.language) },
     { label: t('specs.number'), text: ad => ad.number ?? UNKNOWN },
     {
       label: t('specs.digitCount'),

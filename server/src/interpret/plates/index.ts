@@ -28,6 +28,7 @@ import { readRepeatedDigit, readSameDigitCount } from './repeats';
 
 export const plateChoices = choiceReaders({
   emirates: 'emirate',
+  plateTypes: 'plateType',
   patterns: 'platePattern',
   sellerTypes: 'sellerType',
 });

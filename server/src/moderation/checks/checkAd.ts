@@ -2,6 +2,7 @@ import type { UserRow } from '../../accounts/userRow';
 import type { AdRow } from '../../ads/adRow';
 import type { Context } from '../../feature';
 import { raiseFlag } from '../flags';
+import { fileReport } from '../reports';
 import { isNewAccount } from '../risk';
 import { checkPhotos } from './checkPhotos';
 import type { HiddenItems } from './hiddenItems';
@@ -15,7 +16,8 @@ const NEWEST_AD_COUNT = 10;
 
 /** Flags an active ad whose VIN or plate another seller offers, once for each pair of ads. */
 export function checkDuplicate(context: Context, ad: AdRow) {
-  const twinId = context.ads.duplicateOf(ad)?.id;
+  const publicTwinId = context.ads.duplicateOf(ad)?.id;
+  const twinId = publicTwinId ?? context.ads.findHiddenCodeDuplicateId(ad);
   if (!twinId) return;
   const isKnown = context.db.get(
     `SELECT 1 FROM reports
@@ -23,13 +25,11 @@ export function checkDuplicate(context: Context, ad: AdRow) {
     { id: ad.id, twinId },
   );
   if (isKnown) return;
-  raiseFlag(context, {
-    targetType: 'ad',
-    targetId: ad.id,
-    reason: 'duplicate',
-    findingKey: twinId,
-    twinId,
-  });
+
+  const report = { targetType: 'ad', targetId: ad.id, reason: 'duplicate', twinId } as const;
+  // A flag removes the ad from public price guides, which would confirm a guess at a hidden code.
+  if (publicTwinId) raiseFlag(context, { ...report, findingKey: twinId });
+  else fileReport(context, report);
 }
 
 function checkDescription(context: Context, ad: AdRow) {

@@ -36,7 +36,8 @@ const listPhones = (...texts: (string | null)[]): Identifier[] =>
 function listIdentifiers(ad: AdRow, sellerPhone: string | null): Identifier[] {
   const phones = listPhones(ad.description, sellerPhone);
   if (ad.kind === 'plate') {
-    return [{ kind: 'plate', value: `${ad.emirate} ${ad.code} ${ad.number}` }, ...phones];
+    const value = [ad.emirate, ad.plateType, ad.code, ad.number].join(' ');
+    return [{ kind: 'plate', value }, ...phones];
   }
   return ad.vin ? [{ kind: 'vin', value: ad.vin }, ...phones] : phones;
 }

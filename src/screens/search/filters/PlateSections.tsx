@@ -96,6 +96,7 @@ export function PlateSections({ form }: FormProps) {
   return (
     <>
       <ChoiceSection {...form.getListProps('emirates')} />
+      <ChoiceSection {...form.getListProps('plateTypes')} />
       <Codes form={form} />
       <ChipSection
         {...form.getListProps('digitCounts')}

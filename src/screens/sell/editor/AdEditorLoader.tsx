@@ -44,7 +44,7 @@ interface Props extends Omit<EditorOptions, 'opened'> {
 }
 
 /** Renders the editor once the ad has loaded, or the reason that it cannot be edited. */
-export function AdEditorLoader({ id, kind, editKey, queue }: Props) {
+export function AdEditorLoader({ id, kind, editKey, queue, defaults }: Props) {
   const { t } = useWords();
   const stack = useStack();
   const user = useUser();
@@ -73,7 +73,15 @@ export function AdEditorLoader({ id, kind, editKey, queue }: Props) {
 
   const fallback = renderFallback();
   if (!fallback)
-    return <AdEditor kind={ad?.kind ?? kind} opened={ad} editKey={storedKey} queue={queue} />;
+    return (
+      <AdEditor
+        kind={ad?.kind ?? kind}
+        opened={ad}
+        editKey={storedKey}
+        queue={queue}
+        defaults={defaults}
+      />
+    );
   const title = t(queue ? 'stock.queue.title' : `sell.title.${kind}`);
   return <Screen header={<Header title={title} />}>{fallback}</Screen>;
 }

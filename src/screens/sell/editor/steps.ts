@@ -24,7 +24,7 @@ const questions: Record<AdKind, Step[]> = {
     },
   ],
   plate: [
-    { name: 'plate', fields: ['emirate', 'code', 'number'], Content: PlateStep },
+    { name: 'plate', fields: ['emirate', 'plateType', 'code', 'number'], Content: PlateStep },
     { name: 'price', fields: ['priceAed', 'minOfferAed', 'description'], Content: PriceStep },
   ],
 };

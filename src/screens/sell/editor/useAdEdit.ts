@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AdKind } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
+import type { AdValues } from '@sikka/contract/adValues';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useAppSelector, useAppStore } from '../../../hooks/store';
 import { useToast } from '../../../hooks/useToast';
@@ -13,13 +14,21 @@ import { resumeEdit } from '../../../store/adEditRebase';
 import { adEdits, selectEdits } from '../../../store/adEdits';
 
 /** Keeps an edit open in the store while the editor is mounted, and returns it with its key. */
-export function useAdEdit(kind: AdKind, ad: Ad | undefined, editKey: string | undefined) {
+export function useAdEdit(
+  kind: AdKind,
+  ad: Ad | undefined,
+  editKey: string | undefined,
+  initialValues?: AdValues,
+) {
   const { t } = useWords();
   const { dispatch, getState } = useAppStore();
   const stack = useStack();
   const toast = useToast();
   const [key] = useState(() => editKey ?? nanoid());
-  const [defaults] = useState(() => ({ showPhone: !!selectUser(getState())?.showPhoneByDefault }));
+  const [defaults] = useState(() => ({
+    showPhone: !!selectUser(getState())?.showPhoneByDefault,
+    ...initialValues,
+  }));
   const [initialEdit] = useState(() =>
     resumeEdit(selectEdits(getState())[key], kind, ad, defaults),
   );

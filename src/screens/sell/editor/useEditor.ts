@@ -1,6 +1,6 @@
 import { publishProblems, type AdKind } from '@sikka/contract/adFields';
 import type { Ad } from '@sikka/contract/ads';
-import { identifierFieldNames } from '@sikka/contract/adValues';
+import { identifierFieldNames, type AdValues } from '@sikka/contract/adValues';
 import { filterFields } from '@sikka/contract/merge';
 import { isCatalogueSpec } from '@sikka/contract/specs';
 import { useEffect, useMemo, useState } from 'react';
@@ -31,15 +31,17 @@ export interface EditorOptions {
   /** The key of a stored edit to resume. */
   editKey?: string;
   queue?: DraftQueue;
+  /** The values that a new ad starts with. */
+  defaults?: AdValues;
 }
 
 export type Editor = ReturnType<typeof useEditor>;
 
 /** Where the seller is in an ad, and what each button does there. */
-export function useEditor({ kind, opened, editKey, queue }: EditorOptions) {
+export function useEditor({ kind, opened, editKey, queue, defaults }: EditorOptions) {
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const { key, edit, wasOpenedAsDraft } = useAdEdit(kind, opened, editKey);
+  const { key, edit, wasOpenedAsDraft } = useAdEdit(kind, opened, editKey, defaults);
   const form = useEditorForm(key, edit);
   const autofill = useAutofill(form);
   const { finish, activeAction, isFinished } = useFinish(key, queue?.onPublished);

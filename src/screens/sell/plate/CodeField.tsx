@@ -1,8 +1,9 @@
-import { cleanPlateText, NO_CODE, plateCodes } from '@sikka/contract/plates';
+import { cleanPlateText, listKnownCodes, NO_CODE } from '@sikka/contract/plates';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Chip,
+  Directed,
   IconButton,
   Row,
   SelectField,
@@ -19,7 +20,7 @@ export function CodeField() {
   const { t, format } = useWords();
   const { control, watch, trigger } = useAdForm();
   const { error, onChange } = useFormField({ control, name: 'code' });
-  const { emirate, code } = watch();
+  const { emirate, plateType, code } = watch();
   const [choosing, setChoosing] = useState(false);
   const [typing, setTyping] = useState(false);
   const label = t('specs.code');
@@ -28,7 +29,7 @@ export function CodeField() {
   // A code that suited one emirate may not suit the next.
   useEffect(() => {
     if (emirate && code) void trigger('code');
-  }, [trigger, emirate, code]);
+  }, [trigger, emirate, plateType, code]);
 
   const choose = () => (emirate ? setChoosing(true) : trigger('emirate'));
 
@@ -69,18 +70,21 @@ export function CodeField() {
           title={t('sell.codesOf', { emirate: format.label('emirate', emirate) })}
           onClose={() => setChoosing(false)}
         >
-          <Row wrap role="radiogroup" aria-label={label}>
-            {[...plateCodes[emirate].known, NO_CODE, null].map(option => (
-              <Chip
-                key={option}
-                role="radio"
-                label={option === null ? t('sell.otherCode') : nameOf(option)}
-                selected={option === null ? typing : !typing && option === code}
-                onPress={() => pick(option)}
-                style={styles.code}
-              />
-            ))}
-          </Row>
+          {/* Latin codes run from the left in Arabic too. */}
+          <Directed>
+            <Row wrap role="radiogroup" aria-label={label}>
+              {[...listKnownCodes(emirate, plateType), NO_CODE, null].map(option => (
+                <Chip
+                  key={option}
+                  role="radio"
+                  label={option === null ? t('sell.otherCode') : nameOf(option)}
+                  selected={option === null ? typing : !typing && option === code}
+                  onPress={() => pick(option)}
+                  style={styles.code}
+                />
+              ))}
+            </Row>
+          </Directed>
         </Sheet>
       )}
     </>

@@ -1,7 +1,8 @@
 import { cleanPlateText, plateNumber } from '@sikka/contract/plates';
 import { StyleSheet } from 'react-native';
 import { PatternTags } from '../../../components/ad/PatternTags';
-import { FormText, Row } from '../../../components/ui';
+import { PlateRarity } from '../../../components/ad/PlateRarity';
+import { FormText, Row, RowGroup, ToggleRow } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
 import { OwnerNotices } from '../../ad/OwnerNotices';
 import { useAdForm } from '../adForm';
@@ -13,9 +14,11 @@ import { CodeField } from './CodeField';
 export function PlateStep({ ad }: StepProps) {
   const { t } = useWords();
   const { control, setValue, watch } = useAdForm();
+  const number = plateNumber.safeParse(watch('number')).data ?? null;
   return (
     <StepPage step="plate">
       <AdChoice name="emirate" />
+      <AdChoice name="plateType" />
       <Row gap="md" align="flex-start">
         <Anchor name="code" style={styles.half}>
           <CodeField />
@@ -35,8 +38,18 @@ export function PlateStep({ ad }: StepProps) {
       </Row>
       {ad && <OwnerNotices ad={ad} />}
       <Row wrap>
-        <PatternTags number={plateNumber.safeParse(watch('number')).data ?? null} />
+        <PatternTags number={number} />
       </Row>
+      <RowGroup>
+        <ToggleRow
+          icon="eye-off-outline"
+          label={t('plate.hideCode')}
+          detail={t('plate.hideCodeHint')}
+          on={!!watch('hideCode')}
+          onChange={isOn => setValue('hideCode', isOn)}
+        />
+      </RowGroup>
+      <PlateRarity number={number} />
     </StepPage>
   );
 }
