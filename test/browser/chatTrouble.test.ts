@@ -78,16 +78,18 @@ test('a chat catches up on what it missed, and scrolls back through its history'
   await app.control('Go to the latest message').waitFor({ state: 'detached' });
 });
 
-test('a blocked sender is told, and can retry once the block is lifted in Settings', async () => {
+test('a message queued before a block is refused, and can be retried once the block is lifted in Settings', async () => {
   const { app, seller, chat } = await openChat();
   const sellerApp = await open(`/chat/${chat.id}`, { user: seller });
+  await app.setOffline(true);
+  await write(app, 'Are you there?');
   await sellerApp.push('More');
   await sellerApp.push('Block');
   await sellerApp.sees('Block Layla Haddad?');
   await sellerApp.push('Block');
   await sellerApp.sees('You blocked this person.');
 
-  await write(app, 'Are you there?');
+  await app.setOffline(false);
   await app.sees('Not sent · This person is not taking messages from you.');
 
   await sellerApp.goto('/settings');

@@ -19,9 +19,13 @@ export function watchHiddenPartners(context: Context, conversations: Conversatio
   const { db, events, jobs, users } = context;
 
   function applyNextChange() {
-    const change = db.get<PartnerChange>('DELETE FROM partner_change_backlog RETURNING * LIMIT 1');
+    const change = db.get<PartnerChange>('SELECT * FROM partner_change_backlog LIMIT 1');
     if (!change) return false;
     const { userId, partnerId } = change;
+    db.run('DELETE FROM partner_change_backlog WHERE userId = ? AND partnerId = ?', [
+      userId,
+      partnerId,
+    ]);
     const isPartnerHidden = !!users.find(partnerId)?.hiddenReason;
     const memberships = db.all<Membership>(
       'SELECT * FROM memberships WHERE userId = ? AND +partnerId = ? ORDER BY recency DESC',
