@@ -25,8 +25,12 @@ export const priceSubject = z.discriminatedUnion('kind', [carPriceSubject, plate
 export type PriceSubject = z.output<typeof priceSubject>;
 
 const priceEstimate = z.object({
-  typicalAed: z.int().nullable().describe('Null, like `range`, with too few comparables.'),
+  typicalAed: z.int().nullable().describe('Null, like `range`, with too few ads.'),
   range: priceRange.nullable(),
+  isRough: z
+    .boolean()
+    .default(false)
+    .describe('The estimate has too few close comparables to rate a price by.'),
   comparableCount: z.int(),
   sellerCount: z.int(),
 });
@@ -37,6 +41,14 @@ const priceGuide = priceEstimate.extend({
   comparables: z.array(adCard),
 });
 export type PriceGuide = z.output<typeof priceGuide>;
+
+const yearValue = z.object({ year: z.int(), typicalAed: z.int() });
+export type YearValue = z.output<typeof yearValue>;
+
+const valuationReport = priceGuide.omit({ rating: true }).extend({
+  valuesByYear: z.array(yearValue).describe('Nearby model years, newest first. Empty for a plate.'),
+});
+export type ValuationReport = z.output<typeof valuationReport>;
 
 const priceChange = z.object({
   priceAed: z.int(),
@@ -60,6 +72,14 @@ export const priceEndpoints = {
     access: 'public',
     query: z.object({ subject: jsonParam(priceSubject) }),
     reply: priceEstimate,
+  }),
+  valuation: endpoint({
+    method: 'GET',
+    path: '/valuation',
+    summary: 'A price estimate with its comparable ads and the values of nearby model years',
+    access: 'public',
+    query: z.object({ subject: jsonParam(priceSubject) }),
+    reply: valuationReport,
   }),
   history: endpoint({
     method: 'GET',

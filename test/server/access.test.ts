@@ -122,6 +122,7 @@ const routeTable = [
   [[200, 200, 200, 200, 200], 'GET /ads/:id/price-history', createActiveAd],
   [[404, 404, 200, 200, 200], 'GET /ads/:id/price-history', createHiddenAd],
   [[200, 200, 200, 200, 200], 'GET /price-estimate', { subject: aPlate() }],
+  [[200, 200, 200, 200, 200], 'GET /valuation', { subject: aPlate() }],
   [[200, 200, 200, 200, 200], 'POST /ads/:id/translate', createActiveAd, { language: 'en' }],
   [[404, 404, 200, 200, 200], 'POST /ads/:id/translate', createHiddenAd, { language: 'en' }],
   [[200, 200, 200, 200, 200], 'GET /translation/languages'],

@@ -2,9 +2,9 @@ import { adEndpoints } from '@sikka/contract/ads';
 import { priceEndpoints } from '@sikka/contract/prices';
 import { searchEndpoints } from '@sikka/contract/search';
 import Sqlite from 'better-sqlite3';
-import { publishSimulatedMarket } from '../../bench/suites/prices/publishSimulatedMarket';
+import { range } from 'd3-array';
 import { databasePath } from '../../server/src/core/db';
-import { createCarMarket } from '../support/prices';
+import { createCarMarket, insertActiveCars } from '../support/prices';
 import { startServerProcess } from '../support/process';
 import { serverForFile } from '../support/server';
 import { newModerator } from '../support/trust';
@@ -26,6 +26,12 @@ async function expectCardsToMatchGuides(client, ads) {
     expect(items).toMatchObject([{ id, priceRating: rating }]);
   }
 }
+
+const createVariedCars = count =>
+  range(count).map(index => ({
+    year: 2015 + (index % 8),
+    priceAed: 40_000 + 5000 * (index % 8) + 3000 * (index % 7),
+  }));
 
 /** A car whose card is rated good. */
 async function publishRatedCar() {
@@ -94,13 +100,33 @@ test('an edit behind the cursor of a running job is rated by another pass', asyn
   expect(await getCardRating({ id })).toBe('high');
 });
 
+test('an edited car is rated even if no job reaches its segment', async () => {
+  const { ad } = await publishRatedCar();
+  server.db.transaction(() => {
+    server.ads.update(server.ads.find(ad.id), { priceAed: 120_000 });
+    server.db.run('DELETE FROM price_rating_jobs');
+  });
+  expect(await getCardRating(ad)).toBe('high');
+});
+
+test('a rating is removed when a flag on a comparable leaves too few', async () => {
+  const { cars, ad } = await publishRatedCar();
+  server.ads.update(server.ads.find(cars[0].id), { description: 'Send a deposit to hold it.' });
+  await server.jobs.runAll();
+  expect(await getCardRating(ad)).toBeNull();
+});
+
 test('after a kill during the job, a restart gives every card the rating of its guide', async () => {
   const child = await startServerProcess({
-    prepare: preparingServer => publishSimulatedMarket(preparingServer, 9010, 600),
+    prepare: preparingServer => insertActiveCars(preparingServer, createVariedCars(400)),
   });
   const db = new Sqlite(databasePath(child.dataDir), { readonly: true });
   const findRatedAd = () => db.prepare('SELECT id FROM ads WHERE priceRating IS NOT NULL').get();
-  const countJobs = () => db.prepare('SELECT count(*) FROM price_rating_jobs').pluck().get();
+  const countJobs = () =>
+    db
+      .prepare(`SELECT (SELECT count(*) FROM price_rating_jobs) + count(*) FROM price_rating_sweep`)
+      .pluck()
+      .get();
   try {
     await waitUntil(() => expect(findRatedAd()).toBeDefined());
     await child.kill();

@@ -88,6 +88,7 @@ describe('a hidden ad', () => {
       '/follows',
       '/notifications',
       '/sellers/:id/ads',
+      '/valuation',
     ]);
 
     await moderator.hide(ad);

@@ -4,9 +4,11 @@ import { priceSubject, ratePrice } from '@sikka/contract/prices';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import { popularModels } from '../../dev/samples/carModels';
 import { sampleListings } from '../../dev/samples/listings';
-import { estimateCarPrice, getComparableYears } from '../../server/src/prices/carValuation';
+import { createCarProfile } from '../../server/src/prices/cars/carProfile';
+import { estimateCarPrice } from '../../server/src/prices/cars/estimateCarPrice';
+import { loadMarketEffects } from '../../server/src/prices/cars/marketEffects';
+import { getCarAttributes } from '../../server/src/prices/cars/segments';
 import { estimatePlatePrice, getPlateSegmentKey } from '../../server/src/prices/plateValuation';
-import { getCarAttributes } from '../../server/src/prices/segments';
 import { createSellerQuota } from '../../server/src/prices/valuation';
 import { serverForFile } from '../support/server';
 
@@ -61,18 +63,22 @@ test.each([...new Set(popularModels.map(([, , model]) => model))])(
 describe('sample prices', () => {
   const askingPrices = onSale.map(({ kind, fields, seller }) => ({
     ...priceSubject.parse({ ...fields, kind }),
-    ...getCarAttributes(fields),
     mailbox: seller.email,
     priceAed: fields.priceAed,
   }));
   const listCompetitors = ad => askingPrices.filter(other => other.mailbox !== ad.mailbox);
 
+  function createProfile(car) {
+    const attributes = getCarAttributes(car, server.catalogue.identify(car).variantName);
+    const model = server.catalogue.findModel(car.makeName, car.modelName);
+    return createCarProfile(attributes, model, loadMarketEffects(server));
+  }
+
   function rateCar(car) {
-    const years = getComparableYears(car.year);
-    const candidates = listCompetitors(car).filter(
-      other => other.modelName === car.modelName && years.includes(other.year),
-    );
-    const { range } = estimateCarPrice(car, candidates).estimate;
+    const candidates = listCompetitors(car)
+      .filter(other => other.modelName === car.modelName)
+      .map(other => ({ ...other, profile: createProfile(other) }));
+    const { range } = estimateCarPrice(createProfile(car), candidates).estimate;
     return range && ratePrice(car.priceAed, range);
   }
 

@@ -1,4 +1,5 @@
-import { publishCar, publishPlate } from './ads';
+import { randomUUID } from 'node:crypto';
+import { aCar, publishCar, publishPlate } from './ads';
 
 let modelCount = 0;
 
@@ -14,7 +15,7 @@ export async function createCarMarket(
   server,
   prices = [98_000, 99_000, 100_000, 101_000, 102_000],
 ) {
-  const model = { makeName: 'Zephyrix', modelName: `Model ${++modelCount}` };
+  const model = { makeName: 'Zephyrix', modelName: `Quorix ${++modelCount}` };
   const fieldsList = prices.map(priceAed => ({ ...model, priceAed }));
   return {
     model,
@@ -22,6 +23,17 @@ export async function createCarMarket(
     addCar: (fields, seller = server.member()) =>
       publishCar(seller, { ...model, priceAed: 100_000, ...fields }),
   };
+}
+
+/** Stores active cars of new sellers. It skips the photo uploads, which are slow in large numbers. */
+export function insertActiveCars({ db, ads, users }, fieldsList) {
+  return db.transaction(() =>
+    fieldsList.map(fields => {
+      const seller = users.findOrCreate(`${randomUUID()}@example.com`);
+      const { id } = ads.act({ ...ads.create(seller.id, aCar(fields)), photoCount: 1 }, 'publish');
+      return { id };
+    }),
+  );
 }
 
 export function publishPlates(server, emirate, pricesByNumber) {

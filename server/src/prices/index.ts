@@ -1,3 +1,4 @@
+import type { CarPriceSubject } from '@sikka/contract/carPrices';
 import {
   priceEndpoints,
   priceSubject,
@@ -9,37 +10,55 @@ import type { AdRow } from '../ads/adRow';
 import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
-import { excludeSeller } from './candidates';
-import { estimateCarPrice, loadCarCandidates } from './carValuation';
+import { createCarValuer } from './cars/carValuer';
+import { scheduleMarketEffectsJob } from './cars/marketEffectsJob';
+import { scheduleRatingJobs } from './cars/ratingJobs';
+import { getCarAttributes } from './cars/segments';
+import { listValuesByYear } from './cars/valuesByYear';
 import { valuePlate } from './plateValuation';
 import { listPriceHistory, recordPrice } from './priceHistory';
-import { scheduleRatingJobs } from './ratingJobs';
-import { getCarAttributes, getModelKey } from './segments';
-import { syncAskingPrices } from './syncAskingPrice';
-import { createEmptyValuation } from './valuation';
+import { syncAskingPrices, syncFlags } from './syncAskingPrice';
+import { createEmptyValuation, type Valuation } from './valuation';
 
 export function pricesFeature(context: Context): Feature {
-  const { db, ads, cards, users } = context;
+  const { db, ads, cards, catalogue, users } = context;
+  scheduleMarketEffectsJob(context);
   scheduleRatingJobs(context);
 
-  function estimatePrice(subject: PriceSubject, sellerId: string | undefined) {
-    const mailbox = sellerId && users.find(sellerId)?.mailbox;
-    if (subject.kind === 'plate') return valuePlate(db, subject, mailbox);
-    const cars = loadCarCandidates(db, getModelKey(subject), subject.year);
-    return estimateCarPrice(getCarAttributes(subject), excludeSeller(cars, mailbox));
+  /** Resolves the names as saving an ad does. */
+  function resolveCar(subject: CarPriceSubject, trimId: string | null = null) {
+    const { makeName, modelName, ...identity } = catalogue.identify({ ...subject, trimId });
+    return {
+      car: getCarAttributes({ ...subject, ...identity }, identity.variantName),
+      valuer: createCarValuer(context, {
+        makeName: makeName ?? subject.makeName,
+        modelName: modelName ?? subject.modelName,
+      }),
+    };
   }
+
+  function valueSubject(subject: PriceSubject, excludedMailbox?: string, trimId?: string | null) {
+    if (subject.kind === 'plate') return valuePlate(db, subject, excludedMailbox);
+    const { car, valuer } = resolveCar(subject, trimId);
+    return valuer.valueCar(car, excludedMailbox);
+  }
+
+  const presentValuation = ({ estimate, comparables }: Valuation) => ({
+    ...estimate,
+    comparables: cards.rowsByNums(comparables.map(({ adNum }) => adNum)).map(cards.of),
+  });
 
   function getPriceGuide(ad: AdRow): PriceGuide {
     // Undefined for an incomplete draft.
     const subject = priceSubject.safeParse(ad).data;
-    const { estimate, comparables } = subject
-      ? estimatePrice(subject, ad.sellerId)
+    const valuation = subject
+      ? valueSubject(subject, users.find(ad.sellerId)?.mailbox, ad.trimId)
       : createEmptyValuation([]);
-    const { range } = estimate;
+    const { range, isRough } = valuation.estimate;
+    const isRatable = ad.kind === 'car' && !isRough;
     return {
-      rating: ad.kind === 'car' && ad.priceAed && range ? ratePrice(ad.priceAed, range) : null,
-      ...estimate,
-      comparables: cards.rowsByNums(comparables.map(({ adNum }) => adNum)).map(cards.of),
+      rating: isRatable && ad.priceAed && range ? ratePrice(ad.priceAed, range) : null,
+      ...presentValuation(valuation),
     };
   }
 
@@ -50,8 +69,18 @@ export function pricesFeature(context: Context): Feature {
       ),
       route(
         priceEndpoints.estimate,
-        ({ user, query }) => estimatePrice(query.subject, user?.id).estimate,
+        ({ user, query }) => valueSubject(query.subject, user?.mailbox).estimate,
       ),
+      route(priceEndpoints.valuation, ({ user, query: { subject } }) => {
+        if (subject.kind === 'plate') {
+          return { ...presentValuation(valuePlate(db, subject, user?.mailbox)), valuesByYear: [] };
+        }
+        const { car, valuer } = resolveCar(subject);
+        return {
+          ...presentValuation(valuer.valueCar(car, user?.mailbox)),
+          valuesByYear: listValuesByYear(valuer, car, user?.mailbox),
+        };
+      }),
       route(priceEndpoints.history, ({ user, params }) => ({
         items: listPriceHistory(db, ads.visible(params.id, user).num),
       })),
@@ -64,6 +93,7 @@ export function pricesFeature(context: Context): Feature {
           if (after) recordPrice(context, after);
         }
       }),
+      onEvent('adFlagsChanged', event => syncFlags(db, event.ads)),
     ],
   };
 }

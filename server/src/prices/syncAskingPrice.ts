@@ -3,9 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import type { AdChange, AdRow } from '../ads/adRow';
 import type { Db } from '../core/db';
 import type { Context } from '../feature';
+import { enqueueRatingJobs } from './cars/ratingQueue';
+import { getCarAttributes, getCarSegmentKey, getModelKey } from './cars/segments';
 import { getPlateSegmentKey } from './plateValuation';
-import { enqueueRatingJobs } from './ratingJobs';
-import { getCarAttributes, getCarSegmentKey, getModelKey } from './segments';
 
 const NO_CAR_ATTRIBUTES = { year: null, mileageKm: null, regionalSpecs: null, trimKey: null };
 
@@ -21,43 +21,63 @@ type Listing = NonNullable<ReturnType<typeof getActiveListing>>;
 
 const IS_FLAGGED_SQL = 'EXISTS (SELECT 1 FROM flagged_ads WHERE num = :adNum)';
 
-function insertListing(db: Db, { subject, ...askingPrice }: Listing) {
+function insertListing(db: Db, { subject, ...askingPrice }: Listing, needsRating: boolean) {
   const columns =
     subject.kind === 'car'
       ? {
-          ...getCarAttributes(subject),
+          ...getCarAttributes(subject, askingPrice.variantName),
           segmentKey: getCarSegmentKey(getModelKey(subject), subject.year),
         }
       : { ...NO_CAR_ATTRIBUTES, segmentKey: getPlateSegmentKey(subject) };
   db.run(
     `INSERT INTO asking_prices (adNum, segmentKey, sellerId, priceAed, mailbox, isFlagged,
-       year, mileageKm, regionalSpecs, trimKey, variantName, generationId)
+       year, mileageKm, regionalSpecs, trimKey, variantName, generationId, needsRating)
      VALUES (:adNum, :segmentKey, :sellerId, :priceAed,
        (SELECT mailbox FROM users WHERE id = :sellerId), ${IS_FLAGGED_SQL},
-       :year, :mileageKm, :regionalSpecs, :trimKey, :variantName, :generationId)`,
-    { ...askingPrice, ...columns },
+       :year, :mileageKm, :regionalSpecs, :trimKey, :variantName, :generationId, :needsRating)`,
+    { ...askingPrice, ...columns, needsRating: Number(needsRating && subject.kind === 'car') },
+  );
+}
+
+function enqueueAffectedSegments(db: Db, listings: (Listing | undefined)[]) {
+  const subjects = listings.map(listing => listing?.subject);
+  enqueueRatingJobs(
+    db,
+    subjects.filter(subject => subject?.kind === 'car'),
   );
 }
 
 /** Mirrors `changes` in `asking_prices`, and queues the ratings that they may invalidate. */
 export function syncAskingPrices({ db, ads }: Context, changes: AdChange[]) {
   const changedListings = changes
-    .map(change => ({
-      previous: getActiveListing(change.before),
-      current: getActiveListing(change.after),
+    .map(({ before, after }) => ({
+      previous: getActiveListing(before),
+      current: getActiveListing(after),
+      // A new catalogue changes many ads without an edit. Those wait for their segments' jobs.
+      isEdit: before?.updatedAt !== after?.updatedAt || before?.priceAed !== after?.priceAed,
     }))
     .filter(({ previous, current }) => !isDeepStrictEqual(previous, current));
 
-  for (const { previous, current } of changedListings) {
-    if (previous) {
-      db.run('DELETE FROM asking_prices WHERE adNum = ?', previous.adNum);
-      // Until the rating job runs, no tag is better than the tag of the previous price.
-      ads.setPriceRating(previous.adNum, null);
-    }
-    if (current) insertListing(db, current);
+  for (const { previous, current, isEdit } of changedListings) {
+    if (previous) db.run('DELETE FROM asking_prices WHERE adNum = ?', previous.adNum);
+    // Until the rating job runs, no tag is better than the tag of the previous price.
+    if (previous && (isEdit || !current)) ads.setPriceRating(previous.adNum, null);
+    if (current) insertListing(db, current, isEdit || !previous);
   }
-  const cars = changedListings
-    .flatMap(({ previous, current }) => [current?.subject, previous?.subject])
-    .filter(subject => subject?.kind === 'car');
-  if (cars.length > 0) enqueueRatingJobs(db, cars);
+  enqueueAffectedSegments(
+    db,
+    changedListings.flatMap(({ previous, current }) => [current, previous]),
+  );
+}
+
+/** Copies from `flagged_ads` whether each of `ads` is flagged. */
+export function syncFlags(db: Db, ads: AdRow[]) {
+  for (const ad of ads) {
+    const { changes } = db.run(
+      `UPDATE asking_prices SET isFlagged = NOT isFlagged
+       WHERE adNum = :adNum AND isFlagged != ${IS_FLAGGED_SQL}`,
+      { adNum: ad.num },
+    );
+    if (changes > 0) enqueueAffectedSegments(db, [getActiveListing(ad)]);
+  }
 }

@@ -9,7 +9,7 @@ export interface AskingPrice {
   priceAed: number;
 }
 
-interface Valuation {
+export interface Valuation {
   estimate: PriceEstimate;
   /** The ads from which `estimate` is computed. Empty when there is no typical price. */
   comparables: AskingPrice[];
@@ -51,22 +51,33 @@ const countComparables = (ads: AskingPrice[]) => ({
 });
 
 export const createEmptyValuation = (ads: AskingPrice[]): Valuation => ({
-  estimate: { typicalAed: null, range: null, ...countComparables(ads) },
+  estimate: { typicalAed: null, range: null, isRough: false, ...countComparables(ads) },
   comparables: [],
+});
+
+const toPrices = (logPrices: LogPrices) => ({
+  typicalAed: toRoundedAed(logPrices.typical),
+  range: {
+    lowAed: toRoundedAed(logPrices.low),
+    highAed: toRoundedAed(logPrices.high),
+    cautionAed: toRoundedAed(logPrices.caution),
+  },
 });
 
 export function createValuation(comparables: AskingPrice[], logPrices: LogPrices): Valuation {
   if (!hasEnoughComparables(comparables)) return createEmptyValuation(comparables);
   return {
-    estimate: {
-      typicalAed: toRoundedAed(logPrices.typical),
-      range: {
-        lowAed: toRoundedAed(logPrices.low),
-        highAed: toRoundedAed(logPrices.high),
-        cautionAed: toRoundedAed(logPrices.caution),
-      },
-      ...countComparables(comparables),
-    },
+    estimate: { ...toPrices(logPrices), isRough: false, ...countComparables(comparables) },
     comparables,
   };
 }
+
+/** A rough estimate calls no price implausible. */
+export const createRoughValuation = (ads: AskingPrice[], logPrices: LogPrices): Valuation => ({
+  estimate: {
+    ...toPrices({ ...logPrices, caution: -Infinity }),
+    isRough: true,
+    ...countComparables(ads),
+  },
+  comparables: ads,
+});

@@ -39,7 +39,7 @@ export function PriceGuideSection({ ad }: { ad: AdCard }) {
           <TypicalRange typicalAed={guide.typicalAed} range={guide.range} />
           <Text variant="caption" color="muted">
             {ad.kind === 'car'
-              ? t('price.carMethod')
+              ? t(guide.isRough ? 'price.rough' : 'price.carMethod')
               : t(`price.plateMethod.${getPatternClass(ad.number ?? '')}`)}
           </Text>
         </Column>

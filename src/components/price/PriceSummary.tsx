@@ -18,7 +18,7 @@ export function PriceSummary({ ad }: { ad: AdCard }) {
   if (!guide) return isFetching && isRatingExpected ? <Skeleton heights={[CARD_HEIGHT]} /> : null;
 
   const { typicalAed, range } = guide;
-  if (!typicalAed || !range || !ad.priceAed) return null;
+  if (!typicalAed || !range || !ad.priceAed || guide.isRough) return null;
   const rating = ratePrice(ad.priceAed, range);
   if (rating === 'tooLow') {
     return (

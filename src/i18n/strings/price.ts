@@ -22,7 +22,9 @@ export const price = {
     sellers_one: 'From 1 other seller',
     sellers_other: 'From {{count}} other sellers',
     carMethod:
-      'From asking prices on Sikka for this model, adjusted for year, mileage and regional specs. Condition is not taken into account.',
+      'From asking prices on Sikka for this model, adjusted for year, generation, variant, mileage and regional specs. Condition is not taken into account.',
+    rough:
+      'A rough estimate, because few cars on sale match this one closely. It comes from other ads for this model, adjusted for year and mileage.',
     plateMethod: {
       plain: 'From asking prices on Sikka for plates of this emirate and length, with no pattern.',
       patterned:
@@ -87,7 +89,9 @@ export const price = {
     sellers_many: 'من {{count}} بائعًا آخر',
     sellers_other: 'من {{count}} بائع آخر',
     carMethod:
-      'من الأسعار المطلوبة لهذا الطراز في سكة، مع مراعاة سنة الصنع والممشى والمواصفات الإقليمية. حالة السيارة لا تدخل في الحساب.',
+      'من الأسعار المطلوبة لهذا الطراز في سكة، مع مراعاة سنة الصنع والجيل والفئة والممشى والمواصفات الإقليمية. حالة السيارة لا تدخل في الحساب.',
+    rough:
+      'تقدير تقريبي، لقلة السيارات المعروضة المطابقة لهذه السيارة. وهو من إعلانات أخرى لهذا الطراز، مع مراعاة سنة الصنع والممشى.',
     plateMethod: {
       plain: 'من الأسعار المطلوبة في سكة للوحات من الإمارة نفسها وبعدد الخانات نفسه، بلا نمط مميز.',
       patterned:

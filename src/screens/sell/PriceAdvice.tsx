@@ -57,7 +57,14 @@ export function PriceAdvice({ kind }: { kind: AdKind }) {
           t('price.sellers', { count: estimate.sellerCount }),
         )}
       </Text>
-      {!!priceAed && <RatingPreview kind={kind} priceAed={priceAed} range={estimate.range} />}
+      {estimate.isRough && (
+        <Text variant="caption" color="muted">
+          {t('price.rough')}
+        </Text>
+      )}
+      {!!priceAed && !estimate.isRough && (
+        <RatingPreview kind={kind} priceAed={priceAed} range={estimate.range} />
+      )}
     </Card>
   );
 }

@@ -1,0 +1,97 @@
+import { ratePrice } from '@sikka/contract/prices';
+import { SECOND } from '@sikka/contract/time';
+import type { Batch } from '../../core/jobs';
+import type { Context } from '../../feature';
+import { createCarValuer, type CarValuer } from './carValuer';
+import { advanceRatingSweep } from './ratingQueue';
+import { getCarSegmentKey, type CarPrice, type ModelNames } from './segments';
+
+interface RatingJob {
+  num: number;
+  modelKey: string;
+  year: number;
+  lastAdNum: number;
+}
+
+function createValuerForAd(context: Context, adNum: number) {
+  const names = context.db.one<ModelNames>(
+    'SELECT makeName, modelName FROM ads WHERE num = ?',
+    adNum,
+  );
+  return createCarValuer(context, names);
+}
+
+function rateCar({ ads }: Context, valuer: CarValuer, car: CarPrice) {
+  const { range } = valuer.valueFromComparables(car, car.mailbox).estimate;
+  ads.setPriceRating(car.adNum, range && ratePrice(car.priceAed, range));
+}
+
+/** Sellers take turns, so one ad never waits for the whole of a trader's import. */
+function scheduleChangedCarRating(context: Context) {
+  const { db, jobs } = context;
+  let lastSellerId = '';
+
+  const findNextCar = (afterSellerId: string) =>
+    db.get<CarPrice & { sellerId: string }>(
+      'SELECT * FROM asking_prices WHERE needsRating AND sellerId > ? ORDER BY sellerId LIMIT 1',
+      afterSellerId,
+    );
+
+  function rateNextCar() {
+    const car = findNextCar(lastSellerId) ?? findNextCar('');
+    if (!car) return false;
+    lastSellerId = car.sellerId;
+    db.run('UPDATE asking_prices SET needsRating = 0 WHERE adNum = ?', car.adNum);
+    rateCar(context, createValuerForAd(context, car.adNum), car);
+    return true;
+  }
+
+  jobs.schedule({
+    name: 'rate new and edited cars',
+    intervalMs: SECOND,
+    timeBudgetMs: 5,
+    pauseMs: 10,
+    runBatch: batch => batch.runSteps(rateNextCar),
+  });
+}
+
+/** Returns false if no job is queued. The cursor commits with the ratings, so a restart resumes. */
+function advanceOldestRatingJob(context: Context, batch: Batch) {
+  const { db } = context;
+  const job = db.get<RatingJob>('SELECT * FROM price_rating_jobs ORDER BY num LIMIT 1');
+  if (!job) return false;
+  const { num, modelKey, year, lastAdNum } = job;
+  const findNextCar = (afterAdNum: number) =>
+    db.get<CarPrice>(
+      'SELECT * FROM asking_prices WHERE segmentKey = ? AND adNum > ? ORDER BY adNum LIMIT 1',
+      getCarSegmentKey(modelKey, year),
+      afterAdNum,
+    );
+
+  let valuer: CarValuer | undefined;
+  for (let car = findNextCar(lastAdNum); car; car = findNextCar(car.adNum)) {
+    valuer ??= createValuerForAd(context, car.adNum);
+    rateCar(context, valuer, car);
+    if (batch.hasTime()) continue;
+    db.run('UPDATE price_rating_jobs SET lastAdNum = ? WHERE num = ?', car.adNum, num);
+    return true;
+  }
+  db.run('DELETE FROM price_rating_jobs WHERE num = ?', num);
+  return true;
+}
+
+/** Starts the background jobs that keep `ads.priceRating` equal to each ad's price guide. */
+export function scheduleRatingJobs(context: Context) {
+  scheduleChangedCarRating(context);
+  context.jobs.schedule({
+    name: 'update price ratings',
+    // Changes within one interval share a single pass.
+    intervalMs: 2 * SECOND,
+    timeBudgetMs: 10,
+    pauseMs: 30,
+    runBatch: batch =>
+      batch.runSteps(
+        () => advanceOldestRatingJob(context, batch) || advanceRatingSweep(context.db),
+      ),
+  });
+}
