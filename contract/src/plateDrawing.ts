@@ -144,9 +144,9 @@ function createPanelLayout(
     blocks: [{ x: 0, y: 0, width: 136, height: PLATE.height, fill: panel.fill }],
     labels: [
       name(emirate ? labelOf('emirate', emirate, 'ar') : '', 70, 19, 18),
-      name(emirate ? labelOf('emirate', emirate, 'en').toUpperCase() : '', 70, 41, 14),
+      name(emirate ? labelOf('emirate', emirate, 'en').toUpperCase() : '', 70, 41, 13),
       name(panel.ar, 70, 61, 18),
-      name(panel.en, 70, 84, 14),
+      name(panel.en, 70, 84, 13),
       figures(code, 176, 62),
       figures(number, code ? 328 : 292),
     ],

@@ -1,18 +1,16 @@
 import { z } from 'zod';
 import { choice } from './fields';
-import { patternsOf, plateNumber } from './plates';
-
-/** Plates are compared only within one of these classes. */
-export function getPatternClass(number: string) {
-  const patterns = patternsOf(number);
-  if (patterns.includes('allSame')) return 'allSame';
-  return patterns.length > 0 ? 'patterned' : 'plain';
-}
+import { HIDDEN_CODE, plateCode, plateNumber } from './plates';
 
 /** The fields of a plate that determine its typical price. */
 export const platePriceSubject = z.object({
   kind: z.literal('plate'),
   emirate: choice('emirate'),
+  plateType: choice('plateType').default('private'),
+  code: z
+    .union([plateCode, z.literal(HIDDEN_CODE)])
+    .nullish()
+    .describe('If it is omitted or "?", the plate is valued with an average code.'),
   number: plateNumber,
 });
 export type PlatePriceSubject = z.output<typeof platePriceSubject>;

@@ -103,7 +103,7 @@ export const vocabulary = {
     alternating: { en: 'Alternating', ar: 'متناوب' },
     threeOfADigit: { en: 'Three of a kind', ar: 'ثلاثة أرقام متشابهة' },
     fourOfADigit: { en: 'Four of a kind', ar: 'أربعة أرقام متشابهة' },
-    year: { en: 'Year', ar: 'سنة' },
+    year: { en: 'Year number', ar: 'رقم سنة' },
   },
   plateType: {
     private: { en: 'Standard', ar: 'خصوصي' },

@@ -62,7 +62,11 @@ export const createEdit = (kind: AdKind, ad?: Ad): AdEdit => ({
   conflicts: [],
 });
 
-const getBaselineValues = ({ kind, baseline, defaults }: AdEdit) =>
+export const getBaselineValues = ({
+  kind,
+  baseline,
+  defaults,
+}: Pick<AdEdit, 'kind' | 'baseline' | 'defaults'>) =>
   baseline ? getAdValues(kind, baseline) : { ...getAdValues(kind), ...defaults };
 
 export const getBaselineFields = (edit: AdEdit): EditFields =>

@@ -1,3 +1,5 @@
+import { formatNumber } from '@sikka/contract/format';
+import { priceEndpoints } from '@sikka/contract/prices';
 import { adEndpoints } from '@sikka/contract/ads';
 import { favouriteEndpoints } from '@sikka/contract/favourites';
 import { draftCar } from '../support/ads';
@@ -74,12 +76,13 @@ async function openPlate(emirate) {
   const prices = { 2739: 10_000, 4816: 12_000, 5927: 14_000, 6038: 16_000, 7149: 18_000 };
   const [cheapest] = await publishPlates(server, emirate, prices);
   const [plate] = await publishPlates(server, emirate, { 8251: 15_000 });
-  return { app: await open(`/ad/${plate.id}`), cheapest };
+  return { app: await open(`/ad/${plate.id}`), plate, cheapest };
 }
 
 test('a plate shows the range of similar plates', async () => {
-  const { app } = await openPlate('dubai');
-  await app.sees('AED 12,000 – 16,000');
+  const { app, plate } = await openPlate('dubai');
+  const { range } = await server.guest.call(priceEndpoints.guide, { id: plate.id });
+  await app.sees(`AED ${formatNumber(range.lowAed)} – ${formatNumber(range.highAed)}`);
 });
 
 test('the list of similar plates starts with a link to the cheapest', async () => {

@@ -1,3 +1,4 @@
+import { adEndpoints } from '@sikka/contract/ads';
 import { publishPlate } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { onlyAd } from '../support/selling';
@@ -50,4 +51,22 @@ test('a wrong shape gets an inline message', async () => {
   await app.push('Choose');
   await app.push('No code', 'radio');
   await onlyAd(server, user, { emirate: 'sharjah', code: '' });
+});
+
+test('"Add another plate" keeps the emirate, the type and the hidden code', async () => {
+  const user = server.member();
+  const plate = { emirate: 'ajman', plateType: 'motorcycle', hideCode: true };
+  const { id } = await publishPlate(user, { ...plate, code: '2' });
+  const app = await open(`/ad/${id}`, { user });
+  await app.push('Add another plate');
+  await app.control('Code: 2').waitFor();
+  await app.field('Number').fill('4774');
+  await app.control('Ajman Motorcycle ? 4774', 'img').waitFor();
+  await app.sees('One of 90 four-digit mirror numbers');
+  await app.push('Continue');
+  await app.field('Price').fill('9000');
+  await app.push('Publish');
+  await app.waitForURL(({ pathname }) => pathname.startsWith('/ad/') && !pathname.includes(id));
+  const ad = await user.call(adEndpoints.get, { id: app.url().split('/').at(-1) });
+  expect(ad).toMatchObject({ ...plate, hiddenCode: '2', number: '4774', status: 'active' });
 });

@@ -9,7 +9,6 @@ import { estimateCarPrice } from '../../server/src/prices/cars/estimateCarPrice'
 import { loadMarketEffects } from '../../server/src/prices/cars/marketEffects';
 import { getCarAttributes } from '../../server/src/prices/cars/segments';
 import { estimatePlatePrice, getPlateSegmentKey } from '../../server/src/prices/plateValuation';
-import { createSellerQuota } from '../../server/src/prices/valuation';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -27,7 +26,9 @@ test('every sample is complete and valid', () => {
   for (const { kind, fields } of listings) {
     expect(publishProblems({ ...adChanges[kind].parse(fields), kind }, 1)).toEqual({});
   }
-  expect(plates.filter(plate => plateCodeProblem(plate.emirate, plate.code))).toEqual([]);
+  expect(
+    plates.filter(plate => plateCodeProblem(plate.emirate, plate.code, plate.plateType)),
+  ).toEqual([]);
   expect(new Set(cars.map(car => car.vin)).size).toBe(cars.length);
 });
 
@@ -90,10 +91,11 @@ describe('sample prices', () => {
   test('give the newest plate a range', () => {
     const plate = askingPrices.findLast(ad => ad.kind === 'plate');
     const candidates = listCompetitors(plate)
-      .filter(other => getPlateSegmentKey(other) === getPlateSegmentKey(plate))
-      .toReversed()
-      .filter(createSellerQuota().acceptAd);
-    expect(estimatePlatePrice(candidates).estimate.range).not.toBeNull();
+      .filter(
+        other => other.kind === 'plate' && getPlateSegmentKey(other) === getPlateSegmentKey(plate),
+      )
+      .toReversed();
+    expect(estimatePlatePrice(plate, candidates).estimate.range).not.toBeNull();
   });
 
   test('include a reduction', () => {

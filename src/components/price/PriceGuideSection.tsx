@@ -1,5 +1,4 @@
 import type { AdCard } from '@sikka/contract/ads';
-import { getPatternClass } from '@sikka/contract/platePrices';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
@@ -40,7 +39,7 @@ export function PriceGuideSection({ ad }: { ad: AdCard }) {
           <Text variant="caption" color="muted">
             {ad.kind === 'car'
               ? t(guide.isRough ? 'price.rough' : 'price.carMethod')
-              : t(`price.plateMethod.${getPatternClass(ad.number ?? '')}`)}
+              : t('price.plateMethod')}
           </Text>
         </Column>
         {ad.kind === 'car' && (

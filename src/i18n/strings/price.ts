@@ -25,13 +25,8 @@ export const price = {
       'From asking prices on Sikka for this model, adjusted for year, generation, variant, mileage and regional specs. Condition is not taken into account.',
     rough:
       'A rough estimate, because few cars on sale match this one closely. It comes from other ads for this model, adjusted for year and mileage.',
-    plateMethod: {
-      plain: 'From asking prices on Sikka for plates of this emirate and length, with no pattern.',
-      patterned:
-        'From asking prices on Sikka for plates of this emirate and length, with a pattern.',
-      allSame:
-        'From asking prices on Sikka for plates of this emirate and length, with all digits the same.',
-    },
+    plateMethod:
+      'From asking prices on Sikka for plates of this emirate, type and length, adjusted for pattern and code.',
     loadFailed: 'The price guide could not be loaded.',
     plot: {
       title: 'Price against mileage',
@@ -92,13 +87,8 @@ export const price = {
       'من الأسعار المطلوبة لهذا الطراز في سكة، مع مراعاة سنة الصنع والجيل والفئة والممشى والمواصفات الإقليمية. حالة السيارة لا تدخل في الحساب.',
     rough:
       'تقدير تقريبي، لقلة السيارات المعروضة المطابقة لهذه السيارة. وهو من إعلانات أخرى لهذا الطراز، مع مراعاة سنة الصنع والممشى.',
-    plateMethod: {
-      plain: 'من الأسعار المطلوبة في سكة للوحات من الإمارة نفسها وبعدد الخانات نفسه، بلا نمط مميز.',
-      patterned:
-        'من الأسعار المطلوبة في سكة للوحات من الإمارة نفسها وبعدد الخانات نفسه، بنمط مميز.',
-      allSame:
-        'من الأسعار المطلوبة في سكة للوحات من الإمارة نفسها وبعدد الخانات نفسه، بأرقام متطابقة.',
-    },
+    plateMethod:
+      'من الأسعار المطلوبة في سكة للوحات مماثلة في الإمارة والنوع وعدد الخانات، مع مراعاة النمط والرمز.',
     loadFailed: 'تعذّر تحميل دليل الأسعار.',
     plot: {
       title: 'السعر مقابل الممشى',

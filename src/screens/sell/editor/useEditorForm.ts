@@ -1,16 +1,16 @@
-import { adFieldNames, getAdValues } from '@sikka/contract/adValues';
+import { adFieldNames } from '@sikka/contract/adValues';
 import { isSameValue } from '@sikka/contract/merge';
 import { useLayoutEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppDispatch } from '../../../hooks/store';
-import { getFormValues, type AdEdit } from '../../../store/adEdit';
+import { getBaselineValues, getFormValues, type AdEdit } from '../../../store/adEdit';
 import { normalizeChanges } from '../../../store/adEditRebase';
 import { adEdits } from '../../../store/adEdits';
 import { resolverFor } from '../adForm';
 
 /** A form that writes each change to the store, and shows the baseline in every other field. */
 export function useEditorForm(key: string, edit: AdEdit) {
-  const { kind, baseline, changes } = edit;
+  const { kind, baseline, defaults, changes } = edit;
   const dispatch = useAppDispatch();
   const form = useForm({
     resolver: resolverFor(kind),
@@ -30,7 +30,7 @@ export function useEditorForm(key: string, edit: AdEdit) {
   );
 
   useLayoutEffect(() => {
-    const saved = getAdValues(kind, baseline);
+    const saved = getBaselineValues({ kind, baseline, defaults });
     // Compared after parsing, so that a save does not replace "75k" or trim a space while typing.
     const shown = normalizeChanges({ kind, changes: form.getValues() });
     for (const name of adFieldNames[kind]) {
@@ -38,7 +38,7 @@ export function useEditorForm(key: string, edit: AdEdit) {
         form.setValue(name, saved[name]);
       }
     }
-  }, [form, kind, baseline, changes]);
+  }, [form, kind, baseline, defaults, changes]);
 
   return form;
 }
