@@ -1,7 +1,12 @@
 import type { Context } from '../../feature';
 import { excludeSeller, loadSegmentSample } from '../candidates';
 import { createCarProfile } from './carProfile';
-import { estimateCarPrice, estimateRoughCarPrice, type Candidate } from './estimateCarPrice';
+import {
+  canFillNeighbours,
+  estimateCarPrice,
+  estimateRoughCarPrice,
+  type Candidate,
+} from './estimateCarPrice';
 import { loadMarketEffects } from './marketEffects';
 import {
   getCarSegmentKey,
@@ -47,9 +52,15 @@ export function createCarValuer(context: Context, names: ModelNames) {
     ];
   }
 
+  /** Widens the years only as far as needed, so a popular model costs one or two samples. */
   function valueFromComparables(car: CarAttributes, excludedMailbox: string | undefined) {
-    const candidates = loadCandidates(car, MAX_RATING_YEAR_DISTANCE);
-    return estimateCarPrice(createProfile(car), excludeSeller(candidates, excludedMailbox));
+    const profile = createProfile(car);
+    let candidates: Candidate[] = [];
+    for (let yearDistance = 0; yearDistance <= MAX_RATING_YEAR_DISTANCE; yearDistance++) {
+      candidates = excludeSeller(loadCandidates(car, yearDistance), excludedMailbox);
+      if (canFillNeighbours(profile, candidates)) break;
+    }
+    return estimateCarPrice(profile, candidates);
   }
 
   return {

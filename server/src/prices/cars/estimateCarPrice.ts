@@ -28,6 +28,13 @@ const MIN_ROUGH_SELLER_COUNT = 2;
 const CAUTION_DISCOUNT_BOUNDS = { min: 0.3, max: 0.45 };
 const CAUTION_MARGINS = 3;
 
+const filterComparables = (subject: CarProfile, cars: Candidate[]) =>
+  cars.filter(car => isComparable(car.profile, subject));
+
+/** Whether every neighbour of `subject` can be a different seller's comparable. */
+export const canFillNeighbours = (subject: CarProfile, candidates: Candidate[]) =>
+  countSellers(filterComparables(subject, candidates)) >= MAX_NEIGHBOUR_COUNT;
+
 /** The candidates most like `subject`. A seller's further ads take only the places left over. */
 function selectNeighbours(subject: CarProfile, candidates: Candidate[]) {
   const ranking = sort(candidates, car => getGapVariance(car.profile, subject));
@@ -63,15 +70,13 @@ function predictPrices(subject: CarProfile, neighbours: Candidate[], rangeDeviat
 
 /** An estimate that can support a rating. It is empty with too few comparables in `candidates`. */
 export function estimateCarPrice(subject: CarProfile, candidates: Candidate[]) {
-  const filterComparables = (cars: Candidate[]) =>
-    cars.filter(car => isComparable(car.profile, subject));
   const neighbours = selectNeighbours(subject, candidates);
-  const comparables = filterComparables(neighbours);
+  const comparables = filterComparables(subject, neighbours);
   if (!hasEnoughComparables(comparables)) return createEmptyValuation(comparables);
 
   const { inliers, logPrices, margin } = predictPrices(subject, neighbours, RANGE_DEVIATIONS.rated);
   if (margin > MAX_MARGIN) return createEmptyValuation(comparables);
-  return createValuation(filterComparables(inliers), logPrices);
+  return createValuation(filterComparables(subject, inliers), logPrices);
 }
 
 /** An estimate from any cars of the model, for a car that has too few comparables. */
