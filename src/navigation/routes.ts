@@ -29,6 +29,9 @@ export type Routes = {
   /** A new ad starts with `defaults`. */
   SellPlate: { id?: string; editKey?: string; defaults?: AdValues } | undefined;
 
+  /** The answers given so far. */
+  Valuation: (AdValues & { kind?: AdKind }) | undefined;
+
   MyAds: { status?: AdStatus } | undefined;
   ImportStock: undefined;
   StockPhotos: undefined;

@@ -15,6 +15,7 @@ import { sellerScreens } from '../screens/seller';
 import { shopScreens } from '../screens/shop';
 import { stockScreens } from '../screens/stock';
 import { stockPublishingScreens } from '../screens/stockPublishing';
+import { valuationScreens } from '../screens/valuation';
 import type { ScreenList } from './screenList';
 import { TabsScreen } from './TabsScreen';
 
@@ -37,4 +38,5 @@ export const screens: ScreenList = {
   ...shopScreens,
   ...stockScreens,
   ...stockPublishingScreens,
+  ...valuationScreens,
 };

@@ -50,6 +50,14 @@ export const adEditsSlice = createSlice({
   name: 'adEdits',
   initialState,
   reducers: {
+    /** Adds a draft that no editor shows yet. */
+    draftStarted(
+      { edits },
+      { payload }: PayloadAction<{ key: string; kind: AdKind; defaults: AdValues }>,
+    ) {
+      edits[payload.key] = { ...createEdit(payload.kind), defaults: payload.defaults };
+    },
+
     opened(
       state,
       { payload }: PayloadAction<{ key: string; kind: AdKind; ad?: Ad; defaults?: AdValues }>,

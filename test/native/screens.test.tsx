@@ -30,6 +30,10 @@ const screenCases = {
   PublishStock: () => ({ path: 'stock/drafts', user: 'seller', text: t('publishStock.showPhone') }),
   Make: () => ({ path: 'catalogue/Toyota', text: t('catalogue.otherModels') }),
   Model: () => ({ path: 'catalogue/Toyota/Camry', text: t('catalogue.tickHint') }),
+  Valuation: () => ({
+    path: 'worth?makeName=Toyota&modelName=Camry&year=2019&mileageKm=60000',
+    text: t('valuation.rangeMeaning.car'),
+  }),
   SpecSearch: () => ({ path: 'specs', text: /Toyota|تويوتا/ }),
   Trim: () => ({ path: `trim/${fixture.trims[0].id}`, text: fixture.trims[0].name }),
   Compare: () => ({

@@ -33,3 +33,4 @@ export { stock } from './stock';
 export { stockPhotos } from './stockPhotos';
 export { translator } from './translator';
 export { update } from './update';
+export { valuation } from './valuation';

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { NameSearchField } from '../../components/catalogue/NameSearchField';
 import { CompareTray } from '../../components/compare/CompareTray';
@@ -16,6 +16,7 @@ export function CatalogueScreen() {
   const query = useMakes();
   const [text, setText] = useState('');
   const sought = useDeferredValue(text.trim());
+  const openMake = useCallback((make: string) => stack.navigate('Make', { make }), [stack]);
 
   const header = (
     <Header back={false} title={t('common.tabs.catalogue')} subtitle={t('catalogue.intro')}>
@@ -47,7 +48,7 @@ export function CatalogueScreen() {
           sought ? (
             <Matches makes={items} text={sought} onText={setText} />
           ) : (
-            <MakeGrid makes={items} />
+            <MakeGrid makes={items} onSelect={openMake} />
           )
         }
       </Loaded>

@@ -3,15 +3,18 @@ import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 import { Tap, Text } from '../../components/ui';
 import { useWords } from '../../i18n/format';
-import { useStack } from '../../navigation/routes';
 import { radius, space, themedStyles } from '../../theme';
 import { Monogram } from './Monogram';
 
 const COLUMN_COUNT = 3;
 
-const MakeTile = memo(({ make }: { make: Make }) => {
+interface Props {
+  makes: Make[];
+  onSelect(makeName: string): void;
+}
+
+const MakeTile = memo(({ make, onSelect }: Pick<Props, 'onSelect'> & { make: Make }) => {
   const { t, format } = useWords();
-  const stack = useStack();
   const styles = useStyles();
   const modelCountText = t('catalogue.models', { count: make.models.length });
   return (
@@ -19,7 +22,7 @@ const MakeTile = memo(({ make }: { make: Make }) => {
       <Tap
         label={format.name(make)}
         accessibilityHint={modelCountText}
-        onPress={() => stack.navigate('Make', { make: make.name })}
+        onPress={() => onSelect(make.name)}
         style={styles.tile}
       >
         <Monogram name={make.name} />
@@ -34,12 +37,12 @@ const MakeTile = memo(({ make }: { make: Make }) => {
   );
 });
 
-export const MakeGrid = memo(({ makes }: { makes: Make[] }) => (
+export const MakeGrid = memo(({ makes, onSelect }: Props) => (
   <FlatList
     data={makes}
     numColumns={COLUMN_COUNT}
     keyExtractor={make => make.name}
-    renderItem={({ item }) => <MakeTile make={item} />}
+    renderItem={({ item }) => <MakeTile make={item} onSelect={onSelect} />}
     initialNumToRender={6}
     windowSize={5}
     keyboardShouldPersistTaps="handled"

@@ -6,10 +6,11 @@ import { StyleSheet } from 'react-native';
 import { CompareTray } from '../../components/compare/CompareTray';
 import { KindSwitch } from '../../components/search/KindSwitch';
 import { SearchLauncher } from '../../components/search/SearchLauncher';
-import { Button, Column, Screen, Section } from '../../components/ui';
+import { Button, Column, RowGroup, Screen, Section } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { space } from '../../theme';
+import { ValuationRow } from '../valuation/ValuationRow';
 import { HomeHeader } from './HomeHeader';
 import { LatestSearches } from './LatestSearches';
 import { NewestAds } from './NewestAds';
@@ -44,6 +45,9 @@ export function HomeScreen() {
             <>
               <LatestSearches kind={search.kind} />
               <SellBanner kind={search.kind} />
+              <RowGroup>
+                <ValuationRow kind={search.kind} />
+              </RowGroup>
               <RecentlyViewed kind={search.kind} />
             </>
           )}

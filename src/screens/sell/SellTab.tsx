@@ -4,6 +4,7 @@ import { useStockActions } from '../../hooks/useStockActions';
 import { useWords } from '../../i18n/format';
 import { MyAdsRow } from '../myAds/MyAdsRow';
 import { UnfinishedDrafts } from '../myAds/UnfinishedDrafts';
+import { ValuationRow } from '../valuation/ValuationRow';
 import { SellCard } from './SellCard';
 
 export function SellTab() {
@@ -19,6 +20,7 @@ export function SellTab() {
         <SellCard kind="car" />
         <SellCard kind="plate" />
         <RowGroup>
+          <ValuationRow kind="car" />
           {user && <MyAdsRow />}
           <ListRow {...importStock} />
         </RowGroup>

@@ -1,0 +1,61 @@
+export const valuation = {
+  en: {
+    title: 'What is it worth?',
+    intro: 'Value a car or a plate in a few taps',
+    searchCar: 'Make, model or VIN',
+    noMatchHint: 'Try the make alone, or all 17 characters of the VIN.',
+    fromVin: 'Found from the VIN',
+    unknownVin: 'We don’t recognise this VIN',
+    unknownVinHint: 'Check it, or type the make or model instead.',
+    questions: {
+      model: 'Which model is it?',
+      year: 'Which year is it?',
+      mileage: 'What is the mileage?',
+    },
+    exactMileage: 'Mileage in km',
+    roundMileage: 'Or tap the nearest',
+    showValue: 'Show the value',
+    rangeMeaning: {
+      car: 'About 7 in 10 cars like this are listed in this range.',
+      plate: 'About half of plates like this are listed in this range.',
+    },
+    tooFewAds: 'Too few ads to give a value',
+    alertOffer: {
+      car: 'Save an alert, and we will tell you when this model is listed.',
+      plate:
+        'Save an alert, and we will tell you when a plate of this emirate and length is listed.',
+    },
+    byYear: 'Value by year',
+    byYearHint: 'For a car driven as far each year as this one.',
+    sell: 'Sell it',
+  },
+  ar: {
+    title: 'كم قيمتها؟',
+    intro: 'اعرف قيمة سيارة أو لوحة',
+    searchCar: 'الماركة أو الطراز أو رقم الهيكل',
+    noMatchHint: 'جرّب الماركة وحدها، أو رقم الهيكل كاملًا بخاناته الـ 17.',
+    fromVin: 'من رقم الهيكل',
+    unknownVin: 'لم نتعرّف على رقم الهيكل',
+    unknownVinHint: 'تحقق منه، أو اكتب الماركة أو الطراز.',
+    questions: {
+      model: 'ما الطراز؟',
+      year: 'ما سنة الصنع؟',
+      mileage: 'كم الممشى؟',
+    },
+    exactMileage: 'الممشى بالكيلومتر',
+    roundMileage: 'أو اختر الأقرب',
+    showValue: 'اعرض القيمة',
+    rangeMeaning: {
+      car: 'نحو 7 من كل 10 سيارات مثلها تُعرض ضمن هذا النطاق.',
+      plate: 'نحو نصف اللوحات المشابهة يُعرض ضمن هذا النطاق.',
+    },
+    tooFewAds: 'الإعلانات لا تكفي لتقدير القيمة',
+    alertOffer: {
+      car: 'احفظ تنبيهًا لنخبرك عند عرض هذا الطراز.',
+      plate: 'احفظ تنبيهًا لنخبرك عند عرض لوحة من الإمارة نفسها وبعدد الخانات نفسه.',
+    },
+    byYear: 'القيمة حسب سنة الصنع',
+    byYearHint: 'لسيارة تقطع كل سنة ما تقطعه هذه السيارة.',
+    sell: 'اعرضها للبيع',
+  },
+};
