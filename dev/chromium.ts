@@ -29,11 +29,11 @@ export async function serveWebBuild(serverUrl: string) {
 const FIND_CHROMIUM_COMMAND =
   'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser';
 
-export const launchChromium = () =>
+export const launchChromium = (extraArgs: string[] = []) =>
   chromium.launch({
     executablePath:
       process.env.CHROMIUM ?? execSync(FIND_CHROMIUM_COMMAND, { encoding: 'utf8' }).trim(),
-    args: ['--disable-gpu', '--disable-quic'],
+    args: ['--disable-gpu', '--disable-quic', ...extraArgs],
   });
 
 /** Starts a session, and returns the `localStorage` entries that the app writes after a sign-in. */

@@ -42,7 +42,7 @@ async function createScenario(fields) {
   const review = await leaveReview(server, buyer, ad, 5);
 
   const ids = [seller, buyer, ad, cars[0], chat, review].map(({ id }) => id);
-  const input = { ids, q: 'falcon', subject: aCar(model), seq: 1, seqs: [1], targetType: 'ad' };
+  const input = { ids, q: model.makeName, subject: aCar(model), seq: 1, seqs: [1], targetType: 'ad' };
 
   /** The reply of every read route to `reader`, with each of the scenario's ids in its path. */
   async function readAllRoutes(reader) {
@@ -70,9 +70,9 @@ async function createScenario(fields) {
 
 describe('a hidden ad', () => {
   test('leaks its content through no route', async () => {
-    const fields = { trimName: 'Zephyr', description: 'Quixotic', priceAed: 100_321 };
+    const fields = { trimName: 'Halcyon', description: 'Quixotic', priceAed: 100_321 };
     const { buyer, ad, findRoutesContaining } = await createScenario(fields);
-    const secrets = ['Zephyr', 'Quixotic', ':100321', '100,321', ad.vin, ad.media[0].mediaKey];
+    const secrets = ['Halcyon', 'Quixotic', ':100321', '100,321', ad.vin, ad.media[0].mediaKey];
     expect(await findRoutesContaining(buyer, secrets)).toEqual([
       '/a/:id',
       '/ads',
@@ -85,6 +85,7 @@ describe('a hidden ad', () => {
       '/conversations',
       '/conversations/:id',
       '/favourites',
+      '/favourites/ads',
       '/follows',
       '/notifications',
       '/sellers/:id/ads',
@@ -133,7 +134,7 @@ test('no reply to a guest contains a whole VIN', async () => {
 test("no reply to a guest contains a seller's phone number", async () => {
   const { seller, buyer, findRoutesContaining } = await createScenario({ showPhone: true });
   await seller.call(accountEndpoints.update, { phone: '0509998877' });
-  expect(await findRoutesContaining(buyer, ['509998877'])).toEqual(['/ads/:id']);
+  expect(await findRoutesContaining(buyer, ['509998877'])).toEqual(['/ads/:id', '/favourites/ads']);
   expect(await findRoutesContaining(guest, ['509998877'])).toEqual([]);
 });
 

@@ -8,6 +8,9 @@ const IGNORED_CONSOLE_ERRORS = [
   'WebSocket is already in CLOSING or CLOSED state',
 ];
 
+// A test's page closes before V8's optimizing compilers and parallel collector repay their cost.
+const V8_FLAGS = '--js-flags=--no-turbofan --no-maglev --single-threaded-gc';
+
 async function closeContext(context) {
   // A route handler that is still serving a font or an image would fail the test as it closes.
   await context.unrouteAll({ behavior: 'ignoreErrors' });
@@ -18,7 +21,7 @@ async function closeContext(context) {
 export async function startBrowser(server) {
   const web = await serveWebBuild(server.url);
   const { origin } = web;
-  const browser = await launchChromium();
+  const browser = await launchChromium([V8_FLAGS]);
   const errors = [];
 
   /** A page at phone size, with short ways to do what a user does. */
