@@ -21,9 +21,10 @@ function nothingIfCancelled(error: unknown): [] {
 }
 
 async function copyToCache(picked: DocumentPickerResponse, kind: MediaKind): Promise<LocalFile> {
+  const [extension = ''] = picked.name?.match(/\.\w+$/) ?? [];
   // Android only lends a content:// address, which cannot be copied like a file later.
   const [copy] = await keepLocalCopy({
-    files: [{ uri: picked.uri, fileName: 'document' }],
+    files: [{ uri: picked.uri, fileName: `document${extension}` }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {

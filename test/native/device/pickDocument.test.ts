@@ -28,7 +28,7 @@ test('a document is described by its local copy', async () => {
 test('several photo files keep their names', async () => {
   const names = ['A102-1.jpg', 'A102-2.jpg'];
   pick.mockResolvedValue(
-    names.map(name => ({ uri: `content://${name}`, name, type: 'image/jpeg' })),
+    names.map(name => ({ uri: `content://${name}`, name, nativeType: 'image/jpeg' })),
   );
   keepLocalCopy.mockResolvedValue([
     { status: 'success', localUri: writeCacheFile('document', 'JPEG') },
