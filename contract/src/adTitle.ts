@@ -34,8 +34,8 @@ function formatModel(car: TitledCar, language: Language) {
 
 function titleParts(ad: TitledAd, language: Language) {
   if (ad.kind === 'plate') {
-    const { emirate, plateType = 'private', code, number } = ad;
-    const typeName = plateType !== 'private' && labelOf('plateType', plateType, language);
+    const { emirate, plateType = 'car', code, number } = ad;
+    const typeName = plateType !== 'car' && labelOf('plateType', plateType, language);
     return [emirate && labelOf('emirate', emirate, language), typeName, code, number];
   }
   // People say "Range Rover Sport", without the make.

@@ -25,7 +25,7 @@ type SavedValues = AdValues & { statedSpecs?: string[]; hiddenCode?: string };
 const NEW_AD_VALUES: SavedValues = {
   description: '',
   showPhone: false,
-  plateType: 'private',
+  plateType: 'car',
   hideCode: false,
 };
 

@@ -57,7 +57,7 @@ export const plateCard = anyCard
   .extend({
     kind: z.literal('plate'),
     emirate: choice('emirate').nullable(),
-    plateType: choice('plateType').default('private'),
+    plateType: choice('plateType').default('car'),
     code: z.string().nullable().describe('"?" if the seller hides it, and "" if there is none.'),
     number: z.string().nullable(),
   })

@@ -153,8 +153,8 @@ function createPanelLayout(
   });
 }
 
-function selectLayout({ emirate, plateType = 'private' }: DrawnPlate) {
-  if (plateType !== 'private') return createPanelLayout(plateType, emirate);
+function selectLayout({ emirate, plateType = 'car' }: DrawnPlate) {
+  if (plateType !== 'car') return createPanelLayout(plateType, emirate);
   return emirate ? layouts[emirate] : unplaced;
 }
 

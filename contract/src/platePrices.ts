@@ -6,7 +6,7 @@ import { HIDDEN_CODE, plateCode, plateNumber } from './plates';
 export const platePriceSubject = z.object({
   kind: z.literal('plate'),
   emirate: choice('emirate'),
-  plateType: choice('plateType').default('private'),
+  plateType: choice('plateType').default('car'),
   code: z
     .union([plateCode, z.literal(HIDDEN_CODE)])
     .nullish()

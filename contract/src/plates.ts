@@ -32,8 +32,8 @@ export const NO_CODE = '';
 export const HIDDEN_CODE = '?';
 
 /** Motorcycle and classic plates are separate series, with a digit for a code or with none. */
-export const listKnownCodes = (emirate: Emirate, plateType: PlateType = 'private') =>
-  plateType === 'private' ? plateCodes[emirate].known : oneTo(9);
+export const listKnownCodes = (emirate: Emirate, plateType: PlateType = 'car') =>
+  plateType === 'car' ? plateCodes[emirate].known : oneTo(9);
 
 export const cleanPlateText = (typed: string) =>
   plainDigits(typed).toUpperCase().replace(/\s/g, '');
@@ -49,9 +49,9 @@ export const plateNumber = z
   .regex(/^\d{1,5}$/, 'plateDigits')
   .regex(/^[^0]/, 'plateLeadingZero');
 
-/** Only the codes of private plates have a known shape in each emirate. */
-export function plateCodeProblem(emirate: Emirate, code: string, plateType: PlateType = 'private') {
-  if (plateType !== 'private') return undefined;
+/** Only the codes of car plates have a known shape in each emirate. */
+export function plateCodeProblem(emirate: Emirate, code: string, plateType: PlateType = 'car') {
+  if (plateType !== 'car') return undefined;
   const { shape, problem } = plateCodes[emirate];
   return code === NO_CODE || shape.test(code) ? undefined : problem;
 }

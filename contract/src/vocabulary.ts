@@ -106,7 +106,7 @@ export const vocabulary = {
     year: { en: 'Year number', ar: 'رقم سنة' },
   },
   plateType: {
-    private: { en: 'Standard', ar: 'خصوصي' },
+    car: { en: 'Standard', ar: 'خصوصي' },
     motorcycle: { en: 'Motorcycle', ar: 'دراجة نارية' },
     classic: { en: 'Classic', ar: 'كلاسيك' },
   },

@@ -22,8 +22,8 @@ const standard = await publishAs(undefined);
 const motorcycle = await publishAs('motorcycle');
 const classic = await publishAs('classic');
 
-test('a plate is private by default', () => {
-  expect(standard.plateType).toBe('private');
+test('the default plateType is car', () => {
+  expect(standard.plateType).toBe('car');
 });
 
 test('a title names any other type', () => {
@@ -67,6 +67,6 @@ test('only a plate of the same type is a duplicate', async () => {
 test('a digit is a valid Dubai code for a motorcycle, but not for a car', async () => {
   const seller = server.member();
   const { id } = await publishPlate(seller, { plateType: 'motorcycle', code: '2' });
-  const { fields } = await seller.refusal(adEndpoints.update, { id, plateType: 'private' });
+  const { fields } = await seller.refusal(adEndpoints.update, { id, plateType: 'car' });
   expect(fields).toEqual({ code: 'codeTwoLetters' });
 });
