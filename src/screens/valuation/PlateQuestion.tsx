@@ -9,7 +9,7 @@ import { AdChoice } from '../sell/fields';
 import { CodeField } from '../sell/plate/CodeField';
 import { LivePlate } from '../sell/plate/LivePlate';
 
-const DEFAULT_VALUES: AdValues = { emirate: 'dubai', plateType: 'private' };
+const DEFAULT_VALUES: AdValues = { emirate: 'dubai', plateType: 'car' };
 
 export function PlateQuestion({ onAnswer }: { onAnswer(plate: PlatePriceSubject): void }) {
   const { t } = useWords();
