@@ -46,17 +46,24 @@ export function createTermMatcher<Entry extends { spellings: string[] }>(entries
   }
   const keyPrefixes = collectKeyPrefixes(entriesByKey.keys());
 
+  /** Uses loops because it runs for each word of each ad, where `flatMap` is much slower. */
+  function extendCandidates(candidates: Form[], nextForms: Form[]) {
+    const extended: Form[] = [];
+    for (const { key, prefix } of candidates) {
+      for (const form of nextForms) {
+        if (!keyPrefixes.has(key + form.key)) continue;
+        extended.push(key ? { ...form, key: key + form.key, prefix } : form);
+      }
+    }
+    return extended;
+  }
+
   /** The longest term at index `start` of `foldedWords`, with its length in words. */
   return function matchTerm(foldedWords: string[], start = 0) {
     let match: (Form & { term: Entry; length: number }) | undefined;
     let candidates: Form[] = [{ key: '', prefix: '', suffix: '' }];
     for (let index = start; index < foldedWords.length && candidates.length > 0; index++) {
-      const forms = listForms(foldedWords[index] ?? '');
-      candidates = candidates.flatMap(({ key, prefix }) =>
-        forms
-          .filter(form => keyPrefixes.has(key + form.key))
-          .map(form => (key ? { ...form, key: key + form.key, prefix } : form)),
-      );
+      candidates = extendCandidates(candidates, listForms(foldedWords[index] ?? ''));
       const complete = candidates.find(
         ({ key, prefix }) => entriesByKey.has(key) && (!prefix || key.length >= MIN_ROOT_LENGTH),
       );

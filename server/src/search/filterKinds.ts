@@ -60,7 +60,7 @@ export function createChoiceFilter(
 export const createTopicFilter = (topic: Topic & keyof ListedAd) =>
   createChoiceFilter(topic, choicesOf(topic), ad => [ad[topic]].filter(value => value !== null));
 
-const toTermKey = (term: string) => `term:${term}`;
+export const toTermKey = (term: string) => `term:${term}`;
 
 const toTradeTermKey = ({ topic, key }: TradeTerm) => `${topic}:${key}`;
 

@@ -1,5 +1,4 @@
 import { adKinds } from '@sikka/contract/adFields';
-import { group } from 'd3-array';
 import type { Context } from '../feature';
 import { addToBlob, EMPTY_BLOB, listBlobValues } from './bitmap';
 import { createBitmapTable, type BitmapKey } from './bitmapTable';
@@ -13,15 +12,18 @@ export const CHUNK_SIZE = 2 ** 18;
 
 const JSON_VALUES = '(SELECT value FROM json_each(?))';
 
-/** How the bitmaps must change to match one stored ad. */
-interface AdDiff {
+interface IndexedAd {
   num: number;
   /** Undefined for an inactive or deleted ad. */
   ad: ListedAd | undefined;
   /** The rows of `search_bitmaps` that are to hold the ad, as far as they are known. */
   bitmapIds: number[];
-  staleIds: number[];
-  missingKeys: BitmapKey[];
+}
+
+/** How the bitmaps must change to match some stored ads. */
+interface BitmapChanges {
+  removedNumsById: Map<number, number[]>;
+  additions: Map<string, BitmapKey & { members: IndexedAd[] }>;
 }
 
 /** Writes the index. Only the keys that have changed are written, once for all ads of a call. */
@@ -38,18 +40,16 @@ export function createIndexWriter(
     return ad && listEntries(markets[ad.kind], ad).find(entry => entry.key === key)?.label;
   });
 
-  function listBitmapKeys(ad: ListedAd) {
-    const { kind } = ad;
-    const chunk = Math.floor(ad.num / CHUNK_SIZE);
-    const thresholdEntries = listColumns(markets[kind]).flatMap(column => {
+  function getLabelsByKey(ad: ListedAd) {
+    const labels = new Map<string, string | null>();
+    for (const { key, label } of listEntries(markets[ad.kind], ad)) labels.set(key, label ?? null);
+    for (const column of listColumns(markets[ad.kind])) {
       const value = column.getValue(ad);
-      return column.thresholds
-        .filter(threshold => value >= threshold)
-        .map(threshold => ({ key: toThresholdKey(column, threshold), label: undefined }));
-    });
-    return [...listEntries(markets[kind], ad), ...thresholdEntries].map(
-      ({ key, label }): BitmapKey => ({ kind, key, chunk, label: label ?? null }),
-    );
+      for (const threshold of column.thresholds) {
+        if (value >= threshold) labels.set(toThresholdKey(column, threshold), null);
+      }
+    }
+    return labels;
   }
 
   function readStoredKeys(num: number) {
@@ -64,45 +64,40 @@ export function createIndexWriter(
     return JSON.parse(json) as [id: number, key: string, label: string | null][];
   }
 
-  function diffAd(num: number): AdDiff {
+  /** Adds to `changes` the differences between an ad's stored keys and those that it should have. */
+  function diffAd(num: number, { removedNumsById, additions }: BitmapChanges) {
     const ad = findListedAd(num);
-    const missingKeys = new Map(ad && listBitmapKeys(ad).map(each => [each.key, each]));
-    const [bitmapIds, staleIds]: [number[], number[]] = [[], []];
+    const indexedAd: IndexedAd = { num, ad, bitmapIds: [] };
+    const missingLabels = ad ? getLabelsByKey(ad) : new Map<string, null>();
     for (const [id, key, label] of readStoredKeys(num)) {
-      if (missingKeys.get(key)?.label === label) {
-        bitmapIds.push(id);
+      if (missingLabels.get(key) === label) {
+        indexedAd.bitmapIds.push(id);
         // An unlisted ad holds the id of this bitmap without being in it.
-        if (key !== ALL_ADS_KEY) missingKeys.delete(key);
+        if (key !== ALL_ADS_KEY) missingLabels.delete(key);
       } else {
-        staleIds.push(id);
+        removedNumsById.set(id, [...(removedNumsById.get(id) ?? []), num]);
       }
     }
-    return { num, ad, bitmapIds, staleIds, missingKeys: [...missingKeys.values()] };
+    if (!ad) return indexedAd;
+
+    const { kind } = ad;
+    const chunk = Math.floor(num / CHUNK_SIZE);
+    for (const [key, label] of missingLabels) {
+      const name = `${kind} ${chunk} ${key}`;
+      const addition = additions.get(name);
+      if (addition) addition.members.push(indexedAd);
+      else additions.set(name, { kind, key, chunk, label, members: [indexedAd] });
+    }
+    return indexedAd;
   }
 
-  function removeStaleKeys(diffs: AdDiff[]) {
-    const removals = diffs.flatMap(({ num, staleIds }) => staleIds.map(id => ({ id, num })));
-    for (const [id, members] of group(removals, removal => removal.id)) {
-      const nums = members.map(member => member.num);
-      bitmaps.removeAds(id, nums);
-    }
-  }
-
-  /** Completes each diff's `bitmapIds`. */
-  function addMissingKeys(diffs: AdDiff[]) {
-    const additions = new Map<string, { bitmapKey: BitmapKey; members: AdDiff[] }>();
-    for (const diff of diffs) {
-      for (const bitmapKey of diff.missingKeys) {
-        const name = `${bitmapKey.kind} ${bitmapKey.chunk} ${bitmapKey.key}`;
-        const addition = additions.get(name);
-        if (addition) addition.members.push(diff);
-        else additions.set(name, { bitmapKey, members: [diff] });
-      }
-    }
-    for (const { bitmapKey, members } of additions.values()) {
-      const nums = members.map(member => member.num);
-      const id = bitmaps.addAds(bitmapKey, nums);
-      for (const member of members) member.bitmapIds.push(id);
+  /** Completes the `bitmapIds` of each added ad. */
+  function applyChanges({ removedNumsById, additions }: BitmapChanges) {
+    for (const [id, nums] of removedNumsById) bitmaps.removeAds(id, nums);
+    for (const addition of additions.values()) {
+      const nums = addition.members.map(member => member.num);
+      const id = bitmaps.addAds(addition, nums);
+      for (const member of addition.members) member.bitmapIds.push(id);
     }
   }
 
@@ -139,10 +134,10 @@ export function createIndexWriter(
 
     /** Indexes these ads as they are now stored, and removes those that are inactive or deleted. */
     reindexAds(nums: number[]) {
-      const diffs = [...new Set(nums)].map(diffAd);
-      removeStaleKeys(diffs);
-      addMissingKeys(diffs);
-      for (const { num, ad, bitmapIds } of diffs) {
+      const changes: BitmapChanges = { removedNumsById: new Map(), additions: new Map() };
+      const indexedAds = [...new Set(nums)].map(num => diffAd(num, changes));
+      applyChanges(changes);
+      for (const { num, ad, bitmapIds } of indexedAds) {
         if (ad) saveAdRows(ad, bitmapIds);
         else deleteAdRows(num);
       }

@@ -69,10 +69,10 @@ export function listColumns({ filters, sorts }: Market) {
 
 export const ALL_ADS_KEY = 'all';
 
-export const listEntries = ({ filters }: Market, ad: ListedAd): IndexEntry[] => [
-  { key: ALL_ADS_KEY },
-  ...Object.values(filters).flatMap(filter => filter.getEntries?.(ad) ?? []),
-];
+export function listEntries({ filters }: Market, ad: ListedAd) {
+  const entries: IndexEntry[] = [{ key: ALL_ADS_KEY }];
+  return entries.concat(...Object.values(filters).map(filter => filter.getEntries?.(ad) ?? []));
+}
 
 export const toThresholdKey = ({ name }: Column, threshold: number) => `${name}>=${threshold}`;
 

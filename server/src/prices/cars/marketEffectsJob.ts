@@ -11,7 +11,7 @@ const MAX_PAGE_COUNT = 250;
 const MIN_COEFFICIENT_CHANGE = 0.05;
 
 /** Fits the effects to the newest cars. It yields after each page of them. */
-function* refitMarketEffects(context: Context) {
+export function* refitMarketEffects(context: Context) {
   const { db } = context;
   const current = loadMarketEffects(context);
   const regression = createMarketRegression(current.currentYear);
