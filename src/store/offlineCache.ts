@@ -1,4 +1,5 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
+import type { Make } from '@sikka/contract/catalogue';
 import type { Endpoint, List } from '@sikka/contract/endpoint';
 import { mapValues } from './mapValues';
 import { adsRemoved } from './records';
@@ -10,7 +11,8 @@ import { adsRemoved } from './records';
 const PARTITION_SIZES = {
   cachedResults: 250_000,
   cachedAds: 200_000,
-  cachedMakes: 500_000,
+  // Its only reply is always the newest.
+  cachedMakes: 0,
   cachedAccountData: 150_000,
   cachedPublicData: 200_000,
   cachedFavourites: 400_000,
@@ -69,9 +71,12 @@ function getPageIndex(entries: Entries, cursor?: string) {
   return (previous?.pageIndex ?? Infinity) + 1;
 }
 
+/** The newest entry is kept whatever its size, or a reply that outgrew `maxSize` would be lost. */
 function evictOverflow(entries: Entries, maxSize: number): PartitionState {
   let totalSize = 0;
-  return { entries: entries.filter(({ size }) => (totalSize += size) <= maxSize) };
+  return {
+    entries: entries.filter(({ size }, index) => (totalSize += size) <= maxSize || index === 0),
+  };
 }
 
 const createPartitionReducer =
@@ -103,3 +108,6 @@ export const selectCachedReply = (state: Record<Partition, PartitionState>, url:
   (Object.keys(PARTITION_SIZES) as Partition[])
     .flatMap(partition => state[partition].entries)
     .find(entry => entry.url === url)?.reply;
+
+export const selectCachedMakes = ({ cachedMakes }: Record<Partition, PartitionState>) =>
+  (cachedMakes.entries[0]?.reply as { items: Make[] } | undefined)?.items;

@@ -141,6 +141,14 @@ test('a full partition evicts its own oldest replies and no others', async () =>
   expect(app.getState().cachedResults.entries).toHaveLength(1);
 });
 
+test('a reply that is larger than its partition is still cached', async () => {
+  const app = await startApp(server, { online: false });
+  for (const url of ['/1', '/2']) {
+    app.dispatch(replyCached({ partition: 'cachedAds', url, reply: 'x'.repeat(600_000) }));
+  }
+  expect(app.getState().cachedAds.entries.map(({ url }) => url)).toEqual(['/2']);
+});
+
 test('the offline copies of 0.1.0 move into the cache, and their keys are deleted', async () => {
   const stored = JSON.parse(readFileSync('test/fixtures/releases/0.1.0/phone.json', 'utf8'));
   const disk = new Map(Object.entries({ ...stored, keychain: stored['sikka.keychain'] }));
