@@ -1,6 +1,8 @@
 import type { Make } from '@sikka/contract/catalogue';
 import { RARELY_CHANGING } from '../store/api/api';
 import { useMakesQuery } from '../store/api/catalogue';
+import { selectCachedMakes } from '../store/offlineCache';
+import { useAppSelector } from './store';
 
 const NONE: Make[] = [];
 
@@ -11,4 +13,11 @@ const NONE: Make[] = [];
 export function useMakes() {
   const query = useMakesQuery(undefined, RARELY_CHANGING);
   return { ...query, makes: query.data?.items ?? NONE };
+}
+
+/** The makes as they were last downloaded, so that naming a search costs no download at start-up. */
+export function useCachedMakes() {
+  const cachedMakes = useAppSelector(selectCachedMakes);
+  useMakesQuery(undefined, { ...RARELY_CHANGING, skip: !!cachedMakes });
+  return cachedMakes ?? NONE;
 }

@@ -17,8 +17,12 @@ const isObject = (value: unknown) => typeof value === 'object' && value !== null
 const isRecord = (value: object): value is SharedRecord =>
   'id' in value && ('publishedAt' in value || 'ratingCount' in value);
 
+/** The catalogue is most of the state, and holds no record. */
+const isCatalogueEntry = (value: object) => 'aliases' in value;
+
 /** Memoised, so that the unchanged parts of the state are traversed once. */
 const findRecords: (value: object) => SharedRecord[] = weakMapMemoize((value: object) => {
+  if (isCatalogueEntry(value)) return [];
   const nested = Object.values(value)
     .filter(isObject)
     .flatMap(child => findRecords(child));

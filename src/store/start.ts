@@ -48,7 +48,10 @@ export async function startStore(services: Services, onKeychainError: KeychainPr
   const store = createStore(services);
   const persistor = await new Promise<Persistor>(resolve => {
     const rehydrating = persistStore(store, null, () => resolve(rehydrating));
+    // Otherwise each slice is serialised and written back as soon as it has been read.
+    rehydrating.pause();
   });
+  persistor.persist();
   await store.dispatch(migrateOfflineCache());
   await restoreSignIn(store, services, onKeychainError);
   prefetchNewestCars(store);

@@ -2,7 +2,7 @@ import type { Search } from '@sikka/contract/filters';
 import { searchLine } from '@sikka/contract/searchWords';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch } from '../../hooks/store';
-import { useMakes } from '../../hooks/useMakes';
+import { useCachedMakes } from '../../hooks/useMakes';
 import { useShowResults } from '../../hooks/useShowResults';
 import { useWords } from '../../i18n/format';
 import type { Routes } from '../../navigation/routes';
@@ -11,7 +11,7 @@ import { space, TOUCH_TARGET } from '../../theme';
 import { Column, Icon, IconButton, Row, Tap, Text, type IconName } from '../ui';
 
 function useSearchLine(search: Search) {
-  return searchLine(search, useWords().format.language, useMakes().makes);
+  return searchLine(search, useWords().format.language, useCachedMakes());
 }
 
 interface Props {

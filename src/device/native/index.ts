@@ -3,7 +3,9 @@ import 'expo';
 import { createElement } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { createPortableParts } from '../portable';
-import type { Device } from '../types';
+import { SortableList } from '../portable/SortableList';
+import { ZoomGallery } from '../portable/ZoomGallery';
+import type { Device, SortableListProps } from '../types';
 import { BarcodeScanner } from './BarcodeScanner';
 import { DirectionalView } from './DirectionalView';
 import { fileStore } from './fileStore';
@@ -34,8 +36,10 @@ export const createNativeDevice = (apiUrl: string): Device => ({
   DirectionalView,
   KeyboardProvider,
   KeyboardFrame,
-  BarcodeScanner,
-  // Metro inlines imports, so these wrappers keep the map and video libraries out of start-up.
+  // Metro inlines imports, so these wrappers keep each component's library out of start-up.
+  BarcodeScanner: props => createElement(BarcodeScanner, props),
+  SortableList: <Item>(props: SortableListProps<Item>) => createElement(SortableList<Item>, props),
+  ZoomGallery: props => createElement(ZoomGallery, props),
   PinMap: props => createElement(PinMap, props),
   VideoPlayer: props => createElement(VideoPlayer, props),
 });
