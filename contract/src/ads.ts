@@ -106,6 +106,7 @@ const carAd = carCard
     stockNumber: z
       .string()
       .nullable()
+      .default(null)
       .describe("The seller's own reference for the car. Null for everyone else."),
     hasLoan: z.boolean().nullable().default(null),
     generationId: id.nullable(),
