@@ -119,11 +119,13 @@ describe('ads', () => {
   });
 
   test("a stock preview has each row's line, ad and errors", async () => {
-    const bytes = 'Make,Model,Year,Price\nToyota,Camry,2019,75000\nToyota,Yaris,2019,free';
+    const bytes =
+      'Make,Model,Year,Price\nToyota,Camry,2019,75000\nToyota,Yaris,2019,free\n,,2019,9000';
     const form = createForm({ name: 'stock.csv', bytes });
     expect((await callApi(await signUp(), 'POST /stock/preview', form)).rows).toMatchObject([
       { line: 2, ad: { makeName: 'Toyota', priceAed: 75_000 }, errors: [] },
-      { line: 3, errors: [{ field: 'priceAed' }] },
+      { line: 3, errors: [], warnings: [{ field: 'priceAed' }, { code: 'vinMissing' }] },
+      { line: 4, errors: [{ code: 'carUnidentified' }] },
     ]);
   });
 });

@@ -1,8 +1,10 @@
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pino } from 'pino';
+import { loadShippedCatalogue } from '../../server/src/catalogue/shipped';
+import { databasePath, openDatabase } from '../../server/src/core/db';
 import { createHttpServer } from '../../server/src/http/httpServer';
 import { startServer } from '../../server/src/server';
 import { readSettings } from '../../server/src/settings';
@@ -18,12 +20,31 @@ export const testEnvironment = (url, dataDir) => ({
   APP_SECRET: 'a secret that only the tests ever use',
 });
 
+/** The bytes of a migrated database that holds only the shipped catalogue. */
+async function buildTemplateDatabase() {
+  const dataDir = scratchFolder();
+  const db = await openDatabase(dataDir);
+  loadShippedCatalogue(db);
+  const bytes = db.connection.serialize();
+  db.connection.close();
+  rmSync(dataDir, { recursive: true });
+  return bytes;
+}
+
+async function createDataDirectory() {
+  // A global, so that all of a worker's test files share it.
+  globalThis.templateDatabase ??= await buildTemplateDatabase();
+  const dataDir = scratchFolder();
+  writeFileSync(databasePath(dataDir), globalThis.templateDatabase);
+  return dataDir;
+}
+
 /**
  * The real server on a free port, with a clock that tests can move and a mailer that they can read.
  * `env` adds settings, and the other options replace parts.
  */
 export async function startTestServer({ env = {}, ...parts } = {}) {
-  const dataDir = env.DATA_DIR ?? scratchFolder();
+  const dataDir = env.DATA_DIR ?? (await createDataDirectory());
   const { app, http } = createHttpServer();
   await once(http.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${http.address().port}`;
