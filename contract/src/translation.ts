@@ -22,7 +22,15 @@ export const needsTranslating = (text: string, reader: TextLanguage) =>
 
 const language = z.enum(textLanguages);
 const target = z.object({ language });
-const translatedText = z.object({ text: z.string() });
+const translationPart = z.object({ text: z.string(), isTranslated: z.boolean() });
+const parts = z
+  .array(translationPart)
+  .optional()
+  .describe('The text in consecutive parts. Present only if a clause is left as written.');
+const translatedText = z.object({ text: z.string(), parts });
+
+export type TranslationPart = z.infer<typeof translationPart>;
+export type Translation = z.infer<typeof translatedText>;
 
 export const translationEndpoints = {
   languages: endpoint({
@@ -38,7 +46,11 @@ export const translationEndpoints = {
     summary: "An ad's title and description in another language",
     access: 'public',
     body: target,
-    reply: z.object({ titleText: z.string(), descriptionText: z.string() }),
+    reply: z.object({
+      titleText: z.string(),
+      descriptionText: z.string(),
+      descriptionParts: parts,
+    }),
   }),
   message: endpoint({
     method: 'POST',

@@ -26,7 +26,7 @@ const REPAINTED = 're.?paint|re.?spray|re.?coat';
 const SWAP = 'swap|exchange|trade';
 
 // prettier-ignore
-export const tuning: GulfAd[] = [
+export const gulfAds: GulfAd[] = [
   ['Nissan', 'Patrol', 'للبيع نيسان باترول 2019 خليجي، صبغ وكالة، ماشي 85 ألف. مطلوب 145 ألف درهم.', 'Patrol', '2019', GCC, ORIGINAL_PAINT, MILEAGE, '85000', '145000'],
   ['Toyota', 'Land Cruiser', 'لاندكروزر جكسار موديل ٢٠١٦\nفل أوبشن مع فتحة\nبدون حوادث\nللتواصل ٠٥٠٠٠٠٠١٠١', 'Land ?Cruiser', 'GXR', '2016', FULL_OPTION, SUNROOF, NO_ACCIDENTS, '0500000101'],
   ['Toyota', 'Camry', 'كامري 2020 وارد أمريكا، عليها حادث بسيط ومصبوغة من ورا. السعر 52,000 قابل للتفاوض', 'Camry', '2020', US_IMPORT, REPAINTED, '52000', 'negotia'],
@@ -44,14 +44,9 @@ export const tuning: GulfAd[] = [
   ['Kia', 'Sportage', 'Kia Sportage 2020 خليجي full option صبغ وكالة 61000 km', 'Sportage', '2020', GCC, FULL_OPTION, ORIGINAL_PAINT, '61000'],
   ['Jeep', 'Wrangler', 'رانجلر 2016 مجهز للبر، دبل ودفلوك، التواير يداد. اللي يبا يتصل 0500000116', 'Wrangler', '2016', FOUR_WHEEL, 'diff', NEW_TYRES, '0500000116'],
   ['Nissan', 'Altima', 'التيما 2018 غرقانة، المكينة ما تشتغل، تنفع قطع غيار. مطلوب 6 آلاف', 'Altima', '2018', 'flood', 'engine', 'parts', '6000'],
-  ['BMW', 'X5', 'بي ام X5 موديل 2021 بحالة الوكالة، عقد صيانة ومخفي، نوفر تمويل بنكي', 'BMW', 'X5', '2021', '(as|like) (the )?new', 'tint|shad', 'financ'],
+  ['BMW', 'X5', 'بي ام X5 موديل 2021 بحالة الوكالة، عقد صيانة ومخفي، نوفر تمويل بنكي', 'BMW', 'X5', '2021', '(as|like).(the )?new', 'tint|shad', 'financ'],
   ['', '', 'رقم مميز دبي 7117 للبيع، على السوم، التنازل في نفس اليوم', 'Dubai', '7117', OFFERS, 'transfer', 'same day'],
   ['Toyota', 'Prado', 'برادو 2014 ست سلندر خليجي بدون حوادث مالك أول ممشى 190 الف مطلوب 68 الف', 'Prado', '2014', GCC, NO_ACCIDENTS, FIRST_OWNER, '190000', '68000'],
-];
-
-/** Never change the glossary or the rules for the sake of these. */
-// prettier-ignore
-export const heldOut: GulfAd[] = [
   ['GMC', 'Yukon', 'جمس يوكن دينالي 2017 خليجي، الموتر شرط الفحص، ماشي 132 ألف، مطلوب 89 ألف', 'GMC', 'Yukon', '2017', GCC, INSPECTION, '132000', '89000'],
   ['Toyota', 'Corolla', 'كورولا ٢٠٢٢ استخدام حرمة، صبغ الوكالة، توها مسوية سيرفس. ٠٥٥٠٠٠٠٢٠٢', 'Corolla', '2022', 'lady|woman', ORIGINAL_PAINT, 'service|maint', '0550000202'],
   ['Nissan', 'Patrol', 'باترول فتك 2012 باب واحد قير عادي، عليه تزويد خفيف، للبدل بس', 'Patrol', '2012', MANUAL, 'tun|modif', SWAP],

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 
-/** Where development, the score and the benchmark look for the models. */
+/** Where development, the regression check and the benchmark look for the models. */
 export const MODELS_DIR = resolve(
   import.meta.dirname,
   '../..',

@@ -24,6 +24,6 @@ export const samplePhrasebook: Translator = {
     const [from, to] = language === 'ar' ? (['en', 'ar'] as const) : (['ar', 'en'] as const);
     const unknown = pairs.reduce((rest, pair) => rest.replaceAll(pair[from], ''), text);
     if (unknown.trim()) throw new Error('Without the models, only the samples can be translated.');
-    return pairs.reduce((said, pair) => said.replaceAll(pair[from], pair[to]), text);
+    return { text: pairs.reduce((result, pair) => result.replaceAll(pair[from], pair[to]), text) };
   },
 };

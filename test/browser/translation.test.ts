@@ -67,6 +67,15 @@ test('a failure leaves the original, and another tap tries again', async () => {
   await page.stopsSeeing('Translation unavailable');
 });
 
+test('a clause that loses its negation is shown as written and marked', async () => {
+  models.answer = () => 'I travelled in it';
+  const page = await openAd('صبغ وكالة، ما سافرت فيها');
+  await page.push('Translate');
+  await page.sees('Original paint,');
+  await page.sees('Not translated');
+  await page.sees('ما سافرت فيها');
+});
+
 test('a server with no models says so, in Arabic too', async () => {
   models.languages = [];
   const page = await openAd(fixedPrice.en, { language: 'ar' });

@@ -40,7 +40,8 @@ test('only the first translation starts a download', async () => {
 
 test('with DEV_NO_DOWNLOAD, the stand-in translates and nothing is downloaded', async () => {
   process.env.DEV_NO_DOWNLOAD = '1';
-  expect(await translator.translate(SAMPLE_PASSAGE, 'en')).toMatch('final price');
+  const { text } = await translator.translate(SAMPLE_PASSAGE, 'en');
+  expect(text).toMatch('final price');
   expect(execFile).not.toHaveBeenCalled();
 });
 

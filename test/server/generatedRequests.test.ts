@@ -26,7 +26,7 @@ const loggedErrors = [];
 const server = await serverForFile({
   env: { RATE_LIMIT_FACTOR: '1000' },
   log: pino({ level: 'error' }, { write: line => loggedErrors.push(JSON.parse(line).err?.stack) }),
-  translator: { languages: () => textLanguages, translate: async ({ text }) => text },
+  translator: { languages: () => textLanguages, translate: async ({ text }) => ({ text }) },
 });
 
 const sampleFiles = [

@@ -11,7 +11,7 @@ import { newModerator } from '../support/trust';
 
 const translator = {
   languages: () => ['en', 'ar'],
-  translate: async ({ text }, language) => `${language}: ${text}`,
+  translate: async ({ text }, language) => ({ text: `${language}: ${text}` }),
 };
 const server = await serverForFile({ translator });
 const moderator = newModerator(server);

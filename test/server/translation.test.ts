@@ -107,6 +107,29 @@ test('a draft, and an ad hidden before or during translation, are for the owner 
   }
 });
 
+test('a translation cached under another glossary is made again', async () => {
+  const ad = await arabicAd();
+  await translate(ad);
+  server.db.run("UPDATE translations SET version = '', descriptionText = 'Stale'");
+  expect(await translate(ad)).toMatchObject({ descriptionText: clean.en });
+  expect(cached()).toEqual([clean.en]);
+});
+
+test('an untranslated clause is marked in the reply, and again from the cache', async () => {
+  models.answer = sentence => (sentence === clean.ar ? clean.en : 'The price is not fixed.');
+  const ad = await publishCar(seller, { description: `${clean.ar} ${fixedPrice.ar}` });
+  const expected = {
+    descriptionText: `${clean.en} ${fixedPrice.ar}`,
+    descriptionParts: [
+      { text: `${clean.en} `, isTranslated: true },
+      { text: fixedPrice.ar, isTranslated: false },
+    ],
+  };
+  expect(await translate(ad)).toMatchObject(expected);
+  expect(cached()).toEqual([expected.descriptionText]);
+  expect(await translate(ad)).toMatchObject(expected);
+});
+
 test('a failure is not cached', async () => {
   const ad = await arabicAd();
   models.fail();
@@ -130,7 +153,7 @@ test.each([
   const reader = readerOf();
   const ads = await Promise.all(
     Array.from({ length: places + 1 }, (__, at) =>
-      publishPlate(seller, { description: `لوحة ${at}` }),
+      publishPlate(seller, { description: `إعلان ${at}` }),
     ),
   );
   const release = models.hold();

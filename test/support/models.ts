@@ -9,12 +9,13 @@ export const fixedPrice = {
 
 /**
  * The real translator over a double for the neural models. The double knows two sentences, and
- * marks any other with its language: "text" becomes "en«text»". Set `answer` to change that.
+ * marks any other with its language: "text" becomes "EN«text»". Set `answer` to change that.
  */
 export function testModels() {
   let gate;
   const knownAnswer = (sentence, { from, to }) =>
-    [clean, fixedPrice].find(known => known[from] === sentence)?.[to] ?? `${to}«${sentence}»`;
+    [clean, fixedPrice].find(known => known[from] === sentence)?.[to] ??
+    `${to.toUpperCase()}«${sentence}»`;
 
   const models = {
     translator: textTranslator({

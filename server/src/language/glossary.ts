@@ -5,6 +5,27 @@ import { shippedPath } from '../shippedPath';
 
 const GLOSSARY_DIRECTORY = shippedPath('data/glossary');
 
+export const termScopes = [
+  'afterNoun',
+  'afterAmount',
+  'beforeFigure',
+  'beforeDamage',
+  'beforeStatement',
+  'atEnd',
+  'car',
+] as const;
+
+type TermRole =
+  | 'statement'
+  | 'predicate'
+  | 'opener'
+  | 'noun'
+  | 'head'
+  | 'damage'
+  | 'modifier'
+  | 'word'
+  | 'literal';
+
 /** A row of the glossary. A file has only the columns that it needs; docs/glossary.md lists them. */
 export interface Term {
   /** How people write the term, in any language. */
@@ -16,14 +37,18 @@ export interface Term {
   en?: string;
   ar?: string;
   /** Where translation applies the term. */
-  scope?: string;
+  scope?: (typeof termScopes)[number];
+  /** How translation fits the term into its clause. */
+  role?: TermRole;
   /** The plain words that the translation model is given instead. */
   standard?: string;
+  /** What replaces `standard`, or else `en`, when the term follows a negation. */
+  negated?: string;
 }
 
 function readTerms(fileName: string): Term[] {
   const csv = readFileSync(join(GLOSSARY_DIRECTORY, fileName), 'utf8');
-  const { data, errors } = Papa.parse<Partial<Record<keyof Term, string>>>(csv, {
+  const { data, errors } = Papa.parse<Omit<Term, 'spellings'> & { spellings?: string }>(csv, {
     header: true,
     delimiter: ',',
     skipEmptyLines: true,

@@ -9,6 +9,7 @@ const wordLists: Record<string, string[]> = createRequire(import.meta.url)('word
 const english = new Set(
   Object.entries(wordLists).flatMap(([band, words]) => (/\/(10|20|35)$/.test(band) ? words : [])),
 );
+export const isCommonEnglishWord = (word: string) => english.has(word);
 const equipmentWords = phraseList(...equipmentNames.flatMap(name => name.split(/[ -]/)));
 
 const TWO_SLIPS_FROM_LENGTH = 9;

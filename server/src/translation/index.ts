@@ -32,9 +32,13 @@ export function translationFeature(context: Context): Feature {
       route(
         translationEndpoints.ad,
         async ({ params, body: { language }, user }) => {
-          const descriptionText = await inTime(descriptions.translate(params.id, language, user));
+          const { text, parts } = await inTime(descriptions.translate(params.id, language, user));
           const card = cards.of(ads.visible(params.id, user));
-          return { titleText: adTitle(card, language === 'ar' ? 'ar' : 'en'), descriptionText };
+          return {
+            titleText: adTitle(card, language === 'ar' ? 'ar' : 'en'),
+            descriptionText: text,
+            descriptionParts: parts,
+          };
         },
         RATE,
       ),
@@ -50,7 +54,7 @@ export function translationFeature(context: Context): Feature {
           );
           if (!message) throw notFound('text message');
           const passage = { text: message.text, names: namesOf(catalogue, ads.find(message.adId)) };
-          return { text: await inTime(queue.translate(passage, language, user)) };
+          return inTime(queue.translate(passage, language, user));
         },
         RATE,
       ),
@@ -61,7 +65,7 @@ export function translationFeature(context: Context): Feature {
           async ({ params, body: { language }, user }) => {
             const [text] = db.column<string>(PUBLIC_TEXT_QUERIES[source], params.id);
             if (text === undefined) throw notFound(source);
-            return { text: await inTime(queue.translate({ text, names: [] }, language, user)) };
+            return inTime(queue.translate({ text, names: [] }, language, user));
           },
           RATE,
         ),

@@ -1,6 +1,6 @@
 import type { TextLanguage } from '@sikka/contract/textLanguage';
 import { MINUTE, SECOND } from '@sikka/contract/time';
-import { needsTranslating } from '@sikka/contract/translation';
+import { needsTranslating, type Translation } from '@sikka/contract/translation';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { UserRow } from '../accounts/userRow';
@@ -28,7 +28,7 @@ export type Queue = ReturnType<typeof createQueue>;
 /** Gives the translator one passage at a time. Readers who ask for the same one share the work. */
 export function createQueue({ translator, log }: Context) {
   const inTurn = pLimit(1);
-  const recent = new LRUCache<string, Promise<string>>({
+  const recent = new LRUCache<string, Promise<Translation>>({
     max: 200,
     ttl: 5 * MINUTE,
     ttlAutopurge: true,
@@ -47,8 +47,12 @@ export function createQueue({ translator, log }: Context) {
   }
 
   return {
-    async translate(passage: Passage, to: TextLanguage, reader: UserRow | undefined) {
-      if (!needsTranslating(passage.text, to)) return passage.text;
+    async translate(
+      passage: Passage,
+      to: TextLanguage,
+      reader: UserRow | undefined,
+    ): Promise<Translation> {
+      if (!needsTranslating(passage.text, to)) return { text: passage.text };
       if (!translator?.languages().includes(to)) {
         throw unavailable(`This server has no model for "${to}".`);
       }

@@ -1,5 +1,6 @@
 import type { Named } from '@sikka/contract/catalogue';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
+import type { Translation } from '@sikka/contract/translation';
 
 /** What someone wrote, in any mix of languages. */
 export interface Passage {
@@ -11,7 +12,7 @@ export interface Passage {
 export interface Translator {
   /** Any of these can be turned into any other. */
   languages(): TextLanguage[];
-  translate(passage: Passage, to: TextLanguage): Promise<string>;
+  translate(passage: Passage, to: TextLanguage): Promise<Translation>;
   stop?(): unknown;
 }
 

@@ -1,5 +1,6 @@
 import type { Ad } from '@sikka/contract/ads';
 import { TranslateButton } from '../../components/translation/TranslateButton';
+import { TranslatedText } from '../../components/translation/TranslatedText';
 import { TranslationNote } from '../../components/translation/TranslationNote';
 import { useTranslator } from '../../components/translation/useTranslator';
 import { Column, Section, Text } from '../../components/ui';
@@ -10,7 +11,7 @@ export function Description({ ad }: { ad: Ad }) {
   const translator = useTranslator({ source: 'ad', id: ad.id, text: ad.description });
   if (!ad.description) return null;
 
-  const { title, text = ad.description } = translator.translated ?? {};
+  const { title, parts, text = ad.description } = translator.translated ?? {};
   return (
     <Section title={t('specs.description')} action={<TranslateButton translator={translator} />}>
       <Column gap="xs">
@@ -20,9 +21,7 @@ export function Description({ ad }: { ad: Ad }) {
             {title}
           </Text>
         )}
-        <Text written selectable>
-          {text}
-        </Text>
+        <TranslatedText text={text} parts={parts} />
       </Column>
     </Section>
   );

@@ -1,9 +1,9 @@
 import type { Message } from '@sikka/contract/chat';
 import { needsTranslating } from '@sikka/contract/translation';
 import { TranslateButton } from '../../components/translation/TranslateButton';
+import { TranslatedText } from '../../components/translation/TranslatedText';
 import { TranslationNote } from '../../components/translation/TranslationNote';
 import { useTranslator } from '../../components/translation/useTranslator';
-import { Text } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { Bubble, Stamp, TextBubble } from './Bubble';
 
@@ -22,9 +22,7 @@ function Translatable({ entry, body }: Props) {
   return (
     <>
       <Bubble entry={entry}>
-        <Text written selectable>
-          {translator.translated?.text ?? body}
-        </Text>
+        <TranslatedText text={body} {...translator.translated} />
         <TranslationNote translator={translator} />
         <Stamp entry={entry} />
       </Bubble>

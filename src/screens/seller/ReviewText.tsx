@@ -1,8 +1,9 @@
 import { needsTranslating } from '@sikka/contract/translation';
 import { TranslateButton } from '../../components/translation/TranslateButton';
+import { TranslatedText } from '../../components/translation/TranslatedText';
 import { TranslationNote } from '../../components/translation/TranslationNote';
 import { useTranslator } from '../../components/translation/useTranslator';
-import { Column, Row, Text } from '../../components/ui';
+import { Column, Row } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import type { Original } from '../../store/api/translation';
 
@@ -12,9 +13,7 @@ export function ReviewText(original: Original) {
   const translator = useTranslator(original);
   return (
     <Column>
-      <Text variant="small" written selectable>
-        {translator.translated?.text ?? original.text}
-      </Text>
+      <TranslatedText variant="small" text={original.text} {...translator.translated} />
       <TranslationNote translator={translator} />
       {needsTranslating(original.text, language) && (
         <Row>

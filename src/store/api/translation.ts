@@ -1,5 +1,5 @@
 import type { TextLanguage } from '@sikka/contract/textLanguage';
-import { translationEndpoints } from '@sikka/contract/translation';
+import { translationEndpoints, type Translation } from '@sikka/contract/translation';
 import type { Reply } from '@sikka/contract/endpoint';
 import { api, calls } from './api';
 
@@ -18,7 +18,7 @@ export const { useTranslationLanguagesQuery, useTranslatedQuery } = api.injectEn
   endpoints: build => ({
     translationLanguages: build.query(calls(translationEndpoints.languages)),
     translated: build.query<
-      { text: string; title?: string },
+      Translation & { title?: string },
       Original & { language: TextLanguage }
     >({
       query: ({ source, id, seq, language }) => ({
@@ -26,7 +26,9 @@ export const { useTranslationLanguagesQuery, useTranslatedQuery } = api.injectEn
         input: { id, seq, language },
       }),
       transformResponse: (reply: TranslationReply) =>
-        'text' in reply ? reply : { text: reply.descriptionText, title: reply.titleText },
+        'text' in reply
+          ? reply
+          : { text: reply.descriptionText, parts: reply.descriptionParts, title: reply.titleText },
     }),
   }),
 });

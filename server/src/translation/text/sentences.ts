@@ -1,106 +1,98 @@
+import type { Named } from '@sikka/contract/catalogue';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
 import type { Direction, Models } from '../translator';
-import { isFactAt, mask, shownIn, westernDigits } from './facts';
+import { capitalize } from './casing';
+import { readClauseSource, splitClauses } from './clauses';
+import { factPattern } from './facts';
+import { countNegations } from './negations';
+import { splitSpans } from './spans';
+import { createTokenizer } from './tokens';
+import { translateSpans } from './translateSpans';
 
-/** From the first letter or digit to the last, with the mark that ends a sentence. */
-const WORDS = /[\p{L}\p{N}](?:.*[\p{L}\p{M}\p{N}%])?[.!?؟。।]?/su;
-const STUCK = /(\p{L}.{0,30}?)\1{4}/u;
-
-const hasWords = (text: string) => /\p{L}/u.test(text);
-
-/** The models mistranslate uppercase words. In mixed-case text, short ones are acronyms. */
-function normalizeCase(text: string) {
-  const uppercaseWord = /[a-z]/.test(text) ? /[A-Z]{4,}/g : /[A-Z]{2,}/g;
-  return text.replace(uppercaseWord, word => word.toLowerCase());
+export interface TranslatedClause {
+  separator: string;
+  source: string;
+  /** Undefined if no translation passed the checks. */
+  translation?: string;
 }
 
-/** The models emit a space before a comma, and text between facts keeps its source's commas. */
-const normalizeCommas = (text: string, to: TextLanguage) =>
-  text.replace(/ *[,،](?= )/g, to === 'ar' ? '،' : ',');
+/** In a Gulf question, ولا means "or" unless it continues a negation. */
+const normalizeAlternatives = (question: string) =>
+  question.replace(/(?<= )ولا(?= (?!لا))/g, (word, index: number) =>
+    countNegations(question.slice(0, index)).min > 0 ? word : 'أو',
+  );
 
-/** Without the full stop that a model dropped, two sentences would read as one. */
-const restoreFullStop = (translation: string, source: string) =>
-  /[.。।]$/.test(source) && /[\p{L}\p{M}\p{N}\u2069]$/u.test(translation)
-    ? `${translation}.`
-    : translation;
-
-const stepsOf = ({ from, to }: Direction): Direction[] =>
-  from === 'en' || to === 'en'
-    ? [{ from, to }]
-    : [
-        { from, to: 'en' },
-        { from: 'en', to },
-      ];
-
-/** Each text's translation. One on which the model fell silent or got stuck is left out. */
-async function ask(models: Models, texts: string[], direction: Direction) {
-  let answers = new Map(texts.filter(hasWords).map(text => [text, normalizeCase(text)]));
-  for (const step of stepsOf(direction)) {
-    if (answers.size === 0) break;
-    const said = await models.run([...answers.values()], step);
-    answers = new Map(
-      [...answers.keys()]
-        .map((text, at) => [text, westernDigits(said[at] ?? '').trim()] as const)
-        .filter(([, answer]) => answer && !STUCK.test(answer)),
-    );
-  }
-  return answers;
+function normalizeArabic(sentence: string) {
+  const plain = sentence
+    .replaceAll('ـ', '')
+    .replace(/([ء-ي])\1{2,}/g, '$1')
+    .replace(/(?<=\d)[٬،](?=\d{3}(?!\d))/g, ',')
+    .replace(/(?<=[ء-ي])(?=\d)|(?<=\d)(?=[ء-ي])/g, ' ')
+    .replaceAll('٫', '.');
+  return /[?؟]$/.test(plain) ? normalizeAlternatives(plain) : plain;
 }
 
-/**
- * Translates sentences that come split at their facts. Each goes to the model whole. If its facts
- * do not all come back, the words between them go one stretch at a time, which reads worse but
- * cannot lose one. Gives undefined for a sentence that fails both ways.
- */
+const localizePunctuation = (text: string, to: TextLanguage) =>
+  text
+    .replace(/ *[,،](?= |$)/g, to === 'ar' ? '،' : ',')
+    .replace(/ *[?؟]/g, to === 'ar' ? '؟' : '?');
+
+/** A model adds and drops full stops, so a clause ends with the mark that its source has. */
+const restoreEnding = (translation: string, source: string) =>
+  /[?؟？!！]$/.test(translation)
+    ? translation
+    : translation.replace(/[.。।,،]+$/, '') +
+      (source.match(/[.。।!?؟]$/)?.[0].replace(/[。।]/, '.') ?? '');
+
+async function translateDirectly(
+  models: Models,
+  sentences: string[],
+  direction: Direction,
+  names: Named[],
+) {
+  const tokenize = createTokenizer(direction, names);
+  const facts = factPattern(direction.from, names);
+  const clausesBySentence = sentences.map(text => splitClauses(tokenize(normalizeArabic(text))));
+  const allClauses = clausesBySentence.flat();
+  const spans = allClauses.map(({ tokens }) => splitSpans(tokens, facts));
+  const outputs = await translateSpans(models, spans, direction);
+
+  return clausesBySentence.map(clauses =>
+    clauses.map((clause, index): TranslatedClause => {
+      const source = readClauseSource(clause);
+      const comma = clause.separator.replace(/^[\s,،;؛]+$/, source ? ', ' : ',');
+      const separator = localizePunctuation(comma, direction.to);
+      const output = outputs[allClauses.indexOf(clause)];
+      if (output === undefined) return { separator, source };
+      const text = localizePunctuation(restoreEnding(output, source), direction.to);
+      return { separator, source, translation: index === 0 ? capitalize(text) : text };
+    }),
+  );
+}
+
+const joinClauses = (clauses: TranslatedClause[] = []) =>
+  clauses.length > 0 && clauses.every(({ translation }) => translation !== undefined)
+    ? clauses.map(({ separator, translation }) => separator + translation).join('')
+    : undefined;
+
+/** Translates each sentence clause by clause, through English if neither language is English. */
 export async function translateSentences(
   models: Models,
-  sentences: string[][],
-  direction: Direction,
+  sentences: string[],
+  { from, to }: Direction,
+  names: Named[],
 ) {
-  async function attempt(all: string[][]) {
-    const masks = all.map(mask);
-    const answers = await ask(
-      models,
-      masks.map(({ masked }) => masked),
-      direction,
-    );
-    return masks.map(({ masked, restore }) => {
-      const answer = answers.get(masked);
-      return answer && restore(answer, direction.to);
-    });
-  }
+  if (from === 'en' || to === 'en')
+    return translateDirectly(models, sentences, { from, to }, names);
 
-  const whole = await attempt(sentences);
-  const stretches = sentences
-    .filter((parts, at) => !whole[at] && parts.length > 1)
-    .flatMap(parts => parts.filter((part, at) => !isFactAt(at) && hasWords(part)))
-    .flatMap(part => part.match(WORDS) ?? []);
-  const said = await attempt(stretches.map(words => [words]));
-
-  function byStretches(parts: string[]) {
-    const done = parts.map((part, at) => {
-      if (isFactAt(at)) return shownIn(direction.to, part);
-      if (!hasWords(part)) return part;
-      const answer = said[stretches.indexOf(part.match(WORDS)?.[0] ?? '')];
-      // A model ends even half a sentence with a full stop, and "بـ" has no space before its price.
-      return (
-        answer &&
-        part.replace(
-          WORDS,
-          () => ` ${at < parts.length - 1 ? answer.replace(/[.。]$/, '') : answer} `,
-        )
-      );
-    });
-    if (done.includes(undefined)) return undefined;
-    return done
-      .join('')
-      .replace(/ +(?=[ ,،:])/g, '')
-      .trim();
-  }
-
-  return sentences.map((parts, index) => {
-    const translation = whole[index] ?? byStretches(parts);
-    if (!translation) return undefined;
-    return restoreFullStop(normalizeCommas(translation, direction.to), parts.join(''));
-  });
+  const english = await translateDirectly(models, sentences, { from, to: 'en' }, names);
+  const translated = english.flat().filter(({ translation }) => translation !== undefined);
+  const texts = translated.map(({ translation = '' }) => translation);
+  const results = await translateDirectly(models, texts, { from: 'en', to }, names);
+  return english.map(clauses =>
+    clauses.map(clause => ({
+      ...clause,
+      translation: joinClauses(results[translated.indexOf(clause)]),
+    })),
+  );
 }

@@ -1,0 +1,35 @@
+import { spelledNumberAt } from '../../language/amounts';
+import { wordsOf } from '../../language/words';
+import { countNegations } from './negations';
+
+/** Arabic expresses these by a noun's form alone, and English by "a", "both" or an ordinal. */
+const IMPLICIT_NUMBERS = ['1', '2'];
+
+const listFigures = (text: string): string[] => text.match(/\d+/g) ?? [];
+
+const listSpelledNumbers = (text: string) =>
+  wordsOf(text).flatMap(
+    (_, index, words) => spelledNumberAt(words.slice(index, index + 3))?.figure ?? [],
+  );
+
+/** The figures of `text` that `other` has neither in digits nor in words, as often as they occur. */
+function listUnmatchedFigures(text: string, other: string) {
+  const available = [...listFigures(other), ...listSpelledNumbers(other)];
+  return listFigures(text).filter(figure => {
+    const index = available.indexOf(figure);
+    if (index !== -1) available.splice(index, 1);
+    return index === -1 && !IMPLICIT_NUMBERS.includes(figure);
+  });
+}
+
+function hasSameNegations(source: string, translation: string) {
+  const expected = countNegations(source);
+  const actual = countNegations(translation);
+  return actual.min <= expected.max && expected.min <= actual.max;
+}
+
+/** Whether `translation` neither loses nor adds a number or a negation. */
+export const isFaithful = (source: string, translation: string) =>
+  listUnmatchedFigures(source, translation).length === 0 &&
+  listUnmatchedFigures(translation, source).length === 0 &&
+  hasSameNegations(source, translation);

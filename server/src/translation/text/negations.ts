@@ -1,0 +1,59 @@
+const matchWords = (...patterns: string[]) =>
+  `(?<![\\p{L}\\p{M}])(?:${patterns.join('|')})(?![\\p{L}\\p{M}])`;
+
+/** Nouns and names that start like a verb with ما attached. */
+const NOUN_WITH_MA = new RegExp(
+  matchWords(
+    'و?ما(?:شي|شا|كين|كن|كس|كلار|لك|لي[ةه]|ليز|ليب|رك|رس|رون|رش|زد|زير|ستر|يو(?!\\p{L})|يبا[خك]|ضي|نيو|نع|[تط]ور|ئ|ذا|دام|د[ةهي]|هر|جد|زن|يكرو)\\p{L}*',
+  ),
+  'gu',
+);
+const VOWEL_MARKS = /[\u064B-\u0652]/g;
+
+/** Wording that a faithful translation may or may not express with a negation. */
+const AMBIGUOUS_NEGATION = new RegExp(
+  [
+    matchWords(
+      'nor|non|zero|except|lack\\p{L}*|(?<=\\p{L}[ -])free|free (?:of|from)|\\p{L}+less',
+      'un(?!der|til|i)\\p{L}{4,}|in(?:valid|complete|correct|visible)|impossible|no(?=\\. ?\\d)',
+      'و?(?:ما|لا) ?(?:[يت]?زالت?|شاء|بد|ب[أا]س|شك|سيما|مانع)',
+      'و?(?:ما|لا|لم|ليس)(?= (?:\\S+ ){0,2}(?:[إا]لا|سوى) )',
+      'و?(?:كل|بعد|قبل|مثل|على|حسب|قد|[أا]ول|وقت|متى|طول|يوم|نوعا|هذا|هو) ما',
+      'و?ما ?(?:هو|هي|بين|يقارب|يلي|ر[أا]يك|فوق|ال\\p{L}+|سبب|نوع|لون|سعر|[آا]خر)',
+      'و?غير|خال(?:ي[ةه]?)?|ممنوع|يمتنع|[أا]بدا?|عديم[ةه]?|مستحيل|لاسلكي[ةه]?',
+      'ни\\p{L}*|не\\p{L}{3,}|бе[зс]\\p{L}+|ना',
+    ),
+    '不[错过少锈]|无线|[非别免]',
+  ].join('|'),
+  'giu',
+);
+
+const NEGATION = new RegExp(
+  [
+    matchWords(
+      "no|not|never|without|none|nothing|nobody|neither|cannot|\\p{L}+n['’]t|(?:do|does|did|is|ca)nt",
+      '[وف]?(?:لا|ما|لم|لن|ليس|ليست|لست|لسنا|بدون|دون|بلا|ل?عدم|مب|مو|مش)',
+      'و?ما\\p{L}{3,}|و?لا[يتا]\\p{L}{3,}',
+      'не|нет|без|नहीं|न|मत|बिना',
+    ),
+    '[不没无未]',
+  ].join('|'),
+  'giu',
+);
+
+/** The second "no" of "no rust and no leaks", which may be translated as "or". */
+const CONTINUED_NEGATION = new RegExp(matchWords('ولا|وبدون|and no'), 'giu');
+
+const countMatches = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
+
+/** The least and the most negations that a faithful translation of `text` can have. */
+export function countNegations(text: string) {
+  const plain = text.replace(VOWEL_MARKS, '').replace(NOUN_WITH_MA, ' ');
+  const unambiguous = plain.replace(AMBIGUOUS_NEGATION, ' ');
+  const count = countMatches(unambiguous, NEGATION);
+  const afterFirst = unambiguous.slice(unambiguous.search(NEGATION) + 1);
+  return {
+    min: count - countMatches(afterFirst, CONTINUED_NEGATION),
+    max: count + countMatches(plain, AMBIGUOUS_NEGATION),
+  };
+}
