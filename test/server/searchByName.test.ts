@@ -50,6 +50,8 @@ test.each([
   ['fortuner', ['misspelt']],
   ['g63 or silverado', ['g63', 'silverado']],
   ['lc300 or silverado', ['silverado', 'j300 gxr']],
+  ['chevrolet or lc300', ['silverado', 'j300 gxr']],
+  ['chevrolet or g63', ['g63', 'silverado']],
 ])('a search for "%s" finds %j', async (q, expected) => {
   const { filters } = await guest.call(interpretEndpoints.interpret, { q });
   expect(await findByFilters(filters)).toEqual(expected);

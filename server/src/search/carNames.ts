@@ -80,11 +80,12 @@ export function describeNameFilters(catalogue: Catalogue): NameFilters {
     return toMakeKeys(makes.filter(name => !makesByModel.flat().includes(name)));
   }
 
-  /** A generation or variant narrows only its own model, so the other chosen models pass whole. */
+  /** A generation or variant narrows only its own model, so other chosen models and makes pass whole. */
   function listOtherModelKeys(filters: CarFilters, narrowedModels: (Model | undefined)[]) {
     const models = resolveModels(filters).flatMap(car => car.model ?? []);
     const otherModels = models.filter(model => !narrowedModels.includes(model));
-    return otherModels.length < models.length ? otherModels.map(toModelKey) : [];
+    if (otherModels.length === models.length) return [];
+    return [...otherModels.map(toModelKey), ...listOtherMakeKeys(filters)];
   }
 
   function listKnownGenerations(ad: ListedAd) {
