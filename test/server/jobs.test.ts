@@ -53,3 +53,25 @@ test('a request whose job is cut short by a stop fails instead of giving a parti
   void jobs.stop();
   await expect(result).rejects.toMatchObject({ status: 503 });
 });
+
+describe('tryItem', () => {
+  const tryFailingItem = error =>
+    jobs.tryItem(() => {
+      insertStep();
+      throw error;
+    });
+
+  test('rolls back and logs only the item that throws', () => {
+    db.transaction(() => {
+      tryFailingItem(new Error('Item failed'));
+      jobs.tryItem(insertStep);
+    });
+    expect(countSteps()).toBe(1);
+    expect(loggedErrors).toMatchObject([{ err: { message: 'Item failed' } }]);
+  });
+
+  test('fails the batch on a full disk', () => {
+    const error = Object.assign(new Error('Disk full'), { code: 'SQLITE_FULL' });
+    expect(() => db.transaction(() => tryFailingItem(error))).toThrow('Disk full');
+  });
+});

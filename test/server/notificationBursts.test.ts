@@ -117,3 +117,11 @@ test('a read notification is evicted before an older unread one', async () => {
   const inbox = await inboxOf(server, follower);
   expect([inbox.length, inbox.at(-1).adId]).toEqual([300, oldestAd.id]);
 });
+
+test('pausing and resuming an ad repeatedly queues its alerts once', async () => {
+  const { db, ads } = server;
+  const { id } = await publishPlate(server.member());
+  for (let count = 0; count < 3; count++) ads.act(ads.act(ads.find(id), 'pause'), 'resume');
+  const sql = `SELECT count(*) FROM broadcasts WHERE adId = ? AND audience = 'alerts'`;
+  expect(db.number(sql, id)).toBe(1);
+});

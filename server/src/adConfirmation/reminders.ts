@@ -54,12 +54,16 @@ export function scheduleReminders({ db, ads, events, jobs, now }: Context) {
     const ad = db.get<AdRow>(`SELECT * ${dueAds} LIMIT 1`, { cutoff });
     if (!ad) return false;
 
-    stage.apply(ad);
+    const isApplied = jobs.tryItem(() => stage.apply(ad));
+    // A new `remindedAt` moves an ad that cannot be paused out of the due set.
+    if (!isApplied) ads.markReminded(ad.id);
     const { sellerId } = ad;
     if (!db.get(`SELECT 1 ${dueAds} AND ${IS_SELLERS_AD} LIMIT 1`, { cutoff, sellerId })) {
       const adCount = countUnconfirmedAds(db, sellerId, stage.resultingStatus);
-      const adId = adCount === 1 ? ad.id : undefined;
-      events.emit('adsUnconfirmed', { sellerId, stage: stage.name, adCount, adId });
+      const adId = adCount === 1 && isApplied ? ad.id : undefined;
+      if (adCount > 0) {
+        events.emit('adsUnconfirmed', { sellerId, stage: stage.name, adCount, adId });
+      }
     }
     return true;
   }

@@ -11,18 +11,11 @@ export async function changeOwnAds(
   ids: string[],
   changeAd: (ad: AdRow) => boolean,
 ) {
-  const pendingIds = [...new Set(ids)];
   const skippedIds: string[] = [];
-
-  function changeNextAd() {
-    const id = pendingIds.shift();
-    if (id === undefined) return false;
+  await jobs.runForEach('change ads in bulk', new Set(ids), id => {
     const ad = ads.find(id);
     const isChanged = ad?.sellerId === sellerId && changeAd(ad);
     if (!isChanged) skippedIds.push(id);
-    return true;
-  }
-
-  await jobs.run({ name: 'change ads in bulk', runBatch: batch => batch.runSteps(changeNextAd) });
+  });
   return { skippedIds };
 }

@@ -37,7 +37,10 @@ export function scheduleAdResolution({ db, jobs, ads, catalogue }: Context) {
       `SELECT * FROM ads WHERE num <= ? ORDER BY num DESC LIMIT ${ADS_PER_STEP}`,
       progress.nextNum,
     );
-    ads.resolveAgain(rows.filter(ad => ad.kind === 'car'));
+    const cars = rows.filter(ad => ad.kind === 'car');
+    if (!jobs.tryItem(() => ads.resolveAgain(cars))) {
+      for (const car of cars) jobs.tryItem(() => ads.resolveAgain([car]));
+    }
     saveProgress({ ...progress, nextNum: (rows.at(-1)?.num ?? 1) - 1 });
     return true;
   }

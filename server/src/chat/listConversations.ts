@@ -30,7 +30,7 @@ const sortQueries = {
       FROM ${source})`,
 };
 
-export function listConversations(context: Context, call: Call<typeof chatEndpoints.list>) {
+export async function listConversations(context: Context, call: Call<typeof chatEndpoints.list>) {
   const { db, now } = context;
   const { user, query } = call;
   const { filter, adId, q, sort } = query;
@@ -40,7 +40,7 @@ export function listConversations(context: Context, call: Call<typeof chatEndpoi
   if (q) conditions.push('id IN (SELECT value FROM json_each(:matchingIds))');
   if (!adId && !q && filter !== 'archived') conditions.push('NOT isArchived');
   const source = `memberships WHERE ${conditions.join(' AND ')}`;
-  const matchingIds = q && JSON.stringify(searchConversations(context, user, q));
+  const matchingIds = q && JSON.stringify(await searchConversations(context, user, q));
   const params = { userId: user.id, adId, matchingIds, now: now() };
 
   return pageOf(query, {

@@ -1,7 +1,7 @@
 import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Db } from './db';
-import { Refusal } from './errors';
+import { isDiskFull, Refusal } from './errors';
 
 const DEFAULT_TIME_BUDGET_MS = 10;
 
@@ -72,13 +72,41 @@ export function createJobs(db: Db, log: Logger) {
     for (const { trigger } of schedules) await trigger();
   }
 
+  /** Runs `job` once, for a request that awaits its result or its error. */
+  async function run(job: Job) {
+    if (await runUntilFinished(job)) return;
+    throw new Refusal(503, 'serverError', `The server stopped during the job "${job.name}".`);
+  }
+
   return {
+    run,
     runAll,
 
-    /** Runs `job` once, for a request that awaits its result or its error. */
-    async run(job: Job) {
-      if (await runUntilFinished(job)) return;
-      throw new Refusal(503, 'serverError', `The server stopped during the job "${job.name}".`);
+    /**
+     * Runs one item of a queue, inside the batch's transaction. An item that throws is rolled back
+     * and logged, so that it cannot block the items after it. Returns whether it succeeded.
+     */
+    tryItem(processItem: () => unknown) {
+      try {
+        db.transaction(processItem);
+        return true;
+      } catch (err) {
+        // A storage error is not the item's fault, so it fails the batch, which is retried.
+        if (isDiskFull(err) || !db.connection.inTransaction) throw err;
+        log.error({ err }, 'job item skipped');
+        return false;
+      }
+    },
+
+    /** Like `run`, with one step for each of `items`. */
+    runForEach<Item>(name: string, items: Iterable<Item>, processItem: (item: Item) => unknown) {
+      const iterator = items[Symbol.iterator]();
+      function processNextItem() {
+        const { done, value } = iterator.next();
+        if (!done) processItem(value);
+        return !done;
+      }
+      return run({ name, runBatch: batch => batch.runSteps(processNextItem) });
     },
 
     /**

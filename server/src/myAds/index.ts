@@ -1,6 +1,7 @@
 import type { MetricCounts } from '@sikka/contract/adStats';
 import { stateAfter } from '@sikka/contract/adStatus';
 import { adTitle } from '@sikka/contract/adTitle';
+import type { Reply } from '@sikka/contract/endpoint';
 import {
   myAdsEndpoints,
   type BulkAction,
@@ -8,7 +9,7 @@ import {
   type PriceUpdate,
   type StatusCounts,
 } from '@sikka/contract/myAds';
-import { isoTime, MINUTE } from '@sikka/contract/time';
+import { HOUR, isoTime, MINUTE } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
 import { changeOwnAds } from '../ads/changeOwnAds';
 import { getConfirmationDueAt } from '../ads/confirmationDueAt';
@@ -19,11 +20,13 @@ import { findSortKeys, getAdNum } from './sortKeys';
 
 // One reply can list 20,000 ads.
 const LIST_ALL_RATE = { limit: 30, windowMs: MINUTE };
+// Each request adds up to 100 rows of price history. This reprices the largest account three times.
+const REPRICE_RATE = { limit: 600, windowMs: HOUR };
 
 type MyAdRow = AdRow & MetricCounts;
 
 export function myAdsFeature(context: Context): Feature {
-  const { db, ads, cards } = context;
+  const { db, ads, cards, jobs } = context;
 
   function presentMyAd(row: MyAdRow): MyAd {
     const ownerFields = {
@@ -62,14 +65,16 @@ export function myAdsFeature(context: Context): Feature {
     return { ...page, statusCounts };
   }
 
-  function listAllAds({ user, query }: Call<typeof myAdsEndpoints.listAll>) {
+  async function listAllAds({ user, query }: Call<typeof myAdsEndpoints.listAll>) {
     const keys =
       findSortKeys(context, user.id, { ...query, sort: 'newest' }).get(query.status) ?? [];
-    const items = cards.rowsByNums(keys.map(getAdNum)).map(row => ({
-      id: row.id,
-      title: adTitle(cards.of(row), query.language),
-      priceAed: row.priceAed,
-    }));
+    const items: Reply<typeof myAdsEndpoints.listAll>['items'] = [];
+    await jobs.runForEach('list all ads of a seller', keys.map(getAdNum), num => {
+      const [row] = cards.rowsByNums([num]);
+      if (row?.sellerId !== user.id) return;
+      const { id, priceAed } = row;
+      items.push({ id, title: adTitle(cards.of(row), query.language), priceAed });
+    });
     return { items };
   }
 
@@ -95,10 +100,14 @@ export function myAdsFeature(context: Context): Feature {
       route(myAdsEndpoints.changeStatus, ({ user, body }) =>
         changeOwnAds(context, user.id, body.ids, ad => changeStatus(ad, body.action)),
       ),
-      route(myAdsEndpoints.reprice, ({ user, body: { prices } }) => {
-        const ids = prices.map(({ id }) => id);
-        return changeOwnAds(context, user.id, ids, ad => repriceAd(ad, prices));
-      }),
+      route(
+        myAdsEndpoints.reprice,
+        ({ user, body: { prices } }) => {
+          const ids = prices.map(({ id }) => id);
+          return changeOwnAds(context, user.id, ids, ad => repriceAd(ad, prices));
+        },
+        REPRICE_RATE,
+      ),
     ],
   };
 }

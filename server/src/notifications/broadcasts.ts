@@ -58,16 +58,23 @@ export function broadcastAds(context: Context, notify: Notify): Listener[] {
     return tellings[broadcast.audience](ad, broadcast);
   }
 
+  const deleteBroadcast = ({ num }: Broadcast) =>
+    db.run('DELETE FROM broadcasts WHERE num = ?', num);
+
+  function advanceBroadcast(broadcast: Broadcast, batch: Batch) {
+    for (const reached of notifyAudience(broadcast)) {
+      if (batch.hasTime()) continue;
+      db.run('UPDATE broadcasts SET reached = ? WHERE num = ?', reached, broadcast.num);
+      return;
+    }
+    deleteBroadcast(broadcast);
+  }
+
   /** Returns false if no broadcast is queued. */
   function advanceOldestBroadcast(batch: Batch) {
     const broadcast = db.get<Broadcast>('SELECT * FROM broadcasts ORDER BY num LIMIT 1');
     if (!broadcast) return false;
-    for (const reached of notifyAudience(broadcast)) {
-      if (batch.hasTime()) continue;
-      db.run('UPDATE broadcasts SET reached = ? WHERE num = ?', reached, broadcast.num);
-      return true;
-    }
-    db.run('DELETE FROM broadcasts WHERE num = ?', broadcast.num);
+    if (!jobs.tryItem(() => advanceBroadcast(broadcast, batch))) deleteBroadcast(broadcast);
     return true;
   }
 
@@ -87,6 +94,10 @@ export function broadcastAds(context: Context, notify: Notify): Listener[] {
     ad: AdRow,
     { fromAed = ad.priceAed, createdAt = now() } = {},
   ) {
+    // An alert fires once per ad, so pausing and resuming in a loop must not lengthen the queue.
+    if (audience === 'alerts' || audience === 'ratingAlerts') {
+      db.run('DELETE FROM broadcasts WHERE adId = ? AND audience = ?', ad.id, audience);
+    }
     db.run(
       'INSERT INTO broadcasts (audience, adId, fromAed, toAed, createdAt) VALUES (?, ?, ?, ?, ?)',
       [audience, ad.id, fromAed, ad.priceAed, createdAt],

@@ -57,13 +57,6 @@ export async function importRows(context: Context, sellerId: string, rows: Impor
   }
 
   const results: ImportResult[] = [];
-
-  function saveNextRow() {
-    const row = rows[results.length];
-    if (row) results.push(trySaveRow(row));
-    return results.length < rows.length;
-  }
-
-  await context.jobs.run({ name: 'import stock', runBatch: batch => batch.runSteps(saveNextRow) });
+  await context.jobs.runForEach('import stock', rows, row => results.push(trySaveRow(row)));
   return results;
 }

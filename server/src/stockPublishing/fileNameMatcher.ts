@@ -1,11 +1,13 @@
 import { foldText } from '@sikka/contract/text';
 import type { AdRow } from '../ads/adRow';
 
-export type CarIdentifiers = Pick<AdRow, 'id' | 'stockNumber' | 'vin'>;
+type CarIdentifiers = Pick<AdRow, 'id' | 'stockNumber' | 'vin'>;
 
 /** Showrooms shorten a VIN to its last 6 to 8 characters. */
 const VIN_SUFFIX_LENGTHS = [6, 7, 8];
 const MAX_WORDS_PER_IDENTIFIER = 5;
+/** Comparing a name's matches takes quadratic time. */
+const MAX_WORDS_PER_NAME = 50;
 
 const EXTENSION = /\.[a-z]{3,4}$/i;
 const SHORT_NUMBER = /^\d{1,2}$/;
@@ -33,17 +35,17 @@ const isInside = (inner: Match, outer: Match) =>
 /** Whether the match is the photo's position, as in "Camry (2)" or "104_002". */
 const isPosition = ({ key, start }: Match) => start > 0 && SHORT_NUMBER.test(key);
 
-/** Returns a function that maps a file name to the id of the only car that it names, or to null. */
-export function createFileNameMatcher(cars: CarIdentifiers[]) {
-  const idsByKey = new Map<string, string[]>();
-  for (const { id, stockNumber, vin } of cars) {
+export function createFileNameMatcher() {
+  /** Null for a key that several cars share. */
+  const idsByKey = new Map<string, string | null>();
+
+  function addCar({ id, stockNumber, vin }: CarIdentifiers) {
     const vinSuffixes = VIN_SUFFIX_LENGTHS.map(length => vin?.slice(-length));
     for (const identifier of [stockNumber, vin, ...vinSuffixes]) {
       if (!identifier) continue;
       const key = toKey(splitWords(identifier));
-      const ids = idsByKey.get(key) ?? [];
-      ids.push(id);
-      idsByKey.set(key, ids);
+      const isShared = idsByKey.has(key) && idsByKey.get(key) !== id;
+      idsByKey.set(key, isShared ? null : id);
     }
   }
 
@@ -59,13 +61,16 @@ export function createFileNameMatcher(cars: CarIdentifiers[]) {
     return matches.filter(match => !matches.some(other => isInside(match, other)));
   }
 
-  return function matchFileName(fileName: string) {
+  /** Returns the id of the only added car that `fileName` names, or null. */
+  function matchFileName(fileName: string) {
     const words = splitWords(fileName.replace(EXTENSION, '').replace(GENERATED_NAME, ' '));
-    const matches = findMatches(words);
+    const matches = findMatches(words.slice(0, MAX_WORDS_PER_NAME));
 
     const [id, ...otherIds] = new Set(
-      matches.filter(match => !isPosition(match)).flatMap(({ key }) => idsByKey.get(key) ?? []),
+      matches.filter(match => !isPosition(match)).map(({ key }) => idsByKey.get(key)),
     );
     return id && otherIds.length === 0 ? id : null;
-  };
+  }
+
+  return { addCar, matchFileName };
 }

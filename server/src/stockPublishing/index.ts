@@ -1,6 +1,8 @@
 import { publishProblems } from '@sikka/contract/adFields';
+import type { AdStatus } from '@sikka/contract/adStatus';
 import {
   stockPublishingEndpoints as endpoints,
+  type DraftGroup,
   type StockCar,
 } from '@sikka/contract/stockPublishing';
 import type { AdRow } from '../ads/adRow';
@@ -8,18 +10,12 @@ import { changeOwnAds } from '../ads/changeOwnAds';
 import type { Context, Feature } from '../feature';
 import { pageOf } from '../http/paging';
 import { route, type Call } from '../http/route';
-import { createFileNameMatcher, type CarIdentifiers } from './fileNameMatcher';
-
-/** An empty car with one photo lacks exactly the required fields. */
-const REQUIRED_COLUMNS = Object.keys(publishProblems({ kind: 'car' }, 1));
-const IS_COMPLETE = ['photoCount > 0', ...REQUIRED_COLUMNS.map(name => `${name} IS NOT NULL`)].join(
-  ' AND ',
-);
+import { createFileNameMatcher } from './fileNameMatcher';
 
 const listMissingFields = (ad: AdRow) => Object.keys(publishProblems(ad, ad.photoCount));
 
 export function stockPublishingFeature(context: Context): Feature {
-  const { db, ads, cards } = context;
+  const { db, ads, cards, jobs } = context;
 
   const presentCar = (ad: AdRow): StockCar => ({
     ...cards.ofCar(ad),
@@ -29,27 +25,40 @@ export function stockPublishingFeature(context: Context): Feature {
 
   const findAds = (ids: string[]) => ids.flatMap(id => ads.find(id) ?? []);
 
-  function matchPhotos({ user, body }: Call<typeof endpoints.matchPhotos>) {
-    const unsoldCars = db.all<CarIdentifiers>(
-      `SELECT id, stockNumber, vin FROM ads
-       WHERE sellerId = ? AND status IN ('draft', 'active', 'paused') AND kind = 'car'`,
-      user.id,
+  /** Visits the newest first. A seller can have 20,000, so other requests are served meanwhile. */
+  function forEachCar(sellerId: string, statuses: AdStatus[], visitCar: (ad: AdRow) => void) {
+    const nums = db.column<number>(
+      `SELECT num FROM ads INDEXED BY ads_for_owner_search
+       WHERE sellerId = ? AND status IN (SELECT value FROM json_each(?)) AND kind = 'car'
+       ORDER BY num DESC`,
+      [sellerId, JSON.stringify(statuses)],
     );
-    const adIds = body.fileNames.map(createFileNameMatcher(unsoldCars));
+    return jobs.runForEach('read the cars of a seller', nums, num => {
+      const ad = db.get<AdRow>('SELECT * FROM ads WHERE num = ?', num);
+      if (ad?.sellerId === sellerId) visitCar(ad);
+    });
+  }
+
+  async function matchPhotos({ user, body }: Call<typeof endpoints.matchPhotos>) {
+    const matcher = createFileNameMatcher();
+    await forEachCar(user.id, ['draft', 'active', 'paused'], matcher.addCar);
+    const adIds: (string | null)[] = [];
+    await jobs.runForEach('match file names', body.fileNames, fileName =>
+      adIds.push(matcher.matchFileName(fileName)),
+    );
     const matchedIds = [...new Set(adIds)].filter(id => id !== null);
     return { adIds, cars: findAds(matchedIds).map(presentCar) };
   }
 
-  function checkDrafts({ user, query }: Call<typeof endpoints.checkDrafts>) {
-    const drafts = db.all<{ num: number; id: string; isComplete: 0 | 1 }>(
-      `SELECT num, id, ${IS_COMPLETE} AS isComplete FROM ads
-       WHERE sellerId = ? AND status = 'draft' AND kind = 'car' ORDER BY num DESC`,
-      user.id,
-    );
-    const groups = {
-      complete: drafts.filter(draft => draft.isComplete),
-      incomplete: drafts.filter(draft => !draft.isComplete),
+  async function checkDrafts({ user, query }: Call<typeof endpoints.checkDrafts>) {
+    const groups: Record<DraftGroup, Pick<AdRow, 'num' | 'id'>[]> = {
+      complete: [],
+      incomplete: [],
     };
+    await forEachCar(user.id, ['draft'], ad => {
+      const groupName = listMissingFields(ad).length === 0 ? 'complete' : 'incomplete';
+      groups[groupName].push({ num: ad.num, id: ad.id });
+    });
     const group = groups[query.group];
     const page = pageOf(query, {
       total: group.length,

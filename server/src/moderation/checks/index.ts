@@ -27,7 +27,7 @@ export function startChecks(context: Context) {
       const photos = await matchPhotos(context, next.adId);
       db.transaction(() => {
         db.run('DELETE FROM ad_check_queue WHERE num = ?', next.num);
-        checkAd(context, hiddenItems, next.adId, photos);
+        jobs.tryItem(() => checkAd(context, hiddenItems, next.adId, photos));
       });
       return true;
     },
@@ -46,7 +46,7 @@ export function startChecks(context: Context) {
       db.transaction(() => {
         const ad = ads.find(next.targetId);
         const user = users.find(next.targetId);
-        if (ad) hiddenItems.addAd(ad);
+        if (ad) jobs.tryItem(() => hiddenItems.addAd(ad));
         if (user) hiddenItems.addUser(user);
         db.run('DELETE FROM hashing_backlog WHERE num = ?', next.num);
       });
@@ -73,7 +73,8 @@ export function startChecks(context: Context) {
     onEvent('reviewCreated', ({ sellerId }) => checkReviews(context, sellerId)),
     onEvent('userChanged', ({ before, after }) => {
       if (after.hiddenReason === null) hiddenItems.remove(after.id);
-      else hiddenItems.addUser(after);
+      // A number that is set after the hiding may be another user's.
+      else if (before.hiddenReason === null) hiddenItems.addUser(after);
       updateCheckedName(context, after);
       if (before.displayName !== after.displayName || !isOnboarded(before))
         checkName(context, after);

@@ -21,9 +21,11 @@ function createValuerForAd(context: Context, adNum: number) {
   return createCarValuer(context, names);
 }
 
-function rateCar({ ads }: Context, valuer: CarValuer, car: CarPrice) {
-  const { range } = valuer.valueFromComparables(car, car.mailbox).estimate;
-  ads.setPriceRating(car.adNum, range && ratePrice(car.priceAed, range));
+function rateCar({ ads, jobs }: Context, valuer: CarValuer, car: CarPrice) {
+  jobs.tryItem(() => {
+    const { range } = valuer.valueFromComparables(car, car.mailbox).estimate;
+    ads.setPriceRating(car.adNum, range && ratePrice(car.priceAed, range));
+  });
 }
 
 /** Sellers take turns, so one ad never waits for the whole of a trader's import. */

@@ -1,0 +1,1 @@
+CREATE INDEX broadcasts_by_ad ON broadcasts (adId);
