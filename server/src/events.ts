@@ -26,8 +26,8 @@ export interface Events {
   /** A favourite was added (`delta` 1) or removed (-1). `createdAt` is when it was added. */
   favouriteChanged: { adId: string; createdAt: number; delta: 1 | -1 };
   userChanged: { before: UserRow; after: UserRow };
-  /** These active ads may have entered or left the view `flagged_ads`. */
-  adFlagsChanged: { ads: AdRow[] };
+  /** This ad, or this user's ads, may have entered or left the view `flagged_ads`. */
+  adFlagsChanged: { targetId: string };
   accountCreated: { user: UserRow };
   /** `user` is the row as it was. The erasure of their data follows, and can take a while. */
   accountDeleted: { user: UserRow };

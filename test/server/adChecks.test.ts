@@ -4,7 +4,7 @@ import { DAY } from '@sikka/contract/time';
 import sharp from 'sharp';
 import { onEvent } from '../../server/src/core/events';
 import { findPaymentRequest } from '../../server/src/moderation/checks/paymentRequest';
-import { publishCar, publishPlate } from '../support/ads';
+import { aPlate, publishCar, publishPlate } from '../support/ads';
 import { attachPhotos, createDistinctPhoto } from '../support/photos';
 import { createCarMarket } from '../support/prices';
 import { openReleaseFixture } from '../support/releaseFixture';
@@ -234,8 +234,9 @@ test('an ad is in flagged_ads while its automatic case is open', async () => {
   const { number } = await publishPlate(server.member());
   const flaggedStates = [];
   server.events.listen(
-    onEvent('adFlagsChanged', ({ ads: [ad] }) => {
-      if (ad.number !== number) return;
+    onEvent('adFlagsChanged', ({ targetId }) => {
+      const ad = server.ads.find(targetId);
+      if (ad?.number !== number) return;
       flaggedStates.push(
         server.db.number('SELECT count(*) FROM flagged_ads WHERE num = ?', ad.num),
       );
@@ -265,4 +266,35 @@ test('a deleted hidden ad’s hashes are erased after a year', async () => {
   await server.jobs.runAll();
   expect(server.db.all('SELECT * FROM photo_hashes WHERE adId = ?', ad.id)).toEqual([]);
   expect(server.db.all('SELECT * FROM hidden_identifiers')).toEqual([]);
+});
+
+test.each([
+  ['hides', '61001', false],
+  ['shows', '61002', true],
+])('a hidden plate is recognised when its copy %s the code', async (_, number, hideCode) => {
+  const seller = server.member();
+  await hideAndDelete(seller, await publishPlate(seller, { number, hideCode }));
+  const copy = await publishPlate(seller, { number, hideCode: !hideCode });
+  expect(await listFlags(copy)).toMatchObject([{ reason: 'hiddenMatch' }]);
+});
+
+test('a hidden user cannot implicate another seller’s phone number', async () => {
+  const phone = '+971509990001';
+  const hiddenUser = server.member();
+  await moderator.hide(hiddenUser);
+  await hiddenUser.call(accountEndpoints.update, { phone });
+  expect(await listFlags(await publishPlate(server.member({ phone })))).toEqual([]);
+});
+
+test('one seller has at most 50 open automatic cases for one reason', async () => {
+  const { db, ads, jobs } = server;
+  const seller = server.member();
+  db.transaction(() => {
+    for (let amount = 100; amount < 160; amount++) {
+      const description = `Send a deposit of ${amount} to reserve it.`;
+      ads.act(ads.create(seller.id, aPlate({ description })), 'publish');
+    }
+  });
+  await jobs.runAll();
+  expect(db.number('SELECT count(*) FROM cases WHERE ownerId = ?', seller.id)).toBe(50);
 });

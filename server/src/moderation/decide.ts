@@ -2,7 +2,6 @@ import type { CaseTarget, Verdict } from '@sikka/contract/moderation';
 import { Refusal } from '../core/errors';
 import type { Context } from '../feature';
 import { findCase, isParty, saveCase, type CaseRow } from './cases';
-import { emitAdFlagsChanged } from './flags';
 import type { Hiding } from './hiding';
 
 interface Decision {
@@ -54,7 +53,7 @@ function closeCase(context: Context, row: CaseRow, { verdict, reason, moderatorI
      RETURNING flagKey`,
     [status, now(), row.targetId],
   );
-  if (flagKeys.some(Boolean)) emitAdFlagsChanged(context, row.targetId);
+  if (flagKeys.some(Boolean)) context.events.emit('adFlagsChanged', { targetId: row.targetId });
 }
 
 export function createDecider(context: Context, hiding: Hiding) {

@@ -1,5 +1,4 @@
 import type { FlagReason } from '@sikka/contract/moderation';
-import type { AdRow } from '../ads/adRow';
 import { hashToken } from '../core/secrets';
 import type { Context } from '../feature';
 import { fileReport, type Filing } from './reports';
@@ -7,6 +6,8 @@ import { subjectOf } from './subjects';
 
 /** A trader can have the same sentence or picture in thousands of ads. */
 const MAX_OPEN_REPEATS = 10;
+/** Each edit can give a new finding, so without this one account could fill the queue and the disk. */
+const MAX_OPEN_REPORTS_PER_REASON = 50;
 
 interface Flag extends Pick<Filing, 'targetType' | 'targetId' | 'twinId' | 'evidence'> {
   reason: FlagReason;
@@ -14,13 +15,17 @@ interface Flag extends Pick<Filing, 'targetType' | 'targetId' | 'twinId' | 'evid
   findingKey: string;
 }
 
-/** Call it when an automatic report on an ad or a user opens or closes. */
-export function emitAdFlagsChanged({ db, events }: Context, targetId: string) {
-  const ads = db.all<AdRow>(
-    `SELECT * FROM ads WHERE (id = :targetId OR sellerId = :targetId) AND +status = 'active'`,
-    { targetId },
+/** Returns false, and files nothing, if the target's owner is at the limit for this reason. */
+export function fileAutomaticReport(context: Context, ownerId: string, filing: Filing) {
+  // Reports without a `flagKey` count apart, because they must not affect whether a flag is raised.
+  const openCount = context.db.number(
+    `SELECT count(*) FROM cases CROSS JOIN reports USING (targetId)
+     WHERE ownerId = ? AND reports.status = 'open' AND reason = ? AND (flagKey IS NULL) = ?`,
+    [ownerId, filing.reason, Number(!filing.flagKey)],
   );
-  if (ads.length > 0) events.emit('adFlagsChanged', { ads });
+  if (openCount >= MAX_OPEN_REPORTS_PER_REASON) return false;
+  fileReport(context, filing);
+  return true;
 }
 
 /**
@@ -38,6 +43,7 @@ export function raiseFlag(context: Context, { findingKey, ...flag }: Flag) {
     { flagKey, targetId: flag.targetId },
   );
   if (isRedundant) return;
-  fileReport(context, { ...flag, flagKey });
-  emitAdFlagsChanged(context, flag.targetId);
+  if (fileAutomaticReport(context, subject.ownerId, { ...flag, flagKey })) {
+    context.events.emit('adFlagsChanged', { targetId: flag.targetId });
+  }
 }

@@ -93,7 +93,7 @@ export function pricesFeature(context: Context): Feature {
           if (after) recordPrice(context, after);
         }
       }),
-      onEvent('adFlagsChanged', event => syncFlags(db, event.ads)),
+      onEvent('adFlagsChanged', event => syncFlags(db, event.targetId)),
     ],
   };
 }

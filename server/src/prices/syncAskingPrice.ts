@@ -19,31 +19,26 @@ function getActiveListing(ad: AdRow | undefined) {
 
 type Listing = NonNullable<ReturnType<typeof getActiveListing>>;
 
-const IS_FLAGGED_SQL = 'EXISTS (SELECT 1 FROM flagged_ads WHERE num = :adNum)';
+const getSegmentKey = (subject: Listing['subject']) =>
+  subject.kind === 'car'
+    ? getCarSegmentKey(getModelKey(subject), subject.year)
+    : getPlateSegmentKey(subject);
 
 function insertListing(db: Db, { subject, ...askingPrice }: Listing, needsRating: boolean) {
-  const columns =
-    subject.kind === 'car'
-      ? {
-          ...getCarAttributes(subject, askingPrice.variantName),
-          segmentKey: getCarSegmentKey(getModelKey(subject), subject.year),
-        }
-      : { ...NO_CAR_ATTRIBUTES, segmentKey: getPlateSegmentKey(subject) };
+  const columns = {
+    ...(subject.kind === 'car'
+      ? getCarAttributes(subject, askingPrice.variantName)
+      : NO_CAR_ATTRIBUTES),
+    segmentKey: getSegmentKey(subject),
+  };
   db.run(
     `INSERT INTO asking_prices (adNum, segmentKey, sellerId, priceAed, mailbox, isFlagged,
        year, mileageKm, regionalSpecs, trimKey, variantName, generationId, needsRating)
      VALUES (:adNum, :segmentKey, :sellerId, :priceAed,
-       (SELECT mailbox FROM users WHERE id = :sellerId), ${IS_FLAGGED_SQL},
+       (SELECT mailbox FROM users WHERE id = :sellerId),
+       EXISTS (SELECT 1 FROM flagged_ads WHERE num = :adNum),
        :year, :mileageKm, :regionalSpecs, :trimKey, :variantName, :generationId, :needsRating)`,
     { ...askingPrice, ...columns, needsRating: Number(needsRating && subject.kind === 'car') },
-  );
-}
-
-function enqueueAffectedSegments(db: Db, listings: (Listing | undefined)[]) {
-  const subjects = listings.map(listing => listing?.subject);
-  enqueueRatingJobs(
-    db,
-    subjects.filter(subject => subject?.kind === 'car'),
   );
 }
 
@@ -64,20 +59,21 @@ export function syncAskingPrices({ db, ads }: Context, changes: AdChange[]) {
     if (previous && (isEdit || !current)) ads.setPriceRating(previous.adNum, null);
     if (current) insertListing(db, current, isEdit || !previous);
   }
-  enqueueAffectedSegments(
-    db,
-    changedListings.flatMap(({ previous, current }) => [current, previous]),
-  );
+  const segmentKeys = changedListings
+    .flatMap(({ previous, current }) => [current, previous])
+    .flatMap(listing => (listing ? getSegmentKey(listing.subject) : []));
+  enqueueRatingJobs(db, segmentKeys);
 }
 
-/** Copies from `flagged_ads` whether each of `ads` is flagged. */
-export function syncFlags(db: Db, ads: AdRow[]) {
-  for (const ad of ads) {
-    const { changes } = db.run(
-      `UPDATE asking_prices SET isFlagged = NOT isFlagged
-       WHERE adNum = :adNum AND isFlagged != ${IS_FLAGGED_SQL}`,
-      { adNum: ad.num },
-    );
-    if (changes > 0) enqueueAffectedSegments(db, [getActiveListing(ad)]);
-  }
+/** Copies from `flagged_ads` whether an ad, or each ad of a seller, is flagged. */
+export function syncFlags(db: Db, targetId: string) {
+  const segmentKeys = db.column<string>(
+    `UPDATE asking_prices SET isFlagged = NOT isFlagged
+     WHERE adNum IN (SELECT num FROM ads WHERE id = :targetId
+                     UNION ALL SELECT num FROM ads WHERE sellerId = :targetId AND status = 'active')
+       AND isFlagged != EXISTS (SELECT 1 FROM flagged_ads WHERE num = adNum)
+     RETURNING segmentKey`,
+    { targetId },
+  );
+  enqueueRatingJobs(db, segmentKeys);
 }

@@ -1,8 +1,7 @@
 import type { UserRow } from '../../accounts/userRow';
 import type { AdRow } from '../../ads/adRow';
 import type { Context } from '../../feature';
-import { raiseFlag } from '../flags';
-import { fileReport } from '../reports';
+import { fileAutomaticReport, raiseFlag } from '../flags';
 import { isNewAccount } from '../risk';
 import { checkPhotos } from './checkPhotos';
 import type { HiddenItems } from './hiddenItems';
@@ -29,7 +28,7 @@ export function checkDuplicate(context: Context, ad: AdRow) {
   const report = { targetType: 'ad', targetId: ad.id, reason: 'duplicate', twinId } as const;
   // A flag removes the ad from public price guides, which would confirm a guess at a hidden code.
   if (publicTwinId) raiseFlag(context, { ...report, findingKey: twinId });
-  else fileReport(context, report);
+  else fileAutomaticReport(context, ad.sellerId, report);
 }
 
 function checkDescription(context: Context, ad: AdRow) {

@@ -2,7 +2,7 @@ import { greatest, groups } from 'd3-array';
 import type { UserRow } from '../../accounts/userRow';
 import type { AdRow } from '../../ads/adRow';
 import type { Context } from '../../feature';
-import { emitAdFlagsChanged, raiseFlag } from '../flags';
+import { raiseFlag } from '../flags';
 import type { IndexedPhoto, MatchedPhoto } from './photoIndex';
 
 /** A picture in the visible ads of this many mailboxes is a brochure shot or a placeholder. */
@@ -47,7 +47,7 @@ function withdrawCases(context: Context, uploads: IndexedPhoto[]) {
       mediaKeys: JSON.stringify(uploads.map(upload => upload.mediaKey)),
     },
   );
-  for (const adId of adIds) emitAdFlagsChanged(context, adId);
+  for (const targetId of adIds) context.events.emit('adFlagsChanged', { targetId });
 }
 
 /** Flags an ad whose photos are from another seller's. Returns those that are from hidden ads. */

@@ -1,5 +1,6 @@
 import { adTitle } from '@sikka/contract/adTitle';
 import type { MatchKind } from '@sikka/contract/moderation';
+import { HIDDEN_CODE } from '@sikka/contract/plates';
 import { HIDDEN_ITEM_DAYS } from '@sikka/contract/reports';
 import { plainDigits } from '@sikka/contract/text';
 import { DAY, HOUR, isoTime } from '@sikka/contract/time';
@@ -33,11 +34,24 @@ const listPhones = (...texts: (string | null)[]): Identifier[] =>
     value: number.replace(/\D/g, ''),
   }));
 
-function listIdentifiers(ad: AdRow, sellerPhone: string | null): Identifier[] {
+// If either plate hides its code, the two match whatever their codes are. A flag is observable, so
+// comparing the actual codes would confirm a guess.
+const ANY_CODE = '*';
+const listStoredCodes = (ad: AdRow) => [ad.code, ANY_CODE];
+const listLookupCodes = (ad: AdRow) => (ad.hideCode ? [ANY_CODE] : [ad.code, HIDDEN_CODE]);
+
+function listIdentifiers(
+  ad: AdRow,
+  codes: AdRow['code'][],
+  sellerPhone: string | null,
+): Identifier[] {
   const phones = listPhones(ad.description, sellerPhone);
   if (ad.kind === 'plate') {
-    const value = [ad.emirate, ad.plateType, ad.code, ad.number].join(' ');
-    return [{ kind: 'plate', value }, ...phones];
+    const plates = codes.map((code): Identifier => ({
+      kind: 'plate',
+      value: [ad.emirate, ad.plateType, code, ad.number].join(' '),
+    }));
+    return [...plates, ...phones];
   }
   return ad.vin ? [{ kind: 'vin', value: ad.vin }, ...phones] : phones;
 }
@@ -93,7 +107,7 @@ export function createHiddenItems(context: Context) {
       const title = adTitle(context.cards.of(ad), 'en');
       addItem(
         { id, adTitle: title, ownerId, exemptSellerId, reason },
-        listIdentifiers(ad, shownPhone),
+        listIdentifiers(ad, listStoredCodes(ad), shownPhone),
       );
     },
 
@@ -108,7 +122,7 @@ export function createHiddenItems(context: Context) {
     checkAd(ad: AdRow, seller: UserRow, photoCopies: PhotoCopy[]) {
       const matches = [
         ...photoCopies.map(copy => ({ kind: 'photo' as const, itemNum: copy.hiddenItemNum })),
-        ...listIdentifiers(ad, seller.phone).map(identifier => ({
+        ...listIdentifiers(ad, listLookupCodes(ad), seller.phone).map(identifier => ({
           kind: identifier.kind,
           itemNum: findItemNum(identifier, seller.id),
         })),

@@ -1,11 +1,10 @@
 import type { Db } from '../../core/db';
 import {
-  getModelKey,
   getModelKeyOfSegment,
+  getYearOfSegment,
   listNearbyYears,
   MAX_RATING_YEAR_DISTANCE,
   type CarPrice,
-  type ModelNames,
 } from './segments';
 
 function enqueueSegments(db: Db, segments: { modelKey: string; year: number }[]) {
@@ -16,11 +15,13 @@ function enqueueSegments(db: Db, segments: { modelKey: string; year: number }[])
   );
 }
 
-/** Queues every segment whose ratings can depend on one of `cars`. */
-export function enqueueRatingJobs(db: Db, cars: (ModelNames & { year: number })[]) {
-  const segments = cars.flatMap(car => {
-    const modelKey = getModelKey(car);
-    return listNearbyYears(car.year, MAX_RATING_YEAR_DISTANCE).map(year => ({ modelKey, year }));
+/** Queues every car segment whose ratings can depend on an ad in one of `segmentKeys`. */
+export function enqueueRatingJobs(db: Db, segmentKeys: string[]) {
+  const carSegmentKeys = [...new Set(segmentKeys)].filter(key => key.startsWith('car/'));
+  const segments = carSegmentKeys.flatMap(key => {
+    const modelKey = getModelKeyOfSegment(key);
+    const years = listNearbyYears(getYearOfSegment(key), MAX_RATING_YEAR_DISTANCE);
+    return years.map(year => ({ modelKey, year }));
   });
   if (segments.length > 0) enqueueSegments(db, segments);
 }

@@ -39,6 +39,8 @@ export const getCarSegmentKey = (modelKey: string, year: number) => `car/${model
 export const getModelKeyOfSegment = (segmentKey: string) =>
   segmentKey.split('/').slice(1, -1).join('/');
 
+export const getYearOfSegment = (segmentKey: string) => Number(segmentKey.split('/').at(-1));
+
 /** `year` and the years within `maxDistance` of it, nearest first. */
 export function listNearbyYears(year: number, maxDistance: number) {
   const years = [year];
