@@ -173,3 +173,17 @@ test('an unchanged row confirms its ad without editing it', async () => {
   expect(confirmedAt).toBeGreaterThanOrEqual(publishedAt);
   expect(updatedAt).toBe(1);
 });
+
+test('a sheet resumes an ad that was paused as unconfirmed', async () => {
+  server.ads.markReminded(ad.id);
+  server.ads.pauseUnconfirmed(server.ads.find(ad.id));
+  await importSheet(seller, 'Stock no,Make,Model\nA1,Toyota,Camry');
+  expect(listStatuses()).toEqual(['active']);
+});
+
+test('a sheet does not resume an ad that its seller paused', async () => {
+  server.ads.markReminded(ad.id);
+  await seller.call(adEndpoints.pause, { id: ad.id });
+  await importSheet(seller, 'Stock no,Make,Model\nA1,Toyota,Camry');
+  expect(listStatuses()).toEqual(['paused']);
+});

@@ -92,7 +92,9 @@ function planUpdate(catalogue: Catalogue, row: ParsedRow, existingAd: AdRow): Pr
   // An unchanged description would be most of a large export's preview.
   if (!changes.some(change => change.field === 'description')) delete ad.description;
 
-  const action = row.status && STATUS_ACTIONS[row.status];
+  // The sheet is the confirmation that an automatically paused ad lacked.
+  const defaultAction = existingAd.remindedAt === null ? undefined : 'resume';
+  const action = (row.status && STATUS_ACTIONS[row.status]) ?? defaultAction;
   const statusAction = action && allows(existingAd.status, action) ? action : undefined;
   return {
     line: row.line,
