@@ -1,10 +1,12 @@
 import { adEndpoints } from '@sikka/contract/ads';
+import { adStatsEndpoints } from '@sikka/contract/adStats';
 import { chatEndpoints } from '@sikka/contract/chat';
 import { notificationEndpoints } from '@sikka/contract/notifications';
 import { offerEndpoints, OFFERS_PER_BUYER } from '@sikka/contract/proposals';
+import { reviewEndpoints } from '@sikka/contract/reviews';
 import { shareEndpoints } from '@sikka/contract/share';
 import { DAY, MINUTE } from '@sikka/contract/time';
-import { publishCar } from '../support/ads';
+import { publishCar, publishPlate } from '../support/ads';
 import { say } from '../support/chat';
 import {
   addBuyer,
@@ -14,7 +16,7 @@ import {
   startReservedDeal,
 } from '../support/deals';
 import { serverForFile } from '../support/server';
-import { newModerator } from '../support/trust';
+import { createAlias, newModerator } from '../support/trust';
 
 const server = await serverForFile();
 const moderator = newModerator(server);
@@ -249,5 +251,52 @@ test.each([true, false, null])('hasLoan: %s survives an edit of another field', 
   const { id } = await publishCar(seller, { hasLoan });
   expect(await seller.call(adEndpoints.update, { id, priceAed: 50_000 })).toMatchObject({
     hasLoan,
+  });
+});
+
+test('an alias of a buyer’s mailbox gets no further offers', async () => {
+  const { ad, buyer, chat } = await startDeal(server);
+  for (let count = 0; count < OFFERS_PER_BUYER; count++) await makeOffer(buyer, chat);
+  const alias = createAlias(server, buyer);
+  const aliasChat = await alias.call(chatEndpoints.start, { adId: ad.id });
+  const refusal = await alias.refusal(offerEndpoints.create, createOfferInput(aliasChat, 8000));
+  expect(refusal.code).toBe('tooManyOffers');
+});
+
+test('repeated releases give a waiting buyer one unread notification', async () => {
+  const { ad, seller, buyer, chat } = await startDeal(server);
+  const waiting = await addBuyer(server, ad);
+  for (let count = 0; count < 3; count++) {
+    const offer = await buyer.call(accept, await makeOffer(seller, chat));
+    await buyer.call(withdraw, offer);
+  }
+  expect(await listNotifications(waiting.buyer)).toMatchObject([{ kind: 'availableAgain' }]);
+});
+
+test('deleting a sold ad leaves its offer accepted', async () => {
+  const { ad, seller, buyer, offer } = await startReservedDeal(server);
+  await seller.call(adEndpoints.sold, { id: ad.id });
+  await seller.call(adEndpoints.remove, { id: ad.id });
+  expect(await getStatus(buyer, offer)).toBe('accepted');
+});
+
+describe('a chat that starts with an offer below the minimum', () => {
+  let seller, buyer, ad, chat;
+  beforeEach(async () => {
+    [seller, buyer] = [server.member(), server.member()];
+    ad = await publishPlate(seller, { minOfferAed: 8000 });
+    chat = await buyer.call(chatEndpoints.start, { adId: ad.id });
+    await makeOffer(buyer, chat, 1000);
+  });
+
+  test('counts as one lead once the buyer writes', async () => {
+    await say(server, buyer, chat, 'What is your best price?');
+    await say(server, buyer, chat, 'I can pay today.');
+    expect((await seller.call(adStatsEndpoints.ad, ad)).totals.chats).toBe(1);
+  });
+
+  test('does not mark a review as unanswered', async () => {
+    const review = await buyer.call(reviewEndpoints.create, { id: seller.id, stars: 1 });
+    expect(review.chatUnanswered).toBe(false);
   });
 });

@@ -190,7 +190,22 @@ describe('listing again', () => {
     expect(second).toMatchObject({ id: first.id, media: [{ mediaKey: first.media[0].mediaKey }] });
   });
 
+  test('gives a new draft after the previous copy was sold too', async () => {
+    const soldAd = await markSold();
+    const { id } = await relistAd(soldAd);
+    await seller.call(adEndpoints.publish, { id });
+    await seller.call(adEndpoints.sold, { id });
+    expect((await relistAd(soldAd)).status).toBe('draft');
+  });
+
   test('an active ad is rejected', async () => {
     expect(await seller.refusal(saleEndpoints.relist, ad)).toMatchObject({ code: 'wrongStatus' });
   });
+});
+
+test('a review that is deleted and written again stores one notification', async () => {
+  await buyer.call(reviewEndpoints.remove, await postReview());
+  await postReview();
+  const sql = `SELECT count(*) FROM notifications WHERE userId = ? AND notice ->> 'kind' = 'review'`;
+  expect(server.db.number(sql, seller.id)).toBe(1);
 });

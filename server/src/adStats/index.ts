@@ -1,4 +1,5 @@
 import { adStatsEndpoints } from '@sikka/contract/adStats';
+import { OFFERS_PER_BUYER } from '@sikka/contract/proposals';
 import { dubaiDay, SECOND } from '@sikka/contract/time';
 import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
@@ -17,6 +18,15 @@ export function adStatsFeature(context: Context): Feature {
   const { db, ads, jobs, now, users } = context;
   const counters = createCounters(context);
   const viewBuffer = createViewBuffer(context, counters);
+
+  /** An offer that is declined automatically takes a `seq`, but emits no `messageSent`. */
+  const isFirstSentMessage = (conversationId: string, seq: number) =>
+    seq <= OFFERS_PER_BUYER + 1 &&
+    !db.get(
+      `SELECT 1 FROM messages
+       WHERE conversationId = ? AND seq < ? AND proposalEvent IS NOT 'autoDeclined'`,
+      [conversationId, seq],
+    );
 
   const scheduleFlush = jobs.schedule({
     name: 'save ad statistics',
@@ -67,7 +77,7 @@ export function adStatsFeature(context: Context): Feature {
       }),
 
       onEvent('messageSent', ({ conversationId, seq }) => {
-        if (seq !== 1) return;
+        if (!isFirstSentMessage(conversationId, seq)) return;
         const ad = db.get<CountedAd>(
           'SELECT num, sellerId FROM ads WHERE id = (SELECT adId FROM conversations WHERE id = ?)',
           conversationId,

@@ -64,6 +64,8 @@ export function chatFeature(context: Context): Feature {
       onEvent('adsChanged', ({ changes }) => {
         for (const { before, after } of changes) {
           if (!before?.publishedAt || before.status === after?.status) continue;
+          // The accepted offer outlives a sold ad, as its sale does.
+          if (before.status === 'sold' && !after) continue;
           if (after?.status === 'sold') transitions.closeForSoldAd(before.id);
           else if (!after || after.status === 'hidden') transitions.closeForRemovedAd(before.id);
         }

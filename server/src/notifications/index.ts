@@ -61,9 +61,16 @@ export function notificationsFeature(context: Context): Feature {
       onEvent('viewingDue', ({ userId, conversationId, adId, startsAt }) =>
         notify(userId, { kind: 'viewingReminder', adId, chatId: conversationId, startsAt }),
       ),
-      onEvent('reservationReleased', ({ userId, conversationId, adId }) =>
-        notify(userId, { kind: 'availableAgain', adId, chatId: conversationId }),
-      ),
+      onEvent('reservationReleased', ({ userId, conversationId, adId }) => {
+        // Two accounts can reserve and release an ad without limit.
+        const hasUnreadNotice = db.get(
+          `SELECT 1 FROM notifications
+           WHERE userId = ? AND adId = ? AND notice ->> 'kind' = 'availableAgain' AND NOT isRead`,
+          [userId, adId],
+        );
+        if (hasUnreadNotice) return;
+        notify(userId, { kind: 'availableAgain', adId, chatId: conversationId });
+      }),
       onEvent('partnerHidden', ({ userId, partnerId, conversationId }) =>
         notify(userId, { kind: 'partnerHidden', senderId: partnerId, chatId: conversationId }),
       ),

@@ -23,8 +23,14 @@ export function announceReviews(context: Context, notify: Notify): Listener[] {
         notify(buyerId, { kind: 'reviewInvitation', adId: ad.id, senderId: ad.sellerId });
       }
     }),
-    onEvent('reviewCreated', ({ reviewId, authorId, sellerId }) =>
-      notify(sellerId, { kind: 'review', reviewId, senderId: authorId }),
-    ),
+    onEvent('reviewCreated', ({ reviewId, authorId, sellerId }) => {
+      // The notifications of the author's deleted reviews would still evict others from the inbox.
+      db.run(
+        `DELETE FROM notifications
+         WHERE userId = ? AND +senderId = ? AND notice ->> 'kind' = 'review'`,
+        [sellerId, authorId],
+      );
+      notify(sellerId, { kind: 'review', reviewId, senderId: authorId });
+    }),
   ];
 }

@@ -15,13 +15,18 @@ function getPurchaseStatus(db: Db, review: ReviewRow): Review['purchase'] {
   return review.purchaseAnswer ?? 'unanswered';
 }
 
-// Each unary plus keeps SQLite off the seller's index, which is large for a trader.
-const hasSellerAnsweredChat = (db: Db, review: ReviewRow) =>
-  !!db.get(
-    `SELECT 1 FROM conversations CROSS JOIN messages ON conversationId = conversations.id
-     WHERE buyerId = :authorId AND +sellerId = :sellerId AND +messages.authorId = :sellerId`,
-    review,
-  );
+/** An offer that was declined automatically does not count: the seller was not notified of it. */
+function isChatUnanswered(db: Db, { authorId: buyerId, sellerId }: ReviewRow) {
+  // Each unary plus keeps SQLite off the seller's index, which is large for a trader.
+  const hasMessageFrom = (userId: string) =>
+    !!db.get(
+      `SELECT 1 FROM conversations CROSS JOIN messages ON conversationId = conversations.id
+       WHERE buyerId = :buyerId AND +sellerId = :sellerId AND +messages.authorId = :userId
+         AND proposalEvent IS NOT 'autoDeclined'`,
+      { buyerId, sellerId, userId },
+    );
+  return hasMessageFrom(buyerId) && !hasMessageFrom(sellerId);
+}
 
 function findReply(db: Db, review: ReviewRow, reader?: UserRow): Review['reply'] {
   const reply = db.get<ReplyRow>(
@@ -56,7 +61,7 @@ export function presentReview({ db, media }: Context, row: ReviewRow, reader?: U
     hidden: row.hiddenReason !== null,
     hiddenReason: row.hiddenReason,
     purchase: getPurchaseStatus(db, row),
-    chatUnanswered: !hasSellerAnsweredChat(db, row),
+    chatUnanswered: isChatUnanswered(db, row),
     reply: findReply(db, row, reader),
   };
 }

@@ -22,7 +22,7 @@ async function copyMedia({ media, settings }: Context, source: MediaRow) {
 }
 
 /** The draft has its own files, so that deleting either ad leaves the other whole. */
-export async function relistAd(context: Context, soldAd: AdRow, seller: UserRow) {
+export async function relistAd(context: Context, soldAd: AdRow, seller: UserRow): Promise<AdRow> {
   const { db, ads, media } = context;
   const { id, kind, status } = soldAd;
   if (status !== 'sold') {
@@ -33,6 +33,7 @@ export async function relistAd(context: Context, soldAd: AdRow, seller: UserRow)
   const findCopy = () =>
     db.get<AdRow>('SELECT * FROM ads WHERE clientId = ? AND sellerId = ?', clientId, seller.id);
   const existingCopy = findCopy();
+  if (existingCopy?.status === 'sold') return relistAd(context, existingCopy, seller);
   if (existingCopy) return existingCopy;
 
   const values = getAdValues(kind, presentAd(context, soldAd, seller));

@@ -69,7 +69,7 @@ export function createProposals(context: Context, messages: Messages, transition
     const ad = requireAvailableAd(ads.find(adId), content.kind);
     const terms = toTermColumns(content);
     const isBuyerOffer = terms.kind === 'offer' && membership.side === 'buyer';
-    if (isBuyerOffer) requireOfferAllowance(db, sender);
+    if (isBuyerOffer) requireOfferAllowance(db, adId, authorId);
     if (terms.kind === 'viewing') requireViewingTime(terms.startsAt, now());
     replaceCurrent(conversationId, terms.kind);
 

@@ -9,7 +9,6 @@ import { DAY } from '@sikka/contract/time';
 import type { AdRow } from '../../ads/adRow';
 import type { Db } from '../../core/db';
 import { Refusal } from '../../core/errors';
-import type { Sender } from '../messages';
 
 const conflictCodes = {
   accepted: 'alreadyAccepted',
@@ -41,11 +40,14 @@ export function requireAllowedAction(
   }
 }
 
-/** Keeps a buyer from finding the seller's minimum by binary search. */
-export function requireOfferAllowance(db: Db, { conversationId, authorId }: Sender) {
+/** Keeps a buyer, under any alias of their mailbox, from finding the minimum by binary search. */
+export function requireOfferAllowance(db: Db, adId: string, buyerId: string) {
   const usedCount = db.number(
-    `SELECT total(iif(authorId = ?, 1, -1)) FROM proposals WHERE conversationId = ? AND kind = 'offer'`,
-    [authorId, conversationId],
+    `SELECT total(iif(authorId = buyerId, 1, -1)) FROM users
+     CROSS JOIN conversations ON conversations.adId = :adId AND buyerId = users.id
+     CROSS JOIN proposals ON conversationId = conversations.id AND kind = 'offer'
+     WHERE mailbox = (SELECT mailbox FROM users WHERE id = :buyerId)`,
+    { adId, buyerId },
   );
   if (usedCount < OFFERS_PER_BUYER) return;
   const message = `A buyer makes up to ${OFFERS_PER_BUYER} offers on an ad, and one more for each counter-offer.`;
