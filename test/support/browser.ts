@@ -11,6 +11,18 @@ const IGNORED_CONSOLE_ERRORS = [
 // A test's page closes before V8's optimizing compilers and parallel collector repay their cost.
 const V8_FLAGS = '--js-flags=--no-turbofan --no-maglev --single-threaded-gc';
 
+/**
+ * Runs in the page. A sheet looks stable to Playwright until its entrance starts, and would then move
+ * between a click's press and release. Playwright waits while an element takes no pointer events.
+ */
+function blockClicksDuringSheetEntrance() {
+  const styleSheet = new globalThis.CSSStyleSheet();
+  styleSheet.replaceSync(
+    '[role=dialog] > [style*="opacity: 0"] * { pointer-events: none !important }',
+  );
+  globalThis.document.adoptedStyleSheets = [styleSheet];
+}
+
 async function closeContext(context) {
   // A route handler that is still serving a font or an image would fail the test as it closes.
   await context.unrouteAll({ behavior: 'ignoreErrors' });
@@ -52,6 +64,7 @@ export async function startBrowser(server) {
     // The headless shell fires no event on `navigator.connection`. Without that object, NetInfo
     // listens to the window's `online` and `offline` events.
     await context.addInitScript('delete Navigator.prototype.connection');
+    await context.addInitScript(blockClicksDuringSheetEntrance);
 
     const page = await context.newPage();
     page.on('pageerror', error => errors.push(error.stack || String(error)));

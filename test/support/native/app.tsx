@@ -6,10 +6,8 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { format } from 'node:util';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
 import { WebSocket } from 'ws';
 import { App } from '../../../src/App';
@@ -20,21 +18,12 @@ import { createTestDevice } from '../device';
 export const { t } = i18n;
 
 globalThis.WebSocket = WebSocket;
+// React captures a stack trace for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 30_000 });
 
 /** The seeded server's address, users and data. `setUpNativeTests` fills it in. */
 export const fixture = {};
-
-function startServer() {
-  // The server is made of ES modules and native addons, which React Native's preset cannot load.
-  const child = fork(require.resolve('./seededServer'), { execArgv: ['--import', 'tsx'] });
-  const exited = once(child, 'exit');
-  const ready = Promise.race([
-    once(child, 'message'),
-    exited.then(([exitCode]) => Promise.reject(new Error(`The server exited with ${exitCode}`))),
-  ]);
-  return { child, exited, ready };
-}
 
 let store;
 
@@ -57,9 +46,10 @@ export function setUpNativeTests() {
         consoleMessages.push(format(...args));
       });
     }
-    server = startServer();
-    const [message] = await server.ready;
-    Object.assign(fixture, message);
+    // The server is made of ES modules and native addons, which React Native's preset cannot load.
+    const seeded = await globalThis.importInNode(require.resolve('./seededServer'));
+    server = seeded.server;
+    Object.assign(fixture, seeded.fixture);
   });
 
   afterEach(() => {
@@ -67,10 +57,7 @@ export function setUpNativeTests() {
     expect(consoleMessages.splice(0)).toEqual([]);
   });
 
-  afterAll(async () => {
-    server.child.disconnect();
-    await server.exited;
-  });
+  afterAll(() => server.stop());
 }
 
 /** Repeats `defineTests` for each language, which applies to both `t` and `openApp`. */
@@ -115,11 +102,18 @@ export const waitForText = text => screen.findAllByText(text, { exact: false });
 export const waitForSkeletons = () =>
   waitFor(() => expect(screen.queryAllByLabelText(t('common.loading')).length).toBe(0));
 
+/** False under `DoubleTapGuard` just after a step changes, when a press would be ignored. */
+const acceptsTouches = element =>
+  !element ||
+  (StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' &&
+    acceptsTouches(element.parent));
+
 /** Presses the first control whose accessibility label is `label`. */
 export async function pressControl(label) {
   const control = await waitFor(() => {
-    const match = screen.getAllByLabelText(label).find(element => element.props.onClick);
+    const match = screen.queryAllByLabelText(label).find(element => element.props.onClick);
     if (!match) throw new Error(`No control has the label "${label}"`);
+    if (!acceptsTouches(match)) throw new Error(`The control "${label}" accepts no touches`);
     return match;
   });
   fireEvent.press(control);

@@ -1,4 +1,4 @@
-// The entry point of a child process. It seeds the real server and sends the fixture to its parent.
+// Importing this module starts the real server and seeds it.
 import { adEndpoints } from '@sikka/contract/ads';
 import { alertEndpoints } from '@sikka/contract/alerts';
 import { catalogueEndpoints } from '@sikka/contract/catalogue';
@@ -12,8 +12,7 @@ import { leaveReview, newModerator, report } from '../trust';
 
 const COMPARABLE_PRICES = [72_000, 74_000, 76_000, 78_000, 80_000];
 
-const server = await startTestServer();
-process.once('disconnect', () => server.stop());
+export const server = await startTestServer();
 
 const buyer = server.member({ displayName: 'Layla Haddad' });
 const seller = server.member({
@@ -59,7 +58,7 @@ const createSignIn = ({ id: userId, accessToken, refreshToken }) => ({
   tokens: { accessToken, refreshToken },
 });
 
-process.send({
+export const fixture = {
   url: server.url,
   buyer: createSignIn(buyer),
   seller: createSignIn(seller),
@@ -70,4 +69,4 @@ process.send({
   draft,
   chat,
   trims,
-});
+};

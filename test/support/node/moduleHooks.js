@@ -1,5 +1,5 @@
-// Module hooks for runtime.cjs. tsx would load the app as CommonJS, with a second copy of the
-// contract, and would add helper calls to the functions that Playwright sends to a page.
+// tsx would load the app as CommonJS, with a second copy of the contract, and would add helper
+// calls to the functions that Playwright sends to a page.
 import { transform } from 'esbuild';
 import { existsSync, readFileSync } from 'node:fs';
 import { extname } from 'node:path';
@@ -17,7 +17,7 @@ export async function resolve(specifier, { parentURL }, nextResolve) {
   if (specifier === 'react-native') return nextResolve(REACT_NATIVE_STUB_URL);
 
   const resolved = await nextResolve(addExtension(specifier, parentURL));
-  // With the test file's query, each file gets its own instances of the modules in test/.
+  // By inheriting the query, each test file gets its own instances of the modules in test/.
   const query = resolved.url.startsWith(TEST_DIRECTORY_URL) ? new URL(parentURL).search : '';
   return { ...resolved, url: resolved.url + query };
 }

@@ -1,16 +1,9 @@
 const { expect } = require('expect');
 const { fn, spyOn } = require('jest-mock');
 const { default: Runtime } = require('jest-runtime');
-const { register } = require('node:module');
-const { pathToFileURL } = require('node:url');
+const importInNode = require('./importInNode.cjs');
 
-process.setSourceMapsEnabled(true);
-register('./moduleHooks.js', pathToFileURL(__filename));
-
-/**
- * Imports test files with Node's own loader, so that a worker loads the server and Playwright once.
- * Jest's sandbox would load them again for every file, which takes longer than most files' tests.
- */
+/** Runs test files outside Jest's sandbox. */
 module.exports = class NodeRuntime extends Runtime {
   setGlobalsForRuntime(globals) {
     // The sandbox's `expect` would not recognize this realm's classes, as in `expect.any(String)`.
@@ -18,8 +11,6 @@ module.exports = class NodeRuntime extends Runtime {
   }
 
   unstable_importModule(path) {
-    // Jest's formatter knows only the source maps of its own transforms.
-    Error.prepareStackTrace = undefined;
-    return import(`${pathToFileURL(path)}?testFile=${path}`);
+    return importInNode(path);
   }
 };
