@@ -58,6 +58,7 @@ describe("the model's input", () => {
     ['ما after a conjunction is no negation', 'بعد ما اشوفها', 'بعد أن أراها'],
     ['a word for mileage needs a figure', 'ماشي', 'ماشي'],
     ['ولا in a question is "or"', 'اليوم ولا باجر؟', 'اليوم أو غدا؟'],
+    ['"first" is not "or not"', 'أولا', 'أولا'],
     ['petrol is not a Patrol', 'بترول', 'بنزين'],
   ])('%s', async (_, source, expected) => {
     await translate(source);
@@ -73,6 +74,7 @@ describe("the check of the model's output", () => {
   test.each([
     ['loses a negation', 'ما سافرت فيها', 'I travelled in it'],
     ['loses an attached negation', 'ماسافرت فيها', 'I travelled in it'],
+    ['loses a negation attached to a noun', 'لاضجيج', 'Noise'],
     ['loses one of two negations', 'لم أسافر لأني لا أقود', 'I did not travel as I drive'],
     ['adds a negation', 'سافرت فيها', "I didn't travel in it"],
     ['loses a number', 'سافرت فيها 3 مرات', 'I travelled in it at times'],

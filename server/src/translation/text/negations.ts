@@ -8,6 +8,13 @@ const NOUN_WITH_MA = new RegExp(
   ),
   'gu',
 );
+/** Words that start like one with لا attached, such as "because" and "Land Cruiser". */
+const WORD_WITH_LA = new RegExp(
+  matchWords(
+    'و?لا(?:ن[دسهنيوكج]|زم|كن|ح[ظق]|صق|مع|مب|سلك|يت(?:ات)?(?!\\p{L})|ريات|عل|خر|ول|قرب|قص|كثر|جل|ست)\\p{L}*',
+  ),
+  'gu',
+);
 const VOWEL_MARKS = /[\u064B-\u0652]/g;
 
 /** Wording that a faithful translation may or may not express with a negation. */
@@ -20,7 +27,7 @@ const AMBIGUOUS_NEGATION = new RegExp(
       'و?(?:ما|لا|لم|ليس)(?= (?:\\S+ ){0,2}(?:[إا]لا|سوى) )',
       'و?(?:كل|بعد|قبل|مثل|على|حسب|قد|[أا]ول|وقت|متى|طول|يوم|نوعا|هذا|هو) ما',
       'و?ما ?(?:هو|هي|بين|يقارب|يلي|ر[أا]يك|فوق|ال\\p{L}+|سبب|نوع|لون|سعر|[آا]خر)',
-      'و?غير|خال(?:ي[ةه]?)?|ممنوع|يمتنع|[أا]بدا?|عديم[ةه]?|مستحيل|لاسلكي[ةه]?',
+      'و?غير|خال(?:ي[ةه]?)?|ممنوع|يمتنع|[أا]بدا?|عديم[ةه]?|مستحيل',
       'ни\\p{L}*|не\\p{L}{3,}|бе[зс]\\p{L}+|ना',
     ),
     '不[错过少锈]|无线|[非别免]',
@@ -33,7 +40,7 @@ const NEGATION = new RegExp(
     matchWords(
       "no|not|never|without|none|nothing|nobody|neither|cannot|\\p{L}+n['’]t|(?:do|does|did|is|ca)nt",
       '[وف]?(?:لا|ما|لم|لن|ليس|ليست|لست|لسنا|بدون|دون|بلا|ل?عدم|مب|مو|مش)',
-      'و?ما\\p{L}{3,}|و?لا[يتا]\\p{L}{3,}',
+      'و?ما\\p{L}{3,}|و?لا\\p{L}{3,}',
       'не|нет|без|नहीं|न|मत|बिना',
     ),
     '[不没无未]',
@@ -48,7 +55,7 @@ const countMatches = (text: string, pattern: RegExp) => text.match(pattern)?.len
 
 /** The least and the most negations that a faithful translation of `text` can have. */
 export function countNegations(text: string) {
-  const plain = text.replace(VOWEL_MARKS, '').replace(NOUN_WITH_MA, ' ');
+  const plain = text.replace(VOWEL_MARKS, '').replace(NOUN_WITH_MA, ' ').replace(WORD_WITH_LA, ' ');
   const unambiguous = plain.replace(AMBIGUOUS_NEGATION, ' ');
   const count = countMatches(unambiguous, NEGATION);
   const afterFirst = unambiguous.slice(unambiguous.search(NEGATION) + 1);
