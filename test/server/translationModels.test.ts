@@ -83,7 +83,7 @@ test('the real worker starts Bergamot and reports the path of a missing model fi
   createModelDirectories('ar-en', 'en-ar');
   const scoreRun = promisify(execFile)(
     process.execPath,
-    ['--import', 'tsx', 'dev/translator/score.ts'],
+    ['--import', 'tsx', 'dev/translator/check.ts'],
     { env: { MODELS_DIR: modelsDir } },
   );
   await expect(scoreRun).rejects.toThrow(join(modelsDir, 'ar-en', 'source.spm'));
