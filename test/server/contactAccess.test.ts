@@ -76,3 +76,10 @@ describe('past the daily allowance', () => {
     expect((await readAd(reader, trader.ad)).phone).toBe(PHONE);
   });
 });
+
+test('an alias of a blocked user gets no phone number', async () => {
+  const [owner, blockedUser] = [server.member({ phone: '+971501234567' }), server.member()];
+  const { id } = await publishCar(owner, { showPhone: true });
+  await owner.call(chatEndpoints.block, { userId: blockedUser.id });
+  expect((await createAlias(server, blockedUser).call(adEndpoints.get, { id })).phone).toBeNull();
+});

@@ -1,6 +1,7 @@
 import { vinEndpoints } from '@sikka/contract/vin';
 import { draftCar, publishCar } from '../support/ads';
 import { serverForFile } from '../support/server';
+import { createAlias } from '../support/trust';
 import { buildVin } from '../support/vins';
 
 const server = await serverForFile();
@@ -32,6 +33,14 @@ test('one seller’s three cars are not enough', async () => {
     await publishCar(seller, { vin: generateVin('LS5A2BBB'), ...ALSVIN });
   }
   expect(await lookUp('LS5A2BBB')).not.toHaveProperty('candidates');
+});
+
+test('three aliases of one mailbox are not enough', async () => {
+  const seller = server.member();
+  for (let count = 0; count < 3; count++) {
+    await publishCar(createAlias(server, seller), { vin: generateVin('LS5A2BCD'), ...ALSVIN });
+  }
+  expect(await lookUp('LS5A2BCD')).not.toHaveProperty('candidates');
 });
 
 test('one car on three accounts is not enough', async () => {

@@ -14,6 +14,12 @@ export type ContactAccess = ReturnType<typeof createContactAccess>;
 export function createContactAccess(core: Core) {
   const sellerQuota = createDistinctQuota(core, SELLER_RATE);
 
+  const hasBlockedMailbox = (seller: UserRow, viewer: UserRow) =>
+    !!core.db.get(
+      'SELECT 1 FROM users CROSS JOIN blocks ON blockerId = ? AND blockedId = id WHERE mailbox = ?',
+      [seller.id, viewer.mailbox],
+    );
+
   return {
     /** Counts `seller` toward the viewer's allowance, so call it only with something to reveal. */
     request(seller: UserRow, viewer: UserRow | undefined): AccessResult {
@@ -21,15 +27,7 @@ export function createContactAccess(core: Core) {
       if (!viewer || viewer.hiddenReason !== null || !isOnboarded(viewer)) {
         return { status: 'notMember' };
       }
-      if (
-        core.db.get(
-          'SELECT 1 FROM blocks WHERE blockerId = ? AND blockedId = ?',
-          seller.id,
-          viewer.id,
-        )
-      ) {
-        return { status: 'blocked' };
-      }
+      if (hasBlockedMailbox(seller, viewer)) return { status: 'blocked' };
       if (viewer.role === 'moderator') return { status: 'granted' };
       const retryAfterMs = sellerQuota.consume(viewer.mailbox, seller.id);
       return retryAfterMs > 0 ? { status: 'limited', retryAfterMs } : { status: 'granted' };
