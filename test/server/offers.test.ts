@@ -6,6 +6,7 @@ import { offerEndpoints, OFFERS_PER_BUYER } from '@sikka/contract/proposals';
 import { reviewEndpoints } from '@sikka/contract/reviews';
 import { shareEndpoints } from '@sikka/contract/share';
 import { DAY, MINUTE } from '@sikka/contract/time';
+import { translationEndpoints } from '@sikka/contract/translation';
 import { publishCar, publishPlate } from '../support/ads';
 import { say } from '../support/chat';
 import {
@@ -299,4 +300,12 @@ describe('a chat that starts with an offer below the minimum', () => {
     const review = await buyer.call(reviewEndpoints.create, { id: seller.id, stars: 1 });
     expect(review.chatUnanswered).toBe(false);
   });
+});
+
+test('translating a deleted account’s erased offer gives 404', async () => {
+  const { seller, buyer, chat } = await startDeal(server);
+  const { seq } = await makeOffer(buyer, chat);
+  await server.accountDeletion.deleteAccount(server.users.get(buyer.id));
+  const input = { id: chat.id, seq, language: 'ar' };
+  expect((await seller.refusal(translationEndpoints.message, input)).status).toBe(404);
 });

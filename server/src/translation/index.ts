@@ -49,7 +49,7 @@ export function translationFeature(context: Context): Feature {
           const message = db.get<{ adId: string; text: string }>(
             `SELECT adId, body AS text FROM memberships, messages
              WHERE id = :id AND userId = :userId
-               AND conversationId = :id AND seq = :seq AND kind = 'text'`,
+               AND conversationId = :id AND seq = :seq AND body IS NOT NULL`,
             { ...params, userId: user.id },
           );
           if (!message) throw notFound('text message');
