@@ -1,7 +1,9 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { closeCodes } from '@sikka/contract/live';
 import { mediaEndpoints } from '@sikka/contract/media';
+import { myAdsEndpoints } from '@sikka/contract/myAds';
 import { notificationEndpoints } from '@sikka/contract/notifications';
+import { priceEndpoints } from '@sikka/contract/prices';
 import { reportEndpoints } from '@sikka/contract/reports';
 import { reviewEndpoints } from '@sikka/contract/reviews';
 import { shareEndpoints } from '@sikka/contract/share';
@@ -95,6 +97,12 @@ describe('routes with their own rate', () => {
     user.send(shareEndpoints.previewImage, { id: (await publishAd()).id });
   const previewStock = user => user.send(stockEndpoints.preview, { file: stockFile });
   const exportStock = user => user.send(stockEndpoints.export);
+  const requestValuation = user =>
+    user.send(priceEndpoints.valuation, {
+      subject: { kind: 'plate', emirate: 'dubai', number: '7' },
+    });
+  const repriceAds = user =>
+    user.send(myAdsEndpoints.reprice, { prices: [{ id: 'unknown', fromAed: 9000, toAed: 8000 }] });
 
   async function sendReview(user) {
     const ad = await publishAd();
@@ -112,6 +120,8 @@ describe('routes with their own rate', () => {
     ['link preview images', 3, requestPreviewImage],
     ['stock previews', 2, previewStock],
     ['stock exports', 1, exportStock],
+    ['valuations', 6, requestValuation],
+    ['bulk repricings', 3, repriceAds],
   ])('a user’s %s get 429 after the first %i', async (_, limit, sendRequest) => {
     const user = strictServer.member({ sellerType: 'trader' });
     expect(await countAccepted(limit, () => sendRequest(user))).toBe(limit);

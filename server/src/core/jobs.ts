@@ -81,6 +81,7 @@ export function createJobs(db: Db, log: Logger) {
   return {
     run,
     runAll,
+    waitForOwnTurn,
 
     /**
      * Runs one item of a queue, inside the batch's transaction. An item that throws is rolled back

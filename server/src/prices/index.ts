@@ -6,10 +6,11 @@ import {
   type PriceGuide,
   type PriceSubject,
 } from '@sikka/contract/prices';
+import { MINUTE } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
 import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
-import { route } from '../http/route';
+import { route, type Route } from '../http/route';
 import { createCarValuer } from './cars/carValuer';
 import { scheduleMarketEffectsJob } from './cars/marketEffectsJob';
 import { scheduleRatingJobs } from './cars/ratingJobs';
@@ -20,8 +21,10 @@ import { listPriceHistory, recordPrice } from './priceHistory';
 import { syncAskingPrices, syncFlags } from './syncAskingPrice';
 import { createEmptyValuation, type Valuation } from './valuation';
 
+const VALUATION_RATE = { limit: 1200, windowMs: MINUTE };
+
 export function pricesFeature(context: Context): Feature {
-  const { db, ads, cards, catalogue, users } = context;
+  const { db, ads, cards, catalogue, jobs, users } = context;
   scheduleMarketEffectsJob(context);
   scheduleRatingJobs(context);
 
@@ -62,25 +65,34 @@ export function pricesFeature(context: Context): Feature {
     };
   }
 
+  /** A valuation is public and CPU-heavy, so other requests are served between any two. */
+  const throttleValuation = (baseRoute: Route): Route => ({
+    ...baseRoute,
+    rate: VALUATION_RATE,
+    handle: call => jobs.waitForOwnTurn().then(() => baseRoute.handle(call)),
+  });
+
+  const valuationRoutes = [
+    route(priceEndpoints.guide, ({ user, params }) => getPriceGuide(ads.visible(params.id, user))),
+    route(
+      priceEndpoints.estimate,
+      ({ user, query }) => valueSubject(query.subject, user?.mailbox).estimate,
+    ),
+    route(priceEndpoints.valuation, ({ user, query: { subject } }) => {
+      if (subject.kind === 'plate') {
+        return { ...presentValuation(valuePlate(db, subject, user?.mailbox)), valuesByYear: [] };
+      }
+      const { car, valuer } = resolveCar(subject);
+      return {
+        ...presentValuation(valuer.valueCar(car, user?.mailbox)),
+        valuesByYear: listValuesByYear(valuer, car, user?.mailbox),
+      };
+    }),
+  ];
+
   return {
     routes: [
-      route(priceEndpoints.guide, ({ user, params }) =>
-        getPriceGuide(ads.visible(params.id, user)),
-      ),
-      route(
-        priceEndpoints.estimate,
-        ({ user, query }) => valueSubject(query.subject, user?.mailbox).estimate,
-      ),
-      route(priceEndpoints.valuation, ({ user, query: { subject } }) => {
-        if (subject.kind === 'plate') {
-          return { ...presentValuation(valuePlate(db, subject, user?.mailbox)), valuesByYear: [] };
-        }
-        const { car, valuer } = resolveCar(subject);
-        return {
-          ...presentValuation(valuer.valueCar(car, user?.mailbox)),
-          valuesByYear: listValuesByYear(valuer, car, user?.mailbox),
-        };
-      }),
+      ...valuationRoutes.map(throttleValuation),
       route(priceEndpoints.history, ({ user, params }) => ({
         items: listPriceHistory(db, ads.visible(params.id, user).num),
       })),
