@@ -44,8 +44,9 @@ interface Viewer {
   hiddenReason: string | null;
 }
 
+export const isActiveModerator = (viewer?: Viewer) =>
+  viewer?.role === 'moderator' && viewer.hiddenReason === null;
+
 /** The one rule for who may see an ad. With no viewer, it answers for a guest. */
 export const maySee = (ad: { status: AdStatus; sellerId: string }, viewer?: Viewer) =>
-  publicStatuses.includes(ad.status) ||
-  viewer?.id === ad.sellerId ||
-  (viewer?.role === 'moderator' && viewer.hiddenReason === null);
+  publicStatuses.includes(ad.status) || viewer?.id === ad.sellerId || isActiveModerator(viewer);

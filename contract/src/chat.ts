@@ -3,19 +3,11 @@ import { publicUser } from './accounts';
 import { adKinds } from './adFields';
 import { adCard } from './ads';
 import { endpoint, jsonParam, listOf, pageQuery } from './endpoint';
-import { id, text, timestamp } from './fields';
+import { coordinates, id, text, timestamp } from './fields';
 import { limits } from './limits';
 import { frame } from './live';
 import { media } from './media';
-import {
-  coordinates,
-  offer,
-  offerContent,
-  proposal,
-  proposalEvent,
-  viewing,
-  viewingContent,
-} from './proposals';
+import { offer, offerContent, proposal, proposalEvent, viewing, viewingContent } from './proposals';
 import { parseReply, withFallback } from './reply';
 
 /** How many attachments one request renews the addresses of. */

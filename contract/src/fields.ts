@@ -59,3 +59,8 @@ export function problemsByField(error: z.ZodError): Record<string, string> {
   );
   return Object.fromEntries(problems.reverse());
 }
+
+export const coordinates = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});

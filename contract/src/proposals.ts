@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { id, priceAed, timestamp } from './fields';
+import { coordinates, id, priceAed, timestamp } from './fields';
 
 // A proposal is an offer or a viewing: one member of a conversation makes it, and the other answers.
 
@@ -22,11 +22,6 @@ export const proposalEvent = z.enum([
   'cancelled',
 ]);
 export type ProposalEvent = z.output<typeof proposalEvent>;
-
-export const coordinates = z.object({
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-});
 
 export const offerTerms = z.object({ amountAed: priceAed });
 const viewingTerms = z.object({

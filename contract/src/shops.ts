@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { text } from './fields';
+import { coordinates, text } from './fields';
 import { openingHours } from './openingHours';
 
 export const SHOP_DESCRIPTION_LENGTH = 1000;
@@ -9,9 +9,7 @@ export const SHOP_ADDRESS_LENGTH = 200;
 export const shopFields = z.strictObject({
   description: text(SHOP_DESCRIPTION_LENGTH),
   address: text(SHOP_ADDRESS_LENGTH),
-  pin: z
-    .object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) })
-    .nullable(),
+  pin: coordinates.nullable(),
   openingHours,
   showPhone: z.boolean().describe('Whether signed-in buyers can get the account’s phone number.'),
 });

@@ -18,3 +18,6 @@ export function foldText(text: string) {
 
 /** Makes "CR-V", "cr v" and "crv" one name. */
 export const foldName = (name: string) => foldText(name).replace(/[^\p{L}\p{N}]/gu, '');
+
+/** The runs of letters and digits in the folded text. */
+export const splitWords = (text: string): string[] => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];

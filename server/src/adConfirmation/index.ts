@@ -5,8 +5,6 @@ import type { Context, Feature } from '../feature';
 import { route } from '../http/route';
 import { countUnconfirmedAds, scheduleReminders } from './reminders';
 
-const CONFIRMATION_BATCH_SIZE = 200;
-
 export function adConfirmationFeature(context: Context): Feature {
   const { db, ads, jobs } = context;
   scheduleReminders(context);
@@ -16,13 +14,7 @@ export function adConfirmationFeature(context: Context): Feature {
       `SELECT id FROM ads WHERE sellerId = ? AND status = 'active'`,
       sellerId,
     );
-    return jobs.run({
-      name: 'confirm ads',
-      runBatch() {
-        ads.confirm(pendingIds.splice(0, CONFIRMATION_BATCH_SIZE));
-        return pendingIds.length > 0;
-      },
-    });
+    return jobs.runForEach('confirm ads', pendingIds, id => ads.confirm([id]));
   }
 
   return {

@@ -1,4 +1,5 @@
 import type { Ad } from '@sikka/contract/ads';
+import { isActiveModerator } from '@sikka/contract/adStatus';
 import { getShareUrl } from '@sikka/contract/share';
 import { isoTime } from '@sikka/contract/time';
 import { maskVin } from '@sikka/contract/vin';
@@ -36,8 +37,7 @@ export function presentAd(context: Context, ad: AdRow, viewer: UserRow | undefin
     confirmationDueAt: viewer?.id === ad.sellerId ? getConfirmationDueAt(ad) : null,
   };
   if (ad.kind === 'plate') {
-    const isActiveModerator = viewer?.role === 'moderator' && viewer.hiddenReason === null;
-    const maySeeHiddenCode = viewer?.id === ad.sellerId || isActiveModerator;
+    const maySeeHiddenCode = viewer?.id === ad.sellerId || isActiveModerator(viewer);
     return {
       ...cards.ofPlate(ad),
       ...details,

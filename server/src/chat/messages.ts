@@ -87,7 +87,7 @@ export function createMessages(context: Context, conversations: Conversations, b
     return duplicate;
   }
 
-  /** Stores a message, tells both members, and returns its `seq`. Call it in a transaction. */
+  /** Stores a message, sends it to both members, and returns its `seq`. Call it in a transaction. */
   function storeMessage(sender: Sender, sent: NewMessage) {
     const { conversationId, authorId, recipientId, membership } = sender;
     const { clientId, proposal } = sent;

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Core } from './core';
 
-/** Bounds the memory of a quota. The least recently active keys are forgotten. */
+/** Bounds the memory of a quota. The least recently active keys are evicted. */
 const MAX_KEYS = 100_000;
 
 export interface Rate {

@@ -1,6 +1,6 @@
 import { isVariantOf, type Named } from '@sikka/contract/catalogue';
 import { latestModelYear } from '@sikka/contract/limits';
-import { foldText } from '@sikka/contract/text';
+import { splitWords } from '@sikka/contract/text';
 import { choicesOf } from '@sikka/contract/vocabulary';
 import { LRUCache } from 'lru-cache';
 import { spellingsOf } from '../language/choiceSpellings';
@@ -18,8 +18,6 @@ interface Term {
 
 /** The keywords by which a user may search for each stored value of a column. */
 type ColumnKeywords = { value: string; keywords: string[] }[];
-
-const splitWords = (text: string): string[] => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /**
  * Maps "CR-V" to `['crv', 'cr', 'v']`, for each line of its key. Cached, because every keystroke

@@ -3,7 +3,7 @@ import type { Context } from '../feature';
 import { createReviews } from '../reviews/reviews';
 import type { Notify } from './notice';
 
-/** Invites a buyer to review, and tells a seller of a new review. */
+/** Invites a buyer to review, and notifies a seller of a new review. */
 export function announceReviews(context: Context, notify: Notify): Listener[] {
   const { db } = context;
   const reviews = createReviews(context);

@@ -1,4 +1,4 @@
-import { foldText } from '@sikka/contract/text';
+import { splitWords } from '@sikka/contract/text';
 import type { AdRow } from '../ads/adRow';
 
 type CarIdentifiers = Pick<AdRow, 'id' | 'stockNumber' | 'vin'>;
@@ -19,8 +19,6 @@ interface Match {
   start: number;
   end: number;
 }
-
-const splitWords = (text: string): string[] => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** Equal for "A-042", "a 42" and "A42". Spreadsheets drop leading zeros. */
 const toKey = (words: string[]) =>
