@@ -28,10 +28,8 @@ const savedColumns = [
   ...['variantName', 'coverKey', 'coverTint', 'photoCount', 'soldAt'],
   ...['statedSpecs', 'accel0to100s', 'isAccelEstimated'],
   ...['confirmedAt', 'remindedAt'],
-];
-const assignments = savedColumns.map(column => `${column} = :${column}`).join(', ');
+] as (keyof AdRow)[];
 
-const UPDATE_AD = `UPDATE ads SET ${assignments} WHERE num = :num`;
 const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(:ids))';
 
 type NewAd = AdChanges & { kind: AdKind; clientId?: string };
@@ -41,13 +39,25 @@ export type Ads = ReturnType<typeof createAds>;
 /** Every change to an ad goes through here, so that it is validated and its event is emitted. */
 export function createAds({ db, events, now }: Core, catalogue: Catalogue, media: MediaStore) {
   const find = (id: string) => db.get<AdRow>('SELECT * FROM ads WHERE id = ?', id);
+  const getByNum = (num: number) => db.one<AdRow>('SELECT * FROM ads WHERE num = ?', num);
+
+  /** Assigns only the changed columns, because SQLite rewrites the indexes of each assigned one. */
+  function updateRow(ad: AdRow) {
+    const stored = getByNum(ad.num);
+    const assignments = savedColumns
+      .filter(column => ad[column] !== stored[column])
+      .map(column => `${column} = :${column}`);
+    if (assignments.length === 0) return;
+    // Not through `db.run`, whose cache would keep a statement for each combination of columns.
+    db.connection.prepare(`UPDATE ads SET ${assignments} WHERE num = :num`).run(ad);
+  }
 
   function save(before: AdRow | undefined, after: AdRow) {
     requireValid(after);
-    db.run(UPDATE_AD, after);
+    updateRow(after);
     events.emit('adsChanged', { changes: [{ before, after }] });
     // Reloaded because listeners update derived columns, such as `priceRating`.
-    return db.one<AdRow>('SELECT * FROM ads WHERE num = ?', after.num);
+    return getByNum(after.num);
   }
 
   const identifyAd = (ad: AdRow): AdRow =>
@@ -157,7 +167,7 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
         });
         return isDeepStrictEqual({ ...before }, after) ? [] : { before, after };
       });
-      for (const { after } of changes) db.run(UPDATE_AD, after);
+      for (const { after } of changes) updateRow(after);
       if (changes.length > 0) events.emit('adsChanged', { changes });
       events.emit('adsResolved', { ads: cars });
     },
