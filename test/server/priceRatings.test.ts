@@ -138,3 +138,23 @@ test('after a kill during the job, a restart gives every card the rating of its 
     await child.stop();
   }
 });
+
+test.each([
+  ['the newest car', -1, 7],
+  ['a car that is too old to be a comparable', 0, 0],
+])(
+  'a price edit of %s queues only the segments that depend on it',
+  async (_name, index, expected) => {
+    const { model } = await createCarMarket(server, []);
+    const cars = insertActiveCars(
+      server,
+      range(41).map(() => model),
+    );
+    const queuedCount = server.db.transaction(() => {
+      server.db.run('DELETE FROM price_rating_jobs');
+      server.ads.update(server.ads.find(cars.at(index).id), { priceAed: 70_000 });
+      return server.db.number('SELECT count(*) FROM price_rating_jobs');
+    });
+    expect(queuedCount).toBe(expected);
+  },
+);

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { AdChange, AdRow } from '../ads/adRow';
 import type { Db } from '../core/db';
 import type { Context } from '../feature';
+import { isOlderThanSamples } from './candidates';
 import { enqueueRatingJobs } from './cars/ratingQueue';
 import { getCarAttributes, getCarSegmentKey, getModelKey } from './cars/segments';
 import { getPlateSegmentKey } from './plateValuation';
@@ -23,6 +24,10 @@ const getSegmentKey = (subject: Listing['subject']) =>
   subject.kind === 'car'
     ? getCarSegmentKey(getModelKey(subject), subject.year)
     : getPlateSegmentKey(subject);
+
+const canAffectOtherRatings = (db: Db, { subject, adNum, variantName }: Listing) =>
+  subject.kind === 'car' &&
+  !isOlderThanSamples(db, { adNum, variantName, segmentKey: getSegmentKey(subject) });
 
 function insertListing(db: Db, { subject, ...askingPrice }: Listing, needsRating: boolean) {
   const columns = {
@@ -59,9 +64,12 @@ export function syncAskingPrices({ db, ads }: Context, changes: AdChange[]) {
     if (previous && (isEdit || !current)) ads.setPriceRating(previous.adNum, null);
     if (current) insertListing(db, current, isEdit || !previous);
   }
-  const segmentKeys = changedListings
-    .flatMap(({ previous, current }) => [current, previous])
-    .flatMap(listing => (listing ? getSegmentKey(listing.subject) : []));
+  const segmentKeys = changedListings.flatMap(({ previous, current, isEdit }) =>
+    [current, previous]
+      .filter(listing => listing !== undefined)
+      .filter(listing => !isEdit || canAffectOtherRatings(db, listing))
+      .map(listing => getSegmentKey(listing.subject)),
+  );
   enqueueRatingJobs(db, segmentKeys);
 }
 
