@@ -16,7 +16,9 @@ function toBlob(bitmap: Bitmap) {
 
 export const EMPTY_BLOB = toBlob(new Bitmap());
 
-// A bitmap is a native object, which is slow to garbage-collect. One request calls the functions
+export const parseBlob = (blob: Buffer) => Bitmap.deserialize(blob, BLOB_FORMAT);
+
+// A bitmap is a native object, which is slow to garbage-collect. One write calls the functions
 // below hundreds of times, so they share a single bitmap, and never return it.
 const sharedBitmap = new Bitmap();
 const loadShared = (blob: Buffer) => sharedBitmap.deserialize(blob, BLOB_FORMAT);
@@ -30,9 +32,3 @@ export const removeFromBlob = (blob: Buffer, values: number[]) =>
 export const listBlobValues = (blob: Buffer) => loadShared(blob).toArray();
 
 export const getMinimum = (blob: Buffer) => loadShared(blob).minimum();
-
-export const countIntersection = (blob: Buffer, values: Bitmap) =>
-  loadShared(blob).andCardinality(values);
-
-export const uniteBlobs = (blobs: Buffer[]) =>
-  blobs.reduce((union, blob) => union.orInPlace(loadShared(blob)), new Bitmap());

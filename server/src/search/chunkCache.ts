@@ -3,6 +3,7 @@ import { MB } from '@sikka/contract/limits';
 import { sum } from 'd3-array';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../core/db';
+import { parseBlob, type Bitmap } from './bitmap';
 
 /** Enough for the option and threshold bitmaps of a million ads. */
 const MAX_CACHED_BYTES = 24 * MB;
@@ -10,11 +11,12 @@ const MAX_CACHED_BYTES = 24 * MB;
 const ENTRY_OVERHEAD_BYTES = 1000;
 const LAST_CODE_POINT = '\u{10FFFF}';
 
-/** A row of `search_bitmaps`. */
+/** A row of `search_bitmaps`. Its bitmap is frozen, because queries share it. */
 interface Chunk {
   key: string;
   label: string;
-  bitmap: Buffer;
+  bitmap: Bitmap;
+  byteCount: number;
 }
 
 export type ChunkCache = ReturnType<typeof createChunkCache>;
@@ -23,17 +25,23 @@ export type ChunkCache = ReturnType<typeof createChunkCache>;
 export function createChunkCache(db: Db) {
   const cache = new LRUCache<string, Chunk[]>({
     maxSize: MAX_CACHED_BYTES,
-    sizeCalculation: chunks => ENTRY_OVERHEAD_BYTES + sum(chunks, chunk => chunk.bitmap.length),
+    sizeCalculation: chunks => ENTRY_OVERHEAD_BYTES + sum(chunks, chunk => chunk.byteCount),
   });
 
   function readRange(cacheKey: string, kind: AdKind, firstKey: string, lastKey: string) {
     const cachedChunks = cache.get(cacheKey);
     if (cachedChunks) return cachedChunks;
-    const chunks = db.all<Chunk>(
-      `SELECT key, label, bitmap FROM search_bitmaps
+    const rows = db.all<{ key: string; label: string; blob: Buffer }>(
+      `SELECT key, label, bitmap AS blob FROM search_bitmaps
        WHERE kind = ? AND key BETWEEN ? AND ? ORDER BY key, chunk`,
       [kind, firstKey, lastKey],
     );
+    const chunks = rows.map(({ key, label, blob }) => ({
+      key,
+      label,
+      bitmap: parseBlob(blob).freeze(),
+      byteCount: blob.length,
+    }));
     cache.set(cacheKey, chunks);
     return chunks;
   }

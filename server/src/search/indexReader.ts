@@ -1,7 +1,7 @@
 import type { AdKind } from '@sikka/contract/adFields';
 import { least, sum } from 'd3-array';
 import type { Db } from '../core/db';
-import { Bitmap, countIntersection, uniteBlobs } from './bitmap';
+import { Bitmap } from './bitmap';
 import type { ChunkCache } from './chunkCache';
 import { ALL_ADS_KEY, toThresholdKey, type Column, type Condition } from './market';
 
@@ -15,10 +15,13 @@ export type IndexReader = ReturnType<typeof createIndexReader>;
 
 /** Reads sets of active ads from the index. The caller owns each bitmap and may change it. */
 export function createIndexReader(db: Db, chunkCache: ChunkCache, kind: AdKind) {
-  const readBlobs = (key: string) => chunkCache.readByKey(kind, key).map(chunk => chunk.bitmap);
+  const readChunks = (key: string) => chunkCache.readByKey(kind, key);
   const readOptionChunks = (prefix: string) => chunkCache.readByPrefix(kind, prefix);
 
-  const findByAnyKey = (keys: string[]) => uniteBlobs([...new Set(keys)].flatMap(readBlobs));
+  const findByAnyKey = (keys: string[]) =>
+    [...new Set(keys)]
+      .flatMap(readChunks)
+      .reduce((union, chunk) => union.orInPlace(chunk.bitmap), new Bitmap());
 
   /** Thousands of numbers reach JavaScript sooner as one JSON text than row by row. */
   function selectNums(sql: string, ...params: unknown[]) {
@@ -65,7 +68,7 @@ export function createIndexReader(db: Db, chunkCache: ChunkCache, kind: AdKind) 
 
     /** How many of `candidates` have `key`. */
     countByKey: (key: string, candidates: Bitmap) =>
-      sum(readBlobs(key), blob => countIntersection(blob, candidates)),
+      sum(readChunks(key), chunk => chunk.bitmap.andCardinality(candidates)),
 
     /** The same for every key with one of `prefixes`, added up by label. Zeros are left out. */
     countByLabel(prefixes: string[], candidates: Bitmap) {
@@ -75,7 +78,7 @@ export function createIndexReader(db: Db, chunkCache: ChunkCache, kind: AdKind) 
         // The chunks of one key can differ in spelling, so the first one labels them all.
         const label = labelsByKey.get(chunk.key) ?? chunk.label;
         labelsByKey.set(chunk.key, label);
-        const count = countIntersection(chunk.bitmap, candidates);
+        const count = chunk.bitmap.andCardinality(candidates);
         if (count > 0) counts.set(label, (counts.get(label) ?? 0) + count);
       }
       return Object.fromEntries(counts);
