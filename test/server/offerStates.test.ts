@@ -18,7 +18,7 @@ const stepArbitrary = fc.record({
   offerAge: fc.constantFrom(0, 0, 0, 1),
 });
 
-/** The rules of docs/deals.md on a plain array. Each function returns whether it was allowed. */
+/** The rules of docs/chat.md on a plain array. Each function returns whether it was allowed. */
 function createModel() {
   const offers = [];
   const listOffers = chatIndex => offers.filter(offer => offer.chatIndex === chatIndex);

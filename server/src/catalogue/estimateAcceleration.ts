@@ -2,7 +2,7 @@ import type { Trim } from '@sikka/contract/catalogue';
 
 type Figures = Pick<Trim, 'powerHp' | 'kerbWeightKg' | 'drive' | 'fuel'>;
 
-/** Least-squares fits of published seconds to kg/hp. docs/catalogue.md gives their error. */
+/** Least-squares fits of published seconds to kg/hp. docs/accuracy.md gives their error. */
 const REGRESSIONS = {
   front: { intercept: 0.4, slope: 0.99 },
   rear: { intercept: 1.26, slope: 0.84 },

@@ -26,7 +26,7 @@ type TermRole =
   | 'word'
   | 'literal';
 
-/** A row of the glossary. A file has only the columns that it needs; docs/glossary.md lists them. */
+/** A row of the glossary. A file has only the columns that it needs; docs/catalogue.md lists them. */
 export interface Term {
   /** How people write the term, in any language. */
   spellings: string[];

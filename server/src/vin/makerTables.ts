@@ -5,7 +5,7 @@ import { shippedPath } from '../shippedPath';
 
 const TABLE_DIRECTORY = shippedPath('data/vins');
 
-/** docs/vin.md describes the columns. */
+/** docs/catalogue.md describes the columns. */
 type TableRow = Record<
   'make' | 'prefixes' | 'pattern' | 'yearFrom' | 'yearTo' | 'models' | 'trim' | 'flag',
   string

@@ -37,7 +37,7 @@ export function getNumberTraits(number: string) {
 
 type NumberTraits = ReturnType<typeof getNumberTraits>;
 
-/** What one unit of each trait adds to the log price. Fitted on UAE sales: see docs/plates.md. */
+/** What one unit of each trait adds to the log price. Fitted on UAE sales: see docs/accuracy.md. */
 const USUAL_PREMIUMS: NumberTraits = {
   repeatedDigits: 0.31,
   equalNeighbours: 0.04,

@@ -7,7 +7,7 @@ import { getNumberTraits, getUsualPremium } from './numberTraits';
 export type PlateIdentity = Pick<PlatePriceSubject, 'code' | 'number'>;
 
 // Each deviation is the prior standard deviation of an effect on the log price. They were tuned
-// by cross-validation: see docs/plates.md.
+// by cross-validation on the data in docs/accuracy.md.
 
 /** Of the factor by which a segment scales all the usual premiums. */
 const PREMIUM_SCALE_DEVIATION = 0.3;
