@@ -32,7 +32,7 @@ export const AdBar = memo(({ ad }: { ad: AdCard }) => {
   );
   return (
     <Footer>
-      <Row>
+      <Row gap={isCompact ? 'xs' : 'sm'}>
         <Column grow>
           {isFinanceable(ad) ? (
             // The key resets the down payment, whose limits depend on the price.
