@@ -25,6 +25,17 @@ configure({ asyncUtilTimeout: 30_000 });
 /** The seeded server's address, users and data. `setUpNativeTests` fills it in. */
 export const fixture = {};
 
+/** Returns a function that clears every timeout set since this call. Jest leaves them running. */
+function trackTimeouts() {
+  const { setTimeout } = globalThis;
+  const timeouts = [];
+  globalThis.setTimeout = (...args) => {
+    timeouts.push(setTimeout(...args));
+    return timeouts.at(-1);
+  };
+  return () => timeouts.forEach(clearTimeout);
+}
+
 let store;
 
 function closeApp() {
@@ -36,6 +47,7 @@ function closeApp() {
 /** Starts the server for this file, and fails any test that logs an error or a warning. */
 export function setUpNativeTests() {
   const consoleMessages = [];
+  const clearTimeouts = trackTimeouts();
   let server;
 
   beforeAll(async () => {
@@ -57,7 +69,10 @@ export function setUpNativeTests() {
     expect(consoleMessages.splice(0)).toEqual([]);
   });
 
-  afterAll(() => server.stop());
+  afterAll(async () => {
+    await server.stop();
+    clearTimeouts();
+  });
 }
 
 /** Repeats `defineTests` for each language, which applies to both `t` and `openApp`. */
