@@ -31,7 +31,7 @@ function formatsFor(language: Language) {
   const date = dated('D MMM YYYY');
 
   function ago(time: Time) {
-    const elapsedMs = dayjs().diff(time);
+    const elapsedMs = Date.now() - new Date(time).getTime();
     const countUnits = (unitMs: number) => Math.floor(elapsedMs / unitMs);
     if (elapsedMs < MINUTE) return t('common.justNow');
     if (elapsedMs < HOUR) return t('common.minutesAgo', { count: countUnits(MINUTE) });

@@ -1,4 +1,5 @@
 import { favouriteEndpoints } from '@sikka/contract/favourites';
+import { historyEndpoints } from '@sikka/contract/history';
 import { PAGE_SIZE } from '@sikka/contract/limits';
 import { aPlate, publishCar } from '../support/ads';
 import { browserForFile } from '../support/browser';
@@ -47,16 +48,42 @@ async function openFilters() {
   return app;
 }
 
+function recordRequestUrls(app) {
+  const urls = [];
+  app.on('request', request => urls.push(request.url()));
+  return urls;
+}
+
 /** Includes the cards of hidden screens. */
 const countMountedCards = app => app.locator('[role="link"][aria-label*=", AED "]').count();
 
 test('start-up requests the newest cars once', async () => {
   const app = await browser.open('/api/health');
-  const urls = [];
-  app.on('request', request => urls.push(request.url()));
+  const urls = recordRequestUrls(app);
   await app.goto('/', { waitUntil: 'networkidle' });
   await getCards(app).first().waitFor();
   expect(urls.filter(url => url.includes('/cars?'))).toHaveLength(1);
+});
+
+test('a recent search on Home requests no makes once they are cached', async () => {
+  const buyer = server.member();
+  const search = { kind: 'car', filters: { makes: ['Nissan'] } };
+  await buyer.call(historyEndpoints.change, { changes: [{ action: 'add', search }] });
+  const app = await browser.open('/', { user: buyer });
+  await waitUntilPersisted(app, 'cachedMakes', 'Nissan');
+  const urls = recordRequestUrls(app);
+  await app.reload({ waitUntil: 'networkidle' });
+  await app.control('Nissan', 'link').waitFor();
+  expect(urls.filter(url => url.endsWith('/catalogue/makes'))).toEqual([]);
+});
+
+test('opening an ad requests its price guide once', async () => {
+  const app = await browser.open('/');
+  const urls = recordRequestUrls(app);
+  const lastResponse = app.waitForResponse('**/similar');
+  await app.push('2019 Toyota Camry, AED 75,000', 'link');
+  await lastResponse;
+  expect(urls.filter(url => url.endsWith('/price-guide'))).toHaveLength(1);
 });
 
 test("an ad shows its card's data before the server answers", async () => {

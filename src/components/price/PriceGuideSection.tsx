@@ -13,7 +13,8 @@ import { usePriceGuide } from './usePriceGuide';
 export function PriceGuideSection({ ad }: { ad: AdCard }) {
   const { t } = useWords();
   const isOnline = useOnline();
-  const { currentData: guide, isError, refetch } = usePriceGuide(ad);
+  // `PriceSummary` mounts earlier, and has already requested the guide.
+  const { currentData: guide, isError, refetch } = usePriceGuide(ad, { refetchOnMount: false });
 
   // Offline, the screen already has a banner, and the query is retried on reconnection.
   if (!guide && isError && isOnline) {

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../components/ui';
 import { space } from '../../theme';
@@ -10,10 +9,12 @@ interface Props {
   previousEntry?: Entry;
 }
 
+const getLocalDate = (entry: Entry) => new Date(timeOf(entry)).toDateString();
+
 /** The date above the first message of a day. */
 export function DayLabel({ entry, previousEntry }: Props) {
   const { day } = useChatWords();
-  if (previousEntry && dayjs(timeOf(previousEntry)).isSame(timeOf(entry), 'day')) return null;
+  if (previousEntry && getLocalDate(previousEntry) === getLocalDate(entry)) return null;
   return (
     <Text variant="caption" color="muted" align="center" style={styles.label}>
       {day(timeOf(entry))}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { AdKind } from '@sikka/contract/adFields';
 import { useDeferredValue } from 'react';
 import { AdShelf } from '../../components/ad/AdTile';
@@ -10,13 +11,14 @@ import { adsApi } from '../../store/api/ads';
 export function RecentlyViewed({ kind }: { kind: AdKind }) {
   const { t } = useWords();
   const user = useUser();
+  const isFocused = useIsFocused();
   // Deferred, so that the ad being opened renders before its tile on this covered screen.
   const opened = useDeferredValue(useAppSelector(state => state.recentAds.cards));
   const ads = opened.filter(ad => ad.kind === kind && ad.sellerId !== user?.id);
   // The reply renews the saved cards, and drops those of ads that have gone.
   adsApi.endpoints.adCards.useQuerySubscription(
     { ids: ads.map(ad => ad.id).sort() },
-    { skip: ads.length === 0 },
+    { skip: !isFocused || ads.length === 0 },
   );
 
   const [latest] = ads;
