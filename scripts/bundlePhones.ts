@@ -4,7 +4,7 @@ import path from 'node:path';
 
 const OUTPUT = 'out/bundles';
 const UNSHIPPED_FOLDERS = ['dev', 'test', 'bench', 'server'];
-const BYTECODE_LIMIT_MB = 7;
+const BYTECODE_LIMIT_MB = 6;
 
 // The flags of React Native's Gradle plugin, and of its Xcode script when SOURCEMAP_FILE is set.
 const RELEASE_HERMES_FLAGS = ['-emit-binary', '-O', '-output-source-map'];

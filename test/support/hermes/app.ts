@@ -7,12 +7,17 @@ const POLL_INTERVAL_MS = 16;
 /** Just over the 2 seconds after which Hermes reports an unhandled rejection. */
 const SETTLE_FRAME_COUNT = 130;
 
+export interface StorageEntry {
+  name: string;
+  value: string;
+}
+
 interface LaunchOptions {
   platform: 'android' | 'ios';
   /** The link that starts the app. */
   initialUrl?: string;
   /** From `createSignInEntries`. Without them the user is a guest. */
-  signInEntries?: { name: string; value: string }[];
+  signInEntries?: StorageEntry[];
 }
 
 /** A new VM that runs `script` and then `statements` sends the same `messages`, without a server. */
@@ -60,6 +65,8 @@ export async function loadBundle(bundlePath: string, serverUrl: string) {
     advanceFrames,
     launch: (options: LaunchOptions) =>
       runCommand('launchApp', { ...options, startTime: Date.now() }),
+    readStorage: async (): Promise<StorageEntry[]> =>
+      JSON.parse(await vm.evaluate('readStorage()')),
     openLink: (url: string) => runCommand('emitEvent', 'url', { url }),
     tapView: async (label: string) => runCommand('tapView', await findTag(label)),
     changeText: async (label: string, text: string) =>

@@ -2,6 +2,8 @@ import { createModule } from './createModule';
 
 function createAsyncStorage(entries) {
   const values = new Map(Object.entries(entries));
+  globalThis.readStorage = () =>
+    JSON.stringify([...values].map(([name, value]) => ({ name, value })));
   return {
     getAllKeys: callback => callback(null, [...values.keys()]),
     multiGet(keys, callback) {
