@@ -28,10 +28,10 @@ export async function loadReports(server: SampleServer, { ads, logins }: Market)
 
   backdate(3 * DAY);
   const rogue = users.update(person('rogue').id, { displayName: 'Quick Deals', acceptTerms: true });
-  async function copyPlate({ emirate, code, number }: AdRow) {
+  async function copyPlate({ emirate, plateType, code, number }: AdRow) {
     const description = 'Urgent sale, I am abroad. A deposit holds it and my driver brings it.';
-    const plate = { kind: 'plate', emirate, code, number, description, priceAed: 1500 } as const;
-    const { id } = await call(rogue, adEndpoints.create, plate);
+    const plate = { kind: 'plate', emirate, plateType, code, number } as const;
+    const { id } = await call(rogue, adEndpoints.create, { ...plate, description, priceAed: 1500 });
     return call(rogue, adEndpoints.publish, { id });
   }
   const [bait, caught] = [await copyPlate(adOf('ghaf')), await copyPlate(adOf('nawadir'))];
