@@ -11,8 +11,9 @@ type NewAd = Input<typeof adEndpoints.create>;
 
 export const receiveAd =
   (key: string, ad: Ad, isSaveReply: boolean): Thunk =>
-  (dispatch, getState) => {
-    if (!selectEdits(getState())[key]) return;
+  (dispatch, getState, { session }) => {
+    // A retained edit must neither take a guest's view of its ad nor cache the owner's.
+    if (!selectEdits(getState())[key] || !session.isSignedIn()) return;
     dispatch(adEdits.adReceived({ key, ad, isSaveReply }));
     dispatch(receiveReply({ endpoint: adEndpoints.get, input: { id: ad.id } }, ad));
   };

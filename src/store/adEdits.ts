@@ -6,7 +6,6 @@ import { filterFields, isSameValue } from '@sikka/contract/merge';
 import type { KeptFile } from '../device/types';
 import { hasCode, type RequestError } from '../services/requestError';
 import type { UploadOutcome } from '../services/uploadQueue';
-import { signedIn, signedOut } from './account';
 import {
   createEdit,
   getBaselineFields,
@@ -25,8 +24,6 @@ interface AdEditsState {
   edits: AdEdits;
   /** The edits that an editor is showing. Not persisted. */
   openKeys: string[];
-  /** Set by a forced sign-out. The edits are erased unless this user is the next to sign in. */
-  retainedForUserId?: string;
 }
 
 const initialState: AdEditsState = { edits: {}, openKeys: [] };
@@ -144,12 +141,6 @@ export const adEditsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(signedOut, (state, { payload: { forced, userId } }) =>
-        forced ? { ...state, retainedForUserId: userId ?? state.retainedForUserId } : initialState,
-      )
-      .addCase(signedIn, ({ edits, retainedForUserId }, { payload: user }) =>
-        retainedForUserId === user.id ? { edits, openKeys: [] } : initialState,
-      )
       .addCase(adsApi.internalActions.onOnline, ({ edits }) => {
         for (const file of filesIn(edits)) if (hasCode(file.error, 'network')) delete file.error;
       })

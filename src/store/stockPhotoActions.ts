@@ -2,7 +2,8 @@ import { adEndpoints } from '@sikka/contract/ads';
 import type { LocalFile } from '../device/types';
 import type { RequestError } from '../services/requestError';
 import { refreshAds } from './adEditActions';
-import { stockPublishingApi } from './api/stockPublishing';
+import { api } from './api/api';
+import { selectOnlineUserId } from './online';
 import { selectNextAttachment, selectStockPhotos, stockPhotos } from './stockPhotos';
 import type { Thunk } from './store';
 
@@ -17,7 +18,7 @@ export const attachNextPhotos =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { http }) => {
     const attachment = selectNextAttachment(getState());
-    if (!attachment || getState().stockPhotos.isPaused) return;
+    if (!attachment || getState().stockPhotos.isPaused || !selectOnlineUserId(getState())) return;
     const { mediaKeys } = attachment;
     try {
       // Against an empty baseline, the server appends the keys that the ad lacks.
@@ -28,5 +29,5 @@ export const attachNextPhotos =
     }
     dispatch(stockPhotos.attached(mediaKeys));
     const isFinished = selectStockPhotos(getState()).every(photo => photo.error);
-    dispatch(isFinished ? refreshAds() : stockPublishingApi.util.invalidateTags(['DraftCheck']));
+    dispatch(isFinished ? refreshAds() : api.util.invalidateTags(['DraftCheck']));
   };

@@ -46,7 +46,7 @@ export const stockPhotosSlice = createSlice({
 
     attachFailed(state, { payload }: PayloadAction<{ mediaKeys: string[]; error: RequestError }>) {
       const { mediaKeys, error } = payload;
-      if (isTransient(error)) {
+      if (isTransient(error) || hasCode(error, 'unauthorized')) {
         state.isPaused = true;
         return;
       }

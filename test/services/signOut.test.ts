@@ -6,12 +6,14 @@ import { adsApi } from '../../src/store/api/ads';
 import { chatApi } from '../../src/store/api/chat';
 import { addedToCompare } from '../../src/store/compare';
 import { typed } from '../../src/store/composer';
+import { stepToggled } from '../../src/store/handover';
 import { selectOnline } from '../../src/store/online';
 import { preferencesChanged } from '../../src/store/preferences';
 import { adOpened } from '../../src/store/recentAds';
 import { historyChanged } from '../../src/store/recentSearches';
 import { signOut } from '../../src/store/accountActions';
 import { deleteAccount } from '../../src/store/deleteAccount';
+import { openEditor } from '../support/adEditing';
 import { publishPlate } from '../support/ads';
 import { startSignedInApp } from '../support/appStore';
 import { startChat } from '../support/chat';
@@ -100,6 +102,49 @@ test('a delayed sign-out leaves the next user signed in', async () => {
 
   const app = await secondRun.restart();
   expect(await app.http.call(accountEndpoints.me, {})).toMatchObject({ id: nextUser.id });
+});
+
+describe('after a forced sign-out', () => {
+  async function expireSession(app, user) {
+    server.sessions.endAll(user.id);
+    await waitUntil(() => expect(app.getState().account.user).toBeNull());
+  }
+
+  async function expireWithLocalInput() {
+    const { user, app } = await startForNewUser();
+    app.dispatch(typed({ conversationId: 'chat-1', text: 'Hi' }));
+    app.dispatch(stepToggled({ conversationId: 'chat-1', step: 'pay' }));
+    await expireSession(app, user);
+    return { user, app: await app.restart() };
+  }
+
+  test('the same user gets their typed message and checklist back', async () => {
+    const { user, app } = await expireWithLocalInput();
+    await app.signIn(user);
+    expect(app.getState()).toMatchObject({
+      composer: { drafts: { 'chat-1': 'Hi' } },
+      handover: { checkedSteps: { 'chat-1': { pay: true } } },
+    });
+  });
+
+  test('another user gets neither', async () => {
+    const { app } = await expireWithLocalInput();
+    await app.signIn(server.member());
+    expect(JSON.stringify(app.getState())).not.toContain('chat-1');
+  });
+
+  test('the late reply to saving an ad is not cached', async () => {
+    const { user, app } = await startForNewUser();
+    const editor = openEditor(app, await publishPlate(user));
+    editor.setValues({ minOfferAed: 100 });
+    const delayed = delayReply(app, adEndpoints.update);
+    const saving = editor.save();
+    await delayed.received;
+    await expireSession(app, user);
+    delayed.release();
+    await saving;
+    expect(app.getState().cachedAds.entries).toEqual([]);
+  });
 });
 
 describe('a search that was deleted offline', () => {

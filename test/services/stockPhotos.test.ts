@@ -79,3 +79,28 @@ test('the local copy is deleted once the ad has the photo', async () => {
   await waitForQueue();
   expect(app.disk.has(kept.keptId)).toBe(false);
 });
+
+test('photos that an expired session left are uploaded at the user’s next sign-in', async () => {
+  app.setOnline(false);
+  await app.dispatch(queueStockPhotos(draft.id, await createPhotos([301, 302])));
+  server.sessions.endAll(seller.id);
+  app.setOnline(true);
+  await waitUntil(() => expect(app.getState().account.user).toBeNull());
+  app = await app.restart();
+  await app.signIn(seller);
+  await waitForQueue();
+  expect(listWidths(draft)).toEqual([301, 302]);
+});
+
+test('an uploaded photo is attached although the session expired in between', async () => {
+  app.setFault('serverError', adEndpoints.update);
+  await app.dispatch(queueStockPhotos(draft.id, await createPhotos([301])));
+  await waitUntil(() => expect(app.getState().stockPhotos.isPaused).toBe(true));
+  app.setOnline(false);
+  server.sessions.endAll(seller.id);
+  app.setOnline(true);
+  await waitUntil(() => expect(app.getState().account.user).toBeNull());
+  await app.signIn(seller);
+  await waitForQueue();
+  expect(listWidths(draft)).toEqual([301]);
+});

@@ -4,6 +4,7 @@ import { createServices } from '../../src/services';
 import { accountSlice, signedIn, signedOut } from '../../src/store/account';
 import { api } from '../../src/store/api/api';
 import { chatsSlice } from '../../src/store/chats';
+import { offlineCacheReducers } from '../../src/store/offlineCache';
 import { wireChat } from '../../src/store/wiring/chat';
 
 /** Every socket that the app has open, so that a test can cut it. */
@@ -45,7 +46,12 @@ export function startPhone(apiUrl, disk = new Map()) {
   };
   const services = createServices({ device, apiUrl });
   const store = configureStore({
-    reducer: { account: accountSlice.reducer, api: api.reducer, chats: chatsSlice.reducer },
+    reducer: {
+      account: accountSlice.reducer,
+      api: api.reducer,
+      chats: chatsSlice.reducer,
+      ...offlineCacheReducers,
+    },
     middleware: defaults =>
       defaults({
         thunk: { extraArgument: services },

@@ -1,7 +1,7 @@
 import { alertEndpoints } from '@sikka/contract/alerts';
 import { api, calls } from './api';
 
-export const alertsApi = api.enhanceEndpoints({ addTagTypes: ['Alerts'] }).injectEndpoints({
+export const alertsApi = api.injectEndpoints({
   endpoints: build => ({
     alerts: build.query({ ...calls(alertEndpoints.list), providesTags: ['Alerts'] }),
     createAlert: build.mutation({ ...calls(alertEndpoints.create), invalidatesTags: ['Alerts'] }),

@@ -1,13 +1,66 @@
-import { createApi } from '@reduxjs/toolkit/query/react';
+import { createApi, QueryStatus } from '@reduxjs/toolkit/query/react';
 import type { Endpoint, Input, List, Reply } from '@sikka/contract/endpoint';
 import { HOUR, SECOND } from '@sikka/contract/time';
-import { baseQuery, type Request } from './baseQuery';
+import type { Thunk } from '../store';
+import { baseQuery, readCachedReply, type Request } from './baseQuery';
+
+/** A quicker reply is awaited, so that a screen does not flash its cached copy first. */
+const SLOW_REPLY_MS = 1.5 * SECOND;
+
+interface ExtraOptions {
+  /** The query's data for one reply. */
+  toQueryData?(reply: unknown): unknown;
+}
+
+/** Gives a pending query that has no data its cached reply, which the server's then replaces. */
+const showCachedReply =
+  (request: Request, queryCacheKey: string, { toQueryData }: ExtraOptions = {}): Thunk =>
+  (dispatch, getState) => {
+    const query = getState().api.queries[queryCacheKey];
+    if (!toQueryData || query?.status !== QueryStatus.pending || query.data !== undefined) return;
+    const reply = readCachedReply(getState(), request);
+    if (!reply) return;
+    const entry = {
+      endpointName: query.endpointName,
+      arg: query.originalArgs,
+      value: toQueryData(reply),
+    };
+    // The type of `api` lacks the injected endpoints.
+    dispatch(api.util.upsertQueryEntries([entry as never], { keepRequestState: true }));
+  };
+
+const baseQueryWithPlaceholder: typeof baseQuery = async (request, context, options) => {
+  const { dispatch, queryCacheKey = '' } = context;
+  const timer = setTimeout(
+    () => dispatch(showCachedReply(request, queryCacheKey, options)),
+    SLOW_REPLY_MS,
+  );
+  const result = await baseQuery(request, context, options);
+  clearTimeout(timer);
+  return result;
+};
 
 /** The cache of the server's data. Each area adds its endpoints from a file of its own. */
 export const api = createApi({
-  baseQuery,
+  baseQuery: baseQueryWithPlaceholder,
   // `Ad` is one ad, by id. `AdList` is any list or count of ads.
-  tagTypes: ['Ad', 'AdList'],
+  tagTypes: [
+    'Ad',
+    'AdList',
+    'Alerts',
+    'Blocks',
+    'Case',
+    'Chat',
+    'ChatList',
+    'DraftCheck',
+    'Favourites',
+    'Follows',
+    'Inbox',
+    'Licence',
+    'Review',
+    'SavedReplies',
+    'Switches',
+  ],
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
@@ -26,11 +79,22 @@ type Argument<Fields> = keyof Fields extends never ? void : Fields;
 export const calls = <E extends Endpoint>(endpoint: E) => ({
   query: (input: Argument<Input<E>>): Request => ({ endpoint, input: input ?? {} }),
   transformResponse: (reply: unknown) => reply as Reply<E>,
+  extraOptions: { toQueryData: (reply: unknown) => reply },
 });
 
-/** The same for an infinite query, which follows a list's `nextCursor`. */
+/** The part of an infinite query's definition that follows a list's `nextCursor`. */
+export const PAGING = {
+  infiniteQueryOptions: {
+    initialPageParam: '',
+    getNextPageParam: (last: unknown) => (last as List<unknown>).nextCursor,
+  },
+  extraOptions: { toQueryData: (page: unknown) => ({ pages: [page], pageParams: [''] }) },
+};
+
+/** Like `calls`, for an infinite query. */
 export const pagesThrough = <E extends Endpoint>(endpoint: E) => ({
   ...calls(endpoint),
+  ...PAGING,
   query: (page: {
     queryArg: Argument<Omit<Input<E>, 'page' | 'after'>>;
     pageParam: string;
@@ -38,10 +102,6 @@ export const pagesThrough = <E extends Endpoint>(endpoint: E) => ({
     endpoint,
     input: { ...page.queryArg, after: page.pageParam || undefined },
   }),
-  infiniteQueryOptions: {
-    initialPageParam: '',
-    getNextPageParam: (last: Reply<E>) => (last as List<unknown>).nextCursor,
-  },
 });
 
 /** An item whose sort key changed between two requests can be on both pages. */

@@ -40,7 +40,7 @@ export const receiveReply =
   };
 
 /** Parsed like a fresh reply, so that one cached by an older version is never misread. */
-function readCachedReply(state: State, { endpoint, input }: Request) {
+export function readCachedReply(state: State, { endpoint, input }: Request) {
   const cached = selectCachedReply(state, describeRequest(endpoint, input).url);
   try {
     return endpoint.method === 'GET' && endpoint.reply && parseReply(endpoint.reply, cached);

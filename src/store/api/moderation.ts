@@ -2,23 +2,21 @@ import { moderationEndpoints, type CaseTarget, type Verdict } from '@sikka/contr
 import { reportEndpoints } from '@sikka/contract/reports';
 import { api, calls, pagesThrough } from './api';
 
-export const moderationApi = api
-  .enhanceEndpoints({ addTagTypes: ['Case', 'Review'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      contact: build.query(calls(reportEndpoints.contact)),
-      report: build.mutation({ ...calls(reportEndpoints.create), invalidatesTags: ['Case'] }),
-      cases: build.infiniteQuery({
-        ...pagesThrough(moderationEndpoints.queue),
-        providesTags: ['Case'],
-      }),
-      caseFile: build.query({ ...calls(moderationEndpoints.get), providesTags: ['Case'] }),
-      decide: build.mutation<null, CaseTarget & { verdict: Verdict; reason: string }>({
-        query: ({ verdict, ...input }) => ({
-          endpoint: moderationEndpoints[verdict],
-          input: { ...input, requireChange: true },
-        }),
-        invalidatesTags: ['Case', 'Review', 'Ad', 'AdList'],
-      }),
+export const moderationApi = api.injectEndpoints({
+  endpoints: build => ({
+    contact: build.query(calls(reportEndpoints.contact)),
+    report: build.mutation({ ...calls(reportEndpoints.create), invalidatesTags: ['Case'] }),
+    cases: build.infiniteQuery({
+      ...pagesThrough(moderationEndpoints.queue),
+      providesTags: ['Case'],
     }),
-  });
+    caseFile: build.query({ ...calls(moderationEndpoints.get), providesTags: ['Case'] }),
+    decide: build.mutation<null, CaseTarget & { verdict: Verdict; reason: string }>({
+      query: ({ verdict, ...input }) => ({
+        endpoint: moderationEndpoints[verdict],
+        input: { ...input, requireChange: true },
+      }),
+      invalidatesTags: ['Case', 'Review', 'Ad', 'AdList'],
+    }),
+  }),
+});

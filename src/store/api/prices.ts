@@ -1,8 +1,6 @@
 import { priceEndpoints } from '@sikka/contract/prices';
+import { getAdTags } from './ads';
 import { api, calls } from './api';
-
-const getAdTags = (_reply: unknown, _error: unknown, { id }: { id: string }) =>
-  [{ type: 'Ad', id }] as const;
 
 export const {
   usePriceGuideQuery,

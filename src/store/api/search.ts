@@ -3,7 +3,7 @@ import type { List } from '@sikka/contract/endpoint';
 import type { Search } from '@sikka/contract/filters';
 import { interpretEndpoints } from '@sikka/contract/interpret';
 import { searchEndpoints, type Counts, type Sort } from '@sikka/contract/search';
-import { api, calls } from './api';
+import { api, calls, PAGING } from './api';
 
 const routes = {
   car: { results: searchEndpoints.cars, counts: searchEndpoints.carCounts },
@@ -17,7 +17,7 @@ export const searchApi = api.injectEndpoints({
         endpoint: routes[kind].results,
         input: { filters, sort, after: pageParam || undefined },
       }),
-      infiniteQueryOptions: { initialPageParam: '', getNextPageParam: last => last.nextCursor },
+      ...PAGING,
       providesTags: ['AdList'],
     }),
     counts: build.query<Counts, Search>({

@@ -5,7 +5,7 @@ import { api, calls, pagesThrough } from './api';
 // An ad shows its seller's rating.
 const invalidatesTags = ['Review', 'Ad'] as const;
 
-export const sellersApi = api.enhanceEndpoints({ addTagTypes: ['Review'] }).injectEndpoints({
+export const sellersApi = api.injectEndpoints({
   endpoints: build => ({
     // Like an ad, a profile says more to a reader who has signed in.
     seller: build.query({ ...calls(sellerEndpoints.get), providesTags: ['Ad', 'AdList'] }),

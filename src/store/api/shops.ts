@@ -4,7 +4,7 @@ import { api, calls, pagesThrough } from './api';
 
 const invalidatesTags = ['Licence'] as const;
 
-export const shopsApi = api.enhanceEndpoints({ addTagTypes: ['Licence'] }).injectEndpoints({
+export const shopsApi = api.injectEndpoints({
   endpoints: build => ({
     // A seller's profile provides the `Ad` tag.
     updateShop: build.mutation({ ...calls(shopEndpoints.update), invalidatesTags: ['Ad'] }),

@@ -1,13 +1,11 @@
 import { stockPublishingEndpoints } from '@sikka/contract/stockPublishing';
 import { api, pagesThrough } from './api';
 
-export const stockPublishingApi = api
-  .enhanceEndpoints({ addTagTypes: ['DraftCheck'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      checkedDrafts: build.infiniteQuery({
-        ...pagesThrough(stockPublishingEndpoints.checkDrafts),
-        providesTags: ['AdList', 'DraftCheck'],
-      }),
+export const stockPublishingApi = api.injectEndpoints({
+  endpoints: build => ({
+    checkedDrafts: build.infiniteQuery({
+      ...pagesThrough(stockPublishingEndpoints.checkDrafts),
+      providesTags: ['AdList', 'DraftCheck'],
     }),
-  });
+  }),
+});

@@ -1,23 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { SECOND } from '@sikka/contract/time';
-import { selectUser } from '../account';
 import { canAutosave, getUnsavedFields } from '../adEdit';
 import { syncEdit } from '../adEditActions';
 import { selectEdits } from '../adEdits';
-import { selectOnline } from '../online';
-import type { State } from '../store';
+import { selectOnlineUserId } from '../online';
 import { watch, type Wire } from './wire';
 
 const AUTOSAVE_DEBOUNCE_MS = SECOND;
 const AUTOSAVE_RETRY_MS = 30 * SECOND;
 
-/** The edits, or undefined while nothing can be sent. */
-const selectSendableEdits = (state: State) =>
-  selectOnline(state) && selectUser(state) ? selectEdits(state) : undefined;
-
-const selectAutosaves = createSelector(selectSendableEdits, (edits = {}) =>
+const selectAutosaves = createSelector(selectOnlineUserId, selectEdits, (userId, edits) =>
   Object.entries(edits).flatMap(([key, edit]) =>
-    canAutosave(edit) ? { key, fields: getUnsavedFields(edit) } : [],
+    userId && canAutosave(edit) ? { key, fields: getUnsavedFields(edit) } : [],
   ),
 );
 

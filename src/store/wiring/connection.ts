@@ -1,13 +1,10 @@
 import { AppState } from 'react-native';
-import { deletionPending, selectUser } from '../account';
+import { deletionPending } from '../account';
 import { api } from '../api/api';
-import { selectOnline } from '../online';
-import type { State } from '../store';
+import { selectOnline, selectOnlineUserId } from '../online';
 import { watch, type Wire } from './wire';
 
 const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
-
-const selectConnectedUserId = (state: State) => selectOnline(state) && selectUser(state)?.id;
 
 /**
  * Reports reconnections and returns to the foreground to RTK Query, which refetches on both, and
@@ -22,7 +19,7 @@ export const wireConnection: Wire = (store, { device, session, socket }) => {
     if (!store.getState().api.config.focused) store.dispatch(onFocus());
     session.retrySignOuts();
     // A phone drops sockets in the background, and a returning user should not wait out the back-off.
-    if (selectConnectedUserId(store.getState()) && !socket.isReady()) socket.open();
+    if (selectOnlineUserId(store.getState()) && !socket.isReady()) socket.open();
   });
 
   return [
@@ -34,12 +31,12 @@ export const wireConnection: Wire = (store, { device, session, socket }) => {
     // The network stays up during a server outage, so only the socket reports its end.
     socket.onReadyChange(isReady => {
       if (isReady && wasSocketDropped) store.dispatch(onOnline());
-      wasSocketDropped = !isReady && !!selectConnectedUserId(store.getState());
+      wasSocketDropped = !isReady && !!selectOnlineUserId(store.getState());
+      // An accepted socket proves that the account still exists.
+      if (isReady) store.dispatch(deletionPending(false));
     }),
-    // An accepted socket proves that the account still exists.
-    socket.onReadyChange(isReady => isReady && store.dispatch(deletionPending(false))),
     watch(store, selectOnline, online => online && session.retrySignOuts()),
-    watch(store, selectConnectedUserId, userId => (userId ? socket.open() : socket.close())),
+    watch(store, selectOnlineUserId, userId => (userId ? socket.open() : socket.close())),
     socket.close,
   ];
 };

@@ -5,6 +5,7 @@ import { followsChangedFrame } from '@sikka/contract/follows';
 import { PAGE_SIZE } from '@sikka/contract/limits';
 import pLimit from 'p-limit';
 import { shallowEqual } from 'react-redux';
+import { sendInBatches } from '../../services/sendInBatches';
 import { selectUserId } from '../account';
 import { favouritesApi } from '../api/favourites';
 import { partitionReplaced, replyCached } from '../offlineCache';
@@ -46,10 +47,7 @@ async function downloadMissing<Item>(
 ) {
   const knownIds = new Set(known.map(({ id }) => id));
   const missingIds = ids.filter(id => !knownIds.has(id));
-  const items: Item[] = [];
-  while (missingIds.length > 0)
-    items.push(...(await download(missingIds.splice(0, PAGE_SIZE))).items);
-  return items;
+  return (await sendInBatches(missingIds, PAGE_SIZE, download)).flatMap(page => page.items);
 }
 
 /** Keeps the hearts and Follow buttons true to the account, and its favourites in the offline cache. */

@@ -1,7 +1,8 @@
 import { historyEndpoints, MAX_HISTORY_CHANGES } from '@sikka/contract/history';
+import pLimit from 'p-limit';
 import { hasCode } from '../../services/requestError';
 import { selectUserId } from '../account';
-import { selectOnline } from '../online';
+import { selectOnlineUserId } from '../online';
 import { historyJoined, historySynced } from '../recentSearches';
 import type { State } from '../store';
 import { watch, type Wire } from './wire';
@@ -10,13 +11,13 @@ const selectUnsent = (state: State) => state.recentSearches.unsent;
 
 /** Sends changes to the search history in their order, and takes the account's list back. */
 export const wireHistory: Wire = (store, { http }) => {
-  let queue = Promise.resolve();
+  const enqueue = pLimit(1);
 
   async function exchange({ evenIfUnchanged }: { evenIfUnchanged: boolean }) {
     const state = store.getState();
-    const userId = selectUserId(state);
+    const userId = selectOnlineUserId(state);
     const changes = selectUnsent(state)?.slice(0, MAX_HISTORY_CHANGES) ?? [];
-    if (!userId || !selectOnline(state) || !(evenIfUnchanged || changes.length)) return;
+    if (!userId || !(evenIfUnchanged || changes.length)) return;
 
     const { items } = await http.call(historyEndpoints.change, { changes }).catch(error => {
       // A change that the server will never take must not hold up the later ones.
@@ -30,16 +31,12 @@ export const wireHistory: Wire = (store, { http }) => {
 
   function sync(when: Parameters<typeof exchange>[0]) {
     // What fails stays unsent until the next change, start or reconnection.
-    queue = queue.then(() => exchange(when)).catch(() => {});
+    enqueue(exchange, when).catch(() => {});
   }
 
   return [
     watch(store, selectUserId, userId => userId && store.dispatch(historyJoined(userId))),
     watch(store, selectUnsent, () => sync({ evenIfUnchanged: false })),
-    watch(
-      store,
-      state => selectOnline(state) && selectUserId(state),
-      () => sync({ evenIfUnchanged: true }),
-    ),
+    watch(store, selectOnlineUserId, () => sync({ evenIfUnchanged: true })),
   ];
 };

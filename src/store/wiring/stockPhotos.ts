@@ -1,6 +1,6 @@
 import { SECOND } from '@sikka/contract/time';
 import pLimit from 'p-limit';
-import { selectOnline } from '../online';
+import { selectOnlineUserId } from '../online';
 import { attachNextPhotos } from '../stockPhotoActions';
 import { selectNextAttachment, stockPhotos } from '../stockPhotos';
 import type { State } from '../store';
@@ -15,20 +15,23 @@ export const wireStockPhotos: Wire = store => {
   const runSerially = pLimit(1);
   let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const resumeQueue = () => store.dispatch(stockPhotos.resumed());
   const scheduleAttachment = () => runSerially(() => store.dispatch(attachNextPhotos()));
+
+  function resumeQueue() {
+    store.dispatch(stockPhotos.resumed());
+    void scheduleAttachment();
+  }
 
   function cancelResume() {
     if (resumeTimer) clearTimeout(resumeTimer);
   }
 
   return [
-    watch(store, selectOnline, isOnline => isOnline && resumeQueue()),
+    watch(store, selectOnlineUserId, userId => userId && resumeQueue()),
     watch(store, selectNextAttachment, scheduleAttachment),
     watch(store, selectIsPaused, isPaused => {
       cancelResume();
       if (isPaused) resumeTimer = setTimeout(resumeQueue, RESUME_DELAY_MS);
-      else scheduleAttachment();
     }),
     cancelResume,
   ];

@@ -1,14 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { KeptFile } from '../../device/types';
-import { selectUser } from '../account';
 import { isUploading } from '../adEdit';
 import { adEdits, filesIn, selectEdits } from '../adEdits';
-import { selectOnline } from '../online';
+import { selectOnlineUserId } from '../online';
 import { needsUpload, selectStockPhotos } from '../stockPhotos';
 import type { State } from '../store';
 import { watch, type Wire } from './wire';
-
-const selectCanUpload = (state: State) => selectOnline(state) && selectUser(state) !== null;
 
 const selectReferencedCopies = createSelector(selectEdits, selectStockPhotos, (edits, photos) =>
   [...filesIn(edits), ...photos].flatMap(file => file.kept ?? []),
@@ -16,9 +13,9 @@ const selectReferencedCopies = createSelector(selectEdits, selectStockPhotos, (e
 
 /** An editor's files come first, because the seller is waiting for them. */
 const selectPendingUploads = createSelector(
-  [selectCanUpload, selectEdits, (state: State) => state.stockPhotos],
-  (canUpload, edits, { photos, isPaused }) => {
-    if (!canUpload) return [];
+  [selectOnlineUserId, selectEdits, (state: State) => state.stockPhotos],
+  (userId, edits, { photos, isPaused }) => {
+    if (!userId) return [];
     const stockFiles = isPaused ? [] : photos.filter(needsUpload);
     return [...filesIn(edits).filter(isUploading), ...stockFiles].flatMap(file => file.kept ?? []);
   },
