@@ -27,6 +27,11 @@ export const filterFields = <Fields extends object>(
     Object.entries(fields).filter(([name]) => predicate(name as keyof Fields & string)),
   ) as Partial<Fields>;
 
+export const getChangedFields = <Fields extends object>(
+  fields: Fields,
+  baseline: Partial<Record<keyof Fields, unknown>> = {},
+) => filterFields(fields, name => !isSameValue(fields[name], baseline[name]));
+
 /** A common ancestor and the two versions that were derived from it. */
 interface Versions<Value> {
   baseline: Value;

@@ -51,6 +51,7 @@ const phrases = {
   drives: { en: '_', ar: 'نظام _' },
   equipment: { en: '_', ar: 'مع _' },
   sellerId: { en: 'from one seller', ar: 'من بائع محدد' },
+  namedSeller: { en: 'from _', ar: 'من _' },
   plateTypes: { en: '_ plates', ar: 'لوحات _' },
   codes: { en: 'code _', ar: 'الرمز _' },
   noCode: { en: 'no code', ar: 'بدون رمز' },
@@ -100,7 +101,12 @@ interface SearchPart {
 }
 
 /** A search in words, one part for each thing that can be taken out of it. */
-export function searchParts(search: Search, language: Language, catalogue: Make[]): SearchPart[] {
+export function searchParts(
+  search: Search,
+  language: Language,
+  catalogue: Make[],
+  sellerName?: string,
+): SearchPart[] {
   const filters: AnyFilters = search.filters;
   const models = filters.models || filters.generations ? modelsWithin(filters, catalogue) : [];
 
@@ -167,7 +173,9 @@ export function searchParts(search: Search, language: Language, catalogue: Make[
   }
 
   return [
-    single('sellerId'),
+    filters.sellerId && sellerName
+      ? part('sellerId', say('namedSeller', sellerName), () => withoutFilters(search, ['sellerId']))
+      : single('sellerId'),
     each('makes', name => nameAmong(catalogue, name, language)),
     each('models', name => nameAmong(models, name, language)),
     each('generations', generation),
@@ -235,10 +243,15 @@ export function searchSubject(search: Search, language: Language, catalogue: Mak
 }
 
 /** "BMW X5 · up to AED 120,000". */
-export function searchLine(search: Search, language: Language, catalogue: Make[]) {
+export function searchLine(
+  search: Search,
+  language: Language,
+  catalogue: Make[],
+  sellerName?: string,
+) {
   const byFilter = new Map<FilterName, string[]>();
   const variantsInSubject = listVariants(search.filters, catalogue);
-  for (const { filter, words } of searchParts(search, language, catalogue)) {
+  for (const { filter, words } of searchParts(search, language, catalogue, sellerName)) {
     if (filter === 'makes' || filter === 'models') continue;
     const isInSubject = variantsInSubject.some(({ name, nameAr }) =>
       [name, nameAr].includes(words),

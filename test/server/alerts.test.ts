@@ -43,6 +43,13 @@ test("a match is told in its reader's language, and opens the ad", async () => {
   expect(await arabic.inbox()).toMatchObject([{ body: 'تويوتا كامري 2019 · 75,000 درهم' }]);
 });
 
+test('an alert for one seller names them', async () => {
+  const trader = server.member({ displayName: 'Oasis Motors' });
+  const { inbox } = await watcher({ kind: 'plate', filters: { sellerId: trader.id } });
+  await publishPlate(trader);
+  expect(await inbox()).toMatchObject([{ title: 'New match: From Oasis Motors' }]);
+});
+
 test('a price change, or a pause and resume, sends nothing again', async () => {
   const { user, inbox } = await watcher();
   await user.call(followEndpoints.add, { sellerId: seller.id });

@@ -22,7 +22,8 @@ const shown = (joins = '') => `notifications AS n LEFT JOIN ads ON ads.id = n.ad
 const COUNT = `SELECT count(*) FROM ${shown()} AND userId = ?`;
 
 const ROWS = `SELECT n.num, n.id, userId, notice, isRead, isImportant, n.createdAt, email,
-    users.language, ads.num AS adNum, coalesce(senderId, sellerId) AS personId,
+    users.language, ads.num AS adNum,
+    coalesce(senderId, sellerId, notice ->> '$.search.filters.sellerId') AS personId,
     messages.kind AS messageKind, messages.body AS messageBody,
     (SELECT count(*) FROM ${SUMMARISED_ADS}) AS adsLeft
   FROM ${shown(`CROSS JOIN existing_users AS users ON users.id = userId

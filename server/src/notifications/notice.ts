@@ -35,7 +35,7 @@ export interface NotificationRow {
   email: string;
   language: Language;
   adNum: number | null;
-  /** A chat's sender, or an ad's seller. */
+  /** A chat's sender, or the seller of an ad or of a summary's search. */
   personId: string | null;
   messageKind: Events['messageSent']['kind'] | null;
   messageBody: string | null;

@@ -52,11 +52,11 @@ export function wordingOf(
 
   switch (notice.kind) {
     case 'alert':
-      return saying(say.match(searchLine(notice.search, language, makes)), offer);
+      return saying(say.match(searchLine(notice.search, language, makes, personName)), offer);
     case 'summary':
       return saying(
         say.summary(formatNumber(adsLeft)),
-        [searchLine(notice.search, language, makes)],
+        [searchLine(notice.search, language, makes, personName)],
         appLinks.results(notice.search),
       );
     case 'follow':

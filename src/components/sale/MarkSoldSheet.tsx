@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { saleFields, type AdCard } from '@sikka/contract/ads';
+import { getChangedFields } from '@sikka/contract/merge';
 import type { Sale } from '@sikka/contract/sales';
 import { useController, useForm } from 'react-hook-form';
 import { useToast } from '../../hooks/useToast';
@@ -8,6 +9,8 @@ import { salesApi } from '../../store/api/sales';
 import { Button, FormText, Loaded, Sheet, Skeleton, Text } from '../ui';
 import { BuyerField } from './BuyerField';
 import { useAdConversations } from './useAdConversations';
+
+const EMPTY_SALE = { conversationId: null, soldPriceAed: null };
 
 interface Props {
   ad: AdCard;
@@ -35,7 +38,8 @@ function SaleForm({ ad, sale, onClose }: Props & { sale: Sale | null }) {
   const { field: buyerField } = useController({ control, name: 'conversationId' });
 
   const saveSale = handleSubmit(async fields => {
-    await markSold({ ...fields, id: ad.id }).unwrap();
+    // Unchanged fields are omitted, which keeps what another device has recorded.
+    await markSold({ ...getChangedFields(fields, sale ?? EMPTY_SALE), id: ad.id }).unwrap();
     toast.show(t(isSold ? 'sale.saved' : 'ad.actionDone.sold'));
     onClose();
   });

@@ -5,8 +5,7 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ConflictSide } from '../../components/ConflictSheet';
 import { useAppDispatch } from '../../hooks/store';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLeaveOnceSaved } from '../../hooks/useLeaveOnceSaved';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
 import { reloadAccount, saveProfile } from '../../store/accountActions';
@@ -25,7 +24,6 @@ export function useProfileForm(user: Account) {
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const toast = useToast();
-  const goBack = useGoBack();
   const avatar = useAvatarChange();
   const [baseline, setBaseline] = useState(user);
   const [conflicts, setConflicts] = useState<MergedProfileField[]>([]);
@@ -33,10 +31,7 @@ export function useProfileForm(user: Account) {
   const form = useForm({ resolver: zodResolver(editable), defaultValues: toFormValues(user) });
   const { isDirty } = form.formState;
 
-  useLeaveGuard((isDirty || avatar.change !== undefined) && !isSaved);
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved, goBack]);
+  useLeaveOnceSaved({ isDirty: isDirty || avatar.change !== undefined, isSaved });
 
   useEffect(() => {
     // If this fails, the stored account is still a valid baseline.

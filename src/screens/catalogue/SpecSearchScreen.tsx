@@ -1,12 +1,13 @@
 import type { Search } from '@sikka/contract/filters';
 import { withoutFilters, type AnyFilters } from '@sikka/contract/searchEdits';
 import { StyleSheet } from 'react-native';
-import { Button, Column, EmptyState, Header, PagedList, Screen } from '../../components/ui';
+import { Column, EmptyState, Header, PagedList, Screen } from '../../components/ui';
 import { useWords } from '../../i18n/format';
 import { catalogueApi } from '../../store/api/catalogue';
 import { space } from '../../theme';
 import { MoreFilters } from '../search/filters/MoreFilters';
 import { ChoiceSection } from '../search/filters/options';
+import { ResetFiltersButton } from '../search/filters/ResetFiltersButton';
 import {
   CountSection,
   EquipmentSection,
@@ -30,13 +31,7 @@ export function SpecSearchScreen() {
       title={t('catalogue.findBySpecs')}
       subtitle={total === undefined ? ' ' : t('catalogue.generations', { count: total })}
     >
-      <Button
-        small
-        look="plain"
-        label={t('search.reset')}
-        disabled={Object.keys(form.typed).length === 0}
-        onPress={form.reset}
-      />
+      <ResetFiltersButton form={form} />
     </Header>
   );
 

@@ -44,6 +44,13 @@ export const ChatActions = memo(({ conversation }: { conversation: Conversation 
         ) : (
           ad.status === 'active' && offerChip
         )}
+        {isSeller && isAgreed && isUnsold && (
+          <Chip
+            icon="check-decagram-outline"
+            label={t('ad.actions.sold')}
+            onPress={() => setSheet('sale')}
+          />
+        )}
         {isUnsold && <ProposalChip conversation={conversation} kind="viewing" />}
         {isUnsold && isAgreed && offerChip}
       </Strip>

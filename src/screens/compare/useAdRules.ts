@@ -3,6 +3,7 @@ import { formatSpec } from '@sikka/contract/formatSpecs';
 import { getMonthlyPayment, isFinanceable } from '@sikka/contract/loan';
 import { formatPlateCode } from '@sikka/contract/keySpecs';
 import { patternsOf } from '@sikka/contract/plates';
+import { getLoanLabel } from '@sikka/contract/specLabels';
 import { carSpecs, type Spec } from '@sikka/contract/specs';
 import { lowerIsBetter, through, type RowRule } from '../../components/compare/rows';
 import { dotted, leftToRight, UNKNOWN, useWords } from '../../i18n/format';
@@ -47,6 +48,11 @@ export function useAdRules(): RowRule<KnownAd>[] {
     { label: t('specs.trimName'), text: ad => (ad.trimName ? leftToRight(ad.trimName) : UNKNOWN) },
     ...cardSpecs.map(createSpecRule),
     { label: t('specs.city'), text: ad => format.label('city', ad.city) },
+    {
+      label: t('specs.hasLoan'),
+      text: ({ hasLoan = null }) =>
+        hasLoan === null ? UNKNOWN : getLoanLabel(hasLoan, format.language),
+    },
     ...detailSpecs.map(createSpecRule),
     acceleration,
   ];

@@ -1,6 +1,5 @@
 import type { Alert } from '@sikka/contract/alerts';
 import { withFilters } from '@sikka/contract/searchEdits';
-import { searchLine } from '@sikka/contract/searchWords';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -13,7 +12,7 @@ import {
   Toggle,
   useConfirm,
 } from '../../components/ui';
-import { useMakes } from '../../hooks/useMakes';
+import { useSearchLine } from '../../hooks/useSearchText';
 import { useToast } from '../../hooks/useToast';
 import { dotted, useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
@@ -31,7 +30,7 @@ export function AlertCard({ alert }: { alert: Alert }) {
   const [removeAlert] = alertsApi.useRemoveAlertMutation();
   const { id, kind, active, lastNotifiedAt } = alert;
   const search = withFilters(alert);
-  const line = searchLine(search, format.language, useMakes().makes);
+  const line = useSearchLine(search);
   const lastMatch = lastNotifiedAt
     ? t('saved.lastMatch', { when: format.ago(lastNotifiedAt) })
     : t('saved.noMatchYet');

@@ -1,13 +1,10 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import type { Search } from '@sikka/contract/filters';
 import { sorts, type Sort } from '@sikka/contract/search';
-import { searchParts } from '@sikka/contract/searchWords';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, MenuSheet, Strip } from '../../components/ui';
-import { useMakes } from '../../hooks/useMakes';
+import { useSearchParts } from '../../hooks/useSearchText';
 import { useWords } from '../../i18n/format';
-import { sellersApi } from '../../store/api/sellers';
 import { space } from '../../theme';
 import { SuggestedFilters } from './SuggestedFilters';
 
@@ -22,14 +19,9 @@ interface Props {
 
 /** The order of the results, then each part of the search, which a press removes. */
 export function ResultChips({ search, onSearch, sort, onSort, canNarrow }: Props) {
-  const { t, format } = useWords();
-  const { makes } = useMakes();
+  const { t } = useWords();
   const [sorting, setSorting] = useState(false);
-  const { sellerId } = search.filters;
-  const seller = sellersApi.useSellerQuery(sellerId ? { id: sellerId } : skipToken).currentData;
-  const parts = searchParts(search, format.language, makes).map(part =>
-    part.filter === 'sellerId' && seller ? { ...part, label: seller.displayName } : part,
-  );
+  const parts = useSearchParts(search);
   return (
     <View style={styles.bar}>
       <Strip>

@@ -1,9 +1,8 @@
 import type { Search } from '@sikka/contract/filters';
 import { withoutFilters } from '@sikka/contract/searchEdits';
-import { searchParts } from '@sikka/contract/searchWords';
 import { StyleSheet } from 'react-native';
 import { Card, Column, ListRow } from '../../components/ui';
-import { useMakes } from '../../hooks/useMakes';
+import { useSearchParts } from '../../hooks/useSearchText';
 import { useWords } from '../../i18n/format';
 import { searchApi } from '../../store/api/search';
 import { space } from '../../theme';
@@ -31,8 +30,8 @@ function WiderSearchRow({ search, label, onSearch }: Props & { label: string }) 
 
 /** For a search with no results: each filter whose removal finds ads, with their count. */
 export function WiderSearches({ search, onSearch }: Props) {
-  const { t, format } = useWords();
-  const parts = searchParts(search, format.language, useMakes().makes);
+  const { t } = useWords();
+  const parts = useSearchParts(search);
   const firstParts = parts.filter((part, index) => part.filter !== parts[index - 1]?.filter);
   // With one filter, "Clear filters" does the same.
   if (firstParts.length < 2) return null;

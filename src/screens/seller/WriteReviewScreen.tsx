@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { getChangedFields } from '@sikka/contract/merge';
 import { REVIEW_LENGTH, reviewFields } from '@sikka/contract/reviews';
 import type { SellerProfile } from '@sikka/contract/sellers';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import {
   Avatar,
@@ -18,8 +18,8 @@ import {
   Skeleton,
   Text,
 } from '../../components/ui';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLatestDefaults } from '../../hooks/useLatestDefaults';
+import { useLeaveOnceSaved } from '../../hooks/useLeaveOnceSaved';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
@@ -29,28 +29,28 @@ import { StarPicker } from './StarPicker';
 function ReviewForm({ seller }: { seller: SellerProfile }) {
   const { t, format } = useWords();
   const toast = useToast();
-  const goBack = useGoBack();
   const [create, creation] = sellersApi.useCreateReviewMutation();
   const [update, edit] = sellersApi.useUpdateReviewMutation();
   const { myReview } = seller;
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(reviewFields),
-    defaultValues: {
-      stars: myReview?.stars ?? 0,
-      text: myReview?.text ?? '',
-      bought: myReview ? myReview.purchase !== null : seller.soldToMe,
-    },
-  });
-  const posted = creation.isSuccess || edit.isSuccess;
+  const savedValues = {
+    stars: myReview?.stars ?? 0,
+    text: myReview?.text ?? '',
+    bought: myReview ? myReview.purchase !== null : seller.soldToMe,
+  };
+  const form = useForm({ resolver: zodResolver(reviewFields), defaultValues: savedValues });
+  const { control, handleSubmit, formState } = form;
+  const { defaultValues, isDirty } = formState;
 
-  useLeaveGuard(formState.isDirty && !posted);
-  useEffect(() => {
-    if (posted) goBack();
-  }, [posted, goBack]);
+  useLatestDefaults(form, savedValues);
+  useLeaveOnceSaved({ isDirty, isSaved: creation.isSuccess || edit.isSuccess });
 
   const post = handleSubmit(async fields => {
-    const write = myReview ? update : create;
-    await write({ ...fields, id: (myReview ?? seller).id }).unwrap();
+    // A form that started empty has no baseline, even if a lost reply has created the review.
+    const baseline = defaultValues?.stars ? defaultValues : undefined;
+    const request = myReview
+      ? update({ ...getChangedFields(fields, baseline), id: myReview.id })
+      : create({ ...fields, id: seller.id });
+    await request.unwrap();
     toast.show(t('seller.posted'));
   });
 

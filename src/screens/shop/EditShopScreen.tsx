@@ -1,17 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { filterFields } from '@sikka/contract/merge';
+import { getChangedFields } from '@sikka/contract/merge';
 import {
   SHOP_ADDRESS_LENGTH,
   SHOP_DESCRIPTION_LENGTH,
   shopFields,
   type Shop,
 } from '@sikka/contract/shops';
-import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { ShowPhoneToggle } from '../../components/ShowPhoneToggle';
 import { Button, Footer, FormText, Loaded, Page, Skeleton } from '../../components/ui';
-import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useLatestDefaults } from '../../hooks/useLatestDefaults';
+import { useLeaveOnceSaved } from '../../hooks/useLeaveOnceSaved';
 import { useToast } from '../../hooks/useToast';
 import { useWords } from '../../i18n/format';
 import { sellersApi } from '../../store/api/sellers';
@@ -23,32 +22,20 @@ import { TraderScreen } from './TraderScreen';
 function ShopForm({ shop }: { shop: Shop }) {
   const { t } = useWords();
   const toast = useToast();
-  const goBack = useGoBack();
   const [updateShop, { isSuccess: isSaved }] = shopsApi.useUpdateShopMutation();
-  const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(shopFields),
-    defaultValues: shop,
-  });
+  const form = useForm({ resolver: zodResolver(shopFields), defaultValues: shop });
+  const { control, handleSubmit, formState } = form;
   const { defaultValues, isDirty, isSubmitting } = formState;
   const { field: pin } = useController({ control, name: 'pin' });
   const { field: hours } = useController({ control, name: 'openingHours' });
   const { field: showPhone } = useController({ control, name: 'showPhone' });
 
-  useLeaveGuard(isDirty && !isSaved);
-  useEffect(() => {
-    if (isSaved) goBack();
-  }, [isSaved, goBack]);
-
-  // The form can open from a cached reply, which the server's then replaces.
-  useEffect(() => {
-    if (!isDirty) reset(shop);
-  }, [isDirty, reset, shop]);
+  useLatestDefaults(form, shop);
+  useLeaveOnceSaved({ isDirty, isSaved });
 
   // Unchanged fields are omitted, which keeps edits made on another device.
   const saveShop = handleSubmit(async values => {
-    const isChanged = (name: keyof Shop) =>
-      JSON.stringify(values[name]) !== JSON.stringify(defaultValues?.[name]);
-    await updateShop(filterFields(values, isChanged)).unwrap();
+    await updateShop(getChangedFields(values, defaultValues)).unwrap();
     toast.show(t('shop.saved'));
   });
 

@@ -17,7 +17,7 @@ const filterPredicates: Record<
   archived: ({ archived }) => archived,
 };
 
-/** The live list, as far down as it has been fetched. Until then, what the phone remembers. */
+/** The live list, as far down as it has been fetched. Until then, the stored conversations. */
 export function useConversations(filter: ConversationFilter, searchText: string) {
   const userId = useUser()?.id;
   const isGrouped = filter === 'selling';
@@ -29,7 +29,7 @@ export function useConversations(filter: ConversationFilter, searchText: string)
   const known = useAppSelector(selectConversations);
   const { currentData: fetched, hasNextPage } = query;
 
-  const { currentData, groups } = useMemo(() => {
+  const { currentData, groups, omittedIds } = useMemo(() => {
     if (!fetched && (searchText || known.length === 0)) return {};
     const fetchedItems = fetched?.pages.flatMap(page => page.items) ?? [];
     const fetchedIds = new Set(fetchedItems.map(({ id }) => id));
@@ -48,8 +48,9 @@ export function useConversations(filter: ConversationFilter, searchText: string)
     return {
       currentData: { pages: [{ items, total: items.length, nextCursor: null }] },
       groups: groupsByAd,
+      omittedIds: fetched && listed.map(({ id }) => id).filter(id => !fetchedIds.has(id)),
     };
   }, [fetched, hasNextPage, known, filter, isGrouped, searchText, userId]);
 
-  return { query: { ...query, currentData }, groups };
+  return { query: { ...query, currentData }, groups, omittedIds };
 }

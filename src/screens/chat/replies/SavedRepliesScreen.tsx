@@ -1,5 +1,4 @@
 import { savedReplyLimits } from '@sikka/contract/savedReplies';
-import { useEffect } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
@@ -14,8 +13,8 @@ import {
   Skeleton,
 } from '../../../components/ui';
 import { useUser } from '../../../hooks/store';
-import { useGoBack } from '../../../hooks/useGoBack';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useLatestDefaults } from '../../../hooks/useLatestDefaults';
+import { useLeaveOnceSaved } from '../../../hooks/useLeaveOnceSaved';
 import { useToast } from '../../../hooks/useToast';
 import { useWords } from '../../../i18n/format';
 import { chatApi } from '../../../store/api/chat';
@@ -26,18 +25,14 @@ import { useSavedReplies } from './useSavedReplies';
 function RepliesForm({ savedTexts }: { savedTexts: string[] }) {
   const { t } = useWords();
   const toast = useToast();
-  const goBack = useGoBack();
   const [setSavedReplies, { isLoading, isSuccess }] = chatApi.useSetSavedRepliesMutation();
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: { replies: savedTexts.map(text => ({ text })) },
-  });
+  const savedValues = { replies: savedTexts.map(text => ({ text })) };
+  const form = useForm({ defaultValues: savedValues });
+  const { control, handleSubmit, formState } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'replies' });
 
-  useLeaveGuard(formState.isDirty && !isSuccess);
-  // In an effect, so that the leave guard is already off.
-  useEffect(() => {
-    if (isSuccess) goBack();
-  }, [isSuccess, goBack]);
+  useLatestDefaults(form, savedValues);
+  useLeaveOnceSaved({ isDirty: formState.isDirty, isSaved: isSuccess });
 
   const saveReplies = handleSubmit(({ replies }) => {
     const texts = replies.map(({ text }) => text.trim()).filter(Boolean);

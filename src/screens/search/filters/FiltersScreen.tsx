@@ -1,7 +1,7 @@
 import type { Search } from '@sikka/contract/filters';
 import { searchKey } from '@sikka/contract/searchEdits';
 import { StyleSheet } from 'react-native';
-import { Button, Header, Page, Screen } from '../../../components/ui';
+import { Header, Page, Screen } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
 import type { ScreenProps } from '../../../navigation/routes';
 import { space } from '../../../theme';
@@ -10,6 +10,7 @@ import { CarSections } from './CarSections';
 import { FiltersFooter } from './FiltersFooter';
 import { MoreCarSections } from './MoreCarSections';
 import { PlateSections } from './PlateSections';
+import { ResetFiltersButton } from './ResetFiltersButton';
 import { KeywordsSection } from './TypedFilter';
 import { useFilterForm } from './useFilterForm';
 
@@ -19,13 +20,7 @@ function FilterForm({ initial }: { initial: Search }) {
 
   const header = (
     <Header title={t('search.filters')} subtitle={t(`common.kinds.${form.kind}`)}>
-      <Button
-        small
-        look="plain"
-        label={t('search.reset')}
-        disabled={Object.keys(form.typed).length === 0}
-        onPress={form.reset}
-      />
+      <ResetFiltersButton form={form} />
     </Header>
   );
 
