@@ -1,8 +1,10 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 import type { Make } from '@sikka/contract/catalogue';
+import type { Ad } from '@sikka/contract/ads';
 import type { Endpoint, List } from '@sikka/contract/endpoint';
+import { signedIn } from './account';
 import { mapValues } from './mapValues';
-import { adsRemoved } from './records';
+import { recordsRemoved } from './records';
 
 /**
  * The size of each partition, in characters of JSON. A partition is one slice and one storage row,
@@ -32,8 +34,8 @@ const UNCACHED_ROUTES = [
   /^\/(moderation|stock|app-version)/,
 ];
 
-export function getPartition({ method, path, access }: Endpoint): Partition | undefined {
-  if (method !== 'GET' || UNCACHED_ROUTES.some(route => route.test(path))) return undefined;
+export function getPartition({ path, access }: Endpoint): Partition | undefined {
+  if (UNCACHED_ROUTES.some(route => route.test(path))) return undefined;
   if (path === '/cars' || path === '/plates') return 'cachedResults';
   if (path === '/ads/:id') return 'cachedAds';
   if (path === '/catalogue/makes') return 'cachedMakes';
@@ -95,9 +97,17 @@ const createPartitionReducer =
         maxSize,
       );
     }
-    if (adsRemoved.match(action)) {
-      const remaining = entries.filter(({ url }) => !action.payload.some(id => url.includes(id)));
+    if (recordsRemoved.match(action)) {
+      const remaining = entries.filter(
+        ({ url }) => !action.payload.some(id => url.split('/').includes(id)),
+      );
       return remaining.length < entries.length ? { entries: remaining } : state;
+    }
+    // As a guest, the owner read their ad with a masked VIN and without its private fields.
+    if (signedIn.match(action) && partition === 'cachedAds') {
+      return {
+        entries: entries.filter(({ reply }) => (reply as Ad).sellerId !== action.payload.id),
+      };
     }
     return state;
   };

@@ -3,19 +3,19 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { shallowEqual } from 'react-redux';
 import { mapValues } from './mapValues';
 
-/** An ad or a user in any of its forms: a card, a whole ad, a seller, a profile, the account. */
+/** An ad, a user or an alert, in any form: a card, a whole ad, a seller, a profile, the account. */
 type SharedRecord = { id: string } & Record<string, unknown>;
 
 /** Overwrites every occurrence in the state of each record that the payload contains. */
 export const recordsReceived = createAction<unknown>('records/received');
 
-/** Removes the ads with these ids from every list. */
-export const adsRemoved = createAction<string[]>('records/adsRemoved');
+/** Removes the records with these ids from every list. */
+export const recordsRemoved = createAction<string[]>('records/removed');
 
 const isObject = (value: unknown) => typeof value === 'object' && value !== null;
 
 const isRecord = (value: object): value is SharedRecord =>
-  'id' in value && ('publishedAt' in value || 'ratingCount' in value);
+  'id' in value && ('publishedAt' in value || 'ratingCount' in value || 'lastNotifiedAt' in value);
 
 /** The catalogue is most of the state, and holds no record. */
 const isCatalogueEntry = (value: object) => 'aliases' in value;

@@ -1,7 +1,7 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { filterFields } from '@sikka/contract/merge';
 import { signedIn, signedOut } from './account';
-import { adsRemoved, mergeRecords, recordsReceived, removeRecords } from './records';
+import { mergeRecords, recordsReceived, recordsRemoved, removeRecords } from './records';
 import type { State } from './store';
 
 type FieldsBySlice<Extra = never> = { [Name in keyof State]?: (keyof State[Name])[] | Extra };
@@ -45,7 +45,7 @@ export function withSliceRules(name: keyof State, reducer: SliceReducer): SliceR
     const state = reducer(previous, action);
     if (recordsReceived.match(action) && sharesRecords) return mergeRecords(state, action.payload);
     // Compare keeps the column, and labels it as removed.
-    if (adsRemoved.match(action) && sharesRecords && name !== 'compare') {
+    if (recordsRemoved.match(action) && sharesRecords && name !== 'compare') {
       return removeRecords(state, action.payload);
     }
     if (keptFields === 'all') return state;

@@ -12,7 +12,6 @@ import { wireConnection } from './wiring/connection';
 import { wireFavourites } from './wiring/favourites';
 import { wireHistory } from './wiring/history';
 import { wireInbox } from './wiring/inbox';
-import { wireModeration } from './wiring/moderation';
 import { wirePush } from './wiring/push';
 import { wireStockPhotos } from './wiring/stockPhotos';
 import { wireUploads } from './wiring/uploads';
@@ -29,7 +28,6 @@ const wires = [
   wireFavourites,
   wireHistory,
   wireInbox,
-  wireModeration,
   wirePush,
 ];
 

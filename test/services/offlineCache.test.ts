@@ -1,9 +1,11 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { alertEndpoints } from '@sikka/contract/alerts';
 import { favouriteEndpoints } from '@sikka/contract/favourites';
+import { searchEndpoints } from '@sikka/contract/search';
 import { readFileSync } from 'node:fs';
 import { adsApi } from '../../src/store/api/ads';
 import { alertsApi } from '../../src/store/api/alerts';
+import { chatApi } from '../../src/store/api/chat';
 import { favouritesApi } from '../../src/store/api/favourites';
 import { notificationsApi } from '../../src/store/api/notifications';
 import { searchApi } from '../../src/store/api/search';
@@ -11,7 +13,7 @@ import { setMark } from '../../src/store/markActions';
 import { replyCached } from '../../src/store/offlineCache';
 import { aPlate, publishPlate } from '../support/ads';
 import { startApp, startSignedInApp } from '../support/appStore';
-import { subscribe, waitUntilIdle } from '../support/queries';
+import { delayReply, subscribe, waitUntilIdle } from '../support/queries';
 import { serverForFile } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
 
@@ -80,6 +82,39 @@ test.each(['hang', 'serverError', 'dropRequest'])(
   },
 );
 
+test('a slow query shows its cached reply until the server’s arrives', async () => {
+  const firstRun = await startApp(server);
+  const cached = await readData(firstRun, searchApi.endpoints.results, NEWEST_PLATES);
+  const { id } = await publishPlate(seller);
+  const app = await firstRun.restart();
+  const delayed = delayReply(app, searchEndpoints.plates);
+  const request = readData(app, searchApi.endpoints.results, NEWEST_PLATES);
+
+  const selectQuery = searchApi.endpoints.results.select(NEWEST_PLATES);
+  await waitUntil(() => expect(selectQuery(app.getState()).data).toEqual(cached));
+  delayed.release();
+  expect((await request).pages[0].items[0].id).toBe(id);
+});
+
+test('a guest’s copy of an ad is not given to its owner', async () => {
+  const owner = server.member();
+  const { id } = await publishPlate(owner, { minOfferAed: 100 });
+  const app = await startApp(server);
+  await app.dispatch(adsApi.endpoints.ad.initiate({ id }, { subscribe: false }));
+  await app.signIn(owner);
+  expect(await readData(await restartOffline(app), adsApi.endpoints.ad, { id })).toBeUndefined();
+});
+
+test('a link with a truncated id evicts no other ad', async () => {
+  const { id } = await publishPlate(seller);
+  const app = await startApp(server);
+  await subscribe(app, adsApi.endpoints.ad, { id });
+  await subscribe(app, adsApi.endpoints.ad, { id: id[0] });
+  expect(await readData(await restartOffline(app), adsApi.endpoints.ad, { id })).toMatchObject({
+    id,
+  });
+});
+
 test('an ad that was hearted in a list opens whole offline', async () => {
   const { id } = await publishPlate(seller, { description: 'Ready to transfer.' });
   const app = await startSignedInApp(server, server.member());
@@ -129,6 +164,31 @@ test('the cache does not undo a change when the refetch after it fails', async (
   await app.dispatch(alertsApi.endpoints.switchAlert.initiate({ id: alert.id, active: false }));
   await waitUntilIdle(app);
   expect(getAlerts()).toMatchObject({ isError: true, data: { items: [{ active: false }] } });
+});
+
+describe('a saved change is shown offline although it was never refetched', () => {
+  const { alerts, switchAlert, removeAlert } = alertsApi.endpoints;
+  const { switches, setSwitches } = notificationsApi.endpoints;
+  const { savedReplies, setSavedReplies } = chatApi.endpoints;
+
+  test.each([
+    [
+      'an alert’s switch',
+      alerts,
+      switchAlert,
+      ({ id }) => ({ id, active: false }),
+      { items: [{ active: false }] },
+    ],
+    ['a deleted alert', alerts, removeAlert, ({ id }) => ({ id }), { items: [] }],
+    ['a notification switch', switches, setSwitches, () => ({ chats: false }), { chats: false }],
+    ['saved replies', savedReplies, setSavedReplies, () => ({ texts: ['Hi'] }), { texts: ['Hi'] }],
+  ])('%s', async (_, query, mutation, createInput, expected) => {
+    const { app: firstRun, alert } = await startWithAlert();
+    await subscribe(firstRun, query);
+    const app = await firstRun.restart();
+    await app.dispatch(mutation.initiate(createInput(alert))).unwrap();
+    expect(await readData(await restartOffline(app), query)).toMatchObject(expected);
+  });
 });
 
 test('a full partition evicts its own oldest replies and no others', async () => {

@@ -1,10 +1,13 @@
 import { alertEndpoints } from '@sikka/contract/alerts';
 import { chatEndpoints } from '@sikka/contract/chat';
+import { licenceEndpoints } from '@sikka/contract/licences';
 import { PAGE_SIZE } from '@sikka/contract/limits';
+import { mediaEndpoints } from '@sikka/contract/media';
 import { alertsApi } from '../../src/store/api/alerts';
 import { chatApi } from '../../src/store/api/chat';
 import { notificationsApi } from '../../src/store/api/notifications';
 import { searchApi } from '../../src/store/api/search';
+import { shopsApi } from '../../src/store/api/shops';
 import { markConversationRead } from '../../src/store/chats';
 import { createQueryScope } from '../../src/store/queryScope';
 import { aPlate, publishPlate } from '../support/ads';
@@ -13,6 +16,7 @@ import { say, startChat } from '../support/chat';
 import { subscribe, waitUntilIdle } from '../support/queries';
 import { serverForFile } from '../support/server';
 import { openSocket } from '../support/socket';
+import { newModerator } from '../support/trust';
 import { waitUntil } from '../support/waitUntil';
 
 const server = await serverForFile();
@@ -71,6 +75,25 @@ test('a match updates the open list of alerts and the bell', async () => {
   await waitUntilIdle(app);
   expect(getAlerts().data).not.toEqual(before);
   expect(getAlerts().data).toEqual(await buyer.call(alertEndpoints.list));
+});
+
+test('an approval updates the open licence screen and the account', async () => {
+  const displayName = 'Oasis Motors';
+  const trader = server.member({ displayName, sellerType: 'trader' });
+  const file = { name: 'licence.pdf', bytes: '%PDF-1.7\nTrade licence' };
+  const { mediaKey } = await trader.call(mediaEndpoints.upload, { purpose: 'licence', file });
+  await trader.call(licenceEndpoints.submit, { mediaKey });
+  const app = await startSignedInApp(server, trader);
+  const getLicence = await subscribe(app, shopsApi.endpoints.ownLicence);
+  await waitUntilIdle(app);
+
+  const moderator = newModerator(server);
+  const [{ id }] = (await moderator.call(licenceEndpoints.listPending)).items;
+  await moderator.call(licenceEndpoints.approve, { id, displayName, expiresOn: '2099-12-31' });
+  await waitUntil(() => {
+    expect(getLicence().data.status).toBe('approved');
+    expect(app.getState().account.user.isLicenceChecked).toBe(true);
+  });
 });
 
 describe('unread messages', () => {

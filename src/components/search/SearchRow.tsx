@@ -1,18 +1,13 @@
 import type { Search } from '@sikka/contract/filters';
-import { searchLine } from '@sikka/contract/searchWords';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch } from '../../hooks/store';
-import { useCachedMakes } from '../../hooks/useMakes';
+import { useSearchLine } from '../../hooks/useSearchText';
 import { useShowResults } from '../../hooks/useShowResults';
 import { useWords } from '../../i18n/format';
 import type { Routes } from '../../navigation/routes';
 import { historyChanged } from '../../store/recentSearches';
 import { space, TOUCH_TARGET } from '../../theme';
 import { Column, Icon, IconButton, Row, Tap, Text, type IconName } from '../ui';
-
-function useSearchLine(search: Search) {
-  return searchLine(search, useWords().format.language, useCachedMakes());
-}
 
 interface Props {
   search: Search;

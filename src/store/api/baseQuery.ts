@@ -1,11 +1,12 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import { adEndpoints, type Ad, type AdCard } from '@sikka/contract/ads';
+import { alertEndpoints } from '@sikka/contract/alerts';
 import { describeRequest, type Endpoint } from '@sikka/contract/endpoint';
 import { parseReply } from '@sikka/contract/reply';
 import type { Services } from '../../services';
 import { hasCode, isTransient, type RequestError } from '../../services/requestError';
 import { getPartition, replyCached, selectCachedReply } from '../offlineCache';
-import { adsRemoved, mergeRecords, recordsReceived } from '../records';
+import { mergeRecords, recordsReceived, recordsRemoved } from '../records';
 import type { State, Thunk } from '../store';
 
 export interface Request {
@@ -13,8 +14,10 @@ export interface Request {
   input: object;
 }
 
-function findRemovedAdIds({ endpoint, input }: Request, reply: unknown) {
-  if (endpoint === adEndpoints.remove) return [(input as Ad).id];
+function findRemovedIds({ endpoint, input }: Request, reply: unknown) {
+  if (endpoint === adEndpoints.remove || endpoint === alertEndpoints.remove) {
+    return [(input as { id: string }).id];
+  }
   if (endpoint !== adEndpoints.cards) return [];
   const { items } = reply as { items: AdCard[] };
   return (input as { ids: string[] }).ids.filter(id => !items.some(card => card.id === id));
@@ -23,10 +26,10 @@ function findRemovedAdIds({ endpoint, input }: Request, reply: unknown) {
 /** Applies a reply from the server to every screen and to the offline cache. */
 export const receiveReply =
   (request: Request, reply: unknown): Thunk =>
-  dispatch => {
+  (dispatch, getState) => {
     dispatch(recordsReceived(reply));
-    const removedAdIds = findRemovedAdIds(request, reply);
-    if (removedAdIds.length > 0) dispatch(adsRemoved(removedAdIds));
+    const removedIds = findRemovedIds(request, reply);
+    if (removedIds.length > 0) dispatch(recordsRemoved(removedIds));
 
     // The reply to saving an ad is what reading it would return.
     const { endpoint, input } =
@@ -36,6 +39,10 @@ export const receiveReply =
     const partition = getPartition(endpoint);
     if (!partition) return;
     const { url } = describeRequest(endpoint, input);
+    // So is the reply to a PUT or a PATCH of any other cached URL.
+    const isUpdate =
+      ['PUT', 'PATCH'].includes(endpoint.method) && reply && selectCachedReply(getState(), url);
+    if (endpoint.method !== 'GET' && !isUpdate) return;
     dispatch(replyCached({ partition, url, reply, cursor: (input as { after?: string }).after }));
   };
 
@@ -78,7 +85,7 @@ export const baseQuery: BaseQueryFn<Request, unknown, RequestError> = async (
     return { data: reply ?? null };
   } catch (error) {
     if (endpoint === adEndpoints.get && hasCode(error, 'notFound')) {
-      dispatch(adsRemoved([(input as Ad).id]));
+      dispatch(recordsRemoved([(input as Ad).id]));
     }
     const mayUseCache = isTransient(error) && !BACKGROUND_START_REASONS.includes(startReason);
     const data = mayUseCache && readCachedReply(getState() as State, request);
