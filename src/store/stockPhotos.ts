@@ -7,7 +7,7 @@ import { adEdits } from './adEdits';
 /** The slice is saved as one row, and Android allows 2 MB a row. */
 export const MAX_QUEUED_PHOTOS = 3000;
 
-/** A photo that is on its way to an ad. */
+/** A photo that is queued to be uploaded and attached to an ad. */
 interface StockPhoto {
   adId: string;
   kept: KeptFile;

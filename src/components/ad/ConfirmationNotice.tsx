@@ -20,7 +20,7 @@ export function ConfirmationNotice({ ad: { id, status }, dueAt }: Props) {
   const [actOnAd, resumeRequest] = adsApi.useActOnAdMutation();
   const stage = status === 'paused' ? 'paused' : 'reminded';
 
-  async function keepOnSale() {
+  async function confirmOrResumeAd() {
     await (stage === 'paused' ? actOnAd({ id, action: 'resume' }) : confirmAd({ id })).unwrap();
     toast.show(t(`adConfirmation.${stage}.done`));
   }
@@ -36,7 +36,7 @@ export function ConfirmationNotice({ ad: { id, status }, dueAt }: Props) {
         small
         label={t(`adConfirmation.${stage}.action`)}
         busy={confirmRequest.isLoading || resumeRequest.isLoading}
-        onPress={() => keepOnSale().catch(toast.error)}
+        onPress={() => confirmOrResumeAd().catch(toast.error)}
         style={styles.action}
       />
     </Notice>

@@ -11,7 +11,7 @@ interface Props {
   onValueLayout: ViewProps['onLayout'];
 }
 
-const putWordsOnLines = (texts: string[]) => [...new Set(texts.join(' ').split(' '))].join('\n');
+const insertLineBreaks = (texts: string[]) => [...new Set(texts.join(' ').split(' '))].join('\n');
 
 /** Invisible cells with one word on each line. A column that is as wide as they are breaks no word. */
 export function WidestWords({ columns, rows, onLabelLayout, onValueLayout }: Props) {
@@ -20,15 +20,15 @@ export function WidestWords({ columns, rows, onLabelLayout, onValueLayout }: Pro
   const labels = [t('compare.differencesOnly'), ...rows.map(row => row.label)];
   const values = [...columns.map(column => column.title), ...cells.map(cell => cell.text)];
   const bestValues = cells.filter(cell => cell.best).map(cell => cell.text);
-  const row = { label: putWordsOnLines(labels), differs: true, cells: [] };
+  const row = { label: insertLineBreaks(labels), differs: true, cells: [] };
   return (
     <View aria-hidden style={styles.invisible}>
       <View onLayout={onLabelLayout}>
         <LabelCell row={row} />
       </View>
       <View onLayout={onValueLayout}>
-        <ValueCell row={row} text={putWordsOnLines(values)} best={false} />
-        <ValueCell row={row} text={putWordsOnLines(bestValues)} best />
+        <ValueCell row={row} text={insertLineBreaks(values)} best={false} />
+        <ValueCell row={row} text={insertLineBreaks(bestValues)} best />
       </View>
     </View>
   );

@@ -5,17 +5,17 @@ import { api, calls } from './api';
 export const getAdTags = (_reply: unknown, _error: unknown, { id }: { id: string }) =>
   [{ type: 'Ad', id }] as const;
 
-const adAndLists = (...args: Parameters<typeof getAdTags>) =>
+const getAdAndListTags = (...args: Parameters<typeof getAdTags>) =>
   [...getAdTags(...args), 'AdList'] as const;
 
 export const adsApi = api.injectEndpoints({
   endpoints: build => ({
     ad: build.query({ ...calls(adEndpoints.get), providesTags: getAdTags }),
     adCards: build.query({ ...calls(adEndpoints.cards), providesTags: ['AdList'] }),
-    removeAd: build.mutation({ ...calls(adEndpoints.remove), invalidatesTags: adAndLists }),
+    removeAd: build.mutation({ ...calls(adEndpoints.remove), invalidatesTags: getAdAndListTags }),
     actOnAd: build.mutation<Ad, { id: string; action: OwnerAction }>({
       query: ({ id, action }) => ({ endpoint: adEndpoints[action], input: { id } }),
-      invalidatesTags: adAndLists,
+      invalidatesTags: getAdAndListTags,
     }),
   }),
 });

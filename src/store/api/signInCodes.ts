@@ -8,11 +8,11 @@ export const signInCodesApi = api.injectEndpoints({
     requestCode: build.mutation({
       ...calls(accountEndpoints.requestCode),
       onQueryStarted({ email }, { dispatch, queryFulfilled }) {
-        const rememberAddress = () => dispatch(codeSent({ email, sentAt: Date.now() }));
+        const recordSentCode = () => dispatch(codeSent({ email, sentAt: Date.now() }));
         // The caller reports a failure. Past the limit, the mailbox already holds a code.
         queryFulfilled
-          .then(rememberAddress)
-          .catch(({ error }) => hasCode(error, 'tooManyCodes') && rememberAddress());
+          .then(recordSentCode)
+          .catch(({ error }) => hasCode(error, 'tooManyCodes') && recordSentCode());
       },
     }),
   }),

@@ -33,7 +33,7 @@ export const wireAccount: Wire = (store, { device, session, socket, http }) => {
     );
   }
 
-  function followAccount(account: Account | null) {
+  function applyAccountPreferences(account: Account | null) {
     const pendingChanges = getPendingChanges();
     if (account?.id !== baseline?.id) unconfirmed = {};
     baseline = account;
@@ -69,7 +69,7 @@ export const wireAccount: Wire = (store, { device, session, socket, http }) => {
 
   return [
     session.onRefused(() => store.dispatch(forgetUser({ forced: true }))),
-    watch(store, selectAccount, followAccount),
+    watch(store, selectAccount, applyAccountPreferences),
     watch(store, selectLanguage, language => {
       device.locale.applyDirection(language);
       void i18n.changeLanguage(language);

@@ -15,7 +15,7 @@ import { watch, type Wire } from './wire';
 /** Older favourites are cached as cards, because a whole ad is up to 20 times the size. */
 const MAX_WHOLE_ADS = 50;
 
-/** The list is cached as one page, because each heart would change every page's cursor. */
+/** The list is cached as one page, because each new favourite would change every page's cursor. */
 export const favouriteListCached = (items: AdCard[]) =>
   replyCached({
     partition: 'cachedFavourites',
@@ -50,13 +50,13 @@ async function downloadMissing<Item>(
   return (await sendInBatches(missingIds, PAGE_SIZE, download)).flatMap(page => page.items);
 }
 
-/** Keeps the hearts and Follow buttons true to the account, and its favourites in the offline cache. */
+/** Syncs the ids of favourites and follows, and downloads the favourites to the offline cache. */
 export const wireFavourites: Wire = (store, { http, socket }) => {
   const { dispatch, getState } = store;
   const { endpoints, util } = favouritesApi;
   const enqueue = pLimit(1);
 
-  /** Matches the cache to the hearts, with any ads that were just downloaded. */
+  /** Rebuilds the cache from the favourite ids, with any ads that were just downloaded. */
   function updateCache(newAds: Ad[] = [], newCards: AdCard[] = []) {
     const ids = getState().marks.favourites;
     const [oldAds, oldCards] = [selectWholeAds(getState()), selectCards(getState())];
