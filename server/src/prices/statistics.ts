@@ -10,7 +10,7 @@ const MAD_TO_STANDARD_DEVIATION = 1.4826;
 const WEIGHT_EPSILON = 1e-9;
 
 /** The smallest value at which the cumulative weight reaches `fraction` of the total. */
-export function computeQuantile(samples: WeightedValue[], fraction: number) {
+function computeQuantile(samples: WeightedValue[], fraction: number) {
   let remainingWeight = fraction * sum(samples, sample => sample.weight);
   for (const { value, weight } of samples.toSorted((a, b) => a.value - b.value)) {
     remainingWeight -= weight;

@@ -10,7 +10,7 @@ export const IS_UNSOLD_CAR = `kind = 'car' AND coalesce(statusBeforeHidden, stat
 const MAX_CARS_PER_KEY = 10;
 
 /** The values that can identify a row's ad. `ad` has normalized names. */
-export interface CarKeys {
+interface CarKeys {
   ad: StockAd;
   adId?: string;
   clientId?: string;

@@ -2,7 +2,7 @@ import type { CarProfile } from './carProfile';
 import { MAX_RATING_YEAR_DISTANCE } from './segments';
 
 /** The standard deviation of the log price gap that one unit of each difference leaves. */
-export const DEVIATIONS = {
+const DEVIATIONS = {
   badge: 0.2,
   variant: 0.16,
   trim: 0.04,

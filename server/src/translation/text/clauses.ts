@@ -2,7 +2,7 @@ import { isNoun, isStatement } from './terms';
 import type { Token } from './tokens';
 
 /** The unit that is translated, checked and, if the check fails, shown as written. */
-export interface Clause {
+interface Clause {
   /** The punctuation before it. Only spaces where the writer ran two clauses together. */
   separator: string;
   tokens: Token[];
