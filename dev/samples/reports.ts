@@ -16,8 +16,9 @@ export async function loadReports(server: SampleServer, { ads, logins }: Market)
   const { db, users, call, backdate } = server;
   const person = (mailbox: string) => users.findOrCreate(`${mailbox}@sikka.example`);
   const adOf = (mailbox: string) =>
-    ads.findLast(ad => ad.sellerId === person(mailbox).id && ad.status === 'active') ??
-    assert.fail(`${mailbox} has no active ad`);
+    ads.findLast(
+      ad => ad.sellerId === person(mailbox).id && ad.status === 'active' && !ad.hideCode,
+    ) ?? assert.fail(`${mailbox} has no active ad`);
 
   function report(mailbox: string, hoursAgo: number, fields: NewReport) {
     backdate(hoursAgo * HOUR);
