@@ -26,6 +26,17 @@ describe('fixed wording', () => {
     ['a negated claim', 'مب صبغ وكاله', 'Not original paint'],
     ['a qualified denial', 'بدون حوادث قوية', 'No serious accidents'],
     ['a denied list', 'بدون صبغ او حوادث', 'No repainting or accidents'],
+    ['a list of attached denials', 'لارش ولاصدا', 'No respray and no rust'],
+    ['an exception to a denial', 'مافيه الا رش', 'It only has respray'],
+    ['a denial with the letters of an exception', 'مافيها لا رش', 'No respray'],
+    ['a regional negator', 'مهيب مصبوغه', 'Not repainted'],
+    ['a negated passive', 'لم يتم رشها', 'Not resprayed'],
+    ['"no longer"', 'الفتحه ماعاد تشتغل', 'Sunroof does not work'],
+    ['a repaint by the dealer', 'صبغ بالوكاله', 'Repainted at the dealer'],
+    ['"and the" between the words of a term', 'فيه تهريب والزيت جديد', 'Has leak, and new oil'],
+    ['a doubled vowel', 'الشاص مضرووب', 'Chassis damaged'],
+    ['ظ for ض', 'الصدام مظروب', 'Bumper damaged'],
+    ['ت for ة', 'طرمبت بنزين خربانه', 'Fuel pump out of order'],
     ['"no" as an answer', 'لا خليجي', 'No, GCC specs'],
     ['a run-on', 'بدون صبغ حادث خفيف مالك اول', 'No repainting, slight accident, first owner'],
     ['haggling', 'اخر كم؟', 'What is your lowest price?'],
@@ -43,6 +54,11 @@ describe('fixed wording', () => {
     ['No Repaint Minor Accident Leather Seats', 'بدون إعادة طلاء، حادث بسيط، مقاعد جلد'],
   ])('the English shorthand "%s" needs no model', async (source, expected) => {
     expect(await translate(source, 'ar')).toEqual({ text: expected });
+  });
+
+  test('a long run-on is not cut between a verb and its negation', async () => {
+    const { text } = await translate(`${'خليجي '.repeat(33)}ما يسخن`);
+    expect(text).toMatch(/does not overheat$/i);
   });
 
   test('a term that the model drops is kept', async () => {
@@ -75,6 +91,8 @@ describe("the check of the model's output", () => {
     ['loses a negation', 'ما سافرت فيها', 'I travelled in it'],
     ['loses an attached negation', 'ماسافرت فيها', 'I travelled in it'],
     ['loses a negation attached to a noun', 'لاضجيج', 'Noise'],
+    ['loses a negation that starts like a name', 'ماهربت منها', 'I fled from it'],
+    ['loses an Egyptian negation', 'مسافرتش فيها', 'I travelled in it'],
     ['loses one of two negations', 'لم أسافر لأني لا أقود', 'I did not travel as I drive'],
     ['adds a negation', 'سافرت فيها', "I didn't travel in it"],
     ['loses a number', 'سافرت فيها 3 مرات', 'I travelled in it at times'],
@@ -98,6 +116,15 @@ describe("the check of the model's output", () => {
   ])('%s passes', async (_, source, output) => {
     models.answer = () => output;
     expect(await translate(source)).toEqual({ text: output });
+  });
+
+  test('an admission is translated although the rest of its run-on fails', async () => {
+    models.answer = () => 'glass shines';
+    const { parts } = await translate('فيها صدا والقزاز ما يلمع');
+    expect(parts).toEqual([
+      { text: 'Has rust, ', isTranslated: true },
+      { text: 'والقزاز ما يلمع', isTranslated: false },
+    ]);
   });
 
   test('a negation lost in the step from English leaves the original clause', async () => {

@@ -39,6 +39,8 @@ const isFigure = ({ text }: Token) => /^\d|^(km|AED)$/.test(text);
 /** Whether an unpunctuated list, as most ads are, has a boundary between two tokens. */
 function isRunOnBoundary(previous: Token, next: Token) {
   if (!/^ +$/.test(next.gap)) return false;
+  const introducesPart = next.prefix === 'and ' && next.role === 'noun';
+  if (introducesPart) return isStatement(previous) || previous.role === 'damage';
   if (isStatement(previous)) return next.role ? !next.prefix : isArabicContentWord(next);
   if (next.prefix) return false;
   if (next.role === 'statement' || next.role === 'opener') {

@@ -4,14 +4,16 @@ const matchWords = (...patterns: string[]) =>
 /** Nouns and names that start like a verb with ما attached. */
 const NOUN_WITH_MA = new RegExp(
   matchWords(
-    'و?ما(?:شي|شا|كين|كن|كس|كلار|لك|لي[ةه]|ليز|ليب|رك|رس|رون|رش|زد|زير|ستر|يو(?!\\p{L})|يبا[خك]|ضي|نيو|نع|[تط]ور|ئ|ذا|دام|د[ةهي]|هر|جد|زن|يكرو)\\p{L}*',
+    'و?ما(?:كين|كسيم|كلار|ليز|ليب|ركيز|رسيد|رون|زد|زير|ستر|يبا[خك]|نيو|[تط]ور|ئ|يكرو|شاء|شالل|شاالل)\\p{L}*',
+    // Whole words only, since a longer one is a negated verb: ماجد is a name, and ماجددت is "I did not renew".
+    'و?ما(?:شي|شا|كن|كس|لك|لي|رك|رس|رش|يو|ضي|نع|ذا|دام|د[ةهي]|هر|جد|زن|وس|ي[ةه]|لت|لح|ما)(?:[ةهي]|ت?ها|ته|ات|ين)?',
   ),
   'gu',
 );
 /** Words that start like one with لا attached, such as "because" and "Land Cruiser". */
 const WORD_WITH_LA = new RegExp(
   matchWords(
-    'و?لا(?:ن[دسهنيوكج]|زم|كن|ح[ظق]|صق|مع|مب|سلك|يت(?:ات)?(?!\\p{L})|ريات|عل|خر|ول|قرب|قص|كثر|جل|ست)\\p{L}*',
+    'و?لا(?:ن[دهنيوك]|نسر|نجل|صلاح|صحاب|سباب|زم|كن|ح[ظق]|صق|مع|مب|سلك|يت(?:ات)?(?!\\p{L})|ريات|عل|خر|ول|قرب|قص|كثر|جل|ست)\\p{L}*',
   ),
   'gu',
 );
@@ -40,7 +42,9 @@ const NEGATION = new RegExp(
     matchWords(
       "no|not|never|without|none|nothing|nobody|neither|cannot|\\p{L}+n['’]t|(?:do|does|did|is|ca)nt",
       '[وف]?(?:لا|ما|لم|لن|ليس|ليست|لست|لسنا|بدون|دون|بلا|ل?عدم|مب|مو|مش)',
-      'و?ما\\p{L}{3,}|و?لا\\p{L}{3,}',
+      'و?ما\\p{L}{2,}|و?لا\\p{L}{3,}',
+      // The Egyptian circumfix, as in معملتش.
+      'و?م\\p{L}{3,}(?<![وي])ش',
       'не|нет|без|नहीं|न|मत|बिना',
     ),
     '[不没无未]',

@@ -9,8 +9,12 @@ const LAYOUT =
 /** Four words in a row are a clause of their own. Fewer are names, or borrowed terms. */
 const ENGLISH_CLAUSE = /(\b[a-z']+(?:,? [a-z']+){3,}\b[.!?]?)/i;
 const OTHER_SCRIPT = /(?!\p{sc=Latin})\p{L}/u;
-/** Given a long list, a model skips items. So it is cut: at a comma, else between words. */
-const STRETCH = /.{1,120}$|.{20,120}(?:[,،;؛](?!\d)|[，、])|.{1,200}(?:$|(?=\s\D))|.{1,200}/gsu;
+/**
+ * Given a long list, a model skips items. So it is cut: at a comma, else between words, but not
+ * after a short word, which may negate the next one.
+ */
+const STRETCH =
+  /.{1,120}$|.{20,120}(?:[,،;؛](?!\d)|[，、])|.{1,200}(?:$|(?<=\S{5})(?=\s\D))|.{1,200}(?=\s\D)|.{1,200}/gsu;
 
 const hasSmallWord = (words: string) => /(^| )[a-z]/.test(words);
 

@@ -6,7 +6,7 @@ import { amountAt } from '../../language/amounts';
 import { termScopes, type Term } from '../../language/glossary';
 import { createTermMatcher } from '../../language/termMatcher';
 import type { Word } from '../../language/words';
-import { isNoun, isStatement, listTermsIn } from './terms';
+import { foldDialect, isNoun, isStatement, listTermsIn } from './terms';
 
 type Matcher = ReturnType<typeof createTermMatcher<Term>>;
 export type TermMatch = NonNullable<ReturnType<Matcher>>;
@@ -25,6 +25,8 @@ const ENDS_WITH_TIME_OR_YEAR =
   /\b(?:(?:at|by|after|before|till) 1?\d[03]0|19[5-9]\d|20[0-3][1-9])$/i;
 /** Dialect attaches في and على to the article, as standard Arabic attaches ب. */
 const ATTACHED_PREPOSITION = /^[فع](?=ال...)/;
+/** "And the" starts a new phrase: تهريب والزيت is "a leak, and the oil", not "an oil leak". */
+const CONJUNCTION_WITH_ARTICLE = /^وال.../;
 
 const scopedMatchers = textLanguages.flatMap(language => {
   const terms = listTermsIn(language);
@@ -39,18 +41,23 @@ const scopedMatchers = textLanguages.flatMap(language => {
 const toNameTerm = ({ name, nameAr, aliases }: Named): Term => ({
   role: 'word',
   en: name,
-  spellings: [nameAr ?? name, ...aliases].filter(
-    spelling => languageOfSentence(spelling) === 'ar' && !AMBIGUOUS_NICKNAMES.includes(spelling),
-  ),
+  spellings: [nameAr ?? name, ...aliases]
+    .filter(
+      spelling => languageOfSentence(spelling) === 'ar' && !AMBIGUOUS_NICKNAMES.includes(spelling),
+    )
+    .map(foldDialect),
 });
 
-/** The folded words up to the first punctuation mark, which no term spans. */
+const startsPhrase = ({ gap, key }: Word) =>
+  !/^( *|[/'’-])$/.test(gap) || CONJUNCTION_WITH_ARTICLE.test(key);
+
+/** The folded words up to the start of the next phrase, which no term spans. */
 function listKeys(words: Word[]) {
   const candidates = words.slice(0, MAX_TERM_WORDS);
-  const end = candidates.findIndex(({ gap }, index) => index > 0 && !/^( *|[/'’-])$/.test(gap));
+  const end = candidates.findIndex((word, index) => index > 0 && startsPhrase(word));
   return candidates
     .slice(0, end === -1 ? undefined : end)
-    .map(({ key }) => foldName(key).replace(ATTACHED_PREPOSITION, 'ب'));
+    .map(({ key }) => foldDialect(foldName(key)).replace(ATTACHED_PREPOSITION, 'ب'));
 }
 
 /** A rewrite takes no affix but "and", since a pronoun or a preposition would be lost with it. */
