@@ -5,6 +5,8 @@ import { offerEndpoints } from '@sikka/contract/proposals';
 import { reviewEndpoints } from '@sikka/contract/reviews';
 import { saleEndpoints } from '@sikka/contract/sales';
 import { savedReplyEndpoints } from '@sikka/contract/savedReplies';
+import { sellerEndpoints } from '@sikka/contract/sellers';
+import { shopEndpoints } from '@sikka/contract/shops';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTransport } from '../../src/services/transport';
 import {
@@ -50,6 +52,16 @@ test("editing a review's text keeps the stars that another device changed", asyn
   await pressControl('Save');
   await waitForText(t('seller.posted'));
   expect(await fetchReview()).toMatchObject({ stars: 3, text: 'Honest seller' });
+});
+
+test("editing a shop's address keeps the description that another device changed", async () => {
+  await openApp('profile/shop', { user: 'seller' });
+  fireEvent.changeText(await screen.findByPlaceholderText(t('shop.addressExample')), 'Al Quoz');
+  await callAs('seller', shopEndpoints.update, { description: 'Since 1998' });
+  await pressControl('Save');
+  await waitForText(t('shop.saved'));
+  const { shop } = await callAs('seller', sellerEndpoints.get, { id: fixture.seller.account.id });
+  expect(shop).toMatchObject({ address: 'Al Quoz', description: 'Since 1998' });
 });
 
 test('an alert for one seller is listed under their name', async () => {
