@@ -12,6 +12,7 @@ import { importTrims } from '../../../server/src/catalogue/importTrims';
 import { draftCar, publishCar, publishPlate, uploadPhoto } from '../ads';
 import { say, startChat } from '../chat';
 import { leaveReview, newModerator, report } from '../trust';
+import { seedDeal } from './seedDeal';
 
 const TOYOTAS = { kind: 'car', filters: { makes: ['Toyota'] } };
 const TRIM_SHEET = 'make,model,generation,trim,yearFrom\nFalcon,Dune,I,GT,2024';
@@ -74,6 +75,8 @@ export async function seedServer(server) {
   await moderator.hide(barredUser);
   await barredUser.call(accountEndpoints.remove);
 
+  const { trader, paths: traderPaths } = await seedDeal(server);
+
   const commonPaths = ['/me', '/conversations', '/notifications', '/notifications/settings'];
   const pathsByUser = {
     seller: [
@@ -87,8 +90,9 @@ export async function seedServer(server) {
       ...['/cars', '/plates', '/catalogue/trims?make=Falcon', `/conversations/${chat.id}/messages`],
       ...[`/sellers/${seller.id}`, `/sellers/${seller.id}/reviews`],
     ],
+    trader: traderPaths,
     moderator: ['/me', `/moderation/cases/ad/${reportedPlate.id}`],
   };
-  const users = { seller, buyer, moderator };
+  const users = { seller, buyer, trader, moderator };
   return { users, pathsByUser, barredEmail: barredUser.email, ads, draft, chat };
 }
