@@ -30,6 +30,7 @@ describe('fixed wording', () => {
     ['an exception to a denial', 'مافيه الا رش', 'It only has respray'],
     ['a denial with the letters of an exception', 'مافيها لا رش', 'No respray'],
     ['a regional negator', 'مهيب مصبوغه', 'Not repainted'],
+    ['an abbreviated negation', 'القير م ينتع', 'Gearbox does not jerk'],
     ['a negated passive', 'لم يتم رشها', 'Not resprayed'],
     ['"no longer"', 'الفتحه ماعاد تشتغل', 'Sunroof does not work'],
     ['a repaint by the dealer', 'صبغ بالوكاله', 'Repainted at the dealer'],

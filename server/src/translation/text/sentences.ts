@@ -22,12 +22,16 @@ const normalizeAlternatives = (question: string) =>
     countNegations(question.slice(0, index)).min > 0 ? word : 'أو',
   );
 
+/** م for ما before a verb. After a figure, it means "p.m." or "AD". */
+const ABBREVIATED_NEGATION = /(?<=^|[ء-ي] )م(?= [يت])/g;
+
 function normalizeArabic(sentence: string) {
   const plain = sentence
     .replaceAll('ـ', '')
     .replace(/([ء-ي])\1{2,}/g, '$1')
     .replace(/(?<=\d)[٬،](?=\d{3}(?!\d))/g, ',')
     .replace(/(?<=[ء-ي])(?=\d)|(?<=\d)(?=[ء-ي])/g, ' ')
+    .replace(ABBREVIATED_NEGATION, 'ما')
     .replaceAll('٫', '.');
   return /[?؟]$/.test(plain) ? normalizeAlternatives(plain) : plain;
 }
