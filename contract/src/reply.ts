@@ -9,10 +9,10 @@ const fallbacks = z.registry<{ createFallback(value: unknown): unknown }>();
  * Declares what `parseReply` returns for a value of `schema` that only a newer contract defines.
  * The schema itself is unchanged, so requests and the OpenAPI document stay exact.
  */
-export function withFallback<Schema extends z.ZodType, const Fallback>(
-  schema: Schema,
-  createFallback: (value: unknown) => Fallback,
-) {
+export function withFallback<
+  Schema extends z.ZodType,
+  const Fallback extends string | object | null,
+>(schema: Schema, createFallback: (value: unknown) => Fallback) {
   fallbacks.add(schema, { createFallback });
   return schema as z.ZodType as z.ZodType<z.output<Schema> | Fallback, z.input<Schema>>;
 }

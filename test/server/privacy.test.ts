@@ -42,7 +42,14 @@ async function createScenario(fields) {
   const review = await leaveReview(server, buyer, ad, 5);
 
   const ids = [seller, buyer, ad, cars[0], chat, review].map(({ id }) => id);
-  const input = { ids, q: model.makeName, subject: aCar(model), seq: 1, seqs: [1], targetType: 'ad' };
+  const input = {
+    ids,
+    q: model.makeName,
+    subject: aCar(model),
+    seq: 1,
+    seqs: [1],
+    targetType: 'ad',
+  };
 
   /** The reply of every read route to `reader`, with each of the scenario's ids in its path. */
   async function readAllRoutes(reader) {
