@@ -1,3 +1,4 @@
 export * from './palettes';
 export * from './theme';
 export * from './tokens';
+export * from './useIsNarrow';

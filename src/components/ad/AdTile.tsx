@@ -2,7 +2,7 @@ import type { AdCard } from '@sikka/contract/ads';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted, useWords } from '../../i18n/format';
-import { space } from '../../theme';
+import { space, useIsNarrow } from '../../theme';
 import { CompareTick } from '../compare/CompareTick';
 import { PriceTag } from '../price/PriceTag';
 import { Strip, Text } from '../ui';
@@ -14,12 +14,18 @@ const LONG_PRICE_AED = 1_000_000;
 /** An ad in half the width of a screen. */
 export const AdTile = memo(({ ad }: { ad: AdCard }) => {
   const { format } = useWords();
+  const isNarrow = useIsNarrow();
   return (
     <CardFrame ad={ad} pictureRatio={3 / 2} bottomControls={<CompareTick worded item={ad} />}>
-      <Text variant="label" numberOfLines={2}>
+      <Text variant="label" numberOfLines={isNarrow ? 3 : 2}>
         {format.title(ad)}
       </Text>
-      <Text variant="caption" color="muted" numberOfLines={1} style={styles.subtitle}>
+      <Text
+        variant="caption"
+        color="muted"
+        numberOfLines={isNarrow ? 2 : 1}
+        style={styles.subtitle}
+      >
         {ad.kind === 'car'
           ? dotted(format.km(ad.mileageKm), format.label('regionalSpecs', ad.regionalSpecs))
           : format.ago(ad.publishedAt)}

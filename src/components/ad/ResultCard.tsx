@@ -1,9 +1,9 @@
 import type { AdCard, CarCard, PlateCard } from '@sikka/contract/ads';
 import { getSubtitleTrim } from '@sikka/contract/adTitle';
 import { memo } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { dotted, useWords } from '../../i18n/format';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useIsNarrow } from '../../theme';
 import { CompareTick } from '../compare/CompareTick';
 import { PriceTag } from '../price/PriceTag';
 import { Column, Icon, Row, Text, type IconName } from '../ui';
@@ -20,7 +20,7 @@ interface DetailProps {
 const Detail = memo(({ icon, text, style }: DetailProps) => (
   <Row gap="xs" style={[useStyles().detail, style]}>
     <Icon name={icon} size={16} color="muted" />
-    <Text variant="caption" color="muted" numberOfLines={1}>
+    <Text variant="caption" color="muted" numberOfLines={2}>
       {text}
     </Text>
   </Row>
@@ -30,6 +30,7 @@ function CarResult({ ad }: { ad: CarCard }) {
   const { t, format } = useWords();
   const styles = useStyles();
   const monthlyText = useMonthlyText(ad);
+  const isNarrow = useIsNarrow();
   return (
     <CardFrame
       ad={ad}
@@ -37,8 +38,8 @@ function CarResult({ ad }: { ad: CarCard }) {
       pictureNote={t('ad.photos', { count: ad.photoCount })}
       bottomControls={<CompareTick worded item={ad} />}
     >
-      <Row align="flex-start">
-        <Column grow>
+      <View style={!isNarrow && styles.titleBesidePrice}>
+        <Column grow={!isNarrow}>
           <Text variant="strong" numberOfLines={3}>
             {format.title(ad)}
           </Text>
@@ -52,7 +53,7 @@ function CarResult({ ad }: { ad: CarCard }) {
             )}
           </Text>
         </Column>
-        <Column align="flex-end">
+        <View style={isNarrow ? styles.priceRow : styles.priceColumn}>
           <Text variant="heading" color="accent">
             {format.aed(ad.priceAed)}
           </Text>
@@ -62,8 +63,8 @@ function CarResult({ ad }: { ad: CarCard }) {
             </Text>
           )}
           {ad.priceRating && <PriceTag rating={ad.priceRating} />}
-        </Column>
-      </Row>
+        </View>
+      </View>
       <Row wrap gap="xs" justify="space-between" style={styles.specs}>
         <Detail icon="speedometer" text={format.km(ad.mileageKm)} />
         {ad.accidentHistory && (
@@ -118,6 +119,9 @@ export const ResultCard = memo(({ ad }: { ad: AdCard }) =>
 
 const useStyles = themedStyles(colors => ({
   detail: { flexShrink: 1 },
+  titleBesidePrice: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  priceColumn: { alignItems: 'flex-end' },
+  priceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   specs: {
     marginTop: space.sm,
     paddingVertical: space.sm,

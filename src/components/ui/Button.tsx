@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: 52,
     paddingHorizontal: space.page,
+    paddingVertical: space.xs,
     borderRadius: radius.card,
   },
   small: {

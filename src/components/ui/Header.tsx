@@ -25,12 +25,17 @@ export function Header({ title, subtitle, back, children }: PropsWithChildren<Pr
       )}
       <Column grow>
         {!!title && (
-          <Text variant="title" role="heading" numberOfLines={1}>
+          <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {title}
           </Text>
         )}
         {!!subtitle && (
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Text
+            variant="small"
+            color="muted"
+            numberOfLines={back === false ? 2 : 1}
+            maxFontSizeMultiplier={1.2}
+          >
             {subtitle}
           </Text>
         )}

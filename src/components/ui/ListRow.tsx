@@ -6,7 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
+import { space, useIsNarrow } from '../../theme';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Card, Column, Divider } from './layout';
 import { Tap, type TapProps } from './Tap';
@@ -52,19 +52,24 @@ export function ListRow({
   );
 }
 
-export const ToggleRow = ({
+export function ToggleRow({
   on,
   onChange,
+  icon,
   ...row
-}: ToggleProps & Pick<ListRowProps, 'icon' | 'detail'>) => (
-  <ListRow
-    role="switch"
-    aria-checked={on}
-    onPress={() => onChange(!on)}
-    trailing={<ToggleMark on={on} />}
-    {...row}
-  />
-);
+}: ToggleProps & Pick<ListRowProps, 'icon' | 'detail'>) {
+  const isNarrow = useIsNarrow();
+  return (
+    <ListRow
+      role="switch"
+      icon={isNarrow ? undefined : icon}
+      aria-checked={on}
+      onPress={() => onChange(!on)}
+      trailing={<ToggleMark on={on} />}
+      {...row}
+    />
+  );
+}
 
 /** Rows on one card, with a line between each two. */
 export const RowGroup = ({ children }: PropsWithChildren) => (

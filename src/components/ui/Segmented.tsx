@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
+import { radius, space, themedStyles, TOUCH_TARGET, useIsNarrow } from '../../theme';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -23,6 +23,7 @@ export function Segmented<Value extends string>({
   onChange,
 }: Props<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => (
@@ -33,9 +34,18 @@ export function Segmented<Value extends string>({
           accessibilityHint={getDetail?.(option)}
           aria-selected={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.selected]}
+          style={[
+            styles.segment,
+            isNarrow ? styles.labelWidth : styles.equalWidth,
+            option === value && styles.selected,
+          ]}
         >
-          <Text variant="label" color={option === value ? 'text' : 'muted'} numberOfLines={1}>
+          <Text
+            variant="label"
+            color={option === value ? 'text' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {labelOf(option)}
           </Text>
           {getDetail && (
@@ -52,7 +62,6 @@ export function Segmented<Value extends string>({
 const useStyles = themedStyles(colors => ({
   track: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: colors.quiet },
   segment: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
@@ -62,5 +71,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.quiet,
     borderRadius: radius.field,
   },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
   selected: { backgroundColor: colors.card },
 }));

@@ -159,7 +159,7 @@ export const search = {
     noMatchIntro: 'أزل بعض الفلاتر لترى المزيد.',
     clearFilters: 'مسح الفلاتر',
     variant: 'الفئة',
-    noneOnSale: 'لا توجد {{car}} للبيع حالياً',
+    noneOnSale: 'لا توجد {{car}} للبيع حاليًا',
     modelOnSale: 'المعروض من {{model}} الآن: {{total}}.',
     showModel: 'عرض كل فئات الطراز',
     withoutFilter: 'بدون شرط: {{what}}',

@@ -62,9 +62,9 @@ export const seller = {
     gone: 'لم يعد هذا الحساب متاحًا',
     suspended: 'هذا الحساب موقوف',
     shelves: {
-      car: 'سيارات ({{total}})',
-      plate: 'لوحات ({{total}})',
-      reviews: 'تقييمات ({{total}})',
+      car: 'سيارات {{total}}',
+      plate: 'لوحات {{total}}',
+      reviews: 'تقييمات {{total}}',
     },
     noAds: 'لا شيء معروض حاليًا',
     whoReviews: 'يمكن للمشتري تقييم البائع بعد مراسلته.',

@@ -1,11 +1,11 @@
 import type { AdCard } from '@sikka/contract/ads';
 import { isFinanceable } from '@sikka/contract/loan';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button, Column, Footer, Row, Text } from '../../components/ui';
 import { useIsMine } from '../../hooks/store';
 import { useOwnerActions } from '../../hooks/useOwnerActions';
 import { useWords } from '../../i18n/format';
+import { useIsNarrow } from '../../theme';
 import { ChatButton } from '../chat/ChatButton';
 import { CompareButton } from './CompareButton';
 import { MonthlyEstimate } from './loan/MonthlyEstimate';
@@ -23,8 +23,7 @@ function EditButton({ ad }: { ad: AdCard }) {
 export const AdBar = memo(({ ad }: { ad: AdCard }) => {
   const { format } = useWords();
   const isOwnAd = useIsMine(ad.sellerId);
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < COMPACT_BREAKPOINT;
+  const isCompact = useIsNarrow(COMPACT_BREAKPOINT);
   const price = (
     <Text variant={isCompact ? 'strong' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
       {format.aed(ad.priceAed)}

@@ -7,7 +7,7 @@ import { useIsMine } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { formatContactLimit } from '../../i18n/wording';
 import { useStack } from '../../navigation/routes';
-import { space } from '../../theme';
+import { space, useIsNarrow } from '../../theme';
 import { articles } from '../legal/articles';
 import { ContactButtons } from './ContactButtons';
 
@@ -55,12 +55,15 @@ function SafetyLink() {
 
 export function SellerCard({ ad }: { ad: Ad }) {
   const isOwnAd = useIsMine(ad.sellerId);
+  const isNarrow = useIsNarrow();
+  const followButton = <FollowButton sellerId={ad.sellerId} />;
   return (
     <Card gap="md">
       <Row gap="md">
         <ProfileLink seller={ad.seller} />
-        <FollowButton sellerId={ad.sellerId} />
+        {!isNarrow && followButton}
       </Row>
+      {isNarrow && followButton}
       {ad.contactLimitEndsAt ? (
         <Notice text={formatContactLimit(ad.contactLimitEndsAt)} />
       ) : (

@@ -3,10 +3,8 @@ import { memo } from 'react';
 import { FlatList, View } from 'react-native';
 import { Tap, Text } from '../../components/ui';
 import { useWords } from '../../i18n/format';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useIsNarrow } from '../../theme';
 import { Monogram } from './Monogram';
-
-const COLUMN_COUNT = 3;
 
 interface Props {
   makes: Make[];
@@ -18,41 +16,47 @@ const MakeTile = memo(({ make, onSelect }: Pick<Props, 'onSelect'> & { make: Mak
   const styles = useStyles();
   const modelCountText = t('catalogue.models', { count: make.models.length });
   return (
-    <View style={styles.cell}>
-      <Tap
-        label={format.name(make)}
-        accessibilityHint={modelCountText}
-        onPress={() => onSelect(make.name)}
-        style={styles.tile}
-      >
-        <Monogram name={make.name} />
-        <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
-          {format.name(make)}
-        </Text>
-        <Text variant="caption" color="muted" align="center">
-          {modelCountText}
-        </Text>
-      </Tap>
-    </View>
+    <Tap
+      label={format.name(make)}
+      accessibilityHint={modelCountText}
+      onPress={() => onSelect(make.name)}
+      style={styles.tile}
+    >
+      <Monogram name={make.name} />
+      <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
+        {format.name(make)}
+      </Text>
+      <Text variant="caption" color="muted" align="center">
+        {modelCountText}
+      </Text>
+    </Tap>
   );
 });
 
-export const MakeGrid = memo(({ makes, onSelect }: Props) => (
-  <FlatList
-    data={makes}
-    numColumns={COLUMN_COUNT}
-    keyExtractor={make => make.name}
-    renderItem={({ item }) => <MakeTile make={item} onSelect={onSelect} />}
-    initialNumToRender={6}
-    windowSize={5}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={useStyles().grid}
-  />
-));
+export const MakeGrid = memo(({ makes, onSelect }: Props) => {
+  const columnCount = useIsNarrow() ? 2 : 3;
+  return (
+    <FlatList
+      // FlatList throws if `numColumns` changes while it is mounted.
+      key={columnCount}
+      data={makes}
+      numColumns={columnCount}
+      keyExtractor={make => make.name}
+      renderItem={({ item }) => (
+        <View style={{ width: `${100 / columnCount}%` }}>
+          <MakeTile make={item} onSelect={onSelect} />
+        </View>
+      )}
+      initialNumToRender={6}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().grid}
+    />
+  );
+});
 
 const useStyles = themedStyles(colors => ({
   grid: { paddingHorizontal: space.page - space.xs, paddingBottom: space.lg },
-  cell: { width: `${100 / COLUMN_COUNT}%` },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import type { AdCard } from '@sikka/contract/ads';
+import { StyleSheet } from 'react-native';
 import { needsStatusBadge, StatusBadge } from '../../components/ad/StatusBadge';
 import { Column, Icon, Row, Tap, Text } from '../../components/ui';
 import { useOpenAd } from '../../hooks/useOpenAd';
@@ -39,13 +40,17 @@ export function ChatSubject({ ad }: { ad: AdCard | null }) {
           <Text variant="small" numberOfLines={1}>
             {format.title(ad)}
           </Text>
-          <Text variant="label" color="accent" numberOfLines={1}>
-            {format.aed(ad.priceAed)}
-          </Text>
+          <Row wrap style={styles.price}>
+            <Text variant="label" color="accent">
+              {format.aed(ad.priceAed)}
+            </Text>
+            {needsStatusBadge(ad) && <StatusBadge ad={ad} />}
+          </Row>
         </Column>
-        {needsStatusBadge(ad) && <StatusBadge ad={ad} />}
         <Icon name="chevron-right" color="muted" />
       </Row>
     </Tap>
   );
 }
+
+const styles = StyleSheet.create({ price: { rowGap: 0 } });

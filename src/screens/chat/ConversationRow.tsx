@@ -8,7 +8,7 @@ import { dotted } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { activeAt } from '../../store/chatMerging';
 import { isCurrent } from '../../store/proposalMerging';
-import { space, type Color } from '../../theme';
+import { space, type Color, useIsNarrow } from '../../theme';
 import { ChatAdPicture } from './ChatAdPicture';
 import { statusTones } from './deals/ProposalSummary';
 import { entriesOf, markOf, type Mark } from './entries';
@@ -53,6 +53,7 @@ interface Props {
 export function ConversationRow({ conversation, isGrouped }: Props) {
   const { t, format, partnerName, clockOrDay } = useChatWords();
   const stack = useStack();
+  const pictureWidth = useIsNarrow() ? 52 : 80;
   const { text, mark, isDraft } = usePreview(conversation);
   const { id, ad, partner, unreadCount } = conversation;
   const offer = isCurrent(conversation.offer) ? conversation.offer : undefined;
@@ -71,7 +72,11 @@ export function ConversationRow({ conversation, isGrouped }: Props) {
       onPress={() => stack.push('Chat', { id })}
     >
       <Row gap="md" style={styles.row}>
-        {isGrouped && partner ? <Avatar user={partner} /> : <ChatAdPicture ad={ad} width={80} />}
+        {isGrouped && partner ? (
+          <Avatar user={partner} />
+        ) : (
+          <ChatAdPicture ad={ad} width={pictureWidth} />
+        )}
         <Column grow>
           <Row justify="space-between">
             <Text variant="strong" numberOfLines={1}>

@@ -83,7 +83,7 @@ export function SelectionFooter({ selection, status }: { selection: Selection; s
   return (
     <Footer>
       {isRunning && <ProgressBar label={t('common.loading')} fraction={progress} />}
-      <Row>
+      <Row wrap>
         {getStatusChanges(status).map(({ action }) => (
           <Button
             key={action}
@@ -115,4 +115,4 @@ export function SelectionFooter({ selection, status }: { selection: Selection; s
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, paddingHorizontal: space.sm } });

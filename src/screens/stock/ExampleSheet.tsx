@@ -22,6 +22,7 @@ export function ExampleSheet() {
                   weight={row === 'headings' ? 'semibold' : 'regular'}
                   color={row === 'headings' ? 'accent' : 'text'}
                   numberOfLines={1}
+                  maxFontSizeMultiplier={1.1}
                 >
                   {text}
                 </Text>

@@ -26,7 +26,9 @@ function ViewingTerms({ startsAt, place }: ProposalContent & { kind: 'viewing' }
     <Row>
       <Column grow>
         <Text variant="title">{formatUaeDate(time, format.language)}</Text>
-        <Text>{t('deals.uaeTime', { time: formatUaeTime(time, format.language) })}</Text>
+        <Text variant="small">
+          {t('deals.uaeTime', { time: formatUaeTime(time, format.language) })}
+        </Text>
       </Column>
       {place && (
         <IconButton

@@ -6,7 +6,7 @@ import { Icon, Row, Tap, Text } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
 import { POLLED } from '../../../store/api/api';
 import { myAdsApi } from '../../../store/api/myAds';
-import { space, TOUCH_TARGET } from '../../../theme';
+import { space, TOUCH_TARGET, useIsNarrow } from '../../../theme';
 import { metricIcons } from './metricIcons';
 import { StatsSheet } from './StatsSheet';
 
@@ -19,6 +19,7 @@ function AdStatsSheet({ ad, onClose }: { ad: MyAd; onClose(): void }) {
 /** An ad's lifetime totals, as a button that opens its chart. */
 export function AdStats({ ad }: { ad: MyAd }) {
   const { t, format } = useWords();
+  const isNarrow = useIsNarrow();
   const [isOpen, setIsOpen] = useState(false);
   const totalsHint = metrics
     .map(metric => `${t(`myAds.metrics.${metric}`)}: ${ad.totals[metric]}`)
@@ -41,7 +42,7 @@ export function AdStats({ ad }: { ad: MyAd }) {
             </Text>
           </Row>
         ))}
-        <Icon name="poll" size={18} color="accent" />
+        {!isNarrow && <Icon name="poll" size={18} color="accent" />}
       </Tap>
       {isOpen && <AdStatsSheet ad={ad} onClose={() => setIsOpen(false)} />}
     </>
@@ -54,7 +55,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: space.md,
+    columnGap: space.sm,
     minHeight: TOUCH_TARGET,
   },
 });

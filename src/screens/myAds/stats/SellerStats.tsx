@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Tap, Text, type Query } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
-import { space, TOUCH_TARGET } from '../../../theme';
+import { space, TOUCH_TARGET, useIsNarrow } from '../../../theme';
 import { metricIcons } from './metricIcons';
 import { StatsSheet } from './StatsSheet';
 
 /** The recent totals of all the seller's ads. Each metric opens its chart. */
 export function SellerStats({ query }: { query: Query<DailyStats> }) {
   const { t, format } = useWords();
+  const isNarrow = useIsNarrow();
   const [openMetric, setOpenMetric] = useState<Metric>();
 
   return (
@@ -23,7 +24,7 @@ export function SellerStats({ query }: { query: Query<DailyStats> }) {
         <Text variant="label">{t('myAds.period')}</Text>
         <Icon name="poll" size={18} color="accent" />
       </Tap>
-      <Row gap="none">
+      <Row wrap={isNarrow} gap="none">
         {metrics.map(metric => {
           const name = t(`myAds.metrics.${metric}`);
           const total = format.number(query.currentData?.totals[metric]);
@@ -32,7 +33,7 @@ export function SellerStats({ query }: { query: Query<DailyStats> }) {
               key={metric}
               label={`${name}: ${total}`}
               onPress={() => setOpenMetric(metric)}
-              style={styles.metric}
+              style={[styles.metric, isNarrow ? styles.halfWidth : styles.equalWidth]}
             >
               <Icon name={metricIcons[metric]} size={16} color="muted" />
               <Text variant="title" color="accent" numberOfLines={1} adjustsFontSizeToFit>
@@ -65,5 +66,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.lg,
   },
-  metric: { flex: 1, alignItems: 'center', paddingBottom: space.md },
+  metric: { alignItems: 'center', paddingBottom: space.md },
+  equalWidth: { flex: 1 },
+  halfWidth: { width: '50%' },
 });

@@ -1,15 +1,16 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SaveAlertButton } from '../../../components/saved/SaveAlertButton';
 import { Button, Column, Footer, Row, Text } from '../../../components/ui';
 import { useShowResults } from '../../../hooks/useShowResults';
 import { useWords } from '../../../i18n/format';
+import { useIsNarrow } from '../../../theme';
 import type { FormProps } from './useFilterForm';
 
 const ROOM_FOR_TWO_LABELS = 375;
 
 export function FiltersFooter({ form }: FormProps) {
   const { t, format } = useWords();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(ROOM_FOR_TWO_LABELS);
   const showResults = useShowResults();
   const { search, showsProblem, counts } = form;
   const total =
@@ -31,11 +32,7 @@ export function FiltersFooter({ form }: FormProps) {
         </Row>
       )}
       <Row>
-        <SaveAlertButton
-          search={search}
-          worded={width / fontScale >= ROOM_FOR_TWO_LABELS}
-          disabled={!form.isValid}
-        />
+        <SaveAlertButton search={search} worded={!isNarrow} disabled={!form.isValid} />
         <Column grow>
           <Button
             label={t('search.showResults') + total}

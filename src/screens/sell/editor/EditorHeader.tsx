@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Chip,
   Header,
@@ -14,7 +14,7 @@ import { useBackButton } from '../../../hooks/useBackButton';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { dotted, useWords } from '../../../i18n/format';
 import { canAutosave, getBlocker, needsSave, type AdEdit } from '../../../store/adEdit';
-import { space } from '../../../theme';
+import { space, useIsNarrow } from '../../../theme';
 import type { StepName } from './step';
 import type { Editor } from './useEditor';
 
@@ -34,12 +34,12 @@ function getDraftStatus(edit: AdEdit, isOnline: boolean) {
 
 function DraftStatus({ edit }: { edit: AdEdit }) {
   const { t } = useWords();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(ROOM_FOR_WORDS);
   const status = getDraftStatus(edit, useOnline());
   if (!status) return null;
   const label = t(`sell.status.${status}`);
   const color = status === 'local' ? 'warning' : 'muted';
-  return width / fontScale < ROOM_FOR_WORDS ? (
+  return isNarrow ? (
     <View accessible role="img" aria-label={label}>
       <Icon name={statusIcons[status]} color={color} />
     </View>
