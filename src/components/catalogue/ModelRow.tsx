@@ -20,7 +20,7 @@ export function ModelRow({ model, make, onPress }: Props) {
       label={make ? `${format.name(make)} ${format.name(model)}` : format.name(model)}
       detail={dotted(
         format.label('bodyType', model.bodyType),
-        count > 0 ? t('catalogue.generations', { count }) : t('catalogue.noSpecs'),
+        count > 0 ? t('catalogue.generations', { count, number: count }) : t('catalogue.noSpecs'),
       )}
       leading={
         <Column align="center" style={{ width: OUTLINE }}>

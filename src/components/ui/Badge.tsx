@@ -16,7 +16,13 @@ export function Badge({ label, tone = 'accent', icon, style }: Props) {
   return (
     <View style={[useStyles().badge, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={14} color={ink} />}
-      <Text variant="caption" weight="semibold" color={ink} numberOfLines={1}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </Text>
     </View>

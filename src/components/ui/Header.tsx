@@ -18,6 +18,7 @@ interface Props {
 export function Header({ title, subtitle, back, children }: PropsWithChildren<Props>) {
   const { t } = useWords();
   const goBack = useGoBack();
+  const maxLines = back === false ? 2 : 1;
   return (
     <Row gap="md" style={styles.header}>
       {back !== false && (
@@ -25,17 +26,12 @@ export function Header({ title, subtitle, back, children }: PropsWithChildren<Pr
       )}
       <Column grow>
         {!!title && (
-          <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          <Text variant="title" role="heading" numberOfLines={maxLines} maxFontSizeMultiplier={1.1}>
             {title}
           </Text>
         )}
         {!!subtitle && (
-          <Text
-            variant="small"
-            color="muted"
-            numberOfLines={back === false ? 2 : 1}
-            maxFontSizeMultiplier={1.2}
-          >
+          <Text variant="small" color="muted" numberOfLines={maxLines} maxFontSizeMultiplier={1.2}>
             {subtitle}
           </Text>
         )}

@@ -20,7 +20,7 @@ const ALL_CARS: Search = { kind: 'car', filters: {} };
 
 /** The catalogue's generations by their specs, with the number of each on sale. */
 export function SpecSearchScreen() {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const form = useFilterDraft(ALL_CARS);
   const filters: AnyFilters = form.settledSearch.filters;
   const query = catalogueApi.useBySpecsInfiniteQuery({ filters });
@@ -29,7 +29,11 @@ export function SpecSearchScreen() {
   const header = (
     <Header
       title={t('catalogue.findBySpecs')}
-      subtitle={total === undefined ? ' ' : t('catalogue.generations', { count: total })}
+      subtitle={
+        total === undefined
+          ? ' '
+          : t('catalogue.generations', { count: total, number: format.number(total) })
+      }
     >
       <ResetFiltersButton form={form} />
     </Header>

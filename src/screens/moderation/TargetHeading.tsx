@@ -47,7 +47,7 @@ export function TargetHeading(props: Props) {
     <Row gap="md">
       <Picture {...props} owner={owner} />
       <Column grow>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={3}>
           {title()}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>

@@ -148,7 +148,9 @@ function RepriceForm({ ads, onRepriced }: Omit<Props, 'onClose'>) {
       <Column gap="sm" style={styles.footer}>
         {isRunning && <ProgressBar label={t('reprice.title')} fraction={progress} />}
         <Button
-          label={t('reprice.save', { count: updates.length })}
+          label={
+            updates.length > 0 ? t('reprice.save', { count: updates.length }) : t('reprice.title')
+          }
           disabled={updates.length === 0}
           busy={isRunning}
           onPress={() => savePrices().catch(toast.error)}

@@ -50,7 +50,7 @@ function NotificationRow({ notification, onOpen }: Props & { onOpen?(): void }) 
           <Picture {...notification} />
         </View>
         <Column grow>
-          <Text variant="label" weight={read ? 'medium' : 'bold'} numberOfLines={2}>
+          <Text variant="label" weight={read ? 'medium' : 'bold'} numberOfLines={3}>
             {title}
           </Text>
           <Text

@@ -120,7 +120,7 @@ export function RowCard({ row, selection, onPress }: Props) {
             <Badge label={outcomeLabel} tone={OUTCOME_TONES[outcome]} />
           </Row>
           {!!carName && (
-            <Text variant="strong" numberOfLines={1}>
+            <Text variant="strong" numberOfLines={2}>
               {carName}
             </Text>
           )}

@@ -2,6 +2,7 @@ import type { ProposalContent } from '@sikka/contract/proposals';
 import { isoTime, startOfDubaiDay } from '@sikka/contract/time';
 import { formatUaeDate, formatUaeTime } from '@sikka/contract/uaeTime';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { PinPicker } from '../../../components/map/PinPicker';
 import { Button, Chip, Field, Row, Segmented, Sheet, Strip } from '../../../components/ui';
 import type { Coordinates } from '../../../device/types';
@@ -62,6 +63,7 @@ export function ViewingSheet({ initialPlace, onSubmit, onClose }: Props) {
                 label={formatUaeTime(time, format.language)}
                 selected={time === startsAt}
                 onPress={() => setSelectedTime(time)}
+                style={styles.slot}
               />
             ))}
           </Row>
@@ -87,3 +89,5 @@ export function ViewingSheet({ initialPlace, onSubmit, onClose }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ slot: { flexGrow: 1, maxWidth: '50%' } });
