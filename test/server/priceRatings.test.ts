@@ -4,6 +4,7 @@ import { searchEndpoints } from '@sikka/contract/search';
 import Sqlite from 'better-sqlite3';
 import { range } from 'd3-array';
 import { databasePath } from '../../server/src/core/db';
+import { onEvent } from '../../server/src/core/events';
 import { createCarMarket, insertActiveCars } from '../support/prices';
 import { startServerProcess } from '../support/process';
 import { serverForFile } from '../support/server';
@@ -158,3 +159,18 @@ test.each([
     expect(queuedCount).toBe(expected);
   },
 );
+
+test("a seller's newest ad is rated before their older ones", async () => {
+  const { addCar, seller, ad: olderAd } = await publishRatedCar();
+  const newerAd = await addCar({}, seller);
+  await server.jobs.runAll();
+  server.db.transaction(() => {
+    for (const { id } of [olderAd, newerAd])
+      server.ads.update(server.ads.find(id), { priceAed: 120_000 });
+    server.db.run('DELETE FROM price_rating_jobs');
+  });
+  const ratedIds = [];
+  server.events.listen(onEvent('priceRatingChanged', ({ ad }) => ratedIds.push(ad.id)));
+  await server.jobs.runAll();
+  expect(ratedIds).toEqual([newerAd.id, olderAd.id]);
+});

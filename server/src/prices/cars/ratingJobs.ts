@@ -28,14 +28,16 @@ function rateCar({ ads, jobs }: Context, valuer: CarValuer, car: CarPrice) {
   });
 }
 
-/** Sellers take turns, so one ad never waits for the whole of a trader's import. */
+/** Sellers take turns, newest ad first, so a new ad never waits for a trader's bulk change. */
 function scheduleChangedCarRating(context: Context) {
   const { db, jobs } = context;
   let lastSellerId = '';
 
   const findNextCar = (afterSellerId: string) =>
     db.get<CarPrice & { sellerId: string }>(
-      'SELECT * FROM asking_prices WHERE needsRating AND sellerId > ? ORDER BY sellerId LIMIT 1',
+      `SELECT * FROM asking_prices WHERE needsRating AND sellerId = (
+         SELECT min(sellerId) FROM asking_prices WHERE needsRating AND sellerId > ?)
+       ORDER BY adNum DESC LIMIT 1`,
       afterSellerId,
     );
 
