@@ -3,6 +3,7 @@ import { profileFields, type Account, type MergedProfileField } from '@sikka/con
 import { filterFields } from '@sikka/contract/merge';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
 import type { ConflictSide } from '../../components/ConflictSheet';
 import { useAppDispatch } from '../../hooks/store';
 import { useLeaveOnceSaved } from '../../hooks/useLeaveOnceSaved';
@@ -28,7 +29,10 @@ export function useProfileForm(user: Account) {
   const [baseline, setBaseline] = useState(user);
   const [conflicts, setConflicts] = useState<MergedProfileField[]>([]);
   const [isSaved, setIsSaved] = useState(false);
-  const form = useForm({ resolver: zodResolver(editable), defaultValues: toFormValues(user) });
+  const form = useForm<z.output<typeof editable>>({
+    resolver: zodResolver(editable),
+    defaultValues: toFormValues(user),
+  });
   const { isDirty } = form.formState;
 
   useLeaveOnceSaved({ isDirty: isDirty || avatar.change !== undefined, isSaved });
