@@ -2,7 +2,7 @@ import { MINUTE } from '@sikka/contract/time';
 import type { Context } from '../feature';
 import type { AdRow } from './adRow';
 
-const ADS_PER_STEP = 25;
+const ADS_PER_STEP = 5;
 /** Leaves most of the time to requests. */
 const BATCH_PAUSE_MS = 20;
 

@@ -4,9 +4,10 @@ import type { Context } from '../feature';
 import { createReplies } from '../reviews/replies';
 import { createReviews } from '../reviews/reviews';
 
-const HIDE_BATCH_SIZE = 200;
-/** Smaller, because each restored ad is validated and indexed for search. */
-const RESTORE_BATCH_SIZE = 50;
+const HIDE_STEP_SIZE = 200;
+/** Restoring an ad rewrites a search bitmap for each of its words. */
+const RESTORE_STEP_SIZE = 1;
+const RESTORE_STEPS_BEFORE_REPLY = 50;
 
 /** A condition on `ads` or `reviews`: the row's own case does not hide it. */
 const FOLLOWS_OWNER =
@@ -29,12 +30,12 @@ export function createHiding(context: Context) {
   }
 
   /** Returns whether the backlog held any ads of this seller. */
-  function processBacklogBatch(sellerId: string) {
+  function processBacklogStep(sellerId: string) {
     const seller = users.find(sellerId);
     const reason = seller?.hiddenReason ?? null;
     const nums = db.column<number>(
       `DELETE FROM hiding_backlog WHERE sellerId = ? RETURNING adNum
-       ORDER BY adNum DESC LIMIT ${reason === null ? RESTORE_BATCH_SIZE : HIDE_BATCH_SIZE}`,
+       ORDER BY adNum DESC LIMIT ${reason === null ? RESTORE_STEP_SIZE : HIDE_STEP_SIZE}`,
       sellerId,
     );
     if (nums.length === 0) return false;
@@ -53,10 +54,11 @@ export function createHiding(context: Context) {
   const processBacklog = jobs.schedule({
     name: 'process the hiding backlog',
     intervalMs: MINUTE,
-    runBatch() {
-      const [sellerId] = db.column<string>('SELECT sellerId FROM hiding_backlog LIMIT 1');
-      return sellerId !== undefined && db.transaction(() => processBacklogBatch(sellerId));
-    },
+    runBatch: batch =>
+      batch.runSteps(() => {
+        const [sellerId] = db.column<string>('SELECT sellerId FROM hiding_backlog LIMIT 1');
+        return sellerId !== undefined && processBacklogStep(sellerId);
+      }),
   });
 
   function setUserHidden(id: string, hiddenReason: string | null) {
@@ -86,9 +88,12 @@ export function createHiding(context: Context) {
 
     /** Resolves once a hidden seller has no visible ad. A restore continues in the background. */
     async updateAdsOf(sellerId: string) {
-      const runBatch = () => db.transaction(() => processBacklogBatch(sellerId));
-      if (users.find(sellerId)?.hiddenReason) await jobs.run({ name: 'hide ads', runBatch });
-      else if (runBatch()) void processBacklog();
+      let stepsLeft = users.find(sellerId)?.hiddenReason ? Infinity : RESTORE_STEPS_BEFORE_REPLY;
+      await jobs.run({
+        name: 'hide or restore ads',
+        runBatch: batch => batch.runSteps(() => processBacklogStep(sellerId) && --stepsLeft > 0),
+      });
+      if (stepsLeft === 0) void processBacklog();
     },
   };
 }
