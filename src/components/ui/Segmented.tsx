@@ -25,7 +25,7 @@ export function Segmented<Value extends string>({
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View role="tablist" aria-label={label} style={[styles.track, isNarrow && styles.wrap]}>
       {options.map(option => (
         <Tap
           key={option}
@@ -61,6 +61,7 @@ export function Segmented<Value extends string>({
 
 const useStyles = themedStyles(colors => ({
   track: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: colors.quiet },
+  wrap: { flexWrap: 'wrap' },
   segment: {
     alignItems: 'center',
     justifyContent: 'center',
