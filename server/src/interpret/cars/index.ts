@@ -46,7 +46,9 @@ export const carChoices = choiceReaders({
 });
 
 const readPlace = createPhraseReader(places, city => ({ cities: [city] }));
-const readImport = createImportReader(combineReaders([readNationality, carChoices.readChoice]));
+const readImport = createImportReader(
+  combineReaders<CarDraft>([readNationality, carChoices.readChoice]),
+);
 
 /** Keeps "M Sport" and "home charger" from being read word by word. */
 const readAdTalk: Reader<CarDraft> = words => adTalk.at(words, isWholeIn(words));
