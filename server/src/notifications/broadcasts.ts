@@ -58,24 +58,26 @@ export function broadcastAds(context: Context, notify: Notify): Listener[] {
     return tellings[broadcast.audience](ad, broadcast);
   }
 
-  const deleteBroadcast = ({ num }: Broadcast) =>
-    db.run('DELETE FROM broadcasts WHERE num = ?', num);
-
   function advanceBroadcast(broadcast: Broadcast, batch: Batch) {
     for (const reached of notifyAudience(broadcast)) {
       if (batch.hasTime()) continue;
       db.run('UPDATE broadcasts SET reached = ? WHERE num = ?', reached, broadcast.num);
       return;
     }
-    deleteBroadcast(broadcast);
+    db.run('DELETE FROM broadcasts WHERE num = ?', broadcast.num);
   }
 
-  /** Returns false if no broadcast is queued. */
+  /** Returns false if no broadcast is queued, or if the oldest one failed. */
   function advanceOldestBroadcast(batch: Batch) {
     const broadcast = db.get<Broadcast>('SELECT * FROM broadcasts ORDER BY num LIMIT 1');
     if (!broadcast) return false;
-    if (!jobs.tryItem(() => advanceBroadcast(broadcast, batch))) deleteBroadcast(broadcast);
-    return true;
+    if (jobs.tryItem(() => advanceBroadcast(broadcast, batch))) return true;
+    // The next run retries it last, so that it neither loses its audience nor blocks the others.
+    db.run(
+      'UPDATE broadcasts SET num = (SELECT max(num) + 1 FROM broadcasts) WHERE num = ?',
+      broadcast.num,
+    );
+    return false;
   }
 
   const triggerBroadcasts = jobs.schedule({
