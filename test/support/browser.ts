@@ -118,12 +118,15 @@ export async function startBrowser(server) {
     });
   }
 
+  const closePages = () => Promise.all(browser.contexts().map(closeContext));
+
   return {
     open,
     /** Uncaught errors and console errors, from every page. */
     errors,
-    closePages: () => Promise.all(browser.contexts().map(closeContext)),
+    closePages,
     async stop() {
+      await closePages();
       await browser.close();
       web.stop();
     },
