@@ -28,7 +28,8 @@ test("returning to the Profile tab shows the user's new rating", async () => {
   const buyer = server.member();
   await startChat(server, buyer, car);
   const app = await open('/profile', { user: seller });
-  await app.waitForLoadState('networkidle');
+  await app.control('Edit profile').waitFor();
+  await app.waitUntilIdle();
   await app.push('Catalogue', 'tab');
   await buyer.call(reviewEndpoints.create, { id: seller.id, stars: 4, text: '' });
   await app.push('Profile', 'tab');

@@ -60,8 +60,9 @@ const countMountedCards = app => app.locator('[role="link"][aria-label*=", AED "
 test('start-up requests the newest cars once', async () => {
   const app = await browser.open('/api/health');
   const urls = recordRequestUrls(app);
-  await app.goto('/', { waitUntil: 'networkidle' });
+  await app.goto('/');
   await getCards(app).first().waitFor();
+  await app.waitUntilIdle();
   expect(urls.filter(url => url.includes('/cars?'))).toHaveLength(1);
 });
 
@@ -72,17 +73,18 @@ test('a recent search on Home requests no makes once they are cached', async () 
   const app = await browser.open('/', { user: buyer });
   await waitUntilPersisted(app, 'cachedMakes', 'Nissan');
   const urls = recordRequestUrls(app);
-  await app.reload({ waitUntil: 'networkidle' });
+  await app.reload();
   await app.control('Nissan', 'link').waitFor();
+  await app.waitUntilIdle();
   expect(urls.filter(url => url.endsWith('/catalogue/makes'))).toEqual([]);
 });
 
 test('opening an ad requests its price guide once', async () => {
   const app = await browser.open('/');
   const urls = recordRequestUrls(app);
-  const lastResponse = app.waitForResponse('**/similar');
   await app.push('2019 Toyota Camry, AED 75,000', 'link');
-  await lastResponse;
+  await app.control('Follow').waitFor();
+  await app.waitUntilIdle();
   expect(urls.filter(url => url.endsWith('/price-guide'))).toHaveLength(1);
 });
 
@@ -129,21 +131,19 @@ test('a heart requests only the first page of favourites', async () => {
   }
   const app = await browser.open(linkTo('results', 'plate'), { user: buyer });
   await waitUntilPersisted(app, 'cachedFavourites', plates.at(-1).id);
-  const urls = [];
-  app.on('request', request => urls.push(request.url()));
+  await app.waitUntilIdle();
+  const urls = recordRequestUrls(app);
 
   await addFavourite(app, plates[0]);
   await addFavourite(app, plates[1]);
+  await app.waitUntilIdle();
   expect(urls.filter(url => url.includes('/favourites?after='))).toEqual([]);
 });
 
 test('typing a search re-renders no suggestion', async () => {
   const app = await openWithRenderProbe(browser, '/search');
   const suggestions = app.getByRole('link', { name: /^Toyota/ });
-  const makesReply = app.waitForResponse('**/catalogue/makes');
   await app.field('Search').fill('toy');
-  await (await makesReply).finished();
-  await suggestions.first().waitFor();
   const typeText = () => typeWithoutPause(app.field('Search'), 'ota');
   expect(await countRerendered(suggestions, typeText)).toBe(0);
 });

@@ -1,4 +1,9 @@
+import assert from 'node:assert/strict';
+import { fileURLToPath } from 'node:url';
 import { createSignInEntries, launchChromium, serveWebBuild } from '../../dev/chromium';
+import { waitUntil } from './waitUntil';
+
+const ACTIVITY_PROBE_PATH = fileURLToPath(new URL('activityProbe.js', import.meta.url));
 
 const IGNORED_CONSOLE_ERRORS = [
   // Chromium logs every failed request, including those that a test expects.
@@ -65,6 +70,7 @@ export async function startBrowser(server) {
     // listens to the window's `online` and `offline` events.
     await context.addInitScript('delete Navigator.prototype.connection');
     await context.addInitScript(blockClicksDuringSheetEntrance);
+    await context.addInitScript({ path: ACTIVITY_PROBE_PATH });
 
     const page = await context.newPage();
     page.on('pageerror', error => errors.push(error.stack || String(error)));
@@ -86,6 +92,10 @@ export async function startBrowser(server) {
       push: (name, role) => control(name, role).click(),
       sees: text => texts(text).first().waitFor(),
       stopsSeeing: text => texts(text).first().waitFor({ state: 'detached' }),
+
+      /** Waits until no request, socket handshake, image, debounce, animation or render is pending. */
+      waitUntilIdle: () =>
+        waitUntil(async () => assert.deepEqual(await page.evaluate('listPendingTasks()'), [])),
 
       /** Presses a button that opens a picker, and picks these `{name, bytes, mimeType}` files. */
       async pick(name, files) {

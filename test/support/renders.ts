@@ -2,11 +2,11 @@ import { fileURLToPath } from 'node:url';
 
 const PROBE_PATH = fileURLToPath(new URL('renderProbe.js', import.meta.url));
 
-/** Opens the app with a hook that records React's renders, and waits for its first requests. */
+/** Opens the app with a hook that records React's renders. */
 export async function openWithRenderProbe(browser, path, user) {
   const app = await browser.open('/api/health', { user });
   await app.addInitScript({ path: PROBE_PATH });
-  await app.goto(path, { waitUntil: 'networkidle' });
+  await app.goto(path);
   return app;
 }
 
@@ -14,6 +14,7 @@ export async function openWithRenderProbe(browser, path, user) {
 export async function countRerendered(locator, action) {
   const app = locator.page();
   await locator.first().waitFor();
+  await app.waitUntilIdle();
   const matches = await locator.elementHandles();
   await app.evaluate(() => (globalThis.renderContainers = []));
   await action();
