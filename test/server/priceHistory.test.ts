@@ -4,6 +4,7 @@ import { favouriteEndpoints } from '@sikka/contract/favourites';
 import { notificationEndpoints } from '@sikka/contract/notifications';
 import { priceEndpoints } from '@sikka/contract/prices';
 import { DAY } from '@sikka/contract/time';
+import { range } from 'd3-array';
 import { aPlate, publishPlate } from '../support/ads';
 import { serverForFile } from '../support/server';
 import { newModerator } from '../support/trust';
@@ -63,6 +64,13 @@ describe('price history', () => {
     await setPrices(...prices);
     expect((await getHistory(ad)).map(change => change.priceAed)).toEqual(prices.toReversed());
   });
+
+  test('stores no more rises than it returns', async () => {
+    const { ad, setPrices } = await publishFavourite();
+    await setPrices(...range(11_000, 11_025));
+    const sql = 'SELECT count(*) FROM price_history WHERE adNum = ?';
+    expect(server.db.number(sql, server.ads.find(ad.id).num)).toBe(20);
+  });
 });
 
 describe('the price drop notification', () => {
@@ -100,6 +108,12 @@ describe('the price drop notification', () => {
     server.travel(DAY);
     await setPrices(9000);
     expect(await listNotifications(buyer)).toHaveLength(6);
+  });
+
+  test('stays limited after rises that fill the history', async () => {
+    const { buyer, setPrices } = await publishFavourite();
+    await setPrices(9999, 9998, 9997, 9996, 9995, ...range(11_000, 11_020), 9994);
+    expect(await listNotifications(buyer)).toHaveLength(5);
   });
 
   test('waits until a paused ad is resumed', async () => {

@@ -16,6 +16,7 @@ interface PriceHistoryRow {
 }
 
 const NEWEST_FIRST_SQL = 'SELECT * FROM price_history WHERE adNum = ? ORDER BY num DESC';
+const IS_DROP = 'changeAed < 0 AND priceAed = lowestAed';
 
 export const listPriceHistory = (db: Db, adNum: number): PriceChange[] =>
   db
@@ -29,8 +30,21 @@ export const listPriceHistory = (db: Db, adNum: number): PriceChange[] =>
 const countPriceDrops = (db: Db, adNum: number, since: number) =>
   db.number(
     `SELECT count(DISTINCT lowestAed) FROM price_history
-     WHERE adNum = :adNum AND createdAt > :since AND changeAed < 0 AND priceAed = lowestAed`,
+     WHERE adNum = :adNum AND createdAt > :since AND ${IS_DROP}`,
     { adNum, since },
+  );
+
+/** Keeps the listed prices, and the latest drops, so that other edits cannot reset their limit. */
+const trimPriceHistory = (db: Db, adNum: number) =>
+  db.run(
+    `DELETE FROM price_history WHERE adNum = :adNum
+       AND num NOT IN (
+         SELECT num FROM price_history WHERE adNum = :adNum
+         ORDER BY num DESC LIMIT ${MAX_LISTED_PRICES})
+       AND num NOT IN (
+         SELECT max(num) FROM price_history WHERE adNum = :adNum AND ${IS_DROP}
+         GROUP BY lowestAed ORDER BY lowestAed LIMIT ${MAX_DROP_EVENTS_PER_DAY + 1})`,
+    { adNum },
   );
 
 /**
@@ -54,6 +68,7 @@ export function recordPrice({ db, events, now }: Core, ad: AdRow) {
       createdAt: now(),
     },
   );
+  trimPriceHistory(db, ad.num);
 
   if (!previous || priceAed >= previous.lowestAed) return;
   if (countPriceDrops(db, ad.num, now() - DAY) > MAX_DROP_EVENTS_PER_DAY) return;
