@@ -6,7 +6,7 @@ interface KindPolicy {
   switchName?: keyof Switches;
   /**
    * True for what concerns the user's own chats and ads. It is evicted last, pushed first, sent
-   * even if its ad is off sale, and e-mailed by default when there is no push sender.
+   * even if its ad is off sale, and e-mailed by default.
    */
   isImportant: boolean;
 }

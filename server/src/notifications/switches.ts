@@ -7,7 +7,7 @@ export type MailSwitchName = (typeof MAIL_SWITCH_NAMES)[number];
 export const getMailSwitchName = (isImportant: boolean): MailSwitchName =>
   isImportant ? 'importantEmail' : 'email';
 
-export function getSwitches({ db, push }: Context, userId: string): Switches {
+export function getSwitches({ db }: Context, userId: string): Switches {
   const [choices = '{}'] = db.column<string>(
     'SELECT choices FROM notification_switches WHERE userId = ?',
     userId,
@@ -17,8 +17,8 @@ export function getSwitches({ db, push }: Context, userId: string): Switches {
     follows: true,
     priceDrops: true,
     chats: true,
-    // Without push, e-mail is all that reaches a closed app.
-    importantEmail: !push,
+    // Push does not reach a user who signed out, denied the permission or uninstalled the app.
+    importantEmail: true,
     email: false,
     ...(JSON.parse(choices) as Partial<Switches>),
   };
