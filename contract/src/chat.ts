@@ -12,6 +12,8 @@ import { parseReply, withFallback } from './reply';
 
 /** How many attachments one request renews the addresses of. */
 export const ATTACHMENTS_AT_ONCE = 60;
+/** How long a block outlasts the deletion of the blocked account. */
+export const RETAINED_BLOCK_DAYS = 90;
 
 const attachmentKinds = ['photo', 'video', 'file'] as const;
 
@@ -143,6 +145,7 @@ export const chatFrames = {
     clientId: id.optional(),
     code: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
+    retryAfterSeconds: z.int().optional(),
   }),
   /** The reader's unread messages in all, and in the conversation where they have just changed. */
   unread: frame('unread', {

@@ -35,7 +35,7 @@ async function createContext(parts: Parts): Promise<Context> {
     users,
     sessions,
     accountDeletion: createAccountDeletion({ ...core, media, users, sessions }),
-    contactAccess: createContactAccess(core),
+    contactAccess: createContactAccess({ ...core, users }),
     ads: createAds(core, catalogue, media),
     cards: createCards(core, catalogue, media),
     search: createSearch({ db, catalogue }),

@@ -1,4 +1,5 @@
 import { chatFrames, type MessageContent } from '@sikka/contract/chat';
+import type { ErrorBody } from '@sikka/contract/endpoint';
 import type { MediaKind } from '@sikka/contract/media';
 import type { ProposalContent } from '@sikka/contract/proposals';
 import { SECOND } from '@sikka/contract/time';
@@ -15,6 +16,8 @@ type Content = MessageContent | ProposalContent;
 export type Unsent = Exclude<Content, { mediaKey: string }> | { kind: MediaKind; file: KeptFile };
 
 export type Parcel = Unsent & { clientId: string; conversationId: string };
+
+export type SendError = Pick<ErrorBody, 'code' | 'retryAfterSeconds'>;
 
 export interface CourierParts {
   socket: Socket;
@@ -63,19 +66,16 @@ async function contentOf(parts: CourierParts, unsent: Unsent, trip: Trip): Promi
 async function transmit(socket: Socket, parcel: Parcel, content: Content) {
   const { clientId, conversationId } = parcel;
   socket.send(chatFrames.send, { clientId, conversationId, ...content });
-  const code = await firstOf<string | undefined>(settle => {
-    const timer = setTimeout(() => settle('timeout'), TIME_TO_ACKNOWLEDGE);
+  const error = await firstOf<SendError | undefined>(settle => {
+    const timer = setTimeout(() => settle({ code: 'timeout' }), TIME_TO_ACKNOWLEDGE);
     return [
       () => clearTimeout(timer),
       socket.on(chatFrames.state, state => state.clientId === clientId && settle(undefined)),
-      socket.on(
-        chatFrames.refused,
-        refusal => refusal.clientId === clientId && settle(refusal.code),
-      ),
-      socket.onReadyChange(() => settle('network')),
+      socket.on(chatFrames.refused, refusal => refusal.clientId === clientId && settle(refusal)),
+      socket.onReadyChange(() => settle({ code: 'network' })),
     ];
   });
-  if (code) throw { code };
+  if (error) throw error;
 }
 
 /** Carries one message until the server has it, or rejects with why it cannot be sent. */

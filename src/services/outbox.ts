@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { SECOND } from '@sikka/contract/time';
 import type { KeyValueStorage } from '../device/types';
-import { deliver, type CourierParts, type Unsent } from './courier';
+import { deliver, type CourierParts, type SendError, type Unsent } from './courier';
 import { createSignal } from './signal';
 import {
   EMPTY_OUTBOX,
@@ -51,17 +52,24 @@ export function createOutbox(storage: KeyValueStorage, parts: CourierParts) {
 
     trips.set(item.clientId, trip);
     const failure = await deliver(parts, item, { signal, onProgress }).catch(
-      ({ code = 'serverError' }: { code?: string }) => code,
+      ({ code = 'serverError', retryAfterSeconds }: Partial<SendError>) => ({
+        code,
+        retryAfterSeconds,
+      }),
     );
     if (signal.aborted) return;
     trips.delete(item.clientId);
     await (failure ? setFailure(item, failure) : remove(item));
   }
 
-  const setFailure = ({ clientId }: Pending, failure: string) =>
-    update({
-      items: contents.items.map(item => (item.clientId === clientId ? { ...item, failure } : item)),
+  function setFailure({ clientId }: Pending, { code, retryAfterSeconds }: SendError) {
+    const limitEndsAt = retryAfterSeconds && Date.now() + retryAfterSeconds * SECOND;
+    return update({
+      items: contents.items.map(item =>
+        item.clientId === clientId ? { ...item, failure: code, limitEndsAt } : item,
+      ),
     });
+  }
 
   async function drop(dropped: Pending[], ownerId = contents.ownerId) {
     const ids = new Set(dropped.map(item => item.clientId));

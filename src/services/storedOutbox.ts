@@ -8,7 +8,12 @@ const STORAGE_KEY = 'sikka.outbox';
 const OUTBOX_VERSION = 1;
 
 /** A message that the server has not acknowledged. `failure` is the code of why it was given up. */
-export type Pending = Parcel & { queuedAt: number; failure?: string };
+export type Pending = Parcel & {
+  queuedAt: number;
+  failure?: string;
+  /** Set if `failure` is a rate limit. */
+  limitEndsAt?: number;
+};
 
 export interface OutboxContents {
   ownerId: string | null;

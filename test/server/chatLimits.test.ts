@@ -5,6 +5,7 @@ import { range } from 'd3-array';
 import { newChat, say, trySending } from '../support/chat';
 import { serverForFile } from '../support/server';
 import { openSocket } from '../support/socket';
+import { createAlias } from '../support/trust';
 
 /** 12,000 bytes, so 5 MB hold 427 of them. */
 const LONGEST_TEXT = '€'.repeat(4000);
@@ -37,8 +38,18 @@ describe('after 5 MB of messages in a day', () => {
     ({ buyer, seller, chat, refusal } = await exhaustDailyQuota());
   });
 
-  test('the next message is refused', () => {
-    expect(refusal).toMatchObject({ clientId: '427', code: 'tooManyMessages' });
+  test('the next message is refused with the time to wait', () => {
+    expect(refusal).toMatchObject({
+      clientId: '427',
+      code: 'tooManyMessages',
+      retryAfterSeconds: 86_400,
+    });
+  });
+
+  test('an alias of the mailbox is refused too', async () => {
+    const alias = createAlias(server, buyer);
+    const aliasChat = await alias.call(chatEndpoints.start, { adId: chat.adId });
+    expect((await trySending(server, alias, aliasChat, LONGEST_TEXT)).code).toBe('tooManyMessages');
   });
 
   test('a new socket is refused too', async () => {

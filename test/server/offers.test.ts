@@ -1,3 +1,4 @@
+import { accountEndpoints } from '@sikka/contract/accounts';
 import { adEndpoints } from '@sikka/contract/ads';
 import { adStatsEndpoints } from '@sikka/contract/adStats';
 import { chatEndpoints } from '@sikka/contract/chat';
@@ -169,6 +170,21 @@ describe('a buyer who has used their offers', () => {
     const { buyer, chat } = await exhaustOffers();
     const error = await buyer.refusal(offerEndpoints.create, createOfferInput(chat, amountAed));
     expect(error).toMatchObject({ status: 429, code: 'tooManyOffers' });
+  });
+
+  test('gets no more by deleting the account and signing up again', async () => {
+    const { ad, buyer } = await exhaustOffers();
+    await buyer.call(accountEndpoints.remove);
+    const newAccount = createAlias(server, buyer);
+    const chat = await newAccount.call(chatEndpoints.start, { adId: ad.id });
+    const error = await newAccount.refusal(offerEndpoints.create, createOfferInput(chat, 8500));
+    expect(error.code).toBe('tooManyOffers');
+  });
+
+  test.each(['sold', 'remove'])('leaves no count after the ad’s "%s" action', async action => {
+    const { ad, seller } = await exhaustOffers();
+    await seller.call(adEndpoints[action], { id: ad.id });
+    expect(server.db.number('SELECT count(*) FROM offer_counts WHERE adId = ?', ad.id)).toBe(0);
   });
 
   test('can answer a counter-offer', async () => {

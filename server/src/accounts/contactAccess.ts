@@ -1,7 +1,9 @@
 import { DAY } from '@sikka/contract/time';
 import type { Core } from '../core/core';
 import { createDistinctQuota } from '../core/quota';
+import { hasBlockedMailbox } from './hasBlockedMailbox';
 import { isOnboarded, type UserRow } from './userRow';
+import type { Users } from './users';
 
 const SELLER_RATE = { limit: 300, windowMs: DAY };
 
@@ -11,14 +13,8 @@ type AccessResult =
 export type ContactAccess = ReturnType<typeof createContactAccess>;
 
 /** The one rule for who may read a seller's phone number and whole VINs. */
-export function createContactAccess(core: Core) {
+export function createContactAccess(core: Core & { users: Users }) {
   const sellerQuota = createDistinctQuota(core, SELLER_RATE);
-
-  const hasBlockedMailbox = (seller: UserRow, viewer: UserRow) =>
-    !!core.db.get(
-      'SELECT 1 FROM users CROSS JOIN blocks ON blockerId = ? AND blockedId = id WHERE mailbox = ?',
-      [seller.id, viewer.mailbox],
-    );
 
   return {
     /** Counts `seller` toward the viewer's allowance, so call it only with something to reveal. */
@@ -27,7 +23,7 @@ export function createContactAccess(core: Core) {
       if (!viewer || viewer.hiddenReason !== null || !isOnboarded(viewer)) {
         return { status: 'notMember' };
       }
-      if (hasBlockedMailbox(seller, viewer)) return { status: 'blocked' };
+      if (hasBlockedMailbox(core, seller.id, viewer.mailbox)) return { status: 'blocked' };
       if (viewer.role === 'moderator') return { status: 'granted' };
       const retryAfterMs = sellerQuota.consume(viewer.mailbox, seller.id);
       return retryAfterMs > 0 ? { status: 'limited', retryAfterMs } : { status: 'granted' };

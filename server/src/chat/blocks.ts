@@ -1,4 +1,5 @@
 import type { PageQuery } from '@sikka/contract/endpoint';
+import { hasBlockedMailbox } from '../accounts/hasBlockedMailbox';
 import type { UserRow } from '../accounts/userRow';
 import { visibleSeller } from '../accounts/visibleSeller';
 import { Refusal } from '../core/errors';
@@ -29,12 +30,12 @@ export function createBlocks(context: Context) {
     lift: (blockerId: string, blockedId: string) =>
       db.run('DELETE FROM blocks WHERE blockerId = ? AND blockedId = ?', blockerId, blockedId),
 
-    /** A block silences both, so that nobody can write to a person who cannot answer. */
-    requireNone(authorId: string, recipientId: string) {
-      if (has(recipientId, authorId)) {
+    /** A block also keeps the blocker from writing to the blocked account, which cannot answer. */
+    requireNone(author: Pick<UserRow, 'id' | 'mailbox'>, recipientId: string) {
+      if (hasBlockedMailbox(context, recipientId, author.mailbox)) {
         throw new Refusal(403, 'blocked', 'This person does not take messages from you.');
       }
-      if (has(authorId, recipientId)) {
+      if (has(author.id, recipientId)) {
         throw new Refusal(403, 'blockedByYou', 'Lift your block to write to this person.');
       }
     },

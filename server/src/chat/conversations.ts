@@ -108,7 +108,7 @@ export function createConversations(context: Context, blocks: Blocks) {
       if (ad.status !== 'active') {
         throw new Refusal(409, 'adClosed', 'Only an active ad starts new conversations.');
       }
-      blocks.requireNone(buyer.id, ad.sellerId);
+      blocks.requireNone(buyer, ad.sellerId);
       const retryAfterMs = startQuota.consume(buyer.mailbox, adId);
       if (retryAfterMs > 0) {
         const message = 'The daily allowance of new conversations is used up.';

@@ -1,5 +1,6 @@
 import { chatFrames } from '@sikka/contract/chat';
 import { id } from '@sikka/contract/fields';
+import { LimitRefusal } from '../core/errors';
 import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { onFrame } from '../live/frameHandler';
@@ -14,6 +15,7 @@ import { scheduleProposalJobs } from './proposals/jobs';
 import { createProposals } from './proposals/proposals';
 import { createProposalRoutes } from './proposals/routes';
 import { createTransitions } from './proposals/transitions';
+import { retainBlocks } from './retainBlocks';
 import { chatRoutes } from './routes';
 import { createSavedReplyRoutes } from './savedReplies';
 
@@ -46,8 +48,14 @@ export function chatFeature(context: Context): Feature {
       onFrame(
         chatFrames.send,
         (sent, from) => commits.run(() => deliver(sent, from)),
-        ({ code, fields }, { clientId }, from) =>
-          from.send(chatFrames.refused, { clientId: id.safeParse(clientId).data, code, fields }),
+        (refusal, { clientId }, from) =>
+          from.send(chatFrames.refused, {
+            clientId: id.safeParse(clientId).data,
+            code: refusal.code,
+            fields: refusal.fields,
+            retryAfterSeconds:
+              refusal instanceof LimitRefusal ? refusal.retryAfterSeconds : undefined,
+          }),
       ),
       onFrame(chatFrames.read, ({ conversationId, seq }, { userId }) =>
         commits.run(() => conversations.markRead(conversationId, userId, seq)),
@@ -56,6 +64,7 @@ export function chatFeature(context: Context): Feature {
 
     listeners: [
       watchHiddenPartners(context, conversations),
+      retainBlocks(context),
       onEvent('adsChanged', ({ changes }) =>
         conversations.announceAdChanges(
           changes.flatMap(({ before }) => (before?.publishedAt ? before.id : [])),

@@ -3,7 +3,8 @@ import { MB } from '@sikka/contract/limits';
 import type { Proposal, ProposalEvent } from '@sikka/contract/proposals';
 import { DAY } from '@sikka/contract/time';
 import { requireAccess, type AccessFields } from '../accounts/access';
-import { Refusal } from '../core/errors';
+import type { UserRow } from '../accounts/userRow';
+import { LimitRefusal, Refusal, unauthorized } from '../core/errors';
 import { createQuota } from '../core/quota';
 import type { Context } from '../feature';
 import type { Blocks } from './blocks';
@@ -24,6 +25,7 @@ export interface Envelope {
 export interface Sender {
   conversationId: string;
   authorId: string;
+  authorMailbox: string;
   recipientId: string;
   membership: MemberState;
 }
@@ -40,11 +42,12 @@ export function createMessages(context: Context, conversations: Conversations, b
   const { db, media, live, events, now } = context;
   const storageQuota = createQuota(context, STORAGE_RATE);
 
-  function requireStorageQuota(sent: NewMessage, authorId: string) {
+  function requireStorageQuota(sent: NewMessage, mailbox: string) {
     const bytes = MESSAGE_OVERHEAD_BYTES + ('body' in sent ? Buffer.byteLength(sent.body) : 0);
-    if (storageQuota.tryConsume(authorId, bytes)) return;
-    const message = `An account sends up to ${STORAGE_RATE.limit / MB} MB of messages a day.`;
-    throw new Refusal(429, 'tooManyMessages', message);
+    const retryAfterMs = storageQuota.consume(mailbox, bytes);
+    if (retryAfterMs === 0) return;
+    const message = `A mailbox sends up to ${STORAGE_RATE.limit / MB} MB of messages a day.`;
+    throw new LimitRefusal(retryAfterMs, 'tooManyMessages', message);
   }
 
   /** Both members get the same frame, unless it has a caution, which only the recipient sees. */
@@ -61,10 +64,12 @@ export function createMessages(context: Context, conversations: Conversations, b
 
   function requireSender(conversationId: string, authorId: string): Sender {
     // A socket outlasts its sign-in's checks, and a moderator may have acted since.
-    const author = db.get<AccessFields>(
-      'SELECT role, hiddenReason, displayName, termsAcceptedAt FROM existing_users WHERE id = ?',
+    const author = db.get<AccessFields & Pick<UserRow, 'id' | 'mailbox'>>(
+      `SELECT id, mailbox, role, hiddenReason, displayName, termsAcceptedAt
+       FROM existing_users WHERE id = ?`,
       authorId,
     );
+    if (!author) throw unauthorized();
     requireAccess('member', author);
     const membership = conversations.getMemberState(conversationId, authorId);
     const recipientId = membership.partnerId;
@@ -72,8 +77,8 @@ export function createMessages(context: Context, conversations: Conversations, b
     if (db.get('SELECT 1 FROM users WHERE id = ? AND hiddenReason IS NOT NULL', recipientId)) {
       throw new Refusal(403, 'partnerHidden', 'A moderator has hidden the other account.');
     }
-    blocks.requireNone(authorId, recipientId);
-    return { conversationId, authorId, recipientId, membership };
+    blocks.requireNone(author, recipientId);
+    return { conversationId, authorId, authorMailbox: author.mailbox, recipientId, membership };
   }
 
   /** The message that an earlier attempt with this `clientId` stored. */
@@ -91,7 +96,7 @@ export function createMessages(context: Context, conversations: Conversations, b
   function storeMessage(sender: Sender, sent: NewMessage) {
     const { conversationId, authorId, recipientId, membership } = sender;
     const { clientId, proposal } = sent;
-    requireStorageQuota(sent, authorId);
+    requireStorageQuota(sent, sender.authorMailbox);
 
     const file =
       'mediaKey' in sent

@@ -1,6 +1,7 @@
 import { NO_CONTENT, type Caution, type Conversation, type Message } from '@sikka/contract/chat';
 import type { Proposal } from '@sikka/contract/proposals';
 import { isoTime } from '@sikka/contract/time';
+import { hasBlockedMailbox } from '../accounts/hasBlockedMailbox';
 import type { UserRow } from '../accounts/userRow';
 import type { Context } from '../feature';
 import type { MediaRow } from '../media/mediaRow';
@@ -104,11 +105,9 @@ export function conversationPresenter(context: Context, rows: Membership[], read
     reader.id,
     JSON.stringify(partnerIds),
   );
-  const partnerStates = db.all<{ id: string; isHidden: 0 | 1; hasBlockedReader: 0 | 1 }>(
-    `SELECT id, hiddenReason IS NOT NULL AS isHidden,
-       EXISTS (SELECT 1 FROM blocks WHERE blockerId = id AND blockedId = ?) AS hasBlockedReader
-     FROM existing_users WHERE id IN (SELECT value FROM json_each(?))`,
-    reader.id,
+  const hiddenIds = db.column<string | null>(
+    `SELECT id FROM existing_users
+     WHERE id IN (SELECT value FROM json_each(?)) AND hiddenReason IS NOT NULL`,
     JSON.stringify(partnerIds),
   );
   const lastRows = db.all<MessageRow>(
@@ -129,7 +128,7 @@ export function conversationPresenter(context: Context, rows: Membership[], read
   return (row: Membership): Conversation => {
     const lastMessage = lastMessages.find(message => message.conversationId === row.id) ?? null;
     const proposals = latestProposals.filter(proposal => proposal.conversationId === row.id);
-    const partnerState = partnerStates.find(({ id }) => id === row.partnerId);
+    const partner = partners.get(row.partnerId ?? '') ?? null;
     return {
       id: row.id,
       externalChatId: row.id,
@@ -138,10 +137,10 @@ export function conversationPresenter(context: Context, rows: Membership[], read
       ad: ads.get(row.adId) ?? null,
       buyerId: row.buyerId,
       sellerId: row.sellerId,
-      partner: partners.get(row.partnerId ?? '') ?? null,
+      partner,
       blocked: blockedIds.includes(row.partnerId),
-      blockedByPartner: partnerState?.hasBlockedReader === 1,
-      partnerHidden: partnerState?.isHidden === 1,
+      blockedByPartner: !!partner && hasBlockedMailbox(context, partner.id, reader.mailbox),
+      partnerHidden: hiddenIds.includes(row.partnerId),
       archived: row.isArchived === 1,
       offer: proposals.find(proposal => proposal.kind === 'offer'),
       viewing: proposals.find(proposal => proposal.kind === 'viewing'),

@@ -16,13 +16,16 @@ export function chatRoutes(
   blocks: Blocks,
   transitions: Transitions,
 ) {
-  const { db } = context;
+  const { db, users } = context;
   const presentOne = (row: Membership, reader: UserRow) =>
     conversationPresenter(context, [row], reader)(row);
 
   function announceBlockChange(blockerId: string, blockedId: string) {
     conversations.announceChange({ userId: blockerId, partnerId: blockedId });
-    conversations.announceChange({ partnerId: blockerId, userId: blockedId });
+    const mailbox = users.find(blockedId)?.mailbox;
+    for (const { id } of mailbox ? users.listByMailbox(mailbox) : []) {
+      conversations.announceChange({ userId: id, partnerId: blockerId });
+    }
   }
 
   return [

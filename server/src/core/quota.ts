@@ -11,51 +11,54 @@ export interface Rate {
 
 export type Quota = ReturnType<typeof createQuota>;
 
-/** Returns a function that gives a key's current window, which starts with the key's first use. */
-function createWindows<Usage>({ now }: Core, windowMs: number, createUsage: () => Usage) {
+/** The windows of a quota's keys. Each starts with its key's first use, and a restart resets it. */
+function createWindows<Usage>({ now, settings }: Core, rate: Rate, createUsage: () => Usage) {
   const windows = new LRUCache<string, { endsAt: number; used: Usage }>({
     maxSize: MAX_KEYS,
     sizeCalculation: () => 1,
   });
 
-  return function getWindow(key: string) {
-    let window = windows.get(key);
-    if (!window || window.endsAt <= now()) {
-      window = { endsAt: now() + windowMs, used: createUsage() };
-      windows.set(key, window);
-    }
-    return window;
+  return {
+    getWindow(key: string) {
+      let window = windows.get(key);
+      if (!window || window.endsAt <= now()) {
+        window = { endsAt: now() + rate.windowMs, used: createUsage() };
+        windows.set(key, window);
+      }
+      return window;
+    },
+
+    getRetryAfterMs: ({ endsAt }: { endsAt: number }, total: number) =>
+      total > Math.ceil(rate.limit * settings.rateLimitFactor) ? Math.max(1, endsAt - now()) : 0,
   };
 }
 
-/** A rate limit for what is not an HTTP request. It is held in memory, so a restart resets it. */
-export function createQuota(core: Core, { limit, windowMs }: Rate) {
-  const getWindow = createWindows(core, windowMs, () => 0);
+/** A rate limit for what is not an HTTP request. */
+export function createQuota(core: Core, rate: Rate) {
+  const { getWindow, getRetryAfterMs } = createWindows(core, rate, () => 0);
 
   return {
-    /** Returns false, and counts nothing, if `amount` would take `key` past the limit. */
-    tryConsume(key: string, amount = 1) {
+    /** Returns 0 within the limit. Past it, counts nothing and returns the milliseconds to wait. */
+    consume(key: string, amount = 1) {
       const window = getWindow(key);
-      if (window.used + amount > limit * core.settings.rateLimitFactor) return false;
-      window.used += amount;
-      return true;
+      const retryAfterMs = getRetryAfterMs(window, window.used + amount);
+      if (retryAfterMs === 0) window.used += amount;
+      return retryAfterMs;
     },
   };
 }
 
-/** A quota that counts each item once in a window, however often it is used. */
-export function createDistinctQuota(core: Core, { limit, windowMs }: Rate) {
-  const getWindow = createWindows(core, windowMs, () => new Set<string>());
+/** Like `createQuota`, but counts each item once in a window, however often it is used. */
+export function createDistinctQuota(core: Core, rate: Rate) {
+  const { getWindow, getRetryAfterMs } = createWindows(core, rate, () => new Set<string>());
 
   return {
-    /** Returns 0 if `itemId` is within the limit, and otherwise the milliseconds until it will be. */
     consume(key: string, itemId: string) {
-      const { used, endsAt } = getWindow(key);
-      if (!used.has(itemId) && used.size >= limit * core.settings.rateLimitFactor) {
-        return Math.max(1, endsAt - core.now());
-      }
-      used.add(itemId);
-      return 0;
+      const window = getWindow(key);
+      if (window.used.has(itemId)) return 0;
+      const retryAfterMs = getRetryAfterMs(window, window.used.size + 1);
+      if (retryAfterMs === 0) window.used.add(itemId);
+      return retryAfterMs;
     },
   };
 }

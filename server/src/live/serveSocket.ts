@@ -49,7 +49,7 @@ export function serveSocket(
 
   const send: Connection['send'] = (kind, fields) => sendEncoded(encodeFrame(kind, fields));
 
-  const isOverRate = () => !frameQuota.tryConsume(connection?.userId ?? socketId);
+  const isOverRate = () => frameQuota.consume(connection?.userId ?? socketId) > 0;
 
   function authenticate(frame: unknown) {
     try {

@@ -11,6 +11,7 @@ import { randomUUID } from 'node:crypto';
 import { notFound, Refusal } from '../../core/errors';
 import type { Context } from '../../feature';
 import type { Messages, Sender } from '../messages';
+import { countOffer } from './offerAllowance';
 import {
   getStatus,
   IS_CURRENT,
@@ -22,7 +23,6 @@ import {
   isBelowMinimum,
   requireAllowedAction,
   requireAvailableAd,
-  requireOfferAllowance,
   requireViewingTime,
 } from './rules';
 import type { Transitions } from './transitions';
@@ -68,11 +68,11 @@ export function createProposals(context: Context, messages: Messages, transition
     );
     const ad = requireAvailableAd(ads.find(adId), content.kind);
     const terms = toTermColumns(content);
-    const isBuyerOffer = terms.kind === 'offer' && membership.side === 'buyer';
-    if (isBuyerOffer) requireOfferAllowance(db, adId, authorId);
+    if (terms.kind === 'offer') countOffer(context, adId, sender);
     if (terms.kind === 'viewing') requireViewingTime(terms.startsAt, now());
     replaceCurrent(conversationId, terms.kind);
 
+    const isBuyerOffer = terms.kind === 'offer' && membership.side === 'buyer';
     const isAutoDeclined = isBuyerOffer && isBelowMinimum(terms.amountAed, ad);
     const row: ProposalRow = {
       ...terms,

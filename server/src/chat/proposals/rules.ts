@@ -1,5 +1,4 @@
 import {
-  OFFERS_PER_BUYER,
   VIEWING_RANGE_DAYS,
   type Proposal,
   type ProposalAction,
@@ -7,7 +6,6 @@ import {
 } from '@sikka/contract/proposals';
 import { DAY } from '@sikka/contract/time';
 import type { AdRow } from '../../ads/adRow';
-import type { Db } from '../../core/db';
 import { Refusal } from '../../core/errors';
 
 const conflictCodes = {
@@ -38,20 +36,6 @@ export function requireAllowedAction(
     const message = `Only ${isAuthor ? 'the other member' : 'its author'} can ${action} it.`;
     throw new Refusal(403, 'otherMemberOnly', message);
   }
-}
-
-/** Keeps a buyer, under any alias of their mailbox, from finding the minimum by binary search. */
-export function requireOfferAllowance(db: Db, adId: string, buyerId: string) {
-  const usedCount = db.number(
-    `SELECT total(iif(authorId = buyerId, 1, -1)) FROM users
-     CROSS JOIN conversations ON conversations.adId = :adId AND buyerId = users.id
-     CROSS JOIN proposals ON conversationId = conversations.id AND kind = 'offer'
-     WHERE mailbox = (SELECT mailbox FROM users WHERE id = :buyerId)`,
-    { adId, buyerId },
-  );
-  if (usedCount < OFFERS_PER_BUYER) return;
-  const message = `A buyer makes up to ${OFFERS_PER_BUYER} offers on an ad, and one more for each counter-offer.`;
-  throw new Refusal(429, 'tooManyOffers', message);
 }
 
 /** The asking price is always enough, even if the seller has cut it below their minimum. */

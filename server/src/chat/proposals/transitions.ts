@@ -1,5 +1,6 @@
 import type { Proposal } from '@sikka/contract/proposals';
 import { HOUR } from '@sikka/contract/time';
+import { hasBlockedMailbox } from '../../accounts/hasBlockedMailbox';
 import type { Context } from '../../feature';
 import type { Conversations } from '../conversations';
 import { IS_CURRENT, type ProposalRow } from './proposalRow';
@@ -10,18 +11,22 @@ const MAX_NOTIFIED_BUYERS = 100;
 export type Transitions = ReturnType<typeof createTransitions>;
 
 /** Every change of status goes through here, so that `ads.reserved` follows. Use a transaction. */
-export function createTransitions({ db, ads, events, now }: Context, conversations: Conversations) {
+export function createTransitions(context: Context, conversations: Conversations) {
+  const { db, ads, events, now } = context;
+
   function notifyWaitingBuyers({ adId, conversationId }: ProposalRow) {
-    const buyers = db.all<{ userId: string; conversationId: string }>(
-      `SELECT buyerId AS userId, conversations.id AS conversationId
+    const waitingChats = db.all<Record<'id' | 'buyerId' | 'sellerId' | 'mailbox', string>>(
+      `SELECT conversations.id, buyerId, sellerId, mailbox
        FROM conversations CROSS JOIN existing_users AS users ON users.id = buyerId
        WHERE adId = ? AND conversations.id != ? AND lastSeq > 0 AND buyerArchivedSeq IS NOT lastSeq
          AND NOT EXISTS (SELECT 1 FROM blocks WHERE blockerId = buyerId AND blockedId = sellerId)
-         AND NOT EXISTS (SELECT 1 FROM blocks WHERE blockerId = sellerId AND blockedId = buyerId)
        ORDER BY recency DESC LIMIT ${MAX_NOTIFIED_BUYERS}`,
       [adId, conversationId],
     );
-    for (const buyer of buyers) events.emit('reservationReleased', { ...buyer, adId });
+    for (const { id, buyerId, sellerId, mailbox } of waitingChats) {
+      if (hasBlockedMailbox(context, sellerId, mailbox)) continue;
+      events.emit('reservationReleased', { userId: buyerId, conversationId: id, adId });
+    }
   }
 
   function getReminderTime(row: ProposalRow) {
@@ -63,6 +68,7 @@ export function createTransitions({ db, ads, events, now }: Context, conversatio
     closeForSoldAd(adId: string) {
       expireWhere(`adId = :adId AND NOT (kind = 'offer' AND status = 'accepted')`, { adId });
       ads.setReserved(adId, false);
+      db.run('DELETE FROM offer_counts WHERE adId = ?', adId);
     },
 
     closeForOtherBuyers: (adId: string, buyerId: string) =>
