@@ -6,7 +6,7 @@ import type { AdChange, AdRow } from './ads/adRow';
 export interface Events {
   /** Emitted for every change to an ad. A bulk change has up to a few hundred `changes`. */
   adsChanged: { changes: AdChange[] };
-  /** These ads were checked against a changed catalogue, whether or not that changed them. */
+  /** These ads were checked against a changed catalogue, and their rows stay as they were. */
   adsResolved: { ads: AdRow[] };
   /** A seller was reminded of `adCount` ads, or they were paused. `adId` is set if there is one. */
   adsUnconfirmed: {

@@ -39,6 +39,9 @@ export interface AdRow
   remindedAt: number | null;
 }
 
+export const listChangedColumns = (before: AdRow, after: AdRow) =>
+  (Object.keys(before) as (keyof AdRow)[]).filter(column => before[column] !== after[column]);
+
 /** No `before` for a new ad, and no `after` for a deleted one. */
 export interface AdChange {
   before?: AdRow;

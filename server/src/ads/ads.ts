@@ -1,63 +1,37 @@
-import {
-  carFields,
-  plateFields,
-  type AdChanges,
-  type AdKind,
-  type CarFields,
-  type PlateFields,
-} from '@sikka/contract/adFields';
+import type { AdChanges, AdKind, CarFields, PlateFields } from '@sikka/contract/adFields';
 import { isSold, maySee, stateAfter, type AdAction } from '@sikka/contract/adStatus';
 import { languageOfText } from '@sikka/contract/textLanguage';
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import type { UserRow } from '../accounts/userRow';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Core } from '../core/core';
 import { invalid, notFound, Refusal } from '../core/errors';
 import type { MediaStore } from '../media/mediaStore';
 import type { AdRow } from './adRow';
+import { getAdByNum, updateAdRow } from './adTable';
+import { createBulkChanges } from './bulkChanges';
+import { createDerivedColumnWriter } from './derivedColumns';
 import { findHiddenCodeDuplicateId, getActualCode, storeCode } from './hiddenCodes';
 import { requireSameIdentity, requireValid, requireValidCode, summariseMedia } from './rules';
 import { applySpecs } from './specs';
 
 const ADS_PER_SELLER = 20_000;
 
-const savedColumns = [
-  ...Object.keys({ ...carFields.shape, ...plateFields.shape }),
-  ...['status', 'statusBeforeHidden', 'hiddenReason', 'language', 'updatedAt', 'publishedAt'],
-  ...['variantName', 'coverKey', 'coverTint', 'photoCount', 'soldAt'],
-  ...['statedSpecs', 'accel0to100s', 'isAccelEstimated'],
-  ...['confirmedAt', 'remindedAt'],
-] as (keyof AdRow)[];
-
-const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(:ids))';
-
 type NewAd = AdChanges & { kind: AdKind; clientId?: string };
 
 export type Ads = ReturnType<typeof createAds>;
 
 /** Every change to an ad goes through here, so that it is validated and its event is emitted. */
-export function createAds({ db, events, now }: Core, catalogue: Catalogue, media: MediaStore) {
+export function createAds(core: Core, catalogue: Catalogue, media: MediaStore) {
+  const { db, events, now } = core;
   const find = (id: string) => db.get<AdRow>('SELECT * FROM ads WHERE id = ?', id);
-  const getByNum = (num: number) => db.one<AdRow>('SELECT * FROM ads WHERE num = ?', num);
-
-  /** Assigns only the changed columns, because SQLite rewrites the indexes of each assigned one. */
-  function updateRow(ad: AdRow) {
-    const stored = getByNum(ad.num);
-    const assignments = savedColumns
-      .filter(column => ad[column] !== stored[column])
-      .map(column => `${column} = :${column}`);
-    if (assignments.length === 0) return;
-    // Not through `db.run`, whose cache would keep a statement for each combination of columns.
-    db.connection.prepare(`UPDATE ads SET ${assignments} WHERE num = :num`).run(ad);
-  }
 
   function save(before: AdRow | undefined, after: AdRow) {
     requireValid(after);
-    updateRow(after);
+    updateAdRow(db, after);
     events.emit('adsChanged', { changes: [{ before, after }] });
     // Reloaded because listeners update derived columns, such as `priceRating`.
-    return getByNum(after.num);
+    return getAdByNum(db, after.num);
   }
 
   const identifyAd = (ad: AdRow): AdRow =>
@@ -94,12 +68,9 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
     };
   }
 
-  const findByIds = (ids: string[]) =>
-    db.all<AdRow>(`SELECT * FROM ads WHERE ${HAS_LISTED_ID} ORDER BY id`, {
-      ids: JSON.stringify(ids),
-    });
-
   return {
+    ...createBulkChanges(core, catalogue, media),
+    ...createDerivedColumnWriter(core),
     find,
 
     visible(id: string, viewer: UserRow | undefined) {
@@ -153,25 +124,6 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
 
     update: (ad: AdRow, changes: AdChanges) => db.transaction(() => save(ad, edited(ad, changes))),
 
-    /** Applies the current catalogue to car ads, leaving `updatedAt`. Call it in a transaction. */
-    resolveAgain(cars: AdRow[]) {
-      const changes = cars.flatMap(before => {
-        const identity = catalogue.identify(before);
-        // A mistake in an import must not clear the trim and generation that a seller picked.
-        const generationId = before.generationId ?? identity.generationId;
-        const after = applySpecs(catalogue, {
-          ...before,
-          ...identity,
-          generationId,
-          trimId: before.trimId,
-        });
-        return isDeepStrictEqual({ ...before }, after) ? [] : { before, after };
-      });
-      for (const { after } of changes) updateRow(after);
-      if (changes.length > 0) events.emit('adsChanged', { changes });
-      events.emit('adsResolved', { ads: cars });
-    },
-
     /** Moves an ad through its states. A moderator's `hide` gives the reason. */
     act(ad: AdRow, action: AdAction, hiddenReason: string | null = null) {
       const state = stateAfter(ad, action);
@@ -198,61 +150,8 @@ export function createAds({ db, events, now }: Core, catalogue: Catalogue, media
         events.emit('adsChanged', { changes: [{ before: ad }] });
       }),
 
-    /** The set-based form of `act(ad, 'hide')`. Call it in a transaction. */
-    hideMany(ids: string[], hiddenReason: string) {
-      const visibleAds = findByIds(ids);
-      media.setPublic(ids, false);
-      db.run(
-        `UPDATE ads SET status = 'hidden', statusBeforeHidden = coalesce(statusBeforeHidden, status),
-           hiddenReason = :hiddenReason, updatedAt = :now
-         WHERE ${HAS_LISTED_ID}`,
-        { ids: JSON.stringify(ids), hiddenReason, now: now() },
-      );
-      const changes = findByIds(ids).map((after, index) => ({ before: visibleAds[index], after }));
-      events.emit('adsChanged', { changes });
-    },
-
-    /**
-     * Deletes up to `limit` of a seller's ads, but not their media, and returns how many. Call it
-     * in a transaction.
-     */
-    removeBySeller(sellerId: string, limit: number) {
-      const changes = db
-        .all<AdRow>(`DELETE FROM ads WHERE sellerId = ? RETURNING * LIMIT ${limit}`, sellerId)
-        .map(before => ({ before }));
-      if (changes.length > 0) events.emit('adsChanged', { changes });
-      return changes.length;
-    },
-
-    /** Derived from the ad's offers, so this is no edit and emits no `adsChanged`. */
-    setReserved: (id: string, isReserved: boolean) =>
-      db.run('UPDATE ads SET reserved = ? WHERE id = ?', Number(isReserved), id),
-
-    /**
-     * Records that the active ads among `ids` are still for sale. This is no edit, so it leaves
-     * `updatedAt` and emits no `adsChanged`.
-     */
-    confirm: (ids: string[]) =>
-      db.run(
-        `UPDATE ads SET confirmedAt = :now, remindedAt = NULL
-         WHERE ${HAS_LISTED_ID} AND status = 'active'`,
-        { ids: JSON.stringify(ids), now: now() },
-      ),
-
-    markReminded: (id: string) => db.run('UPDATE ads SET remindedAt = ? WHERE id = ?', now(), id),
-
     /** Unlike the seller's own pause, this keeps `remindedAt`, which shows them the reason. */
     pauseUnconfirmed: (ad: AdRow) =>
       db.transaction(() => save(ad, { ...ad, status: 'paused', updatedAt: now() })),
-
-    /** The rating is derived from other ads, so this is no edit and emits no `adsChanged`. */
-    setPriceRating(num: number, priceRating: AdRow['priceRating']) {
-      const ad = db.get<AdRow>(
-        `UPDATE ads SET priceRating = :priceRating
-         WHERE num = :num AND priceRating IS NOT :priceRating RETURNING *`,
-        { num, priceRating },
-      );
-      if (ad?.status === 'active') events.emit('priceRatingChanged', { ad });
-    },
   };
 }
