@@ -1,4 +1,5 @@
 import { HOUR } from '@sikka/contract/time';
+import { setImmediate } from 'node:timers/promises';
 import { createJobs } from '../../server/src/core/jobs';
 import { serverForFile } from '../support/server';
 
@@ -27,6 +28,20 @@ test('a batch ends when its time budget is spent', async () => {
     },
   });
   expect(stepCountsAtBatchStart).toEqual([0, 1, 2]);
+});
+
+test('a request that needs many turns of the event loop does not wait for a batch in each', async () => {
+  let batchCount = 0;
+  const job = jobs.run({ name: 'count batches', runBatch: () => ++batchCount < 100 });
+  for (let turn = 0; turn < 100; turn++) await setImmediate();
+  expect(batchCount).toBeLessThan(50);
+  await job;
+});
+
+test('a job finishes while the event loop stays busy', async () => {
+  const job = jobs.run({ name: 'insert steps', runBatch: () => insertStep() && countSteps() < 3 });
+  while (countSteps() < 3) await setImmediate();
+  await expect(job).resolves.toBeUndefined();
 });
 
 test('a failed step rolls back its batch', async () => {

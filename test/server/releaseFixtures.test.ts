@@ -52,6 +52,15 @@ describe.each(listFixtureVersions())('the data directory of release %s', version
     expect(results.items).toMatchObject([{ modelName: 'Camry', priceAed: 70_000 }]);
   });
 
+  test('has ads that are found by their new price after an edit', async () => {
+    const ad = server.db.one("SELECT * FROM ads WHERE kind = 'car' AND status = 'active'");
+    await server.jobs.runAll();
+    server.ads.update(server.ads.find(ad.id), { priceAed: 31_234 });
+    const filters = { priceFrom: 31_234, priceTo: 31_234 };
+    const results = await server.guest.call(searchEndpoints.cars, { filters });
+    expect(results.items).toMatchObject([{ id: ad.id }]);
+  });
+
   test('has ads that gain their specs from the catalogue', async () => {
     await server.jobs.runAll();
     expect(server.db.column("SELECT DISTINCT seats FROM ads WHERE modelName = 'Camry'")).toEqual([

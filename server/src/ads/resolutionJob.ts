@@ -3,8 +3,6 @@ import type { Context } from '../feature';
 import type { AdRow } from './adRow';
 
 const ADS_PER_STEP = 5;
-/** Leaves most of the time to requests. */
-const BATCH_PAUSE_MS = 20;
 
 interface Progress {
   catalogueRevision: number;
@@ -48,7 +46,6 @@ export function scheduleAdResolution({ db, jobs, ads, catalogue }: Context) {
   jobs.schedule({
     name: 'resolve the stored ads',
     intervalMs: MINUTE,
-    pauseMs: BATCH_PAUSE_MS,
     runBatch: batch => batch.runSteps(resolveNextAds),
   });
 }

@@ -1,7 +1,8 @@
-import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Db } from './db';
 import { isDiskFull, Refusal } from './errors';
+import { waitForIdleLoop } from './idleLoop';
 
 const DEFAULT_TIME_BUDGET_MS = 10;
 
@@ -15,12 +16,10 @@ export interface Batch {
   runSteps(runStep: () => boolean): boolean;
 }
 
-/** Work of any size, done in batches. Requests are served between two batches. */
+/** Work of any size, done in batches. Requests have priority between two batches. */
 interface Job {
   name: string;
   timeBudgetMs?: number;
-  /** Idle time after each batch, which lowers the job's priority. */
-  pauseMs?: number;
   /**
    * Returns whether more remains. The server can stop after any batch, so work that must finish
    * keeps its progress in SQL.
@@ -33,12 +32,19 @@ export type Jobs = ReturnType<typeof createJobs>;
 export function createJobs(db: Db, log: Logger) {
   const schedules: { trigger(): Promise<void>; timer: NodeJS.Timeout }[] = [];
   let lastTurn = Promise.resolve();
+  let lastIdleTurn = Promise.resolve();
   let isStopped = false;
 
   /** Resumes each caller in a different turn of the event loop, so their delays do not add up. */
   function waitForOwnTurn() {
     lastTurn = lastTurn.then(() => setImmediate());
     return lastTurn;
+  }
+
+  /** A request can need many turns of the event loop, and must not wait for a batch in each. */
+  function waitForIdleTurn() {
+    lastIdleTurn = lastIdleTurn.then(waitForIdleLoop);
+    return lastIdleTurn;
   }
 
   function createBatch(timeBudgetMs = DEFAULT_TIME_BUDGET_MS): Batch {
@@ -61,8 +67,7 @@ export function createJobs(db: Db, log: Logger) {
     while (!isStopped) {
       const hasMore = await job.runBatch(createBatch(job.timeBudgetMs));
       if (!hasMore) return true;
-      if (job.pauseMs) await sleep(job.pauseMs);
-      await waitForOwnTurn();
+      await waitForIdleTurn();
     }
     return false;
   }

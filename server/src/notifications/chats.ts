@@ -57,7 +57,6 @@ export function announceChats(context: Context, inbox: Inbox, notify: Notify): L
     intervalMs: SECOND,
     // This job is busiest when chat is, and each of its batches delays live messages.
     timeBudgetMs: 2,
-    pauseMs: 1,
     runBatch: batch => batch.runSteps(notifyNextRecipient),
   });
 

@@ -3,8 +3,9 @@ import type { Context } from '../feature';
 import { addToBlob, EMPTY_BLOB, listBlobValues } from './bitmap';
 import { createBitmapTable, type BitmapKey } from './bitmapTable';
 import type { ChunkCache } from './chunkCache';
+import { ALL_KEYS, getLabelsByKey, PRICE_KEYS, readStoredKeys, type KeyScope } from './keyScopes';
 import { ACTIVE_ADS } from './listedAds';
-import { ALL_ADS_KEY, listColumns, listEntries, toThresholdKey, type ListedAd } from './market';
+import { ALL_ADS_KEY, listColumns, listEntries, type ListedAd } from './market';
 import { forEachMarket } from './markets';
 
 /** How many values of `ads.num` one row covers. Its bitmap is then at most 32 kB. */
@@ -17,7 +18,7 @@ interface IndexedAd {
   /** Undefined for an inactive or deleted ad. */
   ad: ListedAd | undefined;
   /** The rows of `search_bitmaps` that are to hold the ad, as far as they are known. */
-  bitmapIds: number[];
+  bitmapIds: Set<number>;
 }
 
 /** How the bitmaps must change to match some stored ads. */
@@ -40,42 +41,26 @@ export function createIndexWriter(
     return ad && listEntries(markets[ad.kind], ad).find(entry => entry.key === key)?.label;
   });
 
-  function getLabelsByKey(ad: ListedAd) {
-    const labels = new Map<string, string | null>();
-    for (const { key, label } of listEntries(markets[ad.kind], ad)) labels.set(key, label ?? null);
-    for (const column of listColumns(markets[ad.kind])) {
-      const value = column.getValue(ad);
-      for (const threshold of column.thresholds) {
-        if (value >= threshold) labels.set(toThresholdKey(column, threshold), null);
-      }
-    }
-    return labels;
-  }
-
-  function readStoredKeys(num: number) {
+  function readBitmapIds(num: number) {
     const [blob] = db.column<Buffer>('SELECT bitmapIds FROM search_ad_bitmaps WHERE ad = ?', num);
-    if (!blob) return [];
-    // Hundreds of rows reach JavaScript sooner as one JSON text.
-    const [json = '[]'] = db.column<string>(
-      `SELECT json_group_array(json_array(bitmaps.id, bitmaps.key, label))
-       FROM json_each(?) CROSS JOIN search_bitmaps AS bitmaps ON bitmaps.id = value`,
-      JSON.stringify(listBlobValues(blob)),
-    );
-    return JSON.parse(json) as [id: number, key: string, label: string | null][];
+    return listBlobValues(blob ?? EMPTY_BLOB);
   }
 
   /** Adds to `changes` the differences between an ad's stored keys and those that it should have. */
-  function diffAd(num: number, { removedNumsById, additions }: BitmapChanges) {
+  function diffAd(num: number, scope: KeyScope, { removedNumsById, additions }: BitmapChanges) {
     const ad = findListedAd(num);
-    const indexedAd: IndexedAd = { num, ad, bitmapIds: [] };
-    const missingLabels = ad ? getLabelsByKey(ad) : new Map<string, null>();
-    for (const [id, key, label] of readStoredKeys(num)) {
-      if (missingLabels.get(key) === label) {
-        indexedAd.bitmapIds.push(id);
-        // An unlisted ad holds the id of this bitmap without being in it.
-        if (key !== ALL_ADS_KEY) missingLabels.delete(key);
-      } else {
+    const storedIds = readBitmapIds(num);
+    const indexedAd: IndexedAd = { num, ad, bitmapIds: new Set(storedIds) };
+    const missingLabels = ad
+      ? getLabelsByKey(scope, markets[ad.kind], ad)
+      : new Map<string, null>();
+    for (const [id, key, label] of readStoredKeys(scope, db, storedIds)) {
+      if (missingLabels.get(key) !== label) {
+        indexedAd.bitmapIds.delete(id);
         removedNumsById.set(id, [...(removedNumsById.get(id) ?? []), num]);
+      } else if (key !== ALL_ADS_KEY) {
+        // That key is always added, because an unlisted ad holds its id without being in it.
+        missingLabels.delete(key);
       }
     }
     if (!ad) return indexedAd;
@@ -97,11 +82,11 @@ export function createIndexWriter(
     for (const addition of additions.values()) {
       const nums = addition.members.map(member => member.num);
       const id = bitmaps.addAds(addition, nums);
-      for (const member of addition.members) member.bitmapIds.push(id);
+      for (const member of addition.members) member.bitmapIds.add(id);
     }
   }
 
-  function saveAdRows(ad: ListedAd, bitmapIds: number[]) {
+  function saveAdRows(ad: ListedAd, bitmapIds: number[], scope: KeyScope) {
     db.run(
       'REPLACE INTO search_ad_bitmaps VALUES (?, ?)',
       ad.num,
@@ -109,10 +94,12 @@ export function createIndexWriter(
     );
     const columns = listColumns(markets[ad.kind]);
     const names = columns.map(column => column.name);
-    const newValues = `(${names.map(name => `excluded.${name}`)})`;
+    // SQLite rewrites the index of each assigned column.
+    const assignedNames = scope.listColumns(markets[ad.kind]).map(column => column.name);
+    const newValues = `(${assignedNames.map(name => `excluded.${name}`)})`;
     db.run(
       `INSERT INTO search_${ad.kind} (num, ${names}) VALUES (?, ${names.map(() => '?')})
-       ON CONFLICT DO UPDATE SET (${names}) = ${newValues} WHERE (${names}) != ${newValues}`,
+       ON CONFLICT DO UPDATE SET (${assignedNames}) = ${newValues} WHERE (${assignedNames}) != ${newValues}`,
       [ad.num, ...columns.map(column => column.getValue(ad))],
     );
   }
@@ -120,6 +107,16 @@ export function createIndexWriter(
   function deleteAdRows(num: number) {
     db.run('DELETE FROM search_ad_bitmaps WHERE ad = ?', num);
     for (const kind of adKinds) db.run(`DELETE FROM search_${kind} WHERE num = ?`, num);
+  }
+
+  function reindexKeys(nums: number[], scope: KeyScope) {
+    const changes: BitmapChanges = { removedNumsById: new Map(), additions: new Map() };
+    const indexedAds = [...new Set(nums)].map(num => diffAd(num, scope, changes));
+    applyChanges(changes);
+    for (const { num, ad, bitmapIds } of indexedAds) {
+      if (ad) saveAdRows(ad, [...bitmapIds], scope);
+      else deleteAdRows(num);
+    }
   }
 
   return {
@@ -133,14 +130,9 @@ export function createIndexWriter(
     },
 
     /** Indexes these ads as they are now stored, and removes those that are inactive or deleted. */
-    reindexAds(nums: number[]) {
-      const changes: BitmapChanges = { removedNumsById: new Map(), additions: new Map() };
-      const indexedAds = [...new Set(nums)].map(num => diffAd(num, changes));
-      applyChanges(changes);
-      for (const { num, ad, bitmapIds } of indexedAds) {
-        if (ad) saveAdRows(ad, bitmapIds);
-        else deleteAdRows(num);
-      }
-    },
+    reindexAds: (nums: number[]) => reindexKeys(nums, ALL_KEYS),
+
+    /** A faster `reindexAds`, for active ads of which only the price or its rating has changed. */
+    reindexPrices: (nums: number[]) => reindexKeys(nums, PRICE_KEYS),
   };
 }

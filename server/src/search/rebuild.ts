@@ -1,9 +1,9 @@
 import { MINUTE, SECOND } from '@sikka/contract/time';
 import type { Context } from '../feature';
 
-/** A small index is thus complete before the server listens. */
-const ADS_AT_START = 500;
-const ADS_PER_STEP = 20;
+/** An index with no more pending ads than this is complete before the server listens. */
+const MAX_ADS_AT_START = 500;
+const ADS_PER_STEP = 10;
 const LOG_INTERVAL_MS = 10 * SECOND;
 
 const getPendingNum = ({ db }: Context) =>
@@ -32,13 +32,15 @@ export function rebuildNextAds(context: Context, adCount: number) {
 /** Brings the index up to a release's new or changed filters, while the others are served. */
 export function scheduleRebuild(context: Context) {
   const { jobs, log } = context;
-  if (!rebuildNextAds(context, ADS_AT_START)) return;
+  if (getPendingNum(context) <= MAX_ADS_AT_START) {
+    rebuildNextAds(context, MAX_ADS_AT_START);
+    return;
+  }
   let nextLogAt = 0;
 
   jobs.schedule({
     name: 'rebuild the search index',
     intervalMs: MINUTE,
-    timeBudgetMs: 30,
     runBatch(batch) {
       const pendingNum = getPendingNum(context);
       if (pendingNum === 0) return false;

@@ -1,5 +1,5 @@
 import { MINUTE } from '@sikka/contract/time';
-import type { AdChange } from '../ads/adRow';
+import { listChangedColumns, type AdChange, type AdRow } from '../ads/adRow';
 import { onEvent, type Listener } from '../core/events';
 import type { Context } from '../feature';
 import { updateLayouts } from './layouts';
@@ -9,8 +9,11 @@ import { scheduleRebuild } from './rebuild';
 /** Ads beyond these counts go to the backlog. Erasing an ad rewrites a bitmap for each word. */
 const MAX_IMMEDIATE_ERASURES = 5;
 const MAX_IMMEDIATE_UPDATES = 25;
-/** Leaves most of the time to requests, including the one that is filling the backlog. */
-const BATCH_PAUSE_MS = 20;
+
+const PRICE_EDIT_COLUMNS: (keyof AdRow)[] = ['priceAed', 'updatedAt', 'confirmedAt', 'remindedAt'];
+
+const isOnlyPriceChanged = (before: AdRow, after: AdRow) =>
+  listChangedColumns(before, after).every(column => PRICE_EDIT_COLUMNS.includes(column));
 
 /** Prepares the index, and returns the listeners that keep it consistent with the ads. */
 export function maintainIndex(context: Context): Listener[] {
@@ -20,7 +23,7 @@ export function maintainIndex(context: Context): Listener[] {
 
   /** Returns false if the backlog was empty. */
   function reindexNextInBacklog() {
-    const nums = db.column<number>('DELETE FROM search_backlog RETURNING ad ORDER BY ad LIMIT 2');
+    const nums = db.column<number>('DELETE FROM search_backlog RETURNING ad ORDER BY ad LIMIT 1');
     search.reindexAds(nums);
     return nums.length > 0;
   }
@@ -28,7 +31,6 @@ export function maintainIndex(context: Context): Listener[] {
   const processBacklog = jobs.schedule({
     name: 'process the search backlog',
     intervalMs: MINUTE,
-    pauseMs: BATCH_PAUSE_MS,
     runBatch: batch => batch.runSteps(reindexNextInBacklog),
   });
 
@@ -42,15 +44,18 @@ export function maintainIndex(context: Context): Listener[] {
 
   function applyAdChanges(changes: AdChange[]) {
     const changedNums: number[] = [];
+    const repricedNums: number[] = [];
     const withdrawnNums: number[] = [];
     for (const { before, after } of changes) {
-      if (after?.status === 'active') changedNums.push(after.num);
+      const isRepriced = before && after && isOnlyPriceChanged(before, after);
+      if (after?.status === 'active') (isRepriced ? repricedNums : changedNums).push(after.num);
       else if (!before) continue;
       // The words of a few deleted ads are erased before the reply.
       else if (!after && changes.length <= MAX_IMMEDIATE_ERASURES) changedNums.push(before.num);
       else if (before.status === 'active') withdrawnNums.push(before.num);
     }
     search.reindexAds(changedNums);
+    search.reindexPrices(repricedNums);
     if (withdrawnNums.length === 0) return;
     // Erasing their keys rewrites many bitmaps and affects no result, so it is deferred.
     search.unlistAds(withdrawnNums);
@@ -68,7 +73,7 @@ export function maintainIndex(context: Context): Listener[] {
 
   return [
     onEvent('adsChanged', ({ changes }) => applyAdChanges(changes)),
-    onEvent('priceRatingChanged', ({ ad }) => search.reindexAds([ad.num])),
+    onEvent('priceRatingChanged', ({ ad }) => search.reindexPrices([ad.num])),
 
     // An ad's keys also depend on the catalogue's Arabic names and variants.
     onEvent('adsResolved', ({ ads }) =>

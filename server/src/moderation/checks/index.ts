@@ -36,7 +36,6 @@ export function startChecks(context: Context) {
   jobs.schedule({
     name: 'hash the photos and hidden items of version 0.1.0',
     intervalMs: HOUR,
-    pauseMs: 10,
     async runBatch() {
       const next = db.get<{ num: number; targetId: string }>(
         'SELECT * FROM hashing_backlog ORDER BY num',

@@ -22,7 +22,7 @@ const MAX_ROUGH_YEAR_DISTANCE = 10;
 
 export type CarValuer = ReturnType<typeof createCarValuer>;
 
-/** Values cars of one model. It reads each sample once, so it serves one request or one batch. */
+/** Values cars of one model. It reads each sample once, so it serves one request or one job. */
 export function createCarValuer(context: Context, names: ModelNames) {
   const model = context.catalogue.findModel(names.makeName, names.modelName);
   const modelKey = getModelKey(names);
@@ -64,6 +64,7 @@ export function createCarValuer(context: Context, names: ModelNames) {
   }
 
   return {
+    modelKey,
     currentYear: marketEffects.currentYear,
     valueFromComparables,
     hasAdsOfYear: (year: number) => loadSample(year).length > 0,

@@ -51,7 +51,6 @@ export function scheduleMarketEffectsJob(context: Context) {
     name: 'fit the market effects',
     intervalMs: 6 * HOUR,
     timeBudgetMs: 5,
-    pauseMs: 15,
     runBatch: batch => batch.runSteps(advanceRefit),
   });
 }

@@ -6,6 +6,9 @@ import { createCarValuer, type CarValuer } from './carValuer';
 import { advanceRatingSweep } from './ratingQueue';
 import { getCarSegmentKey, type CarPrice, type ModelNames } from './segments';
 
+/** A busy market keeps these jobs running, so many requests arrive during a batch. */
+const TIME_BUDGET_MS = 2;
+
 interface RatingJob {
   num: number;
   modelKey: string;
@@ -53,49 +56,51 @@ function scheduleChangedCarRating(context: Context) {
   jobs.schedule({
     name: 'rate new and edited cars',
     intervalMs: SECOND,
-    timeBudgetMs: 5,
-    pauseMs: 10,
+    timeBudgetMs: TIME_BUDGET_MS,
     runBatch: batch => batch.runSteps(rateNextCar),
   });
 }
 
-/** Returns false if no job is queued. The cursor commits with the ratings, so a restart resumes. */
-function advanceOldestRatingJob(context: Context, batch: Batch) {
-  const { db } = context;
-  const job = db.get<RatingJob>('SELECT * FROM price_rating_jobs ORDER BY num LIMIT 1');
-  if (!job) return false;
-  const { num, modelKey, year, lastAdNum } = job;
-  const findNextCar = (afterAdNum: number) =>
+/** Rates the cars of each queued segment. The cursor commits with the ratings, so a restart resumes. */
+function scheduleSegmentRating(context: Context) {
+  const { db, jobs } = context;
+  // The batches of one job share its samples. A change to a sample queues another job.
+  let valuer: CarValuer | undefined;
+
+  const findNextCar = ({ modelKey, year }: RatingJob, afterAdNum: number) =>
     db.get<CarPrice>(
       'SELECT * FROM asking_prices WHERE segmentKey = ? AND adNum > ? ORDER BY adNum LIMIT 1',
-      getCarSegmentKey(modelKey, year),
-      afterAdNum,
+      [getCarSegmentKey(modelKey, year), afterAdNum],
     );
 
-  let valuer: CarValuer | undefined;
-  for (let car = findNextCar(lastAdNum); car; car = findNextCar(car.adNum)) {
-    valuer ??= createValuerForAd(context, car.adNum);
-    rateCar(context, valuer, car);
-    if (batch.hasTime()) continue;
-    db.run('UPDATE price_rating_jobs SET lastAdNum = ? WHERE num = ?', car.adNum, num);
+  /** Returns false if no job is queued. */
+  function advanceOldestJob(batch: Batch) {
+    const job = db.get<RatingJob>('SELECT * FROM price_rating_jobs ORDER BY num LIMIT 1');
+    if (!job) return false;
+    if (job.lastAdNum === 0 || valuer?.modelKey !== job.modelKey) valuer = undefined;
+
+    for (let car = findNextCar(job, job.lastAdNum); car; car = findNextCar(job, car.adNum)) {
+      valuer ??= createValuerForAd(context, car.adNum);
+      rateCar(context, valuer, car);
+      if (batch.hasTime()) continue;
+      db.run('UPDATE price_rating_jobs SET lastAdNum = ? WHERE num = ?', car.adNum, job.num);
+      return true;
+    }
+    db.run('DELETE FROM price_rating_jobs WHERE num = ?', job.num);
     return true;
   }
-  db.run('DELETE FROM price_rating_jobs WHERE num = ?', num);
-  return true;
+
+  jobs.schedule({
+    name: 'update price ratings',
+    // Changes within one interval share a single pass.
+    intervalMs: 2 * SECOND,
+    timeBudgetMs: TIME_BUDGET_MS,
+    runBatch: batch => batch.runSteps(() => advanceOldestJob(batch) || advanceRatingSweep(db)),
+  });
 }
 
 /** Starts the background jobs that keep `ads.priceRating` equal to each ad's price guide. */
 export function scheduleRatingJobs(context: Context) {
   scheduleChangedCarRating(context);
-  context.jobs.schedule({
-    name: 'update price ratings',
-    // Changes within one interval share a single pass.
-    intervalMs: 2 * SECOND,
-    timeBudgetMs: 10,
-    pauseMs: 30,
-    runBatch: batch =>
-      batch.runSteps(
-        () => advanceOldestRatingJob(context, batch) || advanceRatingSweep(context.db),
-      ),
-  });
+  scheduleSegmentRating(context);
 }
