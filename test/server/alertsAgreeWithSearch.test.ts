@@ -83,7 +83,7 @@ test('an alert tells of exactly the ads that its search shows', async () => {
     const subscriptions = await Promise.all(batch.map(subscribeNewBuyer));
     if (afterUpgrade) {
       db.run('DELETE FROM alert_index_state');
-      createAlertIndex(server).rebuildIfOutdated();
+      createAlertIndex(server).recreateIfOutdated();
     }
     relistAll();
 

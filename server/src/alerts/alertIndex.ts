@@ -11,7 +11,7 @@ import { createIndexTable } from './indexTable';
 
 /** How many alert numbers one query covers. A caller that stops early wastes at most one query. */
 const MATCH_RANGE_SIZE = 10_000;
-const REINDEX_BATCH_SIZE = 200;
+const REINDEX_BATCH_SIZE = 50;
 
 const ACTIVE_ALERTS = 'SELECT num, kind, filters FROM alerts WHERE active AND num > ?';
 
@@ -65,16 +65,16 @@ export function createAlertIndex(context: Context) {
   }
 
   return {
-    /** For the server's start, when the tables' columns may have changed. */
-    rebuildIfOutdated: () =>
+    /** Call it until it returns false before `findMatches`, which misses any alert not yet indexed. */
+    reindexNextAlerts,
+
+    /** For the server's start, when the tables' columns may have changed. It leaves them empty. */
+    recreateIfOutdated: () =>
       db.transaction(() => {
-        if (!rewindIfOutdated()) return;
-        db.connection.exec(recreateSql);
-        let hasMore = true;
-        while (hasMore) hasMore = reindexNextAlerts();
+        if (rewindIfOutdated()) db.connection.exec(recreateSql);
       }),
 
-    /** For a running server, where only the keys can change. Each alert stays indexed throughout. */
+    /** Fills the tables, and starts over if the keys have changed. */
     reindexBatch(batch: Batch) {
       rewindIfOutdated();
       return batch.runSteps(reindexNextAlerts);

@@ -55,6 +55,8 @@ export function createFiring(
   }
 
   return {
+    reindexNextAlerts: alertIndex.reindexNextAlerts,
+
     /**
      * Fires the alerts numbered above `after` for an ad that became active at `activeAt`. With
      * `requiredFilter`, it fires only those that set that filter.

@@ -21,7 +21,7 @@ const present = (alert: AlertRow): Alert => ({
 export function alertsFeature(context: Context): Feature {
   const { db, jobs, now } = context;
   const alertIndex = createAlertIndex(context);
-  alertIndex.rebuildIfOutdated();
+  alertIndex.recreateIfOutdated();
   // An operator's import can change the catalogue's names and generations at any time.
   jobs.schedule({ name: 'reindex alerts', intervalMs: MINUTE, runBatch: alertIndex.reindexBatch });
 

@@ -83,7 +83,9 @@ export function broadcastAds(context: Context, notify: Notify): Listener[] {
   const triggerBroadcasts = jobs.schedule({
     name: 'broadcast ads',
     intervalMs: MINUTE,
-    runBatch: batch => batch.runSteps(() => advanceOldestBroadcast(batch)),
+    // After an upgrade, broadcasts wait until every alert is indexed.
+    runBatch: batch =>
+      batch.runSteps(() => firing.reindexNextAlerts() || advanceOldestBroadcast(batch)),
   });
   jobs.schedule({
     name: 'send alert summaries',
