@@ -30,7 +30,8 @@ interface Job {
 export type Jobs = ReturnType<typeof createJobs>;
 
 export function createJobs(db: Db, log: Logger) {
-  const schedules: { trigger(): Promise<void>; timer: NodeJS.Timeout }[] = [];
+  const schedules: { trigger(): Promise<void>; intervalMs: number }[] = [];
+  let timers: NodeJS.Timeout[] = [];
   let lastTurn = Promise.resolve();
   let lastIdleTurn = Promise.resolve();
   let isStopped = false;
@@ -77,6 +78,15 @@ export function createJobs(db: Db, log: Logger) {
     for (const { trigger } of schedules) await trigger();
   }
 
+  /** A scheduled job then runs only when it is triggered. */
+  const stopTimers = () => timers.forEach(clearInterval);
+
+  /** Restarts the timer of every scheduled job. */
+  function startTimers() {
+    stopTimers();
+    timers = schedules.map(({ trigger, intervalMs }) => setInterval(trigger, intervalMs).unref());
+  }
+
   /** Runs `job` once, for a request that awaits its result or its error. */
   async function run(job: Job) {
     if (await runUntilFinished(job)) return;
@@ -86,6 +96,8 @@ export function createJobs(db: Db, log: Logger) {
   return {
     run,
     runAll,
+    startTimers,
+    stopTimers,
     waitForOwnTurn,
 
     /**
@@ -135,14 +147,15 @@ export function createJobs(db: Db, log: Logger) {
         return latestRun;
       }
 
-      schedules.push({ trigger, timer: setInterval(trigger, job.intervalMs).unref() });
+      schedules.push({ trigger, intervalMs: job.intervalMs });
+      startTimers();
       return trigger;
     },
 
     /** Waits for the running batches, and starts no more. */
     async stop() {
       isStopped = true;
-      schedules.forEach(({ timer }) => clearInterval(timer));
+      stopTimers();
       await runAll();
     },
   };
