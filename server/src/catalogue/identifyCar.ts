@@ -81,9 +81,9 @@ export function identifyCar(db: Db, tree: MakeTree, stated: StatedCar) {
     .map(findGeneration)
     .find(Boolean);
   return {
-    ...names,
     variantName: variant?.name ?? null,
     generationId: generation?.id ?? null,
     trimId: trim ? trimId : null,
+    ...names,
   };
 }

@@ -39,7 +39,6 @@ export function createTrims({ db, catalogue }: { db: Db; catalogue: NameLookup }
     const listed = new Set(equipment?.split('|'));
     return [
       {
-        ...specs,
         accel0to100sEstimate: specs.accel0to100s ? null : estimateAcceleration(specs),
         makeName,
         modelName,
@@ -47,6 +46,7 @@ export function createTrims({ db, catalogue }: { db: Db; catalogue: NameLookup }
         modelNameAr: catalogue.findModel(makeName, modelName)?.nameAr ?? null,
         generation,
         equipment: equipmentKeys.filter(key => listed.has(key)),
+        ...specs,
       },
     ];
   }

@@ -4,7 +4,7 @@ import type { Core } from '../core/core';
 import { decodeVin } from './decode';
 import { findLearnedModel } from './learnedModel';
 import { readVinRules } from './makerTables';
-import { matchRules } from './matchRules';
+import { groupRulesByPrefix, matchRules } from './matchRules';
 import { addSharedSpecs } from './sharedSpecs';
 import { openVpic } from './vpic';
 
@@ -12,7 +12,7 @@ export type VinDecoder = ReturnType<typeof createVinDecoder>;
 
 export function createVinDecoder({ db }: Pick<Core, 'db'>, catalogue: Catalogue) {
   const vpic = openVpic();
-  const rules = readVinRules();
+  const rules = groupRulesByPrefix(readVinRules());
 
   const decodeSpecs = (vin: string) =>
     addSharedSpecs(catalogue, decodeVin(catalogue, vpic, vin, matchRules(rules, vin)));

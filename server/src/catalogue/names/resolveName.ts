@@ -65,9 +65,9 @@ export function resolveName(
     }
   }
   return {
-    ...car,
     leftover: textOf(leftoverWords, words),
     trimText: textOf(trimWords, words),
     isAmbiguous,
+    ...car,
   };
 }
