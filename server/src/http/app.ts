@@ -3,11 +3,14 @@ import type { Endpoint } from '@sikka/contract/endpoint';
 import { MINUTE } from '@sikka/contract/time';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { createVersionCheck } from './versionCheck';
 import { notFound, parseInput } from '../core/errors';
 import type { Context, SignIn } from '../feature';
 import { errorHandler } from './errorHandler';
 import { createHealthHandler } from './health';
+import { ignoreClientAbort } from './ignoreClientAbort';
 import { openApiDocument } from './openApi';
 import { limitConcurrency, rateLimiter } from './rateLimiter';
 import type { Route } from './route';
@@ -61,7 +64,10 @@ const answer =
       request,
       response,
     });
-    if (endpoint.reply) response.set('Cache-Control', 'no-store').json(reply);
+    if (endpoint.reply) response.set('Cache-Control', 'no-store');
+    if (reply instanceof Readable)
+      await pipeline(reply, response.type('json')).catch(ignoreClientAbort);
+    else if (endpoint.reply) response.json(reply);
     else if (!endpoint.produces) response.status(204).end();
   };
 

@@ -1,5 +1,6 @@
 import type { Endpoint, PathParams, Reply } from '@sikka/contract/endpoint';
 import type { Request, Response } from 'express';
+import type { Readable } from 'node:stream';
 import type { z } from 'zod';
 import type { Rate } from '../core/quota';
 import type { SignIn } from '../feature';
@@ -25,9 +26,9 @@ export interface Route {
   handle(call: Record<keyof Call<Endpoint>, unknown>): unknown;
 }
 
-/** Joins an endpoint of the contract to the code that answers it. */
+/** Joins an endpoint of the contract to its handler. A large reply can be a JSON stream. */
 export const route = <E extends Endpoint>(
   endpoint: E,
-  handle: (call: Call<E>) => Reply<E> | Promise<Reply<E>>,
+  handle: (call: Call<E>) => Reply<E> | Promise<Reply<E> | Readable>,
   rate?: Rate,
 ): Route => ({ endpoint, rate, handle });

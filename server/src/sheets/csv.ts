@@ -59,7 +59,7 @@ async function* readCsvRows(utf8Bytes: Buffer, delimiter: string) {
 }
 
 /** A table for each separator. The headings decide, since a title or decimal commas mislead a guess. */
-export function listCsvTables(bytes: Buffer): Table[] {
+export async function* listCsvTables(bytes: Buffer): AsyncIterable<Table> {
   if (bytes.length > sheetLimits.csvBytes) throw fileTooLarge(sheetLimits.csvBytes);
   const text = decodeText(bytes);
   if (text.split('\n', sheetLimits.csvLines + 1).length > sheetLimits.csvLines) {
@@ -68,13 +68,14 @@ export function listCsvTables(bytes: Buffer): Table[] {
   const utf8Bytes = Buffer.from(text);
   const declaredSeparators = /^"?sep=(.)/i.exec(text)?.slice(1);
 
-  return (declaredSeparators ?? SEPARATORS).map(delimiter => ({
-    topRows: parseSync(utf8Bytes.subarray(0, TOP_BYTES), {
+  for (const delimiter of declaredSeparators ?? SEPARATORS) {
+    await setImmediate();
+    const topRows = parseSync(utf8Bytes.subarray(0, TOP_BYTES), {
       ...PARSE_OPTIONS,
       delimiter,
       to: sheetLimits.topRows,
       skip_records_with_error: true,
-    }).map((values, index) => ({ line: index + 1, values })),
-    readRows: () => readCsvRows(utf8Bytes, delimiter),
-  }));
+    }).map((values, index) => ({ line: index + 1, values }));
+    yield { topRows, readRows: () => readCsvRows(utf8Bytes, delimiter) };
+  }
 }

@@ -2,6 +2,7 @@ import { stockEndpoints, stockLimits } from '@sikka/contract/stock';
 import { MINUTE } from '@sikka/contract/time';
 import { readFile } from 'node:fs/promises';
 import type { Context, Feature } from '../feature';
+import { ignoreClientAbort } from '../http/ignoreClientAbort';
 import { route } from '../http/route';
 import { withUpload } from '../http/upload';
 import { writeWorkbook } from '../sheets/writeWorkbook';
@@ -13,10 +14,6 @@ import { previewSheet } from './previewSheet';
 
 const PREVIEW_RATE = { limit: 300, windowMs: 10 * MINUTE };
 const EXPORT_RATE = { limit: 10, windowMs: MINUTE };
-
-function ignoreClientAbort(error: NodeJS.ErrnoException) {
-  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-}
 
 export function stockFeature(context: Context): Feature {
   const { db, settings } = context;

@@ -12,6 +12,8 @@ const joinTexts = (...texts: (string | undefined)[]) => texts.filter(Boolean).jo
 function isModelGroup(catalogue: Catalogue, cells: Cell[], { field, text }: Cell) {
   if (field !== 'modelName' || (text.includes(' ') && !text.includes('/'))) return false;
   const makeName = findCell(cells, 'makeName')?.text;
+  if (makeName && catalogue.findModel(truncateText(makeName), truncateText(text))?.name === text)
+    return false;
   return namesTwoModels(catalogue, truncateText(joinTexts(makeName, text)));
 }
 

@@ -64,9 +64,9 @@ function planDraft(
 
   const specs = vin ? vinDecoder.decodeVin(vin) : {};
   const stated = normalizeNames(catalogue, row.ad);
-  const ad = omitRedundantSpecs(
-    normalizeNames(catalogue, { ...selectCompatibleSpecs(stated, specs), ...stated }),
-  );
+  // On Node 20, a literal that starts with a spread and then adds keys is many times slower.
+  const merged = Object.assign({}, selectCompatibleSpecs(stated, specs), stated);
+  const ad = omitRedundantSpecs(normalizeNames(catalogue, merged));
   return {
     line,
     cells,

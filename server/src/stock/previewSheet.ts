@@ -1,29 +1,28 @@
 import { filterFields } from '@sikka/contract/merge';
 import { isCatalogueSpec } from '@sikka/contract/specs';
-import type { PreviewOptions, PreviewRow, StockPreview } from '@sikka/contract/stock';
+import type { PreviewOptions, StockPreview } from '@sikka/contract/stock';
 import { hash } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../feature';
 import { hasExtraCells } from '../sheets/findTable';
-import { sheetTooLarge } from '../sheets/sheetLimits';
 import type { TableRow } from '../sheets/table';
 import { fillExamples, mapColumns } from './columns';
-import { skipDuplicateRows } from './duplicates';
 import { createRowIssue } from './issues';
 import { listMissingAds } from './missingAds';
 import { createOwnCars } from './ownCars';
 import { parseRow, type ParsedRow } from './parseRow';
 import { planRow, skipRow } from './planRow';
-import { readStockTable, type StockTable } from './readStockTable';
+import { createPreviewRows } from './previewRows';
+import { readStockTable } from './readStockTable';
 import { normalizeNames } from './rowValues';
 
-const ROWS_PER_CHUNK = 50;
-/** Of the reply's JSON. An unchanged row with every field takes about 1,300. */
-const MAX_PREVIEW_CHARACTERS = 32_000_000;
+const ROWS_PER_CHUNK = 20;
+const COMMA = Buffer.from(',');
 
 /** Yields to the event loop after each chunk. */
-async function* readChunks(rows: StockTable['rows']) {
-  const chunk: TableRow[] = [];
+async function* readChunks<Row>(rows: AsyncIterable<Row> | Iterable<Row>) {
+  const chunk: Row[] = [];
   for await (const row of rows) {
     if (chunk.push(row) < ROWS_PER_CHUNK) continue;
     yield chunk.splice(0);
@@ -50,13 +49,25 @@ function createClientIdGenerator() {
   };
 }
 
-/** Describes what importing `bytes` would do for this seller. Writes nothing. */
+async function* serializePreview(summary: Omit<StockPreview, 'rows'>, rows: Iterable<Buffer>) {
+  yield `${JSON.stringify(summary).slice(0, -1)},"rows":[`;
+  let rowCount = 0;
+  for await (const chunk of readChunks(rows)) {
+    yield Buffer.concat(chunk.flatMap(json => (rowCount++ === 0 ? [json] : [COMMA, json])));
+  }
+  yield ']}';
+}
+
+/**
+ * Describes what importing `bytes` would do for this seller, as a stream of `StockPreview` JSON.
+ * Writes nothing.
+ */
 export async function previewSheet(
   context: Context,
   sellerId: string,
   bytes: Buffer,
   { tab, columns: overrides = {} }: PreviewOptions,
-): Promise<StockPreview> {
+) {
   const table = await readStockTable(bytes, tab);
   const columns = mapColumns(table, overrides);
   const generateClientId = createClientIdGenerator();
@@ -75,22 +86,15 @@ export async function previewSheet(
     if (hasExtraCells(table, tableRow.values)) {
       return skipRow({ ...row, warnings: [] }, createRowIssue('extraCells'));
     }
-    return planRow(context, ownCars, { ...row, clientId, matches });
+    return planRow(context, ownCars, { clientId, matches, ...row });
   }
 
-  const rows: PreviewRow[] = [];
-  let previewLength = 0;
-  for await (const chunk of readChunks(table.rows)) {
-    const chunkJson = JSON.stringify(chunk.flatMap(previewRow));
-    previewLength += chunkJson.length;
-    if (previewLength > MAX_PREVIEW_CHARACTERS) {
-      throw sheetTooLarge(`The preview has more than ${MAX_PREVIEW_CHARACTERS} characters.`);
-    }
-    // A copy is kept, because in V8 an excerpt of a cell retains the cell's whole text.
-    rows.push(...(JSON.parse(chunkJson) as PreviewRow[]));
-  }
+  const rows = createPreviewRows();
+  for await (const chunk of readChunks(table.rows)) chunk.flatMap(previewRow).forEach(rows.add);
 
   const { tabName, tabNames } = table;
   const missingAds = await listMissingAds(context, sellerId, matchedNums);
-  return { tabName, tabNames, columns, rows: skipDuplicateRows(rows), missingAds };
+  return Readable.from(
+    serializePreview({ tabName, tabNames, columns, missingAds }, rows.readJson()),
+  );
 }

@@ -8,18 +8,16 @@ import { buildCarTitle } from './carTitle';
 import { areNamesDifferent } from './ownCars';
 
 const NAME_FIELDS = ['makeName', 'modelName', 'trimName'] as const;
-const BLANK_CAR = {
-  makeName: null,
-  modelName: null,
-  trimName: null,
-  year: null,
-  generationId: null,
-  trimId: null,
-};
+
+const pickNames = (ad: StockAd, existingAd?: AdRow) => ({
+  makeName: ad.makeName ?? existingAd?.makeName ?? null,
+  modelName: ad.modelName ?? existingAd?.modelName ?? null,
+  trimName: ad.trimName ?? existingAd?.trimName ?? null,
+});
 
 /** Applies the catalogue's spelling, as saving would, so that "TOYOTA" is not seen as a change. */
 export function normalizeNames(catalogue: Catalogue, ad: StockAd, existingAd?: AdRow): StockAd {
-  const stated = { ...BLANK_CAR, ...existingAd, ...ad };
+  const stated = pickNames(ad, existingAd);
   const names = catalogue.normalizeNames(stated);
   const changedFields = NAME_FIELDS.filter(field => names[field] !== stated[field]);
   return { ...ad, ...Object.fromEntries(changedFields.map(field => [field, names[field]])) };
@@ -48,7 +46,11 @@ export function selectCompatibleSpecs(ad: StockAd, specs: VinSpecs): VinSpecs {
   return specs;
 }
 
-export function buildRowTitle(catalogue: Catalogue, ad: StockAd) {
-  const car = { ...BLANK_CAR, ...ad };
-  return buildCarTitle(catalogue, { ...car, ...catalogue.identify(car) });
+export function buildRowTitle(
+  catalogue: Catalogue,
+  ad: StockAd & Partial<Pick<AdRow, 'generationId' | 'trimId'>>,
+) {
+  const { year = null, generationId = null, trimId = null } = ad;
+  const names = catalogue.identify({ year, generationId, trimId, ...pickNames(ad) });
+  return buildCarTitle(catalogue, { year, ...names });
 }
