@@ -5,6 +5,7 @@ import { publishPlate } from '../support/ads';
 import { say } from '../support/chat';
 import { addBuyer, makeOffer, startDeal } from '../support/deals';
 import { serverForFile } from '../support/server';
+import { newModerator } from '../support/trust';
 
 const server = await serverForFile();
 
@@ -36,6 +37,22 @@ test.each([
   ['cash 98765', []],
 ])('a search for "%s" finds %j', async (q, expected) => {
   expect(await listNames(trader, { q })).toEqual(expected);
+});
+
+test('a search covers each of 30 conversations', async () => {
+  const buyer = server.member();
+  const seller = server.member({ displayName: 'Dune Motors' });
+  for (let count = 0; count < 30; count++) {
+    await buyer.call(chatEndpoints.start, { adId: (await publishPlate(seller)).id });
+  }
+  expect((await buyer.call(chatEndpoints.list, { q: 'dune' })).total).toBe(30);
+});
+
+test('a search does not match the title of a hidden ad', async () => {
+  const ad = await publishPlate(server.member(), { number: '24680' });
+  const { buyer } = await addBuyer(server, ad);
+  await newModerator(server).hide(ad);
+  expect(await listNames(buyer, { q: '24680' })).toEqual([]);
 });
 
 test('a search does not reach other people’s conversations', async () => {
