@@ -1,3 +1,4 @@
+import { SECOND } from '@sikka/contract/time';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -33,6 +34,7 @@ function Failure({ pending }: Props) {
   const { t } = useWords();
   const { outbox } = useServices();
   const confirm = useConfirm();
+  const retryAfterSeconds = Math.max(0, (pending.limitEndsAt ?? 0) - Date.now()) / SECOND;
 
   async function discard() {
     const question = { title: t('chat.discardTitle'), action: t('common.delete') };
@@ -42,7 +44,7 @@ function Failure({ pending }: Props) {
   return (
     <Column gap="xs" align="flex-end" style={styles.status}>
       <Text variant="caption" color="danger" align="end" role="alert">
-        {dotted(t('chat.marks.failed'), errorText({ code: pending.failure }))}
+        {dotted(t('chat.marks.failed'), errorText({ code: pending.failure, retryAfterSeconds }))}
       </Text>
       <Row>
         <IconButton icon="trash-can-outline" label={t('common.delete')} onPress={discard} />
