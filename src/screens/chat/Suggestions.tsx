@@ -1,10 +1,10 @@
 import type { Conversation } from '@sikka/contract/chat';
-import { StyleSheet } from 'react-native';
-import { Button, Row } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, Row, Strip } from '../../components/ui';
 import { useUser } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { useWords } from '../../i18n/format';
-import { space } from '../../theme';
+import { space, useIsNarrow } from '../../theme';
 import { markOf, type Entry } from './entries';
 import { useCanWrite } from './useCanWrite';
 
@@ -25,6 +25,7 @@ export function Suggestions({ conversation, entries }: Props) {
   const { outbox } = useServices();
   const user = useUser();
   const canWrite = useCanWrite(conversation);
+  const isNarrow = useIsNarrow();
   const { id, ad, lastSeq } = conversation;
 
   const mayHaveSpoken =
@@ -33,23 +34,31 @@ export function Suggestions({ conversation, entries }: Props) {
   // "Yes, it is available" does not answer an offer, and is untrue of a reserved ad.
   if (conversation.offer || (ad.reserved && user?.id === ad.sellerId)) return null;
 
-  return (
+  const buttons = openings[user?.id === ad.sellerId ? 'seller' : ad.kind]
+    .map(opening => t(`chat.suggestions.${opening}`))
+    .map(body => (
+      <Button
+        key={body}
+        small
+        look="tinted"
+        label={body}
+        onPress={() => outbox.add(id, { kind: 'text', body })}
+      />
+    ));
+
+  // On a narrow screen, wrapped buttons would cover a new chat's safety advice.
+  return isNarrow ? (
+    <View style={styles.strip}>
+      <Strip>{buttons}</Strip>
+    </View>
+  ) : (
     <Row wrap justify="flex-end" style={styles.suggestions}>
-      {openings[user?.id === ad.sellerId ? 'seller' : ad.kind]
-        .map(opening => t(`chat.suggestions.${opening}`))
-        .map(body => (
-          <Button
-            key={body}
-            small
-            look="tinted"
-            label={body}
-            onPress={() => outbox.add(id, { kind: 'text', body })}
-          />
-        ))}
+      {buttons}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   suggestions: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  strip: { paddingHorizontal: space.page, paddingTop: space.sm },
 });
