@@ -4,6 +4,7 @@ import { DAY, HOUR, MINUTE } from '@sikka/contract/time';
 import { labelOf, type Choice, type Language, type Topic } from '@sikka/contract/vocabulary';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ar';
+import type { TFunction } from 'i18next';
 import { createContext, use } from 'react';
 import { currentLanguage, i18n } from '.';
 
@@ -25,8 +26,7 @@ export const dotted = (...parts: Maybe<string | false>[]) =>
 export const leftToRight = (text: string) =>
   currentLanguage() === 'ar' ? `\u2066${text}\u2069` : text;
 
-function formatsFor(language: Language) {
-  const t = i18n.getFixedT(language);
+function formatsFor(language: Language, t: TFunction) {
   const dated = (pattern: string) => (time: Time) => dayjs(time).locale(language).format(pattern);
   const date = dated('D MMM YYYY');
 
@@ -65,10 +65,11 @@ function formatsFor(language: Language) {
 
 export type Format = ReturnType<typeof formatsFor>;
 
-const createWords = (language: Language) => ({
-  t: i18n.getFixedT(language),
-  format: formatsFor(language),
-});
+function createWords(language: Language) {
+  // A function from `getFixedT` would copy all of the instance's options on each call.
+  const { t } = i18n.cloneInstance({ lng: language });
+  return { t, format: formatsFor(language, t) };
+}
 
 const wordsByLanguage = { en: createWords('en'), ar: createWords('ar') };
 

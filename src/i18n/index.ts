@@ -23,6 +23,10 @@ void i18n.init({
   lng: 'en',
   resources: { en: stringsIn('en'), ar: stringsIn('ar') },
   initAsync: false,
+  // Both languages have every key.
+  fallbackLng: false,
+  // Unless this is set, each lookup tests whether its key is a sentence.
+  keySeparator: '.',
   // React Native's Text never reads markup.
   interpolation: { escapeValue: false },
 });
