@@ -21,16 +21,18 @@ const OffscreenSections = memo(({ ad }: { ad: Ad }) => (
   </>
 ));
 
-/** What an ad has beyond its card. Memoised, because scrolling re-renders `AdScreen`. */
-export const AdBody = memo(({ ad }: { ad: Ad }) => {
+function DeferredSections({ ad }: { ad: Ad }) {
   // Null in the first render, so that the sections below the fold mount in a background render.
   const deferredAd = useDeferredValue<Ad | null>(ad, null);
-  return (
-    <>
-      <LastConfirmed ad={ad} />
-      <Description ad={ad} />
-      <SellerCard ad={ad} />
-      {deferredAd && <OffscreenSections ad={deferredAd} />}
-    </>
-  );
-});
+  return deferredAd && <OffscreenSections ad={deferredAd} />;
+}
+
+/** What an ad has beyond its card. Memoised, because scrolling re-renders `AdScreen`. */
+export const AdBody = memo(({ ad }: { ad: Ad }) => (
+  <>
+    <LastConfirmed ad={ad} />
+    <Description ad={ad} />
+    <SellerCard ad={ad} />
+    <DeferredSections ad={ad} />
+  </>
+));

@@ -1,5 +1,5 @@
 import type { Ad, AdCard } from '@sikka/contract/ads';
-import { memo } from 'react';
+import { memo, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AdFacts } from '../../components/ad/AdFacts';
 import { AdGallery } from '../../components/ad/AdGallery';
@@ -17,15 +17,26 @@ interface Props {
   card: AdCard;
   /** Undefined until the request for the ad completes. */
   ad?: Ad;
-  onGalleryHeight(height: number): void;
+  galleryHeightRef: RefObject<number>;
 }
 
+const CardSections = memo(({ card }: { card: AdCard }) => (
+  <>
+    <PriceSummary ad={card} />
+    {card.kind === 'plate' && <PlateRarity number={card.number} />}
+    <AdFacts ad={card} />
+    <OfferButton ad={card} />
+  </>
+));
+
 /** The top of an ad, which renders from its card. */
-export const AdOverview = memo(({ card, ad, onGalleryHeight }: Props) => (
+export const AdOverview = memo(({ card, ad, galleryHeightRef }: Props) => (
   <>
     <View
       style={styles.edgeToEdge}
-      onLayout={({ nativeEvent }) => onGalleryHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => {
+        galleryHeightRef.current = nativeEvent.layout.height;
+      }}
     >
       <AdGallery ad={card} media={ad?.media} />
     </View>
@@ -34,10 +45,7 @@ export const AdOverview = memo(({ card, ad, onGalleryHeight }: Props) => (
     {!!ad?.confirmationDueAt && <ConfirmationNotice ad={ad} dueAt={ad.confirmationDueAt} />}
     {card.status === 'sold' && <SaleSummary ad={card} />}
     {ad?.kind === 'plate' && <PlateOwnerSection ad={ad} />}
-    <PriceSummary ad={card} />
-    {card.kind === 'plate' && <PlateRarity number={card.number} />}
-    <AdFacts ad={card} />
-    <OfferButton ad={card} />
+    <CardSections card={card} />
   </>
 ));
 

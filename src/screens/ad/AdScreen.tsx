@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { adCard } from '@sikka/contract/ads';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState, Header, Loaded, Page, Screen, Skeleton } from '../../components/ui';
 import { useAppSelector } from '../../hooks/store';
@@ -31,8 +33,12 @@ export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
   const query = adsApi.useAdQuery({ id: params.id });
   const tapped = useAppSelector(state => state.recentAds.cards.find(({ id }) => id === params.id));
   const ad = query.currentData;
-  const card = ad ?? tapped;
-  const [galleryHeight, setGalleryHeight] = useState(Infinity);
+  // The card keeps its reference if the ad agrees with it, so what it rendered does not re-render.
+  const card = useMemo(
+    () => (ad ? copyWithStructuralSharing(tapped, adCard.parse(ad)) : tapped),
+    [ad, tapped],
+  );
+  const galleryHeightRef = useRef(Infinity);
   const [isPastGallery, setIsPastGallery] = useState(false);
   useRecordOpenedAd(ad);
 
@@ -43,11 +49,13 @@ export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
       <Page
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
-          setIsPastGallery(nativeEvent.contentOffset.y > galleryHeight - AD_BUTTONS_HEIGHT)
+          setIsPastGallery(
+            nativeEvent.contentOffset.y > galleryHeightRef.current - AD_BUTTONS_HEIGHT,
+          )
         }
         contentContainerStyle={styles.page}
       >
-        {card && <AdOverview card={card} ad={ad} onGalleryHeight={setGalleryHeight} />}
+        {card && <AdOverview card={card} ad={ad} galleryHeightRef={galleryHeightRef} />}
         <Loaded query={query} skeleton={<Skeleton heights={[240, 72, 160]} />}>
           {loaded => <AdBody ad={loaded} />}
         </Loaded>
