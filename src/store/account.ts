@@ -1,4 +1,4 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { CODE_LIFETIME_MS, type Account } from '@sikka/contract/accounts';
 
 interface AccountState {
@@ -17,7 +17,7 @@ export const accountSlice = createSlice({
     signedIn: (_state, { payload }: PayloadAction<Account>) => ({ user: payload }),
     accountChanged(state, { payload }: PayloadAction<Account>) {
       // A reply can arrive after its user has signed out.
-      if (state.user?.id === payload.id) state.user = payload;
+      if (state.user?.id === payload.id) Object.assign(state.user, payload);
     },
     codeSent(state, { payload }: PayloadAction<AccountState['sentCode']>) {
       state.sentCode = payload;
@@ -46,7 +46,7 @@ export const accountSlice = createSlice({
 export const { signedIn, accountChanged, codeSent, codeAbandoned, deletionPending, signedOut } =
   accountSlice.actions;
 export const { selectUser } = accountSlice.selectors;
-export const selectUserId = createSelector(selectUser, user => user?.id);
+export const selectUserId = (state: { account: AccountState }) => selectUser(state)?.id;
 
 /** The address to which an unused, unexpired sign-in code was sent. */
 export const getEmailAwaitingCode = ({ sentCode }: AccountState) =>

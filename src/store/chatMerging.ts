@@ -1,3 +1,4 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { Conversation, Message } from '@sikka/contract/chat';
 import { getNewerProposal } from './proposalMerging';
 
@@ -8,7 +9,11 @@ import { getNewerProposal } from './proposalMerging';
  * gap is let go, to be fetched again when the reader scrolls back to it.
  */
 export function joinMessages(thread: Message[], arrived: Message[]) {
-  const bySeq = new Map([...thread, ...arrived].map(message => [message.seq, message]));
+  const bySeq = new Map(thread.map(message => [message.seq, message]));
+  // An unchanged message keeps its reference, so that a refetch does not re-render its bubble.
+  for (const message of arrived) {
+    bySeq.set(message.seq, copyWithStructuralSharing(bySeq.get(message.seq), message));
+  }
   const newestFirst = [...bySeq.values()].sort((a, b) => b.seq - a.seq);
   return newestFirst.filter(({ seq }, index) => seq + index === newestFirst[0]?.seq).reverse();
 }

@@ -1,15 +1,11 @@
-import {
-  createSelector,
-  createSlice,
-  current,
-  isAnyOf,
-  type PayloadAction,
-} from '@reduxjs/toolkit';
+import { createSlice, current, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { chatFrames, type Conversation, type Message } from '@sikka/contract/chat';
 import type { FrameFields } from '@sikka/contract/live';
 import type { Proposal } from '@sikka/contract/proposals';
 import { chatApi } from './api/chat';
 import { joinConversation, joinMessages, latestFirst, orphaned } from './chatMerging';
+import { createSelector } from './createSelector';
 import { getNewerProposal } from './proposalMerging';
 import type { Thunk } from './store';
 
@@ -49,7 +45,8 @@ function storeProposal({ conversations, threads }: Chats, proposal: Proposal) {
 
 function keepConversation({ conversations, threads }: Chats, fetched: Conversation) {
   const { id, buyerId, sellerId, partner } = fetched;
-  conversations[id] = joinConversation(conversations[id] ?? fetched, fetched);
+  const known = current(conversations)[id] ?? fetched;
+  conversations[id] = copyWithStructuralSharing(known, joinConversation(known, fetched));
   if (partner || !threads[id]) return;
   threads[id] = threads[id].map(message =>
     [buyerId, sellerId].includes(message.authorId) ? message : orphaned(message),

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { Search } from '@sikka/contract/filters';
 import { HISTORY_LENGTH, type HistoryChange } from '@sikka/contract/history';
 import { searchKey } from '@sikka/contract/searchEdits';
@@ -42,7 +43,8 @@ export const recentSearchesSlice = createSlice({
     /** `searches` is the account's list after the first `sent` of the unsent changes. */
     historySynced(state, { payload }: PayloadAction<{ sent: number; searches: Search[] }>) {
       state.unsent = state.unsent?.slice(payload.sent) ?? [];
-      state.searches = state.unsent.reduce(changed, payload.searches);
+      const searches = state.unsent.reduce(changed, payload.searches);
+      state.searches = copyWithStructuralSharing(state.searches, searches);
     },
   },
   extraReducers: builder =>

@@ -1,8 +1,9 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { groups } from 'd3-array';
 import type { KeptFile } from '../device/types';
 import { hasCode, isTransient, type RequestError } from '../services/requestError';
 import { adEdits } from './adEdits';
+import { createSelector } from './createSelector';
 
 /** The slice is saved as one row, and Android allows 2 MB a row. */
 export const MAX_QUEUED_PHOTOS = 3000;

@@ -1,8 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { SECOND } from '@sikka/contract/time';
 import { canAutosave, getUnsavedFields } from '../adEdit';
 import { syncEdit } from '../adEditActions';
 import { selectEdits } from '../adEdits';
+import { createSelector } from '../createSelector';
 import { selectOnlineUserId } from '../online';
 import { watch, type Wire } from './wire';
 

@@ -1,7 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { KeptFile } from '../../device/types';
 import { isUploading } from '../adEdit';
 import { adEdits, filesIn, selectEdits } from '../adEdits';
+import { createSelector } from '../createSelector';
 import { selectOnlineUserId } from '../online';
 import { needsUpload, selectStockPhotos } from '../stockPhotos';
 import type { State } from '../store';
