@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint, jsonParam, listOf, pageQuery } from './endpoint';
 import { equipmentKeys } from './equipment';
 import { choice, id, modelYear, text } from './fields';
-import { SEARCH_TEXT_LENGTH, type Search } from './filters';
+import { carFilters, SEARCH_TEXT_LENGTH, type Search } from './filters';
 import { limits } from './limits';
 import { specFilters } from './specFilters';
 
@@ -120,6 +120,11 @@ export const catalogueEndpoints = {
     path: '/catalogue/makes',
     summary: 'Every make with its models and their generations, the most traded first',
     access: 'public',
+    query: z.object({
+      filters: jsonParam(carFilters)
+        .describe('Only the makes and models that these filters name.')
+        .optional(),
+    }),
     reply: z.object({ items: z.array(make) }),
   }),
   resolve: endpoint({

@@ -1,7 +1,8 @@
-import type { Make } from '@sikka/contract/catalogue';
+import { catalogueEndpoints, type Make } from '@sikka/contract/catalogue';
+import { describeRequest, type Reply } from '@sikka/contract/endpoint';
+import type { AnyFilters } from '@sikka/contract/searchEdits';
 import { RARELY_CHANGING } from '../store/api/api';
 import { useMakesQuery } from '../store/api/catalogue';
-import { selectCachedMakes } from '../store/offlineCache';
 import { useAppSelector } from './store';
 
 const NONE: Make[] = [];
@@ -10,14 +11,24 @@ const NONE: Make[] = [];
  * Every make with its models and their generations, the most traded first, beside the state of
  * the request. `makes` is empty until they arrive. `matchNames` searches them.
  */
-export function useMakes() {
-  const query = useMakesQuery(undefined, RARELY_CHANGING);
+export function useMakes({ skip = false } = {}) {
+  const query = useMakesQuery({}, { ...RARELY_CHANGING, skip });
   return { ...query, makes: query.data?.items ?? NONE };
 }
 
-/** The makes as they were last downloaded, so that naming a search costs no download at start-up. */
-export function useCachedMakes() {
-  const cachedMakes = useAppSelector(selectCachedMakes);
-  useMakesQuery(undefined, { ...RARELY_CHANGING, skip: !!cachedMakes });
-  return cachedMakes ?? NONE;
+/** Only the makes and models that a search names, so that Home does not load the whole catalogue. */
+export function useNamedMakes({ makes, excludedMakes, models, generations }: AnyFilters) {
+  const filters = { makes, excludedMakes, models, generations };
+  const { url } = describeRequest(catalogueEndpoints.makes, { filters });
+  const cached = useAppSelector(
+    state => state.cachedPublicData.entries.find(entry => entry.url === url)?.reply,
+  ) as Reply<typeof catalogueEndpoints.makes> | undefined;
+  const hasNames = Object.values(filters).some(Boolean);
+  const { currentData = cached, isError } = useMakesQuery(
+    { filters },
+    { ...RARELY_CHANGING, skip: !!cached || !hasNames },
+  );
+  // A search that was made offline has no cached reply, but the whole catalogue may be stored.
+  const fallback = useMakes({ skip: !isError });
+  return currentData?.items ?? fallback.makes;
 }

@@ -1,5 +1,4 @@
-import { createAction, type Reducer } from '@reduxjs/toolkit';
-import type { Make } from '@sikka/contract/catalogue';
+import { createAction, prepareAutoBatched, type Reducer } from '@reduxjs/toolkit';
 import type { Ad } from '@sikka/contract/ads';
 import type { Endpoint, List } from '@sikka/contract/endpoint';
 import { signedIn } from './account';
@@ -13,8 +12,6 @@ import { recordsRemoved } from './records';
 const PARTITION_SIZES = {
   cachedResults: 250_000,
   cachedAds: 200_000,
-  // Its only reply is always the newest.
-  cachedMakes: 0,
   cachedAccountData: 150_000,
   cachedPublicData: 200_000,
   cachedFavourites: 400_000,
@@ -38,7 +35,6 @@ export function getPartition({ path, access }: Endpoint): Partition | undefined 
   if (UNCACHED_ROUTES.some(route => route.test(path))) return undefined;
   if (path === '/cars' || path === '/plates') return 'cachedResults';
   if (path === '/ads/:id') return 'cachedAds';
-  if (path === '/catalogue/makes') return 'cachedMakes';
   return access === 'public' ? 'cachedPublicData' : 'cachedAccountData';
 }
 
@@ -54,8 +50,9 @@ interface PartitionState {
 type Entries = PartitionState['entries'];
 
 /** `cursor` is the request's `after` parameter. */
-export const replyCached = createAction<CachedReply & { partition: Partition; cursor?: string }>(
+export const replyCached = createAction(
   'offlineCache/replyCached',
+  prepareAutoBatched<CachedReply & { partition: Partition; cursor?: string }>(),
 );
 
 export const partitionReplaced = createAction<{ partition: Partition; replies: CachedReply[] }>(
@@ -118,6 +115,3 @@ export const selectCachedReply = (state: Record<Partition, PartitionState>, url:
   (Object.keys(PARTITION_SIZES) as Partition[])
     .flatMap(partition => state[partition].entries)
     .find(entry => entry.url === url)?.reply;
-
-export const selectCachedMakes = ({ cachedMakes }: Record<Partition, PartitionState>) =>
-  (cachedMakes.entries[0]?.reply as { items: Make[] } | undefined)?.items;

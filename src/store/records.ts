@@ -1,4 +1,4 @@
-import { createAction, weakMapMemoize } from '@reduxjs/toolkit';
+import { createAction, prepareAutoBatched, weakMapMemoize } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { shallowEqual } from 'react-redux';
 import { mapValues } from './mapValues';
@@ -6,8 +6,11 @@ import { mapValues } from './mapValues';
 /** An ad, a user or an alert, in any form: a card, a whole ad, a seller, a profile, the account. */
 type SharedRecord = { id: string } & Record<string, unknown>;
 
-/** Overwrites every occurrence in the state of each record that the payload contains. */
-export const recordsReceived = createAction<unknown>('records/received');
+/**
+ * Overwrites every occurrence in the state of each record that the payload contains. It is batched
+ * like RTK Query's own actions, so that a reply notifies the subscribers once.
+ */
+export const recordsReceived = createAction('records/received', prepareAutoBatched<unknown>());
 
 /** Removes the records with these ids from every list. */
 export const recordsRemoved = createAction<string[]>('records/removed');

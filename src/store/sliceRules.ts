@@ -11,7 +11,6 @@ const KEPT_AT_SIGN_OUT: FieldsBySlice<'all'> = {
   account: ['lastSignOut'],
   // `resetApiState` resets it, and also aborts its requests.
   api: 'all',
-  cachedMakes: 'all',
   composer: ['locatesUnasked'],
   preferences: ['language'],
   recentSearches: ['retained'],

@@ -27,6 +27,21 @@ test('makes come with their models, and models with their generations, newest fi
   });
 });
 
+test.each([
+  [{ makes: ['Nissan'] }, { Nissan: [] }],
+  [{ makes: ['Nissan'], models: ['Patrol'] }, { Nissan: ['Patrol'] }],
+  [
+    { models: ['Patrol'], excludedMakes: ['Kia'] },
+    { Nissan: ['Patrol'], Kia: [] },
+  ],
+  [{ generations: [camry.generation.id] }, { Toyota: ['Camry'] }],
+  [{ yearFrom: 2020 }, {}],
+])('the makes for the filters %j are only those named', async (filters, expected) => {
+  const { items } = await guest.call(catalogueEndpoints.makes, { filters });
+  const entries = items.map(make => [make.name, make.models.map(model => model.name)]);
+  expect(Object.fromEntries(entries)).toEqual(expected);
+});
+
 describe('trims', () => {
   test('are found in any spelling, from each generation sold in that year', async () => {
     const found = await trimsOf({ make: 'Nissan', model: 'Patrol', year: 2020 });

@@ -4,6 +4,7 @@ import { notFound } from '../core/errors';
 import type { Context, Feature } from '../feature';
 import { route, type Route } from '../http/route';
 import { describeCar } from './describeCar';
+import { filterMakes } from './filterMakes';
 import { findBySpecs } from './findBySpecs';
 import { createTrims } from './trims';
 
@@ -19,7 +20,9 @@ export function catalogueFeature(context: Context): Feature {
 
   return {
     routes: [
-      route(catalogueEndpoints.makes, () => ({ items: catalogue.makes() })),
+      route(catalogueEndpoints.makes, ({ query: { filters } }) => ({
+        items: filters ? filterMakes(catalogue.makes(), filters) : catalogue.makes(),
+      })),
       route(catalogueEndpoints.resolve, ({ query }) => describeCar(catalogue, trims, query.q)),
       route(catalogueEndpoints.trims, ({ query }) => trims.list(query)),
       route(catalogueEndpoints.bySpecs, ({ query }) => findBySpecs(context, query)),

@@ -18,14 +18,15 @@ interface Props {
 }
 
 interface RowProps extends Props {
+  /** The search in words. */
+  line: string;
   icon: IconName;
   resultsParams?: Omit<Routes['Results'], 'search'>;
 }
 
 /** A search in words, which opens its results. */
-export function SearchRow({ search, icon, detail, compact, resultsParams }: RowProps) {
+export function SearchRow({ search, line, icon, detail, compact, resultsParams }: RowProps) {
   const showResults = useShowResults();
-  const line = useSearchLine(search);
   return (
     <Tap
       wide
@@ -55,16 +56,17 @@ export function RecentSearchRow(props: Props) {
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const { search } = props;
+  const line = useSearchLine(search);
   return (
     <Row gap="none">
       <Column grow>
-        <SearchRow icon="history" {...props} />
+        <SearchRow icon="history" line={line} {...props} />
       </Column>
       <IconButton
         look="plain"
         icon="close"
         color="muted"
-        label={t('search.remove', { what: useSearchLine(search) })}
+        label={t('search.remove', { what: line })}
         onPress={() => dispatch(historyChanged({ action: 'remove', search }))}
         style={styles.remove}
       />

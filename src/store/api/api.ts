@@ -1,29 +1,39 @@
-import { createApi, QueryStatus } from '@reduxjs/toolkit/query/react';
+import {
+  buildCreateApi,
+  coreModule,
+  QueryStatus,
+  reactHooksModule,
+} from '@reduxjs/toolkit/query/react';
 import type { Endpoint, Input, List, Reply } from '@sikka/contract/endpoint';
 import { HOUR, SECOND } from '@sikka/contract/time';
-import type { Thunk } from '../store';
-import { baseQuery, readCachedReply, type Request } from './baseQuery';
+import { createSelector } from '../createSelector';
+import type { State, Thunk } from '../store';
+import { baseQuery, loadCachedReply, type Request } from './baseQuery';
 
 /** A quicker reply is awaited, so that a screen does not flash its cached copy first. */
-const SLOW_REPLY_MS = 1.5 * SECOND;
+export const SLOW_REPLY_MS = 1.5 * SECOND;
 
 interface ExtraOptions {
-  /** The query's data for one reply. */
-  toQueryData?(reply: unknown): unknown;
+  /** The query's data for one cached reply. A query of several requests reads them from `state`. */
+  toQueryData?(reply: unknown, queryArg: unknown, state: State): unknown;
 }
 
 /** Gives a pending query that has no data its cached reply, which the server's then replaces. */
 const showCachedReply =
-  (request: Request, queryCacheKey: string, { toQueryData }: ExtraOptions = {}): Thunk =>
-  (dispatch, getState) => {
+  (
+    request: Request,
+    queryCacheKey: string,
+    { toQueryData }: ExtraOptions = {},
+  ): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (!toQueryData) return;
+    const reply = await dispatch(loadCachedReply(request));
     const query = getState().api.queries[queryCacheKey];
-    if (!toQueryData || query?.status !== QueryStatus.pending || query.data !== undefined) return;
-    const reply = readCachedReply(getState(), request);
-    if (!reply) return;
+    if (!reply || query?.status !== QueryStatus.pending || query.data !== undefined) return;
     const entry = {
       endpointName: query.endpointName,
       arg: query.originalArgs,
-      value: toQueryData(reply),
+      value: toQueryData(reply, query.originalArgs, getState()),
     };
     // The type of `api` lacks the injected endpoints.
     dispatch(api.util.upsertQueryEntries([entry as never], { keepRequestState: true }));
@@ -39,6 +49,11 @@ const baseQueryWithPlaceholder: typeof baseQuery = async (request, context, opti
   clearTimeout(timer);
   return result;
 };
+
+const createApi = buildCreateApi(
+  coreModule({ createSelector }),
+  reactHooksModule({ createSelector }),
+);
 
 /** The cache of the server's data. Each area adds its endpoints from a file of its own. */
 export const api = createApi({

@@ -14,6 +14,8 @@ export interface Request {
   input: object;
 }
 
+const ALL_MAKES_URL = '/catalogue/makes';
+
 function findRemovedIds({ endpoint, input }: Request, reply: unknown) {
   if (endpoint === adEndpoints.remove || endpoint === alertEndpoints.remove) {
     return [(input as { id: string }).id];
@@ -26,7 +28,7 @@ function findRemovedIds({ endpoint, input }: Request, reply: unknown) {
 /** Applies a reply from the server to every screen and to the offline cache. */
 export const receiveReply =
   (request: Request, reply: unknown): Thunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, { storedMakes }) => {
     dispatch(recordsReceived(reply));
     const removedIds = findRemovedIds(request, reply);
     if (removedIds.length > 0) dispatch(recordsRemoved(removedIds));
@@ -39,7 +41,12 @@ export const receiveReply =
     const partition = getPartition(endpoint);
     if (!partition) return;
     const { url } = describeRequest(endpoint, input);
-    // So is the reply to a PUT or a PATCH of any other cached URL.
+    if (url === ALL_MAKES_URL) {
+      // The previous copy stays if the write fails.
+      storedMakes.write(reply).catch(() => {});
+      return;
+    }
+    // The reply to a PUT or a PATCH of a cached URL is what reading it would return.
     const isUpdate =
       ['PUT', 'PATCH'].includes(endpoint.method) && reply && selectCachedReply(getState(), url);
     if (endpoint.method !== 'GET' && !isUpdate) return;
@@ -47,14 +54,24 @@ export const receiveReply =
   };
 
 /** Parsed like a fresh reply, so that one cached by an older version is never misread. */
-export function readCachedReply(state: State, { endpoint, input }: Request) {
-  const cached = selectCachedReply(state, describeRequest(endpoint, input).url);
+function parseCachedReply({ method, reply }: Endpoint, cached: unknown) {
   try {
-    return endpoint.method === 'GET' && endpoint.reply && parseReply(endpoint.reply, cached);
+    return method === 'GET' && reply && parseReply(reply, cached);
   } catch {
     return undefined;
   }
 }
+
+export const readCachedReply = (state: State, { endpoint, input }: Request) =>
+  parseCachedReply(endpoint, selectCachedReply(state, describeRequest(endpoint, input).url));
+
+/** Like `readCachedReply`, but it also finds the whole catalogue, which is not in the state. */
+export const loadCachedReply =
+  (request: Request): Thunk<Promise<unknown>> =>
+  async (_dispatch, getState, { storedMakes }) =>
+    describeRequest(request.endpoint, request.input).url === ALL_MAKES_URL
+      ? parseCachedReply(request.endpoint, await storedMakes.read().catch(() => null))
+      : readCachedReply(getState(), request);
 
 const selectMutationRepliesSince = (state: State, time: number) =>
   Object.values(state.api.mutations)
@@ -88,7 +105,7 @@ export const baseQuery: BaseQueryFn<Request, unknown, RequestError> = async (
       dispatch(recordsRemoved([(input as Ad).id]));
     }
     const mayUseCache = isTransient(error) && !BACKGROUND_START_REASONS.includes(startReason);
-    const data = mayUseCache && readCachedReply(getState() as State, request);
+    const data = mayUseCache && (await dispatch(loadCachedReply(request)));
     return data ? { data } : { error: error as RequestError };
   }
 };

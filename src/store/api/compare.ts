@@ -2,8 +2,9 @@ import { adEndpoints, type Ad } from '@sikka/contract/ads';
 import { catalogueEndpoints, type Trim } from '@sikka/contract/catalogue';
 import type { Endpoint, Reply } from '@sikka/contract/endpoint';
 import { hasCode, type RequestError } from '../../services/requestError';
+import type { State } from '../store';
 import { api } from './api';
-import type { baseQuery, Request } from './baseQuery';
+import { readCachedReply, type baseQuery, type Request } from './baseQuery';
 
 type Send = (request: Request) => ReturnType<typeof baseQuery>;
 
@@ -26,6 +27,16 @@ async function fetchAd(send: Send, id: string): Promise<ComparedAd | null> {
   return ad && { ...ad, trim: trimId ? await fetchTrim(send, trimId) : null };
 }
 
+const readCachedOne = <E extends Endpoint>(state: State, endpoint: E, id: string) =>
+  readCachedReply(state, { endpoint, input: { id } }) as Reply<E> | undefined;
+
+function readCachedAd(state: State, id: string): ComparedAd | undefined {
+  const ad = readCachedOne(state, adEndpoints.get, id);
+  const trimId = ad?.kind === 'car' && ad.trimId;
+  const trim = trimId && readCachedOne(state, catalogueEndpoints.trim, trimId);
+  return ad && { ...ad, trim: trim || null };
+}
+
 const eachBy =
   <Item>(fetchItem: (send: Send, id: string) => Promise<Item>) =>
   (ids: string[], _api: unknown, _options: unknown, send: Send) =>
@@ -34,12 +45,18 @@ const eachBy =
       (error: RequestError) => ({ error }),
     );
 
-export const { useComparedAdsQuery, useComparedTrimsQuery } = api.injectEndpoints({
+export const compareApi = api.injectEndpoints({
   endpoints: build => ({
     comparedAds: build.query<Latest<ComparedAd>, string[]>({
       queryFn: eachBy(fetchAd),
       providesTags: ['AdList'],
+      extraOptions: {
+        toQueryData: (_reply: unknown, ids: string[], state: State) =>
+          Object.fromEntries(ids.map(id => [id, readCachedAd(state, id)])),
+      },
     }),
     comparedTrims: build.query<Latest<Trim>, string[]>({ queryFn: eachBy(fetchTrim) }),
   }),
 });
+
+export const { useComparedAdsQuery, useComparedTrimsQuery } = compareApi;
