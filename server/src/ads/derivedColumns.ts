@@ -18,11 +18,18 @@ export const createDerivedColumnWriter = ({ db, events, now }: Core) => ({
   markReminded: (id: string) => db.run('UPDATE ads SET remindedAt = ? WHERE id = ?', now(), id),
 
   setPriceRating(num: number, priceRating: AdRow['priceRating']) {
-    const ad = db.get<AdRow>(
-      `UPDATE ads SET priceRating = :priceRating
-         WHERE num = :num AND priceRating IS NOT :priceRating RETURNING *`,
-      { num, priceRating },
+    // Most ratings stay the same, and an UPDATE with RETURNING is slow even when it matches no row.
+    const isChanged = db.number(
+      'SELECT priceRating IS NOT ? FROM ads WHERE num = ?',
+      priceRating,
+      num,
     );
-    if (ad?.status === 'active') events.emit('priceRatingChanged', { ad });
+    if (!isChanged) return;
+    const ad = db.one<AdRow>(
+      'UPDATE ads SET priceRating = ? WHERE num = ? RETURNING *',
+      priceRating,
+      num,
+    );
+    if (ad.status === 'active') events.emit('priceRatingChanged', { ad });
   },
 });

@@ -64,11 +64,14 @@ function applyRobustWeights<Row extends Observation>(observations: Row[], residu
 }
 
 /** Each ad's distance from the median of its own comparables, so a C 63 is no outlier among C 200s. */
-const getInitialResiduals = (observations: Observation[]) =>
-  observations.map(
+function getInitialResiduals(observations: Observation[]) {
+  // Sorted once here, each median's own sort has nothing to move.
+  const sorted = observations.toSorted((first, second) => first.value - second.value);
+  return observations.map(
     ({ value, profile }) =>
-      value - computeMedian(observations.filter(other => isComparable(other.profile, profile))),
+      value - computeMedian(sorted.filter(other => isComparable(other.profile, profile))),
   );
+}
 
 /**
  * Predicts the log price of `subject` by ordinary kriging with iterative reweighting. It starts
