@@ -22,7 +22,7 @@ import { createSearch } from './search/search';
 import { createVinDecoder } from './vin/decoder';
 
 async function createContext(parts: Parts): Promise<Context> {
-  const db = await openDatabase(parts.settings.dataDir);
+  const db = await openDatabase(parts.settings.dataDir, { log: parts.log });
   const core = { ...parts, db, events: createEventBus(), jobs: createJobs(db, parts.log) };
   const catalogue = createCatalogue(core);
   const media = createMediaStore(core);

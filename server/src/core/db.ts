@@ -3,6 +3,7 @@ import Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import type { Logger } from 'pino';
 import { migrate, requireCurrentSchema } from './migrate';
 
 export const databasePath = (dataDir: string) => join(dataDir, 'sikka.db');
@@ -16,10 +17,13 @@ export function requireDatabaseFile(dataDir: string) {
 }
 
 /** Creates the database if it is missing, and migrates it. */
-export async function openDatabase(dataDir: string, { readonly = false } = {}) {
+export async function openDatabase(
+  dataDir: string,
+  { readonly = false, log }: { readonly?: boolean; log?: Logger } = {},
+) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const db = createDb(new Sqlite(databasePath(dataDir), { readonly }));
-  if (!readonly) await migrate(db.connection);
+  if (!readonly) await migrate(db.connection, log);
   return db;
 }
 

@@ -1,4 +1,5 @@
 import type { Database } from 'better-sqlite3';
+import type { Logger } from 'pino';
 import Postgrator from 'postgrator';
 import { shippedPath } from '../shippedPath';
 
@@ -19,13 +20,16 @@ const createMigrator = (connection: Database) =>
   });
 
 /** Applies the numbered SQL files that the database lacks, all of them or none. */
-export async function migrate(connection: Database) {
+export async function migrate(connection: Database, log?: Logger) {
   const migrator = createMigrator(connection);
   connection.exec('BEGIN IMMEDIATE');
   try {
-    if ((await migrator.getDatabaseVersion()) > (await migrator.getMaxVersion())) {
+    const fromVersion = await migrator.getDatabaseVersion();
+    const toVersion = await migrator.getMaxVersion();
+    if (fromVersion > toVersion) {
       throw new Error('This database was written by a newer Sikka. Upgrade the server.');
     }
+    if (fromVersion < toVersion) log?.info({ fromVersion, toVersion }, 'migrating the database');
     await migrator.migrate();
     connection.exec('COMMIT');
   } finally {
