@@ -49,9 +49,15 @@ function titleParts(ad: TitledAd, language: Language) {
 export const adTitle = (ad: TitledAd, language: Language) =>
   titleParts(ad, language).filter(Boolean).join(' ') || untitled[ad.kind][language];
 
-/** The trim's name for the line under a title. Null when the title already says all of it. */
-export const getSubtitleTrim = ({
+const LEADING_DISPLACEMENT = /^\d\.\d(?= |$)/;
+
+/** What the trim adds to the title: "4.0L" for a GXR 4.0. Null when the title says all of it. */
+export function getSubtitleTrim({
   trimName,
   variantName,
-}: Pick<CarCard, 'trimName' | 'variantName'>) =>
-  trimName && !foldName(variantName ?? '').includes(foldName(trimName)) ? trimName : null;
+}: Pick<CarCard, 'trimName' | 'variantName'>) {
+  if (!trimName || foldName(variantName ?? '').includes(foldName(trimName))) return null;
+  const variantWords = variantName?.split(' ').map(foldName) ?? [];
+  const otherWords = trimName.split(' ').filter(word => !variantWords.includes(foldName(word)));
+  return otherWords.join(' ').replace(LEADING_DISPLACEMENT, '$&L') || null;
+}

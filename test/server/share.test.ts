@@ -30,7 +30,7 @@ describe('the share page', () => {
 
     expect(parseOpenGraphTags(await fetchHtml(ad))).toMatchObject({
       title: '2019 Toyota Camry SE · AED 75,000',
-      description: 'SE 2.5 · Dubai · 60,000 km · 2019 · Sedan · Petrol · Automatic',
+      description: '2.5L · Dubai · 60,000 km · 2019 · Sedan · Petrol · Automatic',
       url: `${server.url}/a/${ad.id}`,
       image: `${server.url}/a/${ad.id}/preview.jpg`,
     });
