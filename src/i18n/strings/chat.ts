@@ -95,7 +95,7 @@ export const chat = {
     errors: {
       blocked: 'This person is not taking messages from you.',
       blockedByYou: 'You blocked this person. Unblock them to write.',
-      tooManyMessages: 'You have reached today’s limit for messages. Try again tomorrow.',
+      tooManyMessages: 'You have reached today’s limit for messages.',
       tooManyConversations:
         'You have reached the daily limit for new chats. Your other chats still work.',
       partnerGone: 'This person has deleted their account.',
@@ -206,7 +206,7 @@ export const chat = {
     errors: {
       blocked: 'هذا الشخص لا يستقبل رسائلك.',
       blockedByYou: 'لقد حظرت هذا الشخص. ألغِ الحظر لتراسله.',
-      tooManyMessages: 'وصلت إلى الحد اليومي للرسائل. حاول مرة أخرى غدًا.',
+      tooManyMessages: 'وصلت إلى الحد اليومي للرسائل.',
       tooManyConversations:
         'وصلت إلى الحد اليومي للمحادثات الجديدة، ومحادثاتك الحالية ما زالت متاحة.',
       partnerGone: 'حذف هذا الشخص حسابه.',

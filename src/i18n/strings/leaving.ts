@@ -1,3 +1,4 @@
+import { RETAINED_BLOCK_DAYS } from '@sikka/contract/chat';
 import { RETAINED_CASE_DAYS } from '@sikka/contract/reports';
 
 export const leaving = {
@@ -14,6 +15,7 @@ export const leaving = {
       chats: 'The other side keeps a chat’s text, under “Deleted user”',
       reports: 'Reports that you made, without your name or note',
       cases: `Any open reports about you, for ${RETAINED_CASE_DAYS} days`,
+      blocks: `Anyone’s block of you, for ${RETAINED_BLOCK_DAYS} days`,
     },
     barred: 'Your account is suspended, so this e-mail address will not be able to sign up again.',
     action: 'Delete my account',
@@ -35,6 +37,7 @@ export const leaving = {
       chats: 'يحتفظ الطرف الآخر بنص المحادثة باسم «مستخدم محذوف»',
       reports: 'بلاغاتك، دون اسمك وملاحظاتك',
       cases: `أي بلاغات مفتوحة عنك، لمدة ${RETAINED_CASE_DAYS} يومًا`,
+      blocks: `حظر الآخرين لك، لمدة ${RETAINED_BLOCK_DAYS} يومًا`,
     },
     barred: 'حسابك موقوف، لذا لن يمكن التسجيل بهذا البريد مرة أخرى.',
     action: 'احذف حسابي',

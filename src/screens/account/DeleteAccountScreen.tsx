@@ -31,6 +31,7 @@ const consequences = {
     ['chats', 'chat-outline'],
     ['reports', 'flag-outline'],
     ['cases', 'shield-search'],
+    ['blocks', 'account-cancel-outline'],
   ],
 } as const;
 

@@ -1,3 +1,4 @@
+import { RETAINED_BLOCK_DAYS } from '@sikka/contract/chat';
 import { HISTORY_LENGTH } from '@sikka/contract/history';
 import {
   COPIED_MESSAGES,
@@ -109,6 +110,7 @@ export const privacy: Article = {
         'Delete account, in Settings, at once removes your identity, shop front, trade licence, ads, uploads, favourites, alerts, follows, searches, notifications and reviews, and signs out every phone. Erasing a large account’s data from the server can take a few minutes more. Backups made earlier hold your data until those backups are discarded.',
         'The other side of a chat keeps its text under “Deleted user”, without your attachments, pins, offers or viewings. Reports that you made stay, without your name or note.',
         `Reports about you that are still open stay for ${RETAINED_CASE_DAYS} days, with their copies of your name and text, under a keyed hash of your address. Moderators see them with any other account of yours.`,
+        `Under that hash, anyone’s block of you stays for ${RETAINED_BLOCK_DAYS} days, and the number of your offers on an ad until the ad is sold or deleted.`,
         'A keyed hash of your address, which cannot be read back, stays with one of your network address for about an hour after you ask for a sign-in code, and a day after a wrong code. If your account is suspended when you delete it, or a moderator later upholds a report, such a hash is kept for good, to refuse a new sign-up.',
       ],
       ar: [
@@ -116,6 +118,7 @@ export const privacy: Article = {
         'يزيل «حذف الحساب» في الإعدادات فورًا هويتك وواجهة معرضك ورخصتك التجارية وإعلاناتك وملفاتك ومفضلتك وتنبيهاتك ومتابعاتك وعمليات بحثك وإشعاراتك وتقييماتك، ويسجّل خروجك من كل الهواتف. وقد يستغرق محو بيانات الحساب الكبير من الخادم بضع دقائق أخرى. وتبقى بياناتك في النسخ الاحتياطية السابقة إلى أن تُتلف تلك النسخ.',
         'يحتفظ الطرف الآخر بنص المحادثة باسم «مستخدم محذوف» دون مرفقاتك ومواقعك وعروضك ومواعيدك. وتبقى بلاغاتك دون اسمك وملاحظاتك.',
         `تبقى البلاغات المفتوحة عنك ${RETAINED_CASE_DAYS} يومًا مع ما فيها من نسخ لاسمك ونصوصك، مرتبطة ببصمة مشفّرة لبريدك، ويراها المشرفون مع أي حساب آخر لك.`,
+        `وبالبصمة نفسها يبقى حظر الآخرين لك ${RETAINED_BLOCK_DAYS} يومًا، ويبقى عدد عروضك على الإعلان إلى أن يُباع أو يُحذف.`,
         'تبقى بصمة مشفّرة لبريدك، لا يمكن استرجاعه منها، وأخرى لعنوان شبكتك نحو ساعة بعد طلب رمز الدخول، ويومًا بعد إدخال رمز خاطئ. وإن كان حسابك موقوفًا عند حذفه، أو أيّد مشرف بلاغًا عنك لاحقًا، فنحتفظ ببصمة مماثلة دائمًا لمنع التسجيل به مجددًا.',
       ],
     },
