@@ -27,7 +27,7 @@ export type Acceleration = Partial<Pick<CarAd, 'accel0to100s' | 'accel0to100sEst
 
 export function formatAcceleration(car: Acceleration, language: Language) {
   const { accel0to100s: published, accel0to100sEstimate: estimate } = car;
-  if (published) return `${published.toFixed(1)} ${SECONDS[language]}`;
+  if (published) return `${published.toFixed(1)}\u00A0${SECONDS[language]}`;
   return estimate
     ? `${estimate.toFixed(1)}\u00A0${SECONDS[language]} (${ESTIMATED[language]})`
     : null;

@@ -1,7 +1,7 @@
 import { limits } from '@sikka/contract/limits';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../i18n/format';
-import { space } from '../../theme';
+import { space, useIsNarrow } from '../../theme';
 import { IconButton, TextField } from '../ui';
 
 interface Props {
@@ -13,13 +13,15 @@ interface Props {
 
 export function NameSearchField({ label, text, onChange }: Props) {
   const { t } = useWords();
+  const isNarrow = useIsNarrow();
+  const fieldLabel = label ?? t('catalogue.search');
   return (
     <View style={styles.place}>
       <TextField
         hideLabel
         icon="magnify"
-        label={label ?? t('catalogue.search')}
-        placeholder={label ?? t('catalogue.search')}
+        label={fieldLabel}
+        placeholder={isNarrow ? t('common.search') : fieldLabel}
         autoCorrect={false}
         returnKeyType="search"
         maxLength={limits.nameLength}

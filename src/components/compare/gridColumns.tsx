@@ -42,7 +42,7 @@ export function ColumnHead({ column, width }: Props) {
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color="muted" numberOfLines={2}>
+          <Text variant="caption" color="muted" numberOfLines={3}>
             {subtitle}
           </Text>
         )}

@@ -1,7 +1,7 @@
 import type { Search } from '@sikka/contract/filters';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useIsNarrow } from '../../theme';
 import { Icon, IconButton, Row, Tap, Text } from '../ui';
 
 /** Looks like a search field, and opens the screen that has the real one. */
@@ -9,14 +9,15 @@ export function SearchLauncher({ search, phrase }: { search: Search; phrase?: st
   const { t } = useWords();
   const stack = useStack();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { sellerId } = search.filters;
-  const text = phrase ?? t(sellerId ? 'shop.searchStock' : `search.placeholder.${search.kind}`);
+  const placeholder = t(sellerId ? 'shop.searchStock' : `search.placeholder.${search.kind}`);
   return (
     <Row gap="xs" style={styles.box}>
       <Tap
         wide
         label={t('common.search')}
-        accessibilityHint={text}
+        accessibilityHint={phrase ?? placeholder}
         onPress={() => stack.navigate('Search', { kind: search.kind, phrase, sellerId })}
         style={styles.field}
       >
@@ -27,7 +28,7 @@ export function SearchLauncher({ search, phrase }: { search: Search; phrase?: st
           numberOfLines={1}
           written={!!phrase}
         >
-          {text}
+          {phrase ?? (isNarrow ? t('common.search') : placeholder)}
         </Text>
       </Tap>
       <IconButton

@@ -53,6 +53,7 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderRadius: radius.full,

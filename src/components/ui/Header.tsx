@@ -26,7 +26,12 @@ export function Header({ title, subtitle, back, children }: PropsWithChildren<Pr
       )}
       <Column grow>
         {!!title && (
-          <Text variant="title" role="heading" numberOfLines={maxLines} maxFontSizeMultiplier={1.1}>
+          <Text
+            variant="title"
+            role="heading"
+            numberOfLines={subtitle ? maxLines : 2}
+            maxFontSizeMultiplier={1.1}
+          >
             {title}
           </Text>
         )}

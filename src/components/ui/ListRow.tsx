@@ -13,7 +13,7 @@ import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { ToggleMark, type ToggleProps } from './Toggle';
 
-interface ListRowProps extends Omit<TapProps, 'children'> {
+interface ListRowProps extends TapProps {
   icon?: IconName;
   /** In the icon's place. */
   leading?: ReactNode;
@@ -21,6 +21,8 @@ interface ListRowProps extends Omit<TapProps, 'children'> {
   /** In the chevron's place. Null leaves the end empty. */
   trailing?: ReactNode;
   destructive?: boolean;
+  /** The label is a user's own sentence, which keeps its language's direction. */
+  written?: boolean;
 }
 
 const chevron = <Icon name="chevron-right" color="muted" />;
@@ -31,14 +33,16 @@ export function ListRow({
   detail,
   trailing = chevron,
   destructive,
+  written,
   style,
+  children,
   ...props
 }: ListRowProps) {
   return (
     <Tap wide accessibilityHint={detail} style={[styles.row, style]} {...props}>
       {icon ? <IconDisc name={icon} tone={destructive ? 'danger' : 'accent'} /> : leading}
       <Column grow>
-        <Text weight="medium" color={destructive ? 'danger' : 'text'}>
+        <Text weight="medium" color={destructive ? 'danger' : 'text'} written={written}>
           {props.label}
         </Text>
         {!!detail && (
@@ -46,6 +50,7 @@ export function ListRow({
             {detail}
           </Text>
         )}
+        {children}
       </Column>
       {trailing}
     </Tap>

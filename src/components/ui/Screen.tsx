@@ -64,7 +64,7 @@ const useStyles = themedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { flex: 1 },
   page: { flexGrow: 1, gap: space.page, paddingHorizontal: space.page, paddingTop: space.xs },
-  offline: { paddingVertical: 6, backgroundColor: colors.warningTint },
+  offline: { marginBottom: space.sm, paddingVertical: 6, backgroundColor: colors.warningTint },
   footer: {
     gap: space.sm,
     paddingTop: space.md,

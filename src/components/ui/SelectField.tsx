@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/format';
+import { space } from '../../theme';
 import { Field, useFieldBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Column } from './layout';
@@ -19,7 +21,7 @@ export function SelectField({ text, placeholder, onPress, ...field }: Props) {
   return (
     <Field {...field}>
       <Tap wide label={`${field.label}: ${shown}`} onPress={onPress} style={useFieldBox(field)}>
-        <Column grow>
+        <Column grow style={styles.value}>
           <Text color={text ? 'text' : 'muted'} numberOfLines={1}>
             {shown}
           </Text>
@@ -29,3 +31,6 @@ export function SelectField({ text, placeholder, onPress, ...field }: Props) {
     </Field>
   );
 }
+
+// A text field's padding, so that both have the same height at any font scale.
+const styles = StyleSheet.create({ value: { paddingVertical: space.md } });

@@ -21,7 +21,7 @@ function getTextAlign(align: Props['align'], textRtl: boolean, appRtl: boolean) 
   return onRight === appRtl ? 'left' : 'right';
 }
 
-const LATIN_ONLY = /^(?=.*[A-Za-z])[ -~]*$/;
+const LATIN_ONLY = /^(?=.*[A-Za-z])[ -~\u2066\u2069]*$/;
 const ARABIC_ONLY = /^[\u0621-\u06D3 ]+$/;
 
 /** Single-script text, such as a name, keeps its own order and is truncated at its own end. */

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/format';
 import { errorText } from '../../i18n/wording';
 import { hasCode } from '../../services/requestError';
-import { space } from '../../theme';
+import { space, useIsNarrow } from '../../theme';
 import { Button } from './Button';
 import { IconDisc, type IconName } from './Icon';
 import { Column } from './layout';
@@ -17,31 +17,39 @@ export interface EmptyStateProps {
   action?: { label: string; onPress(): void };
 }
 
-export const EmptyState = ({
+export function EmptyState({
   icon,
   title,
   text,
   action,
   children,
-}: PropsWithChildren<EmptyStateProps>) => (
-  <Column gap="lg" align="center" justify="center" style={styles.state}>
-    <IconDisc name={icon} size={72} />
-    <Column gap="xs">
-      <Text variant="heading" align="center">
-        {title}
-      </Text>
-      {!!text && (
-        <Text variant="small" color="muted" align="center">
-          {text}
+}: PropsWithChildren<EmptyStateProps>) {
+  const isNarrow = useIsNarrow();
+  return (
+    <Column
+      gap="lg"
+      align="center"
+      justify="center"
+      style={[styles.state, isNarrow && styles.compact]}
+    >
+      <IconDisc name={icon} size={isNarrow ? 56 : 72} />
+      <Column gap="xs">
+        <Text variant="heading" align="center">
+          {title}
         </Text>
+        {!!text && (
+          <Text variant="small" color="muted" align="center">
+            {text}
+          </Text>
+        )}
+      </Column>
+      {action && (
+        <Button label={action.label} onPress={() => action.onPress()} style={styles.action} />
       )}
+      {children}
     </Column>
-    {action && (
-      <Button label={action.label} onPress={() => action.onPress()} style={styles.action} />
-    )}
-    {children}
-  </Column>
-);
+  );
+}
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useWords();
@@ -50,7 +58,9 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void
       icon={hasCode(error, 'network') ? 'wifi-off' : 'alert-circle-outline'}
       title={t('common.couldNotLoad')}
       text={errorText(error)}
-      action={{ label: t('common.retry'), onPress: onRetry }}
+      action={
+        hasCode(error, 'notFound') ? undefined : { label: t('common.retry'), onPress: onRetry }
+      }
     />
   );
 }
@@ -78,5 +88,6 @@ export function Loaded<Data>({ query, skeleton, children }: LoadedProps<Data>) {
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingHorizontal: space.xl, paddingVertical: 48 },
+  compact: { paddingVertical: space.lg },
   action: { minWidth: 160 },
 });

@@ -6,7 +6,7 @@ export const catalogue = {
     models_one: '1 model',
     models_other: '{{count}} models',
     generations_one: '1 generation',
-    generations_other: '{{number}} generations',
+    generations_other: '{{number}}\u00A0generations',
     otherModels: 'Other models',
     allModels: 'Models',
     allMakes: 'Show all makes',

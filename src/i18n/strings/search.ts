@@ -100,7 +100,7 @@ export const search = {
     endsWith: 'Ends with',
     suchAs: 'Such as {{example}}',
     keywords: 'Keywords',
-    keywordsExample: { car: 'First owner, full option…', plate: 'Words in the description' },
+    keywordsExample: { car: 'Such as first owner', plate: 'Such as VIP' },
     problems: {
       priceBackwards: 'The lowest price is above the highest.',
       yearBackwards: 'The first year is after the last.',
@@ -169,7 +169,7 @@ export const search = {
     badLink: 'تعذّرت قراءة البحث في هذا الرابط.',
 
     filters: 'الفلاتر',
-    reset: 'إعادة ضبط',
+    reset: 'مسح',
     showResults: 'عرض النتائج',
     fixMarked: 'صحّح الحقل المشار إليه لعرض النتائج.',
     noCounts: 'تعذّر تحميل الأعداد.',
@@ -215,7 +215,7 @@ export const search = {
     endsWith: 'ينتهي بـ',
     suchAs: 'مثل {{example}}',
     keywords: 'كلمات البحث',
-    keywordsExample: { car: 'مالك أول، فل أوبشن…', plate: 'كلمات في الوصف' },
+    keywordsExample: { car: 'مثل مالك أول', plate: 'كلمات في الوصف' },
     problems: {
       priceBackwards: 'أقل سعر أكبر من أعلى سعر.',
       yearBackwards: 'سنة البداية بعد سنة النهاية.',

@@ -19,6 +19,7 @@ import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { sellersApi } from '../../store/api/sellers';
+import { useIsNarrow } from '../../theme';
 import { LicenceQueueRow } from '../moderation/licences/LicenceQueueRow';
 import { ModerationRow } from '../moderation/ModerationRow';
 import { MyAdsRow } from '../myAds/MyAdsRow';
@@ -27,6 +28,7 @@ import { GuestInvitation } from './GuestInvitation';
 function Identity({ user }: { user: Account }) {
   const { t, format } = useWords();
   const stack = useStack();
+  const isNarrow = useIsNarrow();
   // The reply brings the account's rating up to date.
   sellersApi.endpoints.seller.useQuerySubscription({ id: user.id });
   return (
@@ -37,7 +39,7 @@ function Identity({ user }: { user: Account }) {
       onPress={() => stack.navigate('EditProfile')}
     >
       <Row gap="md">
-        <Avatar user={user} size={56} />
+        <Avatar user={user} size={isNarrow ? 44 : 56} />
         <Column grow>
           <Text variant="heading" numberOfLines={2}>
             {user.displayName}

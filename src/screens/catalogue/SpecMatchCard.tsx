@@ -2,12 +2,12 @@ import { adsOf, type SpecMatch } from '@sikka/contract/catalogue';
 import type { Search } from '@sikka/contract/filters';
 import { withFilters } from '@sikka/contract/searchEdits';
 import { generationLabel, searchSubject } from '@sikka/contract/searchWords';
-import { StyleSheet } from 'react-native';
-import { Button, Card, Row, Tap, Text } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, Tap, Text } from '../../components/ui';
 import { useMakes } from '../../hooks/useMakes';
 import { leftToRight, useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
-import { space } from '../../theme';
+import { space, useIsNarrow } from '../../theme';
 
 export function SpecMatchCard({
   match,
@@ -18,6 +18,7 @@ export function SpecMatchCard({
 }) {
   const { t, format } = useWords();
   const stack = useStack();
+  const isNarrow = useIsNarrow();
   const { id, makeName, modelName, trimNames, onSaleCount } = match;
   const search = withFilters(adsOf(match), filters);
   const title = searchSubject(search, format.language, useMakes().makes);
@@ -26,7 +27,7 @@ export function SpecMatchCard({
 
   return (
     <Card flush>
-      <Row gap="none" style={styles.row}>
+      <View style={isNarrow ? undefined : styles.row}>
         <Tap
           wide
           role="link"
@@ -35,7 +36,7 @@ export function SpecMatchCard({
           onPress={() =>
             stack.navigate('Model', { make: makeName, model: modelName, generationId: id })
           }
-          style={styles.link}
+          style={[styles.link, !isNarrow && styles.grow]}
         >
           <Text variant="strong">{title}</Text>
           <Text variant="small">{generation}</Text>
@@ -49,13 +50,16 @@ export function SpecMatchCard({
           label={t('catalogue.onSaleCount', { number: format.number(onSaleCount) })}
           accessibilityHint={`${title} ${generation}`}
           onPress={() => stack.push('Results', { search })}
+          style={isNarrow && styles.stackedButton}
         />
-      </Row>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingEnd: space.md },
-  link: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.md },
+  grow: { flex: 1 },
+  stackedButton: { marginHorizontal: space.md, marginBottom: space.md },
+  link: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

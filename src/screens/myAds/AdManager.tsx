@@ -48,6 +48,8 @@ export function AdManager({ status, onStatusChange }: Props) {
   // `data` outlasts a change of tab or search text, so the counts do not flicker.
   const counts = adsQuery.data?.pages[0]?.statusCounts;
   const loadedAds = adsQuery.currentData?.pages.flatMap(page => page.items) ?? [];
+  // Without ads, the statistics would push the empty or error state off a small screen.
+  const showsStats = counts ? Object.values(counts).some(count => count > 0) : !adsQuery.error;
   const canSelect = loadedAds.length > 0 && getStatusChanges(status).length > 0;
   const carDraftCount = loadedAds.filter(ad => ad.kind === 'car' && ad.status === 'draft').length;
   const refetchAll = () => Promise.all([adsQuery.refetch(), statsQuery.refetch()]);
@@ -86,7 +88,7 @@ export function AdManager({ status, onStatusChange }: Props) {
         ListHeaderComponent={
           <Column gap="md" style={styles.listHeader}>
             <UploadProgress />
-            {!q && <SellerStats query={statsQuery} />}
+            {!q && showsStats && <SellerStats query={statsQuery} />}
             <StatusTabs status={status} counts={counts} onChange={onStatusChange} />
             {!q && status === 'active' && loadedAds.length > 1 && <ConfirmAllRow />}
             {!q && carDraftCount > 1 && (

@@ -8,6 +8,7 @@ import {
   Button,
   Column,
   EmptyState,
+  IconButton,
   PagedList,
   Row,
   Tap,
@@ -17,13 +18,14 @@ import {
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { favouritesApi } from '../../store/api/favourites';
-import { space } from '../../theme';
+import { space, useIsNarrow } from '../../theme';
 import { useBrowseAction } from './useBrowseAction';
 
 function SellerWithAds({ seller }: { seller: FollowedSeller }) {
   const { t } = useWords();
   const stack = useStack();
   const confirm = useConfirm();
+  const isNarrow = useIsNarrow();
   const { id, displayName: name, newestAds } = seller;
   const [, setFollowed] = useMark('follows', id);
 
@@ -51,7 +53,11 @@ function SellerWithAds({ seller }: { seller: FollowedSeller }) {
             <SellerLine seller={seller} />
           </Column>
         </Tap>
-        <Button small look="quiet" label={t('saved.unfollow')} onPress={unfollow} />
+        {isNarrow ? (
+          <IconButton icon="account-minus-outline" label={t('saved.unfollow')} onPress={unfollow} />
+        ) : (
+          <Button small look="quiet" label={t('saved.unfollow')} onPress={unfollow} />
+        )}
       </Row>
       {newestAds.length > 0 ? (
         // The key keeps a recycled row from starting where the last seller's was scrolled to.

@@ -5,5 +5,5 @@ import { useStack } from '../../navigation/routes';
 export function useBrowseAction() {
   const { t } = useWords();
   const stack = useStack();
-  return { label: t('ad.browse'), onPress: () => stack.popTo('Tabs', { tab: 'home' }) };
+  return { label: t('chat.browse'), onPress: () => stack.popTo('Tabs', { tab: 'home' }) };
 }

@@ -8,7 +8,7 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useWords } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
-import { space, useTheme } from '../../theme';
+import { space, useTheme, useIsNarrow } from '../../theme';
 import { readTextParam } from './readTextParam';
 import { Starters } from './Starters';
 import { Suggestions } from './Suggestions';
@@ -20,11 +20,13 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   const { t } = useWords();
   const { colors } = useTheme();
   const goBack = useGoBack();
+  const isNarrow = useIsNarrow();
   const kind = adKinds.find(known => known === route.params?.kind) ?? 'car';
   const field = useRef<TextInput>(null);
   const [text, setText] = useState(readTextParam(route.params?.phrase));
   const sought = useDebounced(text.trim(), text ? TYPING_PAUSE_MS : 0);
   const { submit, busy } = useTypedSearch(kind);
+  const prompt = t(route.params?.sellerId ? 'shop.searchStock' : `search.prompt.${kind}`);
 
   const clear = !!text && (
     <IconButton
@@ -49,7 +51,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
             ref={field}
             hideLabel
             label={t('common.search')}
-            placeholder={t(route.params?.sellerId ? 'shop.searchStock' : `search.prompt.${kind}`)}
+            placeholder={isNarrow ? t('common.search') : prompt}
             autoFocus
             autoCapitalize="none"
             autoCorrect={false}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Icon, ListRow, MenuSheet, Page, Row, RowGroup, Text } from '../../components/ui';
 import { useWords } from '../../i18n/format';
+import { useIsNarrow } from '../../theme';
 import { useStockText } from './useStockText';
 
 interface Props {
@@ -15,9 +16,13 @@ interface Props {
 export function ColumnList({ columns, disabled, onMapColumn }: Props) {
   const { t } = useWords();
   const { formatField } = useStockText();
+  const isNarrow = useIsNarrow();
   const [selectedColumn, setSelectedColumn] = useState<PreviewColumn>();
   const formatMapping = (field: ColumnField | null) =>
     field ? formatField(field) : t('stock.notImported');
+  const renderMapping = ({ field }: PreviewColumn) => (
+    <Badge label={formatMapping(field)} tone={field ? 'accent' : 'neutral'} style={styles.badge} />
+  );
 
   return (
     <Page>
@@ -35,15 +40,13 @@ export function ColumnList({ columns, disabled, onMapColumn }: Props) {
             onPress={() => setSelectedColumn(column)}
             trailing={
               <Row gap="xs" style={styles.mapping}>
-                <Badge
-                  label={formatMapping(column.field)}
-                  tone={column.field ? 'accent' : 'neutral'}
-                  style={styles.badge}
-                />
+                {!isNarrow && renderMapping(column)}
                 <Icon name="chevron-down" color="muted" />
               </Row>
             }
-          />
+          >
+            {isNarrow && <Row>{renderMapping(column)}</Row>}
+          </ListRow>
         ))}
       </RowGroup>
       {selectedColumn && (

@@ -41,7 +41,7 @@ function MissingAdCard({ ad, selection }: { ad: MissingAd; selection: ImportSele
   return (
     <Card gap="sm">
       <Column>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="small" color="muted">

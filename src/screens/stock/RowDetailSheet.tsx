@@ -1,14 +1,16 @@
 import { stockFields, type PreviewRow, type StockField } from '@sikka/contract/stock';
-import { StyleSheet } from 'react-native';
-import { Column, Row, RowGroup, Sheet, Text } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Column, RowGroup, Sheet, Text } from '../../components/ui';
 import { dotted, useWords } from '../../i18n/format';
 import { getRowOutcome } from '../../services/stockImport';
-import { space } from '../../theme';
+import { space, useIsNarrow } from '../../theme';
 import { useStockText } from './useStockText';
 
 function ValueLine({ row, field }: { row: PreviewRow; field: StockField }) {
   const { t } = useWords();
   const { formatField, formatValue } = useStockText();
+  const isNarrow = useIsNarrow();
+  const align = isNarrow ? 'start' : 'end';
   const cellText = row.cells[field];
   const value = row.ad?.[field];
   const valueText = value === undefined ? cellText : formatValue(field, value);
@@ -25,21 +27,21 @@ function ValueLine({ row, field }: { row: PreviewRow; field: StockField }) {
   );
 
   return (
-    <Row accessible gap="lg" align="flex-start" style={styles.line}>
+    <View accessible style={[styles.line, !isNarrow && styles.row]}>
       <Text variant="small" color="muted">
         {formatField(field)}
       </Text>
-      <Column grow>
-        <Text variant="label" align="end" color={hasError ? 'danger' : 'text'}>
+      <Column grow={!isNarrow}>
+        <Text variant="label" align={align} color={hasError ? 'danger' : 'text'}>
           {valueText}
         </Text>
         {!!note && (
-          <Text variant="caption" align="end" color="muted">
+          <Text variant="caption" align={align} color="muted">
             {note}
           </Text>
         )}
       </Column>
-    </Row>
+    </View>
   );
 }
 
@@ -68,4 +70,5 @@ export function RowDetailSheet({ row, onClose }: { row: PreviewRow; onClose(): v
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, CheckMark, Column, ListRow, Row, Text } from '../../components/ui';
 import type { LocalFile } from '../../device/types';
 import { useWords } from '../../i18n/format';
-import { space } from '../../theme';
+import { space, useIsNarrow } from '../../theme';
 import { CarPicker } from './CarPicker';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { ReviewList } from './ReviewList';
@@ -11,8 +11,10 @@ import type { PhotoReview } from './usePhotoReview';
 
 export function UnmatchedPhotos({ unmatchedFiles, assignFiles }: PhotoReview) {
   const { t } = useWords();
+  const isNarrow = useIsNarrow();
   const [selectedFiles, setSelectedFiles] = useState<LocalFile[]>([]);
   const [isPickingCar, setIsPickingCar] = useState(false);
+  const Toolbar = isNarrow ? Column : Row;
 
   function renderFile({ item: file }: { item: LocalFile }) {
     const isSelected = selectedFiles.includes(file);
@@ -33,8 +35,8 @@ export function UnmatchedPhotos({ unmatchedFiles, assignFiles }: PhotoReview) {
 
   return (
     <>
-      <Row gap="md" style={styles.toolbar}>
-        <Column grow>
+      <Toolbar gap="md" style={styles.toolbar}>
+        <Column grow={!isNarrow}>
           <Text variant="caption" color="muted">
             {t('stockPhotos.unmatchedHelp')}
           </Text>
@@ -46,7 +48,7 @@ export function UnmatchedPhotos({ unmatchedFiles, assignFiles }: PhotoReview) {
           disabled={selectedFiles.length === 0}
           onPress={() => setIsPickingCar(true)}
         />
-      </Row>
+      </Toolbar>
       <ReviewList data={unmatchedFiles} keyExtractor={file => file.uri} renderItem={renderFile} />
       {isPickingCar && (
         <CarPicker

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Chip, Row } from '../../components/ui';
+import { space } from '../../theme';
 
 interface Props {
   values: number[];
@@ -8,7 +9,7 @@ interface Props {
 }
 
 export const NumberGrid = ({ values, formatValue, onSelect }: Props) => (
-  <Row wrap justify="space-between">
+  <Row wrap>
     {values.map(value => (
       <Chip
         key={value}
@@ -20,4 +21,6 @@ export const NumberGrid = ({ values, formatValue, onSelect }: Props) => (
   </Row>
 );
 
-const styles = StyleSheet.create({ cell: { minWidth: '31%' } });
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minWidth: '31%', paddingHorizontal: space.xs },
+});

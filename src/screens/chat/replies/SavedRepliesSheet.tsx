@@ -55,6 +55,7 @@ export function SavedRepliesSheet({ title, conversations, onClose }: Props) {
               {texts.map(text => (
                 <ListRow
                   key={text}
+                  written
                   label={text}
                   trailing={<Icon name="send" color="accent" />}
                   onPress={() => sendReply(text)}

@@ -4,7 +4,7 @@ import { choicesOf } from '@sikka/contract/vocabulary';
 import { View } from 'react-native';
 import { CheckMark, ListRow, Row, RowGroup, Section, Text } from '../../../components/ui';
 import { useWords } from '../../../i18n/format';
-import { radius, themedStyles } from '../../../theme';
+import { radius, themedStyles, useIsNarrow } from '../../../theme';
 import { ChipSection, ChoiceSection, formatOptionCount, OptionPicker } from './options';
 import { PriceSection } from './ranges';
 import { NumberLine, TypedFilter } from './TypedFilter';
@@ -50,26 +50,31 @@ function Numbers({ form }: FormProps) {
 function Patterns({ form }: FormProps) {
   const { t, format } = useWords();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Section title={t('specs.platePattern')}>
       <RowGroup>
         {choicesOf('platePattern').map(pattern => {
           const checked = !!form.filters.patterns?.includes(pattern);
           const { example } = platePatterns[pattern];
+          const exampleText = t('search.suchAs', { example });
           return (
             <ListRow
               key={pattern}
               role="checkbox"
               aria-checked={checked}
               label={format.label('platePattern', pattern)}
-              accessibilityHint={t('search.suchAs', { example })}
+              detail={isNarrow ? exampleText : undefined}
+              accessibilityHint={exampleText}
               onPress={() => form.toggle('patterns', pattern)}
               leading={
-                <View style={styles.example}>
-                  <Text variant="title" weight="plate" align="center">
-                    {example}
-                  </Text>
-                </View>
+                !isNarrow && (
+                  <View style={styles.example}>
+                    <Text variant="title" weight="plate" align="center">
+                      {example}
+                    </Text>
+                  </View>
+                )
               }
               trailing={
                 <Row gap="md">

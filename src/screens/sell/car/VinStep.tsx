@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { Button, Notice, TextField } from '../../../components/ui';
 import { leftToRight, useWords } from '../../../i18n/format';
 import { problemText } from '../../../i18n/wording';
-import { fonts } from '../../../theme';
+import { fonts, useIsNarrow } from '../../../theme';
 import { OwnerNotices } from '../../ad/OwnerNotices';
 import { useAdForm } from '../adForm';
 import type { StepProps } from '../editor/step';
@@ -24,6 +24,7 @@ export function VinStep(props: StepProps) {
   const { ad, autofill } = props;
   const { t } = useWords();
   const formatTitle = useCarTitle();
+  const isNarrow = useIsNarrow();
   const { field } = useController({ control: useAdForm().control, name: 'vin' });
   const [camera, setCamera] = useState<'closed' | 'open' | 'refused' | 'noCamera'>('closed');
   const vin = field.value ?? '';
@@ -42,7 +43,9 @@ export function VinStep(props: StepProps) {
         hideLabel
         label={t('specs.vin')}
         placeholder={t('sell.vinPlaceholder')}
-        suffix={leftToRight(`${vin.length} / ${VIN_LENGTH}`)}
+        // The whole VIN must stay visible, so that the seller can check it.
+        suffix={!isNarrow && leftToRight(`${vin.length} / ${VIN_LENGTH}`)}
+        maxFontSizeMultiplier={1.2}
         error={error()}
         autoCapitalize="characters"
         autoComplete="off"
@@ -52,7 +55,7 @@ export function VinStep(props: StepProps) {
         value={vin}
         onChangeText={typed => field.onChange(findVin(typed) ?? cleanVin(typed))}
       />
-      {(camera === 'refused' || camera === 'noCamera') && (
+      {(camera === 'refused' || camera === 'noCamera') && vin.length < VIN_LENGTH && (
         <Notice tone="warning" icon="camera-off-outline" text={t(`sell.scanFailed.${camera}`)} />
       )}
       {autofill.lookupStatus === 'failed' && <LookupNotice status="failed" />}

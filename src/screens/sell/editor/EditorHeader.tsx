@@ -19,6 +19,7 @@ import type { StepName } from './step';
 import type { Editor } from './useEditor';
 
 const ROOM_FOR_WORDS = 375;
+const FULL_TITLE_BREAKPOINT = 340;
 
 const statusIcons = {
   saving: 'cloud-sync-outline',
@@ -53,6 +54,7 @@ function DraftStatus({ edit }: { edit: AdEdit }) {
 export function EditorHeader({ edit, isDraft, steps, step, index, stepProps, goTo }: Editor) {
   const { t, format } = useWords();
   const leave = useGoBack();
+  const isNarrow = useIsNarrow(FULL_TITLE_BREAKPOINT);
   const { kind, ad } = stepProps;
   const names = steps.map(({ name }) => name);
   const questions = names.filter(name => name !== 'preview');
@@ -63,6 +65,13 @@ export function EditorHeader({ edit, isDraft, steps, step, index, stepProps, goT
 
   const labelOf = (name: StepName) => t(`sell.steps.${name}`);
   const open = (name: StepName) => goTo(names.indexOf(name));
+
+  function getDraftTitles() {
+    const stepLabel = labelOf(step.name);
+    if (previewing) return { title: stepLabel, subtitle: t('sell.previewIntro') };
+    if (isNarrow) return { title: stepLabel, subtitle: count };
+    return { title: t(`sell.title.${kind}`), subtitle: dotted(count, stepLabel) };
+  }
 
   function stepBar() {
     if (!isDraft) {
@@ -82,7 +91,7 @@ export function EditorHeader({ edit, isDraft, steps, step, index, stepProps, goT
         {questions.map(name => (
           <Chip
             key={name}
-            icon="pencil-outline"
+            icon={isNarrow ? undefined : 'pencil-outline'}
             label={labelOf(name)}
             onPress={() => open(name)}
             style={styles.jump}
@@ -96,8 +105,8 @@ export function EditorHeader({ edit, isDraft, steps, step, index, stepProps, goT
     <>
       {isDraft ? (
         <Header
-          title={t(previewing ? 'sell.steps.preview' : `sell.title.${kind}`)}
-          subtitle={previewing ? t('sell.previewIntro') : dotted(count, labelOf(step.name))}
+          {...getDraftTitles()}
+
           back={stepBack}
         >
           <DraftStatus edit={edit} />
