@@ -3,7 +3,7 @@ import { isChoiceField, stockFields, type StockField } from '@sikka/contract/sto
 import { labelOf, type Language, type Localised } from '@sikka/contract/vocabulary';
 import type { AdRow } from '../ads/adRow';
 import type { Db } from '../core/db';
-import type { WorkbookContent } from '../sheets/workbookXml';
+import type { WorkbookContent } from '../sheets/writeWorkbook';
 import { getExportHeading } from './headings';
 import { IS_UNSOLD_CAR } from './ownCars';
 
@@ -50,7 +50,6 @@ function* readRows(db: Db, sellerId: string, language: Language) {
 /** The seller's unsold cars, oldest first. They are loaded as `rows` is iterated. */
 export const exportStock = (db: Db, sellerId: string, language: Language): WorkbookContent => ({
   tabName: TAB_NAME[language],
-  isRightToLeft: language === 'ar',
   columns: EXPORT_FIELDS.map(field => ({
     heading: getExportHeading(field, language),
     width: COLUMN_WIDTHS[field] ?? DEFAULT_COLUMN_WIDTH,
