@@ -10,11 +10,16 @@ export function adConfirmationFeature(context: Context): Feature {
   scheduleReminders(context);
 
   function confirmAllAds(sellerId: string) {
-    const pendingIds = db.column<string>(
-      `SELECT id FROM ads WHERE sellerId = ? AND status = 'active'`,
+    // Unlike `id`, `num` is read from the index alone.
+    const nums = db.column<number>(
+      `SELECT num FROM ads WHERE sellerId = ? AND status = 'active'`,
       sellerId,
     );
-    return jobs.runForEach('confirm ads', pendingIds, id => ads.confirm([id]));
+    return jobs.runForEach('confirm ads', nums, num =>
+      ads.confirm(
+        db.column<string>('SELECT id FROM ads WHERE num = ? AND sellerId = ?', num, sellerId),
+      ),
+    );
   }
 
   return {

@@ -17,7 +17,7 @@ import { createPreviewRows } from './previewRows';
 import { readStockTable } from './readStockTable';
 import { normalizeNames } from './rowValues';
 
-const ROWS_PER_CHUNK = 20;
+const ROWS_PER_CHUNK = 10;
 const COMMA = Buffer.from(',');
 
 /** Yields to the event loop after each chunk. */
