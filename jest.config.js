@@ -3,7 +3,6 @@ const createNodeProject = directory => ({
   roots: [`<rootDir>/test/${directory}`],
   testEnvironment: 'node',
   runtime: '<rootDir>/test/support/node/runtime.cjs',
-  extensionsToTreatAsEsm: ['.ts'],
   transform: {},
 });
 
@@ -22,13 +21,15 @@ const createNativeProject = platform => ({
   preset: 'react-native',
   roots: ['<rootDir>/test/native'],
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-  runtime: '<rootDir>/test/support/native/runtime.cjs',
-  transform: { '\\.mjs$': 'babel-jest' },
+  testEnvironment: '<rootDir>/test/support/native/environment.cjs',
+  // React Native's mocks would otherwise keep every rendered tree in their recorded calls.
+  clearMocks: true,
+  transform: { '\\.(m?js|tsx?)$': '<rootDir>/test/support/native/transformer.cjs' },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
 });
 
 module.exports = {
-  globalSetup: '<rootDir>/test/support/buildServer.cjs',
+  globalSetup: '<rootDir>/test/support/globalSetup.cjs',
   testTimeout: 120_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1GB',

@@ -1,5 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Dimensions,
+  FlatList,
+  Linking,
+  Platform,
+} from 'react-native';
 import { createSignal } from '../../src/services/signal';
 import {
   fixture,
@@ -121,3 +128,75 @@ if (Platform.OS === 'android') {
     });
   });
 }
+
+describe('a shared location', () => {
+  const expectedUrls = {
+    android: 'geo:25.200000,55.270000?q=25.200000,55.270000(Shared%20location)',
+    ios: 'https://maps.apple.com/?ll=25.200000,55.270000&q=Shared%20location',
+  };
+
+  async function openPinInMaps() {
+    await openApp(`chat/${fixture.chat.id}`);
+    await pressControl('Shared location');
+    await pressControl('Open in Maps');
+  }
+
+  test('a received pin opens in the maps app', async () => {
+    await openPinInMaps();
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrls[Platform.OS]);
+  });
+
+  test('a phone with no maps app says so', async () => {
+    Linking.openURL.mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
+
+    await openPinInMaps();
+
+    expect(await waitForText('This phone has no maps app')).toHaveLength(1);
+  });
+});
+
+describe('with large text', () => {
+  const initialWindow = Dimensions.get('window');
+  afterAll(() => Dimensions.set({ window: initialWindow }));
+
+  test('the make grid drops to two columns when the font scale increases', async () => {
+    await openApp('catalogue');
+    await waitForText('Toyota');
+    await act(async () =>
+      Dimensions.set({ window: { ...initialWindow, width: 320, fontScale: 1.3 } }),
+    );
+    expect(screen.UNSAFE_getByType(FlatList).props.numColumns).toBe(2);
+  });
+});
+
+describe('with an unreadable keychain', () => {
+  function createFailingKeychain() {
+    const rejectAccess = () => Promise.reject(new Error('E_KEYSTORE_ACCESS_ERROR'));
+    return { read: jest.fn(rejectAccess), write: jest.fn(), clear: rejectAccess };
+  }
+
+  test('a guest starts despite a keychain error', async () => {
+    await openApp('sign-in', { user: null, parts: { keychain: createFailingKeychain() } });
+
+    expect(await screen.findByText('Send code')).toBeOnTheScreen();
+  });
+
+  test('a retry restores the sign-in once the keychain is readable', async () => {
+    const keychain = createFailingKeychain();
+    await openApp('settings', { parts: { keychain } });
+    keychain.read.mockResolvedValue(JSON.stringify(fixture.buyer.tokens));
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Blocked people')).toBeOnTheScreen();
+  });
+
+  test('a user can continue as a guest while the keychain stays unreadable', async () => {
+    await openApp('sign-in', { parts: { keychain: createFailingKeychain() } });
+
+    await pressControl('Sign out and continue');
+
+    expect(await screen.findByText('Send code')).toBeOnTheScreen();
+  });
+});

@@ -8,6 +8,7 @@ import {
   setUpNativeTests,
   t,
   waitForSkeletons,
+  waitForText,
 } from '../support/native/app';
 import { listNativeDefects } from '../support/native/defects';
 
@@ -71,6 +72,19 @@ const sheetCases = {
     title: t('account.signOutTitle'),
   }),
 };
+
+test.each([
+  ['Make an offer', 'Send offer'],
+  ['Propose a viewing', 'Propose this time'],
+  ['Saved replies', 'When would you like to meet?'],
+])('the "%s" sheet renders', async (title, text) => {
+  await openApp(getChatPath(), { user: 'seller' });
+  await pressControl(title);
+  await waitForText(text);
+
+  expect(getDialogLabels()).toEqual([title]);
+  expect(listNativeDefects()).toEqual([]);
+});
 
 describeInEachLanguage(() => {
   test.each(Object.keys(sheetCases))('the %s sheet renders', async name => {

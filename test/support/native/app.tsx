@@ -75,7 +75,10 @@ export function setUpNativeTests() {
   });
 }
 
-/** Repeats `defineTests` for each language, which applies to both `t` and `openApp`. */
+/**
+ * Repeats `defineTests` for each language, which applies to both `t` and `openApp`. Call it last in
+ * a file, because the app saves the language to the account.
+ */
 export function describeInEachLanguage(defineTests) {
   describe.each(['en', 'ar'])('in %s', language => {
     beforeAll(() => i18n.changeLanguage(language));
@@ -129,6 +132,7 @@ export async function pressControl(label) {
     const match = screen.queryAllByLabelText(label).find(element => element.props.onClick);
     if (!match) throw new Error(`No control has the label "${label}"`);
     if (!acceptsTouches(match)) throw new Error(`The control "${label}" accepts no touches`);
+    expect(match).toBeEnabled();
     return match;
   });
   fireEvent.press(control);

@@ -10,6 +10,10 @@ module.exports = class NodeRuntime extends Runtime {
     Object.assign(globalThis, globals, { expect, jest: { fn, spyOn } });
   }
 
+  unstable_shouldLoadAsEsm(path) {
+    return path.endsWith('.ts');
+  }
+
   unstable_importModule(path) {
     return importInNode(path);
   }
