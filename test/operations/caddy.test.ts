@@ -1,6 +1,5 @@
 import { MB } from '@sikka/contract/limits';
 import { SOCKET_PATH } from '@sikka/contract/live';
-import getPort from 'get-port';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
@@ -10,6 +9,7 @@ import { buffer } from 'node:stream/consumers';
 import { WebSocket } from 'ws';
 import { newChat, say } from '../support/chat';
 import { startProgram } from '../support/program';
+import { reservePort } from '../support/reservePort';
 import { scratchFolder, serverForFile } from '../support/server';
 import { waitUntil } from '../support/waitUntil';
 
@@ -27,7 +27,7 @@ const GLOBAL_OPTIONS = `{
 const SIGN_IN_LIMIT = 6;
 
 const server = await serverForFile({ env: { RATE_LIMIT_FACTOR: '0.01' } });
-const proxyHost = `127.0.0.1:${await getPort({ host: '127.0.0.1' })}`;
+const proxyHost = `127.0.0.1:${await reservePort()}`;
 const homeDirectory = scratchFolder();
 let caddy;
 

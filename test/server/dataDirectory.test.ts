@@ -45,6 +45,9 @@ test('only the owner can access the data, even in a directory created for everyo
   mkdirSync(server.dataDir);
   chmodSync(server.dataDir, 0o755);
   await server.start();
+  // A running server's temporary files could disappear during the listing.
+  await server.kill('SIGKILL');
+
   expect(listSharedPaths(server.dataDir)).toEqual([]);
 });
 

@@ -39,19 +39,25 @@ async function createLongChat(server) {
   return { chat, buyer, chatPartner: seller, avatarKey };
 }
 
+/** Each trigger fails one batch, which stops its job at the same point on any machine. */
+function createAbortTriggers({ db }, sellers) {
+  const middleAdIds = sellers.map(seller => `'${seller.plateIds[PLATE_COUNT / 2]}'`);
+  const abort = `BEGIN SELECT RAISE(ABORT, 'Interrupted by the test'); END`;
+  db.connection.exec(`
+    CREATE TRIGGER abort_ad_update BEFORE UPDATE ON ads WHEN old.id IN (${middleAdIds}) ${abort};
+    CREATE TRIGGER abort_ad_delete BEFORE DELETE ON ads WHEN old.id IN (${middleAdIds}) ${abort};
+    CREATE TRIGGER abort_message_update BEFORE UPDATE ON messages WHEN old.kind != 'text' ${abort};`);
+}
+
 async function prepareAccounts(server) {
   const moderator = newModerator(server);
   const [sellerToHide, sellerToRestore, sellerToDelete] = range(3).map(() =>
     createLargeSeller(server),
   );
   await moderator.hide(sellerToRestore);
-  return {
-    moderator,
-    sellerToHide,
-    sellerToRestore,
-    sellerToDelete,
-    ...(await createLongChat(server)),
-  };
+  const longChat = await createLongChat(server);
+  createAbortTriggers(server, [sellerToHide, sellerToRestore, sellerToDelete]);
+  return { moderator, sellerToHide, sellerToRestore, sellerToDelete, ...longChat };
 }
 
 const serverProcess = await startServerProcess({ prepare: prepareAccounts });
@@ -62,25 +68,10 @@ const guest = serverProcess.as();
 const moderator = serverProcess.as(prepared.moderator);
 const chatPartner = serverProcess.as(prepared.chatPartner);
 
-async function executeSql(sql) {
-  const { connection } = await openDatabase(dataDir);
-  connection.exec(sql).close();
-}
-
 const countPlates = async ({ filters }) =>
   (await guest.call(searchEndpoints.plates, { filters })).total;
 
-// Each trigger fails one batch, which stops its job at the same point on any machine.
 beforeAll(async () => {
-  const middleAdIds = [sellerToHide, sellerToRestore, sellerToDelete].map(
-    seller => `'${seller.plateIds[PLATE_COUNT / 2]}'`,
-  );
-  const abort = `BEGIN SELECT RAISE(ABORT, 'Interrupted by the test'); END`;
-  await executeSql(`
-    CREATE TRIGGER abort_ad_update BEFORE UPDATE ON ads WHEN old.id IN (${middleAdIds}) ${abort};
-    CREATE TRIGGER abort_ad_delete BEFORE DELETE ON ads WHEN old.id IN (${middleAdIds}) ${abort};
-    CREATE TRIGGER abort_message_update BEFORE UPDATE ON messages WHEN old.kind != 'text' ${abort};`);
-
   await moderator.refusal(moderationEndpoints.hide, { ...targetOf(sellerToHide), reason: 'Scam' });
   await moderator.call(moderationEndpoints.restore, {
     ...targetOf(sellerToRestore),
@@ -142,10 +133,12 @@ describe('while the jobs are interrupted', () => {
 describe('after SIGKILL and a restart', () => {
   beforeAll(async () => {
     await serverProcess.kill();
-    await executeSql(`
+    const { connection } = await openDatabase(dataDir);
+    connection.exec(`
       DROP TRIGGER abort_ad_update;
       DROP TRIGGER abort_ad_delete;
       DROP TRIGGER abort_message_update;`);
+    connection.close();
     await serverProcess.start();
   });
 
@@ -154,6 +147,15 @@ describe('after SIGKILL and a restart', () => {
 
   test('the restore finishes', () =>
     waitUntil(async () => expect(await countPlates(sellerToRestore)).toBe(PLATE_COUNT)));
+
+  // This precedes the next test, whose reader could postpone the WAL's truncation by a minute.
+  test("the database's files lose the deleted accounts' addresses", () =>
+    waitUntil(() => {
+      const paths = [databasePath(dataDir), `${databasePath(dataDir)}-wal`];
+      const bytes = Buffer.concat(paths.map(path => readFileSync(path)));
+      const addresses = [sellerToDelete.email, buyer.email];
+      expect(addresses.filter(address => bytes.includes(address))).toEqual([]);
+    }));
 
   // Rebalancing an index can leave a stale key in a page's unused space, despite `secure_delete`.
   test("no row keeps a deleted account's id", async () => {
@@ -164,14 +166,6 @@ describe('after SIGKILL and a restart', () => {
     await waitUntil(() => expect(tables.find(hasDeletedId)).toBeUndefined());
     db.connection.close();
   });
-
-  test("the database's files lose the deleted accounts' addresses", () =>
-    waitUntil(() => {
-      const paths = [databasePath(dataDir), `${databasePath(dataDir)}-wal`];
-      const bytes = Buffer.concat(paths.map(path => readFileSync(path)));
-      const addresses = [sellerToDelete.email, buyer.email];
-      expect(addresses.filter(address => bytes.includes(address))).toEqual([]);
-    }));
 
   test("the deleted account's uploads are erased", () =>
     waitUntil(() => expect(existsSync(getMediaPath(dataDir, avatarKey, 'full'))).toBe(false)));

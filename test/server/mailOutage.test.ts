@@ -2,18 +2,18 @@ import { accountEndpoints } from '@sikka/contract/accounts';
 import { followEndpoints } from '@sikka/contract/follows';
 import { notificationEndpoints } from '@sikka/contract/notifications';
 import { HOUR } from '@sikka/contract/time';
-import getPort from 'get-port';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { pino } from 'pino';
 import { startMailbox } from '../../dev/mailbox';
 import { smtpMailer } from '../../server/src/core/mailer';
 import { publishPlate } from '../support/ads';
+import { reservePort } from '../support/reservePort';
 import { serverForFile } from '../support/server';
 
 const MAIL_UNAVAILABLE = { status: 503, code: 'mailUnavailable' };
 
-const smtpPort = await getPort({ host: '127.0.0.1' });
+const smtpPort = await reservePort();
 const server = await serverForFile({
   log: pino({ level: 'silent' }),
   mailer: smtpMailer({ smtpUrl: `smtp://127.0.0.1:${smtpPort}`, mailFrom: 'hello@sikka.example' }),

@@ -51,6 +51,8 @@ test('1,000 messages cross 50 disconnects and 5 killed servers once each, in ord
 
     if (mishap % 11 === 0) {
       await server.kill('SIGKILL');
+      // Its own reconnection could send the remaining messages before `start` resolves.
+      sender.socket.close();
       await server.start();
     } else wires.forEach(wire => wire.terminate());
     // The app does this when the network returns. Now and then it is left to its back-off.

@@ -64,7 +64,8 @@ test('a theme that is changed back after a lost reply reaches the account', asyn
 test("a new account takes the phone's language", async () => {
   const user = server.signIn('new.user@example.com');
 
-  await startSignedInApp(server, user, { language: 'ar' });
+  const app = await startApp(server, { language: 'ar' });
+  await app.signIn(user);
 
   await waitForAccount(user, { language: 'ar' });
 });

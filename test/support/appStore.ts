@@ -8,6 +8,7 @@ import { signIn } from '../../src/store/accountActions';
 import { api } from '../../src/store/api/api';
 import { startStore } from '../../src/store/start';
 import { startFaultProxy } from './faultProxy';
+import { waitUntilIdle } from './queries';
 
 globalThis.WebSocket ??= WebSocket;
 
@@ -46,6 +47,17 @@ const createDevice = (disk, network, language) => ({
   },
 });
 
+/** Returns the set of `http`'s calls that are in flight. */
+function trackPendingCalls(http) {
+  const pendingCalls = new Set();
+  const { call } = http;
+  http.call = (...request) => {
+    pendingCalls.add(request);
+    return call(...request).finally(() => pendingCalls.delete(request));
+  };
+  return pendingCalls;
+}
+
 /** The app's whole store and services with no screens, in Node. It stops when the test ends. */
 export async function startApp(server, { disk = new Map(), online = true, language = 'en' } = {}) {
   const proxy = await startFaultProxy(server.url);
@@ -59,11 +71,13 @@ export async function startApp(server, { disk = new Map(), online = true, langua
   };
   const device = createDevice(disk, network, language);
   const services = createServices({ device, apiUrl: proxy.url });
+  const pendingCalls = trackPendingCalls(services.http);
   const { store, persistor, stop } = await startStore(services);
 
   const app = {
     ...services,
     disk,
+    pendingCalls,
     dispatch: store.dispatch,
     getState: store.getState,
     setFault: proxy.setFault,
@@ -100,8 +114,10 @@ export async function startApp(server, { disk = new Map(), online = true, langua
   return app;
 }
 
+/** Resolves once the requests that follow a sign-in have ended, so that none races the test. */
 export async function startSignedInApp(server, user, options) {
   const app = await startApp(server, options);
   await app.signIn(user);
+  await waitUntilIdle(app);
   return app;
 }

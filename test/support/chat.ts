@@ -2,7 +2,6 @@ import { chatEndpoints } from '@sikka/contract/chat';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { publishPlate } from './ads';
-import { waitUntil } from './waitUntil';
 import { openSocket } from './socket';
 
 /**
@@ -18,9 +17,7 @@ export async function trySending(server, author, conversation, content) {
     ...(typeof content === 'string' ? { kind: 'text', body: content } : content),
   };
   socket.send(frame);
-  const answer = await waitUntil(
-    () => socket.unread.find(each => each.clientId === frame.clientId) ?? assert.fail('No answer'),
-  );
+  const answer = await socket.takeFrame(({ clientId }) => clientId === frame.clientId);
   socket.socket.close();
   await socket.closed;
   return answer;

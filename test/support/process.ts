@@ -1,11 +1,11 @@
-import getPort from 'get-port';
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import { clientOf } from './client';
+import { reservePort } from './reservePort';
+import { createDataDirectory, scratchFolder, startTestServer, testEnvironment } from './server';
 import { waitUntil } from './waitUntil';
-import { scratchFolder, startTestServer, testEnvironment } from './server';
 
 /**
  * The production build in a process of its own, which can be killed and started again on the same
@@ -17,12 +17,12 @@ export async function startServerProcess({
   command = [process.execPath, 'server/dist/main.js'],
   stdout = 'ignore',
 } = {}) {
-  const dataDir = scratchFolder();
+  const dataDir = prepare ? await createDataDirectory() : scratchFolder();
   const filler = prepare && (await startTestServer({ env: { DATA_DIR: dataDir } }));
   const prepared = await prepare?.(filler);
   await filler?.stop();
 
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   const settings = { ...testEnvironment(url, dataDir), PORT: String(port), ...env };
   let child;

@@ -6,10 +6,11 @@ export async function subscribe(app, endpoint, argument) {
   return () => endpoint.select(argument)(app.getState());
 }
 
-/** Waits until the socket is ready and no query is in flight. */
+/** Waits until the socket is ready and no request is in flight. */
 export const waitUntilIdle = app =>
   waitUntil(() => {
     expect(app.socket.isReady()).toBe(true);
+    expect(app.pendingCalls.size).toBe(0);
     const statuses = Object.values(app.getState().api.queries).map(query => query.status);
     expect(statuses).not.toContain('pending');
   });

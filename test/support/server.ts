@@ -31,7 +31,7 @@ async function buildTemplateDatabase() {
   return bytes;
 }
 
-async function createDataDirectory() {
+export async function createDataDirectory() {
   // A global, so that all of a worker's test files share it.
   globalThis.templateDatabase ??= await buildTemplateDatabase();
   const dataDir = scratchFolder();
@@ -41,7 +41,8 @@ async function createDataDirectory() {
 
 /**
  * The real server on a free port, with a clock that tests can move and a mailer that they can read.
- * `env` adds settings, and the other options replace parts.
+ * `env` adds settings, and the other options replace parts. No job runs from its timer, so none can
+ * race an assertion: call `jobs.runAll()`.
  */
 export async function startTestServer({ env = {}, ...parts } = {}) {
   const dataDir = env.DATA_DIR ?? (await createDataDirectory());
@@ -66,6 +67,9 @@ export async function startTestServer({ env = {}, ...parts } = {}) {
     http.close();
     throw error;
   });
+  server.jobs.stopTimers();
+  // The tests of an existing data directory may observe its unfinished start-up jobs.
+  if (!env.DATA_DIR) await server.jobs.runAll();
 
   /** One more device for the user at this address. */
   function signIn(email) {
@@ -99,9 +103,11 @@ export async function startTestServer({ env = {}, ...parts } = {}) {
     /** Moves the clock on. Clients from `member` and `signIn` get fresh tokens. */
     travel(ms) {
       clockAhead += ms;
-      for (const person of people.filter(({ id }) => server.users.find(id))) {
-        Object.assign(person, server.sessions.start(person.id));
-      }
+      server.db.transaction(() => {
+        for (const person of people.filter(({ id }) => server.users.find(id))) {
+          Object.assign(person, server.sessions.start(person.id));
+        }
+      });
     },
 
     /** The names of all stored and half-uploaded files. */

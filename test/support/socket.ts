@@ -2,7 +2,8 @@ import { SOCKET_PATH } from '@sikka/contract/live';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
-import { waitUntil } from './waitUntil';
+
+const FRAME_TIMEOUT_MS = 30_000;
 
 /** A raw socket to the server. Given a user, it has already signed in. */
 export async function openSocket(server, user) {
@@ -10,19 +11,25 @@ export async function openSocket(server, user) {
   const unread = [];
   socket.on('message', data => unread.push(JSON.parse(data)));
 
+  /** Removes and returns the earliest unread frame that satisfies `predicate`, once there is one. */
+  async function takeFrame(predicate) {
+    const signal = AbortSignal.timeout(FRAME_TIMEOUT_MS);
+    while (!unread.some(predicate)) {
+      await once(socket, 'message', { signal }).catch(() =>
+        assert.fail(`The expected frame is not among ${JSON.stringify(unread)}`),
+      );
+    }
+    return unread.splice(unread.findIndex(predicate), 1)[0];
+  }
+
   const client = {
     socket,
     unread,
     /** Gives the close code. */
     closed: new Promise(resolve => socket.on('close', resolve)),
     send: frame => socket.send(JSON.stringify(frame)),
-    /** Takes the earliest unread frame of a type, waiting for one if need be. */
-    next: type =>
-      waitUntil(() => {
-        const index = unread.findIndex(frame => frame.type === type);
-        assert.ok(index >= 0, `No ${type} frame among ${JSON.stringify(unread)}`);
-        return unread.splice(index, 1)[0];
-      }),
+    takeFrame,
+    next: type => takeFrame(frame => frame.type === type),
   };
 
   await once(socket, 'open');
