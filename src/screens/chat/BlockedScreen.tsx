@@ -15,16 +15,18 @@ import { useUser } from '../../hooks/store';
 import { useWords } from '../../i18n/format';
 import { useStack } from '../../navigation/routes';
 import { chatApi } from '../../store/api/chat';
+import { useIsNarrow } from '../../theme';
 import { ChatInvitation } from './ChatInvitation';
 import { useBlocking } from './useBlocking';
 
 function BlockedPerson({ person }: { person: PublicUser }) {
   const { t } = useWords();
   const { unblock } = useBlocking();
+  const isNarrow = useIsNarrow();
   return (
     <Card>
       <Row gap="md">
-        <Avatar user={person} />
+        {!isNarrow && <Avatar user={person} />}
         <Column grow>
           <Text variant="strong" numberOfLines={2}>
             {person.displayName}
