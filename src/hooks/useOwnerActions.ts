@@ -2,7 +2,7 @@ import type { AdCard } from '@sikka/contract/ads';
 import { allows, type AdStatus } from '@sikka/contract/adStatus';
 import { useConfirm, type MenuItem } from '../components/ui';
 import { useWords } from '../i18n/format';
-import { useStack } from '../navigation/routes';
+import { useStack, type Routes } from '../navigation/routes';
 import { adsApi } from '../store/api/ads';
 import { useRelistAd } from './useRelistAd';
 import { useToast } from './useToast';
@@ -54,7 +54,16 @@ export function useOwnerActions(
     onDeleted?.();
   }
 
-  const edit = () => stack.navigate(kind === 'car' ? 'SellCar' : 'SellPlate', { id });
+  /** Returns to the ad's editor if it is open, because closing a second one would drop its changes. */
+  function edit() {
+    const editorName = kind === 'car' ? 'SellCar' : 'SellPlate';
+    const { routes, index } = stack.getState();
+    const editorIndex = routes.findIndex(
+      ({ name, params }) => name === editorName && (params as Routes['SellCar'])?.id === id,
+    );
+    if (editorIndex < 0) stack.navigate(editorName, { id });
+    else if (editorIndex < index) stack.pop(index - editorIndex);
+  }
 
   const soldAdItems: MenuItem[] = [
     { icon: 'handshake-outline', label: t('sale.details'), onPress: () => onMarkSold?.() },

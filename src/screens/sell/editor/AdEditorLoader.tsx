@@ -1,6 +1,6 @@
 import type { Ad } from '@sikka/contract/ads';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { SignInPrompt } from '../../../components/SignInPrompt';
 import { EmptyState, ErrorState, Header, Screen, Skeleton } from '../../../components/ui';
 import { useAppStore, useUser } from '../../../hooks/store';
@@ -10,6 +10,7 @@ import { hasCode } from '../../../services/requestError';
 import { getBlocker } from '../../../store/adEdit';
 import { keyOfAd, selectEdits } from '../../../store/adEdits';
 import { adsApi } from '../../../store/api/ads';
+import { SLOW_REPLY_MS } from '../../../store/api/api';
 import { AdEditor } from './AdEditor';
 import type { EditorOptions } from './useEditor';
 
@@ -26,15 +27,26 @@ function useEditSource(id: string | undefined, editKey: string | undefined) {
   return source;
 }
 
-/** Requests the ad once, so that the editor opens at the step that its current state calls for. */
+/**
+ * Requests the ad once, so that the editor opens at the step that its current state calls for.
+ * If the reply is slow, the stored copy serves: saving merges with any newer version.
+ */
 function useFreshAd(id: string | undefined) {
   const [openedAt] = useState(Date.now);
   const [ad, setAd] = useState<Ad>();
+  const [isReplySlow, setIsReplySlow] = useState(false);
   const query = adsApi.useAdQuery(id && !ad ? { id } : skipToken, {
     refetchOnMountOrArgChange: true,
   });
   const { currentData, fulfilledTimeStamp = 0, isFetching, refetch } = query;
-  if (!ad && currentData && fulfilledTimeStamp >= openedAt) setAd(currentData);
+  if (!ad && currentData && (fulfilledTimeStamp >= openedAt || isReplySlow)) setAd(currentData);
+
+  useEffect(() => {
+    if (!isFetching) return;
+    const timer = setTimeout(() => setIsReplySlow(true), SLOW_REPLY_MS);
+    return () => clearTimeout(timer);
+  }, [isFetching]);
+
   return { ad, error: isFetching ? undefined : query.error, refetch };
 }
 
