@@ -1,7 +1,7 @@
 export const search = {
   en: {
     kind: 'Cars or plates',
-    placeholder: { car: 'Try “Prado GCC under 120k”', plate: 'Try “Dubai 786” or “12?21”' },
+    placeholder: { car: 'Try “Prado under 120k”', plate: 'Try “Dubai 786” or “12?21”' },
     prompt: { car: 'Make, model, year, budget', plate: 'Emirate, code, number' },
     recent: 'Recent searches',
     remove: 'Remove {{what}}',
