@@ -17,7 +17,10 @@ export function useTranslator(original: Original) {
   const { language: appLanguage } = useWords().format;
   const [picked, setPicked] = useState<TextLanguage>();
   const [isOn, setOn] = useState(false);
-  const supported = useTranslationLanguagesQuery(undefined, RARELY_CHANGING).data?.languages ?? [];
+  const { supported = [] } = useTranslationLanguagesQuery(undefined, {
+    ...RARELY_CHANGING,
+    selectFromResult: ({ data }) => ({ supported: data?.languages }),
+  });
 
   const language = [picked, appLanguage].find(
     each => each && needsTranslating(original.text, each),

@@ -30,7 +30,16 @@ function AdGone() {
 }
 
 export function AdScreen({ route: { params } }: ScreenProps<'Ad'>) {
-  const query = adsApi.useAdQuery({ id: params.id });
+  const query = adsApi.useAdQuery(
+    { id: params.id },
+    {
+      selectFromResult: ({ currentData, error, isFetching }) => ({
+        currentData,
+        error,
+        isFetching,
+      }),
+    },
+  );
   const tapped = useAppSelector(state => state.recentAds.cards.find(({ id }) => id === params.id));
   const ad = query.currentData;
   // The card keeps its reference if the ad agrees with it, so what it rendered does not re-render.
