@@ -1,11 +1,12 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const babelConfig = require('./babel.config');
 
 const { API_URL = '' } = process.env;
 const defaults = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaults, {
-  // The address is written into index.js, so a cached copy for another address must not be used.
-  cacheVersion: API_URL,
+  // Metro's cache key covers neither the address, which is written into index.js, nor Babel's options.
+  cacheVersion: JSON.stringify([API_URL, babelConfig]),
   transformer: {
     getTransformOptions(entryFiles, { dev }) {
       if (!dev && !(API_URL.startsWith('https://') && URL.canParse(API_URL))) {
