@@ -1,9 +1,10 @@
 import type { PriceRange } from '@sikka/contract/prices';
+import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/format';
 import { Column, Row, Text } from '../ui';
 
 const LabelledValue = ({ label, value }: { label: string; value: string }) => (
-  <Column accessible>
+  <Column accessible style={styles.value}>
     <Text variant="caption" color="muted">
       {label}
     </Text>
@@ -23,3 +24,5 @@ export function TypicalRange({ typicalAed, range }: { typicalAed: number; range:
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ value: { maxWidth: '100%' } });

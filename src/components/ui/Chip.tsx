@@ -33,7 +33,7 @@ export function Chip({ icon, selected, removable, detail, style, ...props }: Pro
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={ink} />}
-      <Text variant="label" color={ink} numberOfLines={1}>
+      <Text variant="label" color={ink} align="center" numberOfLines={2}>
         {props.label}
       </Text>
       {detail !== undefined && (
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
     paddingHorizontal: 14,
     borderRadius: radius.full,
   },

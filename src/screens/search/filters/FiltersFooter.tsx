@@ -3,7 +3,7 @@ import { SaveAlertButton } from '../../../components/saved/SaveAlertButton';
 import { Button, Column, Footer, Row, Text } from '../../../components/ui';
 import { useShowResults } from '../../../hooks/useShowResults';
 import { useWords } from '../../../i18n/format';
-import { useIsNarrow } from '../../../theme';
+import { space, useIsNarrow } from '../../../theme';
 import type { FormProps } from './useFilterForm';
 
 const ROOM_FOR_TWO_LABELS = 375;
@@ -48,4 +48,4 @@ export function FiltersFooter({ form }: FormProps) {
 }
 
 // Leaves room for a count of six digits.
-const styles = StyleSheet.create({ show: { paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ show: { paddingHorizontal: space.xs } });

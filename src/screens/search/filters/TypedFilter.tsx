@@ -2,6 +2,7 @@ import { SEARCH_TEXT_LENGTH } from '@sikka/contract/filters';
 import { formatNumber } from '@sikka/contract/format';
 import type { FilterChanges, FilterName, ListFilter } from '@sikka/contract/searchEdits';
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   Column,
   Field,
@@ -60,6 +61,9 @@ export const TypedFilter = ({ form, ...field }: Props) => (
   />
 );
 
+/** Room for the longest word of a label, at a font scale of 1. */
+const MIN_FIELD_WIDTH = 64;
+
 interface LineProps extends DraftProps {
   label: string;
   fields: Omit<Props, 'form'>[];
@@ -68,11 +72,12 @@ interface LineProps extends DraftProps {
 /** Number fields side by side. A problem is worded once, across the whole line. */
 export function NumberLine({ form, label, fields }: LineProps) {
   const error = fields.map(({ name }) => form.problemWith(name)).find(Boolean);
+  const minWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   return (
     <Field hideLabel label={label} error={error}>
-      <Row align="flex-end">
+      <Row wrap align="flex-end">
         {fields.map(field => (
-          <Column grow key={field.name}>
+          <Column grow key={field.name} style={{ minWidth }}>
             <TypedFilter latin hideNote keyboardType="number-pad" form={form} {...field} />
           </Column>
         ))}
