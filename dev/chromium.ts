@@ -6,6 +6,9 @@ import type { AddressInfo } from 'node:net';
 import { chromium } from 'playwright-core';
 import type { Server } from '../server/src/server';
 
+/** A page of the app's origin that does not run the app. */
+export const BLANK_PATH = '/blank';
+
 /** Serves the web build in out/web, and proxies `/api` to `serverUrl`. */
 export async function serveWebBuild(serverUrl: string) {
   const api = createProxyMiddleware({
@@ -14,7 +17,9 @@ export async function serveWebBuild(serverUrl: string) {
     pathRewrite: { '^/api': '' },
   });
   const listener = express()
-    .use(api, express.static('out/web'))
+    .use(api)
+    .use('/assets', express.static('out/web/assets', { immutable: true, maxAge: '1d' }))
+    .get(BLANK_PATH, (_request, response) => response.send('<!doctype html>'))
     .use((_request, response) => response.sendFile('index.html', { root: 'out/web' }))
     .listen(0, '127.0.0.1')
     .on('upgrade', api.upgrade);

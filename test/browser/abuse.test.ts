@@ -21,6 +21,7 @@ test('the owner signs in with the long code after a stranger’s requests and gu
   const app = await open('/profile');
   await app.push('Sign in');
   await signInAs(app, server, { email });
+  await app.field('Long code').waitFor();
   await app.field('Long code').fill(server.mails.at(-1).text.match(/\d{5} \d{5} \d{5}/)[0]);
 
   await app.sees('Layla Haddad');
@@ -31,12 +32,13 @@ test('an open chat replaces its composer after a block or a suspension', async (
   const app = await open(`/chat/${chat.id}`, { user: buyer });
   await say(server, buyer, chat, 'Hello');
   await app.sees('Hello');
+  await app.waitUntilIdle();
 
   await seller.call(chatEndpoints.block, { userId: buyer.id });
   await app.sees('This person is not taking messages from you.');
   await moderator.hide(seller);
   await app.sees('Account suspended');
-  expect(await app.getByRole('textbox').filter({ visible: true }).count()).toBe(0);
+  await app.getByRole('textbox').filter({ visible: true }).waitFor({ state: 'detached' });
 });
 
 test('a moderator is told when another has already decided the case', async () => {

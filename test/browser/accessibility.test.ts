@@ -205,7 +205,6 @@ describe.each([
     await openLink(page, link);
     for (const step of steps) await step();
     await page.sees(expectedText);
-    await getControls(t('common.loading'), 'progressbar').first().waitFor({ state: 'detached' });
 
     expect(await findSeriousViolations(page)).toEqual([]);
   });

@@ -33,7 +33,7 @@ test('a new user signs in with an e-mailed code, stays signed in, and signs out'
   await app.push('Create account');
   await app.sees('Noor Ali');
 
-  await app.goto('/settings');
+  await app.restart('/settings');
   await app.sees('noor@example.com');
   await app.push('Sign out');
   await app.sees('Sign out of Sikka?');
@@ -91,6 +91,7 @@ test('a sign-in that the server ends returns the user to the sign-in screen', as
   await app.sees("You're offline");
   await app.setOffline(false);
   await app.sees('Sign in to Sikka');
+  await app.waitUntilIdle();
   expect(await app.evaluate(() => globalThis.localStorage.getItem('sikka.keychain'))).toBeNull();
 });
 

@@ -9,13 +9,15 @@ import { browserForFile } from '../support/browser';
 import { newChat, say } from '../support/chat';
 import { waitUntil } from '../support/waitUntil';
 import { inboxOf } from '../support/inbox';
+import { PERMANENT_BANNERS } from '../support/pageTimers';
 import { serverForFile } from '../support/server';
 import { signInAs } from '../support/signIn';
 
 const server = await serverForFile();
-const { open } = await browserForFile(server);
+const browser = await browserForFile(server);
 const seller = server.member({ displayName: 'Dune Motors' });
 
+const open = (path, options) => browser.open(path, { ...options, timerDelays: PERMANENT_BANNERS });
 const withSearch = (path, search) => `${path}?search=${encodeURIComponent(JSON.stringify(search))}`;
 const banners = app => app.locator('.banners button');
 const tokensOf = ({ id }) => server.db.column('SELECT token FROM push_tokens WHERE userId = ?', id);
@@ -33,9 +35,10 @@ test('an alert for Toyotas up to 80,000 brings a push that opens the new ad', as
   await untilListening(buyer);
 
   const ad = await publishCar(seller, { priceAed: 75_000, description: 'One careful owner' });
+  await server.jobs.runAll();
   await app.push('New match: Toyota · up to AED 80,000 2019 Toyota Camry · AED 75,000');
   await app.sees('One careful owner');
-  expect(app.url()).toContain(`/ad/${ad.id}`);
+  await app.waitForURL(`/ad/${ad.id}`);
 });
 
 test("a guest's alert is saved after sign-in, then paused, opened and deleted", async () => {
@@ -83,7 +86,7 @@ test('a banner opens its chat, which clears the bell and raises no more while in
   }
   await app.sees('Elsewhere');
   expect(await banners(app).filter({ hasText: 'Last price?' }).count()).toBe(0);
-  await app.goto('/notifications');
+  await app.restart('/notifications');
   await app.sees('Nothing new');
 });
 
@@ -118,6 +121,7 @@ test("after A signs out, even offline, and B signs in, nothing of A's appears", 
   await app.push('Settings');
   await app.push('Sign out');
   await publishPlate(seller);
+  await server.jobs.runAll();
   await banners(app).waitFor();
 
   await app.setOffline(true);
@@ -141,8 +145,8 @@ test("after A signs out, even offline, and B signs in, nothing of A's appears", 
   await app.sees('You follow nobody yet');
   await app.push('Back');
   await app.push('Home', 'tab');
-  expect(await app.control('Favourite: 2019 Kia Rio', 'checkbox').isChecked()).toBe(false);
   await app.stopsSeeing('Recently viewed');
+  expect(await app.control('Favourite: 2019 Kia Rio', 'checkbox').isChecked()).toBe(false);
   await app.push('Favourites');
   await app.sees('No favourites yet');
   await app.push('Back');
@@ -168,6 +172,7 @@ test("the inbox fills live, and a day's summary opens the alert's results", asyn
   await app.stopsSeeing('1 unread');
 
   await publishPlate(seller, { emirate: 'ajman', number: '99' });
+  await server.jobs.runAll();
   await app.sees('1 unread');
   await app.control('Mark all as read').press('Enter');
   await app.control('New match: Ajman · Ajman A 99 · AED 9,000', 'link').waitFor();

@@ -46,17 +46,12 @@ test('the chat, its queued photo and its draft survive a restart with no connect
   await app.control('Waiting to send', 'img').waitFor();
   await write(app, 'My trade-in');
   await app.field('Message').fill('Half a thought');
-  await app.waitForFunction(() => globalThis.localStorage['sikka.composer'].includes('Half'));
 
-  // A phone holds its own code, so only the app's files are let through.
-  await app.route('**/api/**', route => route.abort());
-  await app.context().setOffline(false);
-  await app.reload();
+  await app.restart();
   await app.sees('Hello');
   await app.sees('My trade-in');
-  expect(await app.field('Message').inputValue()).toBe('Half a thought');
+  await app.expectValue('Message', 'Half a thought');
 
-  await app.unroute('**/api/**');
   await app.setOffline(false);
   await waitUntil(async () =>
     expect(await stored()).toMatchObject([{}, { kind: 'photo' }, { body: 'My trade-in' }]),
@@ -72,6 +67,7 @@ test('a chat catches up on what it missed, and scrolls back through its history'
 
   await waitUntil(async () => {
     await app.mouse.wheel(0, -600);
+    await app.waitUntilIdle();
     expect(await app.getByText('Hello').count()).toBe(1);
   });
   await app.push('Go to the latest message');
@@ -125,7 +121,7 @@ test('a deleted account leaves its text under "Deleted user", without its pin', 
   await app.sees('Deleted user');
   await app.stopsSeeing('Shared location');
   await app.sees('Come here');
-  expect(await app.field('Message').count()).toBe(0);
+  await app.field('Message').waitFor({ state: 'detached' });
 });
 
 test('a message that arrives off screen stays unread until the reader scrolls to it', async () => {
@@ -136,6 +132,8 @@ test('a message that arrives off screen stays unread until the reader scrolls to
     );
   await say(server, seller, chat, 'Service record\n'.repeat(80));
   await waitForUnreadCount(0);
+  await app.sees(/^Service record/);
+  await app.waitUntilIdle();
   await app.mouse.move(200, 400);
   await app.mouse.wheel(0, -900);
   await app.control('Go to the latest message').waitFor();

@@ -49,8 +49,7 @@ test('a fifth ad gets a toast, and the list stays at four, after a restart too',
   expect(await getCompareCheckbox(page, 2020).isChecked()).toBe(false);
 
   await page.push('Compare');
-  await page.waitForFunction(() => localStorage['sikka.compare'].includes('2019,'));
-  await page.reload();
+  await page.restart();
   await page.sees('4 of 4 cars');
   await row(page, 'Year, differs 2016 2017 2018 2019, best').waitFor();
 });
@@ -78,8 +77,7 @@ test('the grid marks differences and best values, hides the rest, and empties', 
 test('a plate among cars offers a new comparison', async () => {
   const plate = await publishPlate(seller, { number: '777' });
   const page = await ticking('Camry', [2016, 2017]);
-  await page.waitForFunction(() => localStorage['sikka.compare']?.includes('2017,'));
-  await page.goto(`/ad/${plate.id}`);
+  await page.restart(`/ad/${plate.id}`);
 
   await page.push('Add to compare');
   await page.push('Cancel');

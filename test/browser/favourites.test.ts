@@ -50,11 +50,12 @@ test('a heart answers before the server does, and quick taps end as the last one
   const app = await open(`/ad/${ad.id}`, { user: buyer });
   const heart = heartOn(app, 'Dubai A 11');
   const held = [];
+  await app.disableIdleWait();
   await app.route(`**/favourites/${ad.id}`, route => held.push(route));
 
   for (const expected of [true, false, true, false]) {
     await heart.click();
-    expect(await heart.isChecked()).toBe(expected);
+    await waitUntil(async () => expect(await heart.isChecked()).toBe(expected));
   }
   await waitUntil(() => held[0].continue());
   await waitUntil(() => expect(held).toHaveLength(2));
@@ -102,15 +103,12 @@ test('recently viewed ads outlast a restart, take new prices, and drop out when 
     await app.push(`${title}, AED 75,000`, 'link');
     await app.push('Back');
   }
-  await waitUntil(async () => {
-    const saved = await app.evaluate(() => globalThis.localStorage.getItem('sikka.recentAds'));
-    expect(saved).toContain(goes.id);
-  });
+  await app.waitUntilIdle();
   await seller.call(adEndpoints.update, { id: stays.id, priceAed: 70_000 });
   await seller.call(adEndpoints.sold, stays);
   await seller.call(adEndpoints.remove, goes);
 
-  await app.reload();
+  await app.restart();
   await app.sees('AED 70,000');
   await app.sees('Sold');
   await app.stopsSeeing('2019 Ford Focus');

@@ -52,7 +52,7 @@ test('a guest finds a car with filters, opens it and looks through its photos', 
   await app.sees('Show results (2)');
   await tick(app, 'GCC');
   await expectCount(app, 'American', 1);
-  expect(await app.field('Price to').inputValue()).toBe('120,000');
+  await app.expectValue('Price to', '120,000');
 
   await app.push('Show results (1)');
   await expectRemovable(app, ['Toyota', 'Prado', 'Up to AED 120,000', 'GCC']);
@@ -89,7 +89,7 @@ test('a range that runs backwards is explained, and Reset clears it', async () =
 
   await app.field('Price from').press('End');
   await app.field('Price from').press('Backspace');
-  expect(await app.field('Price from').inputValue()).toBe('10000');
+  await app.expectValue('Price from', '10000');
   await app.sees('Show results (0)');
   await app.push('Reset');
   await app.sees('Show results (5)');
@@ -107,7 +107,7 @@ test.each([
   await app.mouse.move(app.viewportSize().width / 2, y, { steps: 4 });
   await app.mouse.up();
   await app.sees(button);
-  expect(await app.field(bound).inputValue()).toBe('100,000');
+  await app.expectValue(bound, '100,000');
 });
 
 test('three digits and one emirate list only the matching plates', async () => {
@@ -165,6 +165,7 @@ test('counts stay while new ones load, and go if those fail', async () => {
   const app = await open('/filters');
   await app.sees('Show results (5)');
   const held = [];
+  await app.disableIdleWait();
   await app.route(/\/cars\/counts/, route => held.push(route), { times: 1 });
   await tick(app, 'Nissan');
   await waitUntil(() => expect(held).toHaveLength(1));

@@ -5,9 +5,12 @@ import { publishCar, publishPlate } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { startChat } from '../support/chat';
 import { serverForFile } from '../support/server';
+import { waitUntil } from '../support/waitUntil';
 
 const server = await serverForFile();
 const { open } = await browserForFile(server);
+// A context cannot uninstall its clock, and the other tests would reuse that context.
+const fakeClockBrowser = await browserForFile(server);
 const seller = server.member();
 const car = await publishCar(seller);
 
@@ -28,8 +31,6 @@ test("returning to the Profile tab shows the user's new rating", async () => {
   const buyer = server.member();
   await startChat(server, buyer, car);
   const app = await open('/profile', { user: seller });
-  await app.control('Edit profile').waitFor();
-  await app.waitUntilIdle();
   await app.push('Catalogue', 'tab');
   await buyer.call(reviewEndpoints.create, { id: seller.id, stars: 4, text: '' });
   await app.push('Profile', 'tab');
@@ -39,13 +40,16 @@ test("returning to the Profile tab shows the user's new rating", async () => {
 test("My ads' totals change while the screen stays open", async () => {
   const owner = server.member();
   const { id } = await publishPlate(owner);
-  const app = await open('/api/health', { user: owner });
+  const app = await fakeClockBrowser.createPage({ user: owner });
+  await app.disableIdleWait();
   await app.clock.install();
-  await app.goto('/my-ads', { waitUntil: 'networkidle' });
+  await app.goto('/my-ads');
   await app.getByLabel('Favourites: 0').first().waitFor();
   await server.member().call(favouriteEndpoints.add, { adId: id });
-  await app.clock.fastForward('00:16');
-  await app.getByLabel('Favourites: 1').first().waitFor();
+  await waitUntil(async () => {
+    await app.clock.fastForward('00:16');
+    expect(await app.getByLabel('Favourites: 1').first().isVisible()).toBe(true);
+  });
 });
 
 test('signing out clears what was typed and chosen in the mounted tabs', async () => {
@@ -61,7 +65,7 @@ test('signing out clears what was typed and chosen in the mounted tabs', async (
   await app.control('Sign in').waitFor();
 
   await app.push('Catalogue', 'tab');
-  expect(await app.getByRole('textbox').inputValue()).toBe('');
+  await app.expectValue('Search makes and models', '');
   await app.push('Home', 'tab');
   expect(await app.control('Cars', 'tab').getAttribute('aria-selected')).toBe('true');
 });

@@ -22,12 +22,6 @@ const expectInAccount = (user, makes) =>
     expect(items.flatMap(item => item.search.filters.makes)).toEqual(makes);
   });
 
-const untilForgotten = (app, make) =>
-  app.waitForFunction(
-    name => !globalThis.localStorage.getItem('sikka.recentSearches').includes(name),
-    make,
-  );
-
 test("a guest's searches outlive a restart, join the account, and leave with it", async () => {
   const user = await memberWhoSought('Lexus', 'Audi');
   const app = await open();
@@ -37,11 +31,10 @@ test("a guest's searches outlive a restart, join the account, and leave with it"
   }
   await app.push('Search');
   await app.push('Remove Audi');
-  await untilForgotten(app, 'Audi');
-  await app.reload();
+  await app.restart();
   await expectRemovable(app, ['BMW', 'Kia']);
 
-  await app.goto('/profile');
+  await app.restart('/profile');
   await app.push('Sign in');
   await app.field('E-mail address').fill(user.email);
   await app.push('Send code');
@@ -53,8 +46,7 @@ test("a guest's searches outlive a restart, join the account, and leave with it"
   await app.push('Sign out');
   await app.sees('Sign out of Sikka?');
   await app.push('Sign out');
-  await untilForgotten(app, 'BMW');
-  await app.goto('/search');
+  await app.restart('/search');
   await app.sees('Search in your own words');
   await expectRemovable(app, []);
   await expectInAccount(user, ['BMW', 'Kia', 'Audi', 'Lexus']);

@@ -57,7 +57,7 @@ test('closing the photo viewer returns to the photo that it showed', async () =>
   await app.sees('Photo 2 of 3');
   await app.push('Close');
   await app.sees('2/3');
-  expect((await app.control('Photo 2 of 3').boundingBox()).x).toBe(0);
+  await waitUntil(async () => expect((await app.control('Photo 2 of 3').boundingBox()).x).toBe(0));
 });
 
 test("a toast covers neither the screen's title nor its footer", async () => {

@@ -25,7 +25,7 @@ test('a new user reads the terms without losing what they typed', async () => {
   await app.push('Terms', 'link');
   await app.sees('What Sikka does');
   await app.push('Back');
-  expect(await app.field('Your name').inputValue()).toBe('Noor Ali');
+  await app.expectValue('Your name', 'Noor Ali');
 });
 
 test('deleting an account says what stays, asks first, and signs out', async () => {
@@ -41,6 +41,7 @@ test('deleting an account says what stays, asks first, and signs out', async () 
   await app.push('Delete for good');
   await app.sees('Your account has been deleted');
   await app.sees('Welcome to Sikka');
+  await server.jobs.runAll();
   expect(server.users.find(user.id)).toBeUndefined();
   expect(await app.evaluate(() => globalThis.localStorage.getItem('sikka.keychain'))).toBeNull();
 });

@@ -39,7 +39,7 @@ test('a report is carried through hide and restore', async () => {
   await desk.push('Scam');
   await desk.push('Hide ad');
   await desk.sees('Hidden · Maryam Saleh');
-  await buyers.reload();
+  await buyers.restart();
   await buyers.sees('This ad is no longer available');
 
   await desk.push('Open the ad', 'link');
@@ -54,7 +54,7 @@ test('a report is carried through hide and restore', async () => {
   await desk.field('Reason').fill('Ownership shown');
   await desk.push('Restore ad');
   await desk.sees('Restored · Maryam Saleh');
-  await buyers.reload();
+  await buyers.restart();
   await buyers.sees('Pay at the transfer');
 });
 

@@ -1,5 +1,6 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { favouriteEndpoints } from '@sikka/contract/favourites';
+import { dubaiDay, HOUR, startOfDubaiDay } from '@sikka/contract/time';
 import { aPlate, publishCar, publishPlate } from '../support/ads';
 import { browserForFile } from '../support/browser';
 import { serverForFile } from '../support/server';
@@ -61,13 +62,18 @@ test('a search with no match in the current tab offers the tab that has one', as
 });
 
 test('an ad’s chart shows today’s count of the chosen metric', async () => {
+  // Early in a day, midnight cannot fall between the views and the chart.
+  server.travel(startOfDubaiDay(dubaiDay(server.now()) + 1) - server.now() + HOUR);
   const ad = await publishCar(user);
   const buyer = server.member();
   for (const viewer of [buyer, server.guest]) await viewer.call(adEndpoints.get, { id: ad.id });
   await buyer.call(favouriteEndpoints.add, { adId: ad.id });
   await server.jobs.runAll();
   const app = await open('/my-ads', { user });
-  const getChartValue = name => app.control(name, 'slider').getAttribute('aria-valuetext');
+  async function getChartValue(name) {
+    await app.waitUntilIdle();
+    return app.control(name, 'slider').getAttribute('aria-valuetext');
+  }
   await app.push('Statistics: 2019 Toyota Camry');
   expect(await getChartValue('Views by day')).toBe('Today: 2');
   await app.push('Favourites', 'tab');
@@ -82,9 +88,9 @@ test('a draft that was left resumes from the Sell tab after a restart', async ()
   await app.push('Back');
   await app.control('Dubai 33').waitFor();
 
-  await app.reload();
+  await app.restart();
   await app.push('Dubai 33');
-  expect(await app.field('Number').inputValue()).toBe('33');
+  await app.expectValue('Number', '33');
 });
 
 test('going back from a newly published draft returns to the updated Drafts tab', async () => {

@@ -6,7 +6,7 @@ import { serverForFile } from '../support/server';
 
 const PLAY_STORE_URL = 'https://play.example/sikka';
 const server = await serverForFile({ env: { PLAY_STORE_URL } });
-const { open } = await browserForFile(server);
+const { open, createPage } = await browserForFile(server);
 
 afterEach(() => {
   server.settings.minAppVersion = '0.0.0';
@@ -14,8 +14,8 @@ afterEach(() => {
 
 /** Opens `path` as if the server had renamed the value `known` to `unknown` in its replies. */
 async function openWithUnknownValue(path, user, known, unknown) {
-  const app = await open('/api/health', { user });
-  await app.context().route(/\/api\/(?!media)/, async route => {
+  const app = await createPage({ user });
+  await app.route(/\/api\/(?!media)/, async route => {
     const response = await route.fetch();
     const body = (await response.text()).replaceAll(`"${known}"`, `"${unknown}"`);
     await route.fulfill({ response, body });
@@ -77,7 +77,7 @@ test('a message queued before a required update is sent after it', async () => {
   await app.sees('Update Sikka to continue');
 
   server.settings.minAppVersion = '0.0.0';
-  await app.goto(`/chat/${chat.id}`);
+  await app.restart(`/chat/${chat.id}`);
 
   await app.control('Sent', 'img').waitFor();
 });

@@ -60,5 +60,5 @@ test('every page of the favourites saved on another device is readable offline',
       .control(`Dubai A ${ad.number}, AED 9,000`, 'link')
       .evaluate(card => card.scrollIntoView());
   }
-  expect(await app.control('Dubai A 500, AED 9,000', 'link').isVisible()).toBe(true);
+  await app.control('Dubai A 500, AED 9,000', 'link').waitFor();
 });

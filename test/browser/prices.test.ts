@@ -8,7 +8,7 @@ import { createCarMarket, publishPlates } from '../support/prices';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
-const { open } = await browserForFile(server);
+const { open, createPage } = await browserForFile(server);
 
 /** Opens a car whose plot has one point far from the others. */
 async function openPlot() {
@@ -62,7 +62,7 @@ test('a tap 18 px from a point opens its ad', async () => {
 
 test('a guide that failed to load can be retried', async () => {
   const { addCar } = await createCarMarket(server);
-  const app = await open('/');
+  const app = await createPage();
   await app.route(/price-guide/, route => route.fulfill({ status: 503 }));
   await app.goto(`/ad/${(await addCar()).id}`);
   await app.sees('The price guide could not be loaded.');
@@ -101,7 +101,7 @@ test.each([
   await server.jobs.runAll();
   const app = await open(path);
   const card = app.control(`2019 ${model.makeName} ${model.modelName}, AED 120,000`, 'link');
-  expect(await card.textContent()).toContain('High price');
+  await card.getByText('High price').waitFor();
 });
 
 test('the price step shows the typical range once the mileage is entered', async () => {

@@ -1,5 +1,6 @@
 import { chatEndpoints } from '@sikka/contract/chat';
 import { myAdsEndpoints } from '@sikka/contract/myAds';
+import { BLANK_PATH } from '../../dev/chromium';
 import { photoFile } from '../support/ads';
 import { startBrowser } from '../support/browser';
 import { expectRemovable } from '../support/browsing';
@@ -18,20 +19,23 @@ async function restoreStorage({ phoneState, photoBytes }) {
 
 describe.each(listFixtureVersions())('the saved phone state of release %s', version => {
   let fixture, browser, buyer;
-  beforeEach(async () => {
+  beforeAll(async () => {
     fixture = await openReleaseFixture(version);
     browser = await startBrowser(fixture.server);
     buyer = clientOf(fixture.server.url, fixture.readJson('server.json').users.buyer);
   });
   afterEach(async () => {
+    await browser.closePages();
+    expect(browser.errors.splice(0)).toEqual([]);
+  });
+  afterAll(async () => {
     await browser.stop();
     await fixture.close();
-    expect(browser.errors).toEqual([]);
   });
 
   async function restorePhone() {
-    // A page of the app's origin that does not run the app, which would write its own state.
-    const app = await browser.open('/api/health');
+    // A running app would write its own state.
+    const app = await browser.open(BLANK_PATH);
     const photoBytes = [...(await photoFile()).bytes];
     await app.evaluate(restoreStorage, { phoneState: fixture.readJson('phone.json'), photoBytes });
     return app;
@@ -42,7 +46,6 @@ describe.each(listFixtureVersions())('the saved phone state of release %s', vers
     const app = await restorePhone();
     await app.setOffline(true);
     await app.restart(path);
-    // The banner shifts the content down, which cancels a click that is in progress.
     await app.sees("You're offline");
     return app;
   }
@@ -85,7 +88,7 @@ describe.each(listFixtureVersions())('the saved phone state of release %s', vers
     const app = await openAppOffline(`/chat/${(await getCarChat()).id}`);
     await app.sees('Yes, it is');
     await app.sees('I can come at 5');
-    expect(await app.field('Message').inputValue()).toBe('Half a thought');
+    await app.expectValue('Message', 'Half a thought');
   });
 
   test('sends its queued message and photo when it starts online', async () => {

@@ -36,7 +36,10 @@ async function typeWithoutPause(field, text) {
 async function scrollToLastPlate(app) {
   await getCards(app).first().hover();
   const lastCard = app.control(`Dubai A ${plates.at(-1).number}, AED 9,000`, 'link');
-  while (!(await lastCard.isVisible())) await app.mouse.wheel(0, 3000);
+  while (!(await lastCard.isVisible())) {
+    await app.mouse.wheel(0, 10_000);
+    await app.waitUntilIdle();
+  }
   return lastCard;
 }
 
@@ -58,7 +61,7 @@ function recordRequestUrls(app) {
 const countMountedCards = app => app.locator('[role="link"][aria-label*=", AED "]').count();
 
 test('start-up requests the newest cars once', async () => {
-  const app = await browser.open('/api/health');
+  const app = await browser.createPage();
   const urls = recordRequestUrls(app);
   await app.goto('/');
   await getCards(app).first().waitFor();
@@ -71,12 +74,14 @@ test('a recent search on Home requests no makes once they are cached', async () 
   const search = { kind: 'car', filters: { makes: ['Nissan'] } };
   await buyer.call(historyEndpoints.change, { changes: [{ action: 'add', search }] });
   const app = await browser.open('/', { user: buyer });
-  await waitUntilPersisted(app, 'cachedMakes', 'Nissan');
+  await waitUntilPersisted(app, 'cachedPublicData', 'Nissan');
+  await waitUntilPersisted(app, 'makes', 'Nissan');
+  await app.waitUntilIdle();
   const urls = recordRequestUrls(app);
-  await app.reload();
+  await app.restart();
   await app.control('Nissan', 'link').waitFor();
   await app.waitUntilIdle();
-  expect(urls.filter(url => url.endsWith('/catalogue/makes'))).toEqual([]);
+  expect(urls.filter(url => url.includes('/catalogue/makes'))).toEqual([]);
 });
 
 test('opening an ad requests its price guide once', async () => {
@@ -90,6 +95,7 @@ test('opening an ad requests its price guide once', async () => {
 
 test("an ad shows its card's data before the server answers", async () => {
   const app = await browser.open('/results');
+  await app.disableIdleWait();
   await app.route(`**/api/ads/${car.id}`, () => {});
   await app.push('2019 Toyota Camry, AED 75,000', 'link');
   await app.control('2019 Toyota Camry', 'heading').waitFor();
@@ -109,7 +115,8 @@ test('scrolling an ad re-renders none of its facts', async () => {
 });
 
 test("a card shows its photo's tint while the photo loads", async () => {
-  const app = await browser.open('/api/health');
+  const app = await browser.createPage();
+  await app.disableIdleWait();
   await app.route('**/media/**', () => {});
   await app.goto('/results', { waitUntil: 'commit' });
   const [red, green, blue] = Buffer.from(car.cover.tint.slice(1), 'hex');
@@ -172,6 +179,7 @@ test('typing a filter re-renders no chip', async () => {
 
 test('a filter tap re-renders one group of chips', async () => {
   const app = await openFilters();
+  await app.disableIdleWait();
   await app.route('**/counts?*', () => {});
   const selectFuel = () => app.push('Diesel', 'checkbox');
   expect(await countRerendered(app.getByRole('group'), selectFuel)).toBe(1);
@@ -210,6 +218,7 @@ test('a list on an inactive tab mounts fewer rows than two pages', async () => {
 test('scrolling stores only the first five pages of results', async () => {
   const app = await browser.open(linkTo('results', 'plate'));
   await scrollToLastPlate(app);
+  await app.waitUntilIdle();
 
   const stored = await readStorage(app, 'sikka.cachedResults');
   const storedPlates = plates.filter(({ id }) => stored.includes(id));

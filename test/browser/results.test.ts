@@ -76,7 +76,7 @@ test('typed English becomes chips, which can be removed and outlive a reload', a
   await expectListed(app, ['2015 Nissan Patrol']);
   await app.push('Remove Up to AED 80,000');
   await expectListed(app, PATROLS);
-  await app.reload();
+  await app.restart();
   await expectRemovable(app, ['Nissan', 'Patrol', 'GCC']);
   await app.push('Remove Nissan');
   await expectRemovable(app, ['GCC']);
@@ -87,7 +87,7 @@ test('the typed phrase can be corrected from Results', async () => {
   await searchFor(app, 'patrol under 80k');
   await app.sees('patrol under 80k');
   await app.push('Search');
-  expect(await app.field('Search').inputValue()).toBe('patrol under 80k');
+  await app.expectValue('Search', 'patrol under 80k');
   await app.field('Search').fill('patrol under 200k');
   await app.field('Search').press('Enter');
   await expectListed(app, PATROLS);
@@ -178,10 +178,11 @@ test('a malformed link says so and shows all cars', async () => {
 
 test('results that fail to load can be retried', async () => {
   const app = await open('/search');
-  await app.route(/\/api\/cars\?.*Nissan/, route => route.abort(), { times: 1 });
+  await app.route(/\/api\/cars\?.*Nissan/, route => route.abort());
   await app.field('Search').fill('nissan');
   await app.field('Search').press('Enter');
   await app.sees('This could not be loaded');
+  await app.unrouteAll();
   await app.push('Retry');
   await expectListed(app, PATROLS);
 });

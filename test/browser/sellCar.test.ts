@@ -36,7 +36,7 @@ test('a guest goes from the Sell tab through sign-in to a published ad', async (
   await app.push('Continue');
 
   await app.field('Price').fill('٧٥٬٠٠٠');
-  expect(await app.field('Price').inputValue()).toBe('75,000');
+  await app.expectValue('Price', '75,000');
   await app.field('Mileage').fill('120k');
   await app.sees('120,000 km');
   await app.push('Sharjah', 'radio');

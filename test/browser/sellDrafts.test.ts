@@ -1,6 +1,8 @@
 import { adEndpoints } from '@sikka/contract/ads';
+import { HOUR } from '@sikka/contract/time';
 import { publishCar } from '../support/ads';
 import { browserForFile } from '../support/browser';
+import { TIMERS } from '../support/pageTimers';
 import { ACCORD, onlyAd, openAtPriceStep, startAdOffline } from '../support/selling';
 import { serverForFile } from '../support/server';
 
@@ -66,6 +68,8 @@ test('a first save whose reply is lost is shown, and its retry makes no second d
     await route.abort();
   });
   await app.field('VIN').fill(ACCORD);
+  // The decoded VIN schedules another autosave, which would otherwise retry before the seller does.
+  await app.waitUntilIdle({ maxDelayMs: TIMERS.autosave });
   await app.sees('Your changes are not saved');
   await onlyAd(server, user, { vin: ACCORD });
   losing = false;
@@ -78,15 +82,16 @@ test('another seller’s ad cannot be opened for editing', async () => {
   const { id } = await publishCar(server.member());
   const app = await open(`/sell/car/${id}`, { user: server.member() });
   await app.push('Start a new ad');
-  expect(await app.field('VIN').inputValue()).toBe('');
+  await app.expectValue('VIN', '');
 });
 
 test('a double tap on Continue stops at the preview', async () => {
-  const { user, app } = await openAtPriceStep(server, open);
+  const timerDelays = { [TIMERS.doubleTapGuard]: HOUR };
+  const { user, app } = await openAtPriceStep(server, open, { timerDelays });
   await app.field('Price').fill('AED 42000');
   await app.control('Continue').dblclick();
   await app.sees('As buyers see it');
-  await app.push('Save and close');
+  await app.control('Save and close').press('Enter');
   await onlyAd(server, user, { status: 'draft', priceAed: 42_000 });
 });
 
@@ -96,6 +101,6 @@ test("a conflict shows both prices, and the form takes the other device's", asyn
   await app.field('Price').fill('72k');
   await app.sees('AED 70,000');
   await app.push('Keep the other device’s');
-  expect(await app.field('Price').inputValue()).toBe('70000');
-  expect(await app.field('Description').inputValue()).toBe('From the tablet.');
+  await app.expectValue('Price', '70000');
+  await app.expectValue('Description', 'From the tablet.');
 });

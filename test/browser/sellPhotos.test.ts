@@ -73,14 +73,9 @@ test('photos picked offline outlive a restart, and their copies are then cleared
   await app.setOffline(true);
   await app.pick('Choose photos', await photosOfWidths(301, 302));
   await app.sees('Waiting to connect');
-  await app.waitForFunction(
-    () => globalThis.localStorage.getItem('sikka.adEdits').match(/keptId/g)?.length === 2,
-  );
 
-  const address = app.url();
-  await app.goto('about:blank');
+  await app.restart();
   await app.setOffline(false);
-  await app.goto(address);
   await adHas(withWidths(301, 302));
   const copies = async () => (await (await globalThis.caches.open('sikka.kept')).keys()).length;
   await waitUntil(async () => expect(await app.evaluate(copies)).toBe(0));

@@ -20,7 +20,7 @@ test('a plate is drawn as it is typed, resumes as a draft, warns of a twin and p
   await app.getByText('This plate is on another seller’s active ad').waitFor();
 
   await app.waitForURL(/sell\/plate\/./);
-  await app.reload();
+  await app.restart();
   await app.push('Publish');
   await app.sees('This is needed.');
   await app.field('Price').fill('1.2m');

@@ -21,7 +21,7 @@ test('a VIN prefills make, model and year, and all can be edited', async () => {
   const app = await startWith('1hgcm8-2633 a004352', user);
   await app.push('Continue');
   await app.control('Model: Accord').waitFor();
-  expect(await app.field('Year').inputValue()).toBe('2003');
+  await app.expectValue('Year', '2003');
 
   await app.field('Year').fill('2004');
   await app.push('Make: Honda');
@@ -41,7 +41,7 @@ test('a second decode keeps what the seller edited, even after a restart', async
   await app.field('Year').fill('2015');
   await onlyAd(server, user, { year: 2015 });
   await app.waitForURL(/sell\/car\/./);
-  await Promise.all([app.waitForResponse(/\/vin\//), app.reload()]);
+  await app.restart();
 
   await app.sees('Step 2 of 4 · Specs');
   await app.push('Back');
@@ -71,7 +71,7 @@ test('another VIN clears the trim of a saved draft', async () => {
   await app.push('LE Platinum 5.6', 'radio');
   await onlyAd(server, user, { trimName: 'LE Platinum 5.6', engineL: 5.6 });
   await app.waitForURL(/sell\/car\/./);
-  await app.reload();
+  await app.restart();
   await app.control('LE Platinum 5.6', 'radio').waitFor();
 
   await app.push('Back');
@@ -134,7 +134,7 @@ test('a trim fills in power and equipment, and only a correction is stated', asy
   await app.push('Continue');
   await app.push('AMG G 63', 'radio');
   await app.getByPlaceholder('577').waitFor();
-  expect(await app.field('Power').inputValue()).toBe('577');
+  await app.expectValue('Power', '577');
 
   await app.field('Power').fill('700');
   await app.getByRole('button', { name: /^Equipment: \d+ selected/ }).click();
@@ -165,6 +165,6 @@ test('a VIN that lacks only the engine size shows no warning', async () => {
   const app = await startWith(buildVin('MDHBN8AD_NG'), server.member());
   await app.push('Continue');
   await app.control('Model: Sunny').waitFor();
-  expect(await app.field('Engine').inputValue()).toBe('');
+  await app.expectValue('Engine', '');
   expect(await app.getByText('Some specs could not be found').count()).toBe(0);
 });

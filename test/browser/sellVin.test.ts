@@ -60,7 +60,7 @@ test('the scanner passes over other codes, and takes the VIN out of a label', as
   await app.getByText('That code holds no VIN').waitFor();
   await app.evaluate(pointCameraAt, `I${ACCORD},0303,NH578`);
   await app.sees('2003 Honda Accord');
-  expect(await app.field('VIN').inputValue()).toBe(ACCORD);
+  await app.expectValue('VIN', ACCORD);
 });
 
 test('a refused camera falls back to typing', async () => {

@@ -1,5 +1,6 @@
 import { draftCar, publishCar, publishPlate } from '../support/ads';
 import { browserForFile } from '../support/browser';
+import { PERMANENT_BANNERS } from '../support/pageTimers';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
@@ -11,7 +12,7 @@ test.each([
   ['plate', publishPlate],
 ])('Share passes the public link of a %s to the device', async (_kind, publishAd) => {
   const { id } = await publishAd(seller);
-  const app = await open(`/ad/${id}`);
+  const app = await open(`/ad/${id}`, { timerDelays: PERMANENT_BANNERS });
 
   await app.push('Share');
   await app.sees(`${server.url}/a/${id}`);

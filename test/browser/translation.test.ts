@@ -59,6 +59,7 @@ test('a failure leaves the original, and another tap tries again', async () => {
   await page.sees(fixedPrice.ar);
 
   models.reset();
+  await page.disableIdleWait();
   const release = models.hold();
   await page.push('Translate');
   await page.sees('Translating');

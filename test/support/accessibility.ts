@@ -12,17 +12,10 @@ const AXE_OPTIONS = {
 
 export const injectAxe = page => page.addScriptTag({ content: axe.source });
 
-/** A sheet fades in, and axe would measure its contrast at a partial opacity. */
-const waitForSheetAnimation = page =>
-  page.waitForFunction(() =>
-    [...globalThis.document.querySelectorAll('[role=dialog] > *')].every(
-      element => globalThis.getComputedStyle(element).opacity === '1',
-    ),
-  );
-
 /** One entry for each element that breaks a rule of serious or critical impact. */
 export async function findSeriousViolations(page) {
-  await waitForSheetAnimation(page);
+  // A sheet fades in, and axe would measure its contrast at a partial opacity.
+  await page.waitUntilIdle();
   const violations = await page.evaluate(
     async options => (await globalThis.axe.run(options)).violations,
     AXE_OPTIONS,

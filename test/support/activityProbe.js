@@ -1,31 +1,36 @@
 // Runs in the page before the app, and tracks the work that the app has started and not finished.
 
-/** Covers every debounce. Longer timers are polls, pings and timeouts, which are always pending. */
-const MAX_TRACKED_DELAY_MS = 1000;
+/** Shorter than Playwright's timeout, so that the error names the pending tasks. */
+const IDLE_TIMEOUT_MS = 25_000;
 
-const { requestAnimationFrame: requestUntrackedFrame, scheduler, document } = globalThis;
+const { requestAnimationFrame: requestUntrackedFrame, scheduler, document, history } = globalThis;
 const pendingTasks = new Set();
+let startedTaskCount = 0;
 
 /** Returns the function that ends the task. */
-function startTask(description) {
-  const task = { description };
+function startTask(description, delayMs = 0) {
+  const task = { description, delayMs };
   pendingTasks.add(task);
+  startedTaskCount++;
   return () => pendingTasks.delete(task);
 }
 
 function trackUntilEvent(description, target, ...eventTypes) {
   const endTask = startTask(description);
   for (const type of eventTypes) target.addEventListener(type, endTask, { once: true });
+  return endTask;
 }
 
-function trackCallbacks(scheduleName, cancelName) {
+function trackCallbacks(scheduleName, cancelName, { repeats = false } = {}) {
   const { [scheduleName]: schedule, [cancelName]: cancel } = globalThis;
   const endTaskById = new Map();
   globalThis[scheduleName] = (callback, delayMs, ...rest) => {
-    if (delayMs > MAX_TRACKED_DELAY_MS) return schedule(callback, delayMs, ...rest);
-    const endTask = startTask(scheduleName);
+    const isPoll = repeats && delayMs > 0;
+    if (isPoll) return schedule(callback, delayMs, ...rest);
+    // `requestIdleCallback` takes options in place of a delay.
+    const endTask = startTask(scheduleName, Number(delayMs) || 0);
     const runCallback = (...args) => {
-      endTask();
+      if (!repeats) endTask();
       callback(...args);
     };
     const id = schedule(runCallback, delayMs, ...rest);
@@ -38,46 +43,84 @@ function trackCallbacks(scheduleName, cancelName) {
   };
 }
 
-function observeInstances(className, onCreate) {
-  globalThis[className] = class extends globalThis[className] {
-    constructor(...args) {
-      super(...args);
-      onCreate(this);
-    }
+/** Passes the result of each call of a function or a constructor to `onResult`. */
+function observeCalls(owner, name, onResult) {
+  const report = result => {
+    onResult(result);
+    return result;
   };
+  owner[name] = new Proxy(owner[name], {
+    apply: (...args) => report(Reflect.apply(...args)),
+    construct: (...args) => report(Reflect.construct(...args)),
+  });
+}
+
+function trackPromises(owner, ...names) {
+  for (const name of names) {
+    observeCalls(owner, name, promise => {
+      const endTask = startTask(name);
+      promise.then(endTask, endTask);
+    });
+  }
 }
 
 trackCallbacks('setTimeout', 'clearTimeout');
 trackCallbacks('requestAnimationFrame', 'cancelAnimationFrame');
 trackCallbacks('requestIdleCallback', 'cancelIdleCallback');
+// redux-persist writes from an interval.
+trackCallbacks('setInterval', 'clearInterval', { repeats: true });
 
-observeInstances('XMLHttpRequest', request =>
+// The browser's device shrinks and keeps files with these. `about:blank` has no cache storage.
+trackPromises(globalThis, 'fetch', 'createImageBitmap');
+trackPromises(globalThis.Response.prototype, 'blob');
+trackPromises(globalThis.OffscreenCanvas.prototype, 'convertToBlob');
+if (globalThis.isSecureContext) {
+  trackPromises(globalThis.CacheStorage.prototype, 'open');
+  trackPromises(globalThis.Cache.prototype, 'put', 'match', 'delete');
+}
+
+observeCalls(globalThis, 'XMLHttpRequest', request =>
   request.addEventListener('loadstart', () => trackUntilEvent('request', request, 'loadend')),
 );
 
-// The server's first frame is `ready`, on which the app refetches its chats and notifications.
-observeInstances('WebSocket', socket => trackUntilEvent('handshake', socket, 'message', 'close'));
+// The server's first frame is `ready`, on which the app refetches. Offline, no `close` event fires.
+observeCalls(globalThis, 'WebSocket', socket =>
+  observeCalls(socket, 'close', trackUntilEvent('handshake', socket, 'message', 'close')),
+);
 
 // react-native-web sets `src` at once, and renders again when the image is decoded.
-observeInstances('Image', image => {
+observeCalls(globalThis, 'Image', image => {
   const endTask = startTask('image');
   queueMicrotask(() => image.decode().then(endTask, endTask));
 });
 
 // React schedules its renders and effects through a channel.
-observeInstances('MessageChannel', ({ port1, port2 }) => {
-  const postMessage = port2.postMessage.bind(port2);
-  port2.postMessage = message => {
-    trackUntilEvent('render', port1, 'message');
-    postMessage(message);
-  };
-});
+observeCalls(globalThis, 'MessageChannel', ({ port1, port2 }) =>
+  observeCalls(port2, 'postMessage', () => trackUntilEvent('render', port1, 'message')),
+);
 
-/** Returns the tasks that are pending before or after one frame, whose layout can start more. */
-globalThis.listPendingTasks = async () => {
-  await document.fonts.ready;
-  const tasksBeforeFrame = [...pendingTasks];
+// React Navigation goes back in the browser's history after it has closed a screen.
+observeCalls(history, 'go', () => trackUntilEvent('history', globalThis, 'popstate'));
+
+// A smooth scroll fires an event in each frame.
+globalThis.addEventListener('scroll', () => startedTaskCount++, { capture: true });
+
+/** A frame's layout can start more tasks. */
+async function staysIdleForOneFrame() {
+  const countBeforeFrame = startedTaskCount;
   await new Promise(requestUntrackedFrame);
   await scheduler.postTask(() => {});
-  return [...tasksBeforeFrame, ...pendingTasks].map(({ description }) => description);
+  return startedTaskCount === countBeforeFrame && document.fonts.status === 'loaded';
+}
+
+globalThis.waitUntilIdle = async maxDelayMs => {
+  const listTasks = () => [...pendingTasks].filter(({ delayMs }) => delayMs <= maxDelayMs);
+  const timeout = AbortSignal.timeout(IDLE_TIMEOUT_MS);
+  while (!timeout.aborted) {
+    await document.fonts.ready;
+    if (listTasks().length === 0 && (await staysIdleForOneFrame())) return;
+    await scheduler.postTask(() => {}, { delay: 10 });
+  }
+  const descriptions = listTasks().map(({ description }) => description);
+  throw new Error(`The app is not idle after ${IDLE_TIMEOUT_MS} ms. Pending: ${descriptions}`);
 };

@@ -5,8 +5,9 @@ export const linkTo = (screen, kind, filters = {}) =>
   `/${screen}?search=${encodeURIComponent(JSON.stringify({ kind, filters }))}`;
 
 /** The labels of the controls in view, from top to bottom. A list reuses its rows out of order. */
-const labelsOf = (app, role, name) =>
-  app
+async function labelsOf(app, role, name) {
+  await app.waitUntilIdle();
+  return app
     .getByRole(role, { name })
     .filter({ visible: true })
     .evaluateAll(controls =>
@@ -14,6 +15,7 @@ const labelsOf = (app, role, name) =>
         .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
         .map(control => control.ariaLabel),
     );
+}
 
 export const listedTitles = async app =>
   (await labelsOf(app, 'link', /, (AED |.* درهم)/)).map(label => label.split(', ')[0]);

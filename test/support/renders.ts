@@ -4,7 +4,7 @@ const PROBE_PATH = fileURLToPath(new URL('renderProbe.js', import.meta.url));
 
 /** Opens the app with a hook that records React's renders. */
 export async function openWithRenderProbe(browser, path, user) {
-  const app = await browser.open('/api/health', { user });
+  const app = await browser.createPage({ user });
   await app.addInitScript({ path: PROBE_PATH });
   await app.goto(path);
   return app;

@@ -24,6 +24,7 @@ export async function holdNext(page, url) {
   let release;
   const released = new Promise(resolve => (release = resolve));
   let held = false;
+  await page.disableIdleWait();
   await page.route(url, async route => {
     if (!held) {
       held = true;
@@ -34,10 +35,10 @@ export async function holdNext(page, url) {
   return release;
 }
 
-export async function openAtPriceStep(server, open) {
+export async function openAtPriceStep(server, open, options = {}) {
   const user = server.member();
   const { id } = await draftCar(user, { priceAed: null });
-  const app = await open(`/sell/car/${id}`, { user });
+  const app = await open(`/sell/car/${id}`, { ...options, user });
   await app.sees('Step 4 of 4 · Price');
   return { user, app, id };
 }
