@@ -2,7 +2,7 @@ import { alertEndpoints } from '@sikka/contract/alerts';
 import { followEndpoints } from '@sikka/contract/follows';
 import { searchEndpoints } from '@sikka/contract/search';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { startScriptPath } from '../support/builtServer';
+import { shortLivedServerCommand } from '../support/builtServer';
 import { createMixedLoad, prepareMixedLoad } from '../support/mixedLoad';
 import { startServerProcess } from '../support/process';
 import { startTestServer } from '../support/server';
@@ -24,7 +24,7 @@ async function prepareSubscribers(server) {
 
 const serverProcess = await startServerProcess({
   prepare: prepareSubscribers,
-  command: [startScriptPath],
+  command: shortLivedServerCommand,
 });
 const { acknowledged, runDuring } = createMixedLoad(serverProcess);
 let recovered;
@@ -32,7 +32,10 @@ let recovered;
 /** `delayMs` varies the point in the next upload, publish or broadcast at which the kill lands. */
 async function killAfterNextPublish(delayMs) {
   const publishedCount = acknowledged.publishedAdIds.length;
-  await waitUntil(() => expect(acknowledged.publishedAdIds.length).toBeGreaterThan(publishedCount));
+  await waitUntil(() => {
+    expect(acknowledged.publishedAdIds.length).toBeGreaterThan(publishedCount);
+    expect(acknowledged.deletedAdIds).not.toHaveLength(0);
+  });
   await sleep(delayMs);
   await serverProcess.kill('SIGKILL');
 }

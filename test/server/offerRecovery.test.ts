@@ -1,14 +1,14 @@
 import { adEndpoints } from '@sikka/contract/ads';
 import { chatEndpoints } from '@sikka/contract/chat';
 import { offerEndpoints } from '@sikka/contract/proposals';
-import { startScriptPath } from '../support/builtServer';
+import { shortLivedServerCommand } from '../support/builtServer';
 import { startDeal } from '../support/deals';
 import { startServerProcess } from '../support/process';
 import { waitUntil } from '../support/waitUntil';
 
 const KILL_COUNT = 5;
 
-const server = await startServerProcess({ prepare: startDeal, command: [startScriptPath] });
+const server = await startServerProcess({ prepare: startDeal, command: shortLivedServerCommand });
 afterAll(() => server.stop());
 
 const { ad, chat } = server.prepared;
