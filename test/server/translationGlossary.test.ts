@@ -1,4 +1,4 @@
-import { glossary, termScopes } from '../../server/src/language/glossary';
+import { glossary, termRoles, termScopes } from '../../server/src/language/glossary';
 import { testModels } from '../support/models';
 
 const PATROL = [{ name: 'Patrol', nameAr: 'باترول', aliases: ['بترول'] }];
@@ -14,6 +14,10 @@ test('every scope in the glossary is one that translation knows', () => {
   expect(glossary.filter(({ scope }) => scope && !termScopes.includes(scope))).toEqual([]);
 });
 
+test('every role in the glossary is one that translation knows', () => {
+  expect(glossary.filter(({ role }) => role && !termRoles.includes(role))).toEqual([]);
+});
+
 describe('fixed wording', () => {
   test.each([
     ['a prefix and a suffix', 'مكينتها وقيرها شرط', 'Engine and gearbox guaranteed'],
@@ -26,7 +30,7 @@ describe('fixed wording', () => {
     ['a negated claim', 'مب صبغ وكاله', 'Not original paint'],
     ['a qualified denial', 'بدون حوادث قوية', 'No serious accidents'],
     ['a denied list', 'بدون صبغ او حوادث', 'No repainting or accidents'],
-    ['a list of attached denials', 'لارش ولاصدا', 'No respray and no rust'],
+    ['a list of attached denials', 'لارش ولاصدا', 'No respray nor rust'],
     ['an exception to a denial', 'مافيه الا رش', 'It only has respray'],
     ['a denial with the letters of an exception', 'مافيها لا رش', 'No respray'],
     ['a regional negator', 'مهيب مصبوغه', 'Not repainted'],
@@ -45,6 +49,36 @@ describe('fixed wording', () => {
     ['a redundant "thousand"', 'مطلوب 176000 الف', 'Asking price 176,000'],
     ['an amount in words', 'دفعة عشرة الاف', 'Down payment 10,000'],
     ["the ad's own model", 'الباترول وارد امريكا', 'Patrol US import'],
+    ['a model that the ad is not for', 'للبدل مع تاهو', 'For swap with Tahoe'],
+    ['petrol, which is also a nickname of the Patrol,', 'بترول', 'Petrol'],
+    ['a feminine verb that is not listed', 'الطرمبه تنضح', 'Pump leaks'],
+    ['a negator after "and"', 'نظيف ومايرجف', 'Clean and does not vibrate'],
+    ['the short Egyptian circumfix', 'الموتور مبيدخنش', 'Engine does not smoke'],
+    ['a loanword with other vowels', 'الكومبروصر خربان', 'AC compressor out of order'],
+    ['transposed letters', 'الباب مروشش', 'Door resprayed'],
+    ['a spoken preposition', 'طعجه بلباب', 'Dent in the door'],
+    ['a detached preposition', 'طعجه ب الباب', 'Dent in the door'],
+    ['a missing space', 'بدونحوادث', 'No accidents'],
+    ['a feminine dual', 'فيها طعجتين', 'Has two dents'],
+    ['everyday words between terms', 'رش في الباب فقط', 'Respray in door only'],
+    ['a homograph beside a term', 'لعب بالدركسون', 'Play on steering'],
+    ['a denial over "and"', 'بدون حوادث وصبغ', 'No accidents or repainting'],
+    [
+      'an admission after a denial',
+      'بدون حوادث وصبغ بالباب',
+      'No accidents, and repainting in the door',
+    ],
+    ['غير as an exception', 'مافيها رش غير الكبوت', 'No respray except bonnet'],
+    ['a double negation', 'لاتخلو من الخدوش', 'Has some scratches'],
+    ['a denied subject', 'مافيه شي خربان', 'Nothing is out of order'],
+    ['damage before its part', 'رش رفرف يمين', 'Respray on right fender'],
+    [
+      'damage before a new subject',
+      'فيها رش المكينه والقير شرط',
+      'Has respray, engine and gearbox guaranteed',
+    ],
+    ['parts before their verbs', 'الكبوت مرشوش الباب مغير', 'Bonnet resprayed, door replaced'],
+    ['parts after their verbs', 'مغير صدام مرشوش رفرف', 'Replaced bumper, resprayed fender'],
   ])('%s in Arabic needs no model', async (_, source, expected) => {
     expect(await translate(source)).toEqual({ text: expected });
   });
@@ -53,6 +87,8 @@ describe('fixed wording', () => {
     ['0% DP. 1,450 pm', '0% دفعة أولى. 1,450 شهريا'],
     ['VIN JTDBR32AC50000001', 'رقم الهيكل JTDBR32AC50000001'],
     ['No Repaint Minor Accident Leather Seats', 'بدون إعادة طلاء، حادث بسيط، مقاعد جلد'],
+    ['Deep scratches', 'خدوش عميقة'],
+    ['Water pump replaced', 'مضخة الماء مستبدلة'],
   ])('the English shorthand "%s" needs no model', async (source, expected) => {
     expect(await translate(source, 'ar')).toEqual({ text: expected });
   });
@@ -76,7 +112,10 @@ describe("the model's input", () => {
     ['a word for mileage needs a figure', 'ماشي', 'ماشي'],
     ['ولا in a question is "or"', 'اليوم ولا باجر؟', 'اليوم أو غدا؟'],
     ['"first" is not "or not"', 'أولا', 'أولا'],
-    ['petrol is not a Patrol', 'بترول', 'بنزين'],
+    ['ما after a part is لا', 'القزاز ما يلمع', 'glass لا يلمع'],
+    ['a homograph with no term near it is prose', 'سمعت قصة غريبة', 'سمعت قصة غريبة'],
+    ['two words are not joined into a car name', 'ما كان يرسم', 'ما كان يرسم'],
+    ['a real word is not corrected to a term', 'توضيح المشروع', 'توضيح المشروع'],
   ])('%s', async (_, source, expected) => {
     await translate(source);
     expect(models.batches[0].sentences).toEqual([expected]);
@@ -90,11 +129,15 @@ describe("the model's input", () => {
 describe("the check of the model's output", () => {
   test.each([
     ['loses a negation', 'ما سافرت فيها', 'I travelled in it'],
-    ['loses an attached negation', 'ماسافرت فيها', 'I travelled in it'],
-    ['loses a negation attached to a noun', 'لاضجيج', 'Noise'],
+    ['loses an attached negation', 'ماتنزهت فيها', 'I toured in it'],
+    ['loses a negation attached to a noun', 'لاصخب', 'Clamour'],
     ['loses a negation that starts like a name', 'ماهربت منها', 'I fled from it'],
-    ['loses an Egyptian negation', 'مسافرتش فيها', 'I travelled in it'],
-    ['loses one of two negations', 'لم أسافر لأني لا أقود', 'I did not travel as I drive'],
+    ['loses an Egyptian negation', 'متنزهتش فيها', 'I toured in it'],
+    [
+      'moves a negation across a term',
+      'نمسح القزاز ولم نجففه',
+      'We do not wipe glass and dried it',
+    ],
     ['adds a negation', 'سافرت فيها', "I didn't travel in it"],
     ['loses a number', 'سافرت فيها 3 مرات', 'I travelled in it at times'],
     ['changes a number', 'سافرت فيها 3 مرات', 'I travelled in it 30 times'],
@@ -111,12 +154,24 @@ describe("the check of the model's output", () => {
   test.each([
     ['a kept negation', 'ما سافرت فيها', 'I never travelled in it'],
     ['"or" for a repeated negation', 'لا أدخن ولا أسرع', 'I do not smoke or speed'],
-    ['a blessing with ما', 'جميلة ما شاء الله', 'Beautiful'],
+    ['"still" with ما', 'ما زالت تعجبني', 'I still like it'],
     ['a noun that starts with ما', 'أنا مالكها', 'I own it'],
     ['a number in words', 'سافرت فيها 3 مرات', 'I travelled in it three times'],
   ])('%s passes', async (_, source, output) => {
     models.answer = () => output;
     expect(await translate(source)).toEqual({ text: output });
+  });
+
+  test('a lost negation is not offset by one that is added later', async () => {
+    models.answer = sentence =>
+      sentence.includes('أسافر') ? 'I travelled' : 'I do not never drive';
+    const { parts } = await translate('لم أسافر لأني لا أقود');
+    expect(parts).toEqual([{ text: 'لم أسافر لأني لا أقود', isTranslated: false }]);
+  });
+
+  test('terms that the model swaps keep their order', async () => {
+    models.answer = sentence => (sentence === 'يقابله' ? 'opposite' : 'door opposite dent');
+    expect(await translate('طعجه يقابله الباب')).toEqual({ text: 'Dent opposite door' });
   });
 
   test('an admission is translated although the rest of its run-on fails', async () => {

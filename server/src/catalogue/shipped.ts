@@ -1,3 +1,4 @@
+import type { Named } from '@sikka/contract/catalogue';
 import { hash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import Papa from 'papaparse';
@@ -15,6 +16,24 @@ const rowsOf = <Row>(csv: string) =>
     skipEmptyLines: true,
     transform: cell => cell || null,
   }).data;
+
+interface NameRow {
+  make: string;
+  model?: string;
+  variant?: string;
+  nameAr: string | null;
+  aliases: string | null;
+}
+
+/** Every make, model and variant of this release. */
+export const listShippedNames = (): Named[] =>
+  ['makes.csv', 'models.csv', 'variants.csv']
+    .flatMap(file => rowsOf<NameRow>(read(file)))
+    .map(({ make, model, variant, nameAr, aliases }) => ({
+      name: variant ?? model ?? make,
+      nameAr,
+      aliases: aliases?.split('|') ?? [],
+    }));
 
 /** Brings the tables up to the files of this release, and leaves what an operator imported. */
 export function loadShippedCatalogue(db: Db) {

@@ -6,25 +6,39 @@ import { shippedPath } from '../shippedPath';
 const GLOSSARY_DIRECTORY = shippedPath('data/glossary');
 
 export const termScopes = [
+  'afterDamage',
   'afterNoun',
   'afterAmount',
+  'afterFigure',
   'beforeFigure',
   'beforeDamage',
+  'beforeNoun',
   'beforeStatement',
   'atEnd',
   'car',
+  'nearTerm',
 ] as const;
 
-type TermRole =
-  | 'statement'
-  | 'predicate'
-  | 'opener'
-  | 'noun'
-  | 'head'
-  | 'damage'
-  | 'modifier'
-  | 'word'
-  | 'literal';
+export const termRoles = [
+  'statement',
+  'predicate',
+  'opener',
+  'verb',
+  'noun',
+  'part',
+  'panel',
+  'head',
+  'damage',
+  'modifier',
+  'adverb',
+  'name',
+  'word',
+  'negator',
+  'gloss',
+  'loanword',
+  'keyword',
+  'literal',
+] as const;
 
 /** A row of the glossary. A file has only the columns that it needs; docs/catalogue.md lists them. */
 export interface Term {
@@ -39,16 +53,26 @@ export interface Term {
   /** Where translation applies the term. */
   scope?: (typeof termScopes)[number];
   /** How translation fits the term into its clause. */
-  role?: TermRole;
+  role?: (typeof termRoles)[number];
   /** The plain words that the translation model is given instead. */
   standard?: string;
   /** What replaces `standard`, or else `en`, when the term follows a negation. */
   negated?: string;
 }
 
-function readTerms(fileName: string): Term[] {
+type Row = Omit<Term, 'spellings'> & { spellings?: string; homographs?: string };
+
+/** A homograph has an everyday meaning too, so it is a term only beside another. */
+function toTerms({ spellings, homographs, ...row }: Row): Term[] {
+  const term = { ...row, spellings: spellings?.split('|') ?? [] };
+  return homographs
+    ? [term, { ...row, scope: 'nearTerm', spellings: homographs.split('|') }]
+    : [term];
+}
+
+function readTerms(fileName: string) {
   const csv = readFileSync(join(GLOSSARY_DIRECTORY, fileName), 'utf8');
-  const { data, errors } = Papa.parse<Omit<Term, 'spellings'> & { spellings?: string }>(csv, {
+  const { data, errors } = Papa.parse<Row>(csv, {
     header: true,
     delimiter: ',',
     skipEmptyLines: true,
@@ -57,7 +81,7 @@ function readTerms(fileName: string): Term[] {
   const [error] = errors;
   if (error)
     throw new Error(`Invalid glossary file ${fileName}, row ${error.row}: ${error.message}`);
-  return data.map(row => ({ ...row, spellings: row.spellings?.split('|') ?? [] }));
+  return data.flatMap(toTerms);
 }
 
 /** The trade terms that search, stock import and translation share. */

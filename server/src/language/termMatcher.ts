@@ -19,7 +19,7 @@ interface Form {
 }
 
 /** The forms that `word` may be an inflection of, least altered first. */
-function listForms(word: string) {
+export function listForms(word: string) {
   const forms: Form[] = [];
   for (const stem of [word, ...stripPrefixes(word)]) {
     const prefix = word.slice(0, word.length - stem.length);

@@ -5,7 +5,7 @@ import type { TextLanguage } from '@sikka/contract/textLanguage';
 const EMAIL = /[\w.+-]+@\w+(?:[.-]\w+)+/;
 const PHONE = /(?:\+|\b0)\d(?:[ -]?\d){7,13}/;
 /** One or two digits stay in the sentence, where the words around them have to agree with them. */
-const FIGURE = /\d{1,2}(?:\s\d{3})+\b|\d+(?:[,./:-]\d+)+[a-zA-Z]*|\d{3,}[a-zA-Z\d]*/;
+const FIGURE = /\d{1,2}(?:\s\d{3})+\b|\d+(?:[,./:-]\d+)+[a-zA-Z\d]*|\d{3,}[a-zA-Z\d]*/;
 const CODE = /\b(?:[a-zA-Z]+-?\d|\d+(?!(?:st|nd|rd|th|am|pm)\b)[a-zA-Z])[a-zA-Z\d]*|\bAED\b/;
 const LATIN_WORD = /\d*[a-zA-ZÀ-ž][\wÀ-ž]*(?:[-'.]\w+)*/;
 

@@ -33,3 +33,13 @@ export const isFaithful = (source: string, translation: string) =>
   listUnmatchedFigures(source, translation).length === 0 &&
   listUnmatchedFigures(translation, source).length === 0 &&
   hasSameNegations(source, translation);
+
+/** Whether as many negations precede `marker` in both texts, so that none moved across its term. */
+export const keepsNegationScope = (source: string, translation: string, marker: string) =>
+  hasSameNegations(source.split(marker)[0] ?? '', translation.split(marker)[0] ?? '');
+
+/** Whether `text` has `markers` in the given order. In another order, a fault may change parts. */
+export function isInOrder(text: string, markers: string[]) {
+  const indexes = markers.map(marker => text.indexOf(marker));
+  return indexes.every((index, position) => index >= (indexes[position - 1] ?? 0));
+}

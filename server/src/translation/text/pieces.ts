@@ -5,7 +5,7 @@ const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
 
 /** Line breaks, bullets, emoji and rules, which a model drops. Links are no sentence either. */
 const LAYOUT =
-  /((?:https?:\/\/|www\.)\S+|[\n|•●▪■★\p{Extended_Pictographic}\p{RI}\p{EMod}\uFE0F]+|(?<!\S)[-–—*]+(?= \D)|[-=_*]{3,})/u;
+  /((?:https?:\/\/|www\.)\S+|[\n|•●▪■★\p{Extended_Pictographic}\p{RI}\p{EMod}\uFE0F]+|(?<!\S)[-–—*]+(?= \D)|[-=_*~━─═]{3,}|\/{2,})/u;
 /** Four words in a row are a clause of their own. Fewer are names, or borrowed terms. */
 const ENGLISH_CLAUSE = /(\b[a-z']+(?:,? [a-z']+){3,}\b[.!?]?)/i;
 const OTHER_SCRIPT = /(?!\p{sc=Latin})\p{L}/u;
@@ -15,6 +15,8 @@ const OTHER_SCRIPT = /(?!\p{sc=Latin})\p{L}/u;
  */
 const STRETCH =
   /.{1,120}$|.{20,120}(?:[,،;؛](?!\d)|[，、])|.{1,200}(?:$|(?<=\S{5})(?=\s\D))|.{1,200}(?=\s\D)|.{1,200}/gsu;
+/** Arabic is cut into clauses later, by its terms, which a cut here could split. */
+const ARABIC_STRETCH = /.{1,1000}(?:$|(?<=\S{5})(?=\s\D))|.{1,1000}/gsu;
 
 const hasSmallWord = (words: string) => /(^| )[a-z]/.test(words);
 
@@ -42,6 +44,9 @@ export const piecesOf = (whole: string) =>
     if (at % 2 === 1) return [{ text: part }];
     return [...sentences.segment(part)]
       .flatMap(({ segment }) => byLanguage(segment))
-      .flatMap(sentence => sentence.match(STRETCH) ?? [])
+      .flatMap(
+        sentence =>
+          sentence.match(languageOfPiece(sentence) === 'ar' ? ARABIC_STRETCH : STRETCH) ?? [],
+      )
       .map(text => ({ text, language: languageOfPiece(text) }));
   });

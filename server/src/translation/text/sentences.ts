@@ -1,10 +1,19 @@
 import type { Named } from '@sikka/contract/catalogue';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
+import { setImmediate } from 'node:timers/promises';
 import type { Direction, Models } from '../translator';
 import { capitalize } from './casing';
-import { readClauseSource, splitClauses } from './clauses';
+import { readSource, splitClauses } from './clauses';
 import { factPattern } from './facts';
-import { countNegations } from './negations';
+import { glossProse } from './glosses';
+import { loadLexicon } from './lexicon';
+import { normalizeArabic } from './normalizeArabic';
+import {
+  extendDenials,
+  linkDamageToParts,
+  mergeEnglishAdjectives,
+  mergeNounPhrases,
+} from './phrases';
 import { splitSpans } from './spans';
 import { createTokenizer } from './tokens';
 import { translateSpans } from './translateSpans';
@@ -16,28 +25,10 @@ export interface TranslatedClause {
   translation?: string;
 }
 
-/** In a Gulf question, ولا means "or" unless it continues a negation. */
-const normalizeAlternatives = (question: string) =>
-  question.replace(/(?<= )ولا(?= (?!لا))/g, (word, index: number) =>
-    countNegations(question.slice(0, index)).min > 0 ? word : 'أو',
-  );
-
-/** م for ما before a verb. After a figure, it means "p.m." or "AD". */
-const ABBREVIATED_NEGATION = /(?<=^|[ء-ي] )م(?= [يت])/g;
-
-function normalizeArabic(sentence: string) {
-  const plain = sentence
-    .replaceAll('ـ', '')
-    .replace(/([ء-ي])\1{2,}/g, '$1')
-    .replace(/(?<=\d)[٬،](?=\d{3}(?!\d))/g, ',')
-    .replace(/(?<=[ء-ي])(?=\d)|(?<=\d)(?=[ء-ي])/g, ' ')
-    .replace(ABBREVIATED_NEGATION, 'ما')
-    .replaceAll('٫', '.');
-  return /[?؟]$/.test(plain) ? normalizeAlternatives(plain) : plain;
-}
-
 const localizePunctuation = (text: string, to: TextLanguage) =>
   text
+    // An opener such as "its faults:" has a colon of its own.
+    .replace(/: *:/g, ':')
     .replace(/ *[,،](?= |$)/g, to === 'ar' ? '،' : ',')
     .replace(/ *[?؟]/g, to === 'ar' ? '؟' : '?');
 
@@ -48,26 +39,56 @@ const restoreEnding = (translation: string, source: string) =>
     : translation.replace(/[.。।,،]+$/, '') +
       (source.match(/[.。।!?؟]$/)?.[0].replace(/[。।]/, '.') ?? '');
 
+/** Cuts each sentence into clauses, and each clause into what the model must and must not change. */
+async function prepareClauses(sentences: string[], direction: Direction, names: Named[]) {
+  const lexicon = await loadLexicon(direction.from);
+  const tokenize = createTokenizer(lexicon, direction, names);
+  const facts = factPattern(direction.from, names);
+
+  const prepareArabic = (sentence: string) =>
+    splitClauses(extendDenials(mergeNounPhrases(tokenize(normalizeArabic(sentence, lexicon))))).map(
+      clause => ({
+        ...clause,
+        spans: splitSpans(glossProse(linkDamageToParts(clause.tokens), lexicon), facts),
+      }),
+    );
+  const prepareOther = (sentence: string) =>
+    splitClauses(mergeEnglishAdjectives(tokenize(sentence))).map(clause => ({
+      ...clause,
+      spans: splitSpans(clause.tokens, facts),
+    }));
+
+  const clausesBySentence = [];
+  for (const sentence of sentences) {
+    // A long ad would otherwise block other requests.
+    await setImmediate();
+    clausesBySentence.push((direction.from === 'ar' ? prepareArabic : prepareOther)(sentence));
+  }
+  return clausesBySentence;
+}
+
 async function translateDirectly(
   models: Models,
   sentences: string[],
   direction: Direction,
   names: Named[],
 ) {
-  const tokenize = createTokenizer(direction, names);
-  const facts = factPattern(direction.from, names);
-  const clausesBySentence = sentences.map(text => splitClauses(tokenize(normalizeArabic(text))));
+  const clausesBySentence = await prepareClauses(sentences, direction, names);
   const allClauses = clausesBySentence.flat();
-  const spans = allClauses.map(({ tokens }) => splitSpans(tokens, facts));
+  const spans = allClauses.map(clause => clause.spans);
   const outputs = await translateSpans(models, spans, direction);
 
   return clausesBySentence.map(clauses =>
     clauses.map((clause, index): TranslatedClause => {
-      const source = readClauseSource(clause);
+      const source = readSource(clause.tokens);
       const comma = clause.separator.replace(/^[\s,،;؛]+$/, source ? ', ' : ',');
       const separator = localizePunctuation(comma, direction.to);
-      const output = outputs[allClauses.indexOf(clause)];
-      if (output === undefined) return { separator, source };
+      const position = allClauses.indexOf(clause);
+      const output = outputs[position];
+      if (output === undefined) {
+        const followsTranslation = outputs[position - 1] !== undefined;
+        return { separator: followsTranslation ? separator : clause.separator, source };
+      }
       const text = localizePunctuation(restoreEnding(output, source), direction.to);
       return { separator, source, translation: index === 0 ? capitalize(text) : text };
     }),

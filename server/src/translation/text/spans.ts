@@ -1,6 +1,6 @@
 import type { TextLanguage } from '@sikka/contract/textLanguage';
 import { escapeRegExp, shownIn } from './facts';
-import { isFaithful } from './fidelity';
+import { isFaithful, isInOrder, keepsNegationScope } from './fidelity';
 import type { Token } from './tokens';
 
 /** A run of a clause: prose for the model, a fact to copy, or terms in their fixed wording. */
@@ -48,7 +48,8 @@ export function maskSpans(spans: Span[], inlineTerms: boolean) {
     ...span,
     marker: span.kind === 'prose' || YEAR.test(span.text) ? span.text : String(311 + 6 * index),
   }));
-  const inlined = marked.filter(({ kind }) => inlineTerms && kind === 'term');
+  const terms = marked.filter(({ kind }) => kind === 'term');
+  const inlined = inlineTerms ? terms : [];
   const masked = marked.map(({ marker }) => marker).join('');
 
   const maskInlinedTerms = (output: string) =>
@@ -63,10 +64,21 @@ export function maskSpans(spans: Span[], inlineTerms: boolean) {
   return {
     input: marked.map(span => (inlined.includes(span) ? span.text : span.marker)).join(''),
 
-    /** Undefined if the model lost or added a term, a number or a negation. */
+    /** Undefined if the model lost, added or moved a term or a negation, or changed a number. */
     restore(output: string, language: TextLanguage) {
       const maskedOutput = maskInlinedTerms(output);
       if (!isFaithful(masked, maskedOutput)) return undefined;
+      const isScopeKept = terms.every(({ marker }) =>
+        keepsNegationScope(masked, maskedOutput, marker),
+      );
+      if (
+        !isScopeKept ||
+        !isInOrder(
+          maskedOutput,
+          inlined.map(({ marker }) => marker),
+        )
+      )
+        return undefined;
       return maskedOutput.replace(MARKER, marker =>
         shownIn(language, marked.find(span => span.marker === marker)?.text ?? marker),
       );

@@ -1,107 +1,126 @@
 import type { Named } from '@sikka/contract/catalogue';
 import { foldName } from '@sikka/contract/text';
-import { textLanguages, type TextLanguage } from '@sikka/contract/textLanguage';
-import { languageOfSentence } from '@sikka/contract/translation';
 import { amountAt } from '../../language/amounts';
-import { termScopes, type Term } from '../../language/glossary';
-import { createTermMatcher } from '../../language/termMatcher';
-import type { Word } from '../../language/words';
-import { foldDialect, isNoun, isStatement, listTermsIn } from './terms';
+import type { Term } from '../../language/glossary';
+import { createNameMatcher, type Lexicon, type Matcher } from './lexicon';
+import { isDescriptive, isNoun, isStatement } from './terms';
 
-type Matcher = ReturnType<typeof createTermMatcher<Term>>;
 export type TermMatch = NonNullable<ReturnType<Matcher>>;
+export type SourceWord = ReturnType<Lexicon['readWords']>[number];
 
 /** What precedes the words that are being matched. */
 interface Preceding {
   text: string;
   role?: Term['role'];
+  /** Whether one of the last two tokens is a term. */
+  hasTerm: boolean;
 }
 
-const MAX_TERM_WORDS = 7;
-/** Nicknames of a car that are likelier to mean petrol or cruise control. */
-const AMBIGUOUS_NICKNAMES = ['بترول', 'كروز'];
+const MAX_TERM_WORDS = 8;
+const CAR_SCOPES: Term['scope'][] = ['car', 'nearTerm'];
 const ENDS_WITH_AMOUNT = /(?:\d{3}|\dk)$/i;
 const ENDS_WITH_TIME_OR_YEAR =
-  /\b(?:(?:at|by|after|before|till) 1?\d[03]0|19[5-9]\d|20[0-3][1-9])$/i;
-/** Dialect attaches في and على to the article, as standard Arabic attaches ب. */
-const ATTACHED_PREPOSITION = /^[فع](?=ال...)/;
+  /\b(?:(?:at|by|after|before|till) 1?\d[03]0|19[5-9]\d|20[0-3][1-9]|20[1-3]0)$/i;
 /** "And the" starts a new phrase: تهريب والزيت is "a leak, and the oil", not "an oil leak". */
-const CONJUNCTION_WITH_ARTICLE = /^وال.../;
+const CONJUNCTION_WITH_ARTICLE = /^وال...|^ولله$/;
+const PARTICLE = /^و?(?:من|مع|في|او)$/;
+const PRESENT_TENSE_VERB = /^ب?[يتان]/;
 
-const scopedMatchers = textLanguages.flatMap(language => {
-  const terms = listTermsIn(language);
-  return [...termScopes, undefined].map(scope => ({
-    language,
-    scope,
-    matchTerm: createTermMatcher<Term>(terms.filter(term => term.scope === scope)),
-  }));
-});
+const startsPhrase = ({ gap, termKey }: SourceWord) =>
+  !/^(\s*|[/'’-])$/.test(gap) || CONJUNCTION_WITH_ARTICLE.test(termKey);
 
-/** Left in Arabic, a Patrol would come out as "petroleum" and a Cayenne as "entity". */
-const toNameTerm = ({ name, nameAr, aliases }: Named): Term => ({
-  role: 'word',
-  en: name,
-  spellings: [nameAr ?? name, ...aliases]
-    .filter(
-      spelling => languageOfSentence(spelling) === 'ar' && !AMBIGUOUS_NICKNAMES.includes(spelling),
-    )
-    .map(foldDialect),
-});
-
-const startsPhrase = ({ gap, key }: Word) =>
-  !/^( *|[/'’-])$/.test(gap) || CONJUNCTION_WITH_ARTICLE.test(key);
-
-/** The folded words up to the start of the next phrase, which no term spans. */
-function listKeys(words: Word[]) {
+/** The keys of the words up to the start of the next phrase, which no term spans. */
+function listKeys(words: SourceWord[]) {
   const candidates = words.slice(0, MAX_TERM_WORDS);
   const end = candidates.findIndex((word, index) => index > 0 && startsPhrase(word));
-  return candidates
-    .slice(0, end === -1 ? undefined : end)
-    .map(({ key }) => foldDialect(foldName(key)).replace(ATTACHED_PREPOSITION, 'ب'));
+  return candidates.slice(0, end === -1 ? undefined : end).map(({ termKey }) => termKey);
 }
 
-/** A rewrite takes no affix but "and", since a pronoun or a preposition would be lost with it. */
+function isValidForm({ term, key, prefix, suffix, length }: TermMatch, keys: string[]) {
+  // These would lose an affix, and with it their meaning: بعد ما is "after", and بعدها ما "not yet".
+  if (!term.role || term.role === 'negator' || (term.role === 'literal' && length > 1)) {
+    return [key, `و${key}`].includes(keys.slice(0, length).join(''));
+  }
+  // Matching ignores spaces, but من كسر ("from a break") is not منكسر ("broken").
+  const isSplitWord = length > 1 && PARTICLE.test(keys[0] ?? '') && term.spellings.includes(key);
+  if (term.role !== 'name') return !isSplitWord;
+  // A name keeps its article and is not cut in two: عين is not Al Ain, nor ما كان a Macan.
+  const written = prefix.replace('لل', 'ال') + key;
+  return (
+    !suffix &&
+    term.spellings.some(
+      name => name.split(' ').length >= length && written.endsWith(foldName(name)),
+    )
+  );
+}
+
 function matchLongest(matchTerm: Matcher, keys: string[]): TermMatch | undefined {
   const match = matchTerm(keys);
-  if (!match || match.term.role || (/^و?$/.test(match.prefix) && !match.suffix)) return match;
+  if (!match || isValidForm(match, keys)) return match;
   return matchLongest(matchTerm, keys.slice(0, match.length - 1));
 }
 
 const countAffixLetters = ({ prefix, suffix }: TermMatch) => prefix.length + suffix.length;
 
-/** Finds the glossary's terms, and the Arabic spellings of `names`, in text of one language. */
-export function createTermFinder(language: TextLanguage, names: Named[]) {
+/** Longest first, then the least inflected. */
+const compareMatches = (a: TermMatch, b: TermMatch) =>
+  b.length - a.length || countAffixLetters(a) - countAffixLetters(b);
+
+/** Finds the terms of `lexicon`, their negations, and the Arabic spellings of `names`. */
+export function createTermFinder(lexicon: Lexicon, names: Named[]) {
   const matchers = [
-    { scope: undefined, matchTerm: createTermMatcher(names.map(toNameTerm)) },
-    ...scopedMatchers.filter(matcher => matcher.language === language),
+    createNameMatcher(names),
+    ...lexicon.scopedMatchers
+      .filter(({ scope }) => !CAR_SCOPES.includes(scope) || names.length > 0)
+      .map(({ matchTerm }) => matchTerm),
   ];
 
-  /** Longest first, then the least inflected. */
-  function listMatches(words: Word[]) {
-    const keys = listKeys(words);
-    return matchers
-      .filter(({ scope }) => scope !== 'car' || names.length > 0)
-      .flatMap(({ matchTerm }) => matchLongest(matchTerm, keys) ?? [])
-      .sort((a, b) => b.length - a.length || countAffixLetters(a) - countAffixLetters(b));
+  const listPlainMatches = (keys: string[]) =>
+    matchers.flatMap(matchTerm => matchLongest(matchTerm, keys) ?? []);
+
+  function listNegatedMatches(keys: string[]): TermMatch[] {
+    const negator = matchLongest(lexicon.matchNegator, keys);
+    if (!negator) return [];
+    const rest = keys.slice(negator.length);
+    // لا خليجي answers a question: "No, it is GCC specs".
+    const mayBeAnswer = keys[0] === 'لا' && !PRESENT_TENSE_VERB.test(rest[0] ?? '');
+    return listPlainMatches(rest)
+      .filter(({ term, prefix }) => term.negated && !prefix.startsWith('و'))
+      .filter(({ term }) => !(mayBeAnswer && isStatement(term)))
+      .map(({ term, length, ...form }) => ({
+        ...form,
+        prefix: keys[0]?.startsWith('و') ? 'و' : '',
+        length: negator.length + length,
+        term: { ...term, [term.standard ? 'standard' : 'en']: term.negated },
+      }));
   }
 
-  const findNextTerm = (following: Word[]) =>
-    following[0]?.gap.trim() ? undefined : listMatches(following)[0]?.term;
-
-  function isInScope({ scope }: Term, preceding: Preceding, following: Word[]) {
+  function isInScope({ scope }: Term, preceding: Preceding, following: SourceWord[]) {
     switch (scope) {
+      case 'afterDamage':
+        return preceding.role === 'damage';
       case 'afterNoun':
         return isNoun(preceding);
       case 'afterAmount':
         return (
           ENDS_WITH_AMOUNT.test(preceding.text) && !ENDS_WITH_TIME_OR_YEAR.test(preceding.text)
         );
+      case 'afterFigure':
+        return /\d$/.test(preceding.text) && !ENDS_WITH_TIME_OR_YEAR.test(preceding.text);
       case 'beforeFigure':
         return /^\d/.test(following[0]?.key ?? '') || (amountAt(following)?.scale ?? 1) > 1;
       case 'beforeDamage':
         return findNextTerm(following)?.role === 'damage';
+      case 'beforeNoun':
+        return isNoun(findNextTerm(following));
       case 'beforeStatement':
         return isStatement(findNextTerm(following));
+      case 'nearTerm':
+        return (
+          preceding.hasTerm ||
+          precedesTerm(following) ||
+          (!preceding.text && following[0]?.gap !== ' ')
+        );
       case 'atEnd':
         return following[0]?.gap !== ' ';
       default:
@@ -109,7 +128,27 @@ export function createTermFinder(language: TextLanguage, names: Named[]) {
     }
   }
 
+  function listMatches(words: SourceWord[]) {
+    const keys = listKeys(words);
+    return [...listPlainMatches(keys), ...listNegatedMatches(keys)].sort(compareMatches);
+  }
+
+  /** The term that follows in the same phrase, among those that need no context of their own. */
+  function findNextTerm(following: SourceWord[]) {
+    if (following[0]?.gap.trim()) return undefined;
+    const match = listMatches(following).find(
+      ({ term }) => !term.scope || CAR_SCOPES.includes(term.scope),
+    );
+    return match?.prefix.startsWith('و') ? undefined : match?.term;
+  }
+
+  /** Whether one of the next two words starts a term that describes a car. */
+  const precedesTerm = (following: SourceWord[]) =>
+    [following, following.slice(1)].some(words =>
+      listMatches(words).some(({ term }) => term.scope !== 'nearTerm' && isDescriptive(term)),
+    );
+
   /** The term that `words` start with. */
-  return (words: Word[], preceding: Preceding) =>
+  return (words: SourceWord[], preceding: Preceding) =>
     listMatches(words).find(({ term, length }) => isInScope(term, preceding, words.slice(length)));
 }

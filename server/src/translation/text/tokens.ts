@@ -3,10 +3,13 @@ import { formatNumber } from '@sikka/contract/format';
 import { MULTIPLIERS } from '@sikka/contract/numbers';
 import { amountAt } from '../../language/amounts';
 import type { Term } from '../../language/glossary';
-import { wordsOf, type Word } from '../../language/words';
+import type { Word } from '../../language/words';
 import type { Direction } from '../translator';
 import { IDENTIFIER } from './facts';
-import { createTermFinder, type TermMatch } from './termFinder';
+import { inflectNoun } from './inflections';
+import type { Lexicon } from './lexicon';
+import { countNegations } from './negations';
+import { createTermFinder, type SourceWord, type TermMatch } from './termFinder';
 import { isNoun } from './terms';
 
 /** A word, an amount or a glossary term. */
@@ -22,40 +25,50 @@ export interface Token {
   prefix?: string;
   /** The number of source words. */
   length: number;
+  /** The source words, as the lexicon knows them. */
+  keys?: string[];
+  /** Whether it is a negation that the model has to translate. */
+  isNegation?: boolean;
+  /** Whether a noun has been merged with an adjective. */
+  isModified?: boolean;
+  /** Whether a noun is in the scope of a "no". */
+  isDenied?: boolean;
 }
 
 type Replacement = Omit<Token, 'gap' | 'source'>;
 
 const PREPOSITIONS: Record<string, string> = { ب: 'with ', بال: 'in the ', لل: 'for the ' };
+const NAME_PREPOSITIONS: Record<string, string> = { ب: 'in ', بال: 'in ', لل: 'for ' };
 const LOOKAHEAD_WORDS = 16;
 
 const joinWords = (words: Word[]) => words.map(({ gap, typed }) => gap + typed).join('');
 
-function inflectNoun(noun: string, suffix: string) {
-  const plural = noun.endsWith('s') ? noun : `${noun}s`;
-  if (suffix === 'ين') return `two ${plural}`;
-  return suffix === 'ات' ? plural : noun;
-}
+const translateConjunction = (prefix: string) => (prefix.startsWith('و') ? 'and ' : '');
+
+export const translatePrefix = (prefix: string, prepositions = PREPOSITIONS) =>
+  translateConjunction(prefix) + (prepositions[prefix.replace(/^و/, '')] ?? '');
 
 function replaceTerm(match: TermMatch, words: Word[], { to }: Direction): Replacement {
   const { term, length, prefix, suffix } = match;
   const wording = to === 'en' || to === 'ar' ? term[to] : undefined;
   if (!wording) {
     const rewrite = term.standard ?? term.en;
-    return { length, text: rewrite ? prefix + rewrite : readSource(words, length) };
+    return { length, text: rewrite ? prefix + rewrite : readTyped(words, length) };
   }
-  const conjunction = prefix.startsWith('و') ? 'and ' : '';
-  if (!isNoun(term)) return { length, role: term.role, prefix: conjunction, text: wording };
+  const { role } = term;
+  if (role === 'name')
+    return { length, role, prefix: translatePrefix(prefix, NAME_PREPOSITIONS), text: wording };
+  if (!isNoun(term)) return { length, role, prefix: translateConjunction(prefix), text: wording };
   return {
     length,
     // A noun with the article cannot start a compound.
-    role: term.role === 'head' && prefix.endsWith('ل') ? 'noun' : term.role,
-    prefix: conjunction + (PREPOSITIONS[prefix.replace(/^و/, '')] ?? ''),
+    role: role === 'head' && prefix.endsWith('ل') ? 'part' : role,
+    prefix: translatePrefix(prefix),
     text: inflectNoun(wording, suffix),
   };
 }
 
-const readSource = (words: Word[], length: number) =>
+const readTyped = (words: Word[], length: number) =>
   joinWords(words.slice(0, length)).slice(words[0]?.gap.length);
 
 /** Writes "85 ألف" and "عشرة آلاف" in digits. In "176000 ألف", the word only repeats the zeros. */
@@ -65,34 +78,37 @@ function replaceArabicAmount(words: Word[]): Replacement | undefined {
     return { length: 2, text: formatNumber(figure.value) };
   }
   const amount = amountAt(words);
-  if (!amount || amount.scale === 1 || /[a-z]/i.test(readSource(words, amount.length))) {
+  if (!amount || amount.scale === 1 || /[a-z]/i.test(readTyped(words, amount.length))) {
     return undefined;
   }
   return { length: amount.length, text: formatNumber(amount.value) };
 }
 
 /** Splits sentences into tokens, with dialect rewritten and trade terms in their fixed wording. */
-export function createTokenizer(direction: Direction, names: Named[]) {
-  const findTerm = createTermFinder(direction.from, names);
+export function createTokenizer(lexicon: Lexicon, direction: Direction, names: Named[]) {
+  const findTerm = createTermFinder(lexicon, names);
 
-  function readToken(words: Word[], earlier: Token[]): Token {
+  function readToken(words: SourceWord[], earlier: Token[]): Token {
     const gap = words[0]?.gap ?? '';
-    const adjacent = /^[ :]*$/.test(gap) ? earlier.slice(-2) : [];
+    const adjacent = /^[\s:]*$/.test(gap) ? earlier : [];
     const match = findTerm(words, {
-      text: adjacent.map(token => token.gap + token.text).join(''),
-      role: adjacent.at(-1)?.role === 'modifier' ? 'noun' : adjacent.at(-1)?.role,
+      text: adjacent
+        .slice(-2)
+        .map(token => token.gap + token.text)
+        .join(''),
+      hasTerm: adjacent.slice(-2).some(({ role }) => role),
+      role: adjacent.findLast(({ role }) => role !== 'modifier' && role !== 'adverb')?.role,
     });
     const replacement = match
       ? replaceTerm(match, words, direction)
-      : (replaceArabicAmount(words) ?? { length: 1, text: readSource(words, 1) });
-    return { ...replacement, gap, source: readSource(words, replacement.length) };
+      : (replaceArabicAmount(words) ?? { length: 1, text: readTyped(words, 1) });
+    const keys = words.slice(0, replacement.length).map(({ termKey }) => termKey);
+    const isNegation = !replacement.role && countNegations(replacement.text).min > 0;
+    return { ...replacement, gap, keys, isNegation, source: readTyped(words, replacement.length) };
   }
 
   function tokenizeWords(text: string) {
-    // `wordsOf` prepends a space to the first gap.
-    const words = wordsOf(text).map((word, index) =>
-      index === 0 ? { ...word, gap: word.gap.slice(1) } : word,
-    );
+    const words = lexicon.readWords(text);
     const tokens: Token[] = [];
     for (let index = 0; index < words.length;) {
       const token = readToken(words.slice(index, index + LOOKAHEAD_WORDS), tokens);

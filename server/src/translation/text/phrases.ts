@@ -1,0 +1,93 @@
+import { isNoun, isPart } from './terms';
+import type { Token } from './tokens';
+
+const LOCATIVE = /^(?:في|ف|ب|على|علي|ع|من|عند)$/;
+
+/** Arabic puts an adjective or a qualifying noun after its noun, and English puts it before. */
+export function mergeNounPhrases(tokens: Token[]) {
+  const merged: Token[] = [];
+  tokens.forEach((token, index) => {
+    const noun = merged.at(-1);
+    const isModifier =
+      token.role === 'modifier' && (!token.prefix || tokens[index - 1]?.role === 'modifier');
+    const isQualifier =
+      noun?.role === 'head' && isPart(token) && !token.prefix && token.gap === ' ';
+    if (noun && isNoun(noun) && (isModifier || isQualifier)) {
+      noun.source += token.gap + token.source;
+      if (!noun.text.startsWith(`${token.text} `))
+        noun.text = `${token.text} ${token.prefix ?? ''}${noun.text}`;
+      noun.isModified = true;
+      if (noun.role === 'head' && token.role !== 'head') noun.role = 'part';
+    } else {
+      merged.push({ ...token });
+    }
+  });
+  return merged;
+}
+
+/** Gives an Arabic adjective the gender of its noun. A plural of things is feminine. */
+const agreeWith = ({ source, text }: Token, adjective: string) =>
+  /^\S+ة(?!\S)/.test(text) || /[^si]s$/i.test(source)
+    ? adjective.replace(/^\S+/, '$&ة')
+    : adjective;
+
+/** Merges English adjectives into their noun's Arabic wording, since the model drops or misreads them. */
+export function mergeEnglishAdjectives(tokens: Token[]) {
+  const merged: Token[] = [];
+  for (const token of [...tokens].reverse()) {
+    const [next] = merged;
+    const source = token.source + (next?.gap ?? '') + (next?.source ?? '');
+    if (next && isNoun(next) && token.role === 'modifier') {
+      const indefinite = next.text.replace(/(?<!\S)ال/g, '');
+      merged[0] = {
+        ...next,
+        gap: token.gap,
+        source,
+        text: `${indefinite} ${agreeWith(next, token.text)}`,
+      };
+    } else {
+      if (next?.role === 'predicate' && isNoun(token)) next.text = agreeWith(token, next.text);
+      merged.unshift({ ...token });
+    }
+  }
+  return merged;
+}
+
+const isDenial = (token?: Token) => !!token?.role && /\b(?:no|nor)$/.test(token.text);
+
+const isLocation = (token?: Token) =>
+  token?.gap === ' ' &&
+  (LOCATIVE.test(token.source) ||
+    (token.role === 'panel' && !token.prefix) ||
+    (isPart(token) && /^(?:in|with) /.test(token.prefix ?? '')));
+
+/**
+ * Extends a denial over its list: بدون حوادث وصبغ is "no accidents or repainting". Damage that has
+ * an adjective or a place is an admission instead, as in بدون حوادث وصبغ خفيف بالباب.
+ */
+export function extendDenials(tokens: Token[]) {
+  const result: Token[] = [];
+  tokens.forEach((token, index) => {
+    const previous = result.at(-1);
+    const isBareDamage =
+      token.role === 'damage' && !token.isModified && !isLocation(tokens[index + 1]);
+    if (previous?.isDenied && isBareDamage && token.prefix === 'and ') {
+      result.push({ ...token, prefix: 'or ', isDenied: true });
+    } else {
+      const isAlternative = previous?.text === 'or' && result.at(-2)?.isDenied;
+      result.push({ ...token, isDenied: isNoun(token) && (isDenial(previous) || isAlternative) });
+    }
+  });
+  return result;
+}
+
+/** Adds the preposition that Arabic omits between damage and its part: "respray on bonnet". */
+export const linkDamageToParts = (clause: Token[]) =>
+  clause.map((token, index) =>
+    isPart(token) &&
+    ['', 'with '].includes(token.prefix ?? '') &&
+    !token.gap.trim() &&
+    clause[index - 1]?.role === 'damage'
+      ? { ...token, prefix: 'on ' }
+      : token,
+  );

@@ -1,0 +1,109 @@
+import { isAssertion, isNoun, isPart, isStatement } from './terms';
+import type { Token } from './tokens';
+
+/** Arabic words that tie a statement to the rest of its sentence. Most have three letters or fewer. */
+const CONNECTIVE =
+  /^و?(?:.{1,3}|.*(?:ها|هم|نه)|باستثناء|ليست|بدون|لمدة.*|بسبب|[يت]كون|كانت|[يت]وجد|جميع|[يت]عتبر)$/;
+const SUBJECT = /^و?(?:العربية|السيارة|سيارة|السعر|الباقي|البيع|كل شيء)$/;
+/** The most tokens after a negation that it is taken to govern. */
+const MAX_NEGATION_SCOPE = 3;
+
+export const isFigure = ({ text }: Token) => /^\d|^(km|AED)$/.test(text);
+const isArabicContentWord = ({ text }: Token) => /^[ء-ي]/.test(text) && !CONNECTIVE.test(text);
+const isPartFirst = (clause: Token[]) =>
+  isPart(clause.find(token => isPart(token) || isAssertion(token)));
+
+/** Whether a clause can end with `token`. */
+export const canEndClause = (token: Token) =>
+  isNoun(token) ||
+  isFigure(token) ||
+  token.role === 'verb' ||
+  token.role === 'adverb' ||
+  (isArabicContentWord(token) && !SUBJECT.test(token.text));
+
+/** Whether `next` is a label, as in اللون: أبيض, or names the car as a new subject. */
+function startsField(previous: Token, next: Token, afterNext?: Token) {
+  if (next.role || !/^[ء-ي]/.test(next.text)) return false;
+  if (afterNext?.gap.includes(':')) return isNoun(previous) || isFigure(previous);
+  return (
+    next.text === 'السيارة' && (!!previous.isModified || !!previous.isDenied || isFigure(previous))
+  );
+}
+
+/** Whether `noun` is the subject of what follows it, and so not the object of `clause`. */
+function isSubject(noun: Token, rest: Token[], clause: Token[]) {
+  const following = rest.filter(({ role }) => role !== 'adverb');
+  if (/\bnew\b/.test(noun.text) && clause.at(-1)?.role === 'damage') return true;
+  // Mechanical parts share one guarantee, as in مكينة وقير شرط. A list of panels belongs to its damage.
+  const listLength =
+    noun.role === 'panel' || (!noun.prefix && clause.at(-1)?.role === 'verb')
+      ? 0
+      : following.findIndex(token => token.role !== 'part');
+  const [predicate, object] = listLength === -1 ? [] : following.slice(listLength);
+  if (!predicate || predicate.prefix || /[^\s:]/.test(predicate.gap)) return false;
+  if (predicate.role === 'damage') return isPartFirst(clause);
+  if (predicate.role === 'verb')
+    return !!noun.prefix || isPartFirst(clause) || !isPart(object) || !!object?.prefix;
+  return predicate.role === 'predicate';
+}
+
+function isBoundaryBeforeNoun(clause: Token[], previous: Token, noun: Token, following: Token[]) {
+  const isComplete = clause.some(isAssertion) && (clause.some(isNoun) || clause.length > 1);
+  if (noun.role === 'damage') {
+    if (noun.prefix) return noun.prefix === 'and ' && !!previous.isDenied;
+    // A part followed by damage is one phrase: "bonnet respray".
+    return isNoun(previous) && (clause.some(isAssertion) || !isPart(previous));
+  }
+  if (noun.prefix && noun.prefix !== 'and ') return false;
+  if (isComplete && canEndClause(previous) && isSubject(noun, following, clause)) return true;
+  if (previous.role === 'damage') {
+    const isItsLocation = noun.role === 'panel' || (isPart(noun) && !previous.isModified);
+    return !isItsLocation || !!noun.prefix || !!previous.isDenied;
+  }
+  const closesList = previous.source === 'فقط' && isPart(clause.at(-2));
+  return (
+    !noun.prefix &&
+    (isNoun(previous) || closesList || (previous.role === 'adverb' && clause.length > 1))
+  );
+}
+
+/** Whether an unpunctuated list, as most ads are, has a boundary between `clause` and `rest`. */
+export function isRunOnBoundary(clause: Token[], [next, ...following]: Token[]) {
+  const previous = clause.at(-1);
+  if (!previous || !next || !/^ +$/.test(next.gap)) return false;
+
+  // In a clause of its own, a lost negation cannot be offset by an added one, nor hide an admission.
+  if (next.isNegation && !next.text.startsWith('ولا') && /^[ء-ي]/.test(next.text)) {
+    if (clause.some(token => token.isNegation || isAssertion(token))) return true;
+  }
+  const negationIndex = clause.findLastIndex(token => token.isNegation);
+  const wordsSinceNegation = negationIndex === -1 ? undefined : clause.length - 1 - negationIndex;
+  if (wordsSinceNegation === 0 || next.role === 'adverb') return false;
+  if (
+    wordsSinceNegation &&
+    wordsSinceNegation > MAX_NEGATION_SCOPE &&
+    isAssertion(next) &&
+    canEndClause(previous)
+  )
+    return true;
+  if (startsField(previous, next, following[0])) return true;
+  if (isStatement(previous)) {
+    if (next.prefix) return next.prefix === 'and ' && isNoun(next);
+    return !!next.role || isArabicContentWord(next);
+  }
+  if (isNoun(next)) return isBoundaryBeforeNoun(clause, previous, next, following);
+  if (next.prefix)
+    return next.role === 'verb'
+      ? !!previous.isDenied
+      : next.role === 'statement' && isNoun(previous);
+  if (next.role === 'verb') {
+    const hasObject = isNoun(following[0]) && !following[0]?.prefix;
+    return (
+      (previous.isDenied || hasObject) &&
+      canEndClause(previous) &&
+      clause.some(isAssertion) &&
+      clause.some(isNoun)
+    );
+  }
+  return (next.role === 'statement' || next.role === 'opener') && canEndClause(previous);
+}

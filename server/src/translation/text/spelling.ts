@@ -1,0 +1,103 @@
+import type { Term } from '../../language/glossary';
+import { listForms } from '../../language/termMatcher';
+import { isNoun } from './terms';
+
+export type Speller = ReturnType<typeof createSpeller>;
+
+/** Each undoes one habit of informal writing. */
+const CORRECTIONS: [RegExp, string][] = [
+  // Prefixes as they are spoken: بلصدام, عالباب, ولقير, هالموتر, لباب, فيحتاج, امبدل.
+  [/^(و?)[بفع]ا?ل(?=..)/, '$1بال'],
+  [/^ول(?=...)/, 'وال'],
+  [/^(و?)هال/, '$1ال'],
+  [/^(و?)ل(?=[^ل]..)/, '$1لل'],
+  [/^ف(?=[يتم]....)/, 'و'],
+  [/^(و?)ا(?=م[^ا]..)/, '$1'],
+  // A letter doubled for emphasis.
+  [/(?<=.)([^ل])\1/g, '$1'],
+  // Suffixes: مكينا, مكينت, موتورو, مغيرلها, and the ش of ما بتسخنش.
+  [/(?<=....)[اتو]$/, 'ه'],
+  [/(?<=....)(?:له[ام]?|ش)$/, ''],
+];
+
+/** Letters that stand for one sound in some dialect, or in a loanword. */
+const SOUND_CLASSES = [/[قجغك]/g, /[سص]/g, /[تطث]/g];
+/** Below these lengths, a similar word is usually a different word. */
+const MIN_KEY_LENGTHS = { sounds: 5, consonants: 4, typo: 5 };
+
+const toSounds = (word: string) =>
+  SOUND_CLASSES.reduce((text, letters, index) => text.replace(letters, `${index}`), word);
+
+/** A loanword has no standard spelling, so its long vowels come and go. */
+const toConsonants = (word: string) => toSounds(word).replace(/(?<=.)[اوي]|ه$/g, '');
+
+/** Two words that are one edit apart have one of these in common. */
+const listDeletions = (word: string) => [
+  word,
+  ...[...word].map((_, index) => word.slice(0, index) + word.slice(index + 1)),
+];
+
+const sortLetters = (word: string) => [...word].sort().join('');
+
+const listWords = (terms: Term[]) =>
+  new Set(terms.flatMap(({ spellings }) => spellings.join(' ').split(' ')));
+
+/** The words of `terms` by each of their keys. The first word with a key wins. */
+const indexWords = (terms: Term[], listKeys: (word: string) => string[]) =>
+  new Map(
+    [...listWords(terms)]
+      .map(word => word.replace(/^ال/, ''))
+      .flatMap(word => listKeys(word).map(key => [key, word] as const))
+      .reverse(),
+  );
+
+export const hasFormIn = (words: Set<string>, word: string) =>
+  listForms(word).some(({ key }) => words.has(key) && (key === word || key.length > 2));
+
+/** Corrects Arabic words that are not among those of `terms`. Both must be folded. */
+export function createSpeller(terms: Term[]) {
+  const knownWords = listWords(terms);
+  const loanwords = terms.filter(({ role }) => role === 'loanword');
+  const keywords = terms.filter(({ role }) => role === 'keyword');
+  const tradeTerms = terms.filter(term => isNoun(term) || term.role === 'verb');
+  const wordsBySounds = indexWords(tradeTerms, word => [toSounds(word)]);
+  const wordsByConsonants = indexWords(loanwords, word => [toConsonants(word)]);
+  const wordsByDeletion = indexWords([...keywords, ...loanwords], listDeletions);
+
+  const isKnown = (word: string) => hasFormIn(knownWords, word);
+
+  /** A letter is missing, extra or misplaced. A changed letter usually makes another real word. */
+  const findTypo = (stem: string) =>
+    listDeletions(stem)
+      .flatMap(key => wordsByDeletion.get(key) ?? [])
+      .find(
+        word =>
+          word[0] === stem[0] &&
+          (word.length !== stem.length || sortLetters(word) === sortLetters(stem)),
+      );
+
+  function findSimilarWord(stem: string) {
+    const consonants = toConsonants(stem);
+    return (
+      (stem.length >= MIN_KEY_LENGTHS.sounds && wordsBySounds.get(toSounds(stem))) ||
+      (consonants.length >= MIN_KEY_LENGTHS.consonants && wordsByConsonants.get(consonants)) ||
+      (stem.length >= MIN_KEY_LENGTHS.typo && findTypo(stem))
+    );
+  }
+
+  /** The known spelling of `word`, if it has one. */
+  function findSpelling(word: string) {
+    if (isKnown(word)) return word;
+    const corrected = CORRECTIONS.map(([habit, correction]) =>
+      word.replace(habit, correction),
+    ).find(candidate => candidate !== word && isKnown(candidate));
+    if (corrected) return corrected;
+    for (const { prefix, key, suffix } of listForms(word)) {
+      const similar = findSimilarWord(key);
+      if (similar) return prefix + similar + (suffix === 'ات' ? suffix : '');
+    }
+    return undefined;
+  }
+
+  return { knownWords, isKnown, findSpelling };
+}
