@@ -2,6 +2,7 @@ import { HOUR } from '@sikka/contract/time';
 import { setImmediate } from 'node:timers/promises';
 import { createJobs } from '../../server/src/core/jobs';
 import { serverForFile } from '../support/server';
+import { waitUntil } from '../support/waitUntil';
 
 const { db } = await serverForFile();
 db.run('CREATE TABLE steps (num INTEGER PRIMARY KEY)');
@@ -53,6 +54,24 @@ test('a failed step rolls back its batch', async () => {
   const job = { name: 'fail', timeBudgetMs: HOUR, runBatch: batch => batch.runSteps(runStep) };
   await expect(jobs.run(job)).rejects.toThrow('Step failed');
   expect(countSteps()).toBe(0);
+});
+
+test('a scheduled job runs again after each interval', async () => {
+  jobs.schedule({ name: 'insert a step', intervalMs: 1, runBatch: () => !insertStep() });
+  await waitUntil(() => expect(countSteps()).toBeGreaterThan(1));
+});
+
+test('a job that a request awaits does not queue behind scheduled jobs', async () => {
+  let scheduledBatchCount = 0;
+  const runBatch = () => ++scheduledBatchCount > 0;
+  for (let index = 0; index < 20; index++) {
+    void jobs.schedule({ name: 'endless', intervalMs: HOUR, runBatch })();
+  }
+  await waitUntil(() => expect(scheduledBatchCount).toBeGreaterThan(20));
+
+  scheduledBatchCount = 0;
+  await jobs.run({ name: 'insert steps', runBatch: () => insertStep() && countSteps() <= 5 });
+  expect(scheduledBatchCount).toBeLessThan(5 * 20);
 });
 
 test('a scheduled job that fails is logged by name, and runs again', async () => {

@@ -30,10 +30,9 @@ interface Job {
 export type Jobs = ReturnType<typeof createJobs>;
 
 export function createJobs(db: Db, log: Logger) {
-  const schedules: { trigger(): Promise<void>; intervalMs: number }[] = [];
-  let timers: NodeJS.Timeout[] = [];
+  const schedules: { trigger(): Promise<void>; timer: NodeJS.Timeout }[] = [];
   let lastTurn = Promise.resolve();
-  let lastIdleTurn = Promise.resolve();
+  let lastBackgroundTurn = Promise.resolve();
   let isStopped = false;
 
   /** Resumes each caller in a different turn of the event loop, so their delays do not add up. */
@@ -43,9 +42,13 @@ export function createJobs(db: Db, log: Logger) {
   }
 
   /** A request can need many turns of the event loop, and must not wait for a batch in each. */
-  function waitForIdleTurn() {
-    lastIdleTurn = lastIdleTurn.then(waitForIdleLoop);
-    return lastIdleTurn;
+  const waitForIdleTurn = () => waitForIdleLoop().then(waitForOwnTurn);
+
+  /** Scheduled jobs queue for their idle turns, so that together they take no more time than one. */
+  function waitForBackgroundTurn() {
+    // The first wait lets the previous job's batch end before the timeout starts.
+    lastBackgroundTurn = lastBackgroundTurn.then(waitForOwnTurn).then(waitForIdleLoop);
+    return lastBackgroundTurn;
   }
 
   function createBatch(timeBudgetMs = DEFAULT_TIME_BUDGET_MS): Batch {
@@ -63,12 +66,12 @@ export function createJobs(db: Db, log: Logger) {
   }
 
   /** Returns false if the server stopped before the job finished. */
-  async function runUntilFinished(job: Job) {
+  async function runUntilFinished(job: Job, waitForNextTurn: () => Promise<void>) {
     await waitForOwnTurn();
     while (!isStopped) {
       const hasMore = await job.runBatch(createBatch(job.timeBudgetMs));
       if (!hasMore) return true;
-      await waitForIdleTurn();
+      await waitForNextTurn();
     }
     return false;
   }
@@ -79,24 +82,17 @@ export function createJobs(db: Db, log: Logger) {
   }
 
   /** A scheduled job then runs only when it is triggered. */
-  const stopTimers = () => timers.forEach(clearInterval);
-
-  /** Restarts the timer of every scheduled job. */
-  function startTimers() {
-    stopTimers();
-    timers = schedules.map(({ trigger, intervalMs }) => setInterval(trigger, intervalMs).unref());
-  }
+  const stopTimers = () => schedules.forEach(({ timer }) => clearInterval(timer));
 
   /** Runs `job` once, for a request that awaits its result or its error. */
   async function run(job: Job) {
-    if (await runUntilFinished(job)) return;
+    if (await runUntilFinished(job, waitForIdleTurn)) return;
     throw new Refusal(503, 'serverError', `The server stopped during the job "${job.name}".`);
   }
 
   return {
     run,
     runAll,
-    startTimers,
     stopTimers,
     waitForOwnTurn,
 
@@ -138,7 +134,9 @@ export function createJobs(db: Db, log: Logger) {
       async function runQueuedJob() {
         await setImmediate();
         isQueued = false;
-        await runUntilFinished(job).catch(err => log.error({ err, job: job.name }, 'job failed'));
+        await runUntilFinished(job, waitForBackgroundTurn).catch(err =>
+          log.error({ err, job: job.name }, 'job failed'),
+        );
       }
 
       function trigger() {
@@ -147,8 +145,7 @@ export function createJobs(db: Db, log: Logger) {
         return latestRun;
       }
 
-      schedules.push({ trigger, intervalMs: job.intervalMs });
-      startTimers();
+      schedules.push({ trigger, timer: setInterval(trigger, job.intervalMs).unref() });
       return trigger;
     },
 
