@@ -49,7 +49,7 @@ function titleParts(ad: TitledAd, language: Language) {
 export const adTitle = (ad: TitledAd, language: Language) =>
   titleParts(ad, language).filter(Boolean).join(' ') || untitled[ad.kind][language];
 
-const LEADING_DISPLACEMENT = /^\d\.\d(?= |$)/;
+const LONE_DISPLACEMENT = /^\d\.\d$/;
 
 /** What the trim adds to the title: "4.0L" for a GXR 4.0. Null when the title says all of it. */
 export function getSubtitleTrim({
@@ -59,5 +59,5 @@ export function getSubtitleTrim({
   if (!trimName || foldName(variantName ?? '').includes(foldName(trimName))) return null;
   const variantWords = variantName?.split(' ').map(foldName) ?? [];
   const otherWords = trimName.split(' ').filter(word => !variantWords.includes(foldName(word)));
-  return otherWords.join(' ').replace(LEADING_DISPLACEMENT, '$&L') || null;
+  return otherWords.join(' ').replace(LONE_DISPLACEMENT, '$&L') || null;
 }
