@@ -76,10 +76,12 @@ test('valid rows whose preview would be too large are refused', async () => {
 });
 
 test('an account previews one sheet at a time', async () => {
-  const file = buildRepetitiveFile({ rowCount: 1, columnCount: 1, textLength: 1 });
+  // The reply exceeds the socket's buffers, so the first preview lasts until it is read.
+  const file = buildRepetitiveFile({ rowCount: 1500, columnCount: 1, textLength: 4000 });
   const responses = await Promise.all(
     range(2).map(() => trader.send(stockEndpoints.preview, { file })),
   );
+  await Promise.all(responses.map(response => response.arrayBuffer()));
   expect(responses.map(response => response.status).sort()).toEqual([200, 429]);
 });
 
