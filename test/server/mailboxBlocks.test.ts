@@ -5,7 +5,7 @@ import { offerEndpoints } from '@sikka/contract/proposals';
 import { DAY } from '@sikka/contract/time';
 import { publishPlate } from '../support/ads';
 import { startChat, trySending } from '../support/chat';
-import { addBuyer, makeOffer } from '../support/deals';
+import { addBuyer, makeOffer, startReservedDeal } from '../support/deals';
 import { inboxOf } from '../support/inbox';
 import { serverForFile } from '../support/server';
 import { openSocket } from '../support/socket';
@@ -70,6 +70,15 @@ describe('an alias of a blocked user', () => {
   });
 });
 
+test('a seller whose alias the buyer has blocked can release the reservation', async () => {
+  const deal = await startReservedDeal(server);
+  const alias = createAlias(server, deal.seller);
+  await startChat(server, deal.buyer, await publishPlate(alias));
+  await deal.buyer.call(chatEndpoints.block, { userId: alias.id });
+  await deal.seller.call(offerEndpoints.withdraw, deal.offer);
+  expect((await server.guest.call(adEndpoints.get, { id: deal.ad.id })).reserved).toBe(false);
+});
+
 test('an alias of the blocker is not revealed to the blocked user', async () => {
   await blockUser();
   const { id: adId } = await publishPlate(createAlias(server, seller));
@@ -91,6 +100,14 @@ describe('a blocked user who deletes the account and signs up again', () => {
 
   test('gets no phone number', async () => {
     expect((await newAccount.call(adEndpoints.get, { id: ad.id })).phone).toBeNull();
+  });
+
+  test('can start a conversation once the new account is blocked and unblocked', async () => {
+    await startChat(server, seller, await publishPlate(newAccount));
+    await seller.call(chatEndpoints.block, { userId: newAccount.id });
+    await seller.call(chatEndpoints.unblock, { userId: newAccount.id });
+    const chat = await newAccount.call(chatEndpoints.start, { adId: ad.id });
+    expect(chat.blockedByPartner).toBe(false);
   });
 
   test('can start a conversation once the block has expired', async () => {

@@ -27,8 +27,20 @@ export function createBlocks(context: Context) {
       db.run('INSERT OR IGNORE INTO blocks (blockerId, blockedId) VALUES (?, ?)', pair);
     },
 
-    lift: (blockerId: string, blockedId: string) =>
-      db.run('DELETE FROM blocks WHERE blockerId = ? AND blockedId = ?', blockerId, blockedId),
+    lift(blockerId: string, blockedId: string) {
+      const { changes } = db.run(
+        'DELETE FROM blocks WHERE blockerId = ? AND blockedId = ?',
+        blockerId,
+        blockedId,
+      );
+      const mailbox = changes > 0 && users.find(blockedId)?.mailbox;
+      if (!mailbox) return;
+      db.run(
+        'DELETE FROM retained_blocks WHERE blockerId = ? AND mailboxHash = ?',
+        blockerId,
+        users.hashMailbox(mailbox),
+      );
+    },
 
     /** A block also keeps the blocker from writing to the blocked account, which cannot answer. */
     requireNone(author: Pick<UserRow, 'id' | 'mailbox'>, recipientId: string) {

@@ -76,7 +76,7 @@ export function chatRoutes(
       announceBlockChange(user.id, params.userId);
     }),
     route(chatEndpoints.unblock, ({ user, params }) => {
-      blocks.lift(user.id, params.userId);
+      db.transaction(() => blocks.lift(user.id, params.userId));
       announceBlockChange(user.id, params.userId);
     }),
   ];

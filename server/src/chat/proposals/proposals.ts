@@ -8,6 +8,7 @@ import {
 import { describeProposal } from '@sikka/contract/proposalText';
 import { DAY } from '@sikka/contract/time';
 import { randomUUID } from 'node:crypto';
+import { hasBlockedMailbox } from '../../accounts/hasBlockedMailbox';
 import { notFound, Refusal } from '../../core/errors';
 import type { Context } from '../../feature';
 import type { Messages, Sender } from '../messages';
@@ -95,9 +96,23 @@ export function createProposals(context: Context, messages: Messages, transition
     return row;
   }
 
+  function isBlockedByPartner(conversationId: string, userId: string) {
+    const [partnerId] = db.column<string | null>(
+      'SELECT partnerId FROM memberships WHERE id = ? AND userId = ?',
+      [conversationId, userId],
+    );
+    return !!partnerId && hasBlockedMailbox(context, partnerId, users.get(userId).mailbox);
+  }
+
   function applyAction(row: ProposalRow, action: ProposalAction, userId: string) {
-    const sender = messages.requireSender(row.conversationId, userId);
     const status = getStatus(row, now());
+    // A block leaves the agreements of the mailbox's other accounts, which end them with no message.
+    const isCancellation = action === 'withdraw' && status === 'accepted';
+    if (isCancellation && isBlockedByPartner(row.conversationId, userId)) {
+      return transitions.setStatus(row, 'expired');
+    }
+
+    const sender = messages.requireSender(row.conversationId, userId);
     const isAuthor = row.authorId === userId;
     // A request whose reply was lost can be sent again.
     if (status === statusAfter[action] && (action === 'withdraw' || !isAuthor)) return row;

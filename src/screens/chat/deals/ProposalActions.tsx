@@ -22,6 +22,7 @@ export function ProposalActions({ conversation, proposal }: Props) {
   const canWrite = useCanWrite(conversation);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { kind, status } = proposal;
+  const canAct = canWrite || (conversation.blockedByPartner && status === 'accepted');
   const openSheet = () => setIsSheetOpen(true);
 
   function listButtons(): ComponentProps<typeof Button>[] {
@@ -46,7 +47,7 @@ export function ProposalActions({ conversation, proposal }: Props) {
   // The sheet stays open if the proposal closes meanwhile, so that a typed amount is not lost.
   return (
     <>
-      {canWrite && isCurrent(proposal) && conversation.ad?.status !== 'sold' && (
+      {canAct && isCurrent(proposal) && conversation.ad?.status !== 'sold' && (
         <Row wrap>
           {listButtons().map(button => (
             <Button
