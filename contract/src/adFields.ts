@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { adKinds } from './adKinds';
 import { choice, clearable, id, mileageKm, modelYear, priceAed, text } from './fields';
 import { limits } from './limits';
 import { plateCode, plateNumber } from './plates';
@@ -6,7 +7,7 @@ import { listSpecNames, pickSpecProperty } from './specs';
 import { textLanguages } from './textLanguage';
 import { vin } from './vin';
 
-export const adKinds = ['car', 'plate'] as const;
+export { adKinds };
 export type AdKind = (typeof adKinds)[number];
 
 const sharedFields = {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { publicUser } from './accounts';
-import { adChanges, adKinds } from './adFields';
+import { adChanges } from './adFields';
+import { adKinds } from './adKinds';
 import { adStatuses, type OwnerAction } from './adStatus';
 import { adFieldNames } from './adValues';
 import { accelerationShape } from './catalogueSpecs';
@@ -140,10 +141,23 @@ const clientId = id
   .describe('Sending the same one again edits the ad that it started, so a retry makes no second.')
   .optional();
 
-const baseline = createBaselineSchema([...adFieldNames.car, ...adFieldNames.plate])
-  .extend({ mediaKeys: adChanges.car.shape.mediaKeys, status: z.enum(adStatuses).optional() })
-  .describe('The values that the edit was made from, to merge it with changes since then.')
-  .optional();
+const createBody = z.lazy(() =>
+  z.discriminatedUnion('kind', [
+    adChanges.car.extend({ kind: z.literal('car'), clientId }),
+    adChanges.plate.extend({ kind: z.literal('plate'), clientId }),
+  ]),
+);
+
+const updateBody = z.lazy(() =>
+  adChanges.car.extend({
+    ...adChanges.plate.omit({ mediaKeys: true }).shape,
+    kind: z.enum(adKinds).optional(),
+    baseline: createBaselineSchema([...adFieldNames.car, ...adFieldNames.plate])
+      .extend({ mediaKeys: adChanges.car.shape.mediaKeys, status: z.enum(adStatuses).optional() })
+      .describe('The values that the edit was made from, to merge it with changes since then.')
+      .optional(),
+  }),
+);
 
 export const saleFields = z
   .object({
@@ -159,10 +173,7 @@ export const adEndpoints = {
     path: '/ads',
     summary: 'Start a draft',
     access: 'member',
-    body: z.discriminatedUnion('kind', [
-      adChanges.car.extend({ kind: z.literal('car'), clientId }),
-      adChanges.plate.extend({ kind: z.literal('plate'), clientId }),
-    ]),
+    body: createBody,
     reply: ad,
   }),
   get: endpoint({
@@ -185,11 +196,7 @@ export const adEndpoints = {
     path: '/ads/:id',
     summary: 'Edit an ad, with the fields of its kind',
     access: 'member',
-    body: adChanges.car.extend({
-      ...adChanges.plate.omit({ mediaKeys: true }).shape,
-      kind: z.enum(adKinds).optional(),
-      baseline,
-    }),
+    body: updateBody,
     reply: ad,
   }),
   remove: endpoint({

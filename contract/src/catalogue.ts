@@ -62,39 +62,41 @@ const make = named.extend({ models: z.array(model) }).meta({ id: 'Make' });
 export type Make = z.output<typeof make>;
 
 /** Null is "not known". So is equipment that is not listed: it may well be fitted. */
-const trim = z
-  .object({
-    id,
-    name: z.string(),
-    makeName: z.string(),
-    modelName: z.string(),
-    makeNameAr: z.string().nullable(),
-    modelNameAr: z.string().nullable(),
-    generation,
-    bodyType: choice('bodyType').nullable(),
-    fuel: choice('fuel').nullable(),
-    transmission: choice('transmission').nullable(),
-    drive: choice('drive').nullable(),
-    seats: z.int().nullable(),
-    engineL: z.number().nullable(),
-    cylinders: z.int().nullable(),
-    powerHp: z.int().nullable(),
-    torqueNm: z.int().nullable(),
-    /** As the maker publishes it. */
-    accel0to100s: z.number().nullable(),
-    /** Computed from power, weight and drive. Null when `accel0to100s` is known. */
-    accel0to100sEstimate: z.number().nullable(),
-    batteryKwh: z.number().nullable(),
-    /** On the battery alone. */
-    rangeKm: z.int().nullable(),
-    kerbWeightKg: z.int().nullable(),
-    lengthMm: z.int().nullable(),
-    widthMm: z.int().nullable(),
-    heightMm: z.int().nullable(),
-    wheelbaseMm: z.int().nullable(),
-    equipment: z.array(z.enum(equipmentKeys)),
-  })
-  .meta({ id: 'Trim' });
+const trim = z.lazy(() =>
+  z
+    .object({
+      id,
+      name: z.string(),
+      makeName: z.string(),
+      modelName: z.string(),
+      makeNameAr: z.string().nullable(),
+      modelNameAr: z.string().nullable(),
+      generation,
+      bodyType: choice('bodyType').nullable(),
+      fuel: choice('fuel').nullable(),
+      transmission: choice('transmission').nullable(),
+      drive: choice('drive').nullable(),
+      seats: z.int().nullable(),
+      engineL: z.number().nullable(),
+      cylinders: z.int().nullable(),
+      powerHp: z.int().nullable(),
+      torqueNm: z.int().nullable(),
+      /** As the maker publishes it. */
+      accel0to100s: z.number().nullable(),
+      /** Computed from power, weight and drive. Null when `accel0to100s` is known. */
+      accel0to100sEstimate: z.number().nullable(),
+      batteryKwh: z.number().nullable(),
+      /** On the battery alone. */
+      rangeKm: z.int().nullable(),
+      kerbWeightKg: z.int().nullable(),
+      lengthMm: z.int().nullable(),
+      widthMm: z.int().nullable(),
+      heightMm: z.int().nullable(),
+      wheelbaseMm: z.int().nullable(),
+      equipment: z.array(z.enum(equipmentKeys)),
+    })
+    .meta({ id: 'Trim' }),
+);
 export type Trim = z.output<typeof trim>;
 
 const specMatch = generation.extend({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { publicUser } from './accounts';
-import { adKinds } from './adFields';
+import { adKinds } from './adKinds';
 import { adCard } from './ads';
 import { endpoint, jsonParam, listOf, pageQuery } from './endpoint';
 import { coordinates, id, text, timestamp } from './fields';
@@ -57,29 +57,31 @@ const emptyMessage = messageHeader.extend({
   lng: z.null(),
 });
 
-const knownMessage = z
-  .discriminatedUnion('kind', [
-    emptyMessage
-      .extend({
-        kind: z.literal('text'),
-        body: z.string(),
-        /** The offer or viewing that `body` describes, in its current state. */
-        proposal: proposal.optional(),
-        proposalEvent: proposalEvent.optional(),
-      })
-      .meta({ id: 'TextMessage' }),
-    emptyMessage
-      .extend({ kind: z.enum(attachmentKinds), mediaKey: id.nullable(), media: media.nullable() })
-      .meta({ id: 'AttachmentMessage' }),
-    emptyMessage
-      .extend({
-        kind: z.literal('location'),
-        lat: z.number().nullable(),
-        lng: z.number().nullable(),
-      })
-      .meta({ id: 'LocationMessage' }),
-  ])
-  .meta({ id: 'Message' });
+const knownMessage = z.lazy(() =>
+  z
+    .discriminatedUnion('kind', [
+      emptyMessage
+        .extend({
+          kind: z.literal('text'),
+          body: z.string(),
+          /** The offer or viewing that `body` describes, in its current state. */
+          proposal: proposal.optional(),
+          proposalEvent: proposalEvent.optional(),
+        })
+        .meta({ id: 'TextMessage' }),
+      emptyMessage
+        .extend({ kind: z.enum(attachmentKinds), mediaKey: id.nullable(), media: media.nullable() })
+        .meta({ id: 'AttachmentMessage' }),
+      emptyMessage
+        .extend({
+          kind: z.literal('location'),
+          lat: z.number().nullable(),
+          lng: z.number().nullable(),
+        })
+        .meta({ id: 'LocationMessage' }),
+    ])
+    .meta({ id: 'Message' }),
+);
 
 // An unknown message is kept as a placeholder, because omitting it would leave a gap in `seq`.
 const message = withFallback(knownMessage, value => ({
@@ -89,53 +91,57 @@ const message = withFallback(knownMessage, value => ({
 }));
 export type Message = z.output<typeof message>;
 
-const conversation = z
-  .object({
-    id,
-    externalChatId: id,
-    adId: id,
-    adKind: z.enum(adKinds),
-    /** Null once the ad is deleted or hidden. */
-    ad: adCard.nullable(),
-    buyerId: id.nullable(),
-    sellerId: id.nullable(),
-    /** The other member, or null once their account is deleted. */
-    partner: publicUser.nullable(),
-    /** Whether the reader has blocked the partner. */
-    blocked: z.boolean(),
-    blockedByPartner: z.boolean().default(false),
-    /** Whether a moderator has hidden the partner. */
-    partnerHidden: z.boolean().default(false),
-    /** Whether the reader has archived it. A new message restores it. */
-    archived: z.boolean().default(false),
-    /** The latest of each. No earlier one is open. */
-    offer: offer.optional(),
-    viewing: viewing.optional(),
-    lastSeq: z.int(),
-    lastMessage: message.nullable(),
-    lastMessageAt: timestamp.nullable(),
-    readSeq: z.int(),
-    partnerReadSeq: z.int(),
-    unreadCount: z.int(),
-    createdAt: timestamp,
-  })
-  .meta({ id: 'Conversation' });
+const conversation = z.lazy(() =>
+  z
+    .object({
+      id,
+      externalChatId: id,
+      adId: id,
+      adKind: z.enum(adKinds),
+      /** Null once the ad is deleted or hidden. */
+      ad: adCard.nullable(),
+      buyerId: id.nullable(),
+      sellerId: id.nullable(),
+      /** The other member, or null once their account is deleted. */
+      partner: publicUser.nullable(),
+      /** Whether the reader has blocked the partner. */
+      blocked: z.boolean(),
+      blockedByPartner: z.boolean().default(false),
+      /** Whether a moderator has hidden the partner. */
+      partnerHidden: z.boolean().default(false),
+      /** Whether the reader has archived it. A new message restores it. */
+      archived: z.boolean().default(false),
+      /** The latest of each. No earlier one is open. */
+      offer: offer.optional(),
+      viewing: viewing.optional(),
+      lastSeq: z.int(),
+      lastMessage: message.nullable(),
+      lastMessageAt: timestamp.nullable(),
+      readSeq: z.int(),
+      partnerReadSeq: z.int(),
+      unreadCount: z.int(),
+      createdAt: timestamp,
+    })
+    .meta({ id: 'Conversation' }),
+);
 export type Conversation = z.output<typeof conversation>;
 
-const readState = conversation.pick({ id: true, readSeq: true, unreadCount: true });
+const readState = z.object({ id, readSeq: z.int(), unreadCount: z.int() });
 
 const envelope = frame('message.send', { conversationId: id, clientId: id });
 
 export const chatFrames = {
   send: {
     type: envelope.type,
-    schema: z.discriminatedUnion('kind', [
-      words.extend(envelope.schema.shape),
-      attachment.extend(envelope.schema.shape),
-      pin.extend(envelope.schema.shape),
-      offerContent.extend(envelope.schema.shape),
-      viewingContent.extend(envelope.schema.shape),
-    ]),
+    schema: z.lazy(() =>
+      z.discriminatedUnion('kind', [
+        words.extend(envelope.schema.shape),
+        attachment.extend(envelope.schema.shape),
+        pin.extend(envelope.schema.shape),
+        offerContent.extend(envelope.schema.shape),
+        viewingContent.extend(envelope.schema.shape),
+      ]),
+    ),
   },
   read: frame('conversation.read', { conversationId: id, seq: z.int().min(1) }),
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { adKinds } from './adFields';
+import { adKinds } from './adKinds';
 import { endpoint } from './endpoint';
 import { text } from './fields';
 import { search, SEARCH_TEXT_LENGTH } from './filters';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { carCard, confirmationDueAt, plateCard } from './ads';
-import { adKinds } from './adFields';
+import { adKinds } from './adKinds';
 import { metricCounts } from './adStats';
 import { adStatuses } from './adStatus';
 import { endpoint, listOf, pageQuery } from './endpoint';

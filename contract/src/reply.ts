@@ -51,7 +51,7 @@ function parseRejectedValue(schema: z.core.$ZodType, value: unknown, error: z.Zo
     const parsed = parseValue(schema.unwrap(), value);
     if (parsed !== UNKNOWN) return parsed;
     return schema instanceof z.ZodNullable ? null : undefined;
-  } else if (schema instanceof z.ZodDefault) {
+  } else if (schema instanceof z.ZodDefault || schema instanceof z.ZodLazy) {
     return parseValue(schema.unwrap(), value);
   } else if (schema instanceof z.ZodPipe) {
     return parseValue(schema.out, value);

@@ -17,6 +17,7 @@ test.each([
   ['an array omits the variant', z.array(shape), [{ kind: 'star' }], []],
   ['an array omits the item that requires it', z.array(shape), [{ kind: 'square', size: 'x' }], []],
   ['a known variant is kept', shape, { kind: 'circle', size: 'x' }, { kind: 'circle', size: null }],
+  ['a lazy array omits the choice', z.lazy(() => z.array(size)), ['huge', 'small'], ['small']],
   ['a strict object omits the field', carFilters, { wings: 2, priceTo: 9 }, { priceTo: 9 }],
   ['a clearable choice becomes null', carFields.partial(), { fuel: 'steam' }, { fuel: null }],
 ])('with an unknown value, %s', (_name, schema, value, expected) => {

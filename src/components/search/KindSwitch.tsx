@@ -1,4 +1,5 @@
-import { adKinds, type AdKind } from '@sikka/contract/adFields';
+import type { AdKind } from '@sikka/contract/adFields';
+import { adKinds } from '@sikka/contract/adKinds';
 import { useWords } from '../../i18n/format';
 import { Segmented } from '../ui';
 

@@ -1,0 +1,1 @@
+export const adKinds = ['car', 'plate'] as const;
