@@ -50,6 +50,7 @@ const phrases = {
   // Arabic has one term for the SUV body, the drive and the equipment, so these say which it is.
   drives: { en: '_', ar: 'نظام _' },
   equipment: { en: '_', ar: 'مع _' },
+  unnamedGeneration: { en: 'one generation', ar: 'جيل محدد' },
   sellerId: { en: 'from one seller', ar: 'من بائع محدد' },
   namedSeller: { en: 'from _', ar: 'من _' },
   plateTypes: { en: '_ plates', ar: 'لوحات _' },
@@ -150,7 +151,7 @@ export function searchParts(
 
   function generation(id: string) {
     const found = models.flatMap(model => model.generations).find(entry => entry.id === id);
-    if (!found) return id;
+    if (!found) return say('unnamedGeneration');
     const model = filters.models?.length ? '' : `${nameAmong(models, found.modelName, language)} `;
     return model + generationLabel(found);
   }

@@ -2,10 +2,11 @@ import { catalogueEndpoints, type Make } from '@sikka/contract/catalogue';
 import { describeRequest, type Reply } from '@sikka/contract/endpoint';
 import type { AnyFilters } from '@sikka/contract/searchEdits';
 import { RARELY_CHANGING } from '../store/api/api';
-import { useMakesQuery } from '../store/api/catalogue';
+import { catalogueApi, useMakesQuery } from '../store/api/catalogue';
 import { useAppSelector } from './store';
 
 const NONE: Make[] = [];
+const selectAllMakes = catalogueApi.endpoints.makes.select({});
 
 /**
  * Every make with its models and their generations, the most traded first, beside the state of
@@ -23,12 +24,15 @@ export function useNamedMakes({ makes, excludedMakes, models, generations }: Any
   const cached = useAppSelector(
     state => state.cachedPublicData.entries.find(entry => entry.url === url)?.reply,
   ) as Reply<typeof catalogueEndpoints.makes> | undefined;
+  const allMakes = useAppSelector(state => selectAllMakes(state).data);
   const hasNames = Object.values(filters).some(Boolean);
-  const { currentData = cached, isError } = useMakesQuery(
+  // A cached reply is refreshed once another screen has loaded the catalogue, and not at start-up.
+  const shouldFetch = hasNames && (!cached || !!allMakes);
+  const { currentData, isError } = useMakesQuery(
     { filters },
-    { ...RARELY_CHANGING, skip: !!cached || !hasNames },
+    { ...RARELY_CHANGING, skip: !shouldFetch },
   );
   // A search that was made offline has no cached reply, but the whole catalogue may be stored.
-  const fallback = useMakes({ skip: !isError });
-  return currentData?.items ?? fallback.makes;
+  useMakes({ skip: !isError });
+  return (allMakes ?? currentData ?? cached)?.items ?? NONE;
 }

@@ -51,6 +51,7 @@ test.each([
     'باستثناء تويوتا، نيسان، هوندا، مازدا، لكزس',
   ],
   [cars({ models: ['Patrol'], variants: ['Safari'] }), 'Patrol Safari', 'باترول سفاري'],
+  [cars({ generations: ['unknown-id'] }), 'One generation', 'جيل محدد'],
   [cars({ variants: ['GTI'] }), 'GTI', 'GTI'],
   [cars({ generations: [j300.id] }), 'Land Cruiser J300 (2022+)', 'لاند كروزر J300 (2022+)'],
   [
