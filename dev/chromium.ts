@@ -23,6 +23,8 @@ export async function serveWebBuild(serverUrl: string) {
     .use((_request, response) => response.sendFile('index.html', { root: 'out/web' }))
     .listen(0, '127.0.0.1')
     .on('upgrade', api.upgrade);
+  // Otherwise `route.fetch` could reuse an idle connection just as the server closes it.
+  listener.keepAliveTimeout = 0;
   await once(listener, 'listening');
   return {
     origin: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,

@@ -5,7 +5,7 @@ import { waitUntil } from '../support/waitUntil';
 import { serverForFile } from '../support/server';
 
 const server = await serverForFile();
-const { open } = await browserForFile(server);
+const { open, createPage } = await browserForFile(server);
 
 async function memberWhoSought(...makes) {
   const user = server.member();
@@ -68,4 +68,16 @@ test('a search removed offline leaves the account on reconnecting, and clearing 
   await app.push('Clear');
   await expectRemovable(app, []);
   await expectInAccount(user, []);
+});
+
+test.each([
+  ['the whole catalogue', /\/catalogue\/makes$/],
+  ['its own makes', /\/catalogue\/makes\?/],
+])('a recent search has its Arabic name when the request for %s fails', async (_name, url) => {
+  const user = await memberWhoSought('Lexus');
+  server.users.update(user.id, { language: 'ar' });
+  const app = await createPage({ user, language: 'ar' });
+  await app.route(url, route => route.abort());
+  await app.goto('/');
+  await app.control('لكزس', 'link').waitFor();
 });

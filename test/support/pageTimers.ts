@@ -6,10 +6,11 @@ export const TIMERS = {
   autosave: SECOND,
   toast: 4 * SECOND,
   banner: 8 * SECOND,
+  poll: 15 * SECOND,
 };
 
-// A toast must not expire before a slow machine has read it, and a banner would cover the header.
-const DEFAULT_DELAYS = { [TIMERS.toast]: HOUR, [TIMERS.banner]: 0 };
+// Only on a slow machine would a toast expire or a poll fire in a test. A banner covers the header.
+const DEFAULT_DELAYS = { [TIMERS.toast]: HOUR, [TIMERS.poll]: HOUR, [TIMERS.banner]: 0 };
 
 /** The `timerDelays` of a test that reads banners. */
 export const PERMANENT_BANNERS = { [TIMERS.banner]: HOUR };

@@ -7,7 +7,7 @@ async function browseOnline(app, { ads }) {
   await waitUntilPersisted(app, 'account', 'dark');
   await waitUntilPersisted(app, 'cachedFavourites', ads.car.id);
   for (const { id, year } of [ads.car, ads.newerCar]) {
-    await app.goto('/');
+    await app.restart('/');
     await app.push(new RegExp(`^${year} Toyota Camry`), 'link');
     await app.push('Add to compare');
     await waitUntilPersisted(app, 'compare', id);
@@ -17,9 +17,9 @@ async function browseOnline(app, { ads }) {
 
 /** Leaves a queued message, unsent text and a photo that is not uploaded. */
 async function writeOffline(app, { chat, draft }) {
-  await app.goto(`/sell/car/${draft.id}`);
+  await app.restart(`/sell/car/${draft.id}`);
   await waitUntilPersisted(app, 'cachedAds', draft.id);
-  await app.goto(`/chat/${chat.id}`);
+  await app.restart(`/chat/${chat.id}`);
   await waitUntilPersisted(app, 'chats', 'service.txt');
 
   await app.setOffline(true);
