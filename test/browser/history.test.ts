@@ -81,3 +81,12 @@ test.each([
   await app.goto('/');
   await app.control('لكزس', 'link').waitFor();
 });
+
+test("a recent search's cached makes are refreshed once the catalogue is loaded", async () => {
+  const app = await open('/', { user: await memberWhoSought('Lexus') });
+  await app.restart();
+  await app.waitUntilIdle();
+  const reply = app.waitForResponse(/\/catalogue\/makes\?/);
+  await app.push('Catalogue', 'tab');
+  expect((await reply).ok()).toBe(true);
+});
