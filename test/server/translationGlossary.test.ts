@@ -61,7 +61,7 @@ describe('fixed wording', () => {
     ['a missing space', 'بدونحوادث', 'No accidents'],
     ['a feminine dual', 'فيها طعجتين', 'Has two dents'],
     ['everyday words between terms', 'رش في الباب فقط', 'Respray in door only'],
-    ['a homograph beside a term', 'لعب بالدركسون', 'Play on steering'],
+    ['a homograph beside a term', 'لعب بالعكوس', 'Play in the drive shafts'],
     ['a denial over "and"', 'بدون حوادث وصبغ', 'No accidents or repainting'],
     [
       'an admission after a denial',
@@ -69,6 +69,11 @@ describe('fixed wording', () => {
       'No accidents, and repainting in the door',
     ],
     ['غير as an exception', 'مافيها رش غير الكبوت', 'No respray except bonnet'],
+    [
+      'a unit before a word that completes a question',
+      'ماشي 9000 كم مطلوب 500',
+      'Mileage 9000 km, asking price 500',
+    ],
     ['a double negation', 'لاتخلو من الخدوش', 'Has some scratches'],
     ['a denied subject', 'مافيه شي خربان', 'Nothing is out of order'],
     ['damage before its part', 'رش رفرف يمين', 'Respray on right fender'],
@@ -115,6 +120,8 @@ describe("the model's input", () => {
     ['ما after a part is لا', 'القزاز ما يلمع', 'glass لا يلمع'],
     ['a homograph with no term near it is prose', 'سمعت قصة غريبة', 'سمعت قصة غريبة'],
     ['two words are not joined into a car name', 'ما كان يرسم', 'ما كان يرسم'],
+    ['ماهو in a statement is a negation', 'ماهو بعيد', 'ليس بعيد'],
+    ['ما هو in a question is "what"', 'ما هو عنوانك؟', 'ماذا عنوانك؟'],
     ['a real word is not corrected to a term', 'توضيح المشروع', 'توضيح المشروع'],
   ])('%s', async (_, source, expected) => {
     await translate(source);

@@ -15,8 +15,8 @@ export const termScopes = [
   'beforeNoun',
   'beforeStatement',
   'atEnd',
-  'car',
   'nearTerm',
+  'car',
 ] as const;
 
 export const termRoles = [

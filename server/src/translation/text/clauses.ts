@@ -1,4 +1,4 @@
-import { canEndClause, isFigure, isRunOnBoundary } from './runOns';
+import { isFigure, isRunOnBoundary } from './runOns';
 import type { Token } from './tokens';
 
 /** The unit that is translated, checked and, if the check fails, shown as written. */
@@ -10,8 +10,6 @@ interface Clause {
 
 const SEPARATOR = /(\s*(?:[,،;؛…]|\.{2,})+\s*| [-–/+]+ )/;
 const LOOKAHEAD_TOKENS = 10;
-/** Given a longer list, a model skips items. */
-const MAX_CLAUSE_TOKENS = 20;
 
 /** Cuts a sentence at its commas, and where the glossary's terms show that one is missing. */
 export function splitClauses(tokens: Token[]) {
@@ -20,17 +18,12 @@ export function splitClauses(tokens: Token[]) {
   for (const [index, token] of tokens.entries()) {
     const previous = clause.tokens.at(-1);
     const isDecimalComma = token.gap === ',' && previous && isFigure(previous) && isFigure(token);
-    const isTooLong =
-      clause.tokens.length >= MAX_CLAUSE_TOKENS &&
-      token.gap === ' ' &&
-      !token.role &&
-      !!previous &&
-      !isFigure(previous) &&
-      canEndClause(previous);
-    const [before = '', separator, ...after] =
-      isTooLong || isRunOnBoundary(clause.tokens, tokens.slice(index, index + LOOKAHEAD_TOKENS))
-        ? ['', token.gap]
-        : token.gap.split(SEPARATOR);
+    const [before = '', separator, ...after] = isRunOnBoundary(
+      clause.tokens,
+      tokens.slice(index, index + LOOKAHEAD_TOKENS),
+    )
+      ? ['', token.gap]
+      : token.gap.split(SEPARATOR);
     if (!separator || isDecimalComma) {
       clause.tokens.push(token);
       continue;

@@ -7,6 +7,8 @@ const CONNECTIVE =
 const SUBJECT = /^و?(?:العربية|السيارة|سيارة|السعر|الباقي|البيع|كل شيء)$/;
 /** The most tokens after a negation that it is taken to govern. */
 const MAX_NEGATION_SCOPE = 3;
+/** Given a longer list, a model skips items. */
+const MAX_CLAUSE_TOKENS = 20;
 
 export const isFigure = ({ text }: Token) => /^\d|^(km|AED)$/.test(text);
 const isArabicContentWord = ({ text }: Token) => /^[ء-ي]/.test(text) && !CONNECTIVE.test(text);
@@ -14,7 +16,7 @@ const isPartFirst = (clause: Token[]) =>
   isPart(clause.find(token => isPart(token) || isAssertion(token)));
 
 /** Whether a clause can end with `token`. */
-export const canEndClause = (token: Token) =>
+const canEndClause = (token: Token) =>
   isNoun(token) ||
   isFigure(token) ||
   token.role === 'verb' ||
@@ -33,6 +35,7 @@ function startsField(previous: Token, next: Token, afterNext?: Token) {
 /** Whether `noun` is the subject of what follows it, and so not the object of `clause`. */
 function isSubject(noun: Token, rest: Token[], clause: Token[]) {
   const following = rest.filter(({ role }) => role !== 'adverb');
+  // A new part is not where the damage before it is.
   if (/\bnew\b/.test(noun.text) && clause.at(-1)?.role === 'damage') return true;
   // Mechanical parts share one guarantee, as in مكينة وقير شرط. A list of panels belongs to its damage.
   const listLength =
@@ -57,7 +60,8 @@ function isBoundaryBeforeNoun(clause: Token[], previous: Token, noun: Token, fol
   if (noun.prefix && noun.prefix !== 'and ') return false;
   if (isComplete && canEndClause(previous) && isSubject(noun, following, clause)) return true;
   if (previous.role === 'damage') {
-    const isItsLocation = noun.role === 'panel' || (isPart(noun) && !previous.isModified);
+    const isItsLocation =
+      noun.role === 'panel' || (isPart(noun) && !previous.isModified && !noun.isModified);
     return !isItsLocation || !!noun.prefix || !!previous.isDenied;
   }
   const closesList = previous.source === 'فقط' && isPart(clause.at(-2));
@@ -67,43 +71,39 @@ function isBoundaryBeforeNoun(clause: Token[], previous: Token, noun: Token, fol
   );
 }
 
-/** Whether an unpunctuated list, as most ads are, has a boundary between `clause` and `rest`. */
+function isBoundaryBeforeVerb(clause: Token[], previous: Token, verb: Token, object?: Token) {
+  if (previous.isDenied) return true;
+  const hasOwnObject = !verb.prefix && isNoun(object) && !object?.prefix;
+  return hasOwnObject && canEndClause(previous) && clause.some(isAssertion) && clause.some(isNoun);
+}
+
+/** In a clause of its own, a lost negation cannot be offset by an added one, nor hide an admission. */
+const startsOwnNegation = (clause: Token[], next: Token) =>
+  !!next.isNegation &&
+  /^(?!ولا)[ء-ي]/.test(next.text) &&
+  clause.some(token => token.isNegation || isAssertion(token) || isStatement(token));
+
+/** Whether an unpunctuated list, as most ads are, has a boundary between `clause` and the next token. */
 export function isRunOnBoundary(clause: Token[], [next, ...following]: Token[]) {
   const previous = clause.at(-1);
   if (!previous || !next || !/^ +$/.test(next.gap)) return false;
-
-  // In a clause of its own, a lost negation cannot be offset by an added one, nor hide an admission.
-  if (next.isNegation && !next.text.startsWith('ولا') && /^[ء-ي]/.test(next.text)) {
-    if (clause.some(token => token.isNegation || isAssertion(token))) return true;
-  }
-  const negationIndex = clause.findLastIndex(token => token.isNegation);
-  const wordsSinceNegation = negationIndex === -1 ? undefined : clause.length - 1 - negationIndex;
-  if (wordsSinceNegation === 0 || next.role === 'adverb') return false;
-  if (
-    wordsSinceNegation &&
-    wordsSinceNegation > MAX_NEGATION_SCOPE &&
-    isAssertion(next) &&
-    canEndClause(previous)
-  )
-    return true;
+  if (startsOwnNegation(clause, next)) return true;
+  if (previous.isNegation || next.role === 'adverb') return false;
   if (startsField(previous, next, following[0])) return true;
+
   if (isStatement(previous)) {
     if (next.prefix) return next.prefix === 'and ' && isNoun(next);
     return !!next.role || isArabicContentWord(next);
   }
-  if (isNoun(next)) return isBoundaryBeforeNoun(clause, previous, next, following);
-  if (next.prefix)
-    return next.role === 'verb'
-      ? !!previous.isDenied
-      : next.role === 'statement' && isNoun(previous);
-  if (next.role === 'verb') {
-    const hasObject = isNoun(following[0]) && !following[0]?.prefix;
-    return (
-      (previous.isDenied || hasObject) &&
-      canEndClause(previous) &&
-      clause.some(isAssertion) &&
-      clause.some(isNoun)
-    );
+  if (canEndClause(previous) && !next.prefix) {
+    const negationIndex = clause.findLastIndex(token => token.isNegation);
+    const isPastNegation =
+      negationIndex !== -1 && clause.length - 1 - negationIndex > MAX_NEGATION_SCOPE;
+    const isTooLong = clause.length >= MAX_CLAUSE_TOKENS && !isFigure(previous);
+    if (next.role ? isPastNegation : isTooLong) return true;
+    if (next.role === 'statement' || next.role === 'opener') return true;
   }
-  return (next.role === 'statement' || next.role === 'opener') && canEndClause(previous);
+  if (isNoun(next)) return isBoundaryBeforeNoun(clause, previous, next, following);
+  if (next.role === 'verb') return isBoundaryBeforeVerb(clause, previous, next, following[0]);
+  return next.role === 'statement' && isNoun(previous);
 }

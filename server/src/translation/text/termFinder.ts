@@ -17,6 +17,8 @@ interface Preceding {
 }
 
 const MAX_TERM_WORDS = 8;
+/** A shorter name without its space is another word: التي is not ال تي ("LT"). */
+const MIN_JOINED_NAME_LENGTH = 6;
 const CAR_SCOPES: Term['scope'][] = ['car', 'nearTerm'];
 const ENDS_WITH_AMOUNT = /(?:\d{3}|\dk)$/i;
 const ENDS_WITH_TIME_OR_YEAR =
@@ -49,7 +51,10 @@ function isValidForm({ term, key, prefix, suffix, length }: TermMatch, keys: str
   return (
     !suffix &&
     term.spellings.some(
-      name => name.split(' ').length >= length && written.endsWith(foldName(name)),
+      name =>
+        (name.split(' ').length === length ||
+          (length === 1 && key.length >= MIN_JOINED_NAME_LENGTH)) &&
+        written.endsWith(foldName(name)),
     )
   );
 }
@@ -149,6 +154,12 @@ export function createTermFinder(lexicon: Lexicon, names: Named[]) {
     );
 
   /** The term that `words` start with. */
-  return (words: SourceWord[], preceding: Preceding) =>
-    listMatches(words).find(({ term, length }) => isInScope(term, preceding, words.slice(length)));
+  return (words: SourceWord[], preceding: Preceding) => {
+    const matches = listMatches(words).filter(({ term, length }) =>
+      isInScope(term, preceding, words.slice(length)),
+    );
+    // A figure keeps its unit: in "65000 كم مطلوب", كم is "km" and not "how much".
+    const unit = matches.find(({ term }) => term.scope === 'afterFigure' && term.en === 'km');
+    return unit ?? matches[0];
+  };
 }
