@@ -75,6 +75,7 @@ describe('fixed wording', () => {
       'Mileage 9000 km, asking price 500',
     ],
     ['a double negation', 'لاتخلو من الخدوش', 'Has some scratches'],
+    ['a denied part and its verb', 'مافيها باب مغير', 'It has no door replaced'],
     ['a denied subject', 'مافيه شي خربان', 'Nothing is out of order'],
     ['damage before its part', 'رش رفرف يمين', 'Respray on right fender'],
     [

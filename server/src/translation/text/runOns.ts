@@ -72,7 +72,7 @@ function isBoundaryBeforeNoun(clause: Token[], previous: Token, noun: Token, fol
 }
 
 function isBoundaryBeforeVerb(clause: Token[], previous: Token, verb: Token, object?: Token) {
-  if (previous.isDenied) return true;
+  if (previous.isDenied && previous.role === 'damage') return true;
   const hasOwnObject = !verb.prefix && isNoun(object) && !object?.prefix;
   return hasOwnObject && canEndClause(previous) && clause.some(isAssertion) && clause.some(isNoun);
 }
