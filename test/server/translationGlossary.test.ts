@@ -31,14 +31,14 @@ describe('fixed wording', () => {
     ['a qualified denial', 'بدون حوادث قوية', 'No serious accidents'],
     ['a denied list', 'بدون صبغ او حوادث', 'No repainting or accidents'],
     ['a list of attached denials', 'لارش ولاصدا', 'No respray nor rust'],
-    ['an exception to a denial', 'مافيه الا رش', 'It only has respray'],
+    ['an exception to a denial', 'مافيه الا رش', 'It only has a respray'],
     ['a denial with the letters of an exception', 'مافيها لا رش', 'No respray'],
     ['a regional negator', 'مهيب مصبوغه', 'Not repainted'],
     ['an abbreviated negation', 'القير م ينتع', 'Gearbox does not jerk'],
     ['a negated passive', 'لم يتم رشها', 'Not resprayed'],
     ['"no longer"', 'الفتحه ماعاد تشتغل', 'Sunroof does not work'],
     ['a repaint by the dealer', 'صبغ بالوكاله', 'Repainted at the dealer'],
-    ['"and the" between the words of a term', 'فيه تهريب والزيت جديد', 'Has leak, and new oil'],
+    ['"and the" between the words of a term', 'فيه تهريب والزيت جديد', 'Has a leak, and new oil'],
     ['a doubled vowel', 'الشاص مضرووب', 'Chassis damaged'],
     ['ظ for ض', 'الصدام مظروب', 'Bumper damaged'],
     ['ت for ة', 'طرمبت بنزين خربانه', 'Fuel pump out of order'],
@@ -56,19 +56,19 @@ describe('fixed wording', () => {
     ['the short Egyptian circumfix', 'الموتور مبيدخنش', 'Engine does not smoke'],
     ['a loanword with other vowels', 'الكومبروصر خربان', 'AC compressor out of order'],
     ['transposed letters', 'الباب مروشش', 'Door resprayed'],
-    ['a spoken preposition', 'طعجه بلباب', 'Dent in the door'],
-    ['a detached preposition', 'طعجه ب الباب', 'Dent in the door'],
+    ['a spoken preposition', 'طعجه بلباب', 'Dent on the door'],
+    ['a detached preposition', 'طعجه ب الباب', 'Dent on the door'],
     ['a missing space', 'بدونحوادث', 'No accidents'],
     ['a feminine dual', 'فيها طعجتين', 'Has two dents'],
-    ['everyday words between terms', 'رش في الباب فقط', 'Respray in door only'],
+    ['everyday words between terms', 'رش في الباب فقط', 'Respray in the door only'],
     ['a homograph beside a term', 'لعب بالعكوس', 'Play in the drive shafts'],
     ['a denial over "and"', 'بدون حوادث وصبغ', 'No accidents or repainting'],
     [
       'an admission after a denial',
       'بدون حوادث وصبغ بالباب',
-      'No accidents, and repainting in the door',
+      'No accidents, and repainting on the door',
     ],
-    ['غير as an exception', 'مافيها رش غير الكبوت', 'No respray except bonnet'],
+    ['غير as an exception', 'مافيها رش غير الكبوت', 'No respray except the bonnet'],
     [
       'a unit before a word that completes a question',
       'ماشي 9000 كم مطلوب 500',
@@ -77,14 +77,40 @@ describe('fixed wording', () => {
     ['a double negation', 'لاتخلو من الخدوش', 'Has some scratches'],
     ['a denied part and its verb', 'مافيها باب مغير', 'It has no door replaced'],
     ['a denied subject', 'مافيه شي خربان', 'Nothing is out of order'],
-    ['damage before its part', 'رش رفرف يمين', 'Respray on right fender'],
+    ['damage before its part', 'رش رفرف يمين', 'Respray on the right fender'],
     [
       'damage before a new subject',
       'فيها رش المكينه والقير شرط',
-      'Has respray, engine and gearbox guaranteed',
+      'Has a respray, engine and gearbox guaranteed',
     ],
     ['parts before their verbs', 'الكبوت مرشوش الباب مغير', 'Bonnet resprayed, door replaced'],
     ['parts after their verbs', 'مغير صدام مرشوش رفرف', 'Replaced bumper, resprayed fender'],
+    ['مو for "model"', 'كامري مو 2001', 'Camry model 2001'],
+    ['thousands after a space', 'ماشي 73 000 الف', 'Mileage 73,000'],
+    ['a neighbouring key', 'الباب مرسوشه', 'Door resprayed'],
+    ['a feminine plural suffix', 'الرفارف مغيرهن', 'Fenders replaced'],
+    [
+      'a guarantee against damage',
+      'البدي شرط الرش والسمكره',
+      'Body guaranteed free of panel beating and repainting',
+    ],
+    [
+      'an admission after a guarantee',
+      'القير شرط رش بالكبوت',
+      'Gearbox guaranteed, respray on the bonnet',
+    ],
+    [
+      'a list of replaced parts',
+      'غيرت الكبوت والرديتر والشاص سليم',
+      'Replaced bonnet and radiator, and chassis sound',
+    ],
+    [
+      'a list of sound parts',
+      'الباب مغير والكبوت والسقف وكاله',
+      'Door replaced, and bonnet and roof factory original',
+    ],
+    ['a plural subject', 'البيبان فيها خدوش', 'Doors have scratches'],
+    ['a clause with no verb', 'السياره بحاله ممتازه', 'The car is in excellent condition'],
   ])('%s in Arabic needs no model', async (_, source, expected) => {
     expect(await translate(source)).toEqual({ text: expected });
   });
@@ -95,8 +121,31 @@ describe('fixed wording', () => {
     ['No Repaint Minor Accident Leather Seats', 'بدون إعادة طلاء، حادث بسيط، مقاعد جلد'],
     ['Deep scratches', 'خدوش عميقة'],
     ['Water pump replaced', 'مضخة الماء مستبدلة'],
+    ['Engine ok gear not working', 'المحرك بحالة جيدة، ناقل الحركة لا يعمل'],
+    ['Sunroof not opening', 'فتحة السقف لا تفتح'],
+    ['Minor gearbox noise', 'صوت غير طبيعي بسيط في ناقل الحركة'],
+    ['Transmision replaced', 'ناقل الحركة مستبدل'],
   ])('the English shorthand "%s" needs no model', async (source, expected) => {
     expect(await translate(source, 'ar')).toEqual({ text: expected });
+  });
+
+  test('a negation is not joined to the word before it to form a term', async () => {
+    const { text } = await translate('غسلة آلية بدون خدوش');
+    expect(text).toMatch(/no scratches/i);
+  });
+
+  test.each(['هي مو 2014', 'كامري 2015 مو 2014'])('مو in "%s" stays a negation', async source => {
+    models.answer = sentence => sentence.replace('ليس', 'not');
+    expect((await translate(source)).text).toContain('not 2014');
+  });
+
+  test('a spaced hyphen does not part "non" from its term', async () => {
+    expect(await translate('NON - GCC', 'ar')).toEqual(await translate('non GCC', 'ar'));
+  });
+
+  test('an e-mail address is not corrected to a trade word', async () => {
+    const { text } = await translate('Write to engin.Bumber@example.com', 'ar');
+    expect(text).toContain('engin.Bumber@example.com');
   });
 
   test('a long run-on is not cut between a verb and its negation', async () => {

@@ -36,6 +36,13 @@ test('a language is offered only if both of its directions are installed', () =>
   expect(listInstalledLanguages(modelsDir)).toEqual(['en', 'ar']);
 });
 
+test('sentences are prepared in the process that runs the model', async () => {
+  startModels();
+  const batch = { sentences: ['صبغ وكالة'], direction: { from: 'ar', to: 'en' }, names: [] };
+  const [[{ source }]] = await models.prepareClauses(batch);
+  expect(Number(source)).toBe(await getWorkerPid('ar'));
+});
+
 test('two models share one process', async () => {
   startModels();
   const firstPid = await getWorkerPid('ar');

@@ -113,15 +113,6 @@ test('a tyre size is one fact', async () => {
   expect(await translate('Size 235/55R18', 'ru')).toBe('RU«Size 235/55R18»');
 });
 
-test('the event loop runs between the sentences of an ad', async () => {
-  await translate('صبغ وكالة');
-  const onTurn = jest.fn();
-  const translation = translate('صبغ وكالة\nبدون حوادث');
-  setImmediate(onTurn);
-  await translation;
-  expect(onTurn).toHaveBeenCalled();
-});
-
 test('any text is cut into short pieces with nothing lost, and keeps its price', async () => {
   const word = fc.oneof(
     fc.string({ unit: 'grapheme' }),

@@ -15,6 +15,7 @@ export const termScopes = [
   'beforeNoun',
   'beforeStatement',
   'atEnd',
+  'unqualified',
   'nearTerm',
   'car',
 ] as const;

@@ -3,14 +3,15 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import type { Models } from '../translator';
+import type { PreparedClause, SentenceBatch } from '../text/prepareClauses';
+import type { Direction } from '../translator';
 import { getModelDirectory, listInstalledLanguages } from './modelFiles';
 
-export interface Job {
-  modelDirectory: string;
-  sentences: string[];
-}
-export type JobResult = { sentences: string[] } | { error: string };
+export type Job = { modelDirectory: string; sentences: string[] } | { batch: SentenceBatch };
+type ModelResult = { sentences: string[] };
+type BatchResult = { clauses: PreparedClause[][] };
+type JobFailure = { error: string };
+export type JobResult = ModelResult | BatchResult | JobFailure;
 
 interface Worker {
   child: ChildProcess;
@@ -27,13 +28,13 @@ const WORKER_PATH = fileURLToPath(
 );
 
 /**
- * Runs the models in a child process that starts on demand. Unlike a thread, a process has its own
- * scheduling priority and releases all of its memory when it is killed.
+ * Runs the models and the glossary in a child process that starts on demand. Unlike a thread, a
+ * process has its own scheduling priority and releases all of its memory when it is killed.
  */
 export function createModelProcess(
   modelsDir: string,
   { workerPath = WORKER_PATH, jobTimeoutMs = 2 * MINUTE, idleTimeoutMs = 15 * MINUTE } = {},
-): Required<Models> {
+) {
   let worker: Worker | undefined;
   let killTimer: NodeJS.Timeout | undefined;
 
@@ -69,23 +70,32 @@ export function createModelProcess(
     return worker;
   }
 
+  async function runJob<Result extends object>(job: Job, direction: Direction) {
+    const { child, abortController } = getWorker(getModelDirectory(modelsDir, direction));
+    scheduleKill(jobTimeoutMs, `The job timed out after ${jobTimeoutMs} ms.`);
+    child.send(job);
+    const { signal } = abortController;
+    const [result] = (await once(child, 'message', { signal })) as [Result | JobFailure];
+    if ('error' in result) {
+      // An exception leaves the WebAssembly instance in an undefined state.
+      killWorker(result.error);
+      throw new Error(result.error);
+    }
+    scheduleKill(idleTimeoutMs, `The model process was idle for ${idleTimeoutMs} ms.`);
+    return result;
+  }
+
   return {
     languages: () => listInstalledLanguages(modelsDir),
 
-    async run(sentences, direction) {
-      const job: Job = { modelDirectory: getModelDirectory(modelsDir, direction), sentences };
-      const { child, abortController } = getWorker(job.modelDirectory);
-      scheduleKill(jobTimeoutMs, `The job timed out after ${jobTimeoutMs} ms.`);
-      child.send(job);
-      const { signal } = abortController;
-      const [result] = (await once(child, 'message', { signal })) as [JobResult];
-      if ('error' in result) {
-        // An exception leaves the WebAssembly instance in an undefined state.
-        killWorker(result.error);
-        throw new Error(result.error);
-      }
-      scheduleKill(idleTimeoutMs, `The model process was idle for ${idleTimeoutMs} ms.`);
-      return result.sentences;
+    /** Indexing the glossary, or matching a long ad against it, would block the server's requests. */
+    async prepareClauses(batch: SentenceBatch) {
+      return (await runJob<BatchResult>({ batch }, batch.direction)).clauses;
+    },
+
+    async run(sentences: string[], direction: Direction) {
+      const modelDirectory = getModelDirectory(modelsDir, direction);
+      return (await runJob<ModelResult>({ modelDirectory, sentences }, direction)).sentences;
     },
 
     stop: () => killWorker('The server is stopping.'),

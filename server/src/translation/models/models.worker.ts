@@ -1,4 +1,5 @@
 import { constants, getPriority, setPriority } from 'node:os';
+import { prepareClauses } from '../text/prepareClauses';
 import { loadModel, type Model } from './loadModel';
 import type { Job, JobResult } from './modelProcess';
 
@@ -10,9 +11,10 @@ function getModel(directory: string) {
   return model;
 }
 
-function runJob({ modelDirectory, sentences }: Job): JobResult {
+function runJob(job: Job): JobResult {
   try {
-    return { sentences: getModel(modelDirectory).translateSentences(sentences) };
+    if ('batch' in job) return { clauses: prepareClauses(job.batch) };
+    return { sentences: getModel(job.modelDirectory).translateSentences(job.sentences) };
   } catch (error) {
     return { error: String(error) };
   }

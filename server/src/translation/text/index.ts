@@ -2,7 +2,8 @@ import type { Translation, TranslationPart } from '@sikka/contract/translation';
 import type { Models, Translator } from '../translator';
 import { westernDigits } from './facts';
 import { piecesOf } from './pieces';
-import { translateSentences, type TranslatedClause } from './sentences';
+import { prepareClauses as prepareClausesInProcess } from './prepareClauses';
+import { translateSentences, type Stages, type TranslatedClause } from './sentences';
 
 type Piece = ReturnType<typeof piecesOf>[number];
 
@@ -33,7 +34,10 @@ function joinParts(allParts: TranslationPart[]): Translation {
 }
 
 /** Makes a translator of whole ads and messages from models that know only plain sentences. */
-export const textTranslator = (models: Models): Translator => ({
+export const textTranslator = (
+  models: Models,
+  prepareClauses: Stages['prepareClauses'] = prepareClausesInProcess,
+): Translator => ({
   languages: models.languages,
   stop: models.stop,
 
@@ -46,7 +50,10 @@ export const textTranslator = (models: Models): Translator => ({
       const own = foreign.filter(({ language }) => language === from);
       if (own.length === 0) continue;
       const sentences = own.map(({ text }) => text.trim());
-      const results = await translateSentences(models, sentences, { from, to }, names);
+      const results = await translateSentences(
+        { prepareClauses, models },
+        { sentences, direction: { from, to }, names },
+      );
       own.forEach((piece, index) => clausesByPiece.set(piece, results[index]));
     }
 

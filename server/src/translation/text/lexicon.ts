@@ -1,7 +1,6 @@
 import type { Named } from '@sikka/contract/catalogue';
 import { foldName } from '@sikka/contract/text';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
-import { setImmediate } from 'node:timers/promises';
 import { listShippedNames } from '../../catalogue/shipped';
 import { termScopes, type Term } from '../../language/glossary';
 import { createTermMatcher } from '../../language/termMatcher';
@@ -12,7 +11,7 @@ import { createSpeller } from './spelling';
 import { translationTerms } from './terms';
 import { createWordSeparator } from './wordBreaks';
 
-export type Lexicon = Awaited<ReturnType<typeof createLexicon>>;
+export type Lexicon = ReturnType<typeof createLexicon>;
 export type Matcher = ReturnType<typeof createTermMatcher<Term>>;
 
 const SCRIPTS: Record<TextLanguage, RegExp> = {
@@ -62,25 +61,17 @@ function listTermsIn(language: TextLanguage) {
   return [...listed, ...listed.map(inflectTerm), ...carNames];
 }
 
-/** Yields between its steps, since together they would block other requests for 0.4 s. */
-async function createLexicon(language: TextLanguage) {
+function createLexicon(language: TextLanguage) {
   const allTerms = listTermsIn(language).map(foldTerm);
   const terms = allTerms.filter(({ role }) => !AUXILIARY_ROLES.includes(role));
-  const scopedMatchers = [];
-  for (const scope of [...termScopes, undefined]) {
-    await setImmediate();
-    scopedMatchers.push({
-      scope,
-      matchTerm: createTermMatcher(terms.filter(term => term.scope === scope)),
-    });
-  }
-  await setImmediate();
   const arabicTerms = language === 'ar' ? allTerms : [];
   const speller = createSpeller(arabicTerms);
-  await setImmediate();
 
   return {
-    scopedMatchers,
+    scopedMatchers: [...termScopes, undefined].map(scope => ({
+      scope,
+      matchTerm: createTermMatcher(terms.filter(term => term.scope === scope)),
+    })),
     matchNegator: createTermMatcher(allTerms.filter(({ role }) => role === 'negator')),
     matchGloss: createTermMatcher(
       ['gloss', 'modifier'].flatMap(role => allTerms.filter(term => term.role === role)),
@@ -101,7 +92,7 @@ async function createLexicon(language: TextLanguage) {
   };
 }
 
-const lexicons: Partial<Record<TextLanguage, Promise<Lexicon>>> = {};
+const lexicons: Partial<Record<TextLanguage, Lexicon>> = {};
 
 /** The glossary, indexed for one source language. It is built on first use, to keep start-up fast. */
 export const loadLexicon = (language: TextLanguage) =>

@@ -11,6 +11,17 @@ const INTERROGATIVE_WHAT =
 const DETACHED_PREFIX = /(?<!\S)(و|و?(?:ب|ال|لل|بال)) +(?=[ء-ي]{3}|[لم]ا |رش )/g;
 const TATWEEL_AND_VOWEL_MARKS = /[\u064B-\u0652]|\u0640/g;
 
+const YEAR = /\b(?:19|20)\d\d\b/g;
+/** مو for موديل. After a subject or an answer, as in هي مو 2014, it means "not". */
+const ABBREVIATED_MODEL =
+  /(?<!\S)(?<!(?:^| )و?(?:لا|هي|هو|بس|لكن|تر[اى]|\S+ها|انه|موديله|ال(?:موديل|موتر|سيار[ةه]|سعر|ممشى))[،,]? )مو(?= (?:19[5-9]\d|20[0-3]\d)\b(?! (?:ريال|درهم|دينار)))/g;
+
+/** Beside a second year, مو contrasts the two. */
+function expandModelAbbreviation(sentence: string) {
+  const mayNegate = new Set(sentence.match(YEAR)).size > 1;
+  return mayNegate ? sentence : sentence.replace(ABBREVIATED_MODEL, 'موديل');
+}
+
 /** In a Gulf question, ولا means "or" unless it continues a negation. */
 const normalizeAlternatives = (question: string) =>
   question.replace(/(?<= )ولا(?= (?!لا))/g, (word, index: number) =>
@@ -22,13 +33,14 @@ export function normalizeArabic(sentence: string, lexicon: Lexicon) {
   const plain = sentence
     .replace(TATWEEL_AND_VOWEL_MARKS, '')
     .replace(/([ء-ي])\1{2,}/g, '$1')
-    .replace(/(?<=\d)[٬،](?=\d{3}(?!\d))/g, ',')
+    .replace(/(?<=\d)[٬،](?=\d{3}(?!\d))|(?<=(?<![\d+] ?)[1-9]\d{0,2}) (?=000(?! ?\d))/g, ',')
     .replace(/(?<=[ء-ي])(?=[\da-z])|(?<=[\da-z])(?=[ء-ي])|(?<=ة)(?=[ء-ي]{2})/gi, ' ')
+    .replace(/(?<=\d [اأ]لف)(?=كم|كيلو|ريال|درهم|دينار)/g, ' ')
     .replace(/[ء-ي]{4,24}/g, lexicon.separateWords)
     .replace(DETACHED_PREFIX, '$1')
     .replace(INTERROGATIVE_WHAT, 'ايش')
     .replace(ERA_ABBREVIATION, '')
     .replace(ABBREVIATED_NEGATION, 'ما')
     .replaceAll('٫', '.');
-  return /[?؟]$/.test(plain) ? normalizeAlternatives(plain) : plain;
+  return /[?؟]$/.test(plain) ? normalizeAlternatives(plain) : expandModelAbbreviation(plain);
 }

@@ -1,7 +1,7 @@
 import { isNoun, isPart } from './terms';
 import type { Token } from './tokens';
 
-const LOCATIVE = /^(?:في|ف|ب|على|علي|ع|من|عند)$/;
+export const LOCATIVE = /^(?:في|ف|ب|على|علي|ع|من|عند)$/;
 
 /** Arabic puts an adjective or a qualifying noun after its noun, and English puts it before. */
 export function mergeNounPhrases(tokens: Token[]) {
@@ -22,34 +22,6 @@ export function mergeNounPhrases(tokens: Token[]) {
       merged.push({ ...token });
     }
   });
-  return merged;
-}
-
-/** Gives an Arabic adjective the gender of its noun. A plural of things is feminine. */
-const agreeWith = ({ source, text }: Token, adjective: string) =>
-  /^\S+ة(?!\S)/.test(text) || /[^si]s$/i.test(source)
-    ? adjective.replace(/^\S+/, '$&ة')
-    : adjective;
-
-/** Merges English adjectives into their noun's Arabic wording, since the model drops or misreads them. */
-export function mergeEnglishAdjectives(tokens: Token[]) {
-  const merged: Token[] = [];
-  for (const token of [...tokens].reverse()) {
-    const [next] = merged;
-    const source = token.source + (next?.gap ?? '') + (next?.source ?? '');
-    if (next && isNoun(next) && token.role === 'modifier') {
-      const indefinite = next.text.replace(/(?<!\S)ال/g, '');
-      merged[0] = {
-        ...next,
-        gap: token.gap,
-        source,
-        text: `${indefinite} ${agreeWith(next, token.text)}`,
-      };
-    } else {
-      if (next?.role === 'predicate' && isNoun(token)) next.text = agreeWith(token, next.text);
-      merged.unshift({ ...token });
-    }
-  }
   return merged;
 }
 
@@ -83,11 +55,10 @@ export function extendDenials(tokens: Token[]) {
 
 /** Adds the preposition that Arabic omits between damage and its part: "respray on bonnet". */
 export const linkDamageToParts = (clause: Token[]) =>
-  clause.map((token, index) =>
-    isPart(token) &&
-    ['', 'with '].includes(token.prefix ?? '') &&
-    !token.gap.trim() &&
-    clause[index - 1]?.role === 'damage'
+  clause.map((token, index) => {
+    const followsDamage = !token.gap.trim() && clause[index - 1]?.role === 'damage';
+    const replacedPrefixes = token.role === 'panel' ? ['', 'with ', 'in the '] : ['', 'with '];
+    return isPart(token) && followsDamage && replacedPrefixes.includes(token.prefix ?? '')
       ? { ...token, prefix: 'on ' }
-      : token,
-  );
+      : token;
+  });

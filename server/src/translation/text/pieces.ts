@@ -5,7 +5,7 @@ const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
 
 /** Line breaks, bullets, emoji and rules, which a model drops. Links are no sentence either. */
 const LAYOUT =
-  /((?:https?:\/\/|www\.)\S+|[\n|•●▪■★\p{Extended_Pictographic}\p{RI}\p{EMod}\uFE0F]+|(?<!\S)[-–—*]+(?= \D)|[-=_*~━─═]{3,}|\/{2,})/u;
+  /((?:https?:\/\/|www\.)\S+|[\n|•●▪■★\p{Extended_Pictographic}\p{RI}\p{EMod}\uFE0F]+|(?<!\S|\b(?:[Nn]on|NON) )[-–—*]+(?= \D)|[-=_*~━─═]{3,}|\/{2,})/u;
 /** Four words in a row are a clause of their own. Fewer are names, or borrowed terms. */
 const ENGLISH_CLAUSE = /(\b[a-z']+(?:,? [a-z']+){3,}\b[.!?]?)/i;
 const OTHER_SCRIPT = /(?!\p{sc=Latin})\p{L}/u;

@@ -5,6 +5,8 @@ import type { Token } from './tokens';
 const CONNECTIVE =
   /^و?(?:.{1,3}|.*(?:ها|هم|نه)|باستثناء|ليست|بدون|لمدة.*|بسبب|[يت]كون|كانت|[يت]وجد|جميع|[يت]عتبر)$/;
 const SUBJECT = /^و?(?:العربية|السيارة|سيارة|السعر|الباقي|البيع|كل شيء)$/;
+const MAIN_ASSEMBLY =
+  /^(?:engine|gearbox|chassis|differential|mechanicals|suspension|body|airbags|electrics|AC|4WD)\b/;
 /** The most tokens after a negation that it is taken to govern. */
 const MAX_NEGATION_SCOPE = 3;
 /** Given a longer list, a model skips items. */
@@ -32,16 +34,22 @@ function startsField(previous: Token, next: Token, afterNext?: Token) {
   );
 }
 
+/**
+ * Whether `noun` may be the first of several subjects. Main assemblies share one guarantee, as in
+ * مكينة وقير شرط. Other parts continue the list of what is damaged, if `clause` ends with one.
+ */
+function mayStartList(noun: Token, clause: Token[]) {
+  const previous = clause.at(-1);
+  if (previous?.role === 'verb') return !!noun.prefix;
+  return isPart(previous) ? MAIN_ASSEMBLY.test(noun.text) : noun.role !== 'panel';
+}
+
 /** Whether `noun` is the subject of what follows it, and so not the object of `clause`. */
 function isSubject(noun: Token, rest: Token[], clause: Token[]) {
   const following = rest.filter(({ role }) => role !== 'adverb');
   // A new part is not where the damage before it is.
   if (/\bnew\b/.test(noun.text) && clause.at(-1)?.role === 'damage') return true;
-  // Mechanical parts share one guarantee, as in مكينة وقير شرط. A list of panels belongs to its damage.
-  const listLength =
-    noun.role === 'panel' || (!noun.prefix && clause.at(-1)?.role === 'verb')
-      ? 0
-      : following.findIndex(token => token.role !== 'part');
+  const listLength = mayStartList(noun, clause) ? following.findIndex(token => !isPart(token)) : 0;
   const [predicate, object] = listLength === -1 ? [] : following.slice(listLength);
   if (!predicate || predicate.prefix || /[^\s:]/.test(predicate.gap)) return false;
   if (predicate.role === 'damage') return isPartFirst(clause);
@@ -89,6 +97,7 @@ export function isRunOnBoundary(clause: Token[], [next, ...following]: Token[]) 
   if (!previous || !next || !/^ +$/.test(next.gap)) return false;
   if (startsOwnNegation(clause, next)) return true;
   if (previous.isNegation || next.role === 'adverb') return false;
+  if (next.text === 'there is' && !next.prefix && clause.some(isAssertion)) return true;
   if (startsField(previous, next, following[0])) return true;
 
   if (isStatement(previous)) {

@@ -1,22 +1,14 @@
-import type { Named } from '@sikka/contract/catalogue';
 import type { TextLanguage } from '@sikka/contract/textLanguage';
-import { setImmediate } from 'node:timers/promises';
-import type { Direction, Models } from '../translator';
+import type { Models } from '../translator';
 import { capitalize } from './casing';
-import { readSource, splitClauses } from './clauses';
-import { factPattern } from './facts';
-import { glossProse } from './glosses';
-import { loadLexicon } from './lexicon';
-import { normalizeArabic } from './normalizeArabic';
-import {
-  extendDenials,
-  linkDamageToParts,
-  mergeEnglishAdjectives,
-  mergeNounPhrases,
-} from './phrases';
-import { splitSpans } from './spans';
-import { createTokenizer } from './tokens';
+import type { PreparedClause, SentenceBatch } from './prepareClauses';
 import { translateSpans } from './translateSpans';
+
+/** The two CPU-heavy stages of a translation. */
+export interface Stages {
+  prepareClauses(batch: SentenceBatch): PreparedClause[][] | Promise<PreparedClause[][]>;
+  models: Models;
+}
 
 export interface TranslatedClause {
   separator: string;
@@ -30,6 +22,7 @@ const localizePunctuation = (text: string, to: TextLanguage) =>
     // An opener such as "its faults:" has a colon of its own.
     .replace(/: *:/g, ':')
     .replace(/ *[,،](?= |$)/g, to === 'ar' ? '،' : ',')
+    .replace(/(?<!\S)[&و] (?=[ء-ي])/g, 'و')
     .replace(/ *[?؟]/g, to === 'ar' ? '؟' : '?');
 
 /** A model adds and drops full stops, so a clause ends with the mark that its source has. */
@@ -39,48 +32,16 @@ const restoreEnding = (translation: string, source: string) =>
     : translation.replace(/[.。।,،]+$/, '') +
       (source.match(/[.。।!?؟]$/)?.[0].replace(/[。।]/, '.') ?? '');
 
-/** Cuts each sentence into clauses, and each clause into what the model must and must not change. */
-async function prepareClauses(sentences: string[], direction: Direction, names: Named[]) {
-  const lexicon = await loadLexicon(direction.from);
-  const tokenize = createTokenizer(lexicon, direction, names);
-  const facts = factPattern(direction.from, names);
-
-  const prepareArabic = (sentence: string) =>
-    splitClauses(extendDenials(mergeNounPhrases(tokenize(normalizeArabic(sentence, lexicon))))).map(
-      clause => ({
-        ...clause,
-        spans: splitSpans(glossProse(linkDamageToParts(clause.tokens), lexicon), facts),
-      }),
-    );
-  const prepareOther = (sentence: string) =>
-    splitClauses(mergeEnglishAdjectives(tokenize(sentence))).map(clause => ({
-      ...clause,
-      spans: splitSpans(clause.tokens, facts),
-    }));
-
-  const clausesBySentence = [];
-  for (const sentence of sentences) {
-    // A long ad would otherwise block other requests.
-    await setImmediate();
-    clausesBySentence.push((direction.from === 'ar' ? prepareArabic : prepareOther)(sentence));
-  }
-  return clausesBySentence;
-}
-
-async function translateDirectly(
-  models: Models,
-  sentences: string[],
-  direction: Direction,
-  names: Named[],
-) {
-  const clausesBySentence = await prepareClauses(sentences, direction, names);
+async function translateDirectly({ prepareClauses, models }: Stages, batch: SentenceBatch) {
+  const { direction } = batch;
+  const clausesBySentence = await prepareClauses(batch);
   const allClauses = clausesBySentence.flat();
   const spans = allClauses.map(clause => clause.spans);
   const outputs = await translateSpans(models, spans, direction);
 
   return clausesBySentence.map(clauses =>
     clauses.map((clause, index): TranslatedClause => {
-      const source = readSource(clause.tokens);
+      const { source } = clause;
       const comma = clause.separator.replace(/^[\s,،;؛]+$/, source ? ', ' : ',');
       const separator = localizePunctuation(comma, direction.to);
       const position = allClauses.indexOf(clause);
@@ -101,19 +62,17 @@ const joinClauses = (clauses: TranslatedClause[] = []) =>
     : undefined;
 
 /** Translates each sentence clause by clause, through English if neither language is English. */
-export async function translateSentences(
-  models: Models,
-  sentences: string[],
-  { from, to }: Direction,
-  names: Named[],
-) {
-  if (from === 'en' || to === 'en')
-    return translateDirectly(models, sentences, { from, to }, names);
+export async function translateSentences(stages: Stages, batch: SentenceBatch) {
+  const { from, to } = batch.direction;
+  if (from === 'en' || to === 'en') return translateDirectly(stages, batch);
 
-  const english = await translateDirectly(models, sentences, { from, to: 'en' }, names);
+  const english = await translateDirectly(stages, { ...batch, direction: { from, to: 'en' } });
   const translated = english.flat().filter(({ translation }) => translation !== undefined);
-  const texts = translated.map(({ translation = '' }) => translation);
-  const results = await translateDirectly(models, texts, { from: 'en', to }, names);
+  const results = await translateDirectly(stages, {
+    ...batch,
+    sentences: translated.map(({ translation = '' }) => translation),
+    direction: { from: 'en', to },
+  });
   return english.map(clauses =>
     clauses.map(clause => ({
       ...clause,

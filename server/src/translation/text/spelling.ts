@@ -13,15 +13,19 @@ const CORRECTIONS: [RegExp, string][] = [
   [/^(و?)ل(?=[^ل]..)/, '$1لل'],
   [/^ف(?=[يتم]....)/, 'و'],
   [/^(و?)ا(?=م[^ا]..)/, '$1'],
-  // A letter doubled for emphasis.
+  [/^ف(?=شرط)/, ''],
+  // A letter doubled for emphasis, or by a slip.
   [/(?<=.)([^ل])\1/g, '$1'],
-  // Suffixes: مكينا, مكينت, موتورو, مغيرلها, and the ش of ما بتسخنش.
+  [/^اا/, 'ا'],
+  // Suffixes: مكينا, مكينت, موتورو, مغيرلها, مغيرهن, and the ش of ما بتسخنش.
   [/(?<=....)[اتو]$/, 'ه'],
-  [/(?<=....)(?:له[ام]?|ش)$/, ''],
+  [/(?<=....)(?:له[امن]?|هن|ش)$/, ''],
 ];
 
 /** Letters that stand for one sound in some dialect, or in a loanword. */
 const SOUND_CLASSES = [/[قجغك]/g, /[سص]/g, /[تطث]/g];
+/** The letter rows of a phone's Arabic keyboard. */
+const KEYBOARD_ROWS = 'ضصثقفغعهخحج شسيبلاتنمكط دزرو';
 /** Below these lengths, a similar word is usually a different word. */
 const MIN_KEY_LENGTHS = { sounds: 5, consonants: 4, typo: 5 };
 
@@ -38,6 +42,15 @@ const listDeletions = (word: string) => [
 ];
 
 const sortLetters = (word: string) => [...word].sort().join('');
+
+/** Whether two words of one length differ only in keys that are side by side. */
+const isKeyboardSlip = (typed: string, word: string) =>
+  [...typed].every(
+    (letter, index) =>
+      letter === word[index] ||
+      KEYBOARD_ROWS.includes(letter + word[index]) ||
+      KEYBOARD_ROWS.includes(word[index] + letter),
+  );
 
 const listWords = (terms: Term[]) =>
   new Set(terms.flatMap(({ spellings }) => spellings.join(' ').split(' ')));
@@ -66,14 +79,16 @@ export function createSpeller(terms: Term[]) {
 
   const isKnown = (word: string) => hasFormIn(knownWords, word);
 
-  /** A letter is missing, extra or misplaced. A changed letter usually makes another real word. */
+  /** A letter is missing, extra, misplaced or one key off. Other changes usually make a real word. */
   const findTypo = (stem: string) =>
     listDeletions(stem)
       .flatMap(key => wordsByDeletion.get(key) ?? [])
       .find(
         word =>
           word[0] === stem[0] &&
-          (word.length !== stem.length || sortLetters(word) === sortLetters(stem)),
+          (word.length !== stem.length ||
+            sortLetters(word) === sortLetters(stem) ||
+            isKeyboardSlip(stem, word)),
       );
 
   function findSimilarWord(stem: string) {

@@ -3,6 +3,7 @@ import { foldName } from '@sikka/contract/text';
 import { amountAt } from '../../language/amounts';
 import type { Term } from '../../language/glossary';
 import { createNameMatcher, type Lexicon, type Matcher } from './lexicon';
+import { LOCATIVE } from './phrases';
 import { isDescriptive, isNoun, isStatement } from './terms';
 
 export type TermMatch = NonNullable<ReturnType<Matcher>>;
@@ -20,16 +21,17 @@ const MAX_TERM_WORDS = 8;
 /** A shorter name without its space is another word: التي is not ال تي ("LT"). */
 const MIN_JOINED_NAME_LENGTH = 6;
 const CAR_SCOPES: Term['scope'][] = ['car', 'nearTerm'];
+const QUALIFIER_ROLES: Term['role'][] = ['panel', 'modifier'];
 const ENDS_WITH_AMOUNT = /(?:\d{3}|\dk)$/i;
 const ENDS_WITH_TIME_OR_YEAR =
   /\b(?:(?:at|by|after|before|till) 1?\d[03]0|19[5-9]\d|20[0-3][1-9]|20[1-3]0)$/i;
-/** "And the" starts a new phrase: تهريب والزيت is "a leak, and the oil", not "an oil leak". */
+/** It is never dropped as a prefix: تهريب والزيت is "a leak, and the oil", not "an oil leak". */
 const CONJUNCTION_WITH_ARTICLE = /^وال...|^ولله$/;
 const PARTICLE = /^و?(?:من|مع|في|او)$/;
+const NEGATION = /^و?(?:بدون|دون|بلا|ما|مو|مب|مش|لا|لم|ليس)$/;
 const PRESENT_TENSE_VERB = /^ب?[يتان]/;
 
-const startsPhrase = ({ gap, termKey }: SourceWord) =>
-  !/^(\s*|[/'’-])$/.test(gap) || CONJUNCTION_WITH_ARTICLE.test(termKey);
+const startsPhrase = ({ gap }: SourceWord) => !/^(\s*|[/'’-])$/.test(gap);
 
 /** The keys of the words up to the start of the next phrase, which no term spans. */
 function listKeys(words: SourceWord[]) {
@@ -38,14 +40,21 @@ function listKeys(words: SourceWord[]) {
   return candidates.slice(0, end === -1 ? undefined : end).map(({ termKey }) => termKey);
 }
 
+/** Matching ignores spaces, but من كسر is not منكسر ("broken"), nor آلية بدون a form of يهبدون. */
+function isAccidentalJoin({ spellings }: Term, key: string, [first = '', ...rest]: string[]) {
+  const hasFunctionWord = PARTICLE.test(first) || rest.some(word => NEGATION.test(word));
+  return rest.length > 0 && hasFunctionWord && spellings.includes(key);
+}
+
 function isValidForm({ term, key, prefix, suffix, length }: TermMatch, keys: string[]) {
+  const [, ...laterKeys] = keys.slice(0, length);
+  if (laterKeys.some(word => CONJUNCTION_WITH_ARTICLE.test(word) && !key.includes(word)))
+    return false;
   // These would lose an affix, and with it their meaning: بعد ما is "after", and بعدها ما "not yet".
   if (!term.role || term.role === 'negator' || (term.role === 'literal' && length > 1)) {
     return [key, `و${key}`].includes(keys.slice(0, length).join(''));
   }
-  // Matching ignores spaces, but من كسر ("from a break") is not منكسر ("broken").
-  const isSplitWord = length > 1 && PARTICLE.test(keys[0] ?? '') && term.spellings.includes(key);
-  if (term.role !== 'name') return !isSplitWord;
+  if (term.role !== 'name') return !isAccidentalJoin(term, key, keys.slice(0, length));
   // A name keeps its article and is not cut in two: عين is not Al Ain, nor ما كان a Macan.
   const written = prefix.replace('لل', 'ال') + key;
   return (
@@ -126,6 +135,8 @@ export function createTermFinder(lexicon: Lexicon, names: Named[]) {
           precedesTerm(following) ||
           (!preceding.text && following[0]?.gap !== ' ')
         );
+      case 'unqualified':
+        return !startsQualifier(following);
       case 'atEnd':
         return following[0]?.gap !== ' ';
       default:
@@ -152,6 +163,18 @@ export function createTermFinder(lexicon: Lexicon, names: Named[]) {
     [following, following.slice(1)].some(words =>
       listMatches(words).some(({ term }) => term.scope !== 'nearTerm' && isDescriptive(term)),
     );
+
+  /** Whether a place or an adjective follows: شرط رش is a guarantee, and شرط رش بالباب an admission. */
+  function startsQualifier(following: SourceWord[]) {
+    const [next] = following;
+    if (!next || next.gap.trim()) return false;
+    return (
+      LOCATIVE.test(next.typed) ||
+      listMatches(following).some(
+        ({ term, prefix }) => !prefix.startsWith('و') && QUALIFIER_ROLES.includes(term.role),
+      )
+    );
+  }
 
   /** The term that `words` start with. */
   return (words: SourceWord[], preceding: Preceding) => {

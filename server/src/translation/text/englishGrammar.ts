@@ -1,0 +1,47 @@
+import { isPart } from './terms';
+import type { Token } from './tokens';
+
+const COUNTABLE_DAMAGE =
+  /\b(?:accident|collision|crack|delay|dent|fault|hole|issue|knock|leak|misfire|noise|problem|rebuild|respray|scratch|scuff|strike|tear|vibration)$/;
+const HAS_DETERMINER = /\b(?:an?|the|one|two|three|four|five|all|both|half|panel or part)\b/;
+const TAKES_OBJECT = /\b(?:has|had|there is|needs|underwent|due to)$/;
+const PREPOSITION = /(?:^| )(?:in|on|from|under|above|near|behind|between|around|except)$/;
+const COMPLEMENT =
+  /^(?:not )?(?:in .* condition|(?:very|fully|all factory|factory|open to|under) |(?:clean|sound|guaranteed|registered|economical)\b)/;
+const PLURAL_NOUN = /[^ais]s$/;
+const PLURAL_VERBS = new Map([
+  ['has', 'have'],
+  ['does', 'do'],
+  ['is', 'are'],
+  ['needs', 'need'],
+]);
+
+function chooseArticle(token: Token, preceding: string) {
+  if (HAS_DETERMINER.test(token.text)) return '';
+  if (isPart(token)) return PREPOSITION.test(preceding) ? 'the ' : '';
+  const isCountable = token.role === 'damage' && COUNTABLE_DAMAGE.test(token.text);
+  if (!isCountable || !TAKES_OBJECT.test(preceding)) return '';
+  return /^[aeiou]/i.test(token.text) ? 'an ' : 'a ';
+}
+
+/** Arabic needs no verb between "the car" and what is said of it. */
+function chooseLinkingVerb({ text }: Token, preceding: string) {
+  if (!/^(?:and )?the car$/.test(preceding)) return '';
+  if (text === 'no') return 'has ';
+  return COMPLEMENT.test(text) ? 'is ' : '';
+}
+
+function agreeWithSubject({ text }: Token, subject?: Token) {
+  if (!isPart(subject) || !PLURAL_NOUN.test(subject?.text ?? '')) return text;
+  return text.replace(/^\w+/, verb => PLURAL_VERBS.get(verb) ?? verb);
+}
+
+/** Turns the glossary's "doors has dent on edge" into "doors have a dent on the edge". */
+export const applyEnglishGrammar = (clause: Token[]) =>
+  clause.map((token, index) => {
+    if (!token.role) return token;
+    const previous = token.prefix || token.gap.trim() ? undefined : clause[index - 1];
+    const preceding = previous?.text ?? token.prefix?.trim() ?? '';
+    const functionWord = chooseArticle(token, preceding) || chooseLinkingVerb(token, preceding);
+    return { ...token, text: functionWord + agreeWithSubject(token, previous) };
+  });
