@@ -109,6 +109,7 @@ describe('fixed wording', () => {
       'الباب مغير والكبوت والسقف وكاله',
       'Door replaced, and bonnet and roof factory original',
     ],
+    ['zero as a denial', 'زيرو حادث', 'No accidents'],
     ['a plural subject', 'البيبان فيها خدوش', 'Doors have scratches'],
     ['a clause with no verb', 'السياره بحاله ممتازه', 'The car is in excellent condition'],
   ])('%s in Arabic needs no model', async (_, source, expected) => {

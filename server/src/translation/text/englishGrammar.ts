@@ -1,8 +1,8 @@
-import { isPart } from './terms';
+import { isNoun, isPart } from './terms';
 import type { Token } from './tokens';
 
 const COUNTABLE_DAMAGE =
-  /\b(?:accident|collision|crack|delay|dent|fault|hole|issue|knock|leak|misfire|noise|problem|rebuild|respray|scratch|scuff|strike|tear|vibration)$/;
+  /\b(?:accident|collision|crack|delay|dent|fault|hole|issue|knock|leak|misfire|noise|problem|rebuild|respray|rollover|scratch|scuff|strike|tear|vibration)$/;
 const HAS_DETERMINER = /\b(?:an?|the|one|two|three|four|five|all|both|half|panel or part)\b/;
 const TAKES_OBJECT = /\b(?:has|had|there is|needs|underwent|due to)$/;
 const PREPOSITION = /(?:^| )(?:in|on|from|under|above|near|behind|between|around|except)$/;
@@ -31,8 +31,12 @@ function chooseLinkingVerb({ text }: Token, preceding: string) {
   return COMPLEMENT.test(text) ? 'is ' : '';
 }
 
+/** تعرض and وصل take their object with ل, which elsewhere means "for". */
+const isDirectObject = ({ prefix }: Token, verb?: Token) =>
+  prefix === 'for the ' && /(?:has had|reach|reached)$/.test(verb?.text ?? '');
+
 function agreeWithSubject({ text }: Token, subject?: Token) {
-  if (!isPart(subject) || !PLURAL_NOUN.test(subject?.text ?? '')) return text;
+  if (!isNoun(subject) || !PLURAL_NOUN.test(subject?.text ?? '')) return text;
   return text.replace(/^\w+/, verb => PLURAL_VERBS.get(verb) ?? verb);
 }
 
@@ -40,8 +44,9 @@ function agreeWithSubject({ text }: Token, subject?: Token) {
 export const applyEnglishGrammar = (clause: Token[]) =>
   clause.map((token, index) => {
     if (!token.role) return token;
-    const previous = token.prefix || token.gap.trim() ? undefined : clause[index - 1];
-    const preceding = previous?.text ?? token.prefix?.trim() ?? '';
+    const prefix = isDirectObject(token, clause[index - 1]) ? '' : token.prefix;
+    const previous = prefix || token.gap.trim() ? undefined : clause[index - 1];
+    const preceding = previous?.text ?? prefix?.trim() ?? '';
     const functionWord = chooseArticle(token, preceding) || chooseLinkingVerb(token, preceding);
-    return { ...token, text: functionWord + agreeWithSubject(token, previous) };
+    return { ...token, prefix, text: functionWord + agreeWithSubject(token, previous) };
   });

@@ -16,7 +16,7 @@ function toFeminine(wording: string) {
 
 /** Gives Arabic wording the gender of its noun. A plural of things is feminine. */
 const agreeWith = ({ source, text }: Token, wording: string) =>
-  /^\S+ة(?!\S)/.test(text) || /[^si]s$/i.test(source) ? toFeminine(wording) : wording;
+  /^\S+[ةا](?!\S)/.test(text) || /[^si]s$/i.test(source) ? toFeminine(wording) : wording;
 
 /** Merges English adjectives into their noun's Arabic wording, since the model drops or misreads them. */
 export function mergeEnglishAdjectives(tokens: Token[]) {

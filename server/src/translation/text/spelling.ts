@@ -20,6 +20,8 @@ const CORRECTIONS: [RegExp, string][] = [
   // Suffixes: مكينا, مكينت, موتورو, مغيرلها, مغيرهن, and the ش of ما بتسخنش.
   [/(?<=....)[اتو]$/, 'ه'],
   [/(?<=....)(?:له[امن]?|هن|ش)$/, ''],
+  // The feminine plural of a passive verb: انرشن, تغيرن.
+  [/(?<=^و?(?:ان|ت)\S{3,})ن$/, ''],
 ];
 
 /** Letters that stand for one sound in some dialect, or in a loanword. */
