@@ -1,4 +1,5 @@
 import { glossary, termRoles, termScopes } from '../../server/src/language/glossary';
+import { hasOffensiveWord } from '../../server/src/translation/text/offensiveWords';
 import { testModels } from '../support/models';
 
 const PATROL = [{ name: 'Patrol', nameAr: 'باترول', aliases: ['بترول'] }];
@@ -18,6 +19,11 @@ test('every role in the glossary is one that translation knows', () => {
   expect(glossary.filter(({ role }) => role && !termRoles.includes(role))).toEqual([]);
 });
 
+test('no fixed wording has an offensive word', () => {
+  const wordings = glossary.flatMap(({ en, ar, negated, standard }) => [en, ar, negated, standard]);
+  expect(wordings.filter(wording => wording && hasOffensiveWord(wording))).toEqual([]);
+});
+
 describe('fixed wording', () => {
   test.each([
     ['a prefix and a suffix', 'مكينتها وقيرها شرط', 'Engine and gearbox guaranteed'],
@@ -26,6 +32,10 @@ describe('fixed wording', () => {
     ['a compound noun', 'غيرت زيت المكينة', 'Replaced engine oil'],
     ['a dual', 'بابين مصبوغين', 'Two doors repainted'],
     ['a negated verb', 'القير ماينتع', 'Gearbox does not jerk'],
+    ['a negator that shares an alef with its verb', 'نظيف ولاقبل البدل', 'Clean and no swaps'],
+    ['ما with no alef', 'القير مينتع', 'Gearbox does not jerk'],
+    ['لا with no alef', 'ليوجد صدا', 'No rust'],
+    ['الى for إلا', 'مافيها الى خدوش', 'It only has scratches'],
     ['an Egyptian negation', 'مابتسخنش', 'Does not overheat'],
     ['a negated claim', 'مب صبغ وكاله', 'Not original paint'],
     ['a qualified denial', 'بدون حوادث قوية', 'No serious accidents'],
@@ -165,6 +175,7 @@ describe("the model's input", () => {
     ['dialect is standard Arabic', 'ابا الموتر باجر', 'أريد السيارة غدا'],
     ['ما before a known verb is لا', 'مااقدر', 'لا أستطيع'],
     ['ما after a conjunction is no negation', 'بعد ما اشوفها', 'بعد أن أراها'],
+    ['"still" is not a negated verb', 'مازلت', 'مازلت'],
     ['a word for mileage needs a figure', 'ماشي', 'ماشي'],
     ['ولا in a question is "or"', 'اليوم ولا باجر؟', 'اليوم أو غدا؟'],
     ['"first" is not "or not"', 'أولا', 'أولا'],
@@ -200,6 +211,8 @@ describe("the check of the model's output", () => {
     ['loses a number', 'سافرت فيها 3 مرات', 'I travelled in it at times'],
     ['changes a number', 'سافرت فيها 3 مرات', 'I travelled in it 30 times'],
     ['adds a number', 'سافرت فيها', 'I travelled 500 in it'],
+    ['gains an obscenity', 'سافرت فيها', 'I travelled with the slut'],
+    ['gains a capitalised plural insult', 'سافرت فيها', 'Idiots travelled in it'],
   ])('a clause that %s is left as written', async (_, source, output) => {
     models.answer = () => output;
     const { parts } = await translate(`صبغ وكالة، ${source}`);
@@ -218,6 +231,19 @@ describe("the check of the model's output", () => {
   ])('%s passes', async (_, source, output) => {
     models.answer = () => output;
     expect(await translate(source)).toEqual({ text: output });
+  });
+
+  test.each(['المتحولات', 'وبالعاهرة', 'غَبِيّ'])(
+    'a clause that gains %s is left as written',
+    async output => {
+      models.answer = () => output;
+      const { parts } = await translate('Lovely colour', 'ar');
+      expect(parts).toEqual([{ text: 'Lovely colour', isTranslated: false }]);
+    },
+  );
+
+  test.each(['assembly in Essex', 'الجنسية', 'بكس', 'كسر'])('"%s" is not offensive', text => {
+    expect(hasOffensiveWord(text)).toBe(false);
   });
 
   test('a lost negation is not offset by one that is added later', async () => {

@@ -14,7 +14,7 @@ import type { Queue } from './queue';
 import { translationTerms } from './text/terms';
 
 /** Increment this when a change to the code in `text/` should replace the cached translations. */
-const RULES_REVISION = 4;
+const RULES_REVISION = 5;
 const VERSION = createHash('sha256')
   .update(JSON.stringify([RULES_REVISION, translationTerms]))
   .digest('hex');

@@ -9,6 +9,9 @@ const ERA_ABBREVIATION = /(?<=\b(?:19|20)\d\d(?:\/\d+)*) م(?!\S| [يت])/g;
 const INTERROGATIVE_WHAT =
   /(?<!\S)ما ?ه[وي](?= (?:[اآأ]خر|[اأ]قل|(?:ال)?(?:سعر|سبب|نوع)))|(?<=^|[،,] )ما ?ه[وي](?= .*[?؟]$)/g;
 const DETACHED_PREFIX = /(?<!\S)(و|و?(?:ب|ال|لل|بال)) +(?=[ء-ي]{3}|[لم]ا |رش )/g;
+/** الى ("to") for إلا ("except"), after a negated verb that takes no "to". Before a verb, it is "who". */
+const MISSPELLED_EXCEPT =
+  /(?<=(?:^| )و?(?:ما ?(?:في|فيها?|بها?|عليها?|ناقصها?|[يت]بيلها?|[يت]بغالها?)|مفيش|مفيهاش|[لم]ا ?(?:يجي|يتصل|يتواصل|يكلم|يدق|يراسل|يسوم)(?:ني)?) )[اإأ]لى(?= (?!ي|ب[يد]|عند|ناوي|م[اوبش] |ماعند|ماي))/g;
 const TATWEEL_AND_VOWEL_MARKS = /[\u064B-\u0652]|\u0640/g;
 
 const YEAR = /\b(?:19|20)\d\d\b/g;
@@ -41,6 +44,7 @@ export function normalizeArabic(sentence: string, lexicon: Lexicon) {
     .replace(INTERROGATIVE_WHAT, 'ايش')
     .replace(ERA_ABBREVIATION, '')
     .replace(ABBREVIATED_NEGATION, 'ما')
+    .replace(MISSPELLED_EXCEPT, 'الا')
     .replaceAll('٫', '.');
   return /[?؟]$/.test(plain) ? normalizeAlternatives(plain) : expandModelAbbreviation(plain);
 }

@@ -27,6 +27,7 @@ export const normalizeEnglish = (sentence: string) =>
     .replace(LONG_WORD, correctSpelling)
     // Letters with a digit would be kept as a code.
     .replace(/\b4x4\b/gi, '4WD')
+    .replace(/\b(?:stage|stg)(?=[1-4]\b)/gi, 'stage ')
     .replace(/\bO2(?= sensor)/gi, 'oxygen')
     .replace(/\baed\b/gi, 'AED')
     .replace(DOUBLED_ADJECTIVE, '$1')

@@ -1,5 +1,6 @@
 import type { Term } from '../../language/glossary';
 import { listForms } from '../../language/termMatcher';
+import { countNegations } from './negations';
 import { isNoun } from './terms';
 
 export type Speller = ReturnType<typeof createSpeller>;
@@ -75,6 +76,9 @@ export function createSpeller(terms: Term[]) {
   const loanwords = terms.filter(({ role }) => role === 'loanword');
   const keywords = terms.filter(({ role }) => role === 'keyword');
   const tradeTerms = terms.filter(term => isNoun(term) || term.role === 'verb');
+  const nounWords = listWords(
+    terms.filter(term => isNoun(term) || term.role === 'name' || term.role === 'gloss'),
+  );
   const wordsBySounds = indexWords(tradeTerms, word => [toSounds(word)]);
   const wordsByConsonants = indexWords(loanwords, word => [toConsonants(word)]);
   const wordsByDeletion = indexWords([...keywords, ...loanwords], listDeletions);
@@ -102,12 +106,16 @@ export function createSpeller(terms: Term[]) {
     );
   }
 
+  /** لاطارات is "for tyres", but the ل of لابدل may be a negator's, which a correction would drop. */
+  const dropsNegator = (word: string, correction: string) =>
+    countNegations(word).max > 0 && /^و?لل/.test(correction) && !hasFormIn(nounWords, correction);
+
   /** The known spelling of `word`, if it has one. */
   function findSpelling(word: string) {
     if (isKnown(word)) return word;
     const corrected = CORRECTIONS.map(([habit, correction]) =>
       word.replace(habit, correction),
-    ).find(candidate => candidate !== word && isKnown(candidate));
+    ).find(candidate => candidate !== word && isKnown(candidate) && !dropsNegator(word, candidate));
     if (corrected) return corrected;
     for (const { prefix, key, suffix } of listForms(word)) {
       const similar = findSimilarWord(key);

@@ -1,6 +1,7 @@
 import type { Direction, Models } from '../translator';
 import { normalizeCase, uncapitalize } from './casing';
 import { shownIn, westernDigits } from './facts';
+import { hasOffensiveWord } from './offensiveWords';
 import { maskSpans, needsModel, type Span } from './spans';
 
 /** From the first letter or digit to the last. */
@@ -19,6 +20,8 @@ function listStrategies(models: Models, direction: Direction): Strategy[] {
     return masks.map(({ restore }, index) => {
       const output = westernDigits(outputs[index] ?? '').trim();
       if (!output || REPETITION_LOOP.test(output)) return undefined;
+      // The models were trained on web text, and may guess an obscenity for an unknown word.
+      if (hasOffensiveWord(output)) return undefined;
       return restore(direction.to === 'en' ? uncapitalize(output) : output, direction.to);
     });
   }
