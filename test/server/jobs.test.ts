@@ -61,11 +61,11 @@ test('a scheduled job runs again after each interval', async () => {
   await waitUntil(() => expect(countSteps()).toBeGreaterThan(1));
 });
 
-test('a job that a request awaits does not queue behind scheduled jobs', async () => {
+test('a job does not queue behind low-priority jobs', async () => {
   let scheduledBatchCount = 0;
   const runBatch = () => ++scheduledBatchCount > 0;
   for (let index = 0; index < 20; index++) {
-    void jobs.schedule({ name: 'endless', intervalMs: HOUR, runBatch })();
+    void jobs.schedule({ name: 'endless', intervalMs: HOUR, isLowPriority: true, runBatch })();
   }
   await waitUntil(() => expect(scheduledBatchCount).toBeGreaterThan(20));
 

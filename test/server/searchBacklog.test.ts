@@ -29,7 +29,10 @@ function publishPlates(plateCount, fields) {
   );
 }
 
-const pauseAds = ads => server.db.transaction(() => ads.map(ad => server.ads.act(ad, 'pause')));
+const hideAds = ads =>
+  server.db.transaction(() => ads.map(ad => server.ads.act(ad, 'hide', 'Spam')));
+const hasTerm = word =>
+  !!server.db.get('SELECT 1 FROM search_bitmaps WHERE key = ?', `term:${word}`);
 
 async function listIdsByCursor(sort) {
   const ids = [];
@@ -44,26 +47,46 @@ async function listIdsByCursor(sort) {
 
 test.each([PLATE_COUNT * 2, PLATE_COUNT])(
   'a sort by price lists every active ad while %i expensive ads are in the backlog',
-  async pausedCount => {
+  async hiddenCount => {
     const activeAds = [1500, 900_000].flatMap(priceAed => publishPlates(PLATE_COUNT, { priceAed }));
-    pauseAds(publishPlates(pausedCount, { priceAed: 900_000 }));
+    hideAds(publishPlates(hiddenCount, { priceAed: 900_000 }));
     expect(await listIdsByCursor('priceAsc')).toEqual(activeAds.map(ad => ad.id));
   },
 );
 
 test("a change of seller type does not wait for another seller's backlog", async () => {
-  pauseAds(publishPlates(PLATE_COUNT));
+  hideAds(publishPlates(PLATE_COUNT));
   const otherSeller = server.member();
   const plate = await publishPlate(otherSeller);
   await otherSeller.call(accountEndpoints.update, { sellerType: 'trader' });
   expect(await findIds({ sellerTypes: ['trader'] })).toEqual([plate.id]);
 });
 
-describe('an ad in the backlog', () => {
+test.each([
+  ['edited', ad => server.ads.update(ad, { description: '' })],
+  ['hidden', ad => hideAds([ad])],
+  ['deleted in bulk', () => server.db.transaction(() => server.ads.removeBySeller(seller.id, 10))],
+])("paused ads' words are queued for erasure once the ads are %s", (_name, changeAd) => {
+  publishPlates(10, { description: 'birthday' })
+    .map(ad => server.ads.act(ad, 'pause'))
+    .forEach(changeAd);
+  server.search.reindexAds(server.db.column('SELECT ad FROM search_backlog'));
+  expect(hasTerm('birthday')).toBe(false);
+});
+
+describe.each([
+  ['a paused ad', ad => ad],
+  ['a paused ad in the backlog', ad => server.ads.update(ad, { priceAed: 5000 })],
+])('%s', (_name, prepareAd) => {
   let id;
 
   beforeEach(() => {
-    [{ id }] = pauseAds(publishPlates(1, { description: 'birthday' }));
+    const [plate] = publishPlates(1, { description: 'birthday' });
+    ({ id } = prepareAd(server.ads.act(plate, 'pause')));
+  });
+
+  test('is not found by its words', async () => {
+    expect(await findIds({ text: 'birthday' })).toEqual([]);
   });
 
   test('is found only by its new words after an edit and a resume', async () => {

@@ -46,6 +46,7 @@ export function scheduleAdResolution({ db, jobs, ads, catalogue }: Context) {
   jobs.schedule({
     name: 'resolve the stored ads',
     intervalMs: MINUTE,
+    isLowPriority: true,
     runBatch: batch => batch.runSteps(resolveNextAds),
   });
 }

@@ -20,6 +20,8 @@ export interface Batch {
 interface Job {
   name: string;
   timeBudgetMs?: number;
+  /** For long work that no user is waiting for. */
+  isLowPriority?: boolean;
   /**
    * Returns whether more remains. The server can stop after any batch, so work that must finish
    * keeps its progress in SQL.
@@ -32,7 +34,7 @@ export type Jobs = ReturnType<typeof createJobs>;
 export function createJobs(db: Db, log: Logger) {
   const schedules: { trigger(): Promise<void>; timer: NodeJS.Timeout }[] = [];
   let lastTurn = Promise.resolve();
-  let lastBackgroundTurn = Promise.resolve();
+  let lastLowPriorityTurn = Promise.resolve();
   let isStopped = false;
 
   /** Resumes each caller in a different turn of the event loop, so their delays do not add up. */
@@ -44,11 +46,11 @@ export function createJobs(db: Db, log: Logger) {
   /** A request can need many turns of the event loop, and must not wait for a batch in each. */
   const waitForIdleTurn = () => waitForIdleLoop().then(waitForOwnTurn);
 
-  /** Scheduled jobs queue for their idle turns, so that together they take no more time than one. */
-  function waitForBackgroundTurn() {
+  /** Low-priority jobs queue for their idle turns, so that together they take no more time than one. */
+  function waitForLowPriorityTurn() {
     // The first wait lets the previous job's batch end before the timeout starts.
-    lastBackgroundTurn = lastBackgroundTurn.then(waitForOwnTurn).then(waitForIdleLoop);
-    return lastBackgroundTurn;
+    lastLowPriorityTurn = lastLowPriorityTurn.then(waitForOwnTurn).then(waitForIdleLoop);
+    return lastLowPriorityTurn;
   }
 
   function createBatch(timeBudgetMs = DEFAULT_TIME_BUDGET_MS): Batch {
@@ -66,12 +68,12 @@ export function createJobs(db: Db, log: Logger) {
   }
 
   /** Returns false if the server stopped before the job finished. */
-  async function runUntilFinished(job: Job, waitForNextTurn: () => Promise<void>) {
+  async function runUntilFinished(job: Job) {
     await waitForOwnTurn();
     while (!isStopped) {
       const hasMore = await job.runBatch(createBatch(job.timeBudgetMs));
       if (!hasMore) return true;
-      await waitForNextTurn();
+      await (job.isLowPriority ? waitForLowPriorityTurn() : waitForIdleTurn());
     }
     return false;
   }
@@ -86,7 +88,7 @@ export function createJobs(db: Db, log: Logger) {
 
   /** Runs `job` once, for a request that awaits its result or its error. */
   async function run(job: Job) {
-    if (await runUntilFinished(job, waitForIdleTurn)) return;
+    if (await runUntilFinished(job)) return;
     throw new Refusal(503, 'serverError', `The server stopped during the job "${job.name}".`);
   }
 
@@ -134,9 +136,7 @@ export function createJobs(db: Db, log: Logger) {
       async function runQueuedJob() {
         await setImmediate();
         isQueued = false;
-        await runUntilFinished(job, waitForBackgroundTurn).catch(err =>
-          log.error({ err, job: job.name }, 'job failed'),
-        );
+        await runUntilFinished(job).catch(err => log.error({ err, job: job.name }, 'job failed'));
       }
 
       function trigger() {

@@ -1,9 +1,16 @@
-import { adKinds } from '@sikka/contract/adFields';
+import { adKinds } from '@sikka/contract/adKinds';
 import type { Context } from '../feature';
 import { addToBlob, EMPTY_BLOB, listBlobValues } from './bitmap';
 import { createBitmapTable, type BitmapKey } from './bitmapTable';
 import type { ChunkCache } from './chunkCache';
-import { ALL_KEYS, getLabelsByKey, PRICE_KEYS, readStoredKeys, type KeyScope } from './keyScopes';
+import {
+  ALL_KEYS,
+  getLabelsByKey,
+  LISTING_KEYS,
+  PRICE_KEYS,
+  readStoredKeys,
+  type KeyScope,
+} from './keyScopes';
 import { ACTIVE_ADS } from './listedAds';
 import { ALL_ADS_KEY, listColumns, listEntries, type ListedAd } from './market';
 import { forEachMarket } from './markets';
@@ -86,12 +93,17 @@ export function createIndexWriter(
     }
   }
 
-  function saveAdRows(ad: ListedAd, bitmapIds: number[], scope: KeyScope) {
-    db.run(
-      'REPLACE INTO search_ad_bitmaps VALUES (?, ?)',
-      ad.num,
-      addToBlob(EMPTY_BLOB, bitmapIds),
-    );
+  function saveBitmapIds({ num, bitmapIds }: IndexedAd) {
+    if (bitmapIds.size === 0) db.run('DELETE FROM search_ad_bitmaps WHERE ad = ?', num);
+    else
+      db.run(
+        'REPLACE INTO search_ad_bitmaps VALUES (?, ?)',
+        num,
+        addToBlob(EMPTY_BLOB, [...bitmapIds]),
+      );
+  }
+
+  function saveColumns(ad: ListedAd, scope: KeyScope) {
     const columns = listColumns(markets[ad.kind]);
     const names = columns.map(column => column.name);
     // SQLite rewrites the index of each assigned column.
@@ -104,8 +116,7 @@ export function createIndexWriter(
     );
   }
 
-  function deleteAdRows(num: number) {
-    db.run('DELETE FROM search_ad_bitmaps WHERE ad = ?', num);
+  function deleteColumns(num: number) {
     for (const kind of adKinds) db.run(`DELETE FROM search_${kind} WHERE num = ?`, num);
   }
 
@@ -113,9 +124,10 @@ export function createIndexWriter(
     const changes: BitmapChanges = { removedNumsById: new Map(), additions: new Map() };
     const indexedAds = [...new Set(nums)].map(num => diffAd(num, scope, changes));
     applyChanges(changes);
-    for (const { num, ad, bitmapIds } of indexedAds) {
-      if (ad) saveAdRows(ad, [...bitmapIds], scope);
-      else deleteAdRows(num);
+    for (const indexedAd of indexedAds) {
+      saveBitmapIds(indexedAd);
+      if (indexedAd.ad) saveColumns(indexedAd.ad, scope);
+      else deleteColumns(indexedAd.num);
     }
   }
 
@@ -128,6 +140,9 @@ export function createIndexWriter(
       );
       for (const id of ids) bitmaps.removeAds(id, nums);
     },
+
+    /** Like `unlistAds`, but it needs no later `reindexAds`, so resuming finds the words in place. */
+    unlistPausedAds: (nums: number[]) => reindexKeys(nums, LISTING_KEYS),
 
     /** Indexes these ads as they are now stored, and removes those that are inactive or deleted. */
     reindexAds: (nums: number[]) => reindexKeys(nums, ALL_KEYS),

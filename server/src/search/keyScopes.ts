@@ -1,5 +1,6 @@
 import type { Db } from '../core/db';
 import {
+  ALL_ADS_KEY,
   listColumns,
   listEntries,
   toThresholdKey,
@@ -21,6 +22,14 @@ export const ALL_KEYS: KeyScope = {
   listColumns,
   listEntries,
   bitmapsSql: 'json_each(?) CROSS JOIN search_bitmaps AS bitmaps ON bitmaps.id = value',
+};
+
+/** The keys that list an ad or label an option. No other key of an unlisted ad affects a reply. */
+export const LISTING_KEYS: KeyScope = {
+  listColumns: () => [],
+  listEntries: (market, ad) =>
+    listEntries(market, ad).filter(({ key, label }) => key === ALL_ADS_KEY || label !== undefined),
+  bitmapsSql: `${ALL_KEYS.bitmapsSql} WHERE bitmaps.key = '${ALL_ADS_KEY}' OR label IS NOT NULL`,
 };
 
 /** Most writes change only a price or its rating, and so need not read the description's words. */

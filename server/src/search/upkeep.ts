@@ -15,6 +15,17 @@ const PRICE_EDIT_COLUMNS: (keyof AdRow)[] = ['priceAed', 'updatedAt', 'confirmed
 const isOnlyPriceChanged = (before: AdRow, after: AdRow) =>
   listChangedColumns(before, after).every(column => PRICE_EDIT_COLUMNS.includes(column));
 
+/** Undefined if the index holds nothing of the ad, before or after. */
+function classifyChange({ before, after }: AdChange, changeCount: number) {
+  if (after?.status === 'active') {
+    return before && isOnlyPriceChanged(before, after) ? 'repriced' : 'changed';
+  }
+  // The words of a few deleted ads are erased before the reply.
+  if (!after && changeCount <= MAX_IMMEDIATE_ERASURES) return 'changed';
+  if (before?.status === 'active' && after?.status === 'paused') return 'paused';
+  return before?.status === 'active' || before?.status === 'paused' ? 'withdrawn' : undefined;
+}
+
 /** Prepares the index, and returns the listeners that keep it consistent with the ads. */
 export function maintainIndex(context: Context): Listener[] {
   const { db, jobs, search } = context;
@@ -31,6 +42,7 @@ export function maintainIndex(context: Context): Listener[] {
   const processBacklog = jobs.schedule({
     name: 'process the search backlog',
     intervalMs: MINUTE,
+    isLowPriority: true,
     runBatch: batch => batch.runSteps(reindexNextInBacklog),
   });
 
@@ -43,19 +55,15 @@ export function maintainIndex(context: Context): Listener[] {
   }
 
   function applyAdChanges(changes: AdChange[]) {
-    const changedNums: number[] = [];
-    const repricedNums: number[] = [];
-    const withdrawnNums: number[] = [];
-    for (const { before, after } of changes) {
-      const isRepriced = before && after && isOnlyPriceChanged(before, after);
-      if (after?.status === 'active') (isRepriced ? repricedNums : changedNums).push(after.num);
-      else if (!before) continue;
-      // The words of a few deleted ads are erased before the reply.
-      else if (!after && changes.length <= MAX_IMMEDIATE_ERASURES) changedNums.push(before.num);
-      else if (before.status === 'active') withdrawnNums.push(before.num);
-    }
-    search.reindexAds(changedNums);
-    search.reindexPrices(repricedNums);
+    const listNums = (effect: ReturnType<typeof classifyChange>) =>
+      changes
+        .filter(change => classifyChange(change, changes.length) === effect)
+        .flatMap(({ before, after }) => (after ?? before)?.num ?? []);
+
+    search.reindexAds(listNums('changed'));
+    search.reindexPrices(listNums('repriced'));
+    search.unlistPausedAds(listNums('paused'));
+    const withdrawnNums = listNums('withdrawn');
     if (withdrawnNums.length === 0) return;
     // Erasing their keys rewrites many bitmaps and affects no result, so it is deferred.
     search.unlistAds(withdrawnNums);

@@ -36,6 +36,7 @@ export function startChecks(context: Context) {
   jobs.schedule({
     name: 'hash the photos and hidden items of version 0.1.0',
     intervalMs: HOUR,
+    isLowPriority: true,
     async runBatch() {
       const next = db.get<{ num: number; targetId: string }>(
         'SELECT * FROM hashing_backlog ORDER BY num',

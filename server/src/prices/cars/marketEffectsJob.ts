@@ -50,6 +50,7 @@ export function scheduleMarketEffectsJob(context: Context) {
   context.jobs.schedule({
     name: 'fit the market effects',
     intervalMs: 6 * HOUR,
+    isLowPriority: true,
     timeBudgetMs: 5,
     runBatch: batch => batch.runSteps(advanceRefit),
   });
