@@ -64,7 +64,6 @@ export function createCarValuer(context: Context, names: ModelNames) {
   }
 
   return {
-    modelKey,
     currentYear: marketEffects.currentYear,
     valueFromComparables,
     hasAdsOfYear: (year: number) => loadSample(year).length > 0,

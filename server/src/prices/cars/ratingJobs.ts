@@ -6,9 +6,6 @@ import { createCarValuer, type CarValuer } from './carValuer';
 import { advanceRatingSweep } from './ratingQueue';
 import { getCarSegmentKey, type CarPrice, type ModelNames } from './segments';
 
-/** A busy market keeps these jobs running, so many requests arrive during a batch. */
-const TIME_BUDGET_MS = 2;
-
 interface RatingJob {
   num: number;
   modelKey: string;
@@ -56,16 +53,17 @@ function scheduleChangedCarRating(context: Context) {
   jobs.schedule({
     name: 'rate new and edited cars',
     intervalMs: SECOND,
-    timeBudgetMs: TIME_BUDGET_MS,
+    timeBudgetMs: 5,
     runBatch: batch => batch.runSteps(rateNextCar),
   });
 }
 
-/** Rates the cars of each queued segment. The cursor commits with the ratings, so a restart resumes. */
+/** Rates the cars of each queued segment. A restart repeats at most one segment. */
 function scheduleSegmentRating(context: Context) {
   const { db, jobs } = context;
-  // The batches of one job share its samples. A change to a sample queues another job.
-  let valuer: CarValuer | undefined;
+  // In memory, so that a batch that changes no rating writes nothing. The valuer's samples can be
+  // outdated, because a change to one queues another job.
+  let pausedPass: { valuer: CarValuer; lastAdNum: number } | undefined;
 
   const findNextCar = ({ modelKey, year }: RatingJob, afterAdNum: number) =>
     db.get<CarPrice>(
@@ -77,13 +75,20 @@ function scheduleSegmentRating(context: Context) {
   function advanceOldestJob(batch: Batch) {
     const job = db.get<RatingJob>('SELECT * FROM price_rating_jobs ORDER BY num LIMIT 1');
     if (!job) return false;
-    if (job.lastAdNum === 0 || valuer?.modelKey !== job.modelKey) valuer = undefined;
+    const isStarted = job.lastAdNum > 0;
+    const pass = isStarted ? pausedPass : undefined;
+    pausedPass = undefined;
 
-    for (let car = findNextCar(job, job.lastAdNum); car; car = findNextCar(job, car.adNum)) {
+    let valuer = pass?.valuer;
+    const { lastAdNum } = pass ?? job;
+    for (let car = findNextCar(job, lastAdNum); car; car = findNextCar(job, car.adNum)) {
       valuer ??= createValuerForAd(context, car.adNum);
       rateCar(context, valuer, car);
       if (batch.hasTime()) continue;
-      db.run('UPDATE price_rating_jobs SET lastAdNum = ? WHERE num = ?', car.adNum, job.num);
+      if (!isStarted)
+        db.run('UPDATE price_rating_jobs SET lastAdNum = ? WHERE num = ?', car.adNum, job.num);
+      const nextPass = { valuer, lastAdNum: car.adNum };
+      db.afterCommit(() => (pausedPass = nextPass));
       return true;
     }
     db.run('DELETE FROM price_rating_jobs WHERE num = ?', job.num);
@@ -94,7 +99,9 @@ function scheduleSegmentRating(context: Context) {
     name: 'update price ratings',
     // Changes within one interval share a single pass.
     intervalMs: 2 * SECOND,
-    timeBudgetMs: TIME_BUDGET_MS,
+    isLowPriority: true,
+    // A busy market keeps this job running, so many requests arrive during a batch.
+    timeBudgetMs: 1,
     runBatch: batch => batch.runSteps(() => advanceOldestJob(batch) || advanceRatingSweep(db)),
   });
 }
