@@ -45,8 +45,6 @@ function createDb(connection: Sqlite.Database) {
   connection.pragma('secure_delete = ON');
   // A nested transaction's journal would otherwise spill to a temporary file.
   connection.pragma('temp_store = MEMORY');
-  // In pages. At the default of 1,000, a busy chat would wait for a checkpoint every other commit.
-  connection.pragma('wal_autocheckpoint = 4000');
   // The WAL grows while a backup holds its snapshot. This truncates it afterwards.
   connection.pragma(`journal_size_limit = ${64 * MB}`);
 
