@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { adKinds } from './adKinds';
+import type { adKinds } from './adKinds';
 import { choice, clearable, id, mileageKm, modelYear, priceAed, text } from './fields';
 import { limits } from './limits';
 import { plateCode, plateNumber } from './plates';
@@ -7,7 +7,6 @@ import { listSpecNames, pickSpecProperty } from './specs';
 import { textLanguages } from './textLanguage';
 import { vin } from './vin';
 
-export { adKinds };
 export type AdKind = (typeof adKinds)[number];
 
 const sharedFields = {

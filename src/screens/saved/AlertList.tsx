@@ -1,4 +1,4 @@
-import { adKinds } from '@sikka/contract/adFields';
+import { adKinds } from '@sikka/contract/adKinds';
 import {
   Button,
   Column,

@@ -1,4 +1,4 @@
-import { adKinds } from '@sikka/contract/adFields';
+import { adKinds } from '@sikka/contract/adKinds';
 import { SEARCH_TEXT_LENGTH } from '@sikka/contract/filters';
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, type TextInput } from 'react-native';

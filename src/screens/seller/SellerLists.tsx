@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { adKinds, type AdKind } from '@sikka/contract/adFields';
+import type { AdKind } from '@sikka/contract/adFields';
+import { adKinds } from '@sikka/contract/adKinds';
 import type { AdCard } from '@sikka/contract/ads';
 import type { Review } from '@sikka/contract/reviews';
 import type { SellerProfile } from '@sikka/contract/sellers';
