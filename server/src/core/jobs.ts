@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Db } from './db';
 import { isDiskFull, Refusal } from './errors';
-import { waitForIdleLoop } from './idleLoop';
+import { createTurnQueue, waitForIdleLoop } from './eventLoop';
 
 const DEFAULT_TIME_BUDGET_MS = 10;
 
@@ -33,15 +33,9 @@ export type Jobs = ReturnType<typeof createJobs>;
 
 export function createJobs(db: Db, log: Logger) {
   const schedules: { trigger(): Promise<void>; timer: NodeJS.Timeout }[] = [];
-  let lastTurn = Promise.resolve();
+  const waitForOwnTurn = createTurnQueue();
   let lastLowPriorityTurn = Promise.resolve();
   let isStopped = false;
-
-  /** Resumes each caller in a different turn of the event loop, so their delays do not add up. */
-  function waitForOwnTurn() {
-    lastTurn = lastTurn.then(() => setImmediate());
-    return lastTurn;
-  }
 
   /** A request can need many turns of the event loop, and must not wait for a batch in each. */
   const waitForIdleTurn = () => waitForIdleLoop().then(waitForOwnTurn);
@@ -96,7 +90,6 @@ export function createJobs(db: Db, log: Logger) {
     run,
     runAll,
     stopTimers,
-    waitForOwnTurn,
 
     /**
      * Runs one item of a queue, inside the batch's transaction. An item that throws is rolled back

@@ -8,6 +8,7 @@ import {
 } from '@sikka/contract/prices';
 import { MINUTE } from '@sikka/contract/time';
 import type { AdRow } from '../ads/adRow';
+import { createTurnQueue } from '../core/eventLoop';
 import { onEvent } from '../core/events';
 import type { Context, Feature } from '../feature';
 import { route, type Route } from '../http/route';
@@ -24,7 +25,8 @@ import { createEmptyValuation, type Valuation } from './valuation';
 const VALUATION_RATE = { limit: 1200, windowMs: MINUTE };
 
 export function pricesFeature(context: Context): Feature {
-  const { db, ads, cards, catalogue, jobs, users } = context;
+  const { db, ads, cards, catalogue, users } = context;
+  const waitForOwnTurn = createTurnQueue();
   scheduleMarketEffectsJob(context);
   scheduleRatingJobs(context);
 
@@ -69,7 +71,7 @@ export function pricesFeature(context: Context): Feature {
   const throttleValuation = (baseRoute: Route): Route => ({
     ...baseRoute,
     rate: VALUATION_RATE,
-    handle: call => jobs.waitForOwnTurn().then(() => baseRoute.handle(call)),
+    handle: call => waitForOwnTurn().then(() => baseRoute.handle(call)),
   });
 
   const valuationRoutes = [

@@ -53,7 +53,6 @@ function scheduleChangedCarRating(context: Context) {
   jobs.schedule({
     name: 'rate new and edited cars',
     intervalMs: SECOND,
-    timeBudgetMs: 5,
     runBatch: batch => batch.runSteps(rateNextCar),
   });
 }

@@ -1,5 +1,5 @@
 import { performance } from 'node:perf_hooks';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 const SAMPLE_MS = 1;
 const TIMEOUT_MS = 10;
@@ -13,4 +13,13 @@ export async function waitForIdleLoop() {
     await sleep(SAMPLE_MS);
     if (performance.eventLoopUtilization(start).utilization <= MAX_IDLE_UTILIZATION) return;
   }
+}
+
+/** Returns a function that resumes each caller in a different turn, so their delays do not add up. */
+export function createTurnQueue() {
+  let lastTurn = Promise.resolve();
+  return function waitForOwnTurn() {
+    lastTurn = lastTurn.then(() => setImmediate());
+    return lastTurn;
+  };
 }
