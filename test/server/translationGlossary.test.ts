@@ -119,6 +119,9 @@ describe('fixed wording', () => {
       'الباب مغير والكبوت والسقف وكاله',
       'Door replaced, and bonnet and roof factory original',
     ],
+    ['وله for ولا', 'بدون صدا وله معجون', 'No rust nor body filler'],
+    ['ولل for ولا ال', 'خالية من الصدا وللخدوش', 'No rust or scratches'],
+    ['معدل between two years', 'باترول 2012 معدل 2020', 'Patrol 2012 converted to 2020'],
     ['zero as a denial', 'زيرو حادث', 'No accidents'],
     ['a plural subject', 'البيبان فيها خدوش', 'Doors have scratches'],
     ['a clause with no verb', 'السياره بحاله ممتازه', 'The car is in excellent condition'],
@@ -138,6 +141,18 @@ describe('fixed wording', () => {
     ['Transmision replaced', 'ناقل الحركة مستبدل'],
   ])('the English shorthand "%s" needs no model', async (source, expected) => {
     expect(await translate(source, 'ar')).toEqual({ text: expected });
+  });
+
+  test.each([
+    ['هذه', /vibration/i],
+    ['لارج', /vibration/i],
+    ['سلوفاكي', /salvage/i],
+    ['احتجاج', /scuff/i],
+    ['بمنتهى', /expired/i],
+    ['سيتي سنتر', /locking/i],
+    ['نظيفة من الاخر', /final/i],
+  ])('"%s" does not get the wording %s', async (source, wording) => {
+    expect((await translate(source)).text).not.toMatch(wording);
   });
 
   test('a negation is not joined to the word before it to form a term', async () => {

@@ -11,12 +11,13 @@ import type { AdChange, AdRow } from '../ads/adRow';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Context } from '../feature';
 import type { Queue } from './queue';
+import { offensiveWordList } from './text/offensiveWords';
 import { translationTerms } from './text/terms';
 
 /** Increment this when a change to the code in `text/` should replace the cached translations. */
-const RULES_REVISION = 5;
+const RULES_REVISION = 6;
 const VERSION = createHash('sha256')
-  .update(JSON.stringify([RULES_REVISION, translationTerms]))
+  .update(JSON.stringify([RULES_REVISION, translationTerms, offensiveWordList]))
   .digest('hex');
 
 const SOURCE_FIELDS = ['description', 'makeName', 'modelName', 'trimName'] as const;

@@ -16,6 +16,8 @@ const TWO_LETTER_ROOT = /(?<=(?:^| )و?(?:ب|ب?ال|لل)?)(?:رش|بخ|فك|ش
 export const foldDialect = (text: string) =>
   // Without its hamza, فئة ("trim") would equal فيه ("it has").
   foldText(text.replaceAll('فئ', 'فء'))
+    // With ز for ذ, هذه ("this") would equal هزة ("vibration").
+    .replaceAll('هذه', 'هاذي')
     .replace(/[ظذچگڤپھ]/g, letter => DIALECT_LETTERS[letter] ?? letter)
     .replace(TWO_LETTER_ROOT, root => root + root.slice(-1))
     // على is spelled as it sounds, so that عليه ("it has") is not read as its inflection.

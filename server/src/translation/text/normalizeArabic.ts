@@ -19,6 +19,9 @@ const YEAR = /\b(?:19|20)\d\d\b/g;
 const ABBREVIATED_MODEL =
   /(?<!\S)(?<!(?:^| )و?(?:لا|هي|هو|بس|لكن|تر[اى]|\S+ها|انه|موديله|ال(?:موديل|موتر|سيار[ةه]|سعر|ممشى))[،,]? )مو(?= (?:19[5-9]\d|20[0-3]\d)\b(?! (?:ريال|درهم|دينار)))/g;
 
+/** Between two years, معدل is a restyling as the later model, not a repair. */
+const MODIFIED_BETWEEN_YEARS = /(?<=\b(?:19|20)\d\d )معدل[ةه]?(?= 20\d\d\b)/g;
+
 /** Beside a second year, مو contrasts the two. */
 function expandModelAbbreviation(sentence: string) {
   const mayNegate = new Set(sentence.match(YEAR)).size > 1;
@@ -45,6 +48,7 @@ export function normalizeArabic(sentence: string, lexicon: Lexicon) {
     .replace(ERA_ABBREVIATION, '')
     .replace(ABBREVIATED_NEGATION, 'ما')
     .replace(MISSPELLED_EXCEPT, 'الا')
+    .replace(MODIFIED_BETWEEN_YEARS, 'محول')
     .replaceAll('٫', '.');
   return /[?؟]$/.test(plain) ? normalizeAlternatives(plain) : expandModelAbbreviation(plain);
 }

@@ -3,8 +3,8 @@ import { bareFormsOf } from '../../language/arabicPrefixes';
 import { wordsOf } from '../../language/words';
 import { shippedPath } from '../../shippedPath';
 
-const wordList = readFileSync(shippedPath('data/offensive-words.txt'), 'utf8');
-const offensiveKeys = new Set(wordsOf(wordList).map(({ key }) => key));
+export const offensiveWordList = readFileSync(shippedPath('data/offensive-words.txt'), 'utf8');
+const offensiveKeys = new Set(wordsOf(offensiveWordList).map(({ key }) => key));
 
 /** Arabic suffixes are kept, since they make other words: جنسية is "nationality". */
 const listBaseForms = (key: string) => [

@@ -2,6 +2,10 @@ import { isNoun, isPart } from './terms';
 import type { Token } from './tokens';
 
 export const LOCATIVE = /^(?:في|ف|ب|على|علي|ع|من|عند)$/;
+/** After a denial, وله ("and it has") is a spelling of ولا ("nor"). */
+const MISSPELLED_NOR = /^ول[هة]$/;
+/** ولل ("and for the") is also how ولا ال is typed. */
+const LIST_PREFIX = /^and (?:for the )?$/;
 
 /** Arabic puts an adjective or a qualifying noun after its noun, and English puts it before. */
 export function mergeNounPhrases(tokens: Token[]) {
@@ -33,6 +37,9 @@ const isLocation = (token?: Token) =>
     (token.role === 'panel' && !token.prefix) ||
     (isPart(token) && /^(?:in|with) /.test(token.prefix ?? '')));
 
+const isBareDamage = (token?: Token, next?: Token) =>
+  token?.role === 'damage' && !token.isModified && !isLocation(next);
+
 /**
  * Extends a denial over its list: بدون حوادث وصبغ is "no accidents or repainting". Damage that has
  * an adjective or a place is an admission instead, as in بدون حوادث وصبغ خفيف بالباب.
@@ -41,10 +48,15 @@ export function extendDenials(tokens: Token[]) {
   const result: Token[] = [];
   tokens.forEach((token, index) => {
     const previous = result.at(-1);
-    const isBareDamage =
-      token.role === 'damage' && !token.isModified && !isLocation(tokens[index + 1]);
-    if (previous?.isDenied && isBareDamage && token.prefix === 'and ') {
+    const [next, afterNext] = tokens.slice(index + 1, index + 3);
+    if (previous?.isDenied && LIST_PREFIX.test(token.prefix ?? '') && isBareDamage(token, next)) {
       result.push({ ...token, prefix: 'or ', isDenied: true });
+    } else if (
+      previous?.isDenied &&
+      MISSPELLED_NOR.test(token.source) &&
+      isBareDamage(next, afterNext)
+    ) {
+      result.push({ ...token, role: 'word', prefix: '', text: 'nor' });
     } else {
       const isAlternative = previous?.text === 'or' && result.at(-2)?.isDenied;
       result.push({ ...token, isDenied: isNoun(token) && (isDenial(previous) || isAlternative) });

@@ -30,13 +30,17 @@ const SOUND_CLASSES = [/[قجغك]/g, /[سص]/g, /[تطث]/g];
 /** The letter rows of a phone's Arabic keyboard. */
 const KEYBOARD_ROWS = 'ضصثقفغعهخحج شسيبلاتنمكط دزرو';
 /** Below these lengths, a similar word is usually a different word. */
-const MIN_KEY_LENGTHS = { sounds: 5, consonants: 4, typo: 5 };
+const MIN_KEY_LENGTHS = { sounds: 5, consonants: 4, consonantSounds: 5, typo: 5 };
 
 const toSounds = (word: string) =>
   SOUND_CLASSES.reduce((text, letters, index) => text.replace(letters, `${index}`), word);
 
 /** A loanword has no standard spelling, so its long vowels come and go. */
-const toConsonants = (word: string) => toSounds(word).replace(/(?<=.)[اوي]|ه$/g, '');
+const removeVowels = (word: string) => word.replace(/(?<=.)[اوي]|ه$/g, '');
+const toConsonants = (word: string) => removeVowels(toSounds(word));
+
+const countChangedLetters = (typed: string, word: string) =>
+  [...typed].filter((letter, index) => letter !== word[index]).length;
 
 /** Two words that are one edit apart have one of these in common. */
 const listDeletions = (word: string) => [
@@ -97,14 +101,28 @@ export function createSpeller(terms: Term[]) {
             isKeyboardSlip(stem, word)),
       );
 
-  function findSimilarWord(stem: string) {
-    const consonants = toConsonants(stem);
-    return (
-      (stem.length >= MIN_KEY_LENGTHS.sounds && wordsBySounds.get(toSounds(stem))) ||
-      (consonants.length >= MIN_KEY_LENGTHS.consonants && wordsByConsonants.get(consonants)) ||
-      (stem.length >= MIN_KEY_LENGTHS.typo && findTypo(stem))
-    );
+  /** With two letters changed, it is another word: احتجاج ("protest") is not احتكاك ("scuff"). */
+  function findHomophone(stem: string) {
+    const word = wordsBySounds.get(toSounds(stem));
+    return word && countChangedLetters(stem, word) <= 1 ? word : undefined;
   }
+
+  /** A short loanword keeps its consonants: سلوفاكي ("Slovak") is not سالفج ("salvage"). */
+  function findLoanword(stem: string) {
+    const consonants = toConsonants(stem);
+    const word = wordsByConsonants.get(consonants);
+    if (!word) return undefined;
+    const minLength =
+      removeVowels(stem) === removeVowels(word)
+        ? MIN_KEY_LENGTHS.consonants
+        : MIN_KEY_LENGTHS.consonantSounds;
+    return consonants.length >= minLength ? word : undefined;
+  }
+
+  const findSimilarWord = (stem: string) =>
+    (stem.length >= MIN_KEY_LENGTHS.sounds && findHomophone(stem)) ||
+    findLoanword(stem) ||
+    (stem.length >= MIN_KEY_LENGTHS.typo && findTypo(stem));
 
   /** لاطارات is "for tyres", but the ل of لابدل may be a negator's, which a correction would drop. */
   const dropsNegator = (word: string, correction: string) =>

@@ -5,9 +5,12 @@ import { countNegations } from './negations';
 import { hasFormIn, type Speller } from './spelling';
 
 const MIN_JOINED_WORD_LENGTH = 4;
-/** The last is the Egyptian circumfix, as in مبتسخنش. */
+/**
+ * The last negator is the Egyptian circumfix, as in مبتسخنش. Two-letter words are listed, since any
+ * two letters end too many names and loanwords: لارج is "large", not لا رج.
+ */
 const ATTACHED_NEGATOR =
-  /^(و?(?:ما|لا|(?:مو|مب|مش|غير)(?=[^ار]...)|لم(?=[يت])|م(?=.{4,}ش$)))(.{2,})$/;
+  /^(و?(?:ما|لا|(?:مو|مب|مش|غير)(?=[^ار]...)|لم(?=[يت])|م(?=.{4,}ش$)))(.{3,}|رش|بخ|فك|في|به|بي|شي|قد)$/;
 /**
  * A negator and its verb may share one alef: لاقبل is لا اقبل, and مانصبغ is ما انصبغ. A second alef
  * marks a verbal noun, before which ل is "for", as in لاعادة.
