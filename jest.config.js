@@ -31,7 +31,8 @@ const createNativeProject = platform => ({
 module.exports = {
   globalSetup: '<rootDir>/test/support/globalSetup.cjs',
   testTimeout: 120_000,
-  maxWorkers: '100%',
+  // A worker often waits for Chromium or a server process.
+  maxWorkers: '150%',
   workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('contract'),
