@@ -31,8 +31,7 @@ const createNativeProject = platform => ({
 module.exports = {
   globalSetup: '<rootDir>/test/support/globalSetup.cjs',
   testTimeout: 120_000,
-  // A worker often waits for Chromium or a server process.
-  maxWorkers: '150%',
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('contract'),
